@@ -1,0 +1,90 @@
+const shared = {
+  brand: '#085CA7',
+  onBrand: '#FFFFFF',
+  onBrandMuted: '#DCE9F5',
+  onBrandTint: 'rgba(255,255,255,0.14)',
+  dangerFill: '#C62828',
+  badge: '#FFB300',
+  onBadge: '#121820',
+  stage: '#000000',
+  clear: 'transparent',
+};
+
+// A tone is `text` (reads on its own `tint`, on a card and on the page) and `fill` (bars, rings, stripes).
+const tone = (text, tint, fill = text) => ({ text, tint, fill });
+
+export const light = {
+  colors: {
+    ...shared,
+    accent: '#085CA7',
+    card: '#FFFFFF',
+    page: '#F1F2F7',
+    text: '#121820',
+    muted: '#5C5F5E',
+    border: '#E2E2E2',
+    fieldBorder: '#8C9199',
+    track: '#E2E2E2',
+    band: '#EEF4F9',
+    disc: '#DFEAF4',
+    hover: 'rgba(8,40,80,0.05)',
+    pressed: 'rgba(8,40,80,0.14)',
+    scrim: 'rgba(10,16,24,0.5)',
+    shadow: 'rgba(10,30,60,0.22)',
+  },
+  tones: {
+    neutral: tone('#4B4F55', '#ECEDF1', '#8C9199'),
+    brand: tone('#085CA7', '#DFEAF4'),
+    info: tone('#085294', '#E3EFFA'),
+    success: tone('#086E19', '#E2F3E5', '#15872A'),
+    warning: tone('#8A4B00', '#FFF0D6', '#FF8F00'),
+    danger: tone('#BE2323', '#FCE9E9', '#D32F2F'),
+  },
+  series: [
+    '#085CA7',
+    '#FF8F00',
+    '#12968A',
+    '#7B52C7',
+    '#D6477E',
+    '#6AA7DE',
+    '#7A8B1E',
+    '#8C9199',
+  ],
+};
+
+export const dark = {
+  colors: {
+    ...shared,
+    accent: '#83ADD3',
+    card: '#191919',
+    page: '#040303',
+    text: '#FFFFFF',
+    muted: '#D4D4D4',
+    border: '#333130',
+    fieldBorder: '#74726F',
+    track: '#333130',
+    band: '#151F29',
+    disc: '#172C40',
+    hover: 'rgba(255,255,255,0.06)',
+    pressed: 'rgba(255,255,255,0.16)',
+    scrim: 'rgba(0,0,0,0.7)',
+    shadow: 'rgba(0,0,0,0.6)',
+  },
+  tones: {
+    neutral: tone('#D4D4D4', '#2B2A29', '#8F8D8A'),
+    brand: tone('#9CC0E2', '#172C40', '#5B9FDD'),
+    info: tone('#8FC3F2', '#14293C', '#5B9FDD'),
+    success: tone('#7BD68A', '#142D19', '#4CBB5F'),
+    warning: tone('#FFC266', '#372609', '#FFA733'),
+    danger: tone('#FF9A94', '#3B1817', '#F2635C'),
+  },
+  series: [
+    '#5B9FDD',
+    '#FFA733',
+    '#3CC4B7',
+    '#AC8CEB',
+    '#F07FAB',
+    '#B5D6F5',
+    '#B3C44E',
+    '#8F8D8A',
+  ],
+};

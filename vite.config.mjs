@@ -1,0 +1,59 @@
+import { fileURLToPath } from 'node:url';
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+import iconSubset from './web/iconSubset.mjs';
+
+const here = path => fileURLToPath(new URL(path, import.meta.url));
+const extensions = [
+  '.web.js',
+  '.web.ts',
+  '.web.tsx',
+  '.mjs',
+  '.js',
+  '.ts',
+  '.tsx',
+  '.json',
+];
+const moduleTypes = { '.js': 'jsx' };
+
+export default defineConfig(({ mode }) => ({
+  root: here('web'),
+  base: '/app/',
+  define: { __DEV__: mode !== 'production', global: 'globalThis' },
+  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  optimizeDeps: { rolldownOptions: { moduleTypes, resolve: { extensions } } },
+  build: {
+    outDir: here('dist'),
+    emptyOutDir: true,
+    assetsInlineLimit: 0,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 1000,
+    rolldownOptions: { moduleTypes },
+  },
+  plugins: [
+    react(),
+    iconSubset({
+      folders: [here('src'), here('domain')],
+      cache: here('node_modules/.cache/icons'),
+    }),
+    VitePWA({
+      injectRegister: 'script-defer',
+      workbox: {
+        globPatterns: ['**/*.{js,css,html,svg,png,woff2}'],
+        navigateFallback: 'index.html',
+        inlineWorkboxRuntime: true,
+        // A new version waits for the old tabs to close: they still need their own chunks.
+        clientsClaim: true,
+      },
+      manifest: {
+        name: 'Pharma CRM',
+        short_name: 'Pharma CRM',
+        description: 'Daily call reports for field sales teams',
+        theme_color: '#085CA7',
+        background_color: '#F1F2F7',
+        icons: [{ src: 'icon.svg', sizes: 'any', type: 'image/svg+xml' }],
+      },
+    }),
+  ],
+}));

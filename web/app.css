@@ -1,0 +1,107 @@
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf') format('woff2');
+  font-display: block;
+}
+
+:root {
+  --page: #f1f2f7;
+  --focus: #085ca7;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --page: #040303;
+    --focus: #83add3;
+  }
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  background: var(--page);
+}
+
+#root {
+  display: flex;
+}
+
+* {
+  scrollbar-width: thin;
+}
+
+/* Generated content keeps icons out of copied text and out of find-in-page. */
+[data-glyph]::before {
+  content: attr(data-glyph);
+}
+
+[data-surface='brand'] {
+  --focus: #fff;
+}
+
+body :focus-visible {
+  outline: 2px solid var(--focus);
+  outline-offset: -2px;
+}
+
+body [role='button']:focus-visible {
+  outline-offset: 1px;
+}
+
+/* A field's frame shows the focus instead. */
+[data-frame] :is(input, textarea, select):focus-visible {
+  outline: none;
+}
+
+[data-frame]:has(:is(input, textarea, select):focus) {
+  outline: 2px solid var(--focus);
+  outline-offset: -1px;
+}
+
+[data-frame] select {
+  appearance: none;
+  cursor: pointer;
+  text-overflow: ellipsis;
+}
+
+@media (prefers-reduced-motion: reduce) {
+  * {
+    transition-duration: 0s !important;
+  }
+}
+
+@media print {
+  :has([data-print='page']),
+  [data-print='page'] {
+    position: static !important;
+    display: block !important;
+    height: auto !important;
+    overflow: visible !important;
+    transform: none !important;
+    background: none !important;
+  }
+
+  #root [data-print='hide'],
+  #root :has(> [data-print='menu']),
+  #root [aria-hidden='true']:has([data-print='page']) {
+    display: none !important;
+  }
+
+  [data-print='title'],
+  [data-print='title'] * {
+    color: #000 !important;
+    background: none !important;
+  }
+
+  [data-print='page'] {
+    print-color-adjust: exact;
+  }
+
+  [role='row'],
+  [role='img'] {
+    break-inside: avoid;
+  }
+}
