@@ -142,6 +142,10 @@ module.exports = {
         'react-hooks/rules-of-hooks': 'off',
       },
     },
-    { files: ['test/screens/**/*.js'], env: { jest: true, node: true } },
+    {
+      files: ['test/screens/**/*.js'],
+      env: { jest: true, node: true },
+      rules: { '@react-native/no-deep-imports': 'off' },
+    },
   ],
 };

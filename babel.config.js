@@ -1,3 +1,9 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod uses `export * as`, which React Native's preset leaves alone.
+    '@babel/plugin-transform-export-namespace-from',
+    // Must stay last.
+    'react-native-worklets/plugin',
+  ],
 };

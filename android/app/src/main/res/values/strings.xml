@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">PharmaCrm</string>
+    <string name="app_name">Pharma CRM</string>
 </resources>

@@ -1,0 +1,5 @@
+<adaptive-icon xmlns:android="http://schemas.android.com/apk/res/android">
+    <background android:drawable="@color/brand" />
+    <foreground android:drawable="@drawable/brand_mark" />
+    <monochrome android:drawable="@drawable/brand_mark" />
+</adaptive-icon>

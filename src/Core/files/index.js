@@ -1,0 +1,2 @@
+export { assetUri, downloadAsset, removeAssetsExcept } from './assets';
+export { pickFile, saveDownload, saveText } from './documents';
