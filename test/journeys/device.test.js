@@ -9,7 +9,8 @@ import { ROOT } from '../../scripts/lib/run.js';
 import { launchBrowser, openPage } from '../support/browser.js';
 import { serveDownloads, SLIDE } from '../support/downloads.js';
 
-const PAGE = '<meta charset="utf-8"><script src="/device.js"></script>';
+const PAGE =
+  '<!doctype html><meta charset="utf-8"><script src="/device.js"></script>';
 const headers = { Authorization: 'Bearer token' };
 
 let browser;
@@ -80,20 +81,19 @@ test('one tab at a time holds the storage, and it outlives a reload', async t =>
 
 test('losing and regaining the network are both reported', async t => {
   const page = await open(t);
-  const reported = () => page.waitForEvent('console').then(log => log.text());
-  for (const [change, online] of [
-    [
-      () =>
-        page.evaluate(() => {
-          window.device.watchNetwork(state => console.log(state.online));
-        }),
-      'true',
-    ],
-    [() => page.context().setOffline(true), 'false'],
-    [() => page.context().setOffline(false), 'true'],
-  ]) {
-    assert.equal((await Promise.all([reported(), change()]))[0], online);
-  }
+  const reported = async count => {
+    await page.waitForFunction(n => window.states.length === n, count);
+    return page.evaluate(() => window.states.map(state => state.online));
+  };
+  await page.evaluate(() => {
+    window.states = [];
+    window.device.watchNetwork(state => window.states.push(state));
+  });
+  assert.deepEqual(await reported(1), [true]);
+  await page.context().setOffline(true);
+  assert.deepEqual(await reported(2), [true, false]);
+  await page.context().setOffline(false);
+  assert.deepEqual(await reported(3), [true, false, true]);
 });
 
 test('a picked file keeps its bytes', async t => {
