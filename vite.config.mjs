@@ -1,5 +1,4 @@
 import { fileURLToPath } from 'node:url';
-import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import iconSubset from './web/iconSubset.mjs';
@@ -22,7 +21,6 @@ export default defineConfig(({ mode }) => ({
   base: '/app/',
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
-  optimizeDeps: { rolldownOptions: { moduleTypes, resolve: { extensions } } },
   build: {
     outDir: here('dist'),
     emptyOutDir: true,
@@ -32,7 +30,6 @@ export default defineConfig(({ mode }) => ({
     rolldownOptions: { moduleTypes },
   },
   plugins: [
-    react(),
     iconSubset({
       folders: [here('src'), here('domain')],
       cache: here('node_modules/.cache/icons'),

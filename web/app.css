@@ -38,6 +38,21 @@ body,
   content: attr(data-glyph);
 }
 
+[data-snap] {
+  scroll-snap-type: x mandatory;
+  scroll-padding: 12px;
+}
+
+[data-snap] > * > * {
+  scroll-snap-align: start;
+}
+
+/* The closed drawer is only moved aside, where Tab and screen readers would still reach it. */
+[data-closed='true'] {
+  visibility: hidden;
+  transition: visibility 0s 0.3s;
+}
+
 [data-surface='brand'] {
   --focus: #fff;
 }

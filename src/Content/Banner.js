@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+import { Row, Stack } from '../Control/Layout';
+import Text from '../Control/Text';
+import { makeStyles, useWide } from '../Themes/theme';
+import Avatar from './Avatar';
+
+export default function Banner({ greeting, name, detail, children }) {
+  const styles = useStyles();
+  const wide = useWide();
+  return (
+    <View dataSet={{ surface: 'brand', print: 'hide' }} style={styles.banner}>
+      <View style={[styles.halo, styles.outer]} />
+      <View style={[styles.halo, styles.inner]} />
+      <Stack style={[styles.content, wide && styles.contentWide]}>
+        <Row gap="md">
+          <Avatar name={name} size={52} />
+          <Stack grow gap={0}>
+            <Text variant="label" tone="onBrandMuted">
+              {greeting}
+            </Text>
+            <Text variant="figure" tone="onBrand" lines={2}>
+              {name}
+            </Text>
+            {detail ? (
+              <Text variant="detail" tone="onBrandMuted">
+                {detail}
+              </Text>
+            ) : null}
+          </Stack>
+        </Row>
+        {children}
+      </Stack>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  banner: {
+    overflow: 'hidden',
+    borderBottomLeftRadius: radius.banner,
+    borderBottomRightRadius: radius.banner,
+    backgroundColor: colors.brand,
+  },
+  content: {
+    width: '100%',
+    maxWidth: 1200,
+    alignSelf: 'center',
+    padding: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.xl,
+  },
+  contentWide: { paddingHorizontal: space.xl },
+  halo: {
+    position: 'absolute',
+    borderRadius: 120,
+    opacity: 0.5,
+    backgroundColor: colors.onBrandTint,
+  },
+  outer: { width: 200, height: 200, right: -50, bottom: -115 },
+  inner: { width: 130, height: 130, right: -15, bottom: -80 },
+}));

@@ -1,0 +1,99 @@
+import {
+  DrawerActions,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
+import { useContext } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import IconButton from '../Control/IconButton';
+import { Row, Stack } from '../Control/Layout';
+import Text from '../Control/Text';
+import { makeStyles, useWide } from '../Themes/theme';
+import Shell from './Shell';
+import SyncButton from './SyncButton';
+
+function Leading({ onBack }) {
+  const { role, menu, goBack } = useContext(Shell);
+  const navigation = useNavigation();
+  const { name } = useRoute();
+  const wide = useWide();
+  const first = name === 'Home' || name === 'SignIn';
+  if (first && role !== 'guest' && !wide) {
+    return (
+      <IconButton
+        icon="menu"
+        label="Open menu"
+        tone="onBrand"
+        onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+      />
+    );
+  }
+  if (first || (wide && !onBack && menu.some(entry => entry.name === name))) {
+    return null;
+  }
+  return (
+    <IconButton
+      icon="chevron-left"
+      label="Back"
+      tone="onBrand"
+      onPress={onBack ?? goBack}
+    />
+  );
+}
+
+export default function Header({ title, subtitle, action, onBack }) {
+  const { role } = useContext(Shell);
+  const { name } = useRoute();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  return (
+    <View
+      dataSet={{ surface: 'brand', print: 'title' }}
+      style={[
+        styles.header,
+        {
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      <Row gap="xs" style={styles.bar}>
+        <View dataSet={{ print: 'hide' }} style={styles.side}>
+          <Leading onBack={onBack} />
+        </View>
+        <Stack grow gap={0}>
+          <Text
+            heading
+            aria-level={1}
+            variant="title"
+            tone="onBrand"
+            align="center"
+            lines={subtitle ? 1 : 2}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="detail" tone="onBrandMuted" align="center" lines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Stack>
+        <View dataSet={{ print: 'hide' }} style={styles.side}>
+          {action ? (
+            <IconButton tone="onBrand" {...action} />
+          ) : (
+            role === 'rep' && name !== 'Sync' && <SyncButton />
+          )}
+        </View>
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, touch }) => ({
+  header: { backgroundColor: colors.brand },
+  bar: { minHeight: 56, paddingHorizontal: space.sm },
+  side: { width: touch },
+}));

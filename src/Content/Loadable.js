@@ -1,0 +1,28 @@
+import Empty from '../Control/Empty';
+import Notice from '../Control/Notice';
+import Spinner from '../Control/Spinner';
+
+export default function Loadable({ data, error, loading, reload, children }) {
+  const message = error?.message ?? error;
+  const retry = reload && { label: 'Try again', onPress: () => reload() };
+  if (data == null) {
+    if (error && !loading) {
+      return (
+        <Empty
+          tone="danger"
+          icon="alert-circle-outline"
+          title="This could not be loaded"
+          message={message}
+          action={retry}
+        />
+      );
+    }
+    return loading ? <Spinner /> : null;
+  }
+  return (
+    <>
+      {error ? <Notice tone="danger" message={message} action={retry} /> : null}
+      {typeof children === 'function' ? children(data) : children}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import formatFigure from '../Control/formatFigure';
+import IconButton from '../Control/IconButton';
+import { Row } from '../Control/Layout';
+import Text from '../Control/Text';
+
+export default function Pager({ page, pageSize, count, onPage }) {
+  if (count <= pageSize && page === 0) {
+    return null;
+  }
+  const last = Math.min(count, (page + 1) * pageSize);
+  return (
+    <Row justify="flex-end" gap="xs">
+      <Text variant="detail" aria-live="polite">
+        {`${formatFigure(page * pageSize + 1)}–${formatFigure(last)} of ${formatFigure(count)}`}
+      </Text>
+      <Row gap={0} dataSet={{ print: 'hide' }}>
+        <IconButton
+          icon="chevron-left"
+          label="Previous page"
+          disabled={page === 0}
+          onPress={() => onPage(page - 1)}
+        />
+        <IconButton
+          icon="chevron-right"
+          label="Next page"
+          disabled={last >= count}
+          onPress={() => onPage(page + 1)}
+        />
+      </Row>
+    </Row>
+  );
+}

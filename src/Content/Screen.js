@@ -1,0 +1,144 @@
+import { useNavigation } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Clearance from '../Control/Clearance';
+import FloatingPill from '../Control/FloatingPill';
+import { Row } from '../Control/Layout';
+import { makeStyles, useTheme, useWide } from '../Themes/theme';
+import Header from './Header';
+import Shell from './Shell';
+import StatusNotices from './StatusNotices';
+
+const WIDTHS = { form: 680, page: 1200, full: '100%' };
+const PILL_ROOM = 72;
+const PRINT_PAGE = { print: 'page' };
+
+export default function Screen({
+  title,
+  subtitle,
+  action,
+  onBack,
+  header = true,
+  top,
+  banner,
+  scroll = true,
+  padded = true,
+  width = 'page',
+  footer,
+  floating,
+  onRefresh,
+  refreshing = false,
+  scrollRef,
+  children,
+}) {
+  const { role } = useContext(Shell);
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { space } = useTheme();
+  const styles = useStyles();
+  const gutter = useWide() ? space.xl : space.md;
+
+  useEffect(() => {
+    navigation.setOptions({ title });
+  }, [navigation, title]);
+
+  const column = [styles.column, { maxWidth: WIDTHS[width] }];
+  const padding = padded && { paddingHorizontal: gutter, paddingTop: gutter };
+  const homeBar = footer ? 0 : insets.bottom;
+  const clearance =
+    (padded ? gutter : 0) + homeBar + (floating ? PILL_ROOM : 0);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {header && <Header {...{ title, subtitle, action, onBack }} />}
+      {header && role !== 'guest' && <StatusNotices role={role} />}
+      {top}
+      <View
+        role="main"
+        style={[
+          styles.fill,
+          { paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+            refreshControl={
+              onRefresh && (
+                <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />
+              )
+            }
+          >
+            {banner}
+            <View
+              dataSet={PRINT_PAGE}
+              style={[
+                column,
+                styles.body,
+                padding,
+                { paddingBottom: clearance },
+              ]}
+            >
+              {children}
+            </View>
+          </ScrollView>
+        ) : (
+          <View
+            dataSet={PRINT_PAGE}
+            style={[column, styles.body, styles.fill, padding]}
+          >
+            <Clearance value={clearance}>{children}</Clearance>
+          </View>
+        )}
+        {floating ? (
+          <View
+            dataSet={{ print: 'hide' }}
+            style={[
+              styles.floating,
+              { right: gutter + space.xs, bottom: space.lg + homeBar },
+            ]}
+          >
+            <FloatingPill {...floating} />
+          </View>
+        ) : null}
+      </View>
+      {footer ? (
+        <View
+          dataSet={{ print: 'hide' }}
+          style={[styles.footer, { paddingBottom: insets.bottom }]}
+        >
+          <Row
+            justify="flex-end"
+            style={[column, styles.footerRow, { paddingHorizontal: gutter }]}
+          >
+            {footer}
+          </Row>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, hairline }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  content: { flexGrow: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  body: { flexGrow: 1, gap: space.md },
+  floating: { position: 'absolute' },
+  footer: {
+    borderTopWidth: hairline,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  footerRow: { paddingVertical: space.md },
+}));

@@ -1,0 +1,68 @@
+import Card from '../Control/Card';
+import Sparkline from '../Control/Chart/Sparkline';
+import formatFigure from '../Control/formatFigure';
+import Icon from '../Control/Icon';
+import { Row, Stack } from '../Control/Layout';
+import Pill from '../Control/Pill';
+import Text from '../Control/Text';
+
+function Delta({ change, text, lowerIsBetter }) {
+  if (change === 0) {
+    return <Pill label="No change" />;
+  }
+  const up = change > 0;
+  return (
+    <Pill
+      tone={up === Boolean(lowerIsBetter) ? 'danger' : 'success'}
+      icon={up ? 'arrow-up' : 'arrow-down'}
+      label={text ?? `${up ? '+' : '−'}${formatFigure(Math.abs(change))}%`}
+    />
+  );
+}
+
+export default function StatTile({
+  label,
+  value,
+  icon,
+  tone,
+  delta,
+  deltaText,
+  lowerIsBetter,
+  note,
+  trend,
+  onPress,
+}) {
+  const shown = formatFigure(value);
+  return (
+    <Card fill onPress={onPress}>
+      <Stack gap="xs" justify="flex-start">
+        <Row align="flex-start">
+          <Text variant="label" tone="muted" grow>
+            {label}
+          </Text>
+          {icon ? <Icon name={icon} size={18} tone={tone ?? 'accent'} /> : null}
+        </Row>
+        <Text variant={shown.length > 10 ? 'title' : 'figure'} tone={tone}>
+          {shown}
+        </Text>
+        {delta != null || note ? (
+          <Row wrap gap={6}>
+            {delta != null && (
+              <Delta
+                change={delta}
+                text={deltaText}
+                lowerIsBetter={lowerIsBetter}
+              />
+            )}
+            {note ? (
+              <Stack grow={delta == null}>
+                <Text variant="caption">{note}</Text>
+              </Stack>
+            ) : null}
+          </Row>
+        ) : null}
+      </Stack>
+      {trend ? <Sparkline values={trend} /> : null}
+    </Card>
+  );
+}

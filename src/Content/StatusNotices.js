@@ -1,0 +1,47 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import Notice from '../Control/Notice';
+
+export default function StatusNotices({ role }) {
+  const offline = useSelector(state => state.sync.online === false);
+  const clockOff = useSelector(state => state.sync.clockOff);
+  const expired = useSelector(state => state.session.expired);
+  const navigation = useNavigation();
+  const route = useRoute();
+  return (
+    <View dataSet={{ print: 'hide' }}>
+      {offline && (
+        <Notice
+          slim
+          tone="neutral"
+          icon="cloud-off-outline"
+          message={
+            role === 'rep'
+              ? 'Offline. Your work is saved on this device.'
+              : 'Offline. Reconnect to load or save.'
+          }
+        />
+      )}
+      {expired && route.name !== 'SignInAgain' ? (
+        <Notice
+          slim
+          tone="warning"
+          message="Your session has expired."
+          action={{
+            label: 'Sign in again',
+            onPress: () => navigation.navigate('SignInAgain'),
+          }}
+        />
+      ) : null}
+      {clockOff ? (
+        <Notice
+          slim
+          tone="warning"
+          icon="clock-alert-outline"
+          message="This device's clock is wrong. Check its date and time."
+        />
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,86 @@
+import { View } from 'react-native';
+import { makeStyles, progressTone, useTheme } from '../../Themes/theme';
+import formatFigure from '../formatFigure';
+import { Row, Stack } from '../Layout';
+import Text from '../Text';
+import Touch from '../Touch';
+
+export default function BarChart({
+  data,
+  label,
+  format = formatFigure,
+  max,
+  onPress,
+}) {
+  const { tones } = useTheme();
+  const styles = useStyles();
+  const longest =
+    max ??
+    Math.max(
+      0,
+      ...data.flatMap(({ value, target }) => [value ?? 0, target ?? 0]),
+    );
+  const share = value =>
+    `${value > 0 ? Math.min(100, (value / longest) * 100) : 0}%`;
+  const Item = onPress ? Touch : View;
+  return (
+    <Stack role="group" aria-label={label} gap={0}>
+      {data.map((item, index) => {
+        const tone =
+          item.tone ??
+          (item.target
+            ? progressTone((item.value / item.target) * 100)
+            : 'brand');
+        return (
+          <Item key={index} onPress={() => onPress(item)} style={styles.item}>
+            <Row>
+              <Text variant="label" lines={1} grow>
+                {item.label}
+              </Text>
+              <Text variant="label" bold align="right">
+                {format(item.value)}
+                {item.target != null && (
+                  <Text variant="detail"> of {format(item.target)}</Text>
+                )}
+              </Text>
+            </Row>
+            <View style={styles.lane}>
+              {item.target != null && (
+                <View
+                  style={[
+                    styles.bar,
+                    styles.target,
+                    { width: share(item.target) },
+                  ]}
+                />
+              )}
+              <View
+                style={[
+                  styles.bar,
+                  {
+                    width: share(item.value),
+                    backgroundColor: tones[tone].fill,
+                  },
+                ]}
+              />
+            </View>
+          </Item>
+        );
+      })}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space, touch }) => ({
+  item: {
+    minHeight: touch,
+    justifyContent: 'center',
+    gap: space.xs,
+    marginHorizontal: -space.xs,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.field,
+  },
+  lane: { height: 10 },
+  bar: { position: 'absolute', height: 10, borderRadius: 5 },
+  target: { backgroundColor: colors.track },
+}));

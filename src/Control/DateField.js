@@ -1,0 +1,5 @@
+import ClockField from './ClockField';
+
+export default function DateField(props) {
+  return <ClockField mode="date" {...props} />;
+}

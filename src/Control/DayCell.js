@@ -1,0 +1,90 @@
+import moment from 'moment';
+import { View } from 'react-native';
+import { makeStyles, useTheme } from '../Themes/theme';
+import Text from './Text';
+import Touch from './Touch';
+
+export default function DayCell({
+  date,
+  tone,
+  label,
+  description = label,
+  dot,
+  selected,
+  today,
+  weekday,
+  disabled,
+  onPress,
+}) {
+  const { tones } = useTheme();
+  const styles = useStyles();
+  const day = moment(date, 'YYYY-MM-DD');
+  const Cell = onPress ? Touch : View;
+  const name = [
+    day.format('D MMMM YYYY'),
+    today && 'today',
+    description,
+    selected && 'selected',
+  ]
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <Cell
+      role={onPress ? 'button' : 'img'}
+      aria-label={name}
+      disabled={disabled}
+      onPress={() => onPress(date)}
+      style={[
+        styles.cell,
+        tone && { backgroundColor: tones[tone].tint },
+        selected && styles.selected,
+      ]}
+    >
+      {weekday && <Text variant="caption">{day.format('ddd')}</Text>}
+      <Text
+        bold
+        align="center"
+        tone={today ? 'onBrand' : tone}
+        style={[styles.number, today && styles.today]}
+      >
+        {day.date()}
+      </Text>
+      <Text variant="caption" tone={tone} lines={1} style={styles.label}>
+        {label}
+      </Text>
+      {dot ? (
+        <View style={[styles.dot, { backgroundColor: tones[dot].fill }]} />
+      ) : null}
+    </Cell>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius }) => ({
+  cell: {
+    alignSelf: 'stretch',
+    flexGrow: 1,
+    minHeight: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: 2,
+    borderRadius: radius.field,
+    borderWidth: 2,
+    borderColor: colors.clear,
+  },
+  selected: { borderColor: colors.accent },
+  number: { minWidth: 24, lineHeight: 24 },
+  today: {
+    borderRadius: 12,
+    overflow: 'hidden',
+    backgroundColor: colors.brand,
+  },
+  label: { minHeight: 15, maxWidth: '100%', fontSize: 10 },
+  dot: {
+    position: 'absolute',
+    top: 2,
+    right: 2,
+    width: 7,
+    height: 7,
+    borderRadius: 4,
+  },
+}));

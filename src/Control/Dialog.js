@@ -1,0 +1,58 @@
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { makeStyles } from '../Themes/theme';
+
+export default function Dialog({
+  title,
+  onClose,
+  docked,
+  width = 520,
+  children,
+}) {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      visible
+      aria-label={title}
+      onRequestClose={onClose}
+      supportedOrientations={['portrait', 'landscape']}
+    >
+      <View style={[styles.scrim, docked ? styles.bottom : styles.centre]}>
+        <View
+          role="none"
+          style={[styles.panel, docked ? styles.docked : { maxWidth: width }]}
+        >
+          {children}
+        </View>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        />
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space, hairline }) => ({
+  scrim: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim },
+  centre: { justifyContent: 'center', padding: space.xl },
+  bottom: { justifyContent: 'flex-end', paddingTop: space.xxl },
+  backdrop: { cursor: 'auto' },
+  panel: {
+    zIndex: 1,
+    width: '100%',
+    maxHeight: '100%',
+    borderRadius: radius.pill,
+    borderWidth: hairline,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: `0 12px 40px ${colors.shadow}`,
+  },
+  docked: {
+    maxWidth: 640,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
+}));

@@ -1,0 +1,83 @@
+import { View } from 'react-native';
+import { makeStyles } from '../Themes/theme';
+import Text from './Text';
+
+export default function Field({
+  label,
+  hideLabel,
+  error,
+  hint,
+  grow,
+  style,
+  children,
+}) {
+  const styles = useFieldStyles();
+  return (
+    <View style={[styles.field, grow && styles.grow, style]}>
+      {label && !hideLabel ? (
+        <Text variant="label" tone="muted">
+          {label}
+        </Text>
+      ) : null}
+      {children}
+      {error ? (
+        <Text role="alert" variant="label" tone="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? <Text variant="detail">{hint}</Text> : null}
+    </View>
+  );
+}
+
+export function FieldFrame({
+  as: Frame = View,
+  error,
+  disabled,
+  style,
+  ...rest
+}) {
+  const styles = useFieldStyles();
+  return (
+    <Frame
+      dataSet={{ frame: true }}
+      disabled={disabled}
+      style={[
+        styles.frame,
+        error && styles.invalid,
+        disabled && styles.disabled,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+export const useFieldStyles = makeStyles(
+  ({ colors, tones, radius, space, touch }) => ({
+    field: { gap: space.xs },
+    grow: { flex: 1, minWidth: 0 },
+    frame: {
+      minHeight: touch + 2,
+      flexDirection: 'row',
+      alignItems: 'center',
+      borderRadius: radius.field,
+      borderWidth: 1,
+      borderColor: colors.fieldBorder,
+      backgroundColor: colors.card,
+    },
+    invalid: { borderColor: tones.danger.fill },
+    disabled: { backgroundColor: colors.page, borderColor: colors.border },
+    // Below 16 px, iOS Safari zooms the page on focus.
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: touch,
+      paddingHorizontal: space.md,
+      fontSize: 16,
+      color: colors.text,
+    },
+    shown: { flex: 1, paddingHorizontal: space.md, fontSize: 16 },
+    adornment: { marginRight: space.md },
+  }),
+);

@@ -1,0 +1,75 @@
+import { View } from 'react-native';
+import { makeStyles } from '../Themes/theme';
+import Card from './Card';
+import Icon from './Icon';
+import IconTile from './IconTile';
+import { Row, Stack } from './Layout';
+import Pill from './Pill';
+import Text from './Text';
+import Touch from './Touch';
+
+export default function ListRow({
+  icon,
+  tone,
+  title,
+  detail,
+  pills = [],
+  value,
+  trailing,
+  plain,
+  label,
+  onPress,
+  children,
+}) {
+  const styles = useStyles();
+  const Frame = plain ? View : Card;
+  const Main = onPress ? Touch : View;
+  const shown = pills.filter(Boolean);
+  return (
+    <Frame flush style={styles.row}>
+      <Main label={label} onPress={onPress} style={styles.main}>
+        {icon ? <IconTile icon={icon} tone={tone} /> : null}
+        <Stack grow gap={2}>
+          <Text variant="strong" lines={2}>
+            {title}
+          </Text>
+          {detail ? <Text variant="detail">{detail}</Text> : null}
+          {shown.length > 0 && (
+            <Row wrap gap="xs" style={styles.pills}>
+              {shown.map((pill, index) => (
+                <Pill key={index} {...pill} />
+              ))}
+            </Row>
+          )}
+          {children}
+        </Stack>
+        {value != null && (
+          <Text variant="strong" align="right">
+            {value}
+          </Text>
+        )}
+        {onPress && !trailing && <Icon name="chevron-right" size={20} />}
+      </Main>
+      {trailing ? (
+        <Row gap="xs" style={styles.trailing}>
+          {trailing}
+        </Row>
+      ) : null}
+    </Frame>
+  );
+}
+
+const useStyles = makeStyles(({ radius, space, touch }) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    minHeight: touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radius.card,
+  },
+  pills: { marginTop: space.xs },
+  trailing: { paddingRight: space.md, paddingLeft: space.xs },
+}));

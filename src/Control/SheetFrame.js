@@ -1,0 +1,66 @@
+import { ScrollView, View } from 'react-native';
+import { makeStyles, useWide } from '../Themes/theme';
+import BottomSheet from './BottomSheet';
+import Dialog from './Dialog';
+import IconButton from './IconButton';
+import { Row, Stack } from './Layout';
+import Text from './Text';
+
+export default function SheetFrame({
+  title,
+  subtitle,
+  onClose,
+  footer,
+  scroll = true,
+  width,
+  overlay,
+  children,
+}) {
+  const styles = useStyles();
+  const Frame = useWide() ? Dialog : BottomSheet;
+  return (
+    <Frame title={title} onClose={onClose} width={width}>
+      <Row style={styles.head}>
+        <Stack grow gap={2}>
+          <Text heading variant="title">
+            {title}
+          </Text>
+          {subtitle ? <Text variant="detail">{subtitle}</Text> : null}
+        </Stack>
+        <IconButton icon="close" label="Close" tone="muted" onPress={onClose} />
+      </Row>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.shrink}
+          contentContainerStyle={styles.body}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.shrink, styles.body, styles.tall]}>
+          {children}
+        </View>
+      )}
+      {footer ? (
+        <Row justify="flex-end" style={styles.foot}>
+          {footer}
+        </Row>
+      ) : null}
+      {overlay}
+    </Frame>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, hairline }) => ({
+  head: { padding: space.sm, paddingLeft: space.lg },
+  shrink: { flexGrow: 0, flexShrink: 1 },
+  body: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+  tall: { height: 520, paddingBottom: space.sm },
+  foot: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: hairline,
+    borderColor: colors.border,
+  },
+}));

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { TextInput } from 'react-native';
+import { makeStyles, useTheme } from '../Themes/theme';
+import Field, { FieldFrame, useFieldStyles } from './Field';
+import IconButton from './IconButton';
+import Text from './Text';
+
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
+const KEYPADS = {
+  number: { inputMode: 'numeric' },
+  decimal: { inputMode: 'decimal' },
+  phone: { inputMode: 'tel' },
+  email: { inputMode: 'email', ...VERBATIM },
+  url: { inputMode: 'url', ...VERBATIM },
+};
+
+export default function TextField({
+  label,
+  hideLabel,
+  error,
+  hint,
+  grow,
+  style,
+  value,
+  onChange,
+  onSubmit,
+  keypad,
+  password,
+  multiline,
+  suffix,
+  disabled,
+  ...input
+}) {
+  const { colors } = useTheme();
+  const shared = useFieldStyles();
+  const styles = useStyles();
+  const [revealed, setRevealed] = useState(false);
+  return (
+    <Field {...{ label, hideLabel, error, hint, grow, style }}>
+      <FieldFrame error={error} disabled={disabled}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          value={String(value ?? '')}
+          onChangeText={onChange}
+          onSubmitEditing={onSubmit}
+          readOnly={disabled}
+          multiline={multiline}
+          secureTextEntry={password && !revealed}
+          placeholderTextColor={colors.muted}
+          style={[shared.input, multiline && styles.multiline]}
+          {...(password ? VERBATIM : KEYPADS[keypad])}
+          {...input}
+        />
+        {suffix ? (
+          <Text tone="muted" style={shared.adornment}>
+            {suffix}
+          </Text>
+        ) : null}
+        {password && (
+          <IconButton
+            icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+            label={revealed ? 'Hide characters' : 'Show characters'}
+            tone="muted"
+            onPress={() => setRevealed(!revealed)}
+          />
+        )}
+      </FieldFrame>
+    </Field>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  multiline: {
+    minHeight: 88,
+    paddingTop: space.md,
+    paddingBottom: space.md,
+    textAlignVertical: 'top',
+  },
+}));

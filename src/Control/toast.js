@@ -1,0 +1,83 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { makeStyles, useTheme } from '../Themes/theme';
+import Button from './Button';
+import Icon from './Icon';
+import Text from './Text';
+import toneIcons from './toneIcons';
+
+const ABOVE_FOOTER = 88;
+
+export function toast(message, { tone = 'success', action } = {}) {
+  Toast.show({
+    type: 'stripe',
+    text1: message,
+    visibilityTime: action || tone === 'danger' ? 7000 : 3000,
+    props: { tone, action },
+  });
+}
+
+function Stripe({ message, tone, action }) {
+  const { tones } = useTheme();
+  const styles = useStyles();
+  const act = () => {
+    Toast.hide();
+    action.onPress();
+  };
+  return (
+    <View
+      role="alert"
+      dataSet={{ print: 'hide' }}
+      style={[
+        styles.toast,
+        !action && styles.passive,
+        { borderLeftColor: tones[tone].fill },
+      ]}
+    >
+      <Icon name={toneIcons[tone]} tone={tone} size={20} />
+      <Text grow style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button variant="text" title={action.label} onPress={act} />}
+    </View>
+  );
+}
+
+const config = {
+  stripe: ({ isVisible, text1, props }) =>
+    isVisible && <Stripe message={text1} {...props} />,
+};
+
+export function ToastHost() {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={config}
+      type="stripe"
+      position="bottom"
+      bottomOffset={bottom + ABOVE_FOOTER}
+      swipeable={false}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space, hairline }) => ({
+  toast: {
+    width: '92%',
+    maxWidth: 440,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.field,
+    borderWidth: hairline,
+    borderColor: colors.border,
+    borderLeftWidth: 5,
+    backgroundColor: colors.card,
+    boxShadow: `0 6px 20px ${colors.shadow}`,
+  },
+  passive: { pointerEvents: 'none' },
+  message: { paddingVertical: space.sm, fontWeight: '600' },
+}));

@@ -1,0 +1,5 @@
+export default function toggled(values, value) {
+  return values.includes(value)
+    ? values.filter(other => other !== value)
+    : [...values, value];
+}

@@ -1,0 +1,146 @@
+import { useDrawerStatus } from '@react-navigation/drawer';
+import groupBy from 'lodash/groupBy.js';
+import upperFirst from 'lodash/upperFirst.js';
+import { useContext } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch, useSelector } from 'react-redux';
+import Avatar from '../Content/Avatar';
+import Shell from '../Content/Shell';
+import Icon from '../Control/Icon';
+import { Row, Stack } from '../Control/Layout';
+import { confirm } from '../Control/questions';
+import Text from '../Control/Text';
+import { toast } from '../Control/toast';
+import Touch from '../Control/Touch';
+import { signOut } from '../Controller/SessionController.js';
+import { selectPendingCount } from '../Redux/selectors.js';
+import { makeStyles, useWide } from '../Themes/theme';
+
+function Entry({ icon, label, active, ...touch }) {
+  const styles = useStyles();
+  return (
+    <Touch
+      aria-current={active ? 'page' : undefined}
+      style={[styles.entry, active && styles.active]}
+      {...touch}
+    >
+      <Icon name={icon} size={20} tone={active ? 'brand' : 'muted'} />
+      <Text grow bold={active} tone={active ? 'brand' : 'text'}>
+        {label}
+      </Text>
+    </Touch>
+  );
+}
+
+export default function SideMenu({ openNames }) {
+  const user = useSelector(state => state.session.user);
+  const pending = useSelector(selectPendingCount);
+  const { menu, openEntry } = useContext(Shell);
+  const dispatch = useDispatch();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  const wide = useWide();
+  const shown = useDrawerStatus() === 'open' || wide;
+  const active = openNames
+    .filter(name => menu.some(entry => entry.name === name))
+    .pop();
+
+  const leave = async () => {
+    const question = {
+      title: 'Sign out with unsent work?',
+      message: `${pending} not yet sent to the server. It stays on this device and is sent when you next sign in here.`,
+      confirmLabel: 'Sign out',
+    };
+    if (pending && !(await confirm(question))) {
+      return;
+    }
+    try {
+      await dispatch(signOut());
+    } catch (error) {
+      toast(error.message, { tone: 'danger' });
+    }
+  };
+
+  return (
+    <View
+      role="navigation"
+      aria-label="Menu"
+      dataSet={{ print: 'menu', closed: !shown }}
+      style={[
+        styles.menu,
+        { paddingTop: insets.top, paddingBottom: insets.bottom },
+      ]}
+    >
+      <Row gap="md" style={styles.user}>
+        <Avatar name={user?.name} size={38} />
+        <Stack grow gap={0}>
+          <Text variant="strong" lines={1}>
+            {user?.name}
+          </Text>
+          <Text variant="caption">
+            {user?.role === 'rep'
+              ? 'Field representative'
+              : upperFirst(user?.role)}
+          </Text>
+        </Stack>
+      </Row>
+      <ScrollView contentContainerStyle={styles.entries}>
+        {Object.entries(groupBy(menu, 'group')).map(([group, entries]) => (
+          <View key={group}>
+            {group ? (
+              <Text variant="caption" style={styles.group}>
+                {group}
+              </Text>
+            ) : null}
+            {entries.map(({ name, icon, label }) => (
+              <Entry
+                key={name}
+                icon={icon}
+                label={label}
+                role="link"
+                active={name === active}
+                onPress={() => openEntry(name)}
+              />
+            ))}
+          </View>
+        ))}
+      </ScrollView>
+      <View style={styles.foot}>
+        <Entry icon="logout" label="Sign out" onPress={leave} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space, touch, hairline }) => ({
+  menu: { flex: 1 },
+  user: {
+    minHeight: 56,
+    paddingHorizontal: space.md,
+    borderBottomWidth: hairline,
+    borderColor: colors.border,
+  },
+  entries: { padding: space.sm },
+  group: {
+    paddingHorizontal: space.md,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+    letterSpacing: 0.6,
+    textTransform: 'uppercase',
+  },
+  entry: {
+    minHeight: touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    borderRadius: radius.field,
+  },
+  active: { backgroundColor: colors.disc },
+  foot: {
+    padding: space.sm,
+    borderTopWidth: hairline,
+    borderColor: colors.border,
+  },
+}));

@@ -1,0 +1,69 @@
+import sortBy from 'lodash/sortBy.js';
+import admin from '../Component/Admin/routes';
+import approvals from '../Component/Approvals/routes';
+import auth from '../Component/Auth/routes';
+import call from '../Component/Call/routes';
+import day from '../Component/Day/routes';
+import detailing from '../Component/Detailing/routes';
+import expenses from '../Component/Expenses/routes';
+import home from '../Component/Home/routes';
+import leave from '../Component/Leave/routes';
+import plan from '../Component/Plan/routes';
+import reports from '../Component/Reports/routes';
+import repReports from '../Component/RepReports/routes';
+import sales from '../Component/Sales/routes';
+import sync from '../Component/Sync/routes';
+import targets from '../Component/Targets/routes';
+import territory from '../Component/Territory/routes';
+import unlocks from '../Component/Unlocks/routes';
+import uploads from '../Component/Uploads/routes';
+
+const ROUTES = [
+  auth,
+  home,
+  sync,
+  day,
+  call,
+  territory,
+  uploads,
+  reports,
+  targets,
+  sales,
+  plan,
+  leave,
+  expenses,
+  approvals,
+  detailing,
+  repReports,
+  admin,
+  unlocks,
+].flat();
+
+const GROUPS = [
+  'Daily work',
+  'Team',
+  'Planning',
+  'Reports',
+  'Targets',
+  'Masters',
+  'Company',
+  'Account',
+];
+
+export const firstRouteOf = role => (role === 'guest' ? 'SignIn' : 'Home');
+
+export const routesOf = role =>
+  ROUTES.filter(route => route.roles.includes(role));
+
+export function menuOf(role) {
+  const entries = routesOf(role)
+    .filter(route => route.menu && route.name !== 'Home')
+    .map(({ name, title, menu }) => ({ name, label: title, ...menu }));
+  // An unlisted group goes just before the last one, Account.
+  const rank = ({ group }) =>
+    GROUPS.includes(group) ? GROUPS.indexOf(group) : GROUPS.length - 1.5;
+  return [
+    { name: 'Home', label: 'Home', group: '', icon: 'home-outline' },
+    ...sortBy(entries, rank, 'order'),
+  ];
+}

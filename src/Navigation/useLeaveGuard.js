@@ -1,0 +1,34 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useCallback, useEffect, useRef } from 'react';
+import { confirm } from '../Control/questions';
+import useUnloadWarning from '../Control/useUnloadWarning';
+
+// Returns `release`, to call just before leaving after a save, when `dirty` has not yet re-rendered.
+export default function useLeaveGuard(
+  dirty,
+  message = 'What you changed here has not been saved.',
+) {
+  const navigation = useNavigation();
+  const released = useRef(false);
+
+  useEffect(() => {
+    released.current = false;
+  }, [dirty]);
+  useUnloadWarning(dirty);
+  usePreventRemove(dirty, async ({ data }) => {
+    const question = {
+      title: 'Discard changes?',
+      message,
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      danger: true,
+    };
+    if (released.current || (await confirm(question))) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return useCallback(() => {
+    released.current = true;
+  }, []);
+}

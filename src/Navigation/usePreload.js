@@ -1,0 +1,26 @@
+import { useEffect } from 'react';
+import { loadScreen } from './LazyScreen';
+import { routesOf } from './routes';
+
+const PAUSE_MS = 40;
+const AFTER_FIRST_SCREEN_MS = 600;
+
+// One screen at a time with a pause between, so that a tap is never kept waiting.
+export default function usePreload(role) {
+  useEffect(() => {
+    const waiting = routesOf(role);
+    let timer;
+    const next = async () => {
+      // A screen that fails here is loaded again, and reports why, when it is opened.
+      await Promise.allSettled(waiting.splice(0, 1).map(loadScreen));
+      if (waiting.length > 0) {
+        timer = setTimeout(next, PAUSE_MS);
+      }
+    };
+    timer = setTimeout(next, AFTER_FIRST_SCREEN_MS);
+    return () => {
+      waiting.length = 0;
+      clearTimeout(timer);
+    };
+  }, [role]);
+}
