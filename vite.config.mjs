@@ -14,7 +14,6 @@ const extensions = [
   '.tsx',
   '.json',
 ];
-const moduleTypes = { '.js': 'jsx' };
 
 export default defineConfig(({ mode }) => ({
   root: here('web'),
@@ -27,7 +26,10 @@ export default defineConfig(({ mode }) => ({
     assetsInlineLimit: 0,
     reportCompressedSize: false,
     chunkSizeWarningLimit: 1000,
-    rolldownOptions: { moduleTypes },
+    rolldownOptions: {
+      moduleTypes: { '.js': 'jsx' },
+      checks: { moduleLevelDirective: false },
+    },
   },
   plugins: [
     iconSubset({

@@ -1,6 +1,7 @@
 @font-face {
   font-family: MaterialDesignIcons;
-  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf') format('woff2');
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf')
+    format('woff2');
   font-display: block;
 }
 

@@ -116,12 +116,11 @@ export default function Screen({
           dataSet={{ print: 'hide' }}
           style={[styles.footer, { paddingBottom: insets.bottom }]}
         >
-          <Row
-            justify="flex-end"
-            style={[column, styles.footerRow, { paddingHorizontal: gutter }]}
-          >
-            {footer}
-          </Row>
+          <View style={[column, { paddingHorizontal: gutter }]}>
+            <Row justify="flex-end" style={styles.footerRow}>
+              {footer}
+            </Row>
+          </View>
         </View>
       ) : null}
     </KeyboardAvoidingView>
@@ -140,5 +139,10 @@ const useStyles = makeStyles(({ colors, space, hairline }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  footerRow: { paddingVertical: space.md },
+  footerRow: {
+    width: '100%',
+    maxWidth: WIDTHS.form,
+    alignSelf: 'flex-end',
+    paddingVertical: space.md,
+  },
 }));

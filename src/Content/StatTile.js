@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import Card from '../Control/Card';
 import Sparkline from '../Control/Chart/Sparkline';
 import formatFigure from '../Control/formatFigure';
@@ -35,7 +36,7 @@ export default function StatTile({
   const shown = formatFigure(value);
   return (
     <Card fill onPress={onPress}>
-      <Stack gap="xs" justify="flex-start">
+      <Stack gap="xs" style={styles.words}>
         <Row align="flex-start">
           <Text variant="label" tone="muted" grow>
             {label}
@@ -66,3 +67,5 @@ export default function StatTile({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ words: { flexGrow: 1 } });

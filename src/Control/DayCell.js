@@ -30,8 +30,7 @@ export default function DayCell({
     .join(', ');
   return (
     <Cell
-      role={onPress ? 'button' : 'img'}
-      aria-label={name}
+      accessible
       disabled={disabled}
       onPress={() => onPress(date)}
       style={[
@@ -40,8 +39,14 @@ export default function DayCell({
         selected && styles.selected,
       ]}
     >
-      {weekday && <Text variant="caption">{day.format('ddd')}</Text>}
+      <Text style={styles.spoken}>{name}</Text>
+      {weekday && (
+        <Text aria-hidden variant="caption">
+          {day.format('ddd')}
+        </Text>
+      )}
       <Text
+        aria-hidden
         bold
         align="center"
         tone={today ? 'onBrand' : tone}
@@ -49,7 +54,13 @@ export default function DayCell({
       >
         {day.date()}
       </Text>
-      <Text variant="caption" tone={tone} lines={1} style={styles.label}>
+      <Text
+        aria-hidden
+        variant="caption"
+        tone={tone}
+        lines={1}
+        style={styles.label}
+      >
         {label}
       </Text>
       {dot ? (
@@ -70,6 +81,14 @@ const useStyles = makeStyles(({ colors, radius }) => ({
     borderRadius: radius.field,
     borderWidth: 2,
     borderColor: colors.clear,
+    backgroundColor: colors.hover,
+  },
+  spoken: {
+    position: 'absolute',
+    width: 1,
+    height: 1,
+    overflow: 'hidden',
+    opacity: 0,
   },
   selected: { borderColor: colors.accent },
   number: { minWidth: 24, lineHeight: 24 },

@@ -1,4 +1,10 @@
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { makeStyles } from '../Themes/theme';
 
 export default function Dialog({
@@ -17,9 +23,11 @@ export default function Dialog({
       onRequestClose={onClose}
       supportedOrientations={['portrait', 'landscape']}
     >
-      <View style={[styles.scrim, docked ? styles.bottom : styles.centre]}>
+      <KeyboardAvoidingView
+        behavior="height"
+        style={[styles.scrim, docked ? styles.bottom : styles.centre]}
+      >
         <View
-          role="none"
           style={[styles.panel, docked ? styles.docked : { maxWidth: width }]}
         >
           {children}
@@ -30,7 +38,7 @@ export default function Dialog({
           onPress={onClose}
           style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

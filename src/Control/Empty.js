@@ -4,7 +4,13 @@ import IconTile from './IconTile';
 import { Stack } from './Layout';
 import Text from './Text';
 
-export default function Empty({ icon = 'tray', tone, title, message, action }) {
+export default function Empty({
+  icon = 'inbox-outline',
+  tone,
+  title,
+  message,
+  action,
+}) {
   const styles = useStyles();
   return (
     <Stack align="center" justify="center" style={styles.empty}>

@@ -1,5 +1,5 @@
 import { Children, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { makeStyles, useTheme } from '../Themes/theme';
 
 export function useWidth() {
@@ -42,7 +42,9 @@ export function Row({ gap = 'sm', align = 'center', wrap, style, ...rest }) {
 export function Grid({ min = 240, columns, gap = 'md', style, children }) {
   const { space } = useTheme();
   const styles = useStyles();
-  const [width, onLayout] = useWidth();
+  const [measured, onLayout] = useWidth();
+  const windowWidth = useWindowDimensions().width;
+  const width = measured || windowWidth;
   const cells = Children.toArray(children);
   const gutter = space[gap] ?? gap;
   const fitting = Math.max(1, Math.floor((width + gutter) / (min + gutter)));

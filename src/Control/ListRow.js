@@ -17,7 +17,6 @@ export default function ListRow({
   value,
   trailing,
   plain,
-  label,
   onPress,
   children,
 }) {
@@ -27,7 +26,7 @@ export default function ListRow({
   const shown = pills.filter(Boolean);
   return (
     <Frame flush style={styles.row}>
-      <Main label={label} onPress={onPress} style={styles.main}>
+      <Main onPress={onPress} style={styles.main}>
         {icon ? <IconTile icon={icon} tone={tone} /> : null}
         <Stack grow gap={2}>
           <Text variant="strong" lines={2}>

@@ -12,7 +12,8 @@ export default function Touch({
   const styles = useStyles();
   // react-native-web presses only buttons on Space.
   const pressOnSpace = event => {
-    if (event.key === ' ' && role !== 'button' && !disabled) {
+    const own = event.target === event.currentTarget;
+    if (own && event.key === ' ' && role !== 'button' && !disabled) {
       event.preventDefault();
       onPress(event);
     }

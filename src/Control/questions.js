@@ -1,14 +1,31 @@
-import { useEffect, useState } from 'react';
+import uniqueId from 'lodash/uniqueId.js';
+import { useEffect, useId, useState, useSyncExternalStore } from 'react';
 import Button from './Button';
 import SheetFrame from './SheetFrame';
 import Text from './Text';
 import TextField from './TextField';
 
 // iOS presents a modal only from the topmost one, so each open sheet adds a host and the last one asks.
-const hosts = [];
+// The queue is kept here so that a question outlives the sheet that it was asked from.
+let state = { hosts: [], queue: [] };
+const listeners = new Set();
+
+function update(change) {
+  state = { ...state, ...change };
+  listeners.forEach(listener => listener());
+}
+
+function subscribe(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
 
 const ask = question =>
-  new Promise(resolve => hosts[hosts.length - 1]({ ...question, resolve }));
+  new Promise(resolve =>
+    update({
+      queue: [...state.queue, { ...question, id: uniqueId(), resolve }],
+    }),
+  );
 
 export const confirm = async question => (await ask(question)) !== null;
 
@@ -30,14 +47,17 @@ function Question({
 }) {
   const [text, setText] = useState(initial);
   const [tried, setTried] = useState(false);
+  const [warned, setWarned] = useState(false);
   const missing = required && !text.trim();
   const cancel = () => onAnswer(null);
+  const dismiss = () =>
+    text === initial || warned ? cancel() : setWarned(true);
   const accept = () => (missing ? setTried(true) : onAnswer(text.trim()));
   return (
     <SheetFrame
       title={title}
       width={440}
-      onClose={cancel}
+      onClose={dismiss}
       footer={
         <>
           <Button
@@ -63,6 +83,7 @@ function Question({
           {...{ label, placeholder, maxLength }}
           value={text}
           onChange={setText}
+          hint={warned && 'Close again to discard what you typed.'}
           error={tried && missing && `${label} is required`}
         />
       ) : null}
@@ -71,24 +92,18 @@ function Question({
 }
 
 export function QuestionHost() {
-  const [queue, setQueue] = useState([]);
+  const host = useId();
+  const { hosts, queue } = useSyncExternalStore(subscribe, () => state);
   useEffect(() => {
-    let asked = 0;
-    const host = question => {
-      const id = asked++;
-      setQueue(waiting => [...waiting, { ...question, id }]);
-    };
-    hosts.push(host);
-    return () => {
-      hosts.splice(hosts.indexOf(host), 1);
-    };
-  }, []);
-  if (queue.length === 0) {
+    update({ hosts: [...state.hosts, host] });
+    return () => update({ hosts: state.hosts.filter(other => other !== host) });
+  }, [host]);
+  if (queue.length === 0 || hosts[hosts.length - 1] !== host) {
     return null;
   }
   const [{ id, resolve, ...question }] = queue;
   const answer = value => {
-    setQueue(waiting => waiting.filter(other => other.id !== id));
+    update({ queue: state.queue.filter(other => other.id !== id) });
     resolve(value);
   };
   return <Question key={id} {...question} onAnswer={answer} />;

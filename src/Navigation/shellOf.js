@@ -1,4 +1,6 @@
 import { CommonActions, DrawerActions } from '@react-navigation/native';
+import uniq from 'lodash/uniq.js';
+import uniqueId from 'lodash/uniqueId.js';
 import { firstRouteOf, menuOf } from './routes';
 
 export default function shellOf(role, navigator) {
@@ -7,14 +9,19 @@ export default function shellOf(role, navigator) {
 
   // A menu entry replaces whatever was open, so the stack never grows from using the menu.
   const openEntry = name => {
-    const { key, routes } = stack();
-    const kept = target =>
-      routes.find(route => route.name === target) ?? { name: target };
-    const next = name === first ? [kept(first)] : [kept(first), kept(name)];
+    const state = stack();
+    const routes = uniq([first, name]).map(
+      target =>
+        state.routes.find(route => route.name === target) ?? {
+          name: target,
+          key: uniqueId(`${target}-`),
+        },
+    );
     navigator.dispatch(DrawerActions.closeDrawer());
+    // Keeping the stack's own key lets the browser's history see a step forward.
     navigator.dispatch({
-      ...CommonActions.reset({ index: next.length - 1, routes: next }),
-      target: key,
+      ...CommonActions.reset({ ...state, index: routes.length - 1, routes }),
+      target: state.key,
     });
   };
 
