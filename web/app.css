@@ -114,6 +114,22 @@ body [role='button']:focus-visible {
 
   [data-print='page'] {
     print-color-adjust: exact;
+    max-width: none !important;
+    padding: 0 !important;
+  }
+
+  [data-print='page'] > * {
+    margin-bottom: 12px !important;
+  }
+
+  [role='cell'],
+  [role='columnheader'] {
+    flex-shrink: 1 !important;
+  }
+
+  [role='table'],
+  :has(> [role='table']) {
+    width: 100%;
   }
 
   [role='row'],

@@ -1,21 +1,26 @@
 import { area, curveMonotoneX, line } from 'd3-shape';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../Themes/theme';
-import { useWidth } from '../Layout';
+
+const WIDTH = 200;
 
 export default function Sparkline({ values, tone = 'brand', height = 32 }) {
   const { fill, tint } = useTheme().tones[tone];
-  const [width, onLayout] = useWidth();
   const known = values.filter(value => value != null);
   const low = Math.min(0, ...known);
   const span = Math.max(...known) - low || 1;
-  const x = (_, index) => (index / (known.length - 1)) * width;
+  const x = (_, index) => (index / (known.length - 1)) * WIDTH;
   const y = value => height - 2 - ((value - low) / span) * (height - 4);
   return (
-    <View aria-hidden onLayout={onLayout} style={{ height }}>
-      {width > 0 && known.length > 1 && (
-        <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+    <View aria-hidden style={{ height }}>
+      {known.length > 1 && (
+        <Svg
+          width="100%"
+          height={height}
+          viewBox={`0 0 ${WIDTH} ${height}`}
+          preserveAspectRatio="none"
+        >
           <Path
             d={area(x, height, y).curve(curveMonotoneX)(known)}
             fill={tint}
@@ -25,6 +30,7 @@ export default function Sparkline({ values, tone = 'brand', height = 32 }) {
             stroke={fill}
             strokeWidth={2}
             fill="none"
+            vectorEffect="non-scaling-stroke"
           />
         </Svg>
       )}

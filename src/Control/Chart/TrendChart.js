@@ -117,7 +117,12 @@ export default function TrendChart({
       >
         {width > 0 && (
           <View style={styles.plot}>
-            <Svg width={width} height={height}>
+            <Svg
+              width="100%"
+              height={height}
+              viewBox={`0 0 ${width} ${height}`}
+              preserveAspectRatio="none"
+            >
               {data[pointed] && (
                 <Rect
                   x={x(pointed) - x.step() / 8}
@@ -157,7 +162,10 @@ export default function TrendChart({
                     variant="caption"
                     align="center"
                     lines={1}
-                    style={[styles.xLabel, { left }]}
+                    style={[
+                      styles.xLabel,
+                      { left: `${((left + LABEL_WIDTH / 2) / width) * 100}%` },
+                    ]}
                   >
                     {item.label}
                   </Text>
@@ -178,7 +186,13 @@ export default function TrendChart({
 }
 
 const useStyles = makeStyles(() => ({
-  plot: { position: 'absolute', pointerEvents: 'none' },
+  // Drawn in proportions, so that a printed page can narrow it without a new layout.
+  plot: { position: 'absolute', width: '100%', pointerEvents: 'none' },
   yLabel: { position: 'absolute', left: 0, width: AXIS.left - 6 },
-  xLabel: { position: 'absolute', bottom: 0, width: LABEL_WIDTH },
+  xLabel: {
+    position: 'absolute',
+    bottom: 0,
+    width: LABEL_WIDTH,
+    marginLeft: -LABEL_WIDTH / 2,
+  },
 }));
