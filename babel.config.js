@@ -6,4 +6,8 @@ module.exports = {
     // Must stay last.
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Metro handles `import()` itself; Jest needs it turned into `require`.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

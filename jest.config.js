@@ -17,7 +17,6 @@ const TO_COMPILE = [
   '@?react-native',
   '@react-navigation',
   '@reduxjs',
-  '@rneui',
   '@shopify',
   'd3-',
   'immer',
