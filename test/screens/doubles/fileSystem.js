@@ -38,7 +38,8 @@ async function receive(reply, { toFile, progress }) {
     bytesWritten += chunk.length;
     progress?.({ contentLength, bytesWritten });
   });
-  await pipeline(reply, fs.createWriteStream(toFile));
+  const fd = fs.openSync(toFile, 'w');
+  await pipeline(reply, fs.createWriteStream(toFile, { fd }));
   return { statusCode, headers, bytesWritten };
 }
 
