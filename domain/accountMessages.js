@@ -1,0 +1,2 @@
+// Apart from accounts.js, so that starting the app does not load the validation library.
+export const WRONG_CREDENTIALS = 'Incorrect e-mail or password';

@@ -1,0 +1,15 @@
+// Records of which a rep has only one get ids that every phone and the server work out alike.
+import { v5 } from 'uuid';
+
+export const dayId = (repId, date) => v5(date, repId);
+export const statementId = (repId, month) => v5(`statement:${month}`, repId);
+export const templateId = (repId, weekday) => v5(`template:${weekday}`, repId);
+
+export const saleId = (
+  repId,
+  { kind, month, productId, fromOutletId, toOutletId },
+) =>
+  v5(
+    ['sale', kind, month, productId, fromOutletId, toOutletId].join(':'),
+    repId,
+  );

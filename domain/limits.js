@@ -1,0 +1,21 @@
+const MB = 1024 * 1024;
+
+export const LIMITS = {
+  uploadBytes: 20 * MB,
+  uploadRows: 100_000,
+  pushBytes: 5 * MB,
+  pushRecords: 2_000,
+  linesPerCall: 200,
+  nameLength: 200,
+  noteLength: 2_000,
+  callQty: 100_000,
+  // Of a target, a sale or a dispatch.
+  bulkQty: 100_000_000,
+  bulkValue: 10_000_000_000_000,
+  // Of a price, a rate or an expense line.
+  amount: 10_000_000,
+  km: 1_000,
+  leaveDays: 366,
+  assetBytes: 200 * MB,
+  reportYears: 3,
+};

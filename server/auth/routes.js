@@ -1,0 +1,81 @@
+import * as z from 'zod';
+import {
+  credentials,
+  firstAdmin,
+  passwordChange,
+  ROLES,
+} from '../../domain/accounts.js';
+import * as field from '../../domain/fields.js';
+import { invalid } from '../errors.js';
+import { hashPassword, storePassword } from './passwords.js';
+import { refresh, signIn, signOut, withPassword } from './sessions.js';
+import { completeSetup, needsSetup } from './setup.js';
+
+const withRefreshToken = z.object({
+  refreshToken: field.name('Refresh token'),
+});
+
+export default [
+  {
+    method: 'POST',
+    url: '/auth/login',
+    summary: 'Sign in',
+    roles: 'public',
+    body: credentials.extend({ deviceId: field.name('Device id').optional() }),
+    handler: ({ database, body }) => signIn(database, body),
+  },
+  {
+    method: 'POST',
+    url: '/auth/refresh',
+    summary: 'Get a new token',
+    roles: 'public',
+    body: withRefreshToken,
+    handler: ({ database, body }) =>
+      database.asSystem(tx => refresh(tx, body.refreshToken)),
+  },
+  {
+    method: 'POST',
+    url: '/auth/logout',
+    summary: 'End a session',
+    roles: 'public',
+    body: withRefreshToken,
+    async handler({ database, body }) {
+      await database.asSystem(tx => signOut(tx, body.refreshToken));
+      return {};
+    },
+  },
+  {
+    method: 'POST',
+    url: '/auth/password',
+    summary: 'Change your own password, which ends your other sessions',
+    roles: ROLES,
+    manual: true,
+    body: passwordChange,
+    async handler({ database, user, body }) {
+      const passwordHash = await hashPassword(body.password);
+      const current = { email: user.email, password: body.currentPassword };
+      const changed = await withPassword(database, current, tx => {
+        storePassword(tx, user.id, passwordHash, user.sessionId);
+        return true;
+      });
+      if (!changed) throw invalid('The current password is not right');
+    },
+  },
+  {
+    method: 'GET',
+    url: '/auth/setup',
+    summary: 'Whether the first admin is still to be made',
+    roles: 'public',
+    handler: async ({ database }) => ({
+      needed: await database.asSystem(needsSetup),
+    }),
+  },
+  {
+    method: 'POST',
+    url: '/auth/setup',
+    summary: 'Make the first admin with the one-time link',
+    roles: 'public',
+    body: firstAdmin.extend({ token: field.name('Set-up token') }),
+    handler: ({ database, body }) => completeSetup(database, body),
+  },
+];

@@ -1,0 +1,35 @@
+import { audit } from '../audit.js';
+import { jsonList } from '../db/table.js';
+import { holidays, products, settings } from '../db/tables.js';
+
+export const readSettings = tx =>
+  tx.row(`select ${settings.shown} from settings`);
+
+export async function changeSettings(tx, change) {
+  tx.send('select from settings for update');
+  const next = { ...(await readSettings(tx)), ...change };
+  settings.save(tx, [next]);
+  audit(tx, 'settings.change', change);
+  return next;
+}
+
+export function saveHoliday(tx, holiday) {
+  holidays.save(tx, [{ ...holiday, deleted: false }]);
+  audit(tx, 'holiday.save', holiday);
+}
+
+export function removeHoliday(tx, date) {
+  tx.send('update holidays set deleted = true where date = $1', [date]);
+  audit(tx, 'holiday.remove', { date });
+}
+
+// What the screens of managers and admins need to name things and to fill their filters.
+export const readDirectory = tx =>
+  tx.row(`select app_today() as today,
+    (select to_json(s) from (select ${settings.shown} from settings) s) as settings,
+    ${jsonList(`select ${holidays.shown} from holidays where not deleted order by date`)} as holidays,
+    ${jsonList(`select id, name, email, role, active, manager_id as "managerId", territory_ids as "territoryIds"
+      from users order by name`)} as users,
+    ${jsonList(`select id, name, headquarters from territories
+      where app_setting('app.role') = 'admin' or id = any (my_territories()) order by name`)} as territories,
+    ${jsonList(`select ${products.shown} from products order by name`)} as products`);

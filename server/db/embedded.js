@@ -1,0 +1,71 @@
+import { once } from 'node:events';
+import fs from 'node:fs';
+import path from 'node:path';
+import { Duplex } from 'node:stream';
+import { Worker } from 'node:worker_threads';
+import { tryLock } from 'fs-native-extensions';
+import { Problem } from '../errors.js';
+
+// Two processes on one folder would overwrite each other's commits.
+function lockFolder(dataDir) {
+  fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const descriptor = fs.openSync(path.join(dataDir, 'lock'), 'a+');
+  if (tryLock(descriptor)) return descriptor;
+  fs.closeSync(descriptor);
+  throw new Problem(
+    `Another process is using the data folder ${dataDir}. Stop it, or set DATA_DIR to another folder.`,
+    'folderInUse',
+  );
+}
+
+// The socket that `pg` talks through, so that both engines share one driver.
+class WorkerSocket extends Duplex {
+  constructor(worker) {
+    super();
+    this.worker = worker;
+    worker.on('message', reply =>
+      this.push(Buffer.from(reply.buffer, reply.byteOffset, reply.length)),
+    );
+  }
+  setNoDelay() {}
+  ref() {}
+  unref() {}
+  connect() {
+    process.nextTick(() => this.emit('connect'));
+  }
+  _read() {}
+  _writev(writes, done) {
+    const message = new Uint8Array(Buffer.concat(writes.map(w => w.chunk)));
+    this.worker.postMessage(message, [message.buffer]);
+    done();
+  }
+  _final(done) {
+    done();
+    this.destroy();
+  }
+}
+
+// Without a folder the database lives in memory, optionally starting from a dumped `image`.
+export async function startEmbedded({ dataDir, image }) {
+  const lock = dataDir && lockFolder(dataDir);
+  const worker = new Worker(new URL('./embeddedWorker.js', import.meta.url), {
+    workerData: { folder: dataDir && path.resolve(dataDir, 'database'), image },
+    execArgv: [],
+  });
+  await once(worker, 'message');
+  return {
+    poolOptions: {
+      user: 'postgres',
+      database: 'postgres',
+      ssl: false,
+      max: 1,
+      idleTimeoutMillis: 0,
+      stream: () => new WorkerSocket(worker),
+    },
+    async stop() {
+      worker.postMessage('close');
+      await once(worker, 'exit');
+      if (lock) fs.closeSync(lock);
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import snakeCase from 'lodash/snakeCase.js';
+import { prepared } from './transaction.js';
+
+const COLUMNS = { from: 'from_date', to: 'to_date' };
+const column = field => COLUMNS[field] ?? snakeCase(field);
+
+// Describes a table by its JSON fields and their SQL types, and derives its statements.
+// `derived` fields are SQL expressions that are read and never written.
+export function describeTable(name, fields, { key = 'id', derived = {} } = {}) {
+  const names = Object.keys(fields);
+  const read = field =>
+    fields[field] === 'timestamptz' ? `iso(${column(field)})` : column(field);
+  const select = shown =>
+    [
+      ...shown.map(field => `${read(field)} as "${field}"`),
+      ...Object.entries(derived).map(([field, sql]) => `${sql} as "${field}"`),
+    ].join(', ');
+
+  const upsert = prepared(`
+    insert into ${name} (${names.map(column)})
+    select * from json_to_recordset($1) as given (${names.map(field => `"${field}" ${fields[field]}`)})
+    on conflict (${key}) do update
+    set (${names.map(column)}) = row(${names.map(field => `excluded.${column(field)}`)})`);
+
+  return {
+    name,
+    // What clients get, and what the server itself works with.
+    shown: select(names.filter(field => field !== 'digests')),
+    stored: select(names),
+    save(tx, rows) {
+      if (rows.length) tx.send(upsert, [JSON.stringify(rows)]);
+    },
+  };
+}
+
+// A query's rows as one JSON value, so that a single statement can load several lists.
+export const jsonList = query =>
+  `(select coalesce(json_agg(r), '[]') from (${query}) r)`;

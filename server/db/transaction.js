@@ -1,0 +1,69 @@
+import camelCase from 'lodash/camelCase.js';
+import memoize from 'lodash/memoize.js';
+
+const fieldName = memoize(column =>
+  column.includes('_') ? camelCase(column) : column,
+);
+
+function camelRows({ fields, rows }) {
+  const names = fields.map(field => fieldName(field.name));
+  return rows.map(values => {
+    const row = {};
+    names.forEach((name, index) => (row[name] = values[index]));
+    return row;
+  });
+}
+
+let preparedCount = 0;
+
+// A statement that each connection plans once. For hot paths whose best plan does not depend on the values.
+export const prepared = text => ({ name: `s${++preparedCount}`, text });
+
+// Statements are pipelined: those sent without waiting in between share one round trip.
+export class Transaction {
+  #client;
+  #unawaited = [];
+
+  constructor(client) {
+    this.#client = client;
+  }
+
+  async rows(statement, values) {
+    const query =
+      typeof statement === 'string' ? { text: statement } : statement;
+    return camelRows(
+      await this.#client.query({ ...query, values, rowMode: 'array' }),
+    );
+  }
+
+  async row(statement, values) {
+    return (await this.rows(statement, values))[0];
+  }
+
+  // Sends a statement without waiting for it. If it fails, so does the transaction.
+  send(statement, values) {
+    const result = this.rows(statement, values);
+    this.#unawaited.push(
+      result.then(
+        () => null,
+        error => error,
+      ),
+    );
+  }
+
+  // The first failure among the statements sent; later ones only say that the transaction is aborted.
+  async failure() {
+    return (await Promise.all(this.#unawaited)).find(Boolean);
+  }
+
+  // Runs `work` outside the user's policies. The caller answers for what it reads and writes.
+  async asSystem(work) {
+    const { role } = await this.row('select current_user as role');
+    this.send('set local role crm_system');
+    try {
+      return await work();
+    } finally {
+      this.send(`select set_config('role', $1, true)`, [role]);
+    }
+  }
+}

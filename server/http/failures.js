@@ -1,0 +1,45 @@
+import { conflict, invalid, Refusal, tooLarge } from '../errors.js';
+
+const DUPLICATES = {
+  users_email_key: 'Another user already has this e-mail',
+  territories_name: 'Another territory already has this name',
+  route_areas_name: 'Two areas of a territory cannot share a name',
+  products_code: 'Another product already has this code',
+  products_name: 'Another product already has this name and pack size',
+};
+
+function asRefusal(error, request) {
+  if (error instanceof Refusal) return error;
+  if (error.statusCode === 413) {
+    const megabytes = request.routeOptions.bodyLimit / 1024 / 1024;
+    return tooLarge(`This is larger than the limit of ${megabytes} MB`);
+  }
+  if (error.statusCode >= 400 && error.statusCode < 500)
+    return invalid(error.message);
+  if (error.code === '23505')
+    return conflict(DUPLICATES[error.constraint] ?? 'This already exists');
+  if (error.code === '23503')
+    return invalid('This names something that does not exist');
+  return null;
+}
+
+// Anything that is not the caller's fault is a 5xx, so that phones keep their work and their session.
+export function replyToFailure(error, request, reply) {
+  const refusal = asRefusal(error, request);
+  reply.type('application/json');
+  if (refusal) {
+    const { status, code, message, details } = refusal;
+    return reply.code(status).send({ ...details, code, message });
+  }
+  // A database error's detail can quote a whole row.
+  request.log.error(
+    { route: request.routeOptions.url, code: error.code },
+    error.stack,
+  );
+  return reply
+    .code(500)
+    .send({
+      code: 'serverTrouble',
+      message: 'The server could not do this just now. Try again.',
+    });
+}

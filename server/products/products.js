@@ -1,0 +1,19 @@
+import { randomUUID } from 'node:crypto';
+import { audit } from '../audit.js';
+import { products } from '../db/tables.js';
+import { notFound } from '../errors.js';
+
+export const listProducts = tx =>
+  tx.rows(`select ${products.shown} from products order by name, pack_size`);
+
+const findProduct = (tx, id) =>
+  tx.row(`select ${products.shown} from products where id = $1`, [id]);
+
+export async function saveProduct(tx, id, given) {
+  if (id && !(await findProduct(tx, id)))
+    throw notFound('There is no such product');
+  const product = { ...given, id: id ?? randomUUID() };
+  products.save(tx, [product]);
+  audit(tx, 'product.save', product);
+  return findProduct(tx, product.id);
+}

@@ -1,0 +1,31 @@
+import * as z from 'zod';
+import * as field from '../../domain/fields.js';
+import { product } from '../../domain/masters.js';
+import { listProducts, saveProduct } from './products.js';
+
+export default [
+  {
+    method: 'GET',
+    url: '/admin/products',
+    summary: 'List the products',
+    roles: ['admin'],
+    handler: ({ tx }) => listProducts(tx),
+  },
+  {
+    method: 'POST',
+    url: '/admin/products',
+    summary: 'Create a product',
+    roles: ['admin'],
+    body: product,
+    handler: ({ tx, body }) => saveProduct(tx, null, body),
+  },
+  {
+    method: 'PUT',
+    url: '/admin/products/:id',
+    summary: 'Change a product; a new price applies from now on',
+    roles: ['admin'],
+    params: z.object({ id: field.id() }),
+    body: product,
+    handler: ({ tx, params, body }) => saveProduct(tx, params.id, body),
+  },
+];

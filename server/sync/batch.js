@@ -1,0 +1,183 @@
+// One push: reads its records, keeps a result for each, and judges revisions alike for every kind.
+import crypto from 'node:crypto';
+import { dateIn } from '../../domain/dates.js';
+import { describeFault } from '../../domain/fields.js';
+import { deletion } from '../../domain/records.js';
+import { conflict, invalid, Refusal } from '../errors.js';
+
+const DIGESTS_KEPT = 20;
+
+export const digestOf = content =>
+  crypto.hash('sha1', JSON.stringify(content), 'base64url').slice(0, 12);
+export const withDigest = (digests, digest) =>
+  [...digests, digest].slice(-DIGESTS_KEPT);
+
+export function forPhone(row) {
+  const record = { ...row };
+  delete record.digests;
+  return record;
+}
+
+// The server's copy wins, and goes back with the refusal.
+export const outdated = (row, message = 'This was changed on another device') =>
+  conflict(message, { record: forPhone(row) });
+
+const isDeletion = (schema, raw) =>
+  raw?.deleted === true && 'deleted' in schema.shape;
+
+export class Batch {
+  results = [];
+  // The months in which a day, a call or an expense was refused; their statements wait.
+  faultyMonths = new Set();
+
+  constructor({ tx, user, body, checkOwners }) {
+    Object.assign(this, { tx, user, body, checkOwners });
+  }
+
+  // When a record was made: never later than its arrival.
+  recordedAt = claimed =>
+    claimed && claimed < this.user.now ? claimed : this.user.now;
+  dateOf = instant => dateIn(instant, this.user.timeZone);
+
+  // An entry per record of a list. Those that are malformed have no `record` and are already refused.
+  read(entity, schema) {
+    return (this.body[entity] ?? []).map(raw => {
+      const result = {
+        entity,
+        id: typeof raw?.id === 'string' ? raw.id : null,
+        status: 'ok',
+      };
+      this.results.push(result);
+      const parsed = schema.safeParse(raw);
+      const removal = isDeletion(schema, raw) ? deletion.safeParse(raw) : null;
+      const { data, error } = removal ?? parsed;
+      if (error)
+        Object.assign(result, {
+          status: 'error',
+          message: describeFault(error),
+        });
+      return { raw, result, record: data, whole: parsed.data };
+    });
+  }
+
+  // Runs a rule on each well-formed record. A refusal turns down that record alone.
+  each(entries, rule) {
+    for (const entry of entries.filter(({ record }) => record)) {
+      try {
+        rule(entry);
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        const status = error.details?.record ? 'conflict' : 'error';
+        Object.assign(
+          entry.result,
+          { status, message: error.message },
+          error.details,
+        );
+      }
+    }
+  }
+
+  // Ids that another rep's rows have. Looked for only after a first attempt ran into one.
+  async #takenIds(table, entries, stored) {
+    if (!this.checkOwners) return new Set();
+    const ids = idsOf(entries).filter(id => !stored.has(id));
+    const rows = await this.tx.asSystem(() =>
+      this.tx.rows(`select id from ${table.name} where id = any ($1)`, [ids]),
+    );
+    return new Set(rows.map(row => row.id));
+  }
+
+  // Applies records that carry a revision, updates `stored`, and returns the rows to write.
+  // `build(record, before)` gives the new row, and `remove(before, record)` may refuse a deletion.
+  async revise(entries, { table, stored, build, remove }) {
+    const taken = await this.#takenIds(table, entries, stored);
+    const changed = new Map();
+
+    // A deletion that overtook its record is stored too, so that the record cannot arrive later.
+    const tombstone = ({ whole }) => {
+      try {
+        return whole && build(whole);
+      } catch (error) {
+        if (error instanceof Refusal) return null;
+        throw error;
+      }
+    };
+
+    this.each(entries, entry => {
+      const { record, result } = entry;
+      const { id, rev } = record;
+      const before = stored.get(id);
+      const digest = digestOf({ ...record, recordedAt: undefined });
+      if (taken.has(id)) throw invalid('Another record already has this id');
+      if (
+        before?.digests.includes(digest) ||
+        (record.deleted && before?.deleted && rev <= before.rev)
+      ) {
+        result.record = forPhone(before);
+        return;
+      }
+      if (before && rev <= before.rev) throw outdated(before);
+
+      if (record.deleted && before) remove(before, record);
+      const content = record.deleted
+        ? (before ?? tombstone(entry))
+        : build(record, before);
+      if (!content) {
+        result.record = { id, deleted: true };
+        return;
+      }
+      const digests = withDigest(before?.digests ?? [], digest);
+      const row = {
+        ...content,
+        id,
+        repId: this.user.id,
+        rev,
+        digests,
+        deleted: record.deleted,
+      };
+      stored.set(id, row);
+      changed.set(id, row);
+    });
+    return [...changed.values()];
+  }
+}
+
+export const idsOf = entries =>
+  entries.filter(({ record }) => record).map(({ record }) => record.id);
+export const wholeRecords = entries =>
+  entries.map(({ whole }) => whole).filter(Boolean);
+export const byId = rows => new Map(rows.map(row => [row.id, row]));
+
+// A kind of record that is one row of one table. `load(records, batch)` resolves to the facts that
+// `build` and `remove` get, beside `batch`, `user` and `stored` (the rows named, and any that `load` adds).
+export const simpleKind = ({
+  entity,
+  schema,
+  table,
+  load,
+  build,
+  remove,
+  after,
+}) => ({
+  schemas: { [entity]: schema },
+  async apply(batch) {
+    const { tx, user } = batch;
+    const entries = batch.read(entity, schema);
+    const [rows, { related = [], ...loaded } = {}] = await Promise.all([
+      tx.rows(`select ${table.stored} from ${table.name} where id = any ($1)`, [
+        idsOf(entries),
+      ]),
+      load?.(wholeRecords(entries), batch),
+    ]);
+    const stored = byId([...related, ...rows]);
+    const facts = { ...loaded, batch, user, stored, entries };
+    const changed = await batch.revise(entries, {
+      table,
+      stored,
+      build: (record, before) => build(record, before, facts),
+      remove: (before, record) => remove(before, record, facts),
+    });
+    table.save(tx, changed);
+    after?.(changed, facts);
+  },
+});

@@ -1,0 +1,104 @@
+import { heldFrom } from '../../domain/days.js';
+import { prepared } from '../db/transaction.js';
+import { badCursor, NOTHING_SEEN, readCursor, writeCursor } from './cursor.js';
+import { PULLED_LISTS } from './pulledLists.js';
+
+const PAGE_ROWS = 2_000;
+
+// One statement, so that every list and the snapshot handed out belong to the same moment.
+// The database writes the JSON, which passes through the server unread.
+const statementFor = kind =>
+  prepared(
+    [
+      `select null as name, 0 as count, null as last, pg_current_snapshot()::text as json
+       where ($1::pg_snapshot, $2::timestamptz) is not null`,
+      ...Object.entries(PULLED_LISTS).map(
+        ([name, queries]) => `
+          select '${name}', count(*), max(id::text collate "C"), json_agg(page)::text from (
+            select * from (${queries[kind]}) r
+            where ($4::jsonb is null or $4 ? '${name}') and id::text collate "C" > coalesce($4 ->> '${name}', '')
+            order by id::text collate "C" limit ${PAGE_ROWS}
+          ) page having count(*) > 0`,
+      ),
+    ].join(' union all '),
+  );
+const FULL = statementFor('full');
+const CHANGES = statementFor('changes');
+
+// At most one write a minute, unless the date of the last clean pull moves on.
+const NOTE_DEVICE = prepared(`
+  update devices set last_sync_at = app_now(), clean_pull_at = case when $2 then app_now() else clean_pull_at end
+  where rep_id = my_id() and id = $1 and (
+    last_sync_at is null or last_sync_at < app_now() - interval '1 minute'
+    or ($2 and (clean_pull_at at time zone $3)::date is distinct from app_today()))`);
+
+function resetReasonFor(cursor, current) {
+  if (!cursor) return 'first';
+  if (cursor.epoch !== current.epoch) return 'restore';
+  return cursor.scope === current.scope ? null : 'scope';
+}
+
+const newestIn = snapshot => BigInt(snapshot.split(':')[1]);
+
+async function readPage(tx, user, { seen, since, paging }, full) {
+  const after = paging && JSON.stringify(paging.after);
+  const rows = await tx
+    .rows(full ? FULL : CHANGES, [
+      seen,
+      since ?? '-infinity',
+      heldFrom(user.today),
+      after,
+    ])
+    .catch(error =>
+      Promise.reject(error.code === '22P02' ? badCursor() : error),
+    );
+  return {
+    snapshot: rows.find(row => !row.name).json,
+    lists: rows.filter(row => row.name),
+  };
+}
+
+// Resolves to the reply as JSON text.
+export async function pull(tx, user, { since, unsent }) {
+  const current = {
+    epoch: user.epoch,
+    scope: `${user.id} ${user.scopeVersion} ${heldFrom(user.today)}`,
+  };
+  const afresh = { ...current, seen: NOTHING_SEEN };
+  let from = since && readCursor(since, current);
+  let resetReason = resetReasonFor(from, current);
+  if (resetReason) from = afresh;
+
+  const isFull = () => Boolean(resetReason || from.paging?.full);
+  let page = await readPage(tx, user, from, isFull());
+  // A cursor from the future means that the database's files were put back from a copy.
+  if (newestIn(from.seen) > newestIn(page.snapshot)) {
+    [from, resetReason] = [afresh, 'restore'];
+    page = await readPage(tx, user, from, true);
+  }
+
+  const unfinished = page.lists.filter(({ count }) => count === PAGE_ROWS);
+  const more = unfinished.length > 0;
+  const next = from.paging?.next ?? page.snapshot;
+  const after = Object.fromEntries(
+    unfinished.map(({ name, last }) => [name, last]),
+  );
+  tx.send(NOTE_DEVICE, [user.deviceId, !unsent && !isFull(), user.timeZone]);
+
+  const { id, email, name, role, managerId, territoryIds, active, joinedOn } =
+    user;
+  const head = JSON.stringify({
+    cursor: writeCursor(
+      more
+        ? { ...from, paging: { full: isFull(), next, after } }
+        : { ...current, seen: next },
+    ),
+    more,
+    reset: Boolean(resetReason),
+    resetReason: resetReason ?? undefined,
+    serverTime: user.now,
+    today: user.today,
+    user: { id, email, name, role, managerId, territoryIds, active, joinedOn },
+  });
+  return `${head.slice(0, -1)},"changes":{${page.lists.map(list => `"${list.name}":${list.json}`)}}}`;
+}

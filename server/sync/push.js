@@ -1,0 +1,62 @@
+import { LIMITS } from '../../domain/limits.js';
+import { prepared } from '../db/transaction.js';
+import { invalid, restored, tooLarge } from '../errors.js';
+import { Batch } from './batch.js';
+import { readCursor } from './cursor.js';
+import days from './records/days.js';
+import dayTemplates from './records/dayTemplates.js';
+import expenses from './records/expenses.js';
+import leaves from './records/leaves.js';
+import outlets from './records/outlets.js';
+import sales from './records/sales.js';
+import statements from './records/statements.js';
+import tourPlans from './records/tourPlans.js';
+import unlockRequests from './records/unlockRequests.js';
+
+// In the order of applying: each kind may depend on those before it.
+const KINDS = [
+  outlets,
+  dayTemplates,
+  tourPlans,
+  leaves,
+  days,
+  unlockRequests,
+  expenses,
+  sales,
+  statements,
+];
+
+export const RECORD_SCHEMAS = Object.assign(
+  {},
+  ...KINDS.map(kind => kind.schemas),
+);
+
+const LOCK = prepared('select lock_rep(my_id())');
+
+function checkSize(body) {
+  if (!body || Object.getPrototypeOf(body) !== Object.prototype)
+    throw invalid('A push must be a JSON object of lists');
+  let count = 0;
+  for (const entity of Object.keys(RECORD_SCHEMAS)) {
+    const list = body[entity] ?? [];
+    if (!Array.isArray(list)) throw invalid(`${entity} must be a list`);
+    count += list.length;
+  }
+  if (count > LIMITS.pushRecords)
+    throw tooLarge('A push can hold at most 2,000 records');
+}
+
+export async function push(context) {
+  const { tx, user, body } = context;
+  checkSize(body);
+  // After a restore, a close must not be applied before the calls that the phone has yet to resend.
+  if (body.cursor && readCursor(String(body.cursor), user).epoch !== user.epoch)
+    throw restored();
+  tx.send(LOCK);
+  const batch = new Batch(context);
+  for (const kind of KINDS) {
+    if (Object.keys(kind.schemas).some(entity => body[entity]?.length))
+      await kind.apply(batch);
+  }
+  return { results: batch.results };
+}

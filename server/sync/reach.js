@@ -1,0 +1,78 @@
+// What a rep may refer to: what was theirs when the record was made, even if it no longer is.
+import groupBy from 'lodash/groupBy.js';
+import { millis } from '../../domain/dates.js';
+import { jsonList } from '../db/table.js';
+import { invalid } from '../errors.js';
+
+const epochMs = column =>
+  `(extract(epoch from nullif(${column}, 'infinity')) * 1000)::bigint`;
+
+export const HOLDINGS = jsonList(
+  `select territory_id as "territoryId", ${epochMs('ended_at')} as "endedAt" from holdings where rep_id = my_id()`,
+);
+
+export const AREAS = jsonList(
+  'select id, territory_id as "territoryId", category, distance_km as "distanceKm" from route_areas',
+);
+
+export const listingsOf = ids =>
+  jsonList(`select outlet_id as "outletId", ${epochMs('from_at')} as "fromAt", ${epochMs('to_at')} as "toAt",
+      type, name, route_area_id as "routeAreaId", territory_id as "territoryId", speciality,
+      visit_class as "visitClass", listed_to as "listedTo"
+    from listings where outlet_id = any (${ids}::uuid[]) order by from_at`);
+
+const endsAfter = (end, instant) => end === null || end > millis(instant);
+
+export const heldAt = (holdings, territoryId, instant) =>
+  holdings.some(
+    holding =>
+      holding.territoryId === territoryId &&
+      endsAfter(holding.endedAt, instant),
+  );
+
+// Gives `(outletId, {recordedAt, time, date}, label)` → the outlet as it was at `time`.
+// With a `date`, an outlet retired before it is refused.
+export function outletFinder({ listings, holdings }) {
+  const versionsOf = groupBy(listings, 'outletId');
+  return (
+    outletId,
+    { recordedAt, time = recordedAt, date },
+    label = 'The outlet',
+  ) => {
+    const versions = versionsOf[outletId] ?? [];
+    const reachable = versions.filter(
+      version =>
+        endsAfter(version.toAt, recordedAt) &&
+        heldAt(holdings, version.territoryId, recordedAt),
+    );
+    if (!reachable.length)
+      throw invalid(
+        `${label} is not in your territory, or has not reached the server`,
+      );
+    if (
+      date &&
+      reachable.every(version => version.listedTo && version.listedTo < date)
+    ) {
+      throw invalid(
+        `${reachable[0].name} was retired before this call. Restore the outlet, or withdraw the call.`,
+      );
+    }
+    return (
+      versions.findLast(version => version.fromAt <= millis(time)) ??
+      versions[0]
+    );
+  };
+}
+
+export async function loadAreaIds(tx) {
+  return {
+    areaIds: new Set(
+      (await tx.rows('select id from route_areas')).map(area => area.id),
+    ),
+  };
+}
+
+export function requireAreas(ids, areaIds) {
+  if (!ids.every(id => areaIds.has(id)))
+    throw invalid('One of the areas is not in your territory');
+}

@@ -1,0 +1,94 @@
+// The rules of one call. days.js runs them, since calls and their day are judged together.
+import { outletAtCall, priceOrders } from '../../../domain/calls.js';
+import { callLock } from '../../../domain/days.js';
+import { isStockist } from '../../../domain/outlets.js';
+import { isDeviation, plannedDay } from '../../../domain/plans.js';
+import { invalid } from '../../errors.js';
+
+export const outletIdsOf = call =>
+  [
+    call.outletId,
+    call.stockistId,
+    ...call.rcpa.map(line => line.doctorId),
+  ].filter(Boolean);
+
+export const productIdsOf = call => [
+  ...call.productsDetailed,
+  ...call.samples.map(line => line.productId),
+  ...call.orders.map(line => line.productId),
+  ...call.rcpa.map(line => line.ownProductId),
+];
+
+// The window is judged when the change was made, so days without signal lose nothing.
+export function requireUnlocked(
+  date,
+  recordedAt,
+  isNew,
+  { batch, dayOn, believedDate },
+) {
+  const judgedOn = isNew ? believedDate(recordedAt) : batch.dateOf(recordedAt);
+  const lock = callLock(date, dayOn(date), judgedOn);
+  if (lock) throw invalid(lock);
+}
+
+function auditLines(record, before, when, { findOutlet }) {
+  return record.rcpa.map(line => {
+    const known = before?.rcpa.find(other => other.doctorId === line.doctorId);
+    if (known) return { ...line, doctorName: known.doctorName };
+    const doctor = findOutlet(line.doctorId, when, 'A doctor in the audit');
+    if (doctor.type !== 'doctor')
+      throw invalid(`${doctor.name} is in the audit but is not a doctor`);
+    return { ...line, doctorName: doctor.name };
+  });
+}
+
+export function buildCall(record, before, facts) {
+  const { batch, dayOn, findOutlet, areasById, productsById, assetIds } = facts;
+  const date = batch.dateOf(record.time);
+  if (record.dcrId !== dayOn(date).id)
+    throw invalid(
+      `The call’s time falls on ${date}, which is not its report’s date`,
+    );
+  if (before && before.date !== date)
+    throw invalid('A call cannot move to another day');
+  const recordedAt = batch.recordedAt(record.recordedAt);
+  requireUnlocked(date, recordedAt, !before, facts);
+
+  if (!productIdsOf(record).every(id => productsById[id]))
+    throw invalid('A product on this call does not exist');
+  if (!record.detailViews.every(view => assetIds.includes(view.assetId))) {
+    throw invalid('A detailing asset on this call does not exist');
+  }
+
+  const when = { recordedAt, time: record.time };
+  let place = before;
+  if (record.outletId !== before?.outletId) {
+    const outlet = findOutlet(record.outletId, { ...when, date });
+    place = outletAtCall(outlet, areasById[outlet.routeAreaId]);
+    place.deviation = isDeviation(plannedDay(date, facts), outlet.routeAreaId);
+  }
+  if (record.rcpa.length && place.outletType !== 'chemist')
+    throw invalid('Only a call on a chemist can have an audit');
+  if (record.stockistId && record.stockistId !== before?.stockistId) {
+    const supplier = findOutlet(
+      record.stockistId,
+      when,
+      'The supplying stockist',
+    );
+    if (!isStockist(supplier.type))
+      throw invalid(`${supplier.name} is not a stockist`);
+  }
+
+  return {
+    ...place,
+    reason: null,
+    notes: null,
+    nextObjective: null,
+    stockistId: null,
+    ...record,
+    ...priceOrders(record, productsById),
+    rcpa: auditLines(record, before, when, facts),
+    date,
+    recordedAt,
+  };
+}

@@ -1,0 +1,60 @@
+// Everything that the rules of days and calls look at, loaded in one statement.
+import keyBy from 'lodash/keyBy.js';
+import { monthOf } from '../../../domain/dates.js';
+import { jsonList } from '../../db/table.js';
+import { calls, dcrs, expenses } from '../../db/tables.js';
+import { prepared } from '../../db/transaction.js';
+import { ALLOWANCES } from '../../expenses/pay.js';
+import { AREAS, HOLDINGS, listingsOf, outletFinder } from '../reach.js';
+import { outletIdsOf, productIdsOf } from './calls.js';
+
+const ON_THE_DATES = 'rep_id = $1 and date = any ($2::date[])';
+
+// A call that names a stored id under another date is found by the second half of the union.
+const LOAD = prepared(`select
+  ${jsonList(`select ${dcrs.stored} from dcrs where ${ON_THE_DATES}`)} as dcrs,
+  ${jsonList(`select ${calls.stored} from calls where ${ON_THE_DATES}
+    union all select ${calls.stored} from calls where id = any ($3::uuid[]) and date <> all ($2)`)} as calls,
+  ${jsonList(`select id, month, state, iso(decided_at) as "decidedAt", iso(edited_at) as "editedAt",
+      jsonb_path_query_array(days, '$[*] ? (@.date == $dates[*])', jsonb_build_object('dates', $2)) as days
+    from tour_plans where rep_id = $1 and month = any ($4::text[]) and not deleted`)} as plans,
+  ${jsonList(`select from_date as "from", to_date as "to", state from leaves
+    where rep_id = $1 and not deleted and to_date >= any ($2)`)} as leaves,
+  ${jsonList('select month, state from statements where rep_id = $1')} as statements,
+  ${jsonList(`select ${expenses.stored} from expenses where ${ON_THE_DATES} and kind <> 'other'`)} as lines,
+  ${jsonList('select id, prices from products where id = any ($5::uuid[])')} as products,
+  ${listingsOf('$6')} as listings,
+  ${HOLDINGS} as holdings,
+  ${AREAS} as areas,
+  ${ALLOWANCES} as allowances,
+  array(select id from assets where id = any ($7::uuid[])) as asset_ids,
+  (select iso(coalesce(clean_pull_at, first_seen_at)) from devices where rep_id = $1 and id = $8) as caught_up_at`);
+
+export async function loadDayFacts(
+  { tx, user, dateOf, recordedAt },
+  { dates, callIds, records },
+) {
+  const distinct = read => [...new Set(records.flatMap(read))];
+  const facts = await tx.row(LOAD, [
+    user.id,
+    dates,
+    callIds,
+    [...new Set(dates.map(monthOf))],
+    distinct(productIdsOf),
+    distinct(outletIdsOf),
+    distinct(call => call.detailViews.map(view => view.assetId)),
+    user.deviceId,
+  ]);
+  const caughtUpOn = dateOf(facts.caughtUpAt ?? user.now);
+  return {
+    ...facts,
+    productsById: keyBy(facts.products, 'id'),
+    areasById: keyBy(facts.areas, 'id'),
+    findOutlet: outletFinder(facts),
+    // New work cannot be older than the last time that this device had nothing to send.
+    believedDate(claimed) {
+      const date = dateOf(recordedAt(claimed));
+      return date > caughtUpOn ? date : caughtUpOn;
+    },
+  };
+}

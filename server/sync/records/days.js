@@ -1,0 +1,207 @@
+// Days, then their calls, then each close, then the pay that the closes earn.
+import groupBy from 'lodash/groupBy.js';
+import memoize from 'lodash/memoize.js';
+import { monthOf } from '../../../domain/dates.js';
+import {
+  callLock,
+  CHANGED_BY_ADMIN,
+  closeLock,
+  windowPassed,
+} from '../../../domain/days.js';
+import { dayBasis } from '../../../domain/expenses.js';
+import { dayId } from '../../../domain/ids.js';
+import { callRecord, dcrRecord } from '../../../domain/records.js';
+import { calls, dcrs, expenses } from '../../db/tables.js';
+import { invalid } from '../../errors.js';
+import { payChanges } from '../../expenses/pay.js';
+import {
+  byId,
+  digestOf,
+  forPhone,
+  idsOf,
+  outdated,
+  wholeRecords,
+  withDigest,
+} from '../batch.js';
+import { buildCall, requireUnlocked } from './calls.js';
+import { loadDayFacts } from './dayFacts.js';
+
+const newDay = (repId, date) => ({
+  id: dayId(repId, date),
+  repId,
+  date,
+  state: 'open',
+  areaIds: [],
+  plannedOutletIds: [],
+  callCount: 0,
+  unlockCount: 0,
+  late: false,
+  remarks: '',
+  digests: [],
+});
+
+async function datesTouched(batch, dayEntries, callEntries) {
+  const dates = new Set([
+    ...wholeRecords(dayEntries).map(day => day.date),
+    ...wholeRecords(callEntries).map(call => batch.dateOf(call.time)),
+  ]);
+  // A deletion need not say which day its call is on.
+  const deletions = idsOf(callEntries.filter(({ record }) => record?.deleted));
+  if (deletions.length) {
+    const rows = await batch.tx.rows(
+      'select date from calls where id = any ($1)',
+      [deletions],
+    );
+    rows.forEach(row => dates.add(row.date));
+  }
+  return [...dates];
+}
+
+// Work that arrives after the window marks the day late, unless it had been closed before.
+function noteArrival(day, today) {
+  day.late ||= !day.closedAt && windowPassed(day.date, today);
+}
+
+function openDay({ record }, { batch, dayOn, touched, areasById }) {
+  const day = dayOn(record.date);
+  if (record.id !== day.id)
+    throw invalid(
+      'A report’s id must be the v5 uuid of its date, with the rep’s id as namespace',
+    );
+  if (record.date > batch.user.today)
+    throw invalid(callLock(record.date, day, batch.user.today));
+  if (day.state === 'closed') return;
+  day.areaIds = record.areaIds?.filter(id => areasById[id]) ?? day.areaIds;
+  day.plannedOutletIds = record.plannedOutletIds ?? day.plannedOutletIds;
+  touched.add(day);
+}
+
+// Returns whether the day was closed by this record.
+function closeDay({ record, result }, facts) {
+  const { batch, dayOn, callsOn, faultyDays, believedDate } = facts;
+  const day = dayOn(record.date);
+  const { km, remarks, closedAt, unlockCount } = record;
+  const digest = digestOf([
+    km ?? 0,
+    remarks ?? '',
+    closedAt ?? '',
+    unlockCount,
+  ]);
+  if (
+    record.state === 'open'
+      ? day.state === 'closed'
+      : day.digests.includes(digest)
+  )
+    result.record = forPhone(day);
+  if (record.state === 'open' || result.record) return false;
+
+  if (day.state === 'closed' || (day.closedAt && unlockCount < day.unlockCount))
+    throw outdated(day, CHANGED_BY_ADMIN);
+  if (faultyDays.has(day.id)) {
+    throw invalid(
+      'A call of this day was refused. Mend or withdraw it, then close the day again.',
+    );
+  }
+  const lock = closeLock(
+    day.date,
+    { ...facts, dcr: day, callCount: day.callCount },
+    believedDate(closedAt),
+  );
+  if (lock) throw invalid(lock);
+
+  noteArrival(day, batch.user.today);
+  Object.assign(
+    day,
+    dayBasis(day.date, { ...facts, calls: callsOn[day.date] ?? [] }),
+    {
+      state: 'closed',
+      km: km ?? 0,
+      remarks: remarks ?? '',
+      closedAt: batch.recordedAt(closedAt),
+      digests: withDigest(day.digests, digest),
+    },
+  );
+  return true;
+}
+
+export default {
+  schemas: { dcrs: dcrRecord, calls: callRecord },
+
+  async apply(batch) {
+    const { tx, user } = batch;
+    const dayEntries = batch.read('dcrs', dcrRecord);
+    const callEntries = batch.read('calls', callRecord);
+    const dates = await datesTouched(batch, dayEntries, callEntries);
+    const facts = await loadDayFacts(batch, {
+      dates,
+      callIds: idsOf(callEntries),
+      records: wholeRecords(callEntries),
+    });
+    const dayOn = memoize(
+      date =>
+        facts.dcrs.find(day => day.date === date) ?? newDay(user.id, date),
+    );
+    const touched = new Set();
+    Object.assign(facts, { batch, dayOn, touched });
+
+    batch.each(dayEntries, entry => openDay(entry, facts));
+
+    const stored = byId(facts.calls);
+    const changedCalls = await batch.revise(callEntries, {
+      table: calls,
+      stored,
+      build: (record, before) => buildCall(record, before, facts),
+      remove: (before, record) =>
+        requireUnlocked(
+          before.date,
+          batch.recordedAt(record.recordedAt),
+          false,
+          facts,
+        ),
+    });
+    facts.callsOn = groupBy(
+      [...stored.values()].filter(call => !call.deleted),
+      'date',
+    );
+    for (const call of changedCalls) {
+      const day = dayOn(call.date);
+      day.callCount = facts.callsOn[call.date]?.length ?? 0;
+      if (!call.deleted) noteArrival(day, user.today);
+      touched.add(day);
+    }
+
+    const refused = entries =>
+      entries.filter(({ result }) => result.status !== 'ok');
+    facts.faultyDays = new Set(
+      refused(callEntries).map(
+        ({ raw, record }) =>
+          stored.get(record?.id)?.dcrId ?? record?.dcrId ?? raw?.dcrId,
+      ),
+    );
+    const closed = [];
+    batch.each(
+      dayEntries.filter(({ result }) => result.status === 'ok'),
+      entry => closeDay(entry, facts) && closed.push(dayOn(entry.record.date)),
+    );
+    for (const { record, result } of refused(dayEntries)) {
+      if (record && result.status === 'error')
+        batch.faultyMonths.add(monthOf(record.date));
+    }
+
+    // Calls go first: their policy refuses a day that is already closed.
+    calls.save(tx, changedCalls);
+    dcrs.save(tx, [...touched]);
+    const { allowances, statements } = facts;
+    const linesOn = groupBy(facts.lines, 'date');
+    expenses.save(
+      tx,
+      closed.flatMap(day =>
+        payChanges(day, {
+          allowances,
+          statements,
+          lines: linesOn[day.date] ?? [],
+        }),
+      ),
+    );
+  },
+};

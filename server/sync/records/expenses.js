@@ -1,0 +1,43 @@
+import { monthOf } from '../../../domain/dates.js';
+import { isFrozen, openMonthFrom } from '../../../domain/expenses.js';
+import { expenseRecord } from '../../../domain/records.js';
+import { expenses } from '../../db/tables.js';
+import { invalid } from '../../errors.js';
+import { outdated, simpleKind } from '../batch.js';
+
+function requireChangeable(line, record, { statements }) {
+  if (line.kind !== 'other')
+    throw invalid(
+      'DA and travel come from the closed day and cannot be changed',
+    );
+  if (isFrozen(statements, line.month))
+    throw outdated(line, 'This expense is in a statement that was submitted');
+}
+
+export default simpleKind({
+  entity: 'expenses',
+  schema: expenseRecord,
+  table: expenses,
+  load: async (records, { tx }) => ({
+    statements: await tx.rows('select month, state from statements'),
+  }),
+  remove: requireChangeable,
+
+  build(record, before, facts) {
+    if (before) requireChangeable(before, record, facts);
+    if (record.date > facts.user.today)
+      throw invalid('An expense cannot be dated in the future');
+    return {
+      ...record,
+      note: record.note ?? '',
+      month: openMonthFrom(facts.statements, monthOf(record.date)),
+    };
+  },
+
+  after(changed, { batch, entries }) {
+    for (const { raw, result } of entries) {
+      if (result.status === 'error')
+        batch.faultyMonths.add(monthOf(String(raw?.date)));
+    }
+  },
+});

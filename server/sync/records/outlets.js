@@ -1,0 +1,98 @@
+import keyBy from 'lodash/keyBy.js';
+import { describeFault } from '../../../domain/fields.js';
+import { newOutlet, outletRecord } from '../../../domain/records.js';
+import { outlets } from '../../db/tables.js';
+import { invalid } from '../../errors.js';
+import { byId, idsOf } from '../batch.js';
+import { AREAS, heldAt, HOLDINGS, listingsOf, outletFinder } from '../reach.js';
+
+function build(record, before, { batch, areas, holdings, findOutlet }) {
+  const { user } = batch;
+  const recordedAt = batch.recordedAt(record.recordedAt);
+  if (before) findOutlet(before.id, { recordedAt });
+
+  const outlet = {
+    retired: false,
+    listedFrom: batch.dateOf(recordedAt),
+    createdBy: user.id,
+    createdAt: recordedAt,
+    ...before,
+    ...record,
+  };
+  const { error } = newOutlet.safeParse(outlet);
+  if (error) throw invalid(describeFault(error));
+  if (before && outlet.type !== before.type)
+    throw invalid('Only an admin can change the type of an outlet');
+
+  if (outlet.routeAreaId !== before?.routeAreaId) {
+    outlet.territoryId = areas[outlet.routeAreaId]?.territoryId;
+    if (!heldAt(holdings, outlet.territoryId, recordedAt))
+      throw invalid('The area is not in your territory');
+  }
+  return outlet.type === 'doctor'
+    ? outlet
+    : { ...outlet, speciality: null, visitClass: null };
+}
+
+export default {
+  schemas: { outlets: outletRecord },
+
+  // Work made before a territory or an outlet was lost is still accepted. The policies no longer
+  // show the rep such an outlet, so it is read and written as the system, after the checks in `build`.
+  async apply(batch) {
+    const { tx, user } = batch;
+    const entries = batch.read('outlets', outletRecord);
+    const ids = idsOf(entries);
+    const facts = await tx.row(
+      `select ${HOLDINGS} as holdings, ${AREAS} as areas, ${listingsOf('$1')} as listings`,
+      [ids],
+    );
+    const rows = await tx.asSystem(() =>
+      tx.rows(
+        `select ${outlets.stored} from outlets where id = any ($1) order by id for no key update`,
+        [ids],
+      ),
+    );
+    const isMine = outlet => user.territoryIds.includes(outlet.territoryId);
+    const lost = new Set(rows.filter(row => !isMine(row)).map(row => row.id));
+
+    const stored = byId(rows);
+    const known = {
+      batch,
+      holdings: facts.holdings,
+      areas: keyBy(facts.areas, 'id'),
+    };
+    const findListed = outletFinder(facts);
+    const listed = new Set(rows.map(row => row.id));
+    const findOutlet = (id, when) => listed.has(id) && findListed(id, when);
+    const changed = await batch.revise(entries, {
+      table: outlets,
+      stored,
+      build: (record, before) =>
+        build(record, before, { ...known, findOutlet }),
+    });
+
+    const isOut = outlet => lost.has(outlet.id) || !isMine(outlet);
+    outlets.save(
+      tx,
+      changed.filter(outlet => !isOut(outlet)),
+    );
+    if (changed.some(isOut))
+      await tx.asSystem(() => outlets.save(tx, changed.filter(isOut)));
+
+    // The phone must neither keep nor be shown an outlet outside its territories.
+    for (const { record, result } of entries) {
+      const outlet = stored.get(record?.id);
+      if (!outlet || isMine(outlet) || result.status === 'error') continue;
+      if (result.status === 'ok') {
+        result.record = { id: outlet.id, deleted: true };
+      } else {
+        delete result.record;
+        Object.assign(result, {
+          status: 'error',
+          message: 'The outlet is not in your territory',
+        });
+      }
+    }
+  },
+};

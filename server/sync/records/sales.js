@@ -1,0 +1,74 @@
+import { monthOf } from '../../../domain/dates.js';
+import { saleId } from '../../../domain/ids.js';
+import { LIMITS } from '../../../domain/limits.js';
+import { lineValue } from '../../../domain/money.js';
+import { saleRecord } from '../../../domain/records.js';
+import { saleFault } from '../../../domain/saleParties.js';
+import { jsonList } from '../../db/table.js';
+import { sales } from '../../db/tables.js';
+import { invalid } from '../../errors.js';
+import { simpleKind } from '../batch.js';
+import { HOLDINGS, listingsOf, outletFinder } from '../reach.js';
+
+function requireOwnEntry(sale) {
+  if (sale?.source === 'upload')
+    throw invalid('Sales that the office uploaded cannot be changed');
+}
+
+export default simpleKind({
+  entity: 'sales',
+  schema: saleRecord,
+  table: sales,
+  remove: requireOwnEntry,
+
+  async load(records, { tx }) {
+    const facts = await tx.row(
+      `select ${HOLDINGS} as holdings, ${listingsOf('$1')} as listings,
+         ${jsonList('select id, price from products where id = any ($2)')} as products`,
+      [
+        records.flatMap(sale => [sale.fromOutletId, sale.toOutletId]),
+        records.map(sale => sale.productId),
+      ],
+    );
+    return {
+      findOutlet: outletFinder(facts),
+      prices: new Map(facts.products.map(({ id, price }) => [id, price])),
+    };
+  },
+
+  build(record, before, { batch, user, findOutlet, prices }) {
+    requireOwnEntry(before);
+    if (record.id !== saleId(user.id, record))
+      throw invalid('The id is not that of this sale');
+    if (record.month > monthOf(user.today))
+      throw invalid('Sales cannot be entered for a month that has not begun');
+    if (!prices.has(record.productId))
+      throw invalid('The product does not exist');
+
+    const when = { recordedAt: batch.recordedAt(record.recordedAt) };
+    const seller =
+      record.fromOutletId &&
+      findOutlet(record.fromOutletId, when, 'The seller');
+    const buyer =
+      record.toOutletId && findOutlet(record.toOutletId, when, 'The buyer');
+    const fault =
+      seller || buyer
+        ? saleFault(record.kind, seller, buyer)
+        : 'Choose the stockist';
+    if (fault) throw invalid(fault);
+    const value =
+      record.value ?? lineValue(record.qty, prices.get(record.productId));
+    if (Math.abs(value) > LIMITS.bulkValue)
+      throw invalid('The value is too large');
+
+    const { territoryId } = buyer ?? seller;
+    return {
+      ...record,
+      value,
+      source: 'rep',
+      fromName: seller?.name,
+      toName: buyer?.name,
+      territoryId,
+    };
+  },
+});

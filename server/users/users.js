@@ -1,0 +1,114 @@
+import { audit } from '../audit.js';
+import { endSessions, storePassword } from '../auth/passwords.js';
+import { conflict, invalid, notFound } from '../errors.js';
+
+export const USER_FIELDS =
+  'id, email, name, role, manager_id, territory_ids, active, joined_on';
+
+export const listUsers = tx =>
+  tx.rows(`
+    select ${USER_FIELDS}, last_sync_at from users
+    left join (select rep_id, max(last_sync_at) as last_sync_at from devices group by rep_id) d on rep_id = id
+    order by name, id`);
+
+export async function requireRep(tx, repId) {
+  const rep = await tx.row(
+    `select ${USER_FIELDS} from users where id = $1 and role = 'rep'`,
+    [repId],
+  );
+  if (!rep) throw invalid('There is no such rep');
+  return rep;
+}
+
+async function checkLinks(tx, { id, managerId, territoryIds }) {
+  if (managerId) {
+    const above = await tx.rows(
+      `with recursive above as (
+         select id, role, manager_id from users where id = $1
+         union select u.id, u.role, u.manager_id from users u join above on u.id = above.manager_id
+       ) select id, role from above`,
+      [managerId],
+    );
+    if (!above.some(user => user.id === managerId && user.role !== 'rep')) {
+      throw invalid(
+        'The manager must be a user with the role of manager or admin',
+      );
+    }
+    if (above.some(user => user.id === id))
+      throw invalid(
+        'A user cannot report to themselves or to someone under them',
+      );
+  }
+  if (territoryIds?.length) {
+    const unknown = await tx.row(
+      'select unnest($1::uuid[]) except select id from territories',
+      [territoryIds],
+    );
+    if (unknown) throw invalid('One of the territories does not exist');
+  }
+}
+
+const valuesOf = ({
+  email,
+  name,
+  role,
+  managerId = null,
+  territoryIds = [],
+}) => [email, name, role, managerId, [...new Set(territoryIds)]];
+
+export async function createUser(tx, { passwordHash, ...given }) {
+  await checkLinks(tx, given);
+  const user = await tx.row(
+    `insert into users (email, name, role, manager_id, territory_ids) values ($1, $2, $3, $4, $5)
+     returning ${USER_FIELDS}`,
+    valuesOf(given),
+  );
+  await tx.asSystem(() => storePassword(tx, user.id, passwordHash));
+  audit(tx, 'user.create', user);
+  return user;
+}
+
+export async function changeUser(tx, id, { passwordHash, ...change }) {
+  // One change at a time, or two admins could remove each other, or two managers form a loop.
+  tx.send('select pg_advisory_xact_lock(3, 0)');
+  const before = await tx.row(
+    `select ${USER_FIELDS} from users where id = $1`,
+    [id],
+  );
+  if (!before) throw notFound('There is no such user');
+  await checkLinks(tx, { id, ...change });
+
+  const next = { ...before, ...change };
+  const user = await tx.row(
+    `update users set (email, name, role, manager_id, territory_ids, active) = ($1, $2, $3, $4, $5, $6)
+     where id = $7 returning ${USER_FIELDS}`,
+    [...valuesOf(next), next.active, id],
+  );
+  if (
+    !(await tx.row(
+      `select 1 from users where role = 'admin' and active limit 1`,
+    ))
+  ) {
+    throw conflict(
+      'The last admin cannot be deactivated or given another role',
+    );
+  }
+  if (
+    user.role === 'rep' &&
+    (await tx.row('select 1 from users where manager_id = $1 limit 1', [id]))
+  ) {
+    throw conflict(
+      'Move the people who report to this user to another manager first',
+    );
+  }
+  await tx.asSystem(() => {
+    if (passwordHash) storePassword(tx, id, passwordHash);
+    else if (!user.active || user.role !== before.role) endSessions(tx, id);
+  });
+  audit(tx, 'user.change', {
+    id,
+    ...change,
+    passwordReset: Boolean(passwordHash),
+  });
+  return user;
+}

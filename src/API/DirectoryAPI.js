@@ -1,0 +1,1 @@
+export const fetchDirectory = api => api.get('/directory');

@@ -1,0 +1,69 @@
+import * as SyncAPI from '../../API/SyncAPI.js';
+import { selectOutbox } from '../../Redux/selectors.js';
+import { PUSHED_ENTITIES } from './batches.js';
+import { lostWork } from './lostWork.js';
+import { put } from './workspace.js';
+
+const CLOCK_TOLERANCE_MS = 10 * 60_000;
+
+async function fetchPages(api, getState) {
+  const pulled = { cursor: getState().sync.cursor, rows: {} };
+  do {
+    const unsent = selectOutbox(getState()).some(
+      entry => entry.status !== 'conflict',
+    );
+    const { changes, reset, resetReason, ...page } = await SyncAPI.pull(
+      api,
+      pulled.cursor ?? undefined,
+      unsent,
+    );
+    if (reset) {
+      pulled.rows = {};
+      pulled.reset = pulled.reset === 'restore' ? 'restore' : resetReason;
+    }
+    for (const entity in changes) {
+      // The rep's own deletions are kept, so that a later edit continues their revisions.
+      const keepsDeleted = PUSHED_ENTITIES.includes(entity);
+      for (const row of changes[entity]) {
+        row.syncState = 'synced';
+        put(
+          pulled,
+          'rows',
+          entity,
+          row.id,
+          row.deleted && !keepsDeleted ? null : row,
+        );
+      }
+    }
+    Object.assign(pulled, page);
+  } while (pulled.more);
+  return pulled;
+}
+
+function changeFor(records, { rows, reset, user }) {
+  const change = { rows };
+  if (reset === 'restore') {
+    for (const entry of lostWork(records, rows, user.id))
+      put(change, 'outbox', entry.entity, entry.id, entry);
+  }
+  for (const entity in reset ? records.rows : {}) {
+    for (const id in records.rows[entity])
+      if (!rows[entity]?.[id]) put(change, 'rows', entity, id, null);
+  }
+  return change;
+}
+
+// All pages and the cursor are stored together, so a pull cut short leaves no half state.
+// Unsent work is never touched. Resolves to {user, reset}.
+export async function pullChanges({ api, workspace, device, getState }) {
+  const pulled = await fetchPages(api, getState);
+  const { cursor, serverTime } = pulled;
+  const clockOff =
+    Math.abs(device.now() - Date.parse(serverTime)) > CLOCK_TOLERANCE_MS;
+  const progress = { cursor, serverTime, lastSyncAt: serverTime, clockOff };
+  await workspace.commit(records => ({
+    ...changeFor(records, pulled),
+    progress,
+  }));
+  return pulled;
+}

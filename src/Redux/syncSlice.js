@@ -1,0 +1,46 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { recordsChanged, recordsLoaded } from './recordsSlice.js';
+import { signedOut } from './sessionSlice.js';
+
+const initialState = {
+  online: true,
+  wifi: false,
+  running: false,
+  error: null,
+  // The company's date. Screens follow it across midnight.
+  today: null,
+  // These are stored with the records.
+  cursor: null,
+  lastSyncAt: null,
+  serverTime: null,
+  clockOff: false,
+};
+
+const cleared = ({ online, wifi, today }) => ({
+  ...initialState,
+  online,
+  wifi,
+  today,
+});
+
+const slice = createSlice({
+  name: 'sync',
+  initialState,
+  reducers: {
+    syncChanged: (state, { payload }) => void Object.assign(state, payload),
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(signedOut, cleared)
+      .addCase(recordsLoaded, (state, { payload }) => ({
+        ...cleared(state),
+        ...payload.progress,
+      }))
+      .addCase(
+        recordsChanged,
+        (state, { payload }) => void Object.assign(state, payload.progress),
+      ),
+});
+
+export const { syncChanged } = slice.actions;
+export default slice.reducer;
