@@ -1,10 +1,24 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import Spinner from './src/Control/Spinner';
+import { Provider } from 'react-redux';
+import GestureRoot from './src/Control/GestureRoot';
+import { QuestionHost } from './src/Control/questions';
+import { ToastHost } from './src/Control/toast';
+import device from './src/Core/device';
+import { createStore } from './src/Redux/store.js';
+import RootNavigator from './src/RootNavigator';
+
+const store = createStore(device);
 
 export default function App() {
   return (
-    <SafeAreaProvider>
-      <Spinner />
-    </SafeAreaProvider>
+    <GestureRoot>
+      <Provider store={store}>
+        <SafeAreaProvider>
+          <RootNavigator />
+          <QuestionHost />
+          <ToastHost />
+        </SafeAreaProvider>
+      </Provider>
+    </GestureRoot>
   );
 }

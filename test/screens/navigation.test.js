@@ -1,0 +1,79 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { Provider } from 'react-redux';
+import Screen from '../../src/Content/Screen';
+import Button from '../../src/Control/Button';
+import { QuestionHost } from '../../src/Control/questions';
+import device from '../../src/Core/device';
+import RoleNavigator from '../../src/Navigation/RoleNavigator';
+import useLeaveGuard from '../../src/Navigation/useLeaveGuard';
+import { createStore } from '../../src/Redux/store.js';
+
+const mockScreens = {
+  Home: ({ navigation }) => (
+    <Screen title="Start">
+      <Button title="Open form" onPress={() => navigation.navigate('Form')} />
+      <Button
+        title="Open missing"
+        onPress={() => navigation.navigate('Missing')}
+      />
+    </Screen>
+  ),
+  Form: function Form() {
+    useLeaveGuard(true);
+    return <Screen title="Edited form" />;
+  },
+};
+
+// A role of its own keeps the product's screens out of these tests.
+jest.mock('../../src/Component/Home/routes', () =>
+  ['Home', 'Form', 'Missing'].map(name => ({
+    name,
+    path: name.toLowerCase(),
+    title: name,
+    roles: ['tester'],
+    load: async () => {
+      if (!mockScreens[name]) {
+        throw new Error('No connection');
+      }
+      return { default: mockScreens[name] };
+    },
+  })),
+);
+
+const press = async name =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+
+beforeEach(async () => {
+  const state = {
+    ...createStore(device).getState(),
+    session: { user: { name: 'Test User', role: 'tester' } },
+  };
+  await renderAsync(
+    <Provider store={configureStore({ reducer: () => state })}>
+      <RoleNavigator role="tester" />
+      <QuestionHost />
+    </Provider>,
+  );
+});
+
+test('leaving unsaved changes asks first', async () => {
+  await press('Open form');
+  await screen.findByText('Edited form');
+  await press('Back');
+  await press('Keep editing');
+  expect(screen.getByText('Edited form')).toBeTruthy();
+  await press('Back');
+  await press('Discard');
+  expect(await screen.findByRole('button', { name: 'Open form' })).toBeTruthy();
+});
+
+test('a screen that fails to load says why and can be retried', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await press('Open missing');
+  await screen.findByText(/No connection/);
+  mockScreens.Missing = () => <Screen title="Found" />;
+  await press('Try again');
+  expect(await screen.findByText('Found')).toBeTruthy();
+  logged.mockRestore();
+});
