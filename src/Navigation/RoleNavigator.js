@@ -11,7 +11,7 @@ import Shell from '../Content/Shell';
 import { makeStyles, useTheme, useWide } from '../Themes/theme';
 import LazyScreen from './LazyScreen';
 import { linkingOf } from './linking';
-import { firstRouteOf, routesOf } from './routes';
+import { routesOf } from './routes';
 import shellOf from './shellOf';
 import SideMenu from './SideMenu';
 import usePreload from './usePreload';
@@ -28,7 +28,6 @@ function RoleStack() {
   const styles = useStyles();
   return (
     <Stack.Navigator
-      initialRouteName={firstRouteOf(role)}
       screenOptions={{ headerShown: false, cardStyle: styles.card }}
     >
       {routesOf(role).map(route => (

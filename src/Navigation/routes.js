@@ -52,8 +52,12 @@ const GROUPS = [
 
 export const firstRouteOf = role => (role === 'guest' ? 'SignIn' : 'Home');
 
+// A stack opens on the first of its screens.
 export const routesOf = role =>
-  ROUTES.filter(route => route.roles.includes(role));
+  sortBy(
+    ROUTES.filter(route => route.roles.includes(role)),
+    route => route.name !== firstRouteOf(role),
+  );
 
 export function menuOf(role) {
   const entries = routesOf(role)

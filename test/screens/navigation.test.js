@@ -1,5 +1,9 @@
 import { configureStore } from '@reduxjs/toolkit';
-import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import {
+  fireEventAsync,
+  renderAsync,
+  screen,
+} from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import Screen from '../../src/Content/Screen';
 import Button from '../../src/Control/Button';
@@ -42,7 +46,7 @@ jest.mock('../../src/Component/Home/routes', () =>
 );
 
 const press = async name =>
-  fireEvent.press(await screen.findByRole('button', { name }));
+  fireEventAsync.press(await screen.findByRole('button', { name }));
 
 beforeEach(async () => {
   const state = {
