@@ -27,7 +27,9 @@ const slice = createSlice({
   name: 'sync',
   initialState,
   reducers: {
-    syncChanged: (state, { payload }) => void Object.assign(state, payload),
+    syncChanged: (state, { payload }) => {
+      Object.assign(state, payload);
+    },
   },
   extraReducers: builder =>
     builder
@@ -36,10 +38,9 @@ const slice = createSlice({
         ...cleared(state),
         ...payload.progress,
       }))
-      .addCase(
-        recordsChanged,
-        (state, { payload }) => void Object.assign(state, payload.progress),
-      ),
+      .addCase(recordsChanged, (state, { payload }) => {
+        Object.assign(state, payload.progress);
+      }),
 });
 
 export const { syncChanged } = slice.actions;
