@@ -67,7 +67,7 @@ module.exports = {
     '/coverage/',
     '/test-results/',
     '/data/',
-    '/demo-data/',
+    '/data-demo/',
   ],
   rules: {
     'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],

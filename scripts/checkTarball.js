@@ -80,16 +80,13 @@ async function checkWebApp(origin) {
 async function signIn(origin, account) {
   let token;
   async function request(path, body) {
-    const isCsv = typeof body === 'string';
     const reply = await fetch(origin + path, {
       method: body ? 'POST' : 'GET',
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
-        ...(body && {
-          'content-type': isCsv ? 'text/csv' : 'application/json',
-        }),
+        ...(body && { 'content-type': 'application/json' }),
       },
-      body: isCsv ? body : JSON.stringify(body),
+      body: JSON.stringify(body),
     });
     const text = await reply.text();
     assert.ok(reply.ok, `${path} answered ${reply.status}: ${text}`);
@@ -102,8 +99,10 @@ async function signIn(origin, account) {
 async function checkMainJob(origin) {
   const { v5 } = await import('uuid');
   const admin = await signIn(origin, ADMIN);
-  await admin('/admin/master/territories/commit', 'territory,area\nEast,Town');
-  const [territory] = await admin('/admin/territories');
+  const territory = await admin('/admin/territories', {
+    name: 'East',
+    routeAreas: [{ name: 'Town', category: 'HQ', distanceKm: 5 }],
+  });
   const { id: repId } = await admin('/admin/users', {
     ...REP,
     name: 'Test Rep',

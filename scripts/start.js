@@ -1,8 +1,9 @@
-import { main, node } from './lib/run.js';
+import { main } from './lib/run.js';
 import { ensurePackages, ensureWebApp } from './lib/setUp.js';
 
 await main(async () => {
   await ensurePackages();
   await ensureWebApp();
-  await node(['server/cli.js', ...process.argv.slice(2)]);
+  // In this process, so that it takes our arguments and hears signals itself.
+  await import('../server/cli.js');
 });

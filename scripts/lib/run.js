@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
 // src/ holds ES modules under a package.json with no "type", as Metro needs.
-export const NODE_FLAGS = ['--disable-warning=MODULE_TYPELESS_PACKAGE_JSON'];
+const NODE_FLAGS = ['--disable-warning=MODULE_TYPELESS_PACKAGE_JSON'];
 
 export class CommandError extends Error {}
 
@@ -18,7 +18,9 @@ export async function run(command, args, options = {}) {
     stdio: 'inherit',
     ...options,
   });
-  const pass = signal => child.kill(signal);
+  const pass = signal => {
+    child.once('close', () => process.exit(1)).kill(signal);
+  };
   process.on('SIGINT', pass).on('SIGTERM', pass);
   try {
     const [code, signal] = await once(child, 'close');
