@@ -93,20 +93,20 @@ export const enterSession =
     else dispatch(refreshDirectory()).catch(ignore);
   };
 
-export const showSignIn =
-  () =>
-  (dispatch, getState, { device, vault }) => {
-    const { server, user } = vault.read();
-    dispatch(
-      signedOut({
-        server: device.defaultServer ?? server ?? '',
-        lastEmail: user?.email ?? '',
-      }),
-    );
-  };
+export const showSignIn = () => (dispatch, getState, services) => {
+  const { device, vault } = services;
+  const { server, user } = vault.read();
+  services.api = createClient({ server: device.defaultServer, device });
+  dispatch(
+    signedOut({
+      server: device.defaultServer ?? server ?? '',
+      lastEmail: user?.email ?? '',
+    }),
+  );
+};
 
 // Hashing is slow on a phone, so it runs beside the session rather than before it.
-export const rememberPassword = password => (dispatch, getState, services) => {
+const rememberPassword = password => (dispatch, getState, services) => {
   const { device, vault } = services;
   const hashing = makeVerifier(password, device.newId())
     .then(
@@ -179,7 +179,13 @@ export const signOut = () => async (dispatch, getState, services) => {
   const { refreshToken } = vault.read();
   await vault.update({ refreshToken: null, signedIn: false });
   await closeWorkspace(services);
-  services.api = null;
   dispatch(showSignIn());
   if (refreshToken) AuthAPI.logOut(api, refreshToken).catch(ignore);
 };
+
+export const changePassword =
+  passwords =>
+  async (dispatch, getState, { api }) => {
+    await AuthAPI.changePassword(api, passwords);
+    dispatch(rememberPassword(passwords.password));
+  };

@@ -1,0 +1,85 @@
+import sortBy from 'lodash/sortBy.js';
+import { useMemo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import Facts from '../../Content/Facts';
+import Screen from '../../Content/Screen';
+import Button from '../../Control/Button';
+import Card from '../../Control/Card';
+import Empty from '../../Control/Empty';
+import List from '../../Control/List';
+import Notice from '../../Control/Notice';
+import { syncNow } from '../../Controller/SyncController.js';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { selectErrorCount, selectOutbox } from '../../Redux/selectors.js';
+import UnsentRecord from './Items/UnsentRecord';
+
+export default function SyncScreen() {
+  const { running, error, lastSyncAt } = useSelector(state => state.sync);
+  const outbox = useSelector(selectOutbox);
+  const refused = useSelector(selectErrorCount);
+  const dispatch = useDispatch();
+  const format = useFormat();
+  const entries = useMemo(
+    () =>
+      sortBy(
+        outbox,
+        ({ status }) => status === 'pending',
+        ({ data }) => data.time ?? data.date,
+      ),
+    [outbox],
+  );
+
+  const summary = (
+    <Card>
+      <Facts
+        rows={[
+          {
+            label: 'Last sync',
+            value: lastSyncAt ? format.instant(lastSyncAt) : 'Never',
+          },
+          {
+            label: 'Waiting to be sent',
+            value: format.number(outbox.length - refused),
+          },
+          refused > 0 && {
+            label: 'Need your attention',
+            value: format.number(refused),
+            tone: 'danger',
+          },
+        ]}
+      />
+      {error ? (
+        <Notice
+          tone="danger"
+          title="The last sync did not finish"
+          message={`${error} Your work is safe on this device.`}
+        />
+      ) : null}
+      <Button
+        title="Sync now"
+        icon="sync"
+        busy={running}
+        onPress={() => dispatch(syncNow())}
+      />
+    </Card>
+  );
+
+  return (
+    <Screen title="Sync" width="form" scroll={false} action={null}>
+      <List
+        header={summary}
+        data={entries}
+        keyOf={({ entity, id }) => entity + id}
+        renderItem={entry => <UnsentRecord entry={entry} />}
+        empty={
+          <Empty
+            icon="cloud-check-outline"
+            tone="success"
+            title="Nothing is waiting"
+            message="All your work has reached the server."
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+// How each kind of unsent record is named, and the screen on which it is mended.
+import { monthOf } from '../../../domain/dates.js';
+import { weekdayName } from '../../Core/format.js';
+
+export const KINDS = {
+  outlets: data => ({
+    icon: 'account-plus-outline',
+    title: data.name,
+    detail: 'Outlet',
+    mend: ['OutletForm', { outletId: data.id }],
+  }),
+  calls: (data, format) => ({
+    icon: 'clipboard-text-outline',
+    title: `Call on ${data.outletName}`,
+    detail: format.instant(data.time),
+    mend: [
+      'Call',
+      { outletId: data.outletId, date: data.date, callId: data.id },
+    ],
+  }),
+  dcrs: (data, format) => ({
+    icon: 'calendar-check-outline',
+    title: data.state === 'closed' ? 'Closed day' : 'Daily report',
+    detail: format.day(data.date),
+    mend: ['Day', { date: data.date }],
+  }),
+  unlockRequests: (data, format) => ({
+    icon: 'lock-open-outline',
+    title: 'Unlock request',
+    detail: format.day(data.date),
+    mend: ['Day', { date: data.date }],
+  }),
+  tourPlans: (data, format) => ({
+    icon: 'calendar-month-outline',
+    title: 'Tour plan',
+    detail: format.month(data.month),
+    mend: ['TourPlan', { month: data.month }],
+  }),
+  dayTemplates: data => ({
+    icon: 'calendar-week-outline',
+    title: 'Standard plan',
+    detail: weekdayName(data.weekday),
+    mend: ['TourPlan'],
+  }),
+  leaves: (data, format) => ({
+    icon: 'beach',
+    title: 'Leave request',
+    detail: `${format.shortDate(data.from)} to ${format.shortDate(data.to)}`,
+    mend: ['Leave'],
+  }),
+  expenses: (data, format) => ({
+    icon: 'receipt-text-outline',
+    title: `Expense of ${format.money(data.amount)}`,
+    detail: format.day(data.date),
+    mend: ['Expenses', { month: data.month ?? monthOf(data.date) }],
+  }),
+  statements: (data, format) => ({
+    icon: 'file-send-outline',
+    title: 'Expense statement',
+    detail: format.month(data.month),
+    mend: ['Expenses', { month: data.month }],
+  }),
+  sales: (data, format, productsById) => ({
+    icon: 'chart-line',
+    title: `Sales of ${productsById[data.productId]?.name}`,
+    detail: format.month(data.month),
+    mend: ['Sales', { month: data.month }],
+  }),
+};
