@@ -1,0 +1,92 @@
+import sortBy from 'lodash/sortBy.js';
+import { useSelector } from 'react-redux';
+import { isMonth, monthOf } from '../../../domain/dates.js';
+import { heldFrom } from '../../../domain/days.js';
+import { timeGone } from '../../../domain/sales.js';
+import Screen from '../../Content/Screen';
+import Section from '../../Content/Section';
+import Empty from '../../Control/Empty';
+import List from '../../Control/List';
+import MonthStepper from '../../Control/MonthStepper';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useById, useList, useToday } from '../../Hooks/useRecords.js';
+import { selectAchievement } from '../../Redux/salesSelectors.js';
+import ProductProgress from './Items/ProductProgress';
+import MonthTarget from './Page/MonthTarget';
+
+export default function MyTargetsScreen({ navigation, route }) {
+  const today = useToday();
+  const format = useFormat();
+  const products = useById('products');
+  const thisMonth = monthOf(today);
+  const first = monthOf(heldFrom(today));
+  const last = useList('targets').reduce(
+    (latest, target) => (target.month > latest ? target.month : latest),
+    thisMonth,
+  );
+  const asked = route.params?.month;
+  const month = isMonth(asked) && asked >= first ? asked : thisMonth;
+  const whole = useSelector(state => selectAchievement(state, month));
+  const gone = timeGone(month, month, today);
+  const rows = sortBy(
+    whole.products,
+    row => -row.remainingValue,
+    row => products[row.productId]?.name,
+  );
+
+  return (
+    <Screen
+      title="My targets"
+      width="form"
+      scroll={false}
+      floating={
+        month <= thisMonth && {
+          label: 'Enter sales',
+          icon: 'pencil-outline',
+          onPress: () => navigation.navigate('Sales', { month }),
+        }
+      }
+    >
+      <List
+        data={rows}
+        keyOf={row => row.productId}
+        header={
+          <>
+            <MonthStepper
+              value={month}
+              min={first}
+              max={last}
+              onChange={next => navigation.setParams({ month: next })}
+            />
+            <MonthTarget title="Secondary sales" month={month} />
+            {rows.length > 0 && (
+              <Section
+                title="Products, most to sell first"
+                detail={
+                  whole.remainingValue > 0
+                    ? `${format.wholeMoney(whole.remainingValue)} to go`
+                    : undefined
+                }
+              />
+            )}
+          </>
+        }
+        renderItem={row => (
+          <ProductProgress
+            product={products[row.productId]}
+            row={row}
+            gone={gone}
+            monthHasSales={whole.hasSales}
+          />
+        )}
+        empty={
+          <Empty
+            icon="bullseye-arrow"
+            title="Nothing to show for this month"
+            message="Targets that the office sets appear here after the next sync."
+          />
+        }
+      />
+    </Screen>
+  );
+}
