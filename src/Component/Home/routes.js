@@ -1,1 +1,9 @@
-export default [];
+export default [
+  {
+    name: 'Home',
+    path: '',
+    title: 'Home',
+    roles: ['rep'],
+    load: () => import('./HomeScreen'),
+  },
+];

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { monthOf } from '../../../../domain/dates.js';
+import { planInForce } from '../../../../domain/plans.js';
+import Notice from '../../../Control/Notice';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useList, useToday } from '../../../Hooks/useRecords.js';
+import { selectUnfinishedDays } from '../../../Redux/daySelectors.js';
+
+const SHOWN = 2;
+
+function UnfinishedDay({ day: { date, status, calls, closeLock }, more }) {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const unlocked = status === 'unlocked';
+  const closes = !unlocked && !closeLock;
+  const advice = unlocked
+    ? 'Make your changes, then close it.'
+    : calls.length
+      ? `Close it to claim the allowance for ${format.count(calls.length, 'call')}.`
+      : 'Report it before midnight, when it locks.';
+  return (
+    <Notice
+      tone={unlocked ? 'info' : 'warning'}
+      icon={unlocked ? 'lock-open-variant-outline' : 'clock-alert-outline'}
+      title={`${format.relativeDate(date)} is ${unlocked ? 'unlocked' : 'still open'}`}
+      message={
+        more ? `${advice} ${format.count(more, 'earlier day')} too.` : advice
+      }
+      action={{
+        label: closes ? 'Close it' : 'Open it',
+        onPress: () =>
+          navigation.navigate(closes ? 'CloseDay' : 'Day', { date }),
+      }}
+    />
+  );
+}
+
+export default function Prompts() {
+  const navigation = useNavigation();
+  const month = monthOf(useToday());
+  const plan = planInForce(useList('tourPlans'), month);
+  const unfinished = useSelector(selectUnfinishedDays);
+  return (
+    <>
+      {unfinished.slice(0, SHOWN).map((day, index) => (
+        <UnfinishedDay
+          key={day.date}
+          day={day}
+          more={index === SHOWN - 1 ? unfinished.length - SHOWN : 0}
+        />
+      ))}
+      {!plan && (
+        <Notice
+          icon="calendar-plus"
+          message="Create this month's tour plan"
+          action={{
+            label: 'Plan',
+            onPress: () => navigation.navigate('TourPlan', { month }),
+          }}
+        />
+      )}
+    </>
+  );
+}

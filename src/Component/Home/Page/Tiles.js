@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { monthOf, monthStart } from '../../../../domain/dates.js';
+import { callTotals } from '../../../../domain/dayReport.js';
+import { percent } from '../../../../domain/money.js';
+import SummaryCard from '../../../Content/SummaryCard';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useList, useToday } from '../../../Hooks/useRecords.js';
+import {
+  selectErrorCount,
+  selectPendingCount,
+} from '../../../Redux/selectors.js';
+
+function todayNote({ progress: { planned, done }, totals, closed }) {
+  if (!planned) return closed ? 'The day is closed' : 'No calls are planned';
+  const unplanned = totals.visits - done;
+  return `${done} of ${planned} planned calls made${unplanned ? `, and ${unplanned} more` : ''}`;
+}
+
+export function TodayTile({ day }) {
+  const navigation = useNavigation();
+  const { planned, done } = day.progress;
+  return (
+    <SummaryCard
+      title="Today’s calls"
+      icon="calendar-check-outline"
+      figures={[
+        { label: 'Completed', value: day.totals.visits },
+        { label: 'Planned', value: planned },
+      ]}
+      percent={percent(done, planned)}
+      tone={done === planned ? 'success' : 'brand'}
+      note={todayNote(day)}
+      onPress={() => navigation.navigate('Day')}
+    />
+  );
+}
+
+export function MonthTile() {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const calls = useList('calls');
+  const from = monthStart(monthOf(today));
+  const totals = useMemo(
+    () => callTotals(calls.filter(call => call.date >= from)),
+    [calls, from],
+  );
+  return (
+    <SummaryCard
+      title="This month’s calls"
+      icon="chart-box-outline"
+      figures={[
+        { label: 'Doctors', value: totals.doctorCalls },
+        { label: 'Chemists', value: totals.chemistCalls },
+        { label: 'Stockists', value: totals.stockistCalls },
+      ]}
+      note={
+        totals.fieldDays
+          ? `${format.count(totals.fieldDays, 'field day')}, call average ${format.average(totals.callAverage)}`
+          : 'No field days yet'
+      }
+      onPress={() => navigation.navigate('DcrReport', { from, to: today })}
+    />
+  );
+}
+
+export function SyncTile() {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const pending = useSelector(selectPendingCount);
+  const refused = useSelector(selectErrorCount);
+  const lastSyncAt = useSelector(state => state.sync.lastSyncAt);
+  return (
+    <SummaryCard
+      title="Sync"
+      icon="cloud-sync-outline"
+      figures={[
+        { label: 'Pending', value: pending },
+        refused > 0 && { label: 'Refused', value: refused, tone: 'danger' },
+      ].filter(Boolean)}
+      note={
+        lastSyncAt
+          ? `Last sync: ${format.instant(lastSyncAt)}`
+          : 'Not synced yet'
+      }
+      onPress={() => navigation.navigate('Sync')}
+    />
+  );
+}

@@ -1,0 +1,104 @@
+import * as z from 'zod';
+import { windowPassed } from '../../domain/days.js';
+import { dayBasis } from '../../domain/expenses.js';
+import { describeFault } from '../../domain/fields.js';
+import { dayId } from '../../domain/ids.js';
+import { closeFields, unlockRequestRecord } from '../../domain/records.js';
+import { plannedIdsOf } from '../../domain/worklist.js';
+import { selectDayOf, selectWorklistOf } from '../Redux/daySelectors.js';
+import { selectById, selectCalendar, selectUser } from '../Redux/selectors.js';
+import { followDate, readClock } from './ClockController.js';
+import { saveRecord } from './RecordController.js';
+
+export const closeForm = z.object(closeFields);
+
+function checked(schema, given) {
+  const { data, error } = schema.safeParse(given);
+  if (error) throw new Error(describeFault(error));
+  return data;
+}
+
+// Midnight may have passed since the screen was drawn.
+const readDay = date => (dispatch, getState) => {
+  dispatch(followDate());
+  return selectDayOf(getState())(date);
+};
+
+const saveDay = (date, change) => (dispatch, getState) =>
+  dispatch(
+    saveRecord('dcrs', {
+      id: dayId(selectUser(getState()).id, date),
+      date,
+      ...change,
+    }),
+  );
+
+const plannedIdsIn = (state, day) =>
+  day.dcr?.plannedOutletIds?.length
+    ? day.dcr.plannedOutletIds
+    : plannedIdsOf(selectWorklistOf(state)(day));
+
+// Makes sure that the day exists, and fixes its planned calls if they are not stored yet.
+export const beginDay = date => async (dispatch, getState) => {
+  const day = dispatch(readDay(date));
+  if (day.lock || day.dcr?.plannedOutletIds?.length) return;
+  const plannedOutletIds = plannedIdsIn(getState(), day);
+  if (plannedOutletIds.length)
+    await dispatch(saveDay(date, { plannedOutletIds }));
+  else if (!day.dcr) await dispatch(saveDay(date));
+};
+
+// For a day with no plan. Its planned calls become those of the picked areas.
+export const pickAreas = (date, areaIds) => async (dispatch, getState) => {
+  const day = dispatch(readDay(date));
+  if (day.lock) throw new Error(day.lock);
+  const plannedOutletIds = plannedIdsIn(getState(), {
+    ...day,
+    areaIds,
+    dcr: undefined,
+  });
+  await dispatch(saveDay(date, { areaIds, plannedOutletIds }));
+};
+
+// {category, suggestedKm} as the server will work them out.
+export const selectBasis = (state, { date, calls }) =>
+  dayBasis(date, {
+    ...selectCalendar(state),
+    calls,
+    areasById: selectById('routeAreas')(state),
+  });
+
+export const closeDay = (date, form) => async (dispatch, getState) => {
+  const day = dispatch(readDay(date));
+  if (day.closeLock) throw new Error(day.closeLock);
+  const { km, remarks } = checked(closeForm, form);
+  const { now, today } = dispatch(readClock());
+  const { late, closedAt, unlockCount = 0 } = day.dcr ?? {};
+  await dispatch(
+    saveDay(date, {
+      ...selectBasis(getState(), day),
+      state: 'closed',
+      km,
+      remarks: remarks ?? '',
+      closedAt: now,
+      unlockCount,
+      plannedOutletIds: plannedIdsIn(getState(), day),
+      late: Boolean(late) || (!closedAt && windowPassed(date, today)),
+    }),
+  );
+};
+
+export const requestUnlock =
+  (date, reason) =>
+  async (dispatch, getState, { device }) => {
+    if (date > dispatch(readClock()).today)
+      throw new Error('A date that has not come yet cannot be unlocked');
+    const request = checked(unlockRequestRecord, {
+      id: device.newId(),
+      date,
+      reason,
+    });
+    await dispatch(
+      saveRecord('unlockRequests', { ...request, state: 'requested' }),
+    );
+  };
