@@ -1,0 +1,136 @@
+// Saving, deleting and restoring a rep's calls. Each rejects with the reason in words, having changed nothing.
+import { clockTime } from '../../domain/callEntry.js';
+import { outletAtCall, priceOrders } from '../../domain/calls.js';
+import { instantAt, millis, timeIn } from '../../domain/dates.js';
+import { describeFault } from '../../domain/fields.js';
+import { dayId } from '../../domain/ids.js';
+import { isDeviation, plannedDay } from '../../domain/plans.js';
+import { callRecord } from '../../domain/records.js';
+import { withUnsent } from '../Redux/outbox.js';
+import { selectCallLock } from '../Redux/callSelectors.js';
+import { selectById, selectCalendar, selectUser } from '../Redux/selectors.js';
+import { followDate, readClock } from './ClockController.js';
+import { beginDay } from './DayController.js';
+import { saveRecord, withdrawRecord } from './RecordController.js';
+
+// A watch may run a little ahead of the phone.
+const LEEWAY_MS = 15 * 60_000;
+const NO_LINES = {
+  productsDetailed: [],
+  samples: [],
+  orders: [],
+  rcpa: [],
+  detailViews: [],
+};
+
+const find = (state, entity, id) => selectById(entity)(state)[id];
+
+function checked(schema, input) {
+  const { data, error } = schema.safeParse(input);
+  if (error) throw new Error(describeFault(error));
+  return data;
+}
+
+const requireChangeable = (date, call) => (dispatch, getState) => {
+  dispatch(followDate());
+  const lock = selectCallLock(getState(), date, call);
+  if (lock) throw new Error(lock);
+};
+
+// A time that was left alone keeps its seconds, and so its place among the calls of that minute.
+function instantOf(date, time, before, { now, today, timeZone }) {
+  const standing = before?.time ?? (date === today && now);
+  if (standing && (time === undefined || time === timeIn(standing, timeZone)))
+    return standing;
+  const given = checked(clockTime, time ?? timeIn(now, timeZone));
+  const instant = instantAt(date, given, timeZone);
+  if (date === today && millis(instant) > millis(now) + LEEWAY_MS)
+    throw new Error(`It is not yet ${given}. Check the time of the call.`);
+  return instant;
+}
+
+function placeOf(state, outletId, date) {
+  const outlet = find(state, 'outlets', outletId);
+  const area = find(state, 'routeAreas', outlet?.routeAreaId);
+  if (!area) throw new Error('This outlet is no longer on your list.');
+  return {
+    ...outletAtCall({ ...outlet, territoryId: area.territoryId }, area),
+    deviation: isDeviation(plannedDay(date, selectCalendar(state)), area.id),
+  };
+}
+
+const namedAudit = (state, rcpa, before) =>
+  rcpa.map(line => ({
+    ...line,
+    doctorName:
+      find(state, 'outlets', line.doctorId)?.name ??
+      before?.rcpa.find(old => old.doctorId === line.doctorId)?.doctorName,
+  }));
+
+// Takes a whole call with the fields of domain/records.js, except that `time` is 'HH:mm' on `date`.
+// They default to now and today, and `id` to a new one. Resolves to the id.
+export const saveCall =
+  (given, { dropDraft } = {}) =>
+  async (dispatch, getState, { device }) => {
+    const clock = dispatch(readClock());
+    const id = given.id ?? device.newId();
+    const before = find(getState(), 'calls', id);
+    const date = before?.date ?? given.date ?? clock.today;
+    dispatch(requireChangeable(date, before));
+
+    const state = getState();
+    const call = checked(callRecord, {
+      notes: null,
+      nextObjective: null,
+      ...given,
+      ...(given.outcome === 'notMet' ? NO_LINES : { reason: null }),
+      id,
+      dcrId: dayId(selectUser(state).id, date),
+      time: instantOf(date, given.time, before, clock),
+    });
+    const place =
+      call.outletId === before?.outletId
+        ? {}
+        : placeOf(state, call.outletId, date);
+    if (
+      call.rcpa.length &&
+      (place.outletType ?? before.outletType) !== 'chemist'
+    )
+      throw new Error('Only a call on a chemist can have an audit');
+    const record = {
+      ...call,
+      ...place,
+      ...priceOrders(call, selectById('products')(state)),
+      stockistId: (call.orders.length && call.stockistId) || null,
+      rcpa: namedAudit(state, call.rcpa, before),
+      date,
+    };
+
+    if (!before) await dispatch(beginDay(date));
+    await dispatch(saveRecord('calls', record, { dropDraft }));
+    return id;
+  };
+
+export const deleteCall = id => async (dispatch, getState) => {
+  const call = find(getState(), 'calls', id);
+  if (!call) return;
+  dispatch(requireChangeable(call.date, call));
+  // Past the window the server would refuse to delete its copy, so only the refused change is given up.
+  const stored = getState().records.rows.calls?.[id];
+  await dispatch(
+    stored && !stored.deleted && selectCallLock(getState(), call.date)
+      ? withdrawRecord('calls', id)
+      : saveRecord('calls', { id, deleted: true }),
+  );
+};
+
+export const restoreCall = id => async (dispatch, getState) => {
+  const { rows, outbox } = getState().records;
+  const stored = rows.calls?.[id];
+  const call = withUnsent(stored, outbox.calls?.[id]);
+  if (!call?.deleted) return;
+  if (!call.date) throw new Error('This call can no longer be brought back.');
+  // One that never reached the server is still judged by when it was first made.
+  dispatch(requireChangeable(call.date, !stored && { syncState: 'error' }));
+  await dispatch(saveRecord('calls', { id, deleted: false }));
+};

@@ -1,0 +1,109 @@
+import { createSelector } from '@reduxjs/toolkit';
+import orderBy from 'lodash/orderBy.js';
+import sortBy from 'lodash/sortBy.js';
+import uniqBy from 'lodash/uniqBy.js';
+import { changeLock } from '../../domain/callEntry.js';
+import { dateIn } from '../../domain/dates.js';
+import { heldFrom } from '../../domain/days.js';
+import { dayId } from '../../domain/ids.js';
+import {
+  selectById,
+  selectList,
+  selectSettings,
+  selectToday,
+  selectUser,
+} from './selectors.js';
+
+const DRAFT = 'call:';
+
+// An edit has a draft of its own; a new call has one per outlet and date.
+export const callDraftKey = ({ callId, date, outletId }) =>
+  DRAFT + (callId ?? `${date}:${outletId}`);
+
+// Each is {key, params, outletName, values}, where `params` open it again.
+export const selectCallDrafts = createSelector(
+  [state => state.records.drafts],
+  drafts =>
+    Object.keys(drafts)
+      .filter(key => key.startsWith(DRAFT))
+      .map(key => ({ key, ...drafts[key] })),
+);
+
+const selectDayOn = createSelector(
+  [selectById('dcrs'), state => selectUser(state)?.id, (state, date) => date],
+  (dcrs, repId, date) => repId && dcrs[dayId(repId, date)],
+);
+
+// Why a call on `date` cannot be added, or `call` changed; null when it can.
+export const selectCallLock = (state, date, call) =>
+  changeLock(date, { call, dcr: selectDayOn(state, date) }, selectToday(state));
+
+// The rep's own call, or one recalled from an outlet's earlier visits.
+export const selectCall = (state, id) =>
+  selectById('calls')(state)[id] ??
+  selectList('recalls')(state)
+    .flatMap(recall => recall.calls)
+    .find(call => call.id === id);
+
+export const selectProductsByName = createSelector(
+  [selectList('products')],
+  products => sortBy(products, product => product.name.toLowerCase()),
+);
+
+// The opening balances stand at the start of the months held at the last sync, which may be last month's.
+const selectBalancesFrom = state =>
+  heldFrom(
+    state.sync.serverTime
+      ? dateIn(state.sync.serverTime, selectSettings(state).timeZone)
+      : selectToday(state),
+  );
+
+// Samples in hand, by product id.
+export const selectSampleBalances = createSelector(
+  [
+    selectList('openingBalances'),
+    selectList('dispatches'),
+    selectList('calls'),
+    selectBalancesFrom,
+    selectToday,
+  ],
+  (openings, dispatches, calls, from, today) => {
+    const balances = {};
+    const add = (id, qty) => (balances[id] = (balances[id] ?? 0) + qty);
+    for (const { id, qty } of openings) add(id, qty);
+    for (const { productId, qty, date } of dispatches)
+      if (from <= date && date <= today) add(productId, qty);
+    for (const { samples, date } of calls)
+      if (from <= date) samples.forEach(line => add(line.productId, -line.qty));
+    return balances;
+  },
+);
+
+// The competitors that the rep has named, latest first, as {name, ownProductId}.
+export const selectRecentCompetitors = createSelector(
+  [selectList('calls')],
+  calls =>
+    uniqBy(
+      orderBy(
+        calls.filter(call => call.rcpa.length),
+        'time',
+        'desc',
+      )
+        .flatMap(call => call.rcpa)
+        .filter(line => line.competitorName),
+      line => line.ownProductId + line.competitorName.toLowerCase(),
+    ).map(({ competitorName, ownProductId }) => ({
+      name: competitorName,
+      ownProductId,
+    })),
+);
+
+export const selectAssetsByProduct = createSelector(
+  [selectList('assets')],
+  assets => {
+    const byProduct = {};
+    for (const asset of sortBy(assets, 'createdAt', 'name'))
+      (byProduct[asset.productId] ??= []).push(asset);
+    return byProduct;
+  },
+);
