@@ -1,0 +1,41 @@
+// What the outlet form and the admin's routes take.
+import * as z from 'zod';
+import * as field from './fields.js';
+import { newOutlet } from './records.js';
+import { fold } from './search.js';
+
+export const OUTLETS_AT_ONCE = 1_000;
+
+export const adminOutlet = newOutlet.extend({
+  code: field.optional(field.name('Code')),
+});
+
+export const outletsChange = adminOutlet
+  .pick({ routeAreaId: true, retired: true, retiredReason: true })
+  .partial()
+  .extend({
+    ids: field
+      .list('Outlets', field.id('Outlet'), OUTLETS_AT_ONCE)
+      .min(1, 'Choose at least one outlet'),
+  });
+
+export const duplicateQuery = z.object({
+  id: field.id().optional(),
+  ...newOutlet.pick({ type: true, name: true, routeAreaId: true, phone: true })
+    .shape,
+});
+
+// A change with what follows from it: only doctors have a speciality and a class, and only the retired a reason.
+export const withConsequences = change => ({
+  ...change,
+  ...(change.type &&
+    change.type !== 'doctor' && { speciality: null, visitClass: null }),
+  ...(change.retired === false && { retiredReason: null }),
+});
+
+// A speciality as those in use spell it, so that reports do not split on case or accents.
+export const spellingInUse = (speciality, inUse) =>
+  speciality &&
+  (inUse.includes(speciality)
+    ? speciality
+    : (inUse.find(used => fold(used) === fold(speciality)) ?? speciality));

@@ -1,0 +1,47 @@
+import orderBy from 'lodash/orderBy.js';
+import uniqBy from 'lodash/uniqBy.js';
+import { monthOf } from '../../domain/dates.js';
+import { heldFrom } from '../../domain/days.js';
+import { calls, sales } from '../db/tables.js';
+import { notFound } from '../errors.js';
+import { loadRows } from './rows.js';
+
+const VISITS_SHOWN = 200;
+
+// Audits and sales cover the months that a phone holds, so that manager and rep see the same figures.
+export async function describeOutlet(tx, { today }, id) {
+  const [outlet] = await loadRows(tx, today, 'where id = $1', [id]);
+  if (!outlet) throw notFound('There is no such outlet in your territories');
+  const from = heldFrom(today);
+
+  const [visible, recall, audits, sold] = await Promise.all([
+    tx.rows(
+      `select ${calls.shown}, (select name from users u where u.id = rep_id) as rep_name
+       from calls where outlet_id = $1 and not deleted order by calls.time desc limit ${VISITS_SHOWN}`,
+      [id],
+    ),
+    tx.row('select calls from outlet_recalls($1, $2)', [[id], from]),
+    tx.rows(
+      `select ${calls.shown} from calls
+       where rep_id = any (array(select rep_id from holdings
+           where territory_id in (select territory_id from listings where outlet_id = $1)))
+         and date >= $2 and not deleted and rcpa @> $3`,
+      [id, from, JSON.stringify([{ doctorId: id }])],
+    ),
+    tx.rows(
+      `select ${sales.shown} from counted_sales
+       where (from_outlet_id = $1 or to_outlet_id = $1) and month >= $2`,
+      [id, monthOf(from)],
+    ),
+  ]);
+  const recalled = (recall.calls ?? []).map(call => ({
+    ...call,
+    recalled: true,
+  }));
+  return {
+    outlet,
+    visits: orderBy(uniqBy([...visible, ...recalled], 'id'), 'time', 'desc'),
+    audits,
+    sales: sold,
+  };
+}

@@ -1,0 +1,90 @@
+// An admin's changes. They leave `rev` alone, which counts the edits of phones: a rep's unsent edit
+// of another field then still applies.
+import { randomUUID } from 'node:crypto';
+import { likelyDuplicates } from '../../domain/duplicates.js';
+import { withConsequences } from '../../domain/outletEdits.js';
+import { audit } from '../audit.js';
+import { outlets } from '../db/tables.js';
+import { conflict, invalid, notFound } from '../errors.js';
+
+const readOutlet = (tx, id) =>
+  tx.row(`select ${outlets.shown} from outlets where id = $1`, [id]);
+
+async function placeIn(tx, routeAreaId) {
+  if (!routeAreaId) return {};
+  const area = await tx.row(
+    'select territory_id from route_areas where id = $1',
+    [routeAreaId],
+  );
+  if (!area) throw invalid('There is no such area');
+  return area;
+}
+
+// An upload finds an outlet by its code.
+async function requireFreeCode(tx, { id, type, code }) {
+  if (!code) return;
+  const other = await tx.row(
+    'select name from outlets where lower(code) = lower($1) and type = $2 and id <> $3 limit 1',
+    [code, type, id],
+  );
+  if (other) throw conflict(`${other.name} already has the code ${code}`);
+}
+
+export async function changeOutlets(tx, ids, change) {
+  if (change.retired && !change.retiredReason)
+    throw invalid('Reason is required to retire an outlet');
+  const place = await placeIn(tx, change.routeAreaId);
+  const stored = await tx.rows(
+    `select ${outlets.stored} from outlets where id = any ($1) order by id for no key update`,
+    [ids],
+  );
+  if (stored.length < new Set(ids).size)
+    throw notFound('There is no such outlet');
+
+  const changed = stored.map(outlet =>
+    withConsequences({ ...outlet, ...change, ...place }),
+  );
+  if (change.code || change.type) {
+    for (const outlet of changed) await requireFreeCode(tx, outlet);
+  }
+  outlets.save(tx, changed);
+  audit(tx, 'outlet.change', { ids, ...change });
+  return { changed: changed.length };
+}
+
+export async function changeOutlet(tx, id, change) {
+  await changeOutlets(tx, [id], change);
+  return readOutlet(tx, id);
+}
+
+// The form names the id, so sending it again after a lost reply makes no second outlet.
+export async function addOutlet(tx, user, { id = randomUUID(), ...given }) {
+  if (await readOutlet(tx, id)) return changeOutlet(tx, id, given);
+  const outlet = withConsequences({
+    ...given,
+    ...(await placeIn(tx, given.routeAreaId)),
+    id,
+    retired: false,
+    listedFrom: user.today,
+    createdBy: user.id,
+    createdAt: user.now,
+    rev: 1,
+    digests: [],
+  });
+  await requireFreeCode(tx, outlet);
+  outlets.save(tx, [outlet]);
+  audit(tx, 'outlet.add', { id, ...given });
+  return readOutlet(tx, id);
+}
+
+export async function findDuplicates(tx, outlet) {
+  const { territoryId } = await placeIn(tx, outlet.routeAreaId);
+  return likelyDuplicates(
+    outlet,
+    await tx.rows(
+      `select o.id, type, o.name, route_area_id, speciality, phone, retired, a.name as area_name
+       from outlets o join route_areas a on a.id = route_area_id where o.territory_id = $1 order by search_key`,
+      [territoryId],
+    ),
+  );
+}

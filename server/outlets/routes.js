@@ -1,0 +1,114 @@
+import * as z from 'zod';
+import * as field from '../../domain/fields.js';
+import {
+  adminOutlet,
+  duplicateQuery,
+  outletsChange,
+} from '../../domain/outletEdits.js';
+import { VISIT_CLASSES } from '../../domain/outlets.js';
+import {
+  PAGE_SIZE,
+  SORTS,
+  TAB_TYPES,
+  UNSPECIFIED,
+  VISIT_FILTERS,
+} from '../../domain/territory.js';
+import { describeTerritory, listOutlets, listSpecialities } from './browse.js';
+import { describeOutlet } from './detail.js';
+import {
+  addOutlet,
+  changeOutlet,
+  changeOutlets,
+  findDuplicates,
+} from './edit.js';
+
+const OFFICE = ['manager', 'admin'];
+const byId = z.object({ id: field.id() });
+const byTerritory = z.object({ territoryId: field.id('Territory').optional() });
+const editable = adminOutlet.omit({ retired: true, retiredReason: true });
+
+const listQuery = byTerritory.extend({
+  tab: field.oneOf('Tab', Object.keys(TAB_TYPES)).default('route'),
+  q: field.text('Search', 100).default(''),
+  areaId: field.id('Area').optional(),
+  visitClass: field
+    .oneOf('Visit class', [...VISIT_CLASSES, UNSPECIFIED])
+    .optional(),
+  speciality: field.name('Speciality').optional(),
+  status: field
+    .oneOf('Status', [...Object.keys(VISIT_FILTERS), 'retired'])
+    .optional(),
+  sort: field.oneOf('Sort', Object.keys(SORTS)).default('name'),
+  limit: field.typed(field.whole('Limit', 1, 1_000).default(PAGE_SIZE)),
+  offset: field.typed(field.whole('Offset', 0, 10_000_000).default(0)),
+});
+
+export default [
+  {
+    method: 'GET',
+    url: '/outlets',
+    summary:
+      'Search, filter, sort and page the outlets that the caller may see',
+    roles: OFFICE,
+    query: listQuery,
+    handler: ({ tx, user, query }) => listOutlets(tx, user, query),
+  },
+  {
+    method: 'GET',
+    url: '/outlets/summary',
+    summary: 'Outlet counts and specialities, and for one territory its route',
+    roles: OFFICE,
+    query: byTerritory,
+    handler: ({ tx, user, query }) =>
+      describeTerritory(tx, user, query.territoryId),
+  },
+  {
+    method: 'GET',
+    url: '/outlets/:id',
+    summary: 'An outlet with its visits, audits and sales',
+    roles: OFFICE,
+    params: byId,
+    handler: ({ tx, user, params }) => describeOutlet(tx, user, params.id),
+  },
+  {
+    method: 'GET',
+    url: '/admin/specialities',
+    summary: 'The specialities in use, the most used first',
+    roles: ['admin'],
+    handler: ({ tx }) => listSpecialities(tx),
+  },
+  {
+    method: 'POST',
+    url: '/admin/outlets/duplicates',
+    summary: 'The outlets of the same territory that this one may repeat',
+    roles: ['admin'],
+    body: duplicateQuery,
+    handler: ({ tx, body }) => findDuplicates(tx, body),
+  },
+  {
+    method: 'POST',
+    url: '/admin/outlets',
+    summary: 'Add an outlet',
+    roles: ['admin'],
+    body: editable.extend({ id: field.id().optional() }),
+    handler: ({ tx, user, body }) => addOutlet(tx, user, body),
+  },
+  {
+    method: 'PATCH',
+    url: '/admin/outlets',
+    summary: 'Move, retire or restore several outlets, all or none',
+    roles: ['admin'],
+    body: outletsChange,
+    handler: ({ tx, body: { ids, ...change } }) =>
+      changeOutlets(tx, ids, change),
+  },
+  {
+    method: 'PATCH',
+    url: '/admin/outlets/:id',
+    summary: 'Change the given fields of an outlet',
+    roles: ['admin'],
+    params: byId,
+    body: adminOutlet.partial(),
+    handler: ({ tx, params, body }) => changeOutlet(tx, params.id, body),
+  },
+];

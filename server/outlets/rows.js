@@ -1,0 +1,47 @@
+// Outlets as the territory view shows them: with their area and this month's visit progress.
+import { monthOf, monthStart } from '../../domain/dates.js';
+import { normsFor } from '../../domain/outlets.js';
+import { visitProgress } from '../../domain/visits.js';
+import { outlets, visitNorms } from '../db/tables.js';
+
+const HOLDER = 'holder';
+
+// `selection` is what follows `from outlets` in a query. Rows come in the order of their names.
+export async function loadRows(tx, today, selection, values) {
+  const month = monthOf(today);
+  const [found, allNorms] = await Promise.all([
+    tx.rows(
+      `select o.*, a.name as area_name, a.sequence as area_order, t.name as territory_name
+       from (select ${outlets.shown}, search_key from outlets ${selection}) o
+       join route_areas a on a.id = o."routeAreaId" join territories t on t.id = a.territory_id
+       order by search_key, o.id`,
+      values,
+    ),
+    tx.rows(`select ${visitNorms.shown} from visit_norms where not deleted`),
+  ]);
+  const met = await tx.rows('select * from outlet_meetings($1, $2)', [
+    found.map(row => row.id),
+    monthStart(month),
+  ]);
+  const meetingsOf = new Map(met.map(row => [row.id, row.meetings]));
+  const rules = {
+    norms: normsFor(allNorms, month),
+    repId: HOLDER,
+    date: today,
+  };
+  return found.map(row => ({
+    ...row,
+    progress: visitProgress(
+      row,
+      (meetingsOf.get(row.id) ?? []).map(({ date, byHolder }) => ({
+        date,
+        outcome: 'met',
+        repId: byHolder ? HOLDER : null,
+      })),
+      rules,
+    ),
+  }));
+}
+
+export const loadTerritoryRows = (tx, today, territoryId) =>
+  loadRows(tx, today, 'where territory_id = $1', [territoryId]);
