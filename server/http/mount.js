@@ -72,5 +72,11 @@ export function mount(app, database, route) {
         return attempt(request, reply, true);
       })) ?? {};
   }
-  app.route(options);
+  if (!route.streamed) return app.route(options);
+  // The body is left unread, for the handler to take from `request.raw`.
+  app.register(async scope => {
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', (request, payload, done) => done(null));
+    scope.route(options);
+  });
 }

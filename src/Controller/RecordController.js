@@ -19,8 +19,9 @@ function entryFor({ rows, outbox }, entity, given, { now, repId }) {
   // A day has no revisions: its close names the unlock count instead.
   if (entity !== 'dcrs') {
     change.rev = Math.max(row?.rev ?? 0, unsent?.data.rev ?? 0) + 1;
-    // Until the server has a record, it is judged by when it was first made.
-    change.recordedAt = (!row && kept?.data.recordedAt) || now;
+    // Until the server has taken a change, it is judged by when it was first made.
+    const unheard = !row || kept?.status === 'error';
+    change.recordedAt = (unheard && kept?.data.recordedAt) || now;
   }
   const data = { repId, ...omit(withUnsent(row, unsent), MARKS), ...change };
   if (entity === 'dcrs') data.state ??= 'open';

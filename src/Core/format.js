@@ -24,6 +24,7 @@ const weekday = calendarFormat('ddd');
 const month = calendarFormat('MMMM YYYY');
 const shortMonth = calendarFormat('MMM YY');
 
+export const monthName = number => moment.months(number - 1);
 export const weekdayName = number => moment().isoWeekday(number).format('dddd');
 
 export function createFormat({ currency, timeZone, today }) {

@@ -5,10 +5,10 @@ import { useForm } from 'react-hook-form';
 // `failure` holds the message and the fields keep what was typed.
 export function useSubmit({ schema, defaultValues, onValid }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
-  const { errors, isSubmitting, isDirty } = form.formState;
+  const { errors, isSubmitting, isDirty, dirtyFields } = form.formState;
   const send = form.handleSubmit(async values => {
     try {
-      await onValid(values, form);
+      await onValid(values, { ...form, dirtyFields });
     } catch (error) {
       form.setError('root', { message: error.message });
     }

@@ -65,7 +65,7 @@ export default function SyncScreen() {
   );
 
   return (
-    <Screen title="Sync" width="form" scroll={false} action={null}>
+    <Screen title="Sync" width="form" scroll={false}>
       <List
         header={summary}
         data={entries}

@@ -1,0 +1,118 @@
+import { useState } from 'react';
+import { CATEGORIES, rateOn } from '../../../domain/expenses.js';
+import { fetchAllowances } from '../../API/AdminAPI.js';
+import DataTable from '../../Content/DataTable';
+import Facts from '../../Content/Facts';
+import Loadable from '../../Content/Loadable';
+import Screen from '../../Content/Screen';
+import Section from '../../Content/Section';
+import Button from '../../Control/Button';
+import Card from '../../Control/Card';
+import { Grid } from '../../Control/Layout';
+import ListRow from '../../Control/ListRow';
+import Notice from '../../Control/Notice';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useToday } from '../../Hooks/useRecords.js';
+import { useRemote } from '../../Hooks/useRemote.js';
+import RateForm from './Page/RateForm';
+
+const TITLES = {
+  HQ: 'HQ: headquarters',
+  EX: 'EX: ex-station',
+  OUT: 'OUT: outstation',
+};
+
+export default function AllowancesScreen({ navigation }) {
+  const allowances = useRemote(fetchAllowances);
+  const format = useFormat();
+  const today = useToday();
+  const [editing, setEditing] = useState(null);
+
+  const saved = () => {
+    setEditing(null);
+    allowances.reload();
+  };
+
+  const columns = [
+    { key: 'from', label: 'From', format: format.date },
+    { key: 'category', label: 'Category', width: 80 },
+    {
+      key: 'dailyAmount',
+      label: 'Daily amount',
+      numeric: true,
+      format: format.exactMoney,
+    },
+    {
+      key: 'ratePerKm',
+      label: 'Rate per km',
+      numeric: true,
+      format: format.exactMoney,
+    },
+  ];
+
+  const renderCategory = (category, rate) => (
+    <Card key={category} fill title={TITLES[category]}>
+      <Facts
+        rows={[
+          {
+            label: 'Daily amount',
+            value: rate ? format.money(rate.dailyAmount) : 'Not set',
+            bold: true,
+          },
+          {
+            label: 'Rate per km',
+            value: rate ? format.money(rate.ratePerKm) : 'Not set',
+            bold: true,
+          },
+        ]}
+      />
+      <Button
+        variant="secondary"
+        title={`Set ${category} rates`}
+        onPress={() => setEditing({ category, rate, title: TITLES[category] })}
+      />
+    </Card>
+  );
+
+  return (
+    <Screen title="Allowances and distances">
+      <Loadable {...allowances}>
+        {({ rates, unpaid }) => (
+          <>
+            {unpaid.map(({ category, days }) => (
+              <Notice
+                key={category}
+                tone="warning"
+                title={`No ${category} rates yet`}
+                message={`${format.count(days, 'closed day')} will be paid as soon as you set them.`}
+              />
+            ))}
+            <Grid min={260}>
+              {CATEGORIES.map(category =>
+                renderCategory(category, rateOn(rates, category, today)),
+              )}
+            </Grid>
+            <ListRow
+              icon="map-marker-distance"
+              title="Distances"
+              detail="Each area’s category and one-way distance, from which a day’s rates and suggested kilometres come"
+              onPress={() => navigation.navigate('Territories')}
+            />
+            {rates.length > 0 && (
+              <Section title="All rates">
+                <DataTable label="All rates" columns={columns} rows={rates} />
+              </Section>
+            )}
+          </>
+        )}
+      </Loadable>
+      {editing && (
+        <RateForm
+          {...editing}
+          onSaved={saved}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </Screen>
+  );
+}

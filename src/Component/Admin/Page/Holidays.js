@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { holiday as schema } from '../../../../domain/masters.js';
+import { removeHoliday, saveHoliday } from '../../../API/AdminAPI.js';
+import FormSheet from '../../../Content/FormSheet';
+import Button from '../../../Control/Button';
+import Card from '../../../Control/Card';
+import DateField from '../../../Control/DateField';
+import FormField from '../../../Control/FormField';
+import IconButton from '../../../Control/IconButton';
+import ListRow from '../../../Control/ListRow';
+import Text from '../../../Control/Text';
+import { toast } from '../../../Control/toast';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useServices } from '../../../Hooks/useServices.js';
+import { useSubmit } from '../../../Hooks/useSubmit.js';
+
+const showFailure = error => toast(error.message, { tone: 'danger' });
+
+function HolidayForm({ onSave, onClose }) {
+  const form = useSubmit({
+    schema,
+    defaultValues: { date: '', name: '' },
+    onValid: values => onSave(values).then(onClose),
+  });
+  return (
+    <FormSheet form={form} title="Add holiday" onClose={onClose}>
+      <FormField
+        control={form.control}
+        name="date"
+        as={DateField}
+        label="Date"
+      />
+      <FormField control={form.control} name="name" label="Name" />
+    </FormSheet>
+  );
+}
+
+export default function Holidays({ holidays, onChanged }) {
+  const { api } = useServices();
+  const format = useFormat();
+  const [adding, setAdding] = useState(false);
+
+  const save = holiday => saveHoliday(api, holiday).then(onChanged);
+  async function remove(holiday) {
+    await removeHoliday(api, holiday.date);
+    onChanged();
+    toast(`${holiday.name} removed`, {
+      action: {
+        label: 'Undo',
+        onPress: () => save(holiday).catch(showFailure),
+      },
+    });
+  }
+
+  return (
+    <Card
+      title="Holidays"
+      action={
+        <Button
+          variant="text"
+          icon="plus"
+          title="Add holiday"
+          onPress={() => setAdding(true)}
+        />
+      }
+    >
+      {holidays.length === 0 && (
+        <Text variant="detail">
+          None yet. A holiday never counts as a missed day.
+        </Text>
+      )}
+      {[...holidays].reverse().map(holiday => (
+        <ListRow
+          plain
+          key={holiday.date}
+          icon="calendar-star"
+          title={holiday.name}
+          detail={`${format.weekday(holiday.date)}, ${format.date(holiday.date)}`}
+          trailing={
+            <IconButton
+              icon="trash-can-outline"
+              label={`Remove ${holiday.name}`}
+              onPress={() => remove(holiday).catch(showFailure)}
+            />
+          }
+        />
+      ))}
+      {adding && <HolidayForm onSave={save} onClose={() => setAdding(false)} />}
+    </Card>
+  );
+}

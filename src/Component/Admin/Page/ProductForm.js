@@ -1,0 +1,82 @@
+import { product as schema } from '../../../../domain/masters.js';
+import { saveProduct } from '../../../API/AdminAPI.js';
+import FormSheet from '../../../Content/FormSheet';
+import FormField from '../../../Control/FormField';
+import SwitchRow from '../../../Control/SwitchRow';
+import { toast } from '../../../Control/toast';
+import { useSettings } from '../../../Hooks/useRecords.js';
+import { useServices } from '../../../Hooks/useServices.js';
+import { useSubmit } from '../../../Hooks/useSubmit.js';
+
+export default function ProductForm({ product, onSaved, onClose }) {
+  const { api } = useServices();
+  const { currency } = useSettings();
+  const {
+    id,
+    name = '',
+    code,
+    packSize = '',
+    price = '',
+    isNew = false,
+    active = true,
+  } = product;
+  const form = useSubmit({
+    schema,
+    defaultValues: {
+      name,
+      code: code ?? '',
+      packSize,
+      price: String(price),
+      isNew,
+      active,
+    },
+    async onValid(values) {
+      await saveProduct(api, id, values);
+      toast(`${values.name} saved`);
+      onSaved();
+    },
+  });
+  const { control } = form;
+
+  return (
+    <FormSheet form={form} title={id ? name : 'Add product'} onClose={onClose}>
+      <FormField control={control} name="name" label="Name" />
+      <FormField
+        control={control}
+        name="packSize"
+        label="Pack size"
+        placeholder="10 tablets"
+      />
+      <FormField
+        control={control}
+        name="code"
+        label="Code"
+        hint="Optional. Uploads find the product by it."
+      />
+      <FormField
+        control={control}
+        name="price"
+        label="Price"
+        keypad="decimal"
+        suffix={currency}
+        hint={id && 'A new price applies to calls made from now on'}
+      />
+      <FormField
+        control={control}
+        name="isNew"
+        as={SwitchRow}
+        label="New product"
+        hint="Marked as new on reps’ phones"
+      />
+      {id ? (
+        <FormField
+          control={control}
+          name="active"
+          as={SwitchRow}
+          label="On sale"
+          hint="When off, new calls no longer offer it"
+        />
+      ) : null}
+    </FormSheet>
+  );
+}

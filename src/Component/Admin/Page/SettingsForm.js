@@ -1,0 +1,80 @@
+import range from 'lodash/range.js';
+import { companySettings } from '../../../../domain/masters.js';
+import { saveSettings } from '../../../API/AdminAPI.js';
+import Button from '../../../Control/Button';
+import Card from '../../../Control/Card';
+import ChipGroup from '../../../Control/ChipGroup';
+import FormField from '../../../Control/FormField';
+import Notice from '../../../Control/Notice';
+import Select from '../../../Control/Select';
+import { toast } from '../../../Control/toast';
+import { monthName, weekdayName } from '../../../Core/format.js';
+import { useServices } from '../../../Hooks/useServices.js';
+import { useSubmit } from '../../../Hooks/useSubmit.js';
+import useLeaveGuard from '../../../Navigation/useLeaveGuard';
+
+const WEEKDAYS = range(1, 8).map(value => ({
+  value,
+  label: weekdayName(value),
+}));
+const MONTHS = range(1, 13).map(number => ({
+  value: String(number),
+  label: monthName(number),
+}));
+
+const toFields = settings => ({
+  ...settings,
+  yearStartMonth: String(settings.yearStartMonth),
+});
+
+export default function SettingsForm({ settings, onSaved }) {
+  const { api } = useServices();
+  const { control, submit, busy, dirty, failure } = useSubmit({
+    schema: companySettings,
+    defaultValues: toFields(settings),
+    async onValid(values, form) {
+      form.reset(toFields(await saveSettings(api, values)));
+      toast('Settings saved');
+      onSaved();
+    },
+  });
+  useLeaveGuard(dirty);
+
+  return (
+    <Card title="Company">
+      <FormField control={control} name="companyName" label="Company name" />
+      <FormField
+        control={control}
+        name="timeZone"
+        label="Time zone"
+        autoCapitalize="none"
+        hint="Such as Asia/Kolkata. It decides when a day begins, on every phone."
+      />
+      <FormField
+        control={control}
+        name="currency"
+        label="Currency"
+        autoCapitalize="characters"
+        hint="A three-letter code. Changing it converts nothing."
+      />
+      <FormField
+        control={control}
+        name="yearStartMonth"
+        as={Select}
+        label="The year starts in"
+        options={MONTHS}
+      />
+      <FormField
+        control={control}
+        name="weeklyOff"
+        as={ChipGroup}
+        multiple
+        label="Weekly off days"
+        options={WEEKDAYS}
+        hint="These days never count as missed"
+      />
+      {failure ? <Notice tone="danger" message={failure} /> : null}
+      <Button title="Save settings" busy={busy} onPress={submit} />
+    </Card>
+  );
+}

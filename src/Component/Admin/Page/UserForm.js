@@ -1,0 +1,147 @@
+import pick from 'lodash/pick.js';
+import { useWatch } from 'react-hook-form';
+import { newUser, password, ROLES } from '../../../../domain/accounts.js';
+import { flag, optional } from '../../../../domain/fields.js';
+import { saveUser } from '../../../API/AdminAPI.js';
+import FormSheet from '../../../Content/FormSheet';
+import FormField from '../../../Control/FormField';
+import Notice from '../../../Control/Notice';
+import PickerField from '../../../Control/PickerField';
+import Segmented from '../../../Control/Segmented';
+import SwitchRow from '../../../Control/SwitchRow';
+import { toast } from '../../../Control/toast';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useServices } from '../../../Hooks/useServices.js';
+import { useSubmit } from '../../../Hooks/useSubmit.js';
+import { ROLE_LABELS } from '../roles';
+
+const ROLE_OPTIONS = ROLES.map(value => ({ value, label: ROLE_LABELS[value] }));
+const BLANK = {
+  name: '',
+  email: '',
+  role: 'rep',
+  password: '',
+  territoryIds: [],
+  active: true,
+};
+const existingUser = newUser.extend({
+  password: optional(password),
+  active: flag('Active'),
+});
+
+export default function UserForm({
+  user,
+  users,
+  territories,
+  onSaved,
+  onClose,
+}) {
+  const { api } = useServices();
+  const format = useFormat();
+  const form = useSubmit({
+    schema: user.id ? existingUser : newUser,
+    defaultValues: { ...BLANK, ...user, managerId: user.managerId ?? '' },
+    async onValid(values, { dirtyFields }) {
+      // Only what was touched, so that another admin's change to the rest stays.
+      await saveUser(
+        api,
+        user.id,
+        user.id ? pick(values, Object.keys(dirtyFields)) : values,
+      );
+      toast(`${values.name} saved`);
+      onSaved();
+    },
+  });
+  const { control } = form;
+  const [role, active] = useWatch({ control, name: ['role', 'active'] });
+
+  const managers = users
+    .filter(
+      other =>
+        other.role !== 'rep' &&
+        other.id !== user.id &&
+        (other.active || other.id === user.managerId),
+    )
+    .map(({ id, name, email }) => ({ value: id, label: name, detail: email }));
+
+  return (
+    <FormSheet
+      form={form}
+      title={user.id ? user.name : 'Add user'}
+      onClose={onClose}
+    >
+      <FormField control={control} name="name" label="Name" />
+      <FormField
+        control={control}
+        name="email"
+        label="E-mail"
+        keypad="email"
+        autoComplete="off"
+      />
+      <FormField
+        control={control}
+        name="password"
+        label={user.id ? 'New password' : 'Password'}
+        password
+        autoComplete="new-password"
+        hint={
+          user.id
+            ? 'Leave blank to keep it. A new one ends their sessions.'
+            : 'At least 8 characters'
+        }
+      />
+      <FormField
+        control={control}
+        name="role"
+        as={Segmented}
+        label="Role"
+        options={ROLE_OPTIONS}
+      />
+      {role !== 'admin' && (
+        <FormField
+          control={control}
+          name="managerId"
+          as={PickerField}
+          label="Reports to"
+          options={[{ value: '', label: 'No manager' }, ...managers]}
+          placeholder="No manager"
+          hint="With no manager, an admin approves their requests"
+        />
+      )}
+      {role === 'rep' && (
+        <FormField
+          control={control}
+          name="territoryIds"
+          as={PickerField}
+          multiple
+          label="Territories"
+          placeholder="None"
+          options={territories.map(({ id, name }) => ({
+            value: id,
+            label: name,
+          }))}
+          hint={
+            territories.length
+              ? undefined
+              : 'Add territories first, under Masters'
+          }
+        />
+      )}
+      {user.id ? (
+        <FormField
+          control={control}
+          name="active"
+          as={SwitchRow}
+          label="Active"
+        />
+      ) : null}
+      {user.role === 'rep' && user.active && !active && (
+        <Notice
+          tone="warning"
+          title={`Last sync: ${user.lastSyncAt ? format.instant(user.lastSyncAt) : 'never'}`}
+          message="Work that is still on their phone cannot be sent while they are deactivated."
+        />
+      )}
+    </FormSheet>
+  );
+}

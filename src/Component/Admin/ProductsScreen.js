@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import Loadable from '../../Content/Loadable';
+import Screen from '../../Content/Screen';
+import Button from '../../Control/Button';
+import Empty from '../../Control/Empty';
+import IconButton from '../../Control/IconButton';
+import { Row, Stack } from '../../Control/Layout';
+import List from '../../Control/List';
+import ListRow from '../../Control/ListRow';
+import Search from '../../Control/Search';
+import { useDirectory } from '../../Hooks/useDirectory.js';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { filterBy } from './filterBy';
+import ProductForm from './Page/ProductForm';
+
+export default function ProductsScreen({ navigation }) {
+  const directory = useDirectory();
+  const format = useFormat();
+  const [query, setQuery] = useState('');
+  const [editing, setEditing] = useState(null);
+
+  const saved = () => {
+    setEditing(null);
+    directory.reload();
+  };
+
+  const renderProduct = product => (
+    <ListRow
+      icon="pill"
+      title={product.name}
+      detail={[product.code, product.packSize].filter(Boolean).join(' · ')}
+      pills={[
+        product.isNew && { label: 'New', tone: 'success' },
+        !product.active && { label: 'Not on sale' },
+      ]}
+      value={format.exactMoney(product.price)}
+      onPress={() => setEditing(product)}
+      trailing={
+        <IconButton
+          tinted
+          icon="presentation-play"
+          label={`Detailing assets of ${product.name}`}
+          onPress={() =>
+            navigation.navigate('ProductAssets', { productId: product.id })
+          }
+        />
+      }
+    />
+  );
+
+  const empty = query ? (
+    <Empty
+      icon="magnify"
+      title="No product matches"
+      message="Try part of a name or code."
+    />
+  ) : (
+    <Empty
+      icon="pill"
+      title="No products yet"
+      message="Add them one by one, or upload your price list."
+      action={{
+        label: 'Upload a price list',
+        onPress: () => navigation.navigate('Upload', { entity: 'products' }),
+      }}
+    />
+  );
+
+  return (
+    <Screen title="Products" scroll={false}>
+      <Row>
+        <Stack grow>
+          <Search label="Search products" value={query} onChange={setQuery} />
+        </Stack>
+        <Button
+          title="Add product"
+          icon="plus"
+          onPress={() => setEditing({})}
+        />
+      </Row>
+      <Loadable {...directory}>
+        {({ products }) => (
+          <List
+            data={filterBy(products, query, ['name', 'code', 'packSize'])}
+            renderItem={renderProduct}
+            empty={empty}
+          />
+        )}
+      </Loadable>
+      {editing && (
+        <ProductForm
+          product={editing}
+          onSaved={saved}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import Loadable from '../../Content/Loadable';
+import Screen from '../../Content/Screen';
+import { Grid } from '../../Control/Layout';
+import { useDirectory } from '../../Hooks/useDirectory.js';
+import Holidays from './Page/Holidays';
+import SettingsForm from './Page/SettingsForm';
+
+export default function SettingsScreen() {
+  const directory = useDirectory();
+  return (
+    <Screen title="Company settings">
+      <Loadable {...directory}>
+        {({ settings, holidays }) => (
+          <Grid min={420}>
+            <SettingsForm
+              key={JSON.stringify(settings)}
+              settings={settings}
+              onSaved={directory.reload}
+            />
+            <Holidays holidays={holidays} onChanged={directory.reload} />
+          </Grid>
+        )}
+      </Loadable>
+    </Screen>
+  );
+}

@@ -1,0 +1,107 @@
+import keyBy from 'lodash/keyBy.js';
+import { useState } from 'react';
+import { fetchUsers } from '../../API/AdminAPI.js';
+import DataTable from '../../Content/DataTable';
+import Loadable from '../../Content/Loadable';
+import Screen from '../../Content/Screen';
+import Button from '../../Control/Button';
+import Empty from '../../Control/Empty';
+import { Row, Stack } from '../../Control/Layout';
+import Pill from '../../Control/Pill';
+import Search from '../../Control/Search';
+import { useDirectory } from '../../Hooks/useDirectory.js';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useRemote } from '../../Hooks/useRemote.js';
+import { filterBy } from './filterBy';
+import UserForm from './Page/UserForm';
+import { ROLE_LABELS } from './roles';
+
+const statusOf = ({ active }) => (
+  <Pill
+    label={active ? 'Active' : 'Deactivated'}
+    tone={active ? 'success' : 'neutral'}
+  />
+);
+
+function describe(users, territories) {
+  const named = keyBy([...users, ...territories], 'id');
+  return users.map(user => ({
+    ...user,
+    roleName: ROLE_LABELS[user.role],
+    managerName: named[user.managerId]?.name,
+    territoryNames:
+      user.territoryIds.map(id => named[id]?.name).join(', ') || undefined,
+  }));
+}
+
+export default function UsersScreen() {
+  const users = useRemote(fetchUsers);
+  const directory = useDirectory();
+  const format = useFormat();
+  const [query, setQuery] = useState('');
+  const [editing, setEditing] = useState(null);
+  const territories = directory.data?.territories ?? [];
+
+  const saved = () => {
+    setEditing(null);
+    users.reload();
+    directory.reload();
+  };
+
+  const columns = [
+    { key: 'name', label: 'Name' },
+    { key: 'email', label: 'E-mail', width: 200 },
+    { key: 'roleName', label: 'Role', width: 90 },
+    { key: 'managerName', label: 'Reports to' },
+    { key: 'territoryNames', label: 'Territories' },
+    { key: 'lastSyncAt', label: 'Last sync', format: format.instant },
+    { key: 'active', label: 'Status', render: statusOf },
+  ];
+
+  return (
+    <Screen title="Users">
+      <Row>
+        <Stack grow>
+          <Search label="Search users" value={query} onChange={setQuery} />
+        </Stack>
+        <Button
+          title="Add user"
+          icon="plus"
+          disabled={!users.data}
+          onPress={() => setEditing({})}
+        />
+      </Row>
+      <Loadable {...users}>
+        {list => (
+          <DataTable
+            label="Users"
+            columns={columns}
+            rows={filterBy(describe(list, territories), query, [
+              'name',
+              'email',
+              'roleName',
+              'territoryNames',
+            ])}
+            onRowPress={setEditing}
+            empty={
+              <Empty
+                icon="account-search-outline"
+                title="No user matches"
+                message="Try part of a name, e-mail or territory."
+              />
+            }
+          />
+        )}
+      </Loadable>
+      {editing && (
+        <UserForm
+          user={editing}
+          users={users.data ?? []}
+          territories={territories}
+          onSaved={saved}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+import { createSearch } from '../../../domain/search.js';
+
+export const filterBy = (items, query, keys) =>
+  createSearch(items, item => keys.map(key => item[key]))(query);

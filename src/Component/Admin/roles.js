@@ -1,0 +1,1 @@
+export const ROLE_LABELS = { rep: 'Rep', manager: 'Manager', admin: 'Admin' };
