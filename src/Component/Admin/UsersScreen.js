@@ -9,12 +9,22 @@ import Empty from '../../Control/Empty';
 import { Row, Stack } from '../../Control/Layout';
 import Pill from '../../Control/Pill';
 import Search from '../../Control/Search';
+import Text from '../../Control/Text';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useRemote } from '../../Hooks/useRemote.js';
 import { filterBy } from './filterBy';
 import UserForm from './Page/UserForm';
 import { ROLE_LABELS } from './roles';
+
+const nameOf = ({ name, email }) => (
+  <Stack gap={0}>
+    <Text bold tone="accent">
+      {name}
+    </Text>
+    <Text variant="detail">{email}</Text>
+  </Stack>
+);
 
 const statusOf = ({ active }) => (
   <Pill
@@ -49,8 +59,7 @@ export default function UsersScreen() {
   };
 
   const columns = [
-    { key: 'name', label: 'Name' },
-    { key: 'email', label: 'E-mail', width: 200 },
+    { key: 'name', label: 'Name', width: 220, render: nameOf },
     { key: 'roleName', label: 'Role', width: 90 },
     { key: 'managerName', label: 'Reports to' },
     { key: 'territoryNames', label: 'Territories' },
