@@ -1,4 +1,6 @@
 // What a day's calls add up to. The phone and the managers' day view both go by these.
+import groupBy from 'lodash/groupBy.js';
+import keyBy from 'lodash/keyBy.js';
 import { callLock, dayStatus } from './days.js';
 import { average, sumMoney } from './money.js';
 import { isStockist } from './outlets.js';
@@ -56,4 +58,16 @@ export function describeDay(date, { dcr, calls = [], calendar }, today) {
     picksAreas: !plan || (plan.workType === 'field' && !planHasAreas),
     totals: callTotals(calls),
   };
+}
+
+// `date` → its description, from lists of `dcrs` and `calls`.
+export function daysIn({ dcrs, calls, calendar }, today) {
+  const dcrOn = keyBy(dcrs, 'date');
+  const callsOn = groupBy(calls, 'date');
+  return date =>
+    describeDay(
+      date,
+      { dcr: dcrOn[date], calls: callsOn[date], calendar },
+      today,
+    );
 }

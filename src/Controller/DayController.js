@@ -3,6 +3,7 @@ import { windowPassed } from '../../domain/days.js';
 import { dayBasis } from '../../domain/expenses.js';
 import { describeFault } from '../../domain/fields.js';
 import { dayId } from '../../domain/ids.js';
+import { NOT_YET } from '../../domain/dayRanges.js';
 import { closeFields, unlockRequestRecord } from '../../domain/records.js';
 import { plannedIdsOf } from '../../domain/worklist.js';
 import { selectDayOf, selectWorklistOf } from '../Redux/daySelectors.js';
@@ -91,8 +92,7 @@ export const closeDay = (date, form) => async (dispatch, getState) => {
 export const requestUnlock =
   (date, reason) =>
   async (dispatch, getState, { device }) => {
-    if (date > dispatch(readClock()).today)
-      throw new Error('A date that has not come yet cannot be unlocked');
+    if (date > dispatch(readClock()).today) throw new Error(NOT_YET);
     const request = checked(unlockRequestRecord, {
       id: device.newId(),
       date,

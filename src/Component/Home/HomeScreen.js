@@ -1,35 +1,91 @@
+import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { timeIn } from '../../../domain/dates.js';
 import Banner from '../../Content/Banner';
 import MenuGrid from '../../Content/MenuGrid';
 import Screen from '../../Content/Screen';
+import Section from '../../Content/Section';
 import SummaryRow from '../../Content/SummaryRow';
+import { Row, Stack } from '../../Control/Layout';
+import Notice from '../../Control/Notice';
+import { readClock } from '../../Controller/ClockController.js';
 import { useDay } from '../../Hooks/useDay.js';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useToday, useUser } from '../../Hooks/useRecords.js';
+import { useById, useToday, useUser } from '../../Hooks/useRecords.js';
+import { useWide } from '../../Themes/theme';
+import DraftNotices from '../Call/Items/DraftNotices';
+import DayNotices from '../Day/Page/DayNotices';
+import Worklist from '../Day/Page/Worklist';
+import { useNextAction } from '../Day/useNextAction';
+import { joined, planLine } from '../Day/words';
+import TargetCard from '../Targets/Page/TargetCard';
 import Prompts from './Page/Prompts';
 import { MonthTile, SyncTile, TodayTile } from './Page/Tiles';
 
-export default function HomeScreen() {
+function greetingAt({ now, timeZone }) {
+  const time = timeIn(now, timeZone);
+  if (time < '12:00') return 'Good morning';
+  return time < '17:00' ? 'Good afternoon' : 'Good evening';
+}
+
+export default function HomeScreen({ navigation }) {
+  const dispatch = useDispatch();
   const user = useUser();
   const format = useFormat();
+  const wide = useWide();
+  const areasById = useById('routeAreas');
   const day = useDay(useToday());
+  const { pill, other, finder } = useNextAction(day);
+  const Columns = wide ? Row : Stack;
+  const openDay = () => navigation.navigate('Day');
+
   return (
     <Screen
       title="Home"
+      floating={pill}
       banner={
         <Banner
-          greeting="Hello"
+          greeting={greetingAt(dispatch(readClock()))}
           name={user.name}
-          detail={format.longDay(day.date)}
+          detail={joined([format.day(day.date), planLine(day, areasById)])}
         />
       }
     >
       <SummaryRow>
         <TodayTile day={day} />
         <MonthTile />
+        <TargetCard />
         <SyncTile />
       </SummaryRow>
+      <DraftNotices />
       <Prompts />
-      <MenuGrid />
+      <Columns gap="md" align={wide ? 'flex-start' : 'stretch'}>
+        <Stack style={wide && styles.half}>
+          <Section
+            title="Today’s outlets"
+            action={{ label: 'See all', onPress: openDay }}
+          >
+            {day.closed && !day.refusal && !day.callRefused ? (
+              <Notice
+                tone="success"
+                title="Today is closed"
+                message={`${format.count(day.calls.length, 'call')} and ${format.number(day.dcr.km)} km.`}
+                action={{ label: 'View', onPress: openDay }}
+              />
+            ) : (
+              <DayNotices day={day} />
+            )}
+            {!day.closed && <Worklist brief day={day} />}
+            {(day.calls.length > 0 || !day.closeLock) && other}
+          </Section>
+        </Stack>
+        <Stack gap="md" style={wide && styles.half}>
+          <MenuGrid />
+        </Stack>
+      </Columns>
+      {finder}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ half: { flex: 1 } });

@@ -1,0 +1,131 @@
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { isDate, monthOf } from '../../../domain/dates.js';
+import { isFrozen } from '../../../domain/expenses.js';
+import Screen from '../../Content/Screen';
+import Button from '../../Control/Button';
+import Card from '../../Control/Card';
+import FormField from '../../Control/FormField';
+import Notice from '../../Control/Notice';
+import { confirm } from '../../Control/questions';
+import Text from '../../Control/Text';
+import { toast } from '../../Control/toast';
+import {
+  closeDay,
+  closeForm,
+  selectBasis,
+} from '../../Controller/DayController.js';
+import { useDay } from '../../Hooks/useDay.js';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useById, useList, useToday } from '../../Hooks/useRecords.js';
+import { useSubmit } from '../../Hooks/useSubmit.js';
+import useGoBack from '../../Navigation/useGoBack';
+import useLeaveGuard from '../../Navigation/useLeaveGuard';
+import DraftNotices from '../Call/Items/DraftNotices';
+import { RefusedCall } from './Page/DayNotices';
+import DayPay from './Page/DayPay';
+import DaySummary from './Page/DaySummary';
+import Unvisited from './Page/Unvisited';
+
+export default function CloseDayScreen({ route: { params } }) {
+  const dispatch = useDispatch();
+  const format = useFormat();
+  const goBack = useGoBack();
+  const today = useToday();
+  const areasById = useById('routeAreas');
+  const allowances = useList('allowances');
+  const statements = useList('statements');
+  const date = isDate(params.date) ? params.date : today;
+  const day = useDay(date);
+  const { category, suggestedKm } = useSelector(
+    state => selectBasis(state, day),
+    shallowEqual,
+  );
+
+  // A day that was closed before starts from what was claimed then.
+  const claimed =
+    day.refusal?.data.km === undefined ? day.dcr : day.refusal.data;
+  const form = useSubmit({
+    schema: closeForm,
+    defaultValues: {
+      km: String(claimed?.km ?? suggestedKm),
+      remarks: claimed?.remarks ?? '',
+    },
+    async onValid(values) {
+      const sure = await confirm({
+        title: `Close ${format.day(date)}?`,
+        message: `${format.count(day.calls.length, 'call')} and ${format.number(values.km)} km. After this only an admin can unlock the day.`,
+        confirmLabel: 'Yes, close it',
+        cancelLabel: 'Not yet',
+      });
+      if (!sure) return;
+      await dispatch(closeDay(date, values));
+      toast('Day closed');
+      release();
+      goBack();
+    },
+  });
+  const release = useLeaveGuard(form.dirty);
+  const km = closeForm.shape.km.safeParse(form.watch('km')).data;
+  const blocked = day.closeLock && !form.busy;
+
+  return (
+    <Screen
+      title="Close day"
+      width="form"
+      footer={
+        blocked ? (
+          <Button grow title="Back to the day" onPress={goBack} />
+        ) : (
+          <Button
+            grow
+            icon="check-circle-outline"
+            title="Close day"
+            busy={form.busy}
+            onPress={form.submit}
+          />
+        )
+      }
+    >
+      {day.callRefused ? (
+        <RefusedCall />
+      ) : (
+        (blocked || form.failure) && (
+          <Notice tone="danger" message={day.closeLock ?? form.failure} />
+        )
+      )}
+      <DraftNotices />
+      <DaySummary day={day} areasById={areasById}>
+        <Unvisited day={day} />
+      </DaySummary>
+      {!blocked && (
+        <Card>
+          <FormField
+            control={form.control}
+            name="km"
+            label="Kilometres travelled"
+            keypad="decimal"
+            suffix="km"
+            selectTextOnFocus
+            hint={
+              category &&
+              `Suggested: ${format.number(suggestedKm)} km, to the farthest area and back`
+            }
+          />
+          <DayPay {...{ date, category, km, allowances }} />
+          {category && isFrozen(statements, monthOf(date)) && (
+            <Text variant="detail">
+              This month’s statement is already in. Any difference is paid as an
+              adjustment once it is approved.
+            </Text>
+          )}
+          <FormField
+            control={form.control}
+            name="remarks"
+            label="Remarks"
+            multiline
+          />
+        </Card>
+      )}
+    </Screen>
+  );
+}

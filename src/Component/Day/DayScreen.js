@@ -1,0 +1,95 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { isDate } from '../../../domain/dates.js';
+import { heldFrom } from '../../../domain/days.js';
+import Screen from '../../Content/Screen';
+import { toast } from '../../Control/toast';
+import { deleteCall, restoreCall } from '../../Controller/CallController.js';
+import { useDay } from '../../Hooks/useDay.js';
+import { useById, useList, useToday, useUser } from '../../Hooks/useRecords.js';
+import { selectDayOf } from '../../Redux/daySelectors.js';
+import DraftNotices from '../Call/Items/DraftNotices';
+import Closing from './Page/Closing';
+import DayLayout from './Page/DayLayout';
+import DayNotices, { Lock } from './Page/DayNotices';
+import DayPicker from './Page/DayPicker';
+import DaySummary from './Page/DaySummary';
+import RemoteDay from './Page/RemoteDay';
+import Timeline from './Page/Timeline';
+import Worklist from './Page/Worklist';
+import { showFailure } from './showFailure';
+import { useNextAction } from './useNextAction';
+
+export default function DayScreen({ navigation, route }) {
+  const dispatch = useDispatch();
+  const today = useToday();
+  const user = useUser();
+  const dayOf = useSelector(selectDayOf);
+  const areasById = useById('routeAreas');
+  const productsById = useById('products');
+  const allowances = useList('allowances');
+  const date = isDate(route.params?.date) ? route.params.date : today;
+  const day = useDay(date);
+  const { pill, other, finder } = useNextAction(day);
+
+  const heldDay = at =>
+    at >= heldFrom(today) || dayOf(at).dcr ? dayOf(at) : undefined;
+  // Today is left out of the address, so that the screen follows midnight.
+  const select = at =>
+    navigation.setParams({
+      date: at === today ? undefined : at,
+      tab: undefined,
+    });
+
+  async function remove({ id }) {
+    await dispatch(deleteCall(id));
+    const undo = () => dispatch(restoreCall(id)).catch(showFailure);
+    toast('Call deleted', { action: { label: 'Undo', onPress: undo } });
+  }
+
+  if (!heldDay(date)) {
+    return (
+      <Screen title="Daily report">
+        <RemoteDay repId={user.id} date={date} onSelect={select}>
+          {remote => remote.day.lock && <Lock day={remote.day} />}
+        </RemoteDay>
+      </Screen>
+    );
+  }
+
+  const lists = [
+    {
+      value: 'worklist',
+      label: 'Worklist',
+      count: `${day.progress.done}/${day.progress.planned}`,
+      content: <Worklist day={day} />,
+    },
+    {
+      value: 'calls',
+      label: 'Calls',
+      count: day.calls.length,
+      content: (
+        <Timeline
+          day={day}
+          productsById={productsById}
+          onDelete={
+            day.lock ? undefined : call => remove(call).catch(showFailure)
+          }
+        />
+      ),
+    },
+  ];
+  const looksBack = day.calls.length && (day.lock || day.dcr?.closedAt);
+
+  return (
+    <Screen title="Daily report" floating={pill}>
+      <DayLayout lists={lists} firstList={looksBack ? 'calls' : 'worklist'}>
+        <DayPicker date={date} dayOf={heldDay} onSelect={select} />
+        <DraftNotices />
+        <DaySummary day={day} areasById={areasById} action={other} />
+        <DayNotices day={day} />
+        {day.closed && <Closing dcr={day.dcr} allowances={allowances} />}
+      </DayLayout>
+      {finder}
+    </Screen>
+  );
+}

@@ -1,0 +1,118 @@
+import { useMemo } from 'react';
+import { monthOf, monthStart } from '../../../domain/dates.js';
+import { dayRange } from '../../../domain/dayRanges.js';
+import Loadable from '../../Content/Loadable';
+import Screen from '../../Content/Screen';
+import StatTile from '../../Content/StatTile';
+import Button from '../../Control/Button';
+import Card from '../../Control/Card';
+import Empty from '../../Control/Empty';
+import { Grid, Row } from '../../Control/Layout';
+import Segmented from '../../Control/Segmented';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useById, useSettings, useToday } from '../../Hooks/useRecords.js';
+import { useServices } from '../../Hooks/useServices.js';
+import RangePicker from './Page/RangePicker';
+import ReportRows from './Page/ReportRows';
+import { callTable, dayTable, toCsv } from './reportTables.js';
+import { showFailure } from './showFailure';
+import { useDaysBetween } from './useDaysBetween';
+
+const KINDS = [
+  { value: 'days', label: 'Days' },
+  { value: 'calls', label: 'Calls' },
+];
+
+function Report({ days, kind, fileName, onKind }) {
+  const format = useFormat();
+  const { device } = useServices();
+  const { timeZone } = useSettings();
+  const productsById = useById('products');
+  const areasById = useById('routeAreas');
+  const byDay = useMemo(() => dayTable(days), [days]);
+  const table = useMemo(
+    () =>
+      kind === 'days'
+        ? byDay
+        : callTable(days, { productsById, areasById, timeZone }),
+    [kind, byDay, days, productsById, areasById, timeZone],
+  );
+  const { totals } = byDay;
+  const tiles = {
+    Doctors: totals.doctorCalls,
+    Chemists: totals.chemistCalls,
+    Stockists: totals.stockistCalls,
+    'Call average': format.average(totals.callAverage),
+    Samples: totals.samples,
+    Orders: format.wholeMoney(totals.orderValue),
+  };
+  const save = async () => device.files.saveText(fileName, toCsv(table));
+
+  return (
+    <>
+      <Grid min={108} gap="sm">
+        {Object.entries(tiles).map(([label, value]) => (
+          <StatTile key={label} label={label} value={value} />
+        ))}
+      </Grid>
+      <Row>
+        <Segmented
+          grow
+          hideLabel
+          label="Rows"
+          options={KINDS}
+          value={kind}
+          onChange={onKind}
+        />
+        <Button
+          variant="secondary"
+          icon="download"
+          title="Export CSV"
+          disabled={!table.rows.length}
+          onPress={() => save().catch(showFailure)}
+        />
+      </Row>
+      {table.rows.length ? (
+        <ReportRows key={fileName} kind={kind} table={table} />
+      ) : (
+        <Card flush>
+          <Empty
+            icon="clipboard-text-outline"
+            title="Nothing was reported in this period"
+            message="Choose other dates."
+          />
+        </Card>
+      )}
+    </>
+  );
+}
+
+export default function DcrReportScreen({ navigation, route: { params } }) {
+  const today = useToday();
+  const { from, to } = dayRange.safeParse({
+    from: params?.from,
+    to: params?.to ?? params?.from,
+  }).data ?? { from: monthStart(monthOf(today)), to: today };
+  const chosen = KINDS.find(({ value }) => value === params?.by)?.value;
+  const kind = chosen ?? (from === to ? 'calls' : 'days');
+  const query = useDaysBetween(from, to);
+  return (
+    <Screen title="DCR report">
+      <RangePicker
+        from={from}
+        to={to}
+        onChange={range => navigation.setParams(range)}
+      />
+      <Loadable {...query}>
+        {days => (
+          <Report
+            days={days}
+            kind={kind}
+            fileName={`dcr-${kind}-${from}-to-${to}.csv`}
+            onKind={by => navigation.setParams({ by })}
+          />
+        )}
+      </Loadable>
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import { View } from 'react-native';
+import { isMet, unitsOf } from '../../../../domain/dayReport.js';
+import { OUTLET_TYPE_LABELS } from '../../../../domain/outlets.js';
+import IconButton from '../../../Control/IconButton';
+import { Row, Stack } from '../../../Control/Layout';
+import ListRow from '../../../Control/ListRow';
+import Text from '../../../Control/Text';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { makeStyles } from '../../../Themes/theme';
+import { joined, namesOf, unsentPill } from '../words';
+
+// `soFar` is the day's totals up to and including this call.
+export default function TimelineEntry({
+  call,
+  soFar,
+  productsById,
+  onOpen,
+  onEdit,
+  onDelete,
+}) {
+  const format = useFormat();
+  const styles = useStyles();
+  const met = isMet(call);
+  const pills = [
+    !met && { label: 'Not met', tone: 'warning' },
+    call.samples.length > 0 && {
+      label: format.count(unitsOf(call.samples), 'sample'),
+    },
+    call.orders.length > 0 && {
+      label: `Order ${format.money(call.orderValue)}`,
+      tone: 'success',
+    },
+    call.rcpa.length > 0 && { label: 'Audit' },
+    call.jointWithManager && { label: 'Joint', tone: 'info' },
+    call.deviation && {
+      label: 'Deviation',
+      tone: 'warning',
+      icon: 'map-marker-alert-outline',
+    },
+    unsentPill(call.syncState),
+  ];
+  return (
+    <Row align="stretch">
+      <Stack gap="xs" align="center" style={styles.rail}>
+        <Text variant="label" bold>
+          {format.time(call.time)}
+        </Text>
+        <View style={[styles.dot, !met && styles.hollow]} />
+        <View style={styles.line} />
+      </Stack>
+      <Stack grow>
+        <ListRow
+          title={call.outletName}
+          detail={joined([
+            call.speciality ?? OUTLET_TYPE_LABELS[call.outletType],
+            met ? namesOf(call.productsDetailed, productsById) : call.reason,
+          ])}
+          pills={pills}
+          onPress={onOpen}
+          trailing={
+            onEdit && (
+              <Stack gap={0} style={styles.actions}>
+                <IconButton
+                  icon="pencil-outline"
+                  label={`Edit the call on ${call.outletName}`}
+                  onPress={onEdit}
+                />
+                <IconButton
+                  icon="trash-can-outline"
+                  tone="muted"
+                  label={`Delete the call on ${call.outletName}`}
+                  onPress={onDelete}
+                />
+              </Stack>
+            )
+          }
+        >
+          {call.syncState === 'error' && (
+            <Text variant="detail" tone="danger">
+              {call.syncMessage}
+            </Text>
+          )}
+          <Text variant="caption" style={styles.soFar}>
+            So far:{' '}
+            {joined([
+              `${soFar.visits} met`,
+              soFar.samples > 0 && format.count(soFar.samples, 'sample'),
+              soFar.orderValue > 0 && format.money(soFar.orderValue),
+            ])}
+          </Text>
+        </ListRow>
+      </Stack>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors, tones, space }) => ({
+  rail: { minWidth: 40, paddingTop: space.md, marginBottom: -space.md },
+  dot: {
+    width: 10,
+    height: 10,
+    borderRadius: 5,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    backgroundColor: colors.accent,
+  },
+  hollow: { borderColor: tones.warning.fill, backgroundColor: colors.page },
+  line: { flex: 1, width: 2, backgroundColor: colors.border },
+  actions: { marginRight: -space.sm },
+  soFar: { marginTop: space.xs },
+}));

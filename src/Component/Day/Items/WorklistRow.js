@@ -1,0 +1,65 @@
+import { useSelector } from 'react-redux';
+import { OUTLET_TYPE_LABELS } from '../../../../domain/outlets.js';
+import { isDone } from '../../../../domain/worklist.js';
+import ListRow from '../../../Control/ListRow';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { selectProgressOf } from '../../../Redux/visitSelectors.js';
+import { joined, OUTLET_ICONS } from '../words';
+
+export function OutletLine({ row, areasById, history, pills = [], ...rest }) {
+  const format = useFormat();
+  const { outlet, call } = row;
+  const done = isDone(row);
+  return (
+    <ListRow
+      icon={done ? 'check-bold' : OUTLET_ICONS[outlet.type]}
+      tone={done ? 'success' : 'brand'}
+      title={outlet.name}
+      detail={joined([
+        outlet.speciality ?? OUTLET_TYPE_LABELS[outlet.type],
+        outlet.visitClass && `Class ${outlet.visitClass}`,
+        areasById[outlet.routeAreaId]?.name,
+      ])}
+      pills={[
+        call
+          ? {
+              label: `${done ? 'Done' : 'Not met'} ${format.time(call.time)}`,
+              tone: done ? 'success' : 'warning',
+            }
+          : history,
+        ...pills,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+// An outlet on the rep's own list, with how it stands this month.
+export default function WorklistRow({ row, date, ...rest }) {
+  const format = useFormat();
+  const progressOf = useSelector(selectProgressOf);
+  const { lastVisit, done, required, overdue, due } = progressOf(row.outlet, {
+    date,
+  });
+  const history = lastVisit
+    ? {
+        label: format.ago(lastVisit),
+        icon: 'history',
+        tone: due && overdue > 0 ? 'warning' : 'neutral',
+      }
+    : { label: 'Never visited', tone: row.added ? 'neutral' : 'warning' };
+  return (
+    <OutletLine
+      row={row}
+      history={history}
+      pills={[
+        { label: `${done} of ${required} this month` },
+        row.planned === false && {
+          label: row.added ? 'New, not planned' : 'Not planned',
+          tone: 'info',
+        },
+      ]}
+      {...rest}
+    />
+  );
+}

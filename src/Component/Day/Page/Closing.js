@@ -1,0 +1,22 @@
+import Card from '../../../Control/Card';
+import Text from '../../../Control/Text';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { joined } from '../words';
+import DayPay from './DayPay';
+
+export default function Closing({ dcr, allowances }) {
+  const format = useFormat();
+  const { date, category, km, suggestedKm, closedAt, remarks } = dcr;
+  return (
+    <Card
+      title="Allowance"
+      subtitle={joined([
+        `Closed: ${format.instant(closedAt)}`,
+        km !== suggestedKm && `${format.number(suggestedKm)} km suggested`,
+      ])}
+    >
+      <DayPay {...{ date, category, km, allowances }} />
+      {remarks ? <Text>Remarks: {remarks}</Text> : null}
+    </Card>
+  );
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import sortBy from 'lodash/sortBy.js';
+import { useMemo, useState } from 'react';
+import { createOutletSearch } from '../../../../domain/search.js';
+import { callsByOutlet } from '../../../../domain/worklist.js';
+import Button from '../../../Control/Button';
+import Empty from '../../../Control/Empty';
+import List from '../../../Control/List';
+import Search from '../../../Control/Search';
+import Sheet from '../../../Control/Sheet';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useById, useList } from '../../../Hooks/useRecords.js';
+import { useWide } from '../../../Themes/theme';
+import WorklistRow from '../Items/WorklistRow';
+
+// Starts a call on any outlet. What is left of the worklist comes first.
+export default function OutletFinder({ day, onClose }) {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const wide = useWide();
+  const outlets = useList('outlets');
+  const areasById = useById('routeAreas');
+  const { date, worklist } = day;
+  const [query, setQuery] = useState('');
+  const calls = callsByOutlet(day.calls);
+  const find = useMemo(() => {
+    const owed = worklist.filter(row => !row.call).map(row => row.outlet);
+    const listed = outlets.filter(outlet => !outlet.retired);
+    return createOutletSearch(
+      [...new Set([...owed, ...sortBy(listed, 'name')])],
+      outlet => areasById[outlet.routeAreaId]?.name,
+    );
+  }, [worklist, outlets, areasById]);
+  const name = query.trim();
+
+  function go(screen, params) {
+    onClose();
+    navigation.navigate(screen, params);
+  }
+
+  return (
+    <Sheet
+      title="Add call"
+      subtitle={format.longDay(date)}
+      scroll={false}
+      onClose={onClose}
+      footer={
+        <Button
+          grow
+          variant="secondary"
+          icon="account-plus-outline"
+          title={name ? `Add “${name}”` : 'Add a new outlet'}
+          onPress={() =>
+            go('OutletForm', { callDate: date, ...(name && { name }) })
+          }
+        />
+      }
+    >
+      <Search
+        label="Search outlets"
+        placeholder="Name, speciality or area"
+        value={query}
+        onChange={setQuery}
+        autoFocus={wide}
+      />
+      <List
+        gap={0}
+        data={find(query)}
+        empty={
+          <Empty
+            icon="magnify"
+            title={name ? 'No outlet matches' : 'No outlets yet'}
+            message="Add it below, and the call opens straight away."
+          />
+        }
+        renderItem={outlet => (
+          <WorklistRow
+            plain
+            row={{ outlet, call: calls.get(outlet.id) }}
+            {...{ date, areasById }}
+            onPress={() => go('Call', { outletId: outlet.id, date })}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,76 @@
+import { useEffect, useState } from 'react';
+import {
+  addDays,
+  addMonths,
+  monthEnd,
+  monthOf,
+  monthStart,
+  weekdayOf,
+} from '../../../../domain/dates.js';
+import { dayRange } from '../../../../domain/dayRanges.js';
+import { describeFault } from '../../../../domain/fields.js';
+import Card from '../../../Control/Card';
+import ChipGroup from '../../../Control/ChipGroup';
+import DateField from '../../../Control/DateField';
+import { Row } from '../../../Control/Layout';
+import Notice from '../../../Control/Notice';
+import { useToday } from '../../../Hooks/useRecords.js';
+
+function presetsOn(today) {
+  const lastMonth = addMonths(monthOf(today), -1);
+  const yesterday = addDays(today, -1);
+  return {
+    'This month': { from: monthStart(monthOf(today)), to: today },
+    Today: { from: today, to: today },
+    Yesterday: { from: yesterday, to: yesterday },
+    'This week': { from: addDays(today, 1 - weekdayOf(today)), to: today },
+    'Last month': { from: monthStart(lastMonth), to: monthEnd(lastMonth) },
+  };
+}
+
+// `onChange` hears only ranges that are valid.
+export default function RangePicker({ from, to, onChange }) {
+  const today = useToday();
+  const presets = presetsOn(today);
+  const names = Object.keys(presets);
+  const [typed, setTyped] = useState({ from, to });
+  useEffect(() => setTyped({ from, to }), [from, to]);
+  const { error } = dayRange.safeParse(typed);
+
+  function change(range) {
+    setTyped(range);
+    if (dayRange.safeParse(range).success) onChange(range);
+  }
+
+  return (
+    <Card>
+      <ChipGroup
+        scroll
+        hideLabel
+        label="Period"
+        options={names.map(name => ({ value: name, label: name }))}
+        value={names.find(
+          name => presets[name].from === from && presets[name].to === to,
+        )}
+        onChange={name => change(presets[name])}
+      />
+      <Row align="flex-start">
+        <DateField
+          grow
+          label="From"
+          max={today}
+          value={typed.from}
+          onChange={date => change({ ...typed, from: date })}
+        />
+        <DateField
+          grow
+          label="To"
+          max={today}
+          value={typed.to}
+          onChange={date => change({ ...typed, to: date })}
+        />
+      </Row>
+      {error && <Notice tone="danger" message={describeFault(error)} />}
+    </Card>
+  );
+}

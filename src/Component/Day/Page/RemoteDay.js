@@ -1,0 +1,110 @@
+import keyBy from 'lodash/keyBy.js';
+import { useMemo } from 'react';
+import {
+  addDays,
+  monthEnd,
+  monthOf,
+  monthStart,
+} from '../../../../domain/dates.js';
+import { daysIn } from '../../../../domain/dayReport.js';
+import { callsByOutlet, isDone } from '../../../../domain/worklist.js';
+import * as DayAPI from '../../../API/DayAPI.js';
+import Loadable from '../../../Content/Loadable';
+import Card from '../../../Control/Card';
+import Empty from '../../../Control/Empty';
+import { useToday } from '../../../Hooks/useRecords.js';
+import { useRemote } from '../../../Hooks/useRemote.js';
+import { OutletLine } from '../Items/WorklistRow';
+import Capped from './Capped';
+import Closing from './Closing';
+import DayLayout from './DayLayout';
+import DayPicker from './DayPicker';
+import DaySummary from './DaySummary';
+import Timeline from './Timeline';
+
+const NOT_VISITED = { label: 'Not visited' };
+
+function listsOf(day, detail, areasById) {
+  const calls = callsByOutlet(day.calls);
+  const planned = detail.plannedOutlets
+    .map(outlet => ({ outlet, call: calls.get(outlet.id) }))
+    .sort((a, b) => isDone(b) - isDone(a));
+  return [
+    {
+      value: 'calls',
+      label: 'Calls',
+      count: day.calls.length,
+      content: (
+        <Timeline day={day} productsById={keyBy(detail.products, 'id')} />
+      ),
+    },
+    {
+      value: 'worklist',
+      label: 'Planned',
+      count: `${planned.filter(isDone).length}/${planned.length}`,
+      content: planned.length ? (
+        <Capped key={day.date} items={planned}>
+          {row => (
+            <OutletLine
+              key={row.outlet.id}
+              {...{ row, areasById }}
+              history={NOT_VISITED}
+            />
+          )}
+        </Capped>
+      ) : (
+        <Card flush>
+          <Empty
+            icon="calendar-blank-outline"
+            title="No planned calls"
+            message="They are fixed when the rep begins the day."
+          />
+        </Card>
+      ),
+    },
+  ];
+}
+
+// A rep's day as the server has it. `children({day, detail, reload})` goes under the summary.
+export default function RemoteDay({ repId, date, onSelect, children }) {
+  const today = useToday();
+  const month = monthOf(date);
+  // The week strip reaches into the months on either side.
+  const days = useRemote(
+    DayAPI.fetchDays,
+    repId,
+    addDays(monthStart(month), -6),
+    addDays(monthEnd(month), 6),
+  );
+  const details = useRemote(DayAPI.fetchDayDetail, repId, date);
+  const dayOf = useMemo(
+    () => (days.data ? daysIn(days.data, today) : () => undefined),
+    [days.data, today],
+  );
+  const detail = details.data;
+  const day = detail && dayOf(date);
+  const areasById = keyBy(detail?.areas, 'id');
+  const reload = () => Promise.all([days.reload(), details.reload()]);
+
+  return (
+    <DayLayout lists={day && listsOf(day, detail, areasById)} firstList="calls">
+      <DayPicker date={date} dayOf={dayOf} onSelect={onSelect} />
+      <Loadable
+        data={day}
+        error={days.error ?? details.error}
+        loading={days.loading || details.loading}
+        reload={reload}
+      >
+        {() => (
+          <>
+            <DaySummary day={day} areasById={areasById} />
+            {children({ day, detail, reload })}
+            {day.closed && (
+              <Closing dcr={day.dcr} allowances={detail.allowances} />
+            )}
+          </>
+        )}
+      </Loadable>
+    </DayLayout>
+  );
+}

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import DataTable from '../../../Content/DataTable';
+import ListRow from '../../../Control/ListRow';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useWide } from '../../../Themes/theme';
+import { joined } from '../words';
+import Capped from './Capped';
+
+const PHONE_ROWS = 31;
+
+const figurePills = (row, format) => [
+  row.samples > 0 && { label: format.count(row.samples, 'sample') },
+  row.orderValue > 0 && {
+    label: `Order ${format.money(row.orderValue)}`,
+    tone: 'success',
+  },
+];
+
+const PHONE_ROW = {
+  days: (row, format) => ({
+    title: format.day(row.date),
+    detail: joined([
+      row.doctorCalls && format.count(row.doctorCalls, 'doctor'),
+      row.chemistCalls && format.count(row.chemistCalls, 'chemist'),
+      row.stockistCalls && format.count(row.stockistCalls, 'stockist'),
+      row.notMet && `${row.notMet} not met`,
+    ]),
+    pills: [
+      { label: row.status, tone: row.tone },
+      ...figurePills(row, format),
+      row.km > 0 && { label: `${format.number(row.km)} km` },
+    ],
+  }),
+  calls: (row, format) => ({
+    title: row.outletName,
+    detail: joined([`${format.day(row.date)}, ${row.time}`, row.detailed]),
+    pills: [
+      row.reason && { label: row.outcome, tone: 'warning' },
+      ...figurePills(row, format),
+      row.deviation && { label: 'Deviation', tone: 'warning' },
+    ],
+  }),
+};
+
+// A table on a desktop, and rows with the newest first on a phone. `kind` is days or calls.
+export default function ReportRows({ kind, table: { columns, rows, totals } }) {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const wide = useWide();
+  const formats = {
+    date: date => (date ? format.day(date) : 'Total'),
+    orderValue: format.exactMoney,
+  };
+  const open = ({ id }) =>
+    kind === 'days'
+      ? navigation.navigate('Day', { date: id })
+      : navigation.navigate('CallDetail', { callId: id });
+
+  return wide ? (
+    <DataTable
+      label={`The period’s ${kind}`}
+      columns={columns
+        .filter(column => !column.fileOnly)
+        .map(column => ({ ...column, format: formats[column.key] }))}
+      {...{ rows, totals }}
+      keyOf={row => row.id}
+      onRowPress={open}
+    />
+  ) : (
+    <Capped items={[...rows].reverse()} first={PHONE_ROWS}>
+      {row => (
+        <ListRow
+          key={row.id}
+          {...PHONE_ROW[kind](row, format)}
+          onPress={() => open(row)}
+        />
+      )}
+    </Capped>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { callTotals } from '../../../../domain/dayReport.js';
+import Card from '../../../Control/Card';
+import Empty from '../../../Control/Empty';
+import TimelineEntry from '../Items/TimelineEntry';
+
+// With `onDelete(call)`, the calls can be changed.
+export default function Timeline({ day, productsById, onDelete }) {
+  const navigation = useNavigation();
+  const { date, calls } = day;
+  if (!calls.length) {
+    return (
+      <Card flush>
+        <Empty
+          icon="timeline-clock-outline"
+          title={day.lock ? 'No calls' : 'No calls yet'}
+          message={onDelete && 'Tap an outlet on the worklist, or Add call.'}
+        />
+      </Card>
+    );
+  }
+  const edit = ({ id: callId, outletId }) =>
+    navigation.navigate('Call', { outletId, date, callId });
+  return calls.map((call, index) => (
+    <TimelineEntry
+      key={call.id}
+      call={call}
+      soFar={callTotals(calls.slice(0, index + 1))}
+      productsById={productsById}
+      onOpen={() => navigation.navigate('CallDetail', { callId: call.id })}
+      onEdit={onDelete && (() => edit(call))}
+      onDelete={() => onDelete(call)}
+    />
+  ));
+}

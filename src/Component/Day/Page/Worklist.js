@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import partition from 'lodash/partition.js';
+import { useSelector } from 'react-redux';
+import { isDone } from '../../../../domain/worklist.js';
+import Card from '../../../Control/Card';
+import Empty from '../../../Control/Empty';
+import { useById, useList } from '../../../Hooks/useRecords.js';
+import WorklistRow from '../Items/WorklistRow';
+import { planName } from '../words';
+import AreaPicker from './AreaPicker';
+import Capped from './Capped';
+
+const HOME_ROWS = { waiting: 4, called: 2 };
+
+function NoOutlets({ date }) {
+  const navigation = useNavigation();
+  const neverSynced = useSelector(state => !state.sync.lastSyncAt);
+  return (
+    <Card flush>
+      {neverSynced ? (
+        <Empty
+          icon="cloud-download-outline"
+          title="Your territory has not arrived yet"
+          message="It comes with the first sync."
+          action={{
+            label: 'Open Sync',
+            onPress: () => navigation.navigate('Sync'),
+          }}
+        />
+      ) : (
+        <Empty
+          icon="account-plus-outline"
+          title="Add your first doctor, chemist or stockist"
+          action={{
+            label: 'Add outlet',
+            onPress: () =>
+              navigation.navigate('OutletForm', { callDate: date }),
+          }}
+        />
+      )}
+    </Card>
+  );
+}
+
+function NothingOwed({ day }) {
+  const inField = !day.plan || day.plan.workType === 'field';
+  const words = !inField
+    ? { title: `${planName(day)}: no calls are planned` }
+    : day.lock
+      ? { title: 'No planned calls' }
+      : {
+          title: 'Nobody here is owed a visit',
+          message: 'Add call finds any outlet of your territory.',
+        };
+  return (
+    <Card flush>
+      <Empty icon="calendar-check-outline" {...words} />
+    </Card>
+  );
+}
+
+// The next call is always on top: outlets sink once they have been tried. `brief` is for Home.
+export default function Worklist({ day, brief }) {
+  const navigation = useNavigation();
+  const areasById = useById('routeAreas');
+  const outlets = useList('outlets');
+  const { date, worklist, lock } = day;
+  if (!outlets.length && !lock) return <NoOutlets date={date} />;
+
+  const [called, untried] = partition(worklist, 'call');
+  // What the rep has just added is what they mean to call on.
+  const waiting = partition(untried, 'added').flat();
+  called.sort((a, b) => (a.call.time < b.call.time ? 1 : -1));
+  const picking = day.picksAreas && !lock;
+
+  function open(row) {
+    const outletId = row.outlet.id;
+    if (isDone(row)) navigation.navigate('CallDetail', { callId: row.call.id });
+    else if (lock) navigation.navigate('Outlet', { outletId });
+    else navigation.navigate('Call', { outletId, date });
+  }
+
+  const renderRow = row => (
+    <WorklistRow
+      key={row.outlet.id}
+      {...{ row, date, areasById }}
+      onPress={() => open(row)}
+    />
+  );
+
+  return (
+    <>
+      {picking && !(brief && day.calls.length) && <AreaPicker day={day} />}
+      {!worklist.length && !(picking && !day.areaIds.length) && (
+        <NothingOwed day={day} />
+      )}
+      {brief ? (
+        waiting.slice(0, HOME_ROWS.waiting).map(renderRow)
+      ) : (
+        <Capped key={date} items={waiting}>
+          {renderRow}
+        </Capped>
+      )}
+      {called.slice(0, brief ? HOME_ROWS.called : undefined).map(renderRow)}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { isDate } from '../../../domain/dates.js';
+import Screen from '../../Content/Screen';
+import Button from '../../Control/Button';
+import Notice from '../../Control/Notice';
+import { useDirectory } from '../../Hooks/useDirectory.js';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useToday, useUser } from '../../Hooks/useRecords.js';
+import UnlockSheet from '../Unlocks/Page/UnlockSheet';
+import RemoteDay from './Page/RemoteDay';
+
+function Unlocking({ repId, day, detail, reload }) {
+  const format = useFormat();
+  const today = useToday();
+  const isAdmin = useUser().role === 'admin';
+  const [unlocking, setUnlocking] = useState(false);
+  const { date } = day;
+  return (
+    <>
+      {detail.unlocks.map(({ id, at, reason }) => (
+        <Notice
+          key={id}
+          tone="neutral"
+          icon="lock-open-variant-outline"
+          title={`Unlocked: ${format.instant(at)}`}
+          message={reason}
+        />
+      ))}
+      {detail.requests.map(({ id, reason }) => (
+        <Notice
+          key={id}
+          icon="lock-clock"
+          title="Unlock requested"
+          message={reason}
+        />
+      ))}
+      {isAdmin && day.lock && date <= today && (
+        <Button
+          variant="secondary"
+          icon="lock-open-variant-outline"
+          title="Unlock this day"
+          onPress={() => setUnlocking(true)}
+        />
+      )}
+      {unlocking && (
+        <UnlockSheet
+          initial={{ repId, date, reason: detail.requests[0]?.reason }}
+          onUnlocked={reload}
+          onClose={() => setUnlocking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export default function RepDayScreen({ navigation, route: { params } }) {
+  const today = useToday();
+  const { repId } = params;
+  const rep = useDirectory().data?.users.find(user => user.id === repId);
+  return (
+    <Screen
+      title={rep?.name ?? 'Daily report'}
+      subtitle={rep && 'Daily report'}
+    >
+      <RemoteDay
+        repId={repId}
+        date={isDate(params.date) ? params.date : today}
+        onSelect={date => navigation.setParams({ date })}
+      >
+        {remote => <Unlocking repId={repId} {...remote} />}
+      </RemoteDay>
+    </Screen>
+  );
+}

@@ -1,0 +1,104 @@
+// The two tables of the rep's DCR report. The screen and its CSV file share the columns.
+import Papa from 'papaparse';
+import { timeIn } from '../../../domain/dates.js';
+import { callTotals, isMet, unitsOf } from '../../../domain/dayReport.js';
+import { sumMoney } from '../../../domain/money.js';
+import { OUTLET_TYPE_LABELS } from '../../../domain/outlets.js';
+import { namesOf, STATUSES, statusName } from './words.js';
+
+const text = (key, label, width) => ({ key, label, width });
+const figure = (key, label) => ({ key, label, numeric: true });
+const inFileOnly = column => ({ ...column, fileOnly: true });
+const yesOrBlank = flag => (flag ? 'Yes' : '');
+
+export function dayTable(days) {
+  const rows = days
+    .filter(day => day.status !== 'none')
+    .map(({ date, status, totals, closed, dcr }) => ({
+      ...totals,
+      id: date,
+      date,
+      status: statusName(status),
+      tone: STATUSES[status].tone,
+      km: closed ? dcr.km : null,
+      remarks: closed ? dcr.remarks : '',
+    }));
+  return {
+    columns: [
+      text('date', 'Date', 120),
+      text('status', 'State', 100),
+      figure('doctorCalls', 'Doctors'),
+      figure('chemistCalls', 'Chemists'),
+      figure('stockistCalls', 'Stockists'),
+      figure('notMet', 'Not met'),
+      figure('deviations', 'Deviations'),
+      figure('samples', 'Samples'),
+      figure('orderValue', 'Order value'),
+      figure('km', 'Km'),
+      inFileOnly(text('remarks', 'Remarks')),
+    ],
+    rows,
+    totals: {
+      ...callTotals(days.flatMap(day => day.calls)),
+      km: sumMoney(rows.map(row => row.km ?? 0)),
+    },
+  };
+}
+
+export function callTable(days, { productsById, areasById, timeZone }) {
+  const calls = days.flatMap(day => day.calls);
+  const linesOf = lines =>
+    lines
+      .map(line => `${productsById[line.productId]?.name} × ${line.qty}`)
+      .join(', ');
+  const { samples, orderValue } = callTotals(calls);
+  return {
+    columns: [
+      text('date', 'Date', 110),
+      text('time', 'Time', 70),
+      text('outletName', 'Outlet', 180),
+      text('type', 'Type', 100),
+      inFileOnly(text('speciality', 'Speciality')),
+      inFileOnly(text('visitClass', 'Class')),
+      text('area', 'Area'),
+      text('outcome', 'Outcome'),
+      inFileOnly(text('deviation', 'Deviation')),
+      inFileOnly(text('joint', 'Joint with manager')),
+      text('detailed', 'Products detailed', 200),
+      figure('samples', 'Samples'),
+      inFileOnly(text('sampleLines', 'Samples given')),
+      figure('orderValue', 'Order value'),
+      inFileOnly(text('orderLines', 'Order')),
+      inFileOnly(text('notes', 'Notes')),
+      inFileOnly(text('nextObjective', 'Next objective')),
+    ],
+    rows: calls.map(call => ({
+      ...call,
+      time: timeIn(call.time, timeZone),
+      type: OUTLET_TYPE_LABELS[call.outletType],
+      area: areasById[call.routeAreaId]?.name,
+      outcome: isMet(call) ? 'Met' : `Not met: ${call.reason}`,
+      deviation: yesOrBlank(call.deviation),
+      joint: yesOrBlank(call.jointWithManager),
+      detailed: namesOf(call.productsDetailed, productsById),
+      samples: unitsOf(call.samples),
+      sampleLines: linesOf(call.samples),
+      orderLines: linesOf(call.orders),
+    })),
+    totals: { samples, orderValue },
+  };
+}
+
+// Papa's own pattern misses a formula that runs over several lines.
+const FORMULA = /^[=+\-@\t\r]/;
+
+export const toCsv = ({ columns, rows, totals }) =>
+  Papa.unparse(
+    {
+      fields: columns.map(column => column.label),
+      data: [...rows, { ...totals, date: 'Total' }].map(row =>
+        columns.map(column => row[column.key]),
+      ),
+    },
+    { escapeFormulae: FORMULA },
+  );

@@ -1,0 +1,3 @@
+import { toast } from '../../Control/toast';
+
+export const showFailure = error => toast(error.message, { tone: 'danger' });

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import Button from '../../Control/Button';
+import OutletFinder from './Page/OutletFinder';
+
+// The floating `pill` follows the day: Add call until the worklist is through, then Close day.
+// `other` is whichever of the two the pill is not, and `finder` is Add call's sheet.
+export function useNextAction(day) {
+  const navigation = useNavigation();
+  const [finding, setFinding] = useState(false);
+  const { date, progress, calls } = day;
+  const add = !day.lock && {
+    label: 'Add call',
+    icon: 'plus',
+    onPress: () => setFinding(true),
+  };
+  // An open day always offers its close, which says why if it cannot be done yet.
+  const close = (add || !day.closeLock) && {
+    label: 'Close day',
+    icon: 'check-circle-outline',
+    onPress: () => navigation.navigate('CloseDay', { date }),
+  };
+  const through =
+    !day.closeLock &&
+    (!calls.length || (progress.planned > 0 && !progress.untried));
+  const [pill, other] = (through ? [close, add] : [add, close]).filter(Boolean);
+  return {
+    pill,
+    other: other && (
+      <Button
+        variant="secondary"
+        title={other.label}
+        icon={other.icon}
+        onPress={other.onPress}
+      />
+    ),
+    finder: finding && (
+      <OutletFinder day={day} onClose={() => setFinding(false)} />
+    ),
+  };
+}

@@ -1,0 +1,55 @@
+// How the states of a day are named and coloured.
+export const STATUSES = {
+  open: { label: 'Open', tone: 'brand' },
+  closed: { label: 'Closed', tone: 'success' },
+  late: { label: 'Late', description: 'Closed late', tone: 'warning' },
+  unlocked: { label: 'Unlock', description: 'Unlocked', tone: 'warning' },
+  missed: { label: 'Missed', tone: 'danger' },
+  leave: { label: 'Leave', tone: 'neutral' },
+  holiday: { label: 'Holiday', tone: 'neutral' },
+  off: { label: 'Off', description: 'Weekly off' },
+  none: {},
+};
+
+export const statusName = status =>
+  STATUSES[status].description ?? STATUSES[status].label;
+
+export const SYNC_STATES = {
+  synced: { label: 'Synced', tone: 'success', icon: 'cloud-check-outline' },
+  pending: {
+    label: 'Pending sync',
+    tone: 'warning',
+    icon: 'cloud-upload-outline',
+  },
+  error: { label: 'Sync error', tone: 'danger', icon: 'cloud-alert-outline' },
+};
+
+export const unsentPill = syncState =>
+  syncState !== 'synced' && SYNC_STATES[syncState];
+
+const WORK_TYPES = {
+  field: 'Field work',
+  meeting: 'Meeting',
+  leave: 'Leave',
+  holiday: 'Holiday',
+};
+
+export const planName = ({ plan }) => WORK_TYPES[plan?.workType] ?? 'No plan';
+
+export const joined = parts => parts.filter(Boolean).join(' · ');
+
+export const namesOf = (ids, byId) =>
+  ids
+    .map(id => byId[id]?.name)
+    .filter(Boolean)
+    .join(', ');
+
+export const planLine = (day, areasById) =>
+  joined([day.holiday?.name, planName(day), namesOf(day.areaIds, areasById)]);
+
+export const OUTLET_ICONS = {
+  doctor: 'stethoscope',
+  chemist: 'pill',
+  stockist: 'warehouse',
+  superStockist: 'warehouse',
+};

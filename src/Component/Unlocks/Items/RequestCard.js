@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import * as UnlockAPI from '../../../API/UnlockAPI.js';
+import Button from '../../../Control/Button';
+import Card from '../../../Control/Card';
+import { Row } from '../../../Control/Layout';
+import Notice from '../../../Control/Notice';
+import Pill from '../../../Control/Pill';
+import { prompt } from '../../../Control/questions';
+import Text from '../../../Control/Text';
+import { toast } from '../../../Control/toast';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useServices } from '../../../Hooks/useServices.js';
+
+const STATES = {
+  closed: { label: 'Closed', tone: 'success' },
+  unlocked: { label: 'Already unlocked', tone: 'warning' },
+};
+
+export default function RequestCard({ request, onDecided }) {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { api } = useServices();
+  const [busy, setBusy] = useState(false);
+  const [failed, setFailed] = useState(null);
+  const { id, repId, repName, date, callCount, unlockCount } = request;
+  const subject = `${repName}, ${format.day(date)}`;
+
+  async function decide(decision, comment) {
+    setBusy(true);
+    try {
+      await UnlockAPI.decideRequest(api, id, decision, comment);
+      toast(decision === 'granted' ? 'Day unlocked' : 'Request declined');
+    } catch (error) {
+      setFailed({ message: error.message, comment });
+    }
+    await onDecided();
+    setBusy(false);
+  }
+
+  async function decline() {
+    const comment = await prompt({
+      title: 'Decline the request',
+      message: `${repName} will see your reason.`,
+      initial: failed?.comment,
+      confirmLabel: 'Decline',
+      danger: true,
+    });
+    if (comment !== null) await decide('declined', comment);
+  }
+
+  return (
+    <Card
+      fill
+      title={repName}
+      subtitle={`${format.longDay(date)} · asked: ${format.instant(request.requestedAt)}`}
+      action={
+        <Button
+          variant="text"
+          title="View day"
+          onPress={() => navigation.navigate('RepDay', { repId, date })}
+        />
+      }
+    >
+      <Row wrap gap="xs">
+        <Pill {...(STATES[request.dayState] ?? { label: 'Never closed' })} />
+        <Pill label={format.count(callCount, 'call')} />
+        {unlockCount > 0 && (
+          <Pill
+            tone="warning"
+            label={format.count(unlockCount, 'earlier unlock')}
+          />
+        )}
+      </Row>
+      <Text>{request.reason}</Text>
+      {failed && <Notice tone="danger" message={failed.message} />}
+      <Row>
+        <Button
+          grow
+          variant="secondary"
+          title="Decline"
+          label={`Decline: ${subject}`}
+          disabled={busy}
+          onPress={decline}
+        />
+        <Button
+          grow
+          title="Grant"
+          label={`Grant: ${subject}`}
+          busy={busy}
+          onPress={() => decide('granted')}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,137 @@
+import { useState } from 'react';
+import * as UnlockAPI from '../../API/UnlockAPI.js';
+import DataTable from '../../Content/DataTable';
+import Loadable from '../../Content/Loadable';
+import Screen from '../../Content/Screen';
+import Section from '../../Content/Section';
+import Card from '../../Control/Card';
+import Empty from '../../Control/Empty';
+import { Grid } from '../../Control/Layout';
+import PickerField from '../../Control/PickerField';
+import Pill from '../../Control/Pill';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useRemote } from '../../Hooks/useRemote.js';
+import RequestCard from './Items/RequestCard';
+import UnlockSheet from './Page/UnlockSheet';
+import { useRepOptions } from './useRepOptions';
+
+const PAGE_SIZE = 25;
+const EVERYONE = { value: '', label: 'All reps' };
+const DECISIONS = {
+  unlocked: { label: 'Unlocked', tone: 'success' },
+  declined: { label: 'Declined', tone: 'danger' },
+};
+
+const logColumns = format =>
+  [
+    { key: 'repName', label: 'Rep' },
+    { key: 'date', label: 'Day', format: format.date },
+    {
+      key: 'decision',
+      label: 'Decision',
+      render: row => <Pill {...DECISIONS[row.decision]} />,
+    },
+    {
+      key: 'reason',
+      label: 'Reason',
+      width: 280,
+      format: (reason, { comment }) =>
+        comment ? `${reason} (answer: ${comment})` : reason,
+    },
+    { key: 'adminName', label: 'By' },
+    { key: 'at', label: 'When', format: format.instant },
+  ].map(column => ({ ...column, sortable: false }));
+
+export default function UnlocksScreen({ navigation, route }) {
+  const format = useFormat();
+  const reps = useRepOptions();
+  const repId = route.params?.repId;
+  const [page, setPage] = useState(0);
+  const [unlocking, setUnlocking] = useState(false);
+  const requests = useRemote(UnlockAPI.fetchRequests);
+  const log = useRemote(UnlockAPI.fetchLog, {
+    repId,
+    limit: PAGE_SIZE,
+    offset: page * PAGE_SIZE,
+  });
+
+  const reload = () => Promise.all([requests.reload(), log.reload()]);
+  const filter = id => {
+    setPage(0);
+    navigation.setParams({ repId: id || undefined });
+  };
+
+  return (
+    <Screen
+      title="DCR unlock"
+      floating={{
+        label: 'Unlock days',
+        icon: 'lock-open-variant-outline',
+        onPress: () => setUnlocking(true),
+      }}
+    >
+      <Section title="Requests" detail={requests.data?.length}>
+        <Loadable {...requests}>
+          {waiting =>
+            waiting.length ? (
+              <Grid min={340}>
+                {waiting.map(request => (
+                  <RequestCard
+                    key={request.id}
+                    request={request}
+                    onDecided={reload}
+                  />
+                ))}
+              </Grid>
+            ) : (
+              <Card flush>
+                <Empty
+                  icon="lock-check-outline"
+                  title="No requests are waiting"
+                  message="Unlock days opens any rep’s date without one."
+                />
+              </Card>
+            )
+          }
+        </Loadable>
+      </Section>
+      <Section title="Log" detail={log.data?.count}>
+        <Grid min={280}>
+          <PickerField
+            hideLabel
+            label="Log of"
+            options={[EVERYONE, ...reps]}
+            value={repId ?? ''}
+            onChange={filter}
+          />
+        </Grid>
+        <Loadable {...log}>
+          {({ rows, count }) => (
+            <DataTable
+              label="Unlock log"
+              columns={logColumns(format)}
+              {...{ rows, count, page }}
+              pageSize={PAGE_SIZE}
+              onPage={setPage}
+              keyOf={row => row.id}
+              onRowPress={row =>
+                navigation.navigate('RepDay', {
+                  repId: row.repId,
+                  date: row.date,
+                })
+              }
+              empty={<Empty icon="history" title="No day has been unlocked" />}
+            />
+          )}
+        </Loadable>
+      </Section>
+      {unlocking && (
+        <UnlockSheet
+          initial={{ repId }}
+          onUnlocked={reload}
+          onClose={() => setUnlocking(false)}
+        />
+      )}
+    </Screen>
+  );
+}
