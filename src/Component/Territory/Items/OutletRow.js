@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+import { Row } from '../../../Control/Layout';
+import ListRow from '../../../Control/ListRow';
+import Pill from '../../../Control/Pill';
+import Text from '../../../Control/Text';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { makeStyles, useWide } from '../../../Themes/theme';
+import { joined, kindOf, SYNC_PILLS, TYPE_ICONS, visitsPill } from '../words';
+
+export default function OutletRow({
+  outlet,
+  inArea,
+  showTerritory,
+  action,
+  onPress,
+}) {
+  const styles = useStyles();
+  const format = useFormat();
+  const wide = useWide();
+  const { progress } = outlet;
+  const place = inArea
+    ? ''
+    : joined([outlet.areaName, showTerritory && outlet.territoryName]);
+  const standing = outlet.retired ? { label: 'Retired' } : visitsPill(progress);
+  const lastVisit = progress.lastVisit
+    ? { label: format.ago(progress.lastVisit), icon: 'history' }
+    : { label: 'Never seen', tone: 'warning' };
+
+  // A desktop has room to line the figures up in columns.
+  const columns = wide && (
+    <Row>
+      <Text variant="detail" lines={2} style={styles.place}>
+        {place}
+      </Text>
+      <Pill {...lastVisit} style={styles.figure} />
+      <Pill {...standing} style={styles.figure} />
+    </Row>
+  );
+
+  return (
+    <View testID="outlet-row" style={inArea && styles.inArea}>
+      <ListRow
+        icon={TYPE_ICONS[outlet.type]}
+        title={outlet.name}
+        detail={joined([
+          kindOf(outlet),
+          outlet.visitClass && `Class ${outlet.visitClass}`,
+          wide ? outlet.code : place,
+        ])}
+        pills={[
+          !wide && standing,
+          !wide && lastVisit,
+          SYNC_PILLS[outlet.syncState],
+        ]}
+        trailing={
+          (columns || action) && (
+            <>
+              {columns}
+              {action}
+            </>
+          )
+        }
+        onPress={onPress}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  inArea: { marginLeft: space.md },
+  place: { width: 190 },
+  figure: { width: 120 },
+}));

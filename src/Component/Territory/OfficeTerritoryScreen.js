@@ -1,0 +1,122 @@
+import { useEffect, useState } from 'react';
+import { PAGE_SIZE } from '../../../domain/territory.js';
+import { fetchOutlets, fetchSummary } from '../../API/OutletAPI.js';
+import Loadable from '../../Content/Loadable';
+import Screen from '../../Content/Screen';
+import IconButton from '../../Control/IconButton';
+import toggled from '../../Control/toggled';
+import { useDirectory } from '../../Hooks/useDirectory.js';
+import { useUser } from '../../Hooks/useRecords.js';
+import { useRemote } from '../../Hooks/useRemote.js';
+import SelectionBar from './Page/SelectionBar';
+import TerritoryView from './Page/TerritoryView';
+import useView from './useView';
+
+const TYPING_PAUSE_MS = 200;
+
+function useSettled(text) {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return text && settled;
+}
+
+// State that goes back to `initial` whenever `key` changes.
+function useStateFor(key, initial) {
+  const [state, setState] = useState({ key, value: initial });
+  if (state.key !== key) setState({ key, value: initial });
+  return [
+    state.key === key ? state.value : initial,
+    value => setState({ key, value }),
+  ];
+}
+
+function Browser({ navigation, territories }) {
+  const isAdmin = useUser().role === 'admin';
+  const view = useView(territories, { pagesAll: true });
+  const q = useSettled(view.q);
+  const query = view.query && { ...view.query, q };
+  const key = JSON.stringify(query);
+  const [page, setPage] = useStateFor(key, 0);
+  const [selected, setSelected] = useStateFor(key, []);
+
+  const summary = useRemote(fetchSummary, view.territory?.id);
+  const list = useRemote(query && fetchOutlets, {
+    ...query,
+    offset: page * PAGE_SIZE,
+  });
+  // The last answer stays while the next keystroke's loads, so that the list does not blink.
+  const shown =
+    list.data ?? (view.q && !list.error ? list.previous : undefined);
+
+  const changed = () => {
+    setSelected([]);
+    setPage(0);
+    summary.reload();
+    list.reload();
+  };
+
+  const checkbox = ({ id, name }) => (
+    <IconButton
+      role="checkbox"
+      aria-checked={selected.includes(id)}
+      icon={
+        selected.includes(id) ? 'checkbox-marked' : 'checkbox-blank-outline'
+      }
+      label={`Select ${name}`}
+      onPress={() => setSelected(toggled(selected, id))}
+    />
+  );
+
+  return (
+    <TerritoryView
+      view={view}
+      territories={territories}
+      summary={summary}
+      list={{ ...list, data: shown }}
+      paging={{ page, pageSize: PAGE_SIZE, onPage: setPage }}
+      canAdd={isAdmin}
+      actionOf={isAdmin ? checkbox : undefined}
+      footer={
+        selected.length > 0 && (
+          <SelectionBar
+            ids={selected}
+            territoryId={view.territory?.id}
+            retired={view.filters.status === 'retired'}
+            pageIds={shown?.rows.map(row => row.id) ?? []}
+            onSelect={setSelected}
+            onChanged={changed}
+          />
+        )
+      }
+      noTerritory={
+        isAdmin
+          ? {
+              title: 'There are no territories yet',
+              message: 'Outlets belong to the areas of a territory.',
+              action: {
+                label: 'Open Territories',
+                onPress: () => navigation.navigate('Territories'),
+              },
+            }
+          : {
+              title: 'Your reps have no territory yet',
+              message: 'An admin gives territories to reps.',
+            }
+      }
+    />
+  );
+}
+
+export default function OfficeTerritoryScreen({ navigation }) {
+  const directory = useDirectory();
+  return directory.data ? (
+    <Browser navigation={navigation} territories={directory.data.territories} />
+  ) : (
+    <Screen title="Territory">
+      <Loadable {...directory} />
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import Section from '../../../Content/Section';
+import Card from '../../../Control/Card';
+import BarChart from '../../../Control/Chart/BarChart';
+import Empty from '../../../Control/Empty';
+import { Grid, Row, Stack } from '../../../Control/Layout';
+import ListRow from '../../../Control/ListRow';
+import Ring from '../../../Control/Ring';
+import Text from '../../../Control/Text';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { productName, TYPE_ICONS } from '../words';
+
+export default function OutletAudit({ audit, products }) {
+  const navigation = useNavigation();
+  const format = useFormat();
+  if (!audit) {
+    return (
+      <Empty
+        icon="chart-donut"
+        title="No recent audit names this doctor"
+        message="Prescription audits are taken during calls on chemists."
+      />
+    );
+  }
+  const against = ({ ownQty, competitorQty }) =>
+    `${format.number(ownQty)} ours, ${format.number(competitorQty)} competitors’`;
+
+  return (
+    <Grid min={420}>
+      <Card>
+        <Row gap="lg">
+          <Ring
+            size={84}
+            tone="brand"
+            percent={audit.sharePct ?? 0}
+            text={format.percent(audit.sharePct)}
+            label="Audit share"
+          />
+          <Stack grow gap={2}>
+            <Text variant="title">Our share of prescriptions</Text>
+            <Text variant="detail">{against(audit)}</Text>
+            <Text variant="detail">This month and the three before it</Text>
+          </Stack>
+        </Row>
+        <BarChart
+          label="Share by product"
+          max={100}
+          format={format.percent}
+          data={audit.products.map(({ id, sharePct }) => ({
+            label: productName(products, id),
+            value: sharePct ?? 0,
+          }))}
+        />
+      </Card>
+      <Section
+        title="Audited at"
+        detail={format.count(audit.chemists.length, 'chemist')}
+      >
+        {audit.chemists.map(chemist => (
+          <ListRow
+            key={chemist.id}
+            icon={TYPE_ICONS.chemist}
+            title={chemist.chemistName}
+            detail={against(chemist)}
+            pills={[{ label: format.ago(chemist.date), icon: 'history' }]}
+            value={format.percent(chemist.sharePct)}
+            onPress={() =>
+              navigation.navigate('CallDetail', { callId: chemist.callId })
+            }
+          />
+        ))}
+      </Section>
+    </Grid>
+  );
+}

@@ -1,0 +1,221 @@
+import { useNavigation } from '@react-navigation/native';
+import pickBy from 'lodash/pickBy.js';
+import { useState } from 'react';
+import { adminOutlet, spellingInUse } from '../../../../domain/outletEdits.js';
+import {
+  OUTLET_TYPE_LABELS,
+  VISIT_CLASSES,
+} from '../../../../domain/outlets.js';
+import Screen from '../../../Content/Screen';
+import Button from '../../../Control/Button';
+import Card from '../../../Control/Card';
+import ChipGroup from '../../../Control/ChipGroup';
+import FormField from '../../../Control/FormField';
+import Notice from '../../../Control/Notice';
+import PickerField from '../../../Control/PickerField';
+import Select from '../../../Control/Select';
+import { toast } from '../../../Control/toast';
+import { useServices } from '../../../Hooks/useServices.js';
+import { useSubmit } from '../../../Hooks/useSubmit.js';
+import useGoBack from '../../../Navigation/useGoBack';
+import useLeaveGuard from '../../../Navigation/useLeaveGuard';
+import { optionsOf } from '../words';
+import DuplicatesSheet from './DuplicatesSheet';
+import SpecialityField from './SpecialityField';
+
+const TYPES = optionsOf(OUTLET_TYPE_LABELS);
+const CLASSES = VISIT_CLASSES.map(value => ({ value, label: value }));
+const IDENTIFYING = ['type', 'name', 'routeAreaId', 'phone'];
+
+function startingValues(outlet, params, areas) {
+  const given = outlet ?? {
+    type: params.type,
+    name: params.name,
+    routeAreaId: params.areaId,
+  };
+  const onlyArea = !outlet && areas.length === 1 ? areas[0].value : '';
+  return {
+    type: given.type in OUTLET_TYPE_LABELS ? given.type : 'doctor',
+    name: given.name ?? '',
+    routeAreaId: areas.some(area => area.value === given.routeAreaId)
+      ? given.routeAreaId
+      : onlyArea,
+    speciality: given.speciality ?? '',
+    visitClass: given.visitClass ?? null,
+    phone: given.phone ?? '',
+    code: given.code ?? '',
+    notes: given.notes ?? '',
+  };
+}
+
+// Adds an outlet, or edits `outlet`. `actions` are {add(id, fields), change(id, fields), findDuplicates(outlet)}.
+export default function OutletForm({
+  params,
+  outlet,
+  areas,
+  specialities,
+  actions,
+  asAdmin,
+  typeIsFixed,
+}) {
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const { device } = useServices();
+  const [id] = useState(() => outlet?.id ?? device.newId());
+  // Fixed at opening: a sync that corrects another field meanwhile must not look like the user's edit.
+  const [start] = useState(() => startingValues(outlet, params, areas));
+  const [question, setQuestion] = useState(null);
+
+  function leaveFor(outletId, route) {
+    release();
+    if (params.callDate)
+      navigation.replace('Call', { outletId, date: params.callDate });
+    else if (route) navigation.replace(route, { outletId });
+    else goBack();
+  }
+
+  // Resolves to the outlet's own id to save it, another's to use that one, or null to keep editing.
+  async function settleDuplicates(values) {
+    const found = await actions.findDuplicates({ ...values, id });
+    if (!found.length) return id;
+    const answer = await new Promise(resolve =>
+      setQuestion({ found, resolve }),
+    );
+    setQuestion(null);
+    return answer;
+  }
+
+  async function save(parsed, { getValues }) {
+    const values = {
+      ...parsed,
+      speciality: spellingInUse(parsed.speciality, specialities),
+    };
+    const typed = getValues();
+    const fields = outlet
+      ? pickBy(values, (_, name) => typed[name] !== start[name])
+      : values;
+    const chosen = IDENTIFYING.some(name => name in fields)
+      ? await settleDuplicates(values)
+      : id;
+    if (!chosen) return;
+    if (chosen !== id) return leaveFor(chosen, 'Outlet');
+
+    if (Object.keys(fields).length > 0) {
+      await (outlet ? actions.change : actions.add)(id, fields);
+      toast(`Saved ${values.name}`);
+    }
+    leaveFor(id);
+  }
+
+  const form = useSubmit({
+    schema: adminOutlet,
+    defaultValues: start,
+    onValid: save,
+  });
+  const release = useLeaveGuard(form.dirty);
+  const { control } = form;
+  const type = form.watch('type');
+  const noun = OUTLET_TYPE_LABELS[type].toLowerCase();
+
+  return (
+    <Screen
+      title={`${outlet ? 'Edit' : 'Add'} ${noun}`}
+      width="form"
+      footer={
+        <Button
+          grow
+          title={params.callDate ? 'Save and start call' : 'Save'}
+          busy={form.busy}
+          onPress={form.submit}
+        />
+      }
+    >
+      {outlet?.syncState === 'error' && (
+        <Notice
+          tone="danger"
+          title="The server did not accept this outlet"
+          message={outlet.syncMessage}
+        />
+      )}
+      {form.failure ? (
+        <Notice tone="danger" title="Not saved" message={form.failure} />
+      ) : null}
+      <Card>
+        {!typeIsFixed && (
+          <FormField
+            control={control}
+            name="type"
+            as={ChipGroup}
+            label="Type"
+            options={TYPES}
+          />
+        )}
+        <FormField
+          control={control}
+          name="name"
+          label="Name"
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+        <FormField
+          control={control}
+          name="routeAreaId"
+          as={asAdmin ? PickerField : Select}
+          label="Area"
+          placeholder="Choose an area"
+          options={areas}
+          hint={
+            areas.length
+              ? undefined
+              : 'There are no areas yet. An admin sets them up under Territories.'
+          }
+        />
+        {type === 'doctor' && (
+          <>
+            <FormField
+              control={control}
+              name="speciality"
+              as={SpecialityField}
+              inUse={specialities}
+            />
+            <FormField
+              control={control}
+              name="visitClass"
+              as={ChipGroup}
+              clearable
+              label="Visit class"
+              options={CLASSES}
+              hint={
+                outlet && !asAdmin
+                  ? 'A change of class counts from next month.'
+                  : 'Class A is visited most often.'
+              }
+            />
+          </>
+        )}
+        <FormField
+          control={control}
+          name="phone"
+          label="Phone"
+          keypad="phone"
+        />
+        {asAdmin && (
+          <FormField
+            control={control}
+            name="code"
+            label="Code"
+            hint="Tells namesakes apart in uploads."
+          />
+        )}
+        <FormField control={control} name="notes" label="Notes" multiline />
+      </Card>
+      {question && (
+        <DuplicatesSheet
+          found={question.found}
+          onChoose={question.resolve}
+          onSave={() => question.resolve(id)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,162 @@
+import { lastOrder, openObjective } from '../../../../domain/callEntry.js';
+import { percent } from '../../../../domain/money.js';
+import { samplesGiven } from '../../../../domain/outletHistory.js';
+import {
+  countedClass,
+  OUTLET_TYPE_LABELS,
+} from '../../../../domain/outlets.js';
+import Facts from '../../../Content/Facts';
+import Button from '../../../Control/Button';
+import Card from '../../../Control/Card';
+import { Grid, Row, Stack } from '../../../Control/Layout';
+import Notice from '../../../Control/Notice';
+import Pill from '../../../Control/Pill';
+import Ring from '../../../Control/Ring';
+import Text from '../../../Control/Text';
+import { toast } from '../../../Control/toast';
+import { dial } from '../../../Core/dial';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useToday } from '../../../Hooks/useRecords.js';
+import { productName, SYNC_PILLS } from '../words';
+import { OrderCard } from './VisitHistory';
+
+const SYNCED = {
+  label: 'Synced',
+  tone: 'success',
+  icon: 'cloud-check-outline',
+};
+
+function Progress({ outlet, objective }) {
+  const format = useFormat();
+  const { done, required, due, lastVisit } = outlet.progress;
+  return (
+    <Card>
+      <Row gap="lg">
+        <Ring
+          size={72}
+          percent={percent(done, required) ?? 100}
+          text={`${done}/${required}`}
+          label="Visits this month"
+        />
+        <Stack grow gap={2}>
+          <Text variant="title">
+            {due
+              ? `${format.count(required - done, 'visit')} due this month`
+              : 'No visit due this month'}
+          </Text>
+          <Text variant="detail">
+            {lastVisit ? `Last met: ${format.ago(lastVisit)}` : 'Never seen'}
+          </Text>
+        </Stack>
+      </Row>
+      {objective ? (
+        <Notice
+          tone="info"
+          icon="flag-outline"
+          title="Next objective"
+          message={objective}
+        />
+      ) : null}
+    </Card>
+  );
+}
+
+function Details({ outlet }) {
+  const format = useFormat();
+  const today = useToday();
+  const isDoctor = outlet.type === 'doctor';
+  const classWaits =
+    countedClass(outlet, today) !== (outlet.visitClass ?? null);
+  const call = () =>
+    dial(outlet.phone).catch(error => toast(error.message, { tone: 'danger' }));
+  return (
+    <Card
+      title="Details"
+      action={
+        outlet.syncState && (
+          <Pill {...(SYNC_PILLS[outlet.syncState] ?? SYNCED)} />
+        )
+      }
+    >
+      <Facts
+        rows={[
+          { label: 'Type', value: OUTLET_TYPE_LABELS[outlet.type] },
+          isDoctor && { label: 'Speciality', value: outlet.speciality },
+          isDoctor && {
+            label: 'Visit class',
+            value: classWaits
+              ? `${outlet.visitClass ?? 'None'} from ${format.shortDate(outlet.classFrom)}`
+              : outlet.visitClass,
+          },
+          { label: 'Area', value: outlet.areaName },
+          { label: 'Territory', value: outlet.territoryName },
+          {
+            label: 'Phone',
+            value: outlet.phone,
+            onPress: outlet.phone ? call : undefined,
+          },
+          outlet.code && { label: 'Code', value: outlet.code },
+          { label: 'Listed since', value: format.date(outlet.listedFrom) },
+        ]}
+      />
+      {outlet.notes ? (
+        <Stack gap={2}>
+          <Text tone="muted">Notes</Text>
+          <Text>{outlet.notes}</Text>
+        </Stack>
+      ) : null}
+    </Card>
+  );
+}
+
+function Samples({ visits, products }) {
+  const format = useFormat();
+  const given = samplesGiven(visits);
+  if (!given.length) return null;
+  return (
+    <Card
+      title="Samples given"
+      subtitle={`Since ${format.date(visits[visits.length - 1].date)}`}
+    >
+      <Facts
+        rows={given.map(({ productId, qty, lastGiven }) => ({
+          label: productName(products, productId),
+          value: `${format.number(qty)}, last on ${format.shortDate(lastGiven)}`,
+        }))}
+      />
+    </Card>
+  );
+}
+
+export default function OutletOverview({ outlet, visits, products, onRetire }) {
+  const order = lastOrder(visits);
+  return (
+    <>
+      <Grid min={420}>
+        <Stack>
+          <Progress outlet={outlet} objective={openObjective(visits)} />
+          <Details outlet={outlet} />
+        </Stack>
+        <Stack>
+          {order ? (
+            <OrderCard title="Last order" call={order} products={products} />
+          ) : (
+            <Card title="Last order" subtitle="No order has been booked yet." />
+          )}
+          <Samples visits={visits} products={products} />
+        </Stack>
+      </Grid>
+      {onRetire && (
+        <Row>
+          <Button
+            variant="text"
+            tone="danger"
+            icon="archive-outline"
+            title="Retire"
+            onPress={onRetire}
+          />
+        </Row>
+      )}
+    </>
+  );
+}

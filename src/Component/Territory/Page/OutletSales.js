@@ -1,0 +1,39 @@
+import Facts from '../../../Content/Facts';
+import Card from '../../../Control/Card';
+import Empty from '../../../Control/Empty';
+import { Grid } from '../../../Control/Layout';
+import Text from '../../../Control/Text';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { productName } from '../words';
+
+export default function OutletSales({ months, products }) {
+  const format = useFormat();
+  if (!months.length) {
+    return (
+      <Empty
+        icon="chart-bar"
+        title="No recent sales name this outlet"
+        message="Sales that reps enter or an admin uploads show here for four months."
+      />
+    );
+  }
+  return (
+    <Grid min={420}>
+      {months.map(({ month, sold, qty, value, products: lines }) => (
+        <Card
+          key={`${month} ${sold}`}
+          title={format.month(month)}
+          subtitle={`${sold ? 'Sold' : 'Bought'} ${format.count(qty, 'unit')}`}
+          action={<Text variant="title">{format.money(value)}</Text>}
+        >
+          <Facts
+            rows={lines.map(line => ({
+              label: `${productName(products, line.productId)} × ${format.number(line.qty)}`,
+              value: format.exactMoney(line.value),
+            }))}
+          />
+        </Card>
+      ))}
+    </Grid>
+  );
+}

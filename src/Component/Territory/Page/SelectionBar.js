@@ -1,0 +1,85 @@
+import union from 'lodash/union.js';
+import { useState } from 'react';
+import { updateOutlets } from '../../../API/OutletAPI.js';
+import { fetchTerritories } from '../../../API/TerritoryAPI.js';
+import Button from '../../../Control/Button';
+import IconButton from '../../../Control/IconButton';
+import { Row } from '../../../Control/Layout';
+import PickerSheet from '../../../Control/PickerSheet';
+import { confirm } from '../../../Control/questions';
+import Text from '../../../Control/Text';
+import { toast } from '../../../Control/toast';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useServices } from '../../../Hooks/useServices.js';
+import { areaOptions } from '../areaOptions';
+import { attempt, restore, retire } from '../retire';
+
+// What an admin can do with the ticked outlets.
+export default function SelectionBar({
+  ids,
+  pageIds,
+  territoryId,
+  retired,
+  onSelect,
+  onChanged,
+}) {
+  const { api } = useServices();
+  const format = useFormat();
+  const [areas, setAreas] = useState(null);
+  const what = format.count(ids.length, 'outlet');
+  const apply = change => updateOutlets(api, ids, change).then(onChanged);
+
+  const chooseArea = () =>
+    fetchTerritories(api).then(
+      territories => setAreas(areaOptions(territories, territoryId)),
+      error => toast(error.message, { tone: 'danger' }),
+    );
+
+  async function move(routeAreaId) {
+    const { label } = areas.find(({ value }) => value === routeAreaId);
+    const agreed = await confirm({
+      title: `Move ${what} to ${label}?`,
+      message:
+        'Phones follow at their next sync. Past visits stay where they were made.',
+      confirmLabel: 'Move',
+    });
+    if (agreed)
+      await attempt(apply, { routeAreaId }, `Moved ${what} to ${label}`);
+  }
+
+  return (
+    <Row grow wrap justify="space-between">
+      <Row gap="xs">
+        <IconButton
+          icon="close"
+          label="Clear selection"
+          onPress={() => onSelect([])}
+        />
+        <Text
+          variant="strong"
+          aria-live="polite"
+        >{`${ids.length} selected`}</Text>
+        <Button
+          variant="text"
+          title="Select page"
+          onPress={() => onSelect(union(ids, pageIds))}
+        />
+      </Row>
+      <Row>
+        <Button
+          variant="secondary"
+          title={retired ? 'Restore' : 'Retire'}
+          onPress={() => (retired ? restore : retire)(what, apply)}
+        />
+        <Button title="Move to area" onPress={chooseArea} />
+      </Row>
+      <PickerSheet
+        visible={Boolean(areas)}
+        title={`Move ${what} to`}
+        options={areas ?? []}
+        onChange={move}
+        onClose={() => setAreas(null)}
+      />
+    </Row>
+  );
+}

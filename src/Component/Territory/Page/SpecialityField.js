@@ -1,0 +1,26 @@
+import { createSearch } from '../../../../domain/search.js';
+import Chip from '../../../Control/Chip';
+import { Row, Stack } from '../../../Control/Layout';
+import TextField from '../../../Control/TextField';
+
+const SUGGESTIONS = 6;
+
+export default function SpecialityField({ inUse, ...field }) {
+  const suggested = inUse.includes(field.value)
+    ? []
+    : createSearch(inUse, speciality => [speciality])(field.value);
+  return (
+    <Stack gap={0}>
+      <TextField label="Speciality" autoCapitalize="words" {...field} />
+      <Row wrap gap={0}>
+        {suggested.slice(0, SUGGESTIONS).map(speciality => (
+          <Chip
+            key={speciality}
+            label={speciality}
+            onPress={() => field.onChange(speciality)}
+          />
+        ))}
+      </Row>
+    </Stack>
+  );
+}

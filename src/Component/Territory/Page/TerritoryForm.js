@@ -1,0 +1,139 @@
+import { useFieldArray } from 'react-hook-form';
+import { CATEGORIES } from '../../../../domain/expenses.js';
+import { territory as schema } from '../../../../domain/masters.js';
+import { saveTerritory } from '../../../API/TerritoryAPI.js';
+import FormSheet from '../../../Content/FormSheet';
+import Section from '../../../Content/Section';
+import Button from '../../../Control/Button';
+import FormField from '../../../Control/FormField';
+import IconButton from '../../../Control/IconButton';
+import { Divider, Row, Stack } from '../../../Control/Layout';
+import Select from '../../../Control/Select';
+import Text from '../../../Control/Text';
+import { toast } from '../../../Control/toast';
+import { useServices } from '../../../Hooks/useServices.js';
+import { useSubmit } from '../../../Hooks/useSubmit.js';
+
+const CATEGORY_WORDS = { HQ: 'headquarters', EX: 'day trip', OUT: 'overnight' };
+const CATEGORY_OPTIONS = CATEGORIES.map(value => ({
+  value,
+  label: `${value} (${CATEGORY_WORDS[value]})`,
+}));
+const NEW_AREA = { name: '', category: 'HQ', distanceKm: '' };
+
+function AreaFields({ control, index, areas }) {
+  const path = `routeAreas.${index}`;
+  const area = `area ${index + 1}`;
+  return (
+    <Stack gap="sm">
+      <Row gap={0} align="flex-end">
+        <FormField
+          grow
+          control={control}
+          name={`${path}.name`}
+          label={`Area ${index + 1}`}
+        />
+        <IconButton
+          icon="arrow-up"
+          label={`Move ${area} up`}
+          disabled={index === 0}
+          onPress={() => areas.move(index, index - 1)}
+        />
+        <IconButton
+          icon="arrow-down"
+          label={`Move ${area} down`}
+          disabled={index === areas.fields.length - 1}
+          onPress={() => areas.move(index, index + 1)}
+        />
+        {!areas.fields[index].id && (
+          <IconButton
+            icon="close"
+            tone="danger"
+            label={`Remove ${area}`}
+            onPress={() => areas.remove(index)}
+          />
+        )}
+      </Row>
+      <Row align="flex-start">
+        <FormField
+          grow
+          hideLabel
+          control={control}
+          name={`${path}.category`}
+          as={Select}
+          label={`Category of ${area}`}
+          options={CATEGORY_OPTIONS}
+        />
+        <FormField
+          grow
+          hideLabel
+          control={control}
+          name={`${path}.distanceKm`}
+          label={`Distance of ${area}`}
+          keypad="decimal"
+          placeholder="0"
+          suffix="km one way"
+        />
+      </Row>
+      <Divider />
+    </Stack>
+  );
+}
+
+export default function TerritoryForm({ territory, onSaved, onClose }) {
+  const { api } = useServices();
+  const { id, name = '', headquarters = '', routeAreas = [] } = territory;
+  const form = useSubmit({
+    schema,
+    defaultValues: {
+      name,
+      headquarters,
+      routeAreas: routeAreas.map(area => ({
+        id: area.id,
+        name: area.name,
+        category: area.category,
+        distanceKm: String(area.distanceKm),
+      })),
+    },
+    async onValid(values) {
+      await saveTerritory(api, id, values);
+      toast(`Saved ${values.name}`);
+      onSaved();
+    },
+  });
+  const { control } = form;
+  const areas = useFieldArray({ control, name: 'routeAreas', keyName: 'key' });
+
+  return (
+    <FormSheet
+      form={form}
+      title={id ? 'Edit territory' : 'Add territory'}
+      onClose={onClose}
+    >
+      <FormField control={control} name="name" label="Name" />
+      <FormField
+        control={control}
+        name="headquarters"
+        label="Headquarters"
+        hint="If blank, the same as the name."
+      />
+      <Section title="Areas in route order" detail={areas.fields.length}>
+        {areas.fields.map(({ key }, index) => (
+          <AreaFields key={key} control={control} index={index} areas={areas} />
+        ))}
+        {areas.fields.length === 0 && (
+          <Text variant="detail">
+            With none, the territory gets one HQ area named after its
+            headquarters.
+          </Text>
+        )}
+        <Button
+          variant="secondary"
+          icon="plus"
+          title="Add area"
+          onPress={() => areas.append(NEW_AREA)}
+        />
+      </Section>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,179 @@
+import { useNavigation } from '@react-navigation/native';
+import sum from 'lodash/sum.js';
+import Loadable from '../../../Content/Loadable';
+import Pager from '../../../Content/Pager';
+import Screen from '../../../Content/Screen';
+import Empty from '../../../Control/Empty';
+import List from '../../../Control/List';
+import Tabs from '../../../Control/Tabs';
+import Text from '../../../Control/Text';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import AreaRow from '../Items/AreaRow';
+import OutletRow from '../Items/OutletRow';
+import { joined, TABS } from '../words';
+import NothingFound from './NothingFound';
+import Toolbar from './Toolbar';
+
+// What follows the outlets of the open area: their loading, their absence or their pager.
+const AREA_FOOT = { id: 'foot', kind: 'foot' };
+
+const routeItems = (areas, openId, rows) =>
+  areas.flatMap(area => [
+    { id: area.id, kind: 'area', area },
+    ...(area.id === openId ? [...rows, AREA_FOOT] : []),
+  ]);
+
+// The territory as every role sees it. `summary` and `list` are as useRemote gives them, `view` as useView does.
+export default function TerritoryView({
+  view,
+  territories,
+  summary,
+  list,
+  paging,
+  canAdd,
+  actionOf,
+  footer,
+  noTerritory,
+}) {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { counts, areas = [], reps = [] } = summary.data ?? {};
+  const { rows = [], count = 0 } = list.data ?? {};
+  const { tab, filters, showsAreas, territory } = view;
+  const isBare = counts && sum(Object.values(counts)) === 0;
+  const mixesTerritories = !territory && territories.length > 1;
+
+  const add = name =>
+    navigation.navigate('OutletForm', {
+      type: TABS[tab].type,
+      areaId: filters.areaId,
+      territoryId: territory?.id,
+      name,
+    });
+
+  if (territories.length === 0 && (isBare || !counts)) {
+    return (
+      <Screen title="Territory">
+        <Empty icon="map-marker-off-outline" {...noTerritory} />
+      </Screen>
+    );
+  }
+
+  const pager = paging && <Pager {...paging} count={count} />;
+  const nothing = (
+    <NothingFound
+      view={view}
+      isBare={isBare}
+      onAdd={canAdd && add}
+      canWiden={territories.length > 1}
+    />
+  );
+
+  function renderItem(item) {
+    if (item.kind === 'area') {
+      const open = item.id === filters.areaId;
+      return (
+        <AreaRow
+          area={item.area}
+          open={open}
+          showTerritory={mixesTerritories}
+          onPress={() => view.change({ open: open ? undefined : item.id })}
+        />
+      );
+    }
+    if (item.kind === 'foot') {
+      return (
+        <Loadable {...list}>
+          {count === 0 ? (
+            <Text variant="detail" align="center">
+              No outlets in this area yet.
+            </Text>
+          ) : (
+            pager
+          )}
+        </Loadable>
+      );
+    }
+    return (
+      <OutletRow
+        outlet={item}
+        inArea={showsAreas}
+        showTerritory={mixesTerritories}
+        action={actionOf?.(item)}
+        onPress={() => navigation.navigate('Outlet', { outletId: item.id })}
+      />
+    );
+  }
+
+  const tabs = view.tabs.map(value => ({
+    value,
+    label: TABS[value].label,
+    count: counts && format.number(counts[value] ?? areas.length),
+  }));
+  const isNarrowed = Boolean(view.q) || Object.values(filters).some(Boolean);
+
+  return (
+    <Screen
+      title="Territory"
+      subtitle={joined([territory?.name, reps.join(', ')])}
+      scroll={false}
+      top={
+        <Tabs
+          label="Territory"
+          options={tabs}
+          value={tab}
+          onChange={next => view.change({ tab: next })}
+        />
+      }
+      footer={footer}
+      floating={
+        canAdd &&
+        !footer &&
+        !isBare && {
+          label: `Add ${TABS[tab].one}`,
+          icon: 'plus',
+          onPress: () => add(),
+        }
+      }
+    >
+      <Toolbar view={view} territories={territories} summary={summary.data} />
+      <Loadable {...summary}>
+        {showsAreas ? (
+          <List
+            key={territory?.id}
+            data={routeItems(areas, filters.areaId, rows)}
+            renderItem={renderItem}
+            getItemType={item => item.kind}
+            header={isBare && nothing}
+          />
+        ) : (
+          <Loadable {...list}>
+            <List
+              // A different list starts at its top.
+              key={JSON.stringify([
+                territory?.id,
+                tab,
+                filters,
+                view.sort,
+                paging?.page,
+                Boolean(view.q),
+              ])}
+              data={rows}
+              renderItem={renderItem}
+              header={
+                isNarrowed &&
+                count > 0 && (
+                  <Text variant="detail" aria-live="polite">
+                    {`${format.count(count, TABS[tab].one)} found`}
+                  </Text>
+                )
+              }
+              footer={pager}
+              empty={nothing}
+            />
+          </Loadable>
+        )}
+      </Loadable>
+    </Screen>
+  );
+}

@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import sumBy from 'lodash/sumBy.js';
+import Facts from '../../../Content/Facts';
+import Card from '../../../Control/Card';
+import Empty from '../../../Control/Empty';
+import Icon from '../../../Control/Icon';
+import { Grid } from '../../../Control/Layout';
+import ListRow from '../../../Control/ListRow';
+import Text from '../../../Control/Text';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useUser } from '../../../Hooks/useRecords.js';
+import { joined, productName, SYNC_PILLS } from '../words';
+
+// A manager sees another team's call only as far as the outlet recalls it.
+function useOpener() {
+  const navigation = useNavigation();
+  return call =>
+    call.recalled
+      ? undefined
+      : () => navigation.navigate('CallDetail', { callId: call.id });
+}
+
+function useByline() {
+  const { id } = useUser();
+  return call => call.repId !== id && call.repName && `By ${call.repName}`;
+}
+
+export function VisitHistory({ visits, products }) {
+  const format = useFormat();
+  const openerOf = useOpener();
+  const bylineOf = useByline();
+  if (!visits.length) {
+    return (
+      <Empty
+        icon="history"
+        title="No visits yet"
+        message="Each call on this outlet will be listed here."
+      />
+    );
+  }
+  return visits.map(call => {
+    const met = call.outcome === 'met';
+    const detailed = call.productsDetailed
+      .map(id => productName(products, id))
+      .join(', ');
+    return (
+      <ListRow
+        key={call.id}
+        icon={met ? 'account-check-outline' : 'account-clock-outline'}
+        tone={met ? 'success' : 'warning'}
+        title={format.instant(call.time)}
+        detail={joined([
+          met ? detailed || 'Met' : `Not met: ${call.reason}`,
+          bylineOf(call),
+        ])}
+        pills={[
+          call.samples.length > 0 && {
+            label: format.count(sumBy(call.samples, 'qty'), 'sample'),
+          },
+          call.orders.length > 0 && {
+            label: `Order ${format.money(call.orderValue)}`,
+            tone: 'success',
+          },
+          call.rcpa?.length > 0 && { label: 'Audit', tone: 'info' },
+          SYNC_PILLS[call.syncState],
+        ]}
+        onPress={openerOf(call)}
+      >
+        {call.notes ? <Text lines={3}>{call.notes}</Text> : null}
+      </ListRow>
+    );
+  });
+}
+
+export function OrderCard({ title, call, products }) {
+  const format = useFormat();
+  const open = useOpener()(call);
+  const byline = useByline()(call);
+  const date = format.date(call.date);
+  return (
+    <Card
+      title={title ?? date}
+      subtitle={joined([title && date, byline])}
+      action={open && <Icon name="chevron-right" size={20} />}
+      onPress={open}
+    >
+      <Facts
+        rows={[
+          ...call.orders.map(line => ({
+            label: `${productName(products, line.productId)} × ${format.number(line.qty)}`,
+            value: format.exactMoney(line.value),
+          })),
+          {
+            label: 'Total',
+            value: format.exactMoney(call.orderValue),
+            bold: true,
+          },
+        ]}
+      />
+    </Card>
+  );
+}
+
+export function OrderHistory({ orders, products }) {
+  if (!orders.length) {
+    return (
+      <Empty
+        icon="cart-outline"
+        title="No orders yet"
+        message="Orders booked on calls will be listed here."
+      />
+    );
+  }
+  return (
+    <Grid min={420}>
+      {orders.map(call => (
+        <OrderCard key={call.id} call={call} products={products} />
+      ))}
+    </Grid>
+  );
+}

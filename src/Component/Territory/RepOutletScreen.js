@@ -1,0 +1,35 @@
+import { useMemo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { countedSales } from '../../../domain/sales.js';
+import { changeOutlet } from '../../Controller/OutletController.js';
+import { useById, useList } from '../../Hooks/useRecords.js';
+import { selectAcceptedSales } from '../../Redux/salesSelectors.js';
+import { selectOutletRows } from '../../Redux/territorySelectors.js';
+import { selectVisitsByOutlet } from '../../Redux/visitSelectors.js';
+import OutletGone from './Page/OutletGone';
+import OutletView from './Page/OutletView';
+
+const NO_VISITS = [];
+
+export default function RepOutletScreen({ navigation, route }) {
+  const { outletId } = route.params;
+  const dispatch = useDispatch();
+  const outlet = useSelector(state =>
+    selectOutletRows(state).find(row => row.id === outletId),
+  );
+  const visits = useSelector(selectVisitsByOutlet)[outletId] ?? NO_VISITS;
+  const calls = useList('calls');
+  const products = useById('products');
+  const accepted = useSelector(selectAcceptedSales);
+  const sales = useMemo(() => countedSales(accepted), [accepted]);
+
+  if (!outlet) return <OutletGone />;
+  return (
+    <OutletView
+      {...{ outlet, visits, sales, products }}
+      audits={calls}
+      onChange={change => dispatch(changeOutlet(outletId, change))}
+      onStartCall={() => navigation.navigate('Call', { outletId })}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+// How the territory's screens name and draw things.
+import { OUTLET_TYPE_LABELS } from '../../../domain/outlets.js';
+
+export const TABS = {
+  route: { label: 'Route', one: 'outlet', type: 'doctor' },
+  doctors: { label: 'Doctors', one: 'doctor', type: 'doctor' },
+  chemists: { label: 'Chemists', one: 'chemist', type: 'chemist' },
+  stockists: { label: 'Stockists', one: 'stockist', type: 'stockist' },
+};
+
+export const TYPE_ICONS = {
+  doctor: 'doctor',
+  chemist: 'mortar-pestle-plus',
+  stockist: 'warehouse',
+  superStockist: 'truck-outline',
+};
+
+export const optionsOf = labels =>
+  Object.entries(labels).map(([value, label]) => ({ value, label }));
+
+export const joined = parts => parts.filter(Boolean).join(' · ');
+
+export const kindOf = outlet =>
+  outlet.speciality ?? OUTLET_TYPE_LABELS[outlet.type];
+
+export const SYNC_PILLS = {
+  pending: {
+    label: 'Pending sync',
+    tone: 'warning',
+    icon: 'cloud-upload-outline',
+  },
+  error: {
+    label: 'Not accepted',
+    tone: 'danger',
+    icon: 'alert-circle-outline',
+  },
+};
+
+export const visitsPill = ({ done, required, due }) => ({
+  label: `${done} of ${required} ${required === 1 ? 'visit' : 'visits'}`,
+  tone: !due ? 'success' : done ? 'info' : 'neutral',
+  icon: due ? undefined : 'check',
+});
+
+export const productName = (products, id) =>
+  products[id]?.name ?? 'Unknown product';

@@ -1,0 +1,56 @@
+import { createSelector } from '@reduxjs/toolkit';
+import sortBy from 'lodash/sortBy.js';
+import { outletKey } from '../../domain/search.js';
+import { specialitiesOf } from '../../domain/territory.js';
+import { selectById, selectList } from './selectors.js';
+import { selectProgressOf } from './visitSelectors.js';
+
+export const selectTerritories = createSelector(
+  [selectList('territories')],
+  territories => sortBy(territories, 'name'),
+);
+
+// In route order, territory by territory.
+export const selectAreas = createSelector(
+  [selectList('routeAreas'), selectById('territories')],
+  (areas, territories) =>
+    sortBy(
+      areas.map(area => ({
+        ...area,
+        territoryName: territories[area.territoryId]?.name,
+      })),
+      ['territoryName', 'sequence', 'name'],
+    ),
+);
+
+// An unsent outlet may lie in an area that the rep has since lost. It comes last, with no area name.
+const selectPlacedOutlets = createSelector(
+  [selectList('outlets'), selectAreas],
+  (outlets, areas) => {
+    const orderOf = new Map(areas.map((area, index) => [area.id, index]));
+    return outlets.map(outlet => {
+      const areaOrder = orderOf.get(outlet.routeAreaId) ?? areas.length;
+      const { name: areaName, territoryName } = areas[areaOrder] ?? {};
+      return {
+        ...outlet,
+        retired: Boolean(outlet.retired),
+        areaOrder,
+        areaName,
+        territoryName,
+        searchKey: outletKey(outlet, areaName),
+      };
+    });
+  },
+);
+
+// The rows that domain/territory.js works on.
+export const selectOutletRows = createSelector(
+  [selectPlacedOutlets, selectProgressOf],
+  (outlets, progressOf) =>
+    outlets.map(outlet => ({ ...outlet, progress: progressOf(outlet) })),
+);
+
+export const selectSpecialities = createSelector(
+  [selectList('outlets')],
+  specialitiesOf,
+);
