@@ -8,25 +8,30 @@ const OPTIONS = {
   record_delimiter: 'windows',
   quoted_match: /[\r\n]/,
   escape_formulas: true,
-  cast: {
-    number: value => ({ value: String(value), escape_formulas: false }),
-    boolean: value => (value ? 'Yes' : 'No'),
-  },
+  cast: { boolean: value => (value ? 'Yes' : 'No') },
 };
 
-// Streams a download; return its result from the handler. `columns` are [{key, label}], and `rows` is
-// any iterable of objects, async or not. Pass figures as numbers: text such as "-5" is kept as text.
-export function sendCsv(reply, { fileName, columns, rows }) {
+// `columns` are [{key, label}], and `rows` is any iterable of objects, async or not.
+// Pass figures as numbers: text such as "-5" is kept as text.
+export function csvStream(columns, rows) {
   const csv = stringify({
     ...OPTIONS,
     columns: columns.map(({ key, label }) => ({ key, header: label ?? key })),
   });
+  // A failure destroys the stream, so its reader hears of it.
+  return pipeline(Readable.from(rows), csv, () => {});
+}
+
+export const asCsvDownload = (reply, fileName) =>
   reply
     .type('text/csv; charset=utf-8')
     .header(
       'content-disposition',
       `attachment; filename="${fileName.replace(/[^\w.-]+/g, '-')}"`,
     );
-  // A failure destroys the stream, which Fastify reports and answers by cutting the download.
-  return pipeline(Readable.from(rows), csv, () => {});
+
+// Streams a download; return its result from the handler.
+export function sendCsv(reply, { fileName, columns, rows }) {
+  asCsvDownload(reply, fileName);
+  return csvStream(columns, rows);
 }

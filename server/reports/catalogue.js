@@ -1,0 +1,38 @@
+import { notFound } from '../errors.js';
+import dailyActivity from './definitions/dailyActivity.js';
+import expenses from './definitions/expenses.js';
+import orderBooking from './definitions/orderBooking.js';
+import phoneSync from './definitions/phoneSync.js';
+import planAdherence from './definitions/planAdherence.js';
+import prescriptionAudit from './definitions/prescriptionAudit.js';
+import productDetailing from './definitions/productDetailing.js';
+import reportingStatus from './definitions/reportingStatus.js';
+import repScorecard from './definitions/repScorecard.js';
+import sampleDispatch from './definitions/sampleDispatch.js';
+import secondarySales from './definitions/secondarySales.js';
+import specialityCoverage from './definitions/specialityCoverage.js';
+import targetAchievement from './definitions/targetAchievement.js';
+import visitFrequency from './definitions/visitFrequency.js';
+
+export const REPORTS = [
+  repScorecard,
+  dailyActivity,
+  reportingStatus,
+  planAdherence,
+  specialityCoverage,
+  visitFrequency,
+  productDetailing,
+  prescriptionAudit,
+  targetAchievement,
+  secondarySales,
+  orderBooking,
+  sampleDispatch,
+  expenses,
+  phoneSync,
+];
+
+export function findReport(name) {
+  const report = REPORTS.find(other => other.name === name);
+  if (!report) throw notFound('There is no such report');
+  return report;
+}

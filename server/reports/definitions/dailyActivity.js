@@ -1,0 +1,52 @@
+import { callDays } from '../facts/days.js';
+import { average, count, money, only, quietIn } from '../measures.js';
+
+export default {
+  name: 'daily-activity',
+  title: 'Daily activity',
+  section: 'Field work',
+  summary: 'Calls, orders and distance for each rep and day',
+  definition:
+    'Every synced call counts, whether or not its day is closed. A doctor, chemist or stockist who was met counts once per rep and day, and a deviation is a call outside the day’s planned areas.',
+  whenEmpty: 'Days appear here once reps have synced their calls.',
+  groupings: ['repDay', 'rep', 'day', 'team', 'month'],
+  drill: ['repDay'],
+  facts: scope => `
+    select *, to_char(date::timestamp, 'YYYY-MM') as month, (doctor_calls is not null)::int as field_days
+    from (
+      select rep_id, date, state, late, km from dcrs
+      where date between :from and :to and ${scope.ofReps('rep_id')}
+    ) days left join (${callDays(scope)}) calls using (rep_id, date)
+    where doctor_calls is not null or ${scope.ofHolders('rep_id')}`,
+  details: {
+    repDay: [
+      { key: 'state', label: 'State', type: 'state', sql: 'min(state)' },
+    ],
+  },
+  measures: [
+    only(scope => scope.by !== 'repDay', count('fieldDays', 'Field days')),
+    count('doctorCalls', 'Doctor calls'),
+    quietIn(
+      'repDay',
+      average('callAverage', 'Call average', 'doctor_calls', 'field_days'),
+    ),
+    count('chemistCalls', 'Chemist calls'),
+    count('stockistCalls', 'Stockist calls'),
+    count('notMet', 'Not met'),
+    count('deviations', 'Deviations'),
+    money('orderValue', 'Order value'),
+    count('km', 'Km'),
+  ],
+  rankedBy: 'doctorCalls',
+  headline: ['doctorCalls', 'callAverage', 'orderValue', 'deviations'],
+  chart: () => ({ value: 'doctorCalls', beside: 'chemistCalls' }),
+  mix: {
+    title: 'Calls by kind',
+    parts: [
+      { key: 'doctorCalls' },
+      { key: 'chemistCalls' },
+      { key: 'stockistCalls' },
+      { key: 'notMet', tone: 'neutral' },
+    ],
+  },
+};

@@ -1,0 +1,46 @@
+import { money, quietIn } from '../measures.js';
+
+const amountOf = (kind, name) =>
+  `case when kind = '${kind}' then amount end as ${name}`;
+
+export default {
+  name: 'expenses',
+  title: 'Expenses',
+  section: 'Operations',
+  summary: 'Allowances, travel and claims by rep and month, for payroll',
+  definition:
+    'Each line counts in the month whose statement pays it, over every month that the period touches. Approved is what lies on approved statements.',
+  whenEmpty: 'Expenses appear here when reps close their days or add claims.',
+  groupings: ['repMonth', 'rep', 'month', 'team', 'repDay'],
+  drill: ['repDay'],
+  facts: scope => `
+    select rep_id, month, date, coalesce(s.state, 'draft') as state, amount as total,
+      ${amountOf('DA', 'allowance')}, ${amountOf('travel', 'travel')},
+      ${amountOf('other', 'other')}, ${amountOf('adjustment', 'adjustments')},
+      case when s.state = 'approved' then amount end as approved
+    from expenses e left join statements s using (rep_id, month)
+    where not e.deleted and month between :firstMonth and :lastMonth and ${scope.ofHolders('rep_id')}`,
+  details: {
+    repMonth: [
+      { key: 'state', label: 'Statement', type: 'state', sql: 'min(state)' },
+    ],
+  },
+  measures: [
+    money('allowance', 'Daily allowance'),
+    money('travel', 'Travel'),
+    money('other', 'Claims'),
+    money('adjustments', 'Adjustments'),
+    money('total', 'Total'),
+    quietIn('repMonth', money('approved', 'Approved')),
+  ],
+  rankedBy: 'total',
+  headline: ['total', 'approved', 'allowance', 'travel'],
+  chart: ({ by, months }) => ({
+    value: 'total',
+    axis: by === 'repMonth' && months.length === 1 ? 'rep' : undefined,
+  }),
+  mix: {
+    title: 'Where it went',
+    parts: [{ key: 'allowance' }, { key: 'travel' }, { key: 'other' }],
+  },
+};

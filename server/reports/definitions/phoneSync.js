@@ -1,0 +1,54 @@
+import { count, quietIn } from '../measures.js';
+
+export const SILENT_HOURS = 48;
+
+export default {
+  name: 'phone-sync',
+  title: 'Phone sync',
+  section: 'Operations',
+  summary: 'When each rep’s phone last reached the server',
+  definition: `As of now, whatever the period. A phone is silent when it has not synced for ${SILENT_HOURS} hours, so its rep’s latest work may be missing from every report.`,
+  whenEmpty: 'Reps appear here once an admin has created them.',
+  groupings: ['rep', 'team'],
+  drill: ['rep'],
+  continuesIn: { name: 'reporting-status', by: 'repDay' },
+  facts: scope => `
+    select *, 1 - silent as recent, 1 as reps from (
+      select u.id as rep_id, max(last_sync_at) as synced_at,
+        (coalesce(max(last_sync_at), u.joined_on) < app_now() - interval '${SILENT_HOURS} hours')::int as silent
+      from users u left join devices d on d.rep_id = u.id
+      where role = 'rep' and active and ${scope.ofHolders('u.id')}
+      group by u.id
+    ) phones`,
+  details: {
+    rep: [
+      {
+        key: 'lastSyncAt',
+        label: 'Last sync',
+        type: 'instant',
+        sql: 'iso(min(synced_at))',
+      },
+      {
+        key: 'phone',
+        label: 'Phone',
+        type: 'state',
+        sql: `case when min(synced_at) is null then 'never' when min(silent) = 1 then 'silent' else 'recent' end`,
+      },
+    ],
+  },
+  measures: [
+    count('reps', 'Reps'),
+    count('recent', 'In touch'),
+    count('silent', 'Silent'),
+  ].map(figure => quietIn('rep', figure)),
+  rankedBy: 'silent',
+  headline: ['silent', 'recent', 'reps'],
+  chart: () => ({ value: 'silent' }),
+  mix: {
+    title: 'Phones',
+    parts: [
+      { key: 'recent', tone: 'success' },
+      { key: 'silent', tone: 'danger' },
+    ],
+  },
+};

@@ -1,0 +1,66 @@
+import { leaveDays } from '../facts/days.js';
+import { count, progress, quietIn } from '../measures.js';
+
+const facts = scope => `
+  select rep_id, date, coalesce(plan, 'noPlan') as plan,
+    coalesce(plan = 'field', false)::int as planned_days,
+    coalesce(plan = 'field' and calls > deviations, false)::int as kept_days,
+    planned_calls, planned_met, calls, deviations
+  from (
+    select *, case when on_leave then 'leave' else work_type end as plan
+    from (
+      select rep_id, (day ->> 'date')::date as date, day ->> 'workType' as work_type
+      from (
+        select rep_id, jsonb_array_elements(days) as day from plans_in_force
+        where month between :firstMonth and :lastMonth and ${scope.ofHolders('rep_id')}
+      ) days
+    ) plans
+    full join (
+      select d.rep_id, d.date, cardinality(d.planned_outlet_ids) as planned_calls, made.*
+      from dcrs d, lateral (
+        select count(*)::int as calls, count(*) filter (where deviation)::int as deviations,
+          count(distinct array_position(d.planned_outlet_ids, outlet_id)) filter (where outcome = 'met')::int as planned_met
+        from calls c where c.rep_id = d.rep_id and c.date = d.date and not c.deleted
+      ) made
+      where d.date between :from and :to and ${scope.ofHolders('d.rep_id')}
+    ) work using (rep_id, date)
+    left join (select *, true as on_leave from (${leaveDays(scope)}) l) leaves using (rep_id, date)
+  ) days
+  where date between :from and least(:to, :today::date) and (plan = 'field' or calls > 0)`;
+
+export default {
+  name: 'plan-adherence',
+  title: 'Plan against actual',
+  section: 'Field work',
+  summary: 'Planned days and calls beside what was done',
+  definition:
+    'Up to today, a planned field day is kept when it has a call in one of its planned areas. Planned calls are the outlets that were due in those areas when the rep began the day, and a deviation is a call outside them.',
+  whenEmpty: 'Nothing was planned or reported in this period.',
+  groupings: ['rep', 'repDay', 'day', 'team'],
+  drill: ['repDay'],
+  facts,
+  details: {
+    repDay: [{ key: 'plan', label: 'Plan', type: 'state', sql: 'min(plan)' }],
+  },
+  measures: [
+    quietIn('repDay', count('plannedDays', 'Field days planned')),
+    quietIn('repDay', count('keptDays', 'Days kept')),
+    quietIn(
+      'repDay',
+      progress('adherencePct', 'Plan kept', 'kept_days', 'planned_days'),
+    ),
+    count('plannedCalls', 'Planned calls'),
+    count('plannedMet', 'Planned calls met'),
+    progress(
+      'plannedMetPct',
+      'Planned calls done',
+      'planned_met',
+      'planned_calls',
+    ),
+    count('calls', 'All calls'),
+    count('deviations', 'Deviations'),
+  ],
+  rankedBy: 'adherencePct',
+  headline: ['adherencePct', 'plannedMetPct', 'plannedDays', 'deviations'],
+  chart: () => ({ value: 'plannedMet', goal: 'plannedCalls' }),
+};

@@ -1,0 +1,38 @@
+import { linesOf, OF_CALL } from '../facts/lines.js';
+import { average, count } from '../measures.js';
+
+const KEYS =
+  'call_id, rep_id, date, time, territory_id, outlet_id, outlet_name, speciality';
+
+const facts = scope => `
+  select ${KEYS}, product_id, 1 as detailed, (position = 1)::int as first, position, 0 as seconds
+  from (
+    select ${OF_CALL}, unnest(products_detailed) as product_id,
+      generate_series(1, cardinality(products_detailed)) as position
+    from calls c where products_detailed <> '{}' and ${scope.calls}
+  ) detailed
+  union all
+  select ${KEYS}, product_id, 0, 0, 0, (line -> 'seconds')::int
+  from (${linesOf('detail_views', scope.calls)}) lines join assets on id = (line ->> 'assetId')::uuid`;
+
+export default {
+  name: 'product-detailing',
+  title: 'Product detailing',
+  section: 'Doctors',
+  summary: 'How often each product was presented, how early and for how long',
+  definition:
+    'A product counts once for each call on which it was detailed. Its position is its place among that call’s products, and time shown is what the detailing player recorded.',
+  whenEmpty: 'Products appear here when reps detail them on a call.',
+  groupings: ['product', 'rep', 'speciality', 'team', 'outlet', 'call'],
+  drill: ['product', 'rep', 'outlet', 'call'],
+  facts,
+  measures: [
+    count('detailed', 'Times detailed'),
+    count('first', 'Detailed first'),
+    average('averagePosition', 'Average position', 'position', 'detailed'),
+    count('seconds', 'Seconds shown'),
+  ],
+  rankedBy: 'detailed',
+  headline: ['detailed', 'first', 'seconds'],
+  chart: () => ({ value: 'detailed' }),
+};

@@ -1,0 +1,52 @@
+import { count, formula, money, progress, quiet } from '../measures.js';
+
+function facts(scope) {
+  const inScope = `month between :firstMonth and :lastMonth and ${scope.ofHolders('rep_id')}`;
+  const idleReps = `union all select rep_id, null, null, 0, 0, 0, 0, 0 from (${scope.roster}) roster`;
+  return `
+    select rep_id, product_id, month, qty as target_qty, value as target_value,
+      0 as achieved_qty, 0 as achieved_value, 0 as sales_entries
+    from targets where not deleted and ${inScope}
+    union all
+    select rep_id, product_id, month, 0, 0, qty, value, 1
+    from counted_sales where kind = 'secondary' and ${inScope}
+    ${scope.uses('product', 'month') ? '' : idleReps}`;
+}
+
+export default {
+  name: 'target-achievement',
+  title: 'Target achievement',
+  section: 'Sales',
+  summary: 'Secondary sales against target, and the gap',
+  definition:
+    'Achievement is the value of all secondary sales ÷ the target value, over every month that the period touches. Sales of a product that has no target count too.',
+  whenEmpty: 'No targets were set and no sales were entered for these months.',
+  groupings: ['repProduct', 'rep', 'product', 'team', 'month'],
+  drill: ['rep', 'product'],
+  continuesIn: { name: 'secondary-sales', by: 'seller' },
+  facts,
+  measures: [
+    count('targetQty', 'Target units'),
+    {
+      ...money('targetValue', 'Target value'),
+      blank: { unless: 'targetValue', text: 'No target set' },
+    },
+    count('achievedQty', 'Sold units'),
+    {
+      ...money('achievedValue', 'Sold value'),
+      blank: { unless: 'salesEntries', text: 'No sales entered' },
+    },
+    formula(
+      'money',
+      'gap',
+      'Gap',
+      [],
+      'case when target_value > 0 then target_value - achieved_value end',
+    ),
+    progress('achievementPct', 'Achievement', 'achieved_value', 'target_value'),
+    quiet(count('salesEntries', 'Sales entries')),
+  ],
+  rankedBy: 'achievementPct',
+  headline: ['achievementPct', 'achievedValue', 'targetValue', 'gap'],
+  chart: () => ({ value: 'achievedValue', goal: 'targetValue' }),
+};

@@ -1,0 +1,49 @@
+import { coverageFacts, DOCTOR_DETAILS } from '../facts/doctors.js';
+import { count, progress, quiet, quietIn } from '../measures.js';
+
+export default {
+  name: 'visit-frequency',
+  title: 'Visit frequency',
+  section: 'Doctors',
+  summary: 'Visits against each class’s norm, and the doctors missed',
+  definition:
+    'Attainment is visits made ÷ visits required, with no doctor counting for more than their norm in a month. Compliance is doctors who got all their visits ÷ doctors listed. Each month that the period touches counts whole.',
+  whenEmpty:
+    'No doctors were listed in this period. Reps add them, or an admin uploads them.',
+  groupings: ['class', 'territory', 'rep', 'team', 'speciality', 'doctor'],
+  narrowedBy: ['standing'],
+  drill: ['territory', 'doctor'],
+  endsAt: 'doctor',
+  facts: coverageFacts,
+  details: { doctor: DOCTOR_DETAILS },
+  measures: [
+    quietIn('doctor', count('listed', 'Listed')),
+    quietIn('doctor', count('unseen', 'Not visited')),
+    quietIn('doctor', count('short', 'Short of norm')),
+    quietIn('doctor', count('complete', 'At norm')),
+    count('required', 'Visits required'),
+    count('visits', 'Visits made'),
+    quiet(count('attained', 'Visits counted')),
+    quiet(progress('coveragePct', 'Coverage', 'visited', 'listed')),
+    progress('attainmentPct', 'Attainment', 'attained', 'required'),
+    quietIn(
+      'doctor',
+      progress('compliancePct', 'Compliance', 'compliant', 'listed'),
+    ),
+  ],
+  rankedBy: 'required',
+  headline: ['attainmentPct', 'compliancePct', 'coveragePct', 'unseen'],
+  chart: () => ({ value: 'attained', goal: 'required', rankedBy: 'required' }),
+  mix: {
+    title: 'Listed doctors',
+    parts: [
+      { key: 'complete', tone: 'success' },
+      { key: 'short', tone: 'warning' },
+      { key: 'unseen', tone: 'danger' },
+    ],
+  },
+  shortcuts: [
+    { label: 'Missed doctors', params: { by: 'doctor', standing: 'unseen' } },
+    { label: 'Short of norm', params: { by: 'doctor', standing: 'short' } },
+  ],
+};

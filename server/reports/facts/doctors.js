@@ -1,0 +1,118 @@
+// The doctors who were listed in a period, and how often each was met.
+import { monthEnd, monthStart } from '../../../domain/dates.js';
+import { normsFor } from '../../../domain/outlets.js';
+
+// The days of a month on which a condition held, as bits, since counting distinct dates is slow.
+export function dayBits(scope, index, condition = 'true') {
+  const month = scope.months[index];
+  scope.values[`start${index}`] = monthStart(month);
+  scope.values[`end${index}`] = monthEnd(month);
+  return `bit_or(1 << (c.date - :start${index}::date))
+    filter (where ${condition} and c.date between :start${index} and :end${index})`;
+}
+export const daysIn = bits => `coalesce(bit_count((${bits})::bit(32))::int, 0)`;
+
+export const eachMonth = (scope, write, separator = ', ') =>
+  scope.months.map((_, index) => write(index)).join(separator);
+
+export function requiredIn(scope, index) {
+  const { classA, classB, classC, unclassed } = normsFor(
+    scope.norms,
+    scope.months[index],
+  );
+  const norms = [classA, classB, classC, unclassed];
+  norms.forEach(
+    (norm, place) => (scope.values[`norm${index}x${place}`] = norm),
+  );
+  const [a, b, c, none] = norms.map(
+    (_, place) => `:norm${index}x${place}::int`,
+  );
+  return `case visit_class when 'A' then ${a} when 'B' then ${b} when 'C' then ${c} else ${none} end`;
+}
+
+// A doctor who has left a territory is still counted in the one they were in at the period's end.
+export const metCalls = scope => `
+  not c.deleted and c.date between :from and :to and ${scope.ofReps('c.rep_id')}
+  and c.outcome = 'met' and c.outlet_type = 'doctor'
+  ${
+    scope.filters.territoryId
+      ? `and c.outlet_id = any (array(select outlet_id from listings where ${scope.inTerritory('territory_id')}))`
+      : ''
+  }`;
+
+function visitsOf(scope, perRep) {
+  const byRep = `
+    select rep_id, outlet_id, ${eachMonth(scope, index => `${daysIn(dayBits(scope, index))} as visits${index}`)}
+    from calls c where ${metCalls(scope)} group by rep_id, outlet_id`;
+  return perRep
+    ? byRep
+    : `select outlet_id, ${eachMonth(scope, index => `sum(visits${index})::int as visits${index}`)}
+       from (${byRep}) v group by outlet_id`;
+}
+
+function listOf(scope, perRep) {
+  const listed = `l.type = 'doctor' and l.from_date <= :to and :to < l.to_date
+    and l.listed_from <= :to and (l.listed_to is null or l.listed_to >= :from)
+    and ${scope.inTerritory('l.territory_id')}`;
+  if (perRep)
+    return `select h.rep_id, l.* from listings l join (${scope.holdings}) h using (territory_id) where ${listed}`;
+  const held = scope.wholeCompany
+    ? 'true'
+    : `l.territory_id = any (array(select territory_id from (${scope.holdings}) h))`;
+  return `select * from listings l where ${listed} and ${held}`;
+}
+
+// One who was met but is on no list in scope is looked up. A manager may see only an earlier version.
+export const atPeriodEnd = (column, outletId) => `(
+  select v.${column} from listings v where v.outlet_id = ${outletId} and v.from_date <= :to
+  order by v.from_date desc, v.from_at desc limit 1)`;
+const known = column =>
+  `case when l.outlet_id is null then ${atPeriodEnd(column, 'm.outlet_id')} else l.${column} end as ${column}`;
+
+// A row per doctor, or with `perRep` per rep and doctor, so that a shared doctor is on both lists.
+export function doctorFacts(scope, perRep, visits = visitsOf(scope, perRep)) {
+  const key = perRep ? 'rep_id, outlet_id' : 'outlet_id';
+  const total = write => eachMonth(scope, write, ' + ');
+  return `
+    select *, 1 as listed, (visits > 0)::int as visited, (visits = 0)::int as unseen,
+      (visits > 0 and attained < required)::int as short, (attained = required)::int as compliant,
+      (visits > 0 and attained = required)::int as complete,
+      case when visits = 0 then 'unseen' when attained < required then 'short' else 'complete' end as standing
+    from (
+      select ${perRep ? 'rep_id,' : ''} outlet_id as doctor_id, name as doctor_name, territory_id, visit_class,
+        coalesce(speciality, 'Unspecified') as speciality,
+        ${total(index => `visits${index}`)} as visits,
+        ${total(index => requiredIn(scope, index))} as required,
+        ${total(index => `least(visits${index}, ${requiredIn(scope, index)})`)} as attained
+      from (
+        select ${key}, ${['name', 'territory_id', 'speciality', 'visit_class'].map(known)},
+          ${eachMonth(scope, index => `coalesce(visits${index}, 0) as visits${index}`)}
+        from (${listOf(scope, perRep)}) l full join (${visits}) m using (${key})
+        offset 0
+      ) joined
+      where ${scope.inTerritory('territory_id')}
+    ) doctors`;
+}
+
+// Reps who had left or not yet joined keep no list, unless they called on someone.
+export const workingReps = scope => `
+  ${scope.roster} union
+  select rep_id from dcrs where date between :from and :to and call_count > 0 and ${scope.ofReps('rep_id')}`;
+
+export const coverageFacts = scope =>
+  scope.uses('rep') || scope.by === 'team'
+    ? `select * from (${doctorFacts(scope, true)}) lists where rep_id in (${workingReps(scope)})`
+    : doctorFacts(scope, false);
+
+const least = (key, label, column, more) => ({
+  key,
+  label,
+  type: 'text',
+  sql: `min(${column})`,
+  ...more,
+});
+export const DOCTOR_DETAILS = [
+  least('speciality', 'Speciality', 'speciality', { under: 'doctor' }),
+  least('class', 'Class', 'visit_class'),
+  least('standing', 'Standing', 'standing', { type: 'state' }),
+];

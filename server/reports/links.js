@@ -1,0 +1,58 @@
+// Where a row leads: to the same facts split further, and in the end to a day, an outlet or a call.
+import camelCase from 'lodash/camelCase.js';
+import pickBy from 'lodash/pickBy.js';
+import { monthEnd, monthStart } from '../../domain/dates.js';
+import { DIMENSIONS, GROUPINGS, NONE } from './dimensions.js';
+
+function narrowedTo(row, name, { from, to }) {
+  if (name === 'day') return { from: row.date, to: row.date };
+  if (name === 'month') {
+    const [first, last] = [monthStart(row.month), monthEnd(row.month)];
+    return { from: first > from ? first : from, to: last < to ? last : to };
+  }
+  const { param, keys } = DIMENSIONS[name];
+  return { [param]: row[camelCase(keys[0])] ?? NONE };
+}
+
+function lastStop(row, { filters }) {
+  const outletId =
+    row.outletId ?? row.doctorId ?? row.sellerId ?? filters.sellerId;
+  return outletId && outletId !== NONE
+    ? { screen: 'Outlet', params: { outletId } }
+    : null;
+}
+
+// A function from a row grouped by the dimensions `names` to its {screen, params}, or null.
+export function linker(
+  { report, scope, by },
+  names = GROUPINGS[by].dimensions,
+) {
+  if (names.includes('call'))
+    return ({ callId }) => ({ screen: 'CallDetail', params: { callId } });
+  if (names.includes('rep') && names.includes('day'))
+    return ({ repId, date }) => ({ screen: 'RepDay', params: { repId, date } });
+
+  const isSettled = name =>
+    names.includes(name) || scope.filters[DIMENSIONS[name].param];
+  const ends = report.endsAt && names.includes(report.endsAt);
+  const next = ends
+    ? null
+    : report.drill.find(step => !GROUPINGS[step].dimensions.every(isSettled));
+  const onward = next ? { name: report.name, by: next } : report.continuesIn;
+  if (!onward) return row => lastStop(row, scope);
+
+  const kept = {
+    ...pickBy(scope.filters),
+    from: scope.from,
+    to: scope.to,
+    ...onward,
+  };
+  return row => ({
+    screen: 'Report',
+    params: Object.assign(
+      {},
+      kept,
+      ...names.map(name => narrowedTo(row, name, scope)),
+    ),
+  });
+}

@@ -1,0 +1,82 @@
+import pick from 'lodash/pick.js';
+import * as z from 'zod';
+import * as field from '../../domain/fields.js';
+import { asCsvDownload } from '../csv.js';
+import { findReport, REPORTS } from './catalogue.js';
+import { spooled } from './export.js';
+import { runReport } from './run.js';
+import { filterSchema, openScope } from './scope.js';
+import { createView } from './view.js';
+
+const roles = ['manager', 'admin'];
+const READ_ONLY = { readOnly: true };
+const MOST_ROWS = 10_000;
+
+const reportQuery = filterSchema.extend({
+  by: field.optional(field.name('Grouping')),
+  sort: field.optional(field.name('Sort')),
+  descending: field.optional(field.oneOf('Descending', ['true', 'false'])),
+  limit: field.typed(field.whole('Limit', 0, MOST_ROWS).default(1000)),
+  offset: field.typed(field.whole('Offset', 0, 1e9).default(0)),
+  format: field.oneOf('Format', ['json', 'csv']).default('json'),
+});
+
+async function answerReport({ params, query, reply, transact }) {
+  const report = findReport(params.name);
+  const {
+    by,
+    sort: key,
+    descending,
+    limit,
+    offset,
+    format,
+    ...filters
+  } = query;
+  const withView = work =>
+    transact(async (tx, user) => {
+      const view = createView(
+        report,
+        await openScope(tx, user, filters),
+        by ?? undefined,
+      );
+      const sort = key
+        ? { key, descending: descending === 'true' }
+        : view.defaultSort();
+      return work(tx, view, sort);
+    }, READ_ONLY);
+
+  if (format === 'json')
+    return withView((tx, view, sort) =>
+      runReport(tx, view, { sort, limit, offset }),
+    );
+  return spooled(async write => {
+    const { from, to } = await withView(async (tx, view, sort) => {
+      await write(tx, view, sort);
+      return view.scope;
+    });
+    asCsvDownload(reply, `${report.name}-${from}-to-${to}.csv`);
+  });
+}
+
+export default [
+  {
+    method: 'GET',
+    url: '/admin/reports',
+    summary: 'The reports that can be run',
+    roles,
+    handler: () =>
+      REPORTS.map(report =>
+        pick(report, 'name', 'title', 'section', 'summary', 'groupings'),
+      ),
+  },
+  {
+    method: 'GET',
+    url: '/admin/reports/:name',
+    summary: 'Run a report. A manager gets their own team',
+    roles,
+    manual: true,
+    params: z.object({ name: z.string() }),
+    query: reportQuery,
+    handler: answerReport,
+  },
+];

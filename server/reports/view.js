@@ -1,0 +1,163 @@
+// One way of looking at a report: a grouping of its facts under some filters, and the SQL for it.
+import camelCase from 'lodash/camelCase.js';
+import uniq from 'lodash/uniq.js';
+import { invalid } from '../errors.js';
+import { DIMENSIONS, GROUPINGS, NONE } from './dimensions.js';
+import { NARROWINGS } from './scope.js';
+
+const CHART_BARS = 8;
+const TIME = ['day', 'month'];
+const REP_ID = { key: 'repId', label: 'Rep id', type: 'id', quiet: true };
+
+const listOf = (names, part) =>
+  uniq(names.flatMap(name => DIMENSIONS[name][part] ?? []));
+const selectList = columns =>
+  columns.map(({ key, sql }) => `${sql} as "${key}"`).join(', ');
+const idColumns = names =>
+  listOf(names, 'keys').map(key => ({ key: camelCase(key), sql: `g.${key}` }));
+
+// Names, ids and figures of `source`, whose rows are grouped by the dimensions `names`.
+function described(names, source, more) {
+  const shown = [...listOf(names, 'columns'), ...more];
+  const ids = idColumns(names).filter(
+    id => !shown.some(({ key }) => key === id.key),
+  );
+  return `select ${selectList([...shown, ...ids])} from ${source} g ${listOf(names, 'join').join(' ')}`;
+}
+
+function narrowingsOf(report, { filters }) {
+  const offered = [
+    ...report.groupings.flatMap(by => GROUPINGS[by].dimensions),
+    ...(report.narrowedBy ?? []),
+    'team',
+  ];
+  const given = NARROWINGS.filter(({ param }) => filters[param]);
+  const stray = given.find(({ name }) => !offered.includes(name));
+  if (stray)
+    throw invalid(`${report.title} cannot be filtered by ${stray.param}`);
+  return given;
+}
+
+export function createView(report, baseScope, by = report.groupings[0]) {
+  if (!report.groupings.includes(by))
+    throw invalid(
+      `${report.title} can be grouped by ${report.groupings.join(', ')}`,
+    );
+
+  const names = GROUPINGS[by].dimensions;
+  const narrowings = narrowingsOf(report, baseScope);
+  const scope = {
+    ...baseScope,
+    values: { ...baseScope.values },
+    by,
+    uses: (...asked) =>
+      asked.some(
+        name => names.includes(name) || narrowings.some(n => n.name === name),
+      ),
+  };
+  const applies = item => item.applies?.(scope) ?? true;
+  const measures = report.measures.flat().filter(applies);
+  const details = (report.details?.[by] ?? []).filter(applies);
+  const sums = uniq(measures.flatMap(measure => measure.sums));
+  const has = key => measures.some(measure => measure.key === key);
+
+  const aggregate = (dimensions, more = []) =>
+    [
+      ...listOf(dimensions, 'keys'),
+      ...listOf(dimensions, 'carries').map(name => `min(${name}) as ${name}`),
+      ...more,
+      ...sums.map(name => `coalesce(sum(${name}), 0) as ${name}`),
+    ].join(', ');
+
+  // A team is narrowed by its reps, which the facts have done already.
+  const conditions = narrowings
+    .filter(({ name }) => name !== 'team')
+    .map(({ keys: [key], param }) =>
+      scope.filters[param] === NONE && key !== 'speciality'
+        ? `${key} is null`
+        : `${key} = :${param}`,
+    );
+  const grouped = `
+    select ${aggregate(
+      names,
+      details.map(({ key, sql }) => `${sql} as "${key}"`),
+    )}
+    from (${report.facts(scope)}) facts
+    ${names.includes('team') ? 'left join (select id as rep_id, manager_id as team_id from users) teams using (rep_id)' : ''}
+    where ${conditions.join(' and ') || 'true'}
+    group by ${listOf(names, 'keys')}
+    ${report.having ? `having ${report.having(scope)}` : ''}`;
+
+  const figures = [
+    ...details.map(detail => ({ ...detail, sql: `g."${detail.key}"` })),
+    ...measures,
+  ];
+  const labels = listOf(names, 'columns');
+  const ids = idColumns(names).map(({ key }) => key);
+  const columns = [
+    ...labels,
+    ...figures,
+    ...(ids.includes('repId') ? [REP_ID] : []),
+  ];
+  const rankedBy = [report.rankedBy ?? []].flat().find(has);
+  const time = names.find(name => TIME.includes(name));
+
+  function defaultSort() {
+    if (ids.includes('date')) return { key: 'date', descending: true };
+    if (rankedBy && names.length === 1 && !time && by !== 'class')
+      return { key: rankedBy, descending: true };
+    return { key: labels[0].key, descending: false };
+  }
+
+  function orderBy({ key, descending }) {
+    const column = columns.find(
+      other => other.key === key && other.type !== 'days',
+    );
+    if (!column)
+      throw invalid(`${report.title} has no column ${key} to sort by`);
+    const term = ({ key: name, type }) =>
+      type === 'text' ? `lower("${name}")` : `"${name}"`;
+    return [
+      `${term(column)} ${descending ? 'desc' : 'asc'} nulls last`,
+      ...labels.filter(label => label !== column).map(term),
+      ...ids.map(id => `"${id}"`),
+    ].join(', ');
+  }
+
+  // Over time where the rows are, and otherwise the leaders of their first dimension.
+  const chartOf = () => {
+    const plan = report.chart(scope);
+    const axis = plan.axis ?? time ?? names[0];
+    const source =
+      names.length === 1
+        ? 'grouped'
+        : `(select ${aggregate([axis])} from grouped group by ${listOf([axis], 'keys')})`;
+    const [label] = DIMENSIONS[axis].columns;
+    const order = [...TIME, 'class'].includes(axis)
+      ? `"${label.key}"`
+      : `"${plan.rankedBy ?? plan.value}" desc nulls last, 1 limit ${CHART_BARS}`;
+    return {
+      ...plan,
+      axis,
+      labelKey: label.key,
+      sql: `${described([axis], source, measures)} order by ${order}`,
+    };
+  };
+
+  return {
+    report,
+    scope,
+    by,
+    narrowings,
+    columns,
+    ids,
+    has,
+    defaultSort,
+    chartOf,
+    // Each of these reads from `grouped`.
+    grouped,
+    rows: sort =>
+      `select * from (${described(names, 'grouped', figures)}) r order by ${orderBy(sort)}`,
+    totals: `select ${selectList(measures)} from (select ${aggregate([])} from grouped) g`,
+  };
+}
