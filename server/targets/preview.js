@@ -1,0 +1,138 @@
+// What a bulk tool would change. The caller applies it with PUT /admin/targets.
+import groupBy from 'lodash/groupBy.js';
+import sortBy from 'lodash/sortBy.js';
+import sum from 'lodash/sum.js';
+import uniq from 'lodash/uniq.js';
+import { addMonths, monthOf } from '../../domain/dates.js';
+import { lineValue } from '../../domain/money.js';
+import {
+  amountsOf,
+  cellKey,
+  fitsLimits,
+  monthsFrom,
+} from '../../domain/targets.js';
+import {
+  apportion,
+  growTargets,
+  splitOverMonths,
+} from '../../domain/targetTools.js';
+import { invalid } from '../errors.js';
+import {
+  findTargets,
+  loadNamed,
+  requireWithinLimit,
+  storedTargets,
+} from './targets.js';
+
+async function copy(tx, request, { products }) {
+  const { repIds, sourceRepId, sourceMonth, span, productIds } = request;
+  const [sourceMonths, months] = [sourceMonth, request.month].map(first =>
+    monthsFrom(first, span),
+  );
+  const found = (
+    await findTargets(tx, {
+      from: sourceMonth,
+      to: sourceMonths.at(-1),
+      repIds: sourceRepId ? [sourceRepId] : repIds,
+      productIds: productIds.length ? productIds : null,
+    })
+  ).filter(target => products.get(target.productId).active);
+  if (!found.length)
+    throw invalid('There are no targets to copy in that period');
+  requireWithinLimit(found.length * (sourceRepId ? repIds.length : 1));
+
+  const series = groupBy(
+    sortBy(found, 'month'),
+    target => target.repId + target.productId,
+  );
+  return Object.values(series).flatMap(targets => {
+    const { repId: owner, productId } = targets[0];
+    const grown = growTargets(targets, {
+      ...request,
+      price: products.get(productId).price,
+    });
+    return (sourceRepId ? repIds : [owner]).flatMap(repId =>
+      grown.map((after, index) => ({
+        repId,
+        productId,
+        month: months[sourceMonths.indexOf(targets[index].month)],
+        after,
+      })),
+    );
+  });
+}
+
+// Gives `(repId, month)` → the secondary units sold in that month of the calendar, over the twelve
+// whole months before the target's first, or before this one if that is earlier.
+async function pastSales(tx, { repIds, productId, month }, today) {
+  const end = [month, monthOf(today)].sort()[0];
+  const rows = await tx.rows(
+    `select rep_id, right(month, 2) as month, greatest(sum(qty), 0) as qty from counted_sales
+     where kind = 'secondary' and rep_id = any ($1) and product_id = $2 and month >= $3 and month < $4
+     group by 1, 2`,
+    [repIds, productId, addMonths(end, -12), end],
+  );
+  const sold = new Map(rows.map(row => [row.repId + row.month, row.qty]));
+  return (repId, any) => sold.get(repId + any.slice(5)) ?? 0;
+}
+
+// `share(weights)` turns each rep's twelve monthly weights into each rep's quantities.
+async function shareOut(tx, request, { products, today }, share) {
+  const { repIds, productId, basis } = request;
+  const { price, name } = products.get(productId);
+  const months = monthsFrom(request.month, 12);
+  const weightOf =
+    basis === 'sales' ? await pastSales(tx, request, today) : () => 1;
+  const weights = repIds.map(repId =>
+    months.map(month => weightOf(repId, month)),
+  );
+  if (!weights.flat().some(Boolean))
+    throw invalid(
+      `There are no past sales of ${name} to go by. Share evenly instead.`,
+    );
+  return share(weights).flatMap((quantities, place) =>
+    quantities.map((qty, index) => ({
+      repId: repIds[place],
+      productId,
+      month: months[index],
+      after: { qty, value: lineValue(qty, price) },
+    })),
+  );
+}
+
+const TOOLS = {
+  copy,
+  spread: (tx, request, facts) =>
+    shareOut(tx, request, facts, weights =>
+      weights.map(own => apportion(request.qty, own)),
+    ),
+  split: (tx, request, facts) =>
+    shareOut(tx, request, facts, weights =>
+      splitOverMonths(request.qty, weights.map(sum), request.span),
+    ),
+};
+
+export async function previewTool(tx, tool, given, today) {
+  const request = { ...given, repIds: uniq(given.repIds) };
+  const named = await loadNamed(
+    tx,
+    [...request.repIds, request.sourceRepId].filter(Boolean),
+    request.productIds ?? [request.productId],
+  );
+  const planned = await TOOLS[tool](tx, request, { ...named, today });
+  requireWithinLimit(planned.length);
+  const tooBig = planned.find(cell => !fitsLimits(cell.after));
+  if (tooBig)
+    throw invalid(`The target of ${named.describe(tooBig)} would be too large`);
+
+  const stored = await storedTargets(tx, planned);
+  const cells = planned.map(cell => {
+    const before = amountsOf(stored.get(cellKey(cell)));
+    return {
+      ...cell,
+      before,
+      after: (request.onlyBlanks && before) || cell.after,
+    };
+  });
+  return { cells };
+}

@@ -1,0 +1,142 @@
+import { lineValue } from '../../domain/money.js';
+import {
+  cellKey,
+  fitsLimits,
+  sameAmounts,
+  amountsOf,
+  TARGETS_AT_ONCE,
+} from '../../domain/targets.js';
+import { audit } from '../audit.js';
+import { targets } from '../db/tables.js';
+import { conflict, invalid, tooLarge } from '../errors.js';
+
+const CELLS_NAMED = 3;
+const GIVEN_CELLS = `unnest($1::uuid[], $2::uuid[], $3::text[]) given (rep_id, product_id, month)`;
+const keysOf = cells =>
+  ['repId', 'productId', 'month'].map(key => cells.map(cell => cell[key]));
+const byCell = rows => new Map(rows.map(row => [cellKey(row), row]));
+
+// One writer of targets at a time, so that what was compared still holds when it is written.
+export const lockTargets = tx => tx.send('select pg_advisory_xact_lock(3, 0)');
+
+export function requireWithinLimit(count) {
+  if (count > TARGETS_AT_ONCE)
+    throw tooLarge(
+      `That is more than ${TARGETS_AT_ONCE.toLocaleString('en')} targets. Choose fewer reps, products or months.`,
+    );
+}
+
+// Null or absent lists of ids mean all.
+export async function findTargets(tx, { from, to, repIds, productIds }) {
+  const rows = await tx.rows(
+    `select rep_id, product_id, month, qty, value from targets
+     where not deleted and month between $1 and $2
+       and ($3::uuid[] is null or rep_id = any ($3)) and ($4::uuid[] is null or product_id = any ($4))
+     limit $5`,
+    [from, to, repIds, productIds, TARGETS_AT_ONCE + 1],
+  );
+  requireWithinLimit(rows.length);
+  return rows;
+}
+
+export const storedTargets = async (tx, cells) =>
+  byCell(
+    await tx.rows(
+      `select rep_id, product_id, month, qty, value from ${GIVEN_CELLS}
+       join targets using (rep_id, product_id, month) where not deleted`,
+      keysOf(cells),
+    ),
+  );
+
+// The reps and products by id. Refuses an id that is neither.
+export async function loadNamed(tx, repIds, productIds) {
+  const [reps, products] = (
+    await Promise.all([
+      tx.rows(`select id, name from users where role = 'rep'`),
+      tx.rows('select id, name, price, active from products'),
+    ])
+  ).map(rows => new Map(rows.map(row => [row.id, row])));
+  const noRep = repIds.find(id => !reps.has(id));
+  if (noRep) throw invalid(`No rep has the id ${noRep}`);
+  const noProduct = productIds.find(id => !products.has(id));
+  if (noProduct) throw invalid(`No product has the id ${noProduct}`);
+  const describe = ({ repId, productId, month }) =>
+    `${reps.get(repId).name}, ${products.get(productId).name}, ${month}`;
+  return { products, describe };
+}
+
+async function refuseClashes(tx, clashes, describe) {
+  const authors = byCell(
+    await tx.rows(
+      `select distinct on (rep_id, product_id, month) rep_id, product_id, month, u.name, iso(at) as at
+       from ${GIVEN_CELLS} join target_changes using (rep_id, product_id, month) join users u on u.id = user_id
+       order by rep_id, product_id, month, target_changes.at desc`,
+      keysOf(clashes),
+    ),
+  );
+  const cells = clashes.map(({ repId, productId, month, before }) => {
+    const cell = { repId, productId, month };
+    const author = authors.get(cellKey(cell));
+    return {
+      ...cell,
+      current: before,
+      changedBy: author?.name ?? null,
+      changedAt: author?.at ?? null,
+    };
+  });
+  const others = cells.length - CELLS_NAMED;
+  const named = cells.slice(0, CELLS_NAMED).map(describe).join('; ');
+  throw conflict(
+    `Nothing was saved, since someone else has changed ${named}${others > 0 ? ` and ${others} more` : ''}`,
+    { cells },
+  );
+}
+
+// All or nothing. A cell that already holds what is asked is no conflict, so a repeat is harmless.
+export async function saveTargets(tx, changes) {
+  const [repIds, productIds] = keysOf(changes);
+  const { products, describe } = await loadNamed(tx, repIds, productIds);
+  lockTargets(tx);
+  const stored = await storedTargets(tx, changes);
+
+  const seen = new Set();
+  const cells = changes.map(change => {
+    const { qty, productId } = change;
+    const key = cellKey(change);
+    if (seen.has(key)) throw invalid(`${describe(change)} is given twice`);
+    seen.add(key);
+    if (qty === null && typeof change.value === 'number')
+      throw invalid(`${describe(change)} has a value but no quantity`);
+    const after =
+      qty === null
+        ? null
+        : {
+            qty,
+            value:
+              change.value ?? lineValue(qty, products.get(productId).price),
+          };
+    if (after && !fitsLimits(after))
+      throw invalid(`The value of ${describe(change)} is too large`);
+    return { ...change, before: amountsOf(stored.get(key)), after };
+  });
+
+  const changed = cells.filter(cell => !sameAmounts(cell.before, cell.after));
+  const clashes = changed.filter(
+    cell =>
+      cell.expected !== undefined && !sameAmounts(cell.before, cell.expected),
+  );
+  if (clashes.length) await refuseClashes(tx, clashes, describe);
+
+  targets.save(
+    tx,
+    changed.map(({ repId, productId, month, before, after }) => ({
+      repId,
+      productId,
+      month,
+      ...(after ?? before),
+      deleted: !after,
+    })),
+  );
+  if (changed.length) audit(tx, 'targets.save', { changed: changed.length });
+  return { changed: changed.length, unchanged: cells.length - changed.length };
+}
