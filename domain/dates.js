@@ -5,6 +5,14 @@ const QUARTER_HOUR_MS = 900_000;
 
 const midnight = date => Date.parse(`${date}T00:00:00Z`);
 const isoOf = ms => new Date(ms).toISOString();
+// Writing a date out is slow, and the same few come up again and again.
+const written = new Map();
+function dateAt(ms) {
+  const day = Math.floor(ms / DAY_MS);
+  if (!written.has(day)) written.set(day, isoOf(ms).slice(0, 10));
+  return written.get(day);
+}
+
 export const millis = instant =>
   typeof instant === 'number' ? instant : Date.parse(instant);
 
@@ -14,8 +22,7 @@ export const isDate = text =>
   isMonth(monthOf(text)) &&
   addDays(text, 0) === text;
 
-export const addDays = (date, days) =>
-  isoOf(midnight(date) + days * DAY_MS).slice(0, 10);
+export const addDays = (date, days) => dateAt(midnight(date) + days * DAY_MS);
 export const daysBetween = (from, to) =>
   (midnight(to) - midnight(from)) / DAY_MS;
 // 1 is Monday and 7 is Sunday.
@@ -86,13 +93,12 @@ function offsetAt(ms, timeZone) {
   return offsets.get(quarter);
 }
 
-const wallClock = (instant, timeZone) =>
-  isoOf(millis(instant) + offsetAt(millis(instant), timeZone));
+const wallClock = (ms, timeZone) => ms + offsetAt(ms, timeZone);
 
 export const dateIn = (instant, timeZone) =>
-  wallClock(instant, timeZone).slice(0, 10);
+  dateAt(wallClock(millis(instant), timeZone));
 export const timeIn = (instant, timeZone) =>
-  wallClock(instant, timeZone).slice(11, 16);
+  isoOf(wallClock(millis(instant), timeZone)).slice(11, 16);
 
 // The ISO instant at which clocks in the zone show `time` ('HH:mm') on `date`.
 export function instantAt(date, time, timeZone) {

@@ -28,11 +28,19 @@ export class Transaction {
     this.#client = client;
   }
 
+  // One write to the socket for all the statements of a turn, since each costs a system call.
+  #gather() {
+    const { stream } = this.#client.connection;
+    if (stream.writableCorked) return;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+  }
+
   async rows(statement, values) {
-    const query =
-      typeof statement === 'string' ? { text: statement } : statement;
+    const { name, text = statement } = statement;
+    this.#gather();
     return camelRows(
-      await this.#client.query({ ...query, values, rowMode: 'array' }),
+      await this.#client.query({ name, text, values, rowMode: 'array' }),
     );
   }
 

@@ -6,6 +6,8 @@ import { deletion } from '../../domain/records.js';
 import { conflict, invalid, Refusal } from '../errors.js';
 
 const DIGESTS_KEPT = 20;
+// When a record was made is no part of its content.
+const UNTIMED = { recordedAt: undefined };
 
 export const digestOf = content =>
   crypto.hash('sha1', JSON.stringify(content), 'base64url').slice(0, 12);
@@ -107,7 +109,7 @@ export class Batch {
       const { record, result } = entry;
       const { id, rev } = record;
       const before = stored.get(id);
-      const digest = digestOf({ ...record, recordedAt: undefined });
+      const digest = digestOf(Object.assign({}, record, UNTIMED));
       if (taken.has(id)) throw invalid('Another record already has this id');
       if (
         before?.digests.includes(digest) ||
@@ -127,14 +129,13 @@ export class Batch {
         return;
       }
       const digests = withDigest(before?.digests ?? [], digest);
-      const row = {
-        ...content,
+      const row = Object.assign(content, {
         id,
         repId: this.user.id,
         rev,
         digests,
         deleted: record.deleted,
-      };
+      });
       stored.set(id, row);
       changed.set(id, row);
     });

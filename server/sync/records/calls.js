@@ -5,6 +5,13 @@ import { isStockist } from '../../../domain/outlets.js';
 import { isDeviation, plannedDay } from '../../../domain/plans.js';
 import { invalid } from '../../errors.js';
 
+const LEFT_BLANK = {
+  reason: null,
+  notes: null,
+  nextObjective: null,
+  stockistId: null,
+};
+
 export const outletIdsOf = call =>
   [
     call.outletId,
@@ -79,16 +86,17 @@ export function buildCall(record, before, facts) {
       throw invalid(`${supplier.name} is not a stockist`);
   }
 
-  return {
-    ...place,
-    reason: null,
-    notes: null,
-    nextObjective: null,
-    stockistId: null,
-    ...record,
-    ...priceOrders(record, productsById),
-    rcpa: auditLines(record, before, when, facts),
-    date,
-    recordedAt,
-  };
+  // Spreading these into one literal took a tenth of a push.
+  return Object.assign(
+    {},
+    place,
+    LEFT_BLANK,
+    record,
+    priceOrders(record, productsById),
+    {
+      rcpa: auditLines(record, before, when, facts),
+      date,
+      recordedAt,
+    },
+  );
 }

@@ -30,15 +30,22 @@ const LOAD = prepared(`select
   array(select id from assets where id = any ($7::uuid[])) as asset_ids,
   (select iso(coalesce(clean_pull_at, first_seen_at)) from devices where rep_id = $1 and id = $8) as caught_up_at`);
 
+// The ids were checked, so they need none of the escaping that the driver would spend time on.
+const uuidArray = ids => `{${ids}}`;
+
 export async function loadDayFacts(
   { tx, user, dateOf, recordedAt },
   { dates, callIds, records },
 ) {
-  const distinct = read => [...new Set(records.flatMap(read))];
+  const distinct = read => {
+    const ids = new Set();
+    records.forEach(record => read(record).forEach(id => ids.add(id)));
+    return uuidArray([...ids]);
+  };
   const facts = await tx.row(LOAD, [
     user.id,
     dates,
-    callIds,
+    uuidArray(callIds),
     [...new Set(dates.map(monthOf))],
     distinct(productIdsOf),
     distinct(outletIdsOf),
