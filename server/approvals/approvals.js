@@ -2,34 +2,60 @@ import { audit } from '../audit.js';
 import { leaves, statements, tourPlans } from '../db/tables.js';
 import { conflict, forbidden, notFound } from '../errors.js';
 import { settleFrom } from '../expenses/pay.js';
+import { readMonth } from '../history/months.js';
 
-// A decided statement lets the pay of its days, and of the days it adjusts, be worked out afresh.
+// A decided statement lets the pay of its days, and of those that it or a later one adjusts, be worked out afresh.
 const settleStatement = (tx, { repId, month }) =>
   tx.asSystem(async () => {
     const { since } = await tx.row(
-      `select least(min(date), ($2 || '-01')::date) as since from expenses where rep_id = $1 and month = $2`,
+      `select least(min(date), ($2 || '-01')::date) as since from expenses where rep_id = $1 and month >= $2`,
       [repId, month],
     );
     await settleFrom(tx, [repId], since);
   });
 
+// `shownWith` names the lists of the rep's month that an approver needs to judge the request.
 export const KINDS = {
-  tourPlan: { table: tourPlans },
+  tourPlan: { table: tourPlans, shownWith: ['tourPlans', 'areas', 'leaves'] },
   leave: { table: leaves },
-  statement: { table: statements, afterDecision: settleStatement },
+  statement: {
+    table: statements,
+    shownWith: ['expenses', 'days'],
+    afterDecision: settleStatement,
+  },
 };
 
 export async function listWaiting(tx) {
   const lists = await Promise.all(
     Object.entries(KINDS).map(([kind, { table }]) =>
       tx.rows(
-        `select $1::text as kind, ${table.shown}, (select name from users where id = rep_id) as rep_name
+        `select $1::text as kind, ${table.shown}, (select name from users where id = rep_id) as rep_name,
+           (select m.name from users u join users m on m.id = u.manager_id and m.active where u.id = rep_id) as manager_name
          from ${table.name} where state = 'submitted' and rep_id <> my_id() order by updated_at`,
         [kind],
       ),
     ),
   );
   return lists.flat().filter(item => !item.deleted);
+}
+
+async function findRequest(tx, table, id) {
+  const item = await tx.row(
+    `select ${table.shown} from ${table.name} where id = $1`,
+    [id],
+  );
+  if (!item) throw notFound('There is no such request in your team');
+  return item;
+}
+
+export async function readRequest(tx, { kind, id }) {
+  const { table, shownWith } = KINDS[kind];
+  const item = await findRequest(tx, table, id);
+  return {
+    kind,
+    ...item,
+    ...(shownWith && (await readMonth(tx, item, shownWith))),
+  };
 }
 
 // `rev` is the revision that the approver looked at.
@@ -40,11 +66,7 @@ export async function decide(
 ) {
   const { table, afterDecision } = KINDS[kind];
   tx.send(`select lock_rep(rep_id) from ${table.name} where id = $1`, [id]);
-  const item = await tx.row(
-    `select ${table.shown} from ${table.name} where id = $1`,
-    [id],
-  );
-  if (!item) throw notFound('There is no such request in your team');
+  const item = await findRequest(tx, table, id);
   if (item.repId === user.id)
     throw forbidden('Nobody approves their own request');
   if (item.deleted || item.state === 'draft')

@@ -1,8 +1,12 @@
 import * as z from 'zod';
 import * as field from '../../domain/fields.js';
-import { decide, KINDS, listWaiting } from './approvals.js';
+import { decide, KINDS, listWaiting, readRequest } from './approvals.js';
 
 const APPROVERS = ['manager', 'admin'];
+const REQUEST = z.object({
+  kind: field.oneOf('Kind', Object.keys(KINDS)),
+  id: field.id(),
+});
 
 export default [
   {
@@ -14,14 +18,20 @@ export default [
     handler: ({ tx }) => listWaiting(tx),
   },
   {
+    method: 'GET',
+    url: '/approvals/:kind/:id',
+    summary:
+      'A request, with a plan’s areas and earlier versions or a statement’s lines and kilometres',
+    roles: APPROVERS,
+    params: REQUEST,
+    handler: ({ tx, params }) => readRequest(tx, params),
+  },
+  {
     method: 'POST',
     url: '/approvals/:kind/:id',
     summary: 'Approve or reject; with rev, only if the request is unchanged',
     roles: APPROVERS,
-    params: z.object({
-      kind: field.oneOf('Kind', Object.keys(KINDS)),
-      id: field.id(),
-    }),
+    params: REQUEST,
     body: z.object({
       decision: field.oneOf('Decision', ['approved', 'rejected']),
       comment: field.optional(field.text('Comment')),

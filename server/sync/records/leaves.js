@@ -1,3 +1,4 @@
+import { leaveClash } from '../../../domain/planning.js';
 import { overlappingLeave } from '../../../domain/plans.js';
 import { leaveRecord } from '../../../domain/records.js';
 import { leaves } from '../../db/tables.js';
@@ -8,6 +9,14 @@ function requireUndecided(leave) {
   if (leave && leave.state !== 'submitted')
     throw outdated(leave, `This leave was already ${leave.state}`);
 }
+
+// Leave that the same push withdraws is in nobody's way, whichever of the two comes first.
+const isWithdrawn = (leave, entries) =>
+  leave.state === 'submitted' &&
+  entries.some(
+    ({ record }) =>
+      record?.id === leave.id && record.deleted && record.rev > leave.rev,
+  );
 
 export default simpleKind({
   entity: 'leaves',
@@ -22,14 +31,14 @@ export default simpleKind({
     ),
   }),
 
-  build(record, before, { stored }) {
+  build(record, before, { stored, entries }) {
     requireUndecided(before);
-    const other =
-      !record.deleted && overlappingLeave(record, [...stored.values()]);
-    if (other)
-      throw invalid(
-        `These dates overlap your leave from ${other.from} to ${other.to}`,
-      );
+    const inTheWay = [...stored.values()].filter(
+      other =>
+        overlappingLeave(record, [other]) && !isWithdrawn(other, entries),
+    );
+    if (!record.deleted && inTheWay.length)
+      throw invalid(leaveClash(record, inTheWay));
     return { ...record, state: 'submitted' };
   },
 });

@@ -1,0 +1,8 @@
+export const listWaiting = api => api.get('/approvals');
+
+export const readRequest = (api, kind, id) =>
+  api.get(`/approvals/${kind}/${id}`);
+
+// `rev` makes the server refuse a decision on something that changed after it was looked at.
+export const decide = (api, { kind, id, rev }, decision, comment) =>
+  api.post(`/approvals/${kind}/${id}`, { decision, comment, rev });

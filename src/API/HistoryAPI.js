@@ -1,0 +1,1 @@
+export const readMonth = (api, month) => api.get(`/history/months/${month}`);

@@ -1,0 +1,119 @@
+import groupBy from 'lodash/groupBy.js';
+import sortBy from 'lodash/sortBy.js';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import * as ApprovalAPI from '../../API/ApprovalAPI.js';
+import Avatar from '../../Content/Avatar';
+import Loadable from '../../Content/Loadable';
+import Pager from '../../Content/Pager';
+import Screen from '../../Content/Screen';
+import Card from '../../Control/Card';
+import Empty from '../../Control/Empty';
+import { Divider, Grid, Row, Stack } from '../../Control/Layout';
+import ListRow from '../../Control/ListRow';
+import Text from '../../Control/Text';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useRemote } from '../../Hooks/useRemote.js';
+import { KINDS } from './kinds';
+import RequestSheet from './Page/RequestSheet';
+
+const PEOPLE_PER_PAGE = 20;
+
+function Person({ items, onOpen }) {
+  const format = useFormat();
+  const [{ repName, managerName }] = items;
+  return (
+    <Card flush fill role="group" aria-label={repName}>
+      <Row gap="md" style={styles.person}>
+        <Avatar name={repName} />
+        <Stack grow gap={2}>
+          <Text heading variant="title">
+            {repName}
+          </Text>
+          <Text variant="detail">
+            {managerName ? `Reports to ${managerName}` : 'Has no manager'}
+          </Text>
+        </Stack>
+      </Row>
+      <Divider />
+      {items.map(item => {
+        const { name, icon, period, size } = KINDS[item.kind];
+        return (
+          <ListRow
+            plain
+            key={item.id}
+            icon={icon}
+            title={name}
+            detail={`${period(item, format)} · ${size(item, format)}`}
+            onPress={() => onOpen(item)}
+          />
+        );
+      })}
+    </Card>
+  );
+}
+
+function Queue({ items, onOpen }) {
+  const [wanted, setPage] = useState(0);
+  // Those with no manager come first, since only an admin can decide for them.
+  const people = sortBy(
+    groupBy(items, 'repId'),
+    ([first]) => Boolean(first.managerName),
+    '0.repName',
+  );
+  const page = Math.min(wanted, Math.ceil(people.length / PEOPLE_PER_PAGE) - 1);
+  return (
+    <>
+      <Grid min={360}>
+        {people
+          .slice(page * PEOPLE_PER_PAGE, (page + 1) * PEOPLE_PER_PAGE)
+          .map(ofRep => (
+            <Person key={ofRep[0].repId} items={ofRep} onOpen={onOpen} />
+          ))}
+      </Grid>
+      <Pager
+        page={page}
+        pageSize={PEOPLE_PER_PAGE}
+        count={people.length}
+        onPage={setPage}
+      />
+    </>
+  );
+}
+
+export default function ApprovalsScreen() {
+  const query = useRemote(ApprovalAPI.listWaiting);
+  const [open, setOpen] = useState(null);
+  const count = query.data?.length;
+
+  function close() {
+    setOpen(null);
+    query.reload();
+  }
+
+  return (
+    <Screen
+      title="Approvals"
+      subtitle={count ? `${count} waiting` : undefined}
+      action={{ icon: 'refresh', label: 'Refresh', onPress: query.reload }}
+    >
+      <Loadable {...query}>
+        {items =>
+          items.length ? (
+            <Queue items={items} onOpen={setOpen} />
+          ) : (
+            <Empty
+              icon="check-all"
+              tone="success"
+              title="Nothing awaits your approval"
+              message="Tour plans, leave and expense statements appear here when reps submit them."
+            />
+          )
+        }
+      </Loadable>
+      {open ? <RequestSheet item={open} onClose={close} /> : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ person: { padding: 12 } });

@@ -1,0 +1,110 @@
+import { useState } from 'react';
+import { LIMITS } from '../../../../domain/limits.js';
+import * as ApprovalAPI from '../../../API/ApprovalAPI.js';
+import Loadable from '../../../Content/Loadable';
+import Button from '../../../Control/Button';
+import { Row, Stack } from '../../../Control/Layout';
+import Notice from '../../../Control/Notice';
+import { confirm, prompt } from '../../../Control/questions';
+import Sheet from '../../../Control/Sheet';
+import TextField from '../../../Control/TextField';
+import { toast } from '../../../Control/toast';
+import { useAction } from '../../../Hooks/useAction.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useRemote } from '../../../Hooks/useRemote.js';
+import { useServices } from '../../../Hooks/useServices.js';
+import { KINDS } from '../kinds';
+
+const DISCARDING = {
+  title: 'Discard your comment?',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  danger: true,
+};
+
+export default function RequestSheet({ item, onClose }) {
+  const { api } = useServices();
+  const format = useFormat();
+  const query = useRemote(ApprovalAPI.readRequest, item.kind, item.id);
+  const [comment, setComment] = useState('');
+  const [failure, setFailure] = useState(null);
+  const { run, busy } = useAction(error => {
+    setFailure(error);
+    if (error.status === 409) query.reload();
+  });
+  const { name, period, View } = KINDS[item.kind];
+  const request = query.data;
+  const waiting = request?.state === 'submitted' && !request.deleted;
+  const disabled = !waiting || busy || query.loading;
+
+  async function decide(decision, text) {
+    setFailure(null);
+    if (await run(() => ApprovalAPI.decide(api, request, decision, text))) {
+      onClose();
+      toast(`${name} of ${item.repName} ${decision}`);
+    }
+  }
+
+  async function reject() {
+    const text = await prompt({
+      title: `Reject this ${name.toLowerCase()}?`,
+      message: `${item.repName} will see your comment.`,
+      label: 'Reason for rejecting',
+      initial: comment,
+      maxLength: LIMITS.noteLength,
+      confirmLabel: 'Reject',
+      danger: true,
+    });
+    if (text === null) return;
+    setComment(text);
+    await decide('rejected', text);
+  }
+
+  async function close() {
+    if (!comment.trim() || (await confirm(DISCARDING))) onClose();
+  }
+
+  return (
+    <Sheet
+      visible
+      width={640}
+      title={`${name} of ${item.repName}`}
+      subtitle={period(request ?? item, format)}
+      onClose={close}
+      footer={
+        <Stack grow>
+          {failure ? <Notice tone="danger" message={failure.message} /> : null}
+          {request && !waiting && !failure ? (
+            <Notice message="This no longer awaits a decision." />
+          ) : null}
+          <TextField
+            hideLabel
+            label="Comment"
+            placeholder="Comment (optional)"
+            maxLength={LIMITS.noteLength}
+            value={comment}
+            onChange={setComment}
+          />
+          <Row>
+            <Button
+              grow
+              variant="secondary"
+              tone="danger"
+              title="Reject"
+              disabled={disabled}
+              onPress={reject}
+            />
+            <Button
+              grow
+              title="Approve"
+              disabled={disabled}
+              onPress={() => decide('approved', comment)}
+            />
+          </Row>
+        </Stack>
+      }
+    >
+      <Loadable {...query}>{data => <View request={data} />}</Loadable>
+    </Sheet>
+  );
+}

@@ -1,0 +1,62 @@
+// What each kind of request looks like to its approver.
+import keyBy from 'lodash/keyBy.js';
+import { planVersions } from '../../../../domain/planning.js';
+import Facts from '../../../Content/Facts';
+import Notice from '../../../Control/Notice';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import StatementLines from '../../Expenses/Page/StatementLines';
+import StatementTotals from '../../Expenses/Page/StatementTotals';
+import { leaveLength } from '../../Leave/describeLeave';
+import PlanCalendar from '../../Plan/Page/PlanCalendar';
+import { PlanChanges, PlanDays } from '../../Plan/Page/PlanDays';
+
+export function PlanView({ request }) {
+  const { approved } = planVersions(request.tourPlans, request.month);
+  const shown = {
+    plan: request,
+    areasById: keyBy(request.areas, 'id'),
+    leaves: request.leaves,
+  };
+  return (
+    <>
+      {approved && approved.id !== request.id ? (
+        <PlanChanges {...shown} approved={approved} />
+      ) : null}
+      <PlanCalendar {...shown} />
+      <PlanDays {...shown} />
+    </>
+  );
+}
+
+export function LeaveView({ request }) {
+  const format = useFormat();
+  const day = date => `${format.weekday(date)}, ${format.date(date)}`;
+  return (
+    <Facts
+      rows={[
+        { label: 'First day', value: day(request.from) },
+        { label: 'Last day', value: day(request.to) },
+        { label: 'Length', value: leaveLength(request, format) },
+        { label: 'Reason', value: request.reason },
+      ]}
+    />
+  );
+}
+
+export function StatementView({ request: { expenses, days } }) {
+  const format = useFormat();
+  const over = days.filter(day => day.km > day.suggestedKm);
+  const extraKm = over.reduce((sum, day) => sum + day.km - day.suggestedKm, 0);
+  return (
+    <>
+      <StatementTotals lines={expenses} />
+      {over.length > 0 && (
+        <Notice
+          tone="warning"
+          message={`${format.number(extraKm)} km more than suggested, on ${format.count(over.length, 'day')}`}
+        />
+      )}
+      {expenses.length > 0 && <StatementLines lines={expenses} days={days} />}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import orderBy from 'lodash/orderBy.js';
+import { useState } from 'react';
+import { addDays } from '../../../domain/dates.js';
+import {
+  ConflictNotices,
+  REQUEST_STATES,
+  statePills,
+} from '../../Content/RequestState';
+import Screen from '../../Content/Screen';
+import Empty from '../../Control/Empty';
+import ListRow from '../../Control/ListRow';
+import Text from '../../Control/Text';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useList, useToday } from '../../Hooks/useRecords.js';
+import { useServices } from '../../Hooks/useServices.js';
+import { leaveDates, leaveLength } from './describeLeave';
+import LeaveSheet from './Page/LeaveSheet';
+
+export default function LeaveScreen() {
+  const leaves = orderBy(useList('leaves'), 'from', 'desc');
+  const tomorrow = addDays(useToday(), 1);
+  const format = useFormat();
+  const { device } = useServices();
+  const [editing, setEditing] = useState(null);
+
+  const request = () =>
+    setEditing({ id: device.newId(), from: tomorrow, to: tomorrow });
+
+  return (
+    <Screen
+      title="Leave"
+      width="form"
+      floating={{ label: 'Request leave', icon: 'plus', onPress: request }}
+    >
+      <ConflictNotices entities={['leaves']} />
+      {leaves.length === 0 && (
+        <Empty
+          icon="beach"
+          title="No leave requested"
+          message="Request leave with its dates and a reason. Once approved, it overrides your tour plan on those days."
+        />
+      )}
+      {leaves.map(leave => (
+        <ListRow
+          key={leave.id}
+          icon="beach"
+          tone={REQUEST_STATES[leave.state].tone}
+          title={leaveDates(leave, format)}
+          detail={`${leaveLength(leave, format)} · ${leave.reason}`}
+          pills={statePills(leave)}
+          onPress={
+            leave.state === 'submitted' ? () => setEditing(leave) : undefined
+          }
+        >
+          {leave.comment ? (
+            <Text>{`Approver’s comment: ${leave.comment}`}</Text>
+          ) : null}
+          {leave.syncState === 'error' && (
+            <Text tone="danger">{leave.syncMessage}</Text>
+          )}
+        </ListRow>
+      ))}
+      {editing ? (
+        <LeaveSheet leave={editing} onClose={() => setEditing(null)} />
+      ) : null}
+    </Screen>
+  );
+}

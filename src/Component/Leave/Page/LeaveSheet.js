@@ -1,0 +1,84 @@
+import { useDispatch } from 'react-redux';
+import { leaveForm } from '../../../../domain/records.js';
+import FormSheet from '../../../Content/FormSheet';
+import Button from '../../../Control/Button';
+import DateField from '../../../Control/DateField';
+import FormField from '../../../Control/FormField';
+import { Row } from '../../../Control/Layout';
+import { confirm } from '../../../Control/questions';
+import { toast } from '../../../Control/toast';
+import {
+  requestLeave,
+  withdrawLeave,
+} from '../../../Controller/LeaveController.js';
+import { useAction } from '../../../Hooks/useAction.js';
+import { useSubmit } from '../../../Hooks/useSubmit.js';
+
+const WITHDRAWING = {
+  title: 'Withdraw this leave request?',
+  confirmLabel: 'Withdraw',
+  cancelLabel: 'Keep it',
+  danger: true,
+};
+
+// `leave` is an undecided request, or the id and dates of a new one.
+export default function LeaveSheet({ leave, onClose }) {
+  const dispatch = useDispatch();
+  const { id, from, to, reason = '', state } = leave;
+  const form = useSubmit({
+    schema: leaveForm,
+    defaultValues: { from, to, reason },
+    async onValid(values) {
+      await dispatch(requestLeave({ id, ...values }));
+      onClose();
+      toast('Leave request submitted');
+    },
+  });
+  const { control } = form;
+  const { run } = useAction(({ message }) =>
+    form.setError('root', { message }),
+  );
+
+  async function withdraw() {
+    if ((await confirm(WITHDRAWING)) && (await run(withdrawLeave(id)))) {
+      onClose();
+      toast('Leave request withdrawn');
+    }
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={state ? 'Change leave request' : 'Request leave'}
+      saveLabel="Submit"
+      onClose={onClose}
+    >
+      <Row align="flex-start">
+        <FormField
+          grow
+          control={control}
+          name="from"
+          as={DateField}
+          label="First day"
+        />
+        <FormField
+          grow
+          control={control}
+          name="to"
+          as={DateField}
+          label="Last day"
+        />
+      </Row>
+      <FormField control={control} name="reason" label="Reason" multiline />
+      {state ? (
+        <Button
+          variant="text"
+          tone="danger"
+          icon="undo-variant"
+          title="Withdraw request"
+          onPress={withdraw}
+        />
+      ) : null}
+    </FormSheet>
+  );
+}

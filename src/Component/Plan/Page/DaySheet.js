@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import {
+  nextEmptyDate,
+  standardDay,
+  takesAreas,
+} from '../../../../domain/planning.js';
+import { emptyDates, leaveOn } from '../../../../domain/plans.js';
+import Button from '../../../Control/Button';
+import ChipGroup from '../../../Control/ChipGroup';
+import Notice from '../../../Control/Notice';
+import Segmented from '../../../Control/Segmented';
+import Sheet from '../../../Control/Sheet';
+import { planDay } from '../../../Controller/PlanController.js';
+import { useAction } from '../../../Hooks/useAction.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import {
+  selectAreaOptions,
+  selectStandardWeek,
+} from '../../../Redux/planSelectors.js';
+import { WORK_TYPE_OPTIONS } from '../workTypes';
+
+// Plans one day after another: `onDate` hears the next empty one, or undefined to close.
+export default function DaySheet({ plan, date, onDate }) {
+  const format = useFormat();
+  const areas = useSelector(selectAreaOptions);
+  const week = useSelector(selectStandardWeek);
+  const [edit, setEdit] = useState(null);
+  const [failure, setFailure] = useState(null);
+  const { run, busy } = useAction(setFailure);
+
+  const day = (edit?.date === date ? edit : null) ??
+    plan.days.find(each => each.date === date) ??
+    standardDay(date, week) ?? { date, workType: 'field', routeAreaIds: [] };
+  const routeAreaIds = day.routeAreaIds.filter(id =>
+    areas.some(area => area.value === id),
+  );
+  const holiday = week.holidays.find(each => each.date === date);
+  const left = emptyDates(plan).length;
+  const close = () => onDate(undefined);
+
+  async function save() {
+    setFailure(null);
+    if (await run(planDay(plan.month, { ...day, routeAreaIds })))
+      onDate(nextEmptyDate(plan, date));
+  }
+
+  return (
+    <Sheet
+      visible
+      title={format.longDay(date)}
+      subtitle={left ? `${format.count(left, 'day')} left to plan` : undefined}
+      onClose={close}
+      footer={
+        <>
+          <Button grow variant="secondary" title="Cancel" onPress={close} />
+          <Button grow title="Confirm day" busy={busy} onPress={save} />
+        </>
+      }
+    >
+      {failure ? <Notice tone="danger" message={failure.message} /> : null}
+      {holiday ? <Notice message={`Company holiday: ${holiday.name}`} /> : null}
+      {leaveOn(week.leaves, date, 'approved') ? (
+        <Notice message="Your approved leave overrides the plan on this day." />
+      ) : null}
+      <Segmented
+        label="Work type"
+        options={WORK_TYPE_OPTIONS}
+        value={day.workType}
+        onChange={workType => setEdit({ ...day, workType })}
+      />
+      <ChipGroup
+        multiple
+        label="Route areas"
+        options={areas}
+        disabled={!takesAreas(day.workType)}
+        value={takesAreas(day.workType) ? routeAreaIds : []}
+        onChange={ids => setEdit({ ...day, routeAreaIds: ids })}
+        hint="A call outside the day’s areas counts as a deviation."
+      />
+    </Sheet>
+  );
+}

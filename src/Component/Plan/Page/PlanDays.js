@@ -1,0 +1,55 @@
+import sortBy from 'lodash/sortBy.js';
+import { isSameDay } from '../../../../domain/planning.js';
+import { leaveOn } from '../../../../domain/plans.js';
+import Facts from '../../../Content/Facts';
+import Card from '../../../Control/Card';
+import { Stack } from '../../../Control/Layout';
+import Text from '../../../Control/Text';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { describeDay } from '../workTypes';
+
+// The days of a revision that differ from the approved plan.
+export function PlanChanges({ plan, approved, areasById }) {
+  const format = useFormat();
+  const rows = sortBy(plan.days, 'date').flatMap(day => {
+    const before = approved.days.find(other => other.date === day.date);
+    if (isSameDay(day, before)) return [];
+    return {
+      label: format.day(day.date),
+      value: (
+        <Stack gap={2}>
+          <Text bold align="right">
+            {describeDay(day, areasById)}
+          </Text>
+          <Text variant="detail" align="right">
+            {`was ${describeDay(before, areasById)}`}
+          </Text>
+        </Stack>
+      ),
+    };
+  });
+  return (
+    <Card
+      title="Changes to the approved plan"
+      subtitle={rows.length ? undefined : 'No day differs.'}
+    >
+      {rows.length > 0 && <Facts rows={rows} />}
+    </Card>
+  );
+}
+
+export function PlanDays({ plan, areasById, leaves }) {
+  const format = useFormat();
+  return (
+    <Card title="Day by day">
+      <Facts
+        rows={sortBy(plan.days, 'date').map(day => ({
+          label: format.day(day.date),
+          value: leaveOn(leaves, day.date, 'approved')
+            ? 'Approved leave'
+            : describeDay(day, areasById),
+        }))}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,173 @@
+import { useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { addMonths } from '../../../domain/dates.js';
+import { emptyDates } from '../../../domain/plans.js';
+import Loadable from '../../Content/Loadable';
+import { StatePills } from '../../Content/RequestState';
+import Screen from '../../Content/Screen';
+import Button from '../../Control/Button';
+import Card from '../../Control/Card';
+import Empty from '../../Control/Empty';
+import { Grid, Stack } from '../../Control/Layout';
+import MonthStepper from '../../Control/MonthStepper';
+import Notice from '../../Control/Notice';
+import { confirm } from '../../Control/questions';
+import { toast } from '../../Control/toast';
+import {
+  discardPlan,
+  reopenPlan,
+  submitPlan,
+} from '../../Controller/PlanController.js';
+import { useAction } from '../../Hooks/useAction.js';
+import { useMonth } from '../../Hooks/useMonth.js';
+import { useById, useToday } from '../../Hooks/useRecords.js';
+import { selectPlanVersions } from '../../Redux/planSelectors.js';
+import { selectCalendar } from '../../Redux/selectors.js';
+import DaySheet from './Page/DaySheet';
+import PlanCalendar from './Page/PlanCalendar';
+import { PlanChanges, PlanDays } from './Page/PlanDays';
+import PlanNotices from './Page/PlanNotices';
+import StandardPlanSheet from './Page/StandardPlanSheet';
+
+const MONTHS_AHEAD = 12;
+
+const REOPENING = {
+  submitted: {
+    title: 'Take this plan back?',
+    message: 'It leaves your manager’s queue until you submit it again.',
+    confirmLabel: 'Take back',
+  },
+  approved: {
+    title: 'Revise the approved plan?',
+    message: 'The approved plan stays in force until the revision is approved.',
+    confirmLabel: 'Revise',
+  },
+};
+
+const DISCARDING = {
+  title: 'Discard this revision?',
+  message: 'The approved plan stays as it is.',
+  confirmLabel: 'Discard',
+  danger: true,
+};
+
+export default function TourPlanScreen() {
+  const { month, thisMonth, setMonth, isOlder, older, query } = useMonth();
+  const { current, approved } = useSelector(state =>
+    selectPlanVersions(state, month, older),
+  );
+  const calendar = useSelector(selectCalendar);
+  const areasById = useById('routeAreas');
+  const today = useToday();
+  const scrollRef = useRef(null);
+  const [date, setDate] = useState();
+  const [editingWeek, setEditingWeek] = useState(false);
+  const [triedMonth, setTriedMonth] = useState(null);
+  const { run, busy } = useAction(({ message }) =>
+    toast(message, { tone: 'danger' }),
+  );
+
+  const plan = current ?? { month, days: [], state: 'draft' };
+  const reopening = REOPENING[plan.state];
+  const editable = !isOlder && !reopening;
+  const isRevision = Boolean(approved) && plan !== approved;
+  const incomplete = emptyDates(plan).length > 0;
+  const blocked = incomplete && triedMonth === month;
+  const shown = { plan, areasById, leaves: (older ?? calendar).leaves };
+
+  async function submit() {
+    setTriedMonth(month);
+    scrollRef.current.scrollTo({ y: 0 });
+    if (!incomplete && (await run(submitPlan(month))))
+      toast('Tour plan submitted');
+  }
+  const runIfSure = async (question, thunk) =>
+    (await confirm(question)) && run(thunk);
+  const reopen = () => runIfSure(reopening, reopenPlan(month));
+  async function openDay(picked) {
+    if (editable || (await reopen())) setDate(picked);
+  }
+
+  return (
+    <Screen
+      title="Tour plan"
+      scrollRef={scrollRef}
+      footer={
+        !isOlder && (
+          <>
+            <Button
+              grow
+              variant="secondary"
+              title="Standard plan"
+              onPress={() => setEditingWeek(true)}
+            />
+            <Button
+              grow
+              variant={editable ? 'primary' : 'secondary'}
+              title={editable ? 'Submit' : reopening.confirmLabel}
+              busy={busy}
+              onPress={editable ? submit : reopen}
+            />
+          </>
+        )
+      }
+    >
+      <MonthStepper
+        value={month}
+        onChange={setMonth}
+        max={addMonths(thisMonth, MONTHS_AHEAD)}
+      />
+      <Loadable {...query}>
+        {!current && !isOlder && (
+          <Notice
+            icon="calendar-plus"
+            title="Create this month's tour plan"
+            message="Tap a day to plan it, or copy in your standard plan."
+          />
+        )}
+        <PlanNotices
+          plan={plan}
+          blocked={blocked}
+          onStandardPlan={() => setEditingWeek(true)}
+        />
+        {!current && isOlder ? (
+          <Empty icon="calendar-blank-outline" title="This month had no plan" />
+        ) : (
+          <Grid min={440}>
+            <Stack>
+              <Card
+                title={current && (isRevision ? 'Revision' : 'Month plan')}
+                action={<StatePills request={plan} />}
+              >
+                <PlanCalendar
+                  {...shown}
+                  today={today}
+                  selected={date}
+                  flagEmpty={blocked}
+                  onSelect={isOlder ? undefined : openDay}
+                />
+              </Card>
+              {isRevision && <PlanChanges {...shown} approved={approved} />}
+              {isRevision && !isOlder && (
+                <Button
+                  variant="text"
+                  tone="danger"
+                  title="Discard revision"
+                  onPress={() => runIfSure(DISCARDING, discardPlan(plan.id))}
+                />
+              )}
+            </Stack>
+            {plan.days.length > 0 && <PlanDays {...shown} />}
+          </Grid>
+        )}
+      </Loadable>
+      {date ? <DaySheet plan={plan} date={date} onDate={setDate} /> : null}
+      {editingWeek && (
+        <StandardPlanSheet
+          copyInto={editable && incomplete ? month : undefined}
+          onClose={() => setEditingWeek(false)}
+        />
+      )}
+    </Screen>
+  );
+}

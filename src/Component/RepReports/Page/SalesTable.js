@@ -1,0 +1,51 @@
+import groupBy from 'lodash/groupBy.js';
+import { totalOf } from '../../../../domain/sales.js';
+import DataTable from '../../../Content/DataTable';
+import Section from '../../../Content/Section';
+import Empty from '../../../Control/Empty';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useById } from '../../../Hooks/useRecords.js';
+
+export default function SalesTable({ title, sales }) {
+  const format = useFormat();
+  const products = useById('products');
+  const rows = Object.entries(groupBy(sales, 'productId')).map(
+    ([id, lines]) => ({ id, product: products[id]?.name, ...totalOf(lines) }),
+  );
+  const columns = [
+    { key: 'product', label: 'Product', width: 120 },
+    {
+      key: 'qty',
+      label: 'Qty',
+      numeric: true,
+      width: 70,
+      format: format.number,
+    },
+    {
+      key: 'value',
+      label: 'Value',
+      numeric: true,
+      width: 120,
+      format: format.exactMoney,
+    },
+  ];
+  return (
+    <Section title={title}>
+      <DataTable
+        keepGrid
+        label={title}
+        columns={columns}
+        rows={rows}
+        keyOf={row => row.id}
+        totals={{ product: 'Total', ...totalOf(sales) }}
+        initialSort={{ key: 'value', descending: true }}
+        empty={
+          <Empty
+            icon="chart-line"
+            title={`No ${title.toLowerCase()} in this month`}
+          />
+        }
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,75 @@
+import { useSelector } from 'react-redux';
+import { monthEnd, monthStart } from '../../../domain/dates.js';
+import { countedSales } from '../../../domain/sales.js';
+import Loadable from '../../Content/Loadable';
+import { statePills } from '../../Content/RequestState';
+import Screen from '../../Content/Screen';
+import { Grid } from '../../Control/Layout';
+import ListRow from '../../Control/ListRow';
+import MonthStepper from '../../Control/MonthStepper';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useMonth } from '../../Hooks/useMonth.js';
+import { useList, useToday } from '../../Hooks/useRecords.js';
+import { selectStatement } from '../../Redux/expenseSelectors.js';
+import { selectPlanVersions } from '../../Redux/planSelectors.js';
+import SalesTable from './Page/SalesTable';
+
+export default function RepReportsScreen({ navigation }) {
+  const { month, thisMonth, setMonth, older, query } = useMonth();
+  const statement = useSelector(state => selectStatement(state, month, older));
+  const plan = useSelector(
+    state => selectPlanVersions(state, month, older).current,
+  );
+  const heldSales = useList('sales');
+  const today = useToday();
+  const format = useFormat();
+
+  const sales = countedSales(
+    older?.sales ?? heldSales.filter(sale => sale.month === month),
+  );
+  const ofKind = kind => sales.filter(sale => sale.kind === kind);
+  const range = {
+    from: monthStart(month),
+    to: month === thisMonth ? today : monthEnd(month),
+  };
+  const open = name => () => navigation.navigate(name, { month });
+
+  return (
+    <Screen title="Reports">
+      <MonthStepper value={month} onChange={setMonth} max={thisMonth} />
+      <Loadable {...query}>
+        <Grid min={400} gap="sm">
+          <ListRow
+            icon="clipboard-text-outline"
+            title="Daily call report"
+            detail="For a day or a range of days"
+            onPress={() => navigation.navigate('DcrReport', range)}
+          />
+          <ListRow
+            icon="chart-line"
+            title="Sales"
+            detail="Enter or correct the month’s figures"
+            onPress={open('Sales')}
+          />
+          <ListRow
+            icon="calendar-month-outline"
+            title="Tour plan"
+            pills={plan ? statePills(plan) : [{ label: 'No plan' }]}
+            onPress={open('TourPlan')}
+          />
+          <ListRow
+            icon="receipt-text-outline"
+            title="Expense statement"
+            pills={statePills(statement)}
+            value={format.money(statement.total)}
+            onPress={open('Expenses')}
+          />
+        </Grid>
+        <Grid min={400}>
+          <SalesTable title="Primary sales" sales={ofKind('primary')} />
+          <SalesTable title="Secondary sales" sales={ofKind('secondary')} />
+        </Grid>
+      </Loadable>
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { monthOf } from '../../domain/dates.js';
+import { openMonthFrom } from '../../domain/expenses.js';
+import { statementId } from '../../domain/ids.js';
+import {
+  selectServerStatements,
+  selectStatement,
+} from '../Redux/expenseSelectors.js';
+import { selectToday, selectUser } from '../Redux/selectors.js';
+import { saveRecord } from './RecordController.js';
+
+// A line of a month older than the phone holds came from the server, and is stored so that its revisions go on.
+const hold =
+  line =>
+  async (dispatch, getState, { workspace }) => {
+    if (line.rev && !line.syncState) {
+      await workspace.commit(() => ({
+        rows: { expenses: { [line.id]: { ...line, syncState: 'synced' } } },
+      }));
+    }
+  };
+
+// `line` is the claim being changed, or a new one's `{id}`. Resolves to the month that will pay it.
+export const saveExpense =
+  (line, { date, amount, note }) =>
+  async (dispatch, getState) => {
+    if (date > selectToday(getState()))
+      throw new Error('An expense cannot be dated in the future');
+    const statements = selectServerStatements(getState());
+    const month = openMonthFrom(statements, monthOf(date));
+    await dispatch(hold(line));
+    await dispatch(
+      saveRecord('expenses', {
+        id: line.id,
+        kind: 'other',
+        date,
+        month,
+        amount,
+        note: note ?? '',
+      }),
+    );
+    return month;
+  };
+
+export const deleteExpense = line => async dispatch => {
+  await dispatch(hold(line));
+  await dispatch(saveRecord('expenses', { id: line.id, deleted: true }));
+};
+
+export const submitStatement = (month, older) => async (dispatch, getState) => {
+  const { refused, total } = selectStatement(getState(), month, older);
+  if (refused.length) {
+    throw new Error(
+      'Some work of this month was refused. Mend or withdraw it, then submit.',
+    );
+  }
+  await dispatch(
+    saveRecord('statements', {
+      id: statementId(selectUser(getState()).id, month),
+      month,
+      state: 'submitted',
+      total,
+      comment: null,
+      decidedAt: null,
+    }),
+  );
+};

@@ -1,0 +1,82 @@
+import sortBy from 'lodash/sortBy.js';
+import unionBy from 'lodash/unionBy.js';
+import xor from 'lodash/xor.js';
+import { templateId } from '../../domain/ids.js';
+import { standardDay, takesAreas } from '../../domain/planning.js';
+import { emptyDates } from '../../domain/plans.js';
+import {
+  selectPlanVersions,
+  selectStandardWeek,
+} from '../Redux/planSelectors.js';
+import { selectUser } from '../Redux/selectors.js';
+import { readClock } from './ClockController.js';
+import { saveRecord, saveRecords } from './RecordController.js';
+
+const currentPlan = (state, month) =>
+  selectPlanVersions(state, month).current ?? { month, days: [] };
+
+// An approved plan never changes: writing over it starts a revision, under a new id.
+const writePlan =
+  (month, changeFor) =>
+  async (dispatch, getState, { device }) => {
+    const plan = currentPlan(getState(), month);
+    const isNew = !plan.id || plan.state === 'approved';
+    await dispatch(
+      saveRecord('tourPlans', {
+        id: isNew ? device.newId() : plan.id,
+        month,
+        days: plan.days,
+        state: 'draft',
+        editedAt: dispatch(readClock()).now,
+        decidedAt: null,
+        ...changeFor(plan),
+      }),
+    );
+  };
+
+const putDays = (month, days) =>
+  writePlan(month, plan => ({
+    days: sortBy(unionBy(days, plan.days, 'date'), 'date'),
+  }));
+
+export const planDay = (month, { date, workType, routeAreaIds }) =>
+  putDays(month, [
+    { date, workType, routeAreaIds: takesAreas(workType) ? routeAreaIds : [] },
+  ]);
+
+// Fills the empty days only, and resolves to how many it filled.
+export const copyStandardPlan = month => async (dispatch, getState) => {
+  const week = selectStandardWeek(getState());
+  const days = emptyDates(currentPlan(getState(), month))
+    .map(date => standardDay(date, week))
+    .filter(Boolean);
+  if (days.length) await dispatch(putDays(month, days));
+  return days.length;
+};
+
+// Takes back a submitted plan, or starts the revision of an approved one.
+export const reopenPlan = month => writePlan(month, () => ({}));
+
+export const submitPlan = month =>
+  writePlan(month, plan => {
+    if (emptyDates(plan).length) throw new Error('Every day needs a work type');
+    return { state: 'submitted', comment: null };
+  });
+
+export const discardPlan = id => saveRecord('tourPlans', { id, deleted: true });
+
+// `week` holds the area ids of each weekday, Monday first.
+export const saveStandardPlan = week => async (dispatch, getState) => {
+  const { templates } = selectStandardWeek(getState());
+  const repId = selectUser(getState()).id;
+  const changes = week.flatMap((routeAreaIds, index) => {
+    const weekday = index + 1;
+    const before = templates.find(template => template.weekday === weekday);
+    const changed =
+      xor(before?.routeAreaIds, routeAreaIds).length ||
+      before?.syncState === 'error';
+    const id = templateId(repId, weekday);
+    return changed ? [['dayTemplates', { id, weekday, routeAreaIds }]] : [];
+  });
+  if (changes.length) await dispatch(saveRecords(changes));
+};
