@@ -1,0 +1,12 @@
+import * as z from 'zod';
+import * as field from './fields.js';
+import { LIMITS } from './limits.js';
+
+// Samples that the office sent to a rep.
+export const dispatch = z.object({
+  repId: field.id('Rep'),
+  productId: field.id('Product'),
+  date: field.date(),
+  qty: field.typed(field.whole('Quantity', 1, LIMITS.bulkQty)),
+  reference: field.text('Reference', LIMITS.nameLength).default(''),
+});

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { monthEnd, monthStart } from '../../domain/dates.js';
+import { audit } from '../audit.js';
+import { dispatches } from '../db/tables.js';
+import { conflict, invalid, notFound } from '../errors.js';
+import { fold } from '../uploads/reader/text.js';
+import { lockTables } from '../uploads/writing.js';
+
+export const lockDispatches = lockTables('dispatches');
+
+export async function listDispatches(tx, { month, repId, limit, offset }) {
+  const chosen = `from dispatches d
+    where not deleted and date between $1 and $2 and ($3::uuid is null or rep_id = $3)`;
+  const values = [monthStart(month), monthEnd(month), repId];
+  const [totals, rows] = await Promise.all([
+    tx.row(`select count(*), coalesce(sum(qty), 0) as qty ${chosen}`, values),
+    tx.rows(
+      `select id, rep_id, product_id, date, reference, qty,
+         (select name from users where id = d.rep_id) as rep,
+         (select name from products where id = d.product_id) as product
+       ${chosen} order by date desc, rep, product, reference, id limit $4 offset $5`,
+      [...values, limit, offset],
+    ),
+  ]);
+  return { ...totals, rows };
+}
+
+async function withdraw(tx, id) {
+  const removed = await tx.row(
+    `update dispatches set deleted = true where id = $1 and not deleted
+     returning rep_id, product_id, date, reference, qty`,
+    [id],
+  );
+  if (!removed) throw notFound('There is no such dispatch');
+  return removed;
+}
+
+// A correction withdraws the dispatch and enters it anew, so that the phone of a rep who
+// loses it hears of that. Its id stays unless its rep, product, date or reference changes.
+export async function saveDispatch(tx, id, given) {
+  lockDispatches(tx);
+  const before = id && (await withdraw(tx, id));
+  const { repId, productId, date, reference } = given;
+  if (
+    !(await tx.row(`select from users where id = $1 and role = 'rep'`, [repId]))
+  )
+    throw invalid('There is no such rep');
+
+  const ofDay = await tx.rows(
+    'select id, reference, deleted from dispatches where (rep_id, date, product_id) = ($1, $2, $3)',
+    [repId, date, productId],
+  );
+  if (
+    ofDay.some(one => !one.deleted && fold(one.reference) === fold(reference))
+  ) {
+    throw conflict(
+      'This rep already has a dispatch of this product on that date. Correct that one, or give this one another reference.',
+    );
+  }
+  const removed = ofDay.find(one => one.reference === reference);
+  const saved = { ...given, id: removed?.id ?? randomUUID() };
+  dispatches.save(tx, [{ ...saved, deleted: false }]);
+  audit(tx, 'dispatch.save', { ...saved, ...(before && { before }) });
+  return saved;
+}
+
+export async function removeDispatch(tx, id) {
+  audit(tx, 'dispatch.remove', await withdraw(tx, id));
+}

@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { dispatches } from '../../db/tables.js';
+import { lockDispatches } from '../../dispatches/dispatches.js';
+import {
+  changeOf,
+  Claims,
+  distinct,
+  indexBy,
+  preferring,
+} from '../matching.js';
+import * as cell from '../reader/cells.js';
+import { fold } from '../reader/text.js';
+import {
+  loadReferences,
+  productColumns,
+  productFinder,
+  qtyColumn,
+  repColumn,
+  repFinder,
+  repIdsNamed,
+} from '../references.js';
+import { saveTo } from '../writing.js';
+
+const columns = {
+  rep: repColumn,
+  ...productColumns,
+  date: {
+    label: 'Date',
+    required: true,
+    names: [
+      'dispatch date, despatch date, date of dispatch',
+      'date',
+      'sent on, challan date',
+    ],
+    cell: cell.date,
+    help: 'Such as 2027-04-25 or 25-Apr-27.',
+  },
+  qty: qtyColumn(
+    ['dispatch', 'dispatched', 'despatch', 'sample'],
+    1,
+    'Whole units.',
+  ),
+  reference: {
+    label: 'Reference',
+    names: [
+      'reference, ref, ref no, reference no',
+      'challan no, challan, dc no',
+      'invoice no',
+      'docket no, lr no',
+    ],
+    cell: cell.digits(),
+    help: 'A challan or docket number. It tells two dispatches of one day apart.',
+  },
+};
+
+const keyOf = ({ repId, date, productId, reference }) =>
+  repId + date + productId + fold(reference);
+
+async function load(tx, rows) {
+  const references = await loadReferences(tx);
+  return {
+    ...references,
+    stored: await tx.rows(
+      `select ${dispatches.stored} from dispatches where rep_id = any ($1) and date = any ($2)`,
+      [repIdsNamed(references, rows), distinct(rows, values => values.date)],
+    ),
+  };
+}
+
+function planner({ stored, ...references }) {
+  const findRep = repFinder(references);
+  const findProduct = productFinder(references);
+  const storedAt = indexBy(stored, keyOf);
+  const claims = new Claims('rep, product, date and reference');
+  const changes = [];
+
+  function place(values, row) {
+    const { date, qty, reference = '' } = values;
+    const rep = findRep(values.rep);
+    const product = findProduct(values);
+    const given = { repId: rep.id, productId: product.id, date, reference };
+    const key = keyOf(given);
+    claims.take(key, row);
+    // A removed dispatch still holds its key, so it is the one that comes back.
+    const [found] = preferring(storedAt(key), one => !one.deleted);
+    const change = changeOf(
+      found?.deleted ? undefined : found,
+      { qty, deleted: false },
+      found ?? { ...given, id: randomUUID() },
+    );
+    changes.push(change);
+    return {
+      changes: [change],
+      shown: { ...change.after, rep: rep.email, product: product.name },
+    };
+  }
+
+  return { place, writes: () => [[saveTo(dispatches), changes]] };
+}
+
+export default {
+  label: 'Dispatches',
+  summary:
+    'Samples sent to reps. A row with the rep, product, date and reference of a stored dispatch corrects its quantity.',
+  columns,
+  lock: lockDispatches,
+  load,
+  planner,
+};

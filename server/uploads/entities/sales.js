@@ -1,0 +1,172 @@
+import { randomUUID } from 'node:crypto';
+import { LIMITS } from '../../../domain/limits.js';
+import { sumMoney } from '../../../domain/money.js';
+import { sales } from '../../db/tables.js';
+import { reject } from '../faults.js';
+import { changeOf, distinct } from '../matching.js';
+import * as cell from '../reader/cells.js';
+import {
+  loadReferences,
+  productColumns,
+  productFinder,
+  qtyColumn,
+  repColumn,
+  valueAtPrice,
+  valueColumn,
+} from '../references.js';
+import { loadParties, partyFinder } from '../saleParties.js';
+import { lockUploads, saveTo } from '../writing.js';
+
+const KINDS = ['sale', 'sales', 'net', 'sold'];
+
+const columns = {
+  kind: {
+    label: 'Kind',
+    required: true,
+    names: ['kind, sale kind, sale type, sales type', 'type'],
+    cell: cell.choice([
+      ['primary', 'Primary, Primary sale, Primary sales, Pri, P'],
+      ['secondary', 'Secondary, Secondary sale, Secondary sales, Sec, S'],
+    ]),
+    help: 'Primary (company to stockist) or Secondary (stockist to chemist).',
+  },
+  month: {
+    label: 'Month',
+    required: true,
+    names: [
+      'month, sale month, sales month, month year, year month, period',
+      'date, invoice date, bill date',
+    ],
+    cell: cell.month,
+    help: 'Such as 2027-04 or Apr-27.',
+  },
+  ...productColumns,
+  qty: qtyColumn(KINDS, -LIMITS.bulkQty, 'Whole units. Returns are negative.'),
+  value: valueColumn(KINDS, -LIMITS.bulkValue),
+  from: {
+    label: 'From',
+    names: [
+      'from, seller, seller code, from code',
+      'seller name, from name, sold by',
+      'stockist code, distributor code',
+      'stockist, stockist name, distributor, distributor name, super stockist',
+    ],
+    cell: cell.digits(),
+    help: 'The code or name of the stockist that sold. Blank for a primary sale.',
+  },
+  to: {
+    label: 'To',
+    names: [
+      'to, buyer, buyer code, to code',
+      'buyer name, to name, sold to',
+      'chemist code, retailer code, customer code',
+      'chemist, chemist name, pharmacy name, retailer, retailer name, customer, customer name',
+    ],
+    cell: cell.digits(),
+    help: 'The code or name of the buyer.',
+  },
+  rep: {
+    ...repColumn,
+    required: false,
+    help: 'The rep’s e-mail. If blank, the one rep of the buyer’s territory, else of the seller’s.',
+  },
+};
+
+const keyOf = sale =>
+  [
+    sale.repId,
+    sale.month,
+    sale.kind,
+    sale.productId,
+    sale.fromOutletId,
+    sale.toOutletId,
+  ].join();
+
+const load = async (tx, rows) => ({
+  ...(await loadReferences(tx)),
+  ...(await loadParties(tx, rows)),
+  sales: await tx.rows(
+    `select ${sales.stored} from sales where source = 'upload' and not deleted and month = any ($1)`,
+    [distinct(rows, values => values.month)],
+  ),
+});
+
+function planner(stored) {
+  const findProduct = productFinder(stored);
+  const findParties = partyFinder(stored);
+  const byKey = new Map(stored.sales.map(sale => [keyOf(sale), sale]));
+  const nets = new Map();
+
+  function place(values) {
+    const { kind, month, qty } = values;
+    const product = findProduct(values);
+    const { seller, buyer, rep, territoryId } = findParties(values);
+    if (qty * values.value < 0)
+      reject(
+        'Quantity and value have opposite signs. For a return, both are negative.',
+      );
+    const value = values.value ?? valueAtPrice(qty, product);
+    const sale = {
+      repId: rep.id,
+      kind,
+      month,
+      productId: product.id,
+      fromOutletId: seller?.id,
+      toOutletId: buyer?.id,
+      fromName: seller?.name,
+      toName: buyer?.name,
+      territoryId,
+    };
+
+    const key = keyOf(sale);
+    const net = nets.get(key) ?? { qty: 0, value: 0 };
+    const sum = { qty: net.qty + qty, value: sumMoney([net.value, value]) };
+    if (
+      Math.abs(sum.qty) > LIMITS.bulkQty ||
+      Math.abs(sum.value) > LIMITS.bulkValue
+    )
+      reject('With the earlier rows for this sale, the total is too large');
+    const valued = net.valued || values.value !== undefined;
+    const before = byKey.get(key);
+    // Sending a file again after a price has changed must not value its sales anew.
+    const change = changeOf(
+      before,
+      !valued && before?.qty === sum.qty ? {} : sum,
+      {
+        ...sale,
+        id: randomUUID(),
+        source: 'upload',
+        deleted: false,
+        rev: 1,
+        digests: [],
+      },
+    );
+    // The rows of one sale share this object, so each counts as what their net does.
+    nets.set(key, Object.assign(net, sum, change, { valued }));
+    return {
+      changes: [net],
+      shown: {
+        kind,
+        month,
+        qty,
+        value,
+        product: product.name,
+        from: seller?.name,
+        to: buyer?.name,
+        rep: rep.email,
+      },
+    };
+  }
+
+  return { place, writes: () => [[saveTo(sales), [...nets.values()]]] };
+}
+
+export default {
+  label: 'Sales',
+  summary:
+    'Rows for the same rep, kind, seller, buyer, product and month are added up, and replace what an earlier upload stored for them.',
+  columns,
+  lock: lockUploads('sales'),
+  load,
+  planner,
+};

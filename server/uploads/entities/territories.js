@@ -1,0 +1,161 @@
+import { randomUUID } from 'node:crypto';
+import { routeAreas, territories } from '../../db/tables.js';
+import { quoted, reject } from '../faults.js';
+import { changeOf, Claims, indexBy, spelling } from '../matching.js';
+import { AREA_NAMES, closest, loadPlaces, TERRITORY_NAMES } from '../places.js';
+import * as cell from '../reader/cells.js';
+import { fold } from '../reader/text.js';
+import { lockTables, saveTo } from '../writing.js';
+
+const columns = {
+  territory: {
+    label: 'Territory',
+    required: true,
+    names: [...TERRITORY_NAMES, 'name'],
+    cell: cell.text,
+    help: 'Repeated on each of its areas.',
+  },
+  headquarters: {
+    label: 'Headquarters',
+    names: ['headquarters, headquarter, hq, hq name, hq town'],
+    cell: cell.text,
+    help: 'The territory’s own name if blank.',
+  },
+  area: {
+    label: 'Area',
+    names: AREA_NAMES,
+    cell: cell.text,
+    help: 'A territory with none gets one named after its headquarters.',
+  },
+  sequence: {
+    label: 'Sequence',
+    names: [
+      'sequence, seq, seq no, sequence no, order, route order',
+      'sl no, sr no, s no, serial no',
+    ],
+    cell: cell.whole(0, 1_000_000),
+    help: 'The area’s place on the route. A new area goes last if blank.',
+  },
+  category: {
+    label: 'Category',
+    names: ['category, area type, area category, station type', 'type'],
+    cell: cell.choice([
+      ['HQ', 'HQ, Local, Headquarters, Headquarter'],
+      ['EX', 'EX, Ex-HQ, Ex-station, Ex-headquarters, Ex-stn'],
+      ['OUT', 'OUT, OS, Outstation, Out-stn'],
+    ]),
+    help: 'HQ, EX or OUT. A new area is HQ if blank.',
+  },
+  distanceKm: {
+    label: 'Distance (km)',
+    names: ['distance km, distance, distance in km, distance kms, km, kms'],
+    cell: cell.decimal(0, 10_000),
+    help: 'One way from the headquarters.',
+  },
+};
+
+function planner(stored) {
+  const territoriesNamed = indexBy(stored.territories, one => fold(one.name));
+  const areasOf = indexBy(stored.areas, area => area.territoryId);
+  const areasAt = indexBy(
+    stored.areas,
+    one => one.territoryId + fold(one.name),
+  );
+  const claims = new Claims('territory and area');
+  const met = new Map();
+  const areaChanges = [];
+
+  function meet(name) {
+    const before = closest(territoriesNamed(fold(name)), name);
+    const key = before?.id ?? fold(name);
+    if (met.has(key)) return met.get(key);
+    const areas = areasOf(before?.id);
+    return {
+      key,
+      before,
+      id: before?.id ?? randomUUID(),
+      name: before?.name ?? name,
+      hasAreas: areas.length > 0,
+      last: areas.reduce((last, area) => Math.max(last, area.sequence), 0),
+    };
+  }
+
+  const territoryChange = ({ before, id, name }, headquarters) =>
+    changeOf(
+      before,
+      { headquarters: spelling(before?.headquarters, headquarters) },
+      { id, name, headquarters: name },
+    );
+
+  function placeArea(
+    territory,
+    { area: name, sequence, category, distanceKm },
+  ) {
+    const change = changeOf(
+      closest(areasAt(territory.id + fold(name)), name),
+      { sequence, category, distanceKm },
+      {
+        id: randomUUID(),
+        territoryId: territory.id,
+        name,
+        sequence: territory.last + 1,
+        category: 'HQ',
+        distanceKm: 0,
+      },
+    );
+    territory.last = Math.max(territory.last, change.after.sequence);
+    territory.hasAreas = true;
+    areaChanges.push(change);
+    return change;
+  }
+
+  function place(values, row) {
+    const { headquarters, area } = values;
+    const territory = meet(values.territory);
+    const earlier = territory.headquarters;
+    if (spelling(earlier, headquarters) !== earlier && earlier)
+      reject(`An earlier row gives the headquarters as ${quoted(earlier)}`);
+    if (!area && (values.category || values.distanceKm))
+      reject('Area is missing, though its category or distance is given');
+    claims.take(`${territory.id}:${fold(area ?? '')}`, row);
+    met.set(territory.key, territory);
+    territory.headquarters ??= headquarters;
+
+    const own = territoryChange(territory, earlier ? undefined : headquarters);
+    const ofArea = area && placeArea(territory, values);
+    return {
+      changes:
+        ofArea?.action === 'created' ? [ofArea] : [own, ofArea].filter(Boolean),
+      shown: {
+        ...ofArea?.after,
+        area: ofArea?.after.name,
+        territory: territory.name,
+        headquarters: earlier ?? own.after.headquarters,
+      },
+    };
+  }
+
+  function writes() {
+    const changes = [...met.values()].map(territory => {
+      const change = territoryChange(territory, territory.headquarters);
+      if (!territory.hasAreas)
+        placeArea(territory, { area: change.after.headquarters });
+      return change;
+    });
+    return [
+      [saveTo(territories), changes],
+      [saveTo(routeAreas), areaChanges],
+    ];
+  }
+
+  return { place, writes };
+}
+
+export default {
+  label: 'Territories',
+  summary: 'A row for each route area. Upload these before any outlet.',
+  columns,
+  lock: lockTables('territories, route_areas'),
+  load: loadPlaces,
+  planner,
+};

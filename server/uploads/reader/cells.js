@@ -1,0 +1,91 @@
+// The kinds of cell. Each makes, from its column's label, a `read(cell, clues)` for cells that are
+// not blank. `clue` says what such cells tell about the way that the file writes numbers or dates.
+import * as field from '../../../domain/fields.js';
+import { LIMITS } from '../../../domain/limits.js';
+import { fromMinor, toMinor } from '../../../domain/money.js';
+import { checked, quoted, reject } from '../faults.js';
+import { readDate, readMonth } from './dates.js';
+import { readNumber, SCIENTIFIC } from './numbers.js';
+import { tidy, word } from './text.js';
+
+const SHEET_ERROR = /^(#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!)|#{3,})$/;
+
+function textReader(label, max) {
+  const schema = field.text(label, max);
+  return cell => {
+    if (SHEET_ERROR.test(cell))
+      reject(`${label} is the spreadsheet error ${quoted(cell)}`);
+    if (cell.includes('\uFFFD'))
+      reject(`${label} has a damaged character. Save the file as CSV UTF-8.`);
+    return checked(schema, cell) || undefined;
+  };
+}
+
+export const text = label => {
+  const read = textReader(label, LIMITS.nameLength);
+  return { read: cell => read(tidy(cell)) };
+};
+
+export const paragraph = label => ({
+  read: textReader(label, LIMITS.noteLength),
+});
+
+// A phone or a code: text that a spreadsheet may have taken for a number.
+export const digits =
+  (max = LIMITS.nameLength) =>
+  label => {
+    const read = textReader(label, max);
+    return {
+      read: cell =>
+        SCIENTIFIC.test(cell)
+          ? reject(
+              `${label} ${quoted(cell)} lost its digits in the spreadsheet. Format the column as text and enter it again.`,
+            )
+          : read(tidy(cell).replace(/^(\d{7,})\.0+$/, '$1')),
+    };
+  };
+
+export const whole = (min, max) => label => {
+  const schema = field.whole(label, min, max);
+  return {
+    clue: 'whole',
+    numeric: true,
+    read: (cell, clues) => checked(schema, readNumber(cell, label, clues)),
+  };
+};
+
+export const decimal = (min, max) => label => {
+  const schema = field.decimal(label, min, max);
+  return {
+    clue: 'decimal',
+    numeric: true,
+    read: (cell, clues) =>
+      fromMinor(toMinor(checked(schema, readNumber(cell, label, clues)))),
+  };
+};
+
+export const date = label => ({
+  clue: 'date',
+  read: (cell, clues) => readDate(cell, label, clues),
+});
+
+export const month = label => ({
+  clue: 'month',
+  read: (cell, clues) => readMonth(cell, label, clues),
+});
+
+// `choices` lists each value with its spellings, the usual one first. A plus sign counts: A+ is not A.
+export const choice = choices => label => {
+  const keyOf = cell => word(cell.replaceAll('+', 'plus'));
+  const values = new Map(
+    choices.flatMap(([value, spellings]) =>
+      spellings.split(', ').map(spelling => [keyOf(spelling), value]),
+    ),
+  );
+  const usual = choices.map(([, spellings]) => spellings.split(', ')[0]);
+  return {
+    read: cell =>
+      values.get(keyOf(cell)) ??
+      reject(`${label} ${quoted(cell)} must be one of ${usual.join(', ')}`),
+  };
+};

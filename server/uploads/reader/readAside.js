@@ -1,0 +1,36 @@
+import { on } from 'node:events';
+import { setImmediate as breathe } from 'node:timers/promises';
+import { Worker } from 'node:worker_threads';
+import { Refusal } from '../../errors.js';
+import { UPLOADS } from '../entities/index.js';
+import { readFile } from './readFile.js';
+
+// Below this, reading a file takes less time than starting a thread.
+const THREAD_FROM_BYTES = 32 * 1024;
+
+let queue = Promise.resolve();
+
+async function readInThread(bytes, entity) {
+  const worker = new Worker(new URL('./worker.js', import.meta.url), {
+    workerData: { bytes, entity },
+    execArgv: [],
+  });
+  const rows = [];
+  for await (const [{ json, file, refusal }] of on(worker, 'message')) {
+    if (refusal) throw new Refusal(...refusal);
+    if (file) return { ...file, rows };
+    rows.push(...JSON.parse(json));
+    await breathe();
+  }
+}
+
+// Reads a file without holding up other requests. Large ones take turns, which bounds the memory.
+export async function readAside(bytes, entity) {
+  if (bytes.length < THREAD_FROM_BYTES) return readFile(bytes, UPLOADS[entity]);
+  const reading = queue.then(() => readInThread(bytes, entity));
+  queue = reading.then(
+    () => {},
+    () => {},
+  );
+  return reading;
+}

@@ -1,0 +1,156 @@
+// The rep, product, quantity and value columns that targets, sales and dispatches share.
+import memoize from 'lodash/memoize.js';
+import { LIMITS } from '../../domain/limits.js';
+import { lineValue } from '../../domain/money.js';
+import { quoted, reject } from './faults.js';
+import { codeKey, distinct, indexBy, preferring } from './matching.js';
+import * as cell from './reader/cells.js';
+import { fold } from './reader/text.js';
+
+export const PRODUCT_NAMES = [
+  'product name, name of product, name of the product',
+  'item name, item, sku name',
+  'brand name, brand',
+];
+export const PRODUCT_CODE_NAMES = [
+  'product code',
+  'item code, sku code, sku, material code',
+];
+export const packSizeColumn = {
+  label: 'Pack size',
+  names: ['pack size, pack, packing, packaging'],
+  cell: cell.text,
+};
+
+export const repColumn = {
+  label: 'Rep',
+  required: true,
+  names: [
+    'rep email, employee email, mr email, user email, rep email id, employee email id',
+    'email, email id, email address, mail id',
+    'rep, representative, employee, mr',
+    'rep name, employee name, mr name',
+  ],
+  cell: cell.text,
+  help: 'The rep’s e-mail.',
+};
+
+export const productColumns = {
+  product: {
+    label: 'Product',
+    required: true,
+    or: 'productCode',
+    names: ['product', ...PRODUCT_NAMES],
+    cell: cell.digits(2 * LIMITS.nameLength + 3),
+    help: 'Its name or its code.',
+  },
+  productCode: {
+    label: 'Product code',
+    names: [...PRODUCT_CODE_NAMES, 'code'],
+    cell: cell.digits(),
+  },
+  packSize: packSizeColumn,
+};
+
+// `kinds` are the words that offices put before Qty or Value in this upload's headings.
+const headings = (kinds, nouns) =>
+  nouns
+    .flatMap(noun => [noun, ...kinds.map(kind => `${kind} ${noun}`)])
+    .join(', ');
+
+export const qtyColumn = (kinds, min, help) => ({
+  label: 'Quantity',
+  required: true,
+  names: [headings(kinds, ['qty', 'quantity', 'units'])],
+  cell: cell.whole(min, LIMITS.bulkQty),
+  help,
+});
+
+export const valueColumn = (kinds, min) => ({
+  label: 'Value',
+  names: [headings(kinds, ['value', 'amount', 'amt'])],
+  cell: cell.decimal(min, LIMITS.bulkValue),
+  help: 'Quantity × the current price if blank.',
+});
+
+export function valueAtPrice(qty, { price }) {
+  const value = lineValue(qty, price);
+  return Math.abs(value) > LIMITS.bulkValue
+    ? reject('Quantity × price is too large a value')
+    : value;
+}
+
+export const loadReferences = async tx => ({
+  users: await tx.rows(
+    'select id, email, name, role, active, joined_on, territory_ids from users',
+  ),
+  products: await tx.rows(
+    'select id, name, code, pack_size, price from products',
+  ),
+});
+
+export function repIdsNamed({ users }, rows) {
+  const named = new Set(distinct(rows, values => values.rep).map(fold));
+  return users
+    .filter(user => named.has(fold(user.email)) || named.has(fold(user.name)))
+    .map(user => user.id);
+}
+
+export function repFinder({ users }) {
+  const withEmail = indexBy(users, user => fold(user.email));
+  const reps = users.filter(user => user.role === 'rep');
+  const named = indexBy(reps, user => fold(user.name));
+  return memoize(text => {
+    const found = (text.includes('@') ? withEmail : named)(fold(text));
+    if (!found.length) reject(`Unknown rep ${quoted(text)}`);
+    if (found.length > 1)
+      reject(
+        `${found.length} reps are called ${quoted(text)}. Give the e-mail.`,
+      );
+    return found[0].role === 'rep'
+      ? found[0]
+      : reject(`${quoted(text)} is not a rep`);
+  });
+}
+
+export function productFinder({ products }) {
+  const withCode = indexBy(products, codeKey);
+  const unbracketed = text => fold(text).replace(/[(),·]/g, '');
+  const named = indexBy(products, one => fold(one.name));
+  const namedWithPack = indexBy(products, one =>
+    unbracketed(one.name + one.packSize),
+  );
+
+  function byName(text, packSize) {
+    const found = [...new Set([...withCode(fold(text)), ...named(fold(text))])];
+    const hasPack = one => fold(one.packSize) === fold(packSize ?? '');
+    const possible = (
+      found.length ? found : namedWithPack(unbracketed(text))
+    ).filter(one => !packSize || !one.packSize || hasPack(one));
+    return preferring(possible, hasPack);
+  }
+
+  function find({ product, productCode, packSize }) {
+    const ofName = product ? byName(product, packSize) : [];
+    const found = productCode ? withCode(fold(productCode)) : ofName;
+    const subject = quoted(productCode ?? product);
+    if (!found.length)
+      reject(
+        `Unknown product ${subject}${packSize && !productCode ? ` in the pack ${quoted(packSize)}` : ''}`,
+      );
+    if (found.length > 1)
+      reject(
+        `${subject} could mean ${found.length} products. Give its code or its pack size.`,
+      );
+    if (ofName.length && !ofName.includes(found[0]))
+      reject(
+        `The code ${subject} belongs to ${found[0].name}, not to ${quoted(product)}`,
+      );
+    return found[0];
+  }
+
+  return memoize(
+    find,
+    one => `${one.product}\n${one.productCode}\n${one.packSize}`,
+  );
+}

@@ -1,0 +1,131 @@
+// Who sold, who bought, and which rep is credited with an uploaded sale.
+import memoize from 'lodash/memoize.js';
+import { monthEnd } from '../../domain/dates.js';
+import { saleFault } from '../../domain/saleParties.js';
+import { quoted, reject } from './faults.js';
+import {
+  codeKey,
+  distinct,
+  indexBy,
+  mayFoldTo,
+  preferring,
+} from './matching.js';
+import { fold } from './reader/text.js';
+import { repFinder } from './references.js';
+
+export async function loadParties(tx, rows) {
+  const keys = ['from', 'to'].flatMap(side =>
+    distinct(rows, values => values[side]).map(fold),
+  );
+  return {
+    outlets: await tx.rows(
+      `select id, type, name, code, territory_id, retired from outlets
+       where ${mayFoldTo('code', '$1')} or ${mayFoldTo('name', '$1')}`,
+      [keys],
+    ),
+    holdings: await tx.rows(
+      'select rep_id, territory_id, from_date, to_date from holdings',
+    ),
+    company: await tx.row(
+      'select company_name as name, app_today() as today from settings',
+    ),
+  };
+}
+
+function holderFinder({ users, holdings, company }) {
+  const reps = new Map(
+    users.filter(user => user.role === 'rep').map(rep => [rep.id, rep]),
+  );
+  const holdingsOf = indexBy(
+    holdings.filter(holding => reps.has(holding.repId)),
+    holding => holding.territoryId,
+  );
+  const repsOn = (territoryId, date) =>
+    holdingsOf(territoryId)
+      // -infinity sorts before any date as text, and infinity after.
+      .filter(({ fromDate, toDate }) => fromDate <= date && date < toDate)
+      .map(holding => reps.get(holding.repId));
+
+  // The reps of a territory at a month's end, so that an old file credits the same rep after a handover.
+  return memoize(
+    (territoryId, month) => {
+      const [date] = [monthEnd(month), company.today].sort();
+      const then = repsOn(territoryId, date);
+      const held = then.length ? then : repsOn(territoryId, company.today);
+      const joined = preferring(held, rep => rep.joinedOn <= date);
+      return preferring(joined, rep => rep.active);
+    },
+    (territoryId, month) => territoryId + month,
+  );
+}
+
+// Gives `find(values)`, which gives a row's {seller, buyer, rep, territoryId}.
+export function partyFinder(stored) {
+  const findRep = repFinder(stored);
+  const holdersOf = holderFinder(stored);
+  const withCode = indexBy(stored.outlets, codeKey);
+  const named = indexBy(stored.outlets, outlet => fold(outlet.name));
+  const ourselves = ['company', fold(stored.company.name)];
+
+  function findOutlet(text, role, faultOf, rep) {
+    const key = fold(text);
+    const all = [...new Set([...withCode(key), ...named(key)])];
+    if (!all.length) reject(`Unknown ${role} ${quoted(text)}`);
+    const [outlet, ...others] = [
+      one => !faultOf(one),
+      one => codeKey(one) === key,
+      one => rep?.territoryIds.includes(one.territoryId),
+      one => !one.retired,
+    ].reduce((left, test) => preferring(left, test), all);
+    if (faultOf(outlet)) reject(faultOf(outlet));
+    if (others.length)
+      reject(
+        `The ${role} ${quoted(text)} could mean ${others.length + 1} outlets. Give its code.`,
+      );
+    return outlet;
+  }
+
+  function creditedRep(parties, month) {
+    for (const party of parties) {
+      const reps = holdersOf(party.territoryId, month);
+      if (reps.length === 1) return reps[0];
+      if (reps.length)
+        reject(
+          `The territory of ${party.name} has ${reps.length} reps. Give the rep.`,
+        );
+    }
+    return reject(
+      parties.length
+        ? `The territory of ${parties[0].name} has no rep. Give the rep.`
+        : 'Give the rep, the seller or the buyer',
+    );
+  }
+
+  return ({ kind, month, from, to, rep: repText }) => {
+    const given = repText && findRep(repText);
+    const sells =
+      from && !(kind === 'primary' && ourselves.includes(fold(from)));
+    if (sells && kind === 'primary') reject(saleFault(kind, { name: from }));
+    const buyer =
+      to && findOutlet(to, 'buyer', one => saleFault(kind, null, one), given);
+    // With a buyer the seller may be of any territory, so the rep is no clue to it.
+    const seller = sells
+      ? findOutlet(
+          from,
+          'seller',
+          one => saleFault(kind, one),
+          buyer ? undefined : given,
+        )
+      : undefined;
+    const parties = [buyer, seller].filter(Boolean);
+    const rep = given ?? creditedRep(parties, month);
+    const territories = parties.map(party => party.territoryId);
+    const territoryId =
+      territories.find(
+        id =>
+          rep.territoryIds.includes(id) || holdersOf(id, month).includes(rep),
+      ) ??
+      (rep.territoryIds.length === 1 ? rep.territoryIds[0] : territories[0]);
+    return { seller, buyer, rep, territoryId };
+  };
+}

@@ -1,0 +1,48 @@
+import { saveTemplate } from '../../../API/UploadsAPI.js';
+import Button from '../../../Control/Button';
+import Card from '../../../Control/Card';
+import { Grid, Row, Stack } from '../../../Control/Layout';
+import Pill from '../../../Control/Pill';
+import Text from '../../../Control/Text';
+import { toast } from '../../../Control/toast';
+import { useServices } from '../../../Hooks/useServices.js';
+
+export default function ColumnGuide({ entity, label, summary, columns }) {
+  const { api, device } = useServices();
+  const download = () =>
+    saveTemplate(api, device.files, entity).catch(error =>
+      toast(error.message, { tone: 'danger' }),
+    );
+
+  return (
+    <Card
+      title={`Columns for ${label.toLowerCase()}`}
+      action={
+        <Button
+          variant="text"
+          icon="download"
+          title="Template"
+          label={`Template for ${label.toLowerCase()}`}
+          onPress={download}
+        />
+      }
+    >
+      <Text>{summary}</Text>
+      <Grid min={280} gap="lg">
+        {columns.map(column => (
+          <Stack key={column.key} gap={2}>
+            <Row gap="sm">
+              <Text variant="strong">{column.label}</Text>
+              {column.required && <Pill tone="brand" label="Required" />}
+            </Row>
+            <Text variant="detail">{column.help}</Text>
+          </Stack>
+        ))}
+      </Grid>
+      <Text variant="detail">
+        Columns may come in any order, under their usual names. Blank cells
+        erase nothing, and you see a preview before anything is stored.
+      </Text>
+    </Card>
+  );
+}

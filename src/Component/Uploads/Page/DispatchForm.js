@@ -1,0 +1,109 @@
+import { dispatch as schema } from '../../../../domain/dispatches.js';
+import { removeDispatch, saveDispatch } from '../../../API/DispatchesAPI.js';
+import FormSheet from '../../../Content/FormSheet';
+import Button from '../../../Control/Button';
+import DateField from '../../../Control/DateField';
+import FormField from '../../../Control/FormField';
+import PickerField from '../../../Control/PickerField';
+import { confirm } from '../../../Control/questions';
+import { toast } from '../../../Control/toast';
+import { useServices } from '../../../Hooks/useServices.js';
+import { useSubmit } from '../../../Hooks/useSubmit.js';
+
+export const repOptions = users =>
+  users
+    .filter(user => user.role === 'rep')
+    .map(({ id, name, email }) => ({ value: id, label: name, detail: email }));
+
+export default function DispatchForm({ directory, dispatch, onDone, onClose }) {
+  const { api } = useServices();
+  const {
+    id,
+    repId = '',
+    productId = '',
+    date,
+    qty = '',
+    reference = '',
+  } = dispatch;
+  const form = useSubmit({
+    schema,
+    defaultValues: { repId, productId, date, qty: String(qty), reference },
+    async onValid(values) {
+      const saved = await saveDispatch(api, id, values);
+      toast('Dispatch saved');
+      onDone(saved);
+    },
+  });
+  const { control } = form;
+
+  const reps = directory.users.filter(user => user.active || user.id === repId);
+  const products = directory.products
+    .filter(product => product.active || product.id === productId)
+    .map(product => ({
+      value: product.id,
+      label: product.name,
+      detail: product.packSize,
+    }));
+
+  async function remove() {
+    const sure = await confirm({
+      title: 'Remove this dispatch?',
+      message: `The sample balance of ${dispatch.rep} falls by ${qty}.`,
+      confirmLabel: 'Remove',
+      danger: true,
+    });
+    if (!sure) return;
+    try {
+      await removeDispatch(api, id);
+      toast('Dispatch removed');
+      onDone();
+    } catch (error) {
+      form.setError('root', { message: error.message });
+    }
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={id ? 'Correct dispatch' : 'Add dispatch'}
+      onClose={onClose}
+    >
+      <FormField
+        control={control}
+        name="repId"
+        as={PickerField}
+        label="Rep"
+        options={repOptions(reps)}
+      />
+      <FormField
+        control={control}
+        name="productId"
+        as={PickerField}
+        label="Product"
+        options={products}
+      />
+      <FormField control={control} name="date" as={DateField} label="Date" />
+      <FormField
+        control={control}
+        name="qty"
+        label="Quantity"
+        keypad="number"
+      />
+      <FormField
+        control={control}
+        name="reference"
+        label="Reference"
+        hint="Optional: a challan or docket number"
+      />
+      {id ? (
+        <Button
+          variant="text"
+          tone="danger"
+          icon="delete-outline"
+          title="Remove dispatch"
+          onPress={remove}
+        />
+      ) : null}
+    </FormSheet>
+  );
+}

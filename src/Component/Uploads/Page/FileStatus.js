@@ -1,0 +1,66 @@
+import Bar from '../../../Control/Bar';
+import Card from '../../../Control/Card';
+import Notice from '../../../Control/Notice';
+import Spinner from '../../../Control/Spinner';
+import { useFormat } from '../../../Hooks/useFormat.js';
+
+const WORKING = { preview: 'Checking the rows', commit: 'Storing the rows' };
+
+function outcomeOf({ created, updated, unchanged, errors }, committed, format) {
+  const rows = format.count(created + updated, 'row');
+  const faulty = format.count(errors.length, 'row');
+  if (committed) {
+    return {
+      tone: 'success',
+      message: errors.length
+        ? `${rows} stored, and ${faulty} left out. Mend the file and upload it again.`
+        : `${rows} stored.`,
+    };
+  }
+  if (created + updated) {
+    return errors.length
+      ? {
+          tone: 'warning',
+          message: `Nothing is stored yet. Commit stores ${rows} and leaves out ${faulty} with errors.`,
+        }
+      : { message: `Nothing is stored yet. Commit stores ${rows}.` };
+  }
+  if (errors.length)
+    return {
+      tone: 'warning',
+      message:
+        'Nothing to store. Mend the rows below and choose the file again.',
+    };
+  return {
+    message: unchanged
+      ? 'Nothing to store: every row is already as the file has it.'
+      : 'The file has no rows below its headings.',
+  };
+}
+
+export default function FileStatus({
+  file,
+  step,
+  sent,
+  failure,
+  report,
+  committed,
+}) {
+  const format = useFormat();
+  if (step) {
+    return (
+      <Card title={file.name} subtitle={sent < 1 ? 'Sending' : undefined}>
+        {sent < 1 ? (
+          <Bar tone="brand" label="Sent so far" percent={sent * 100} />
+        ) : (
+          <Spinner label={WORKING[step]} />
+        )}
+      </Card>
+    );
+  }
+  if (failure)
+    return <Notice tone="danger" title={file?.name} message={failure} />;
+  return report ? (
+    <Notice title={file.name} {...outcomeOf(report, committed, format)} />
+  ) : null;
+}

@@ -1,0 +1,73 @@
+import { listUploads } from '../../API/UploadsAPI.js';
+import Loadable from '../../Content/Loadable';
+import Screen from '../../Content/Screen';
+import Button from '../../Control/Button';
+import ChipGroup from '../../Control/ChipGroup';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useRemote } from '../../Hooks/useRemote.js';
+import ColumnGuide from './Page/ColumnGuide';
+import FileStatus from './Page/FileStatus';
+import UploadReport from './Page/UploadReport';
+import { useUpload } from './useUpload.js';
+
+export default function UploadScreen({ navigation, route }) {
+  const format = useFormat();
+  const uploads = useRemote(listUploads);
+  const kind =
+    uploads.data?.find(({ entity }) => entity === route.params?.entity) ??
+    uploads.data?.[0];
+  const upload = useUpload(kind?.entity);
+  const { file, report, step, committed } = upload;
+  const toStore = report && !committed ? report.created + report.updated : 0;
+
+  const footer = kind && (
+    <>
+      <Button
+        grow
+        variant={toStore ? 'secondary' : 'primary'}
+        icon={toStore ? undefined : 'file-upload-outline'}
+        title={file ? 'Choose another file' : 'Choose CSV file'}
+        disabled={Boolean(step)}
+        onPress={upload.choose}
+      />
+      {toStore > 0 && (
+        <Button
+          grow
+          title={`Commit ${format.count(toStore, 'row')}`}
+          busy={step === 'commit'}
+          onPress={upload.commit}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen title="Master upload" footer={footer}>
+      <Loadable {...uploads}>
+        {all => (
+          <>
+            <ChipGroup
+              label="What to upload"
+              options={all.map(one => ({
+                value: one.entity,
+                label: one.label,
+              }))}
+              value={kind.entity}
+              disabled={Boolean(step)}
+              onChange={entity => navigation.setParams({ entity })}
+            />
+            <FileStatus {...upload} />
+            {report ? (
+              <UploadReport
+                key={kind.entity}
+                report={report}
+                committed={committed}
+              />
+            ) : null}
+            <ColumnGuide {...kind} />
+          </>
+        )}
+      </Loadable>
+    </Screen>
+  );
+}
