@@ -1,10 +1,15 @@
 import { buildApp } from './app.js';
+import { serveTasks } from './commands/tasks.js';
 import { Problem } from './errors.js';
 
 // Serves until the process is told to stop. Resolves to the web app's address.
 export async function listen(database, { port, host }) {
   const app = await buildApp(database);
-  app.addHook('onClose', () => database.close());
+  const stopTasks = database.dataDir && (await serveTasks(database));
+  app.addHook('onClose', async () => {
+    await stopTasks?.();
+    await database.close();
+  });
   try {
     await app.listen({ port, host });
   } catch (error) {

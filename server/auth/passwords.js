@@ -1,5 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 import once from 'lodash/once.js';
+import { audit } from '../audit.js';
+import { Problem } from '../errors.js';
 import { newToken } from './tokens.js';
 
 export const hashPassword = password => hash(password.normalize());
@@ -29,3 +31,11 @@ export function storePassword(tx, userId, passwordHash, keptSessionId) {
   );
   endSessions(tx, userId, keptSessionId);
 }
+
+export const resetPassword = (database, { email, passwordHash }) =>
+  database.asSystem(async tx => {
+    const user = await tx.row('select id from users where email = $1', [email]);
+    if (!user) throw new Problem(`No user has the e-mail ${email}.`);
+    storePassword(tx, user.id, passwordHash);
+    audit(tx, 'user.change', { id: user.id, passwordReset: true });
+  });

@@ -10,6 +10,7 @@ import { passwordMatches } from './passwords.js';
 import { hashToken, newToken } from './tokens.js';
 
 const LIFETIMES = { access: '1 hour', refresh: '90 days' };
+const RESEND_PERIOD = '14 days';
 const MAX_FAILURES = 10;
 const FAILURE_WINDOW = '15 minutes';
 
@@ -74,6 +75,16 @@ export async function withPassword(database, { email, password }, work) {
   });
 }
 
+// Calls older than a device are not believed. Soon after a restore an unknown device may be one
+// that the backup never saw, with work to resend, so it counts as being as old as the backup.
+const noteDevice = (tx, { userId, deviceId }) =>
+  tx.send(
+    `insert into devices (rep_id, id, first_seen_at)
+     select $1, $2, case when restored_at > app_now() - $3::interval then restored_to else app_now() end
+     from installation on conflict do nothing`,
+    [userId, deviceId, RESEND_PERIOD],
+  );
+
 export async function signIn(
   database,
   { deviceId = randomUUID(), ...credentials },
@@ -81,10 +92,7 @@ export async function signIn(
   const result = await withPassword(database, credentials, (tx, user) => {
     const session = { sessionId: randomUUID(), userId: user.id, deviceId };
     forgetExpired(tx, user.id);
-    tx.send(
-      'insert into devices (rep_id, id) values ($1, $2) on conflict do nothing',
-      [user.id, deviceId],
-    );
+    noteDevice(tx, session);
     return {
       token: issue(tx, 'access', session),
       refreshToken: issue(tx, 'refresh', session),

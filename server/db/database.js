@@ -12,6 +12,8 @@ const types = {
 };
 
 const AUTHENTICATE = prepared('select * from authenticate($1, $2)');
+const APPLICATION = 'pharma-crm';
+const SNAPSHOT = 'begin isolation level repeatable read, read only';
 const MAINTENANCE_MS = 6 * 3600_000;
 const ignore = () => {};
 
@@ -25,6 +27,7 @@ function createPool(options) {
 const serverPool = connectionString =>
   createPool({
     connectionString,
+    application_name: APPLICATION,
     max: 10,
     connectionTimeoutMillis: 15_000,
     keepAlive: true,
@@ -37,7 +40,7 @@ async function transact(pool, begin, work) {
   const tx = new Transaction(client);
   try {
     tx.send(begin);
-    const result = await work(tx);
+    const result = await work(tx, client);
     tx.send('commit');
     const failure = await tx.failure();
     if (failure) throw failure;
@@ -51,13 +54,15 @@ async function transact(pool, begin, work) {
   }
 }
 
-// Opens and migrates PostgreSQL at `url`, else the embedded database. Every way in takes an identity.
+// Opens PostgreSQL at `url`, else the embedded database, and migrates it unless it is wanted `asItIs`.
+// Every way in takes an identity.
 export async function openDatabase({
   url,
   replicaUrl,
   dataDir,
   image,
   timeZone,
+  asItIs,
   clock = Date.now,
 }) {
   const embedded = url ? null : await startEmbedded({ dataDir, image });
@@ -65,13 +70,9 @@ export async function openDatabase({
   const replica = replicaUrl ? serverPool(replicaUrl) : primary;
   const instant = () => new Date(clock()).toISOString();
 
-  const run = ({ readOnly } = {}, work) =>
+  const run = ({ readOnly } = {}, work, reader = replica) =>
     readOnly
-      ? transact(
-          replica,
-          'begin isolation level repeatable read, read only',
-          work,
-        )
+      ? transact(reader, SNAPSHOT, work)
       : transact(primary, 'begin', work);
 
   const asUser = (account, now, session) => {
@@ -87,7 +88,9 @@ export async function openDatabase({
 
   const database = {
     embedded: Boolean(embedded),
+    dataDir: embedded && dataDir,
     clock,
+    instant,
     analyze,
 
     asToken: (tokenHash, work) =>
@@ -101,15 +104,25 @@ export async function openDatabase({
       }),
 
     // With `readOnly` the work sees one snapshot, on the replica if there is one.
-    asUser: (userId, work, options) =>
-      run(options, async tx => {
-        const now = instant();
-        const { account } = await tx.row('select act_as($1, $2) as account', [
-          userId,
-          now,
-        ]);
-        return work(tx, asUser(account, now));
-      }),
+    async asUser(userId, work, options) {
+      const attempt = reader =>
+        run(
+          options,
+          async tx => {
+            const now = instant();
+            const { account } = await tx.row(
+              'select act_as($1, $2) as account',
+              [userId, now],
+            );
+            return account && { result: await work(tx, asUser(account, now)) };
+          },
+          reader,
+        );
+      // A replica that lags may not know a new user yet, which must not sign them out.
+      const done = (await attempt(replica)) ?? (await attempt(primary));
+      if (!done) throw signInRequired();
+      return done.result;
+    },
 
     asSystem: (work, options) =>
       run(options, tx => {
@@ -117,8 +130,25 @@ export async function openDatabase({
         return work(tx);
       }),
 
-    // As the tables' owner, for work on the schema itself: restoring a backup.
-    asOwner: work => run({}, work),
+    // As the tables' owner, for work on the schema itself.
+    asOwner: work => run({}, tx => work(tx)),
+
+    // The same with the driver's own client, which takes scripts. Never on the replica.
+    maintain: (work, options) =>
+      run(options, (tx, client) => work(client), primary),
+
+    // After the schema was rebuilt, every server's prepared statements name types that are gone.
+    async reconnect() {
+      const client = await primary.connect();
+      await client.query(
+        `select pg_terminate_backend(pid) from pg_stat_activity
+         where (datname, usename, application_name) = (current_database(), current_user, $1)
+           and pid <> pg_backend_pid()`,
+        [APPLICATION],
+      );
+      await client.query('deallocate all');
+      client.release(true);
+    },
 
     async close() {
       clearInterval(maintenance);
@@ -130,7 +160,7 @@ export async function openDatabase({
   };
 
   try {
-    await migrate(primary, timeZone);
+    if (!asItIs) await database.maintain(client => migrate(client, timeZone));
   } catch (error) {
     await database.close();
     throw error;

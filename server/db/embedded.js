@@ -23,9 +23,10 @@ class WorkerSocket extends Duplex {
   constructor(worker) {
     super();
     this.worker = worker;
-    worker.on('message', reply =>
-      this.push(Buffer.from(reply.buffer, reply.byteOffset, reply.length)),
-    );
+    const receive = reply =>
+      this.push(Buffer.from(reply.buffer, reply.byteOffset, reply.length));
+    worker.on('message', receive);
+    this.once('close', () => worker.off('message', receive));
   }
   setNoDelay() {}
   ref() {}

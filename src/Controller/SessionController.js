@@ -108,7 +108,7 @@ export const showSignIn = () => (dispatch, getState, services) => {
 // Hashing is slow on a phone, so it runs beside the session rather than before it.
 const rememberPassword = password => (dispatch, getState, services) => {
   const { device, vault } = services;
-  const hashing = makeVerifier(password, device.newId())
+  const hashing = makeVerifier(password, device.newId(), device.hashCost)
     .then(
       verifier => services.hashing === hashing && vault.update({ verifier }),
     )

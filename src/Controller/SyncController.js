@@ -2,6 +2,7 @@ import isEqual from 'lodash/isEqual.js';
 import { selectUser } from '../Redux/selectors.js';
 import { sessionChanged } from '../Redux/sessionSlice.js';
 import { syncChanged } from '../Redux/syncSlice.js';
+import { refreshAssets } from './AssetController.js';
 import { followDate } from './ClockController.js';
 import { pullChanges } from './Sync/pullChanges.js';
 import { pushUnsent } from './Sync/pushUnsent.js';
@@ -44,6 +45,7 @@ async function runOnce(dispatch, getState, services, workspace) {
     error = failure.message;
   }
   if (isCurrent()) dispatch(syncChanged({ running: false, error }));
+  if (!error) dispatch(refreshAssets());
   return !error;
 }
 

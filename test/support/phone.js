@@ -13,6 +13,14 @@ import {
 import { createStore } from '../../src/Redux/store.js';
 import { PASSWORD } from './server.js';
 
+// What a phone's storage takes in one write.
+function checkLimits(entries) {
+  assert.ok(Object.keys(entries).length <= 900, 'Too many keys in one write');
+  for (const value of Object.values(entries))
+    assert.ok(value.length <= 500_000, 'A value is too large to read back');
+  return Object.entries(entries);
+}
+
 // `disk.before(operation, name)` runs ahead of every access, and may throw to fail it.
 export function memoryDisk() {
   const stores = new Map();
@@ -32,7 +40,7 @@ export function memoryDisk() {
           Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
         ),
         setMany: guarded('write', entries =>
-          Object.entries(entries).forEach(entry => values.set(...entry)),
+          checkLimits(entries).forEach(entry => values.set(...entry)),
         ),
         removeMany: guarded('write', keys =>
           keys.forEach(key => values.delete(key)),
@@ -61,6 +69,7 @@ export async function startPhone(
       watchNetwork: () => () => {},
       watchForeground: () => () => {},
       manualSync: true,
+      hashCost: { N: 2, r: 1, p: 1, dkLen: 32 },
       ...overrides,
     },
     dispatch(action) {

@@ -8,8 +8,9 @@ const COST = { N: 2 ** 13, r: 8, p: 1, dkLen: 32 };
 const hashOf = async (password, { salt, cost }) =>
   bytesToHex(await scryptAsync(password.normalize(), salt, cost));
 
-export async function makeVerifier(password, salt) {
-  const recipe = { salt, cost: COST };
+// Tests give a lower `cost`.
+export async function makeVerifier(password, salt, cost = COST) {
+  const recipe = { salt, cost };
   return { ...recipe, hash: await hashOf(password, recipe) };
 }
 

@@ -1,4 +1,5 @@
 // After the server was restored from a backup: the work that the phone holds and the server has lost.
+import { heldFrom } from '../../../domain/days.js';
 import { PUSHED_ENTITIES } from './batches.js';
 
 const submittedAgain = row => ({
@@ -14,7 +15,9 @@ const RESENT = {
     (restored ? isNewer(row, restored) : row.createdBy === repId) &&
     row,
   dcrs: (row, restored) =>
-    row.state === 'closed' && restored?.closedAt !== row.closedAt && row,
+    row.state === 'closed'
+      ? restored?.closedAt !== row.closedAt && row
+      : !restored && { ...row, state: 'open' },
   tourPlans: (row, restored) =>
     !(row.deleted && !restored) &&
     isNewer(row, restored) &&
@@ -34,19 +37,22 @@ const RESENT = {
 const byRevision = (row, restored) =>
   Boolean(row.rev) && isNewer(row, restored) && row;
 
-export function lostWork({ rows, outbox }, restoredRows, repId) {
+// A pull no longer brings these, so their absence says nothing.
+function isAgedOut({ date, to, month, recordedAt, closedAt }, firstDate) {
+  const period = month ? `${month}-01` : (to ?? date);
+  return period < firstDate && !((recordedAt ?? closedAt) >= firstDate);
+}
+
+// The outbox entries for what `heldRows` have and the full pull has not.
+export function lostWork(heldRows, { rows, user, today }) {
+  const firstDate = heldFrom(today);
   return PUSHED_ENTITIES.flatMap(entity =>
-    Object.values(rows[entity] ?? {}).flatMap(row => {
-      const unsent = outbox[entity]?.[row.id];
-      const data = (RESENT[entity] ?? byRevision)(
-        row,
-        restoredRows[entity]?.[row.id],
-        repId,
-      );
-      if (!data) return [];
-      // An unsent edit of an outlet that the server lost must now carry every field.
-      const entry = unsent ?? { entity, id: row.id, data, status: 'pending' };
-      return { ...entry, fields: Object.keys(entry.data) };
+    Object.values(heldRows[entity] ?? {}).flatMap(row => {
+      const restored = rows[entity]?.[row.id];
+      const data =
+        (restored || !isAgedOut(row, firstDate)) &&
+        (RESENT[entity] ?? byRevision)(row, restored, user.id);
+      return data ? { entity, id: row.id, data, status: 'pending' } : [];
     }),
   );
 }

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk.js';
 import * as SyncAPI from '../../API/SyncAPI.js';
 import { selectOutbox } from '../../Redux/selectors.js';
 import { PUSHED_ENTITIES } from './batches.js';
@@ -5,6 +6,8 @@ import { lostWork } from './lostWork.js';
 import { put } from './workspace.js';
 
 const CLOCK_TOLERANCE_MS = 10 * 60_000;
+// Storage takes only so many keys in one write.
+const ENTRIES_PER_WRITE = 500;
 
 async function fetchPages(api, getState) {
   const pulled = { cursor: getState().sync.cursor, rows: {} };
@@ -40,12 +43,24 @@ async function fetchPages(api, getState) {
   return pulled;
 }
 
-function changeFor(records, { rows, reset, user }) {
-  const change = { rows };
-  if (reset === 'restore') {
-    for (const entry of lostWork(records, rows, user.id))
-      put(change, 'outbox', entry.entity, entry.id, entry);
+// Queued before the rows are replaced, so that a crash in between only means doing it again.
+async function queueLostWork(workspace, { rows }, pulled) {
+  for (const part of chunk(lostWork(rows, pulled), ENTRIES_PER_WRITE)) {
+    await workspace.commit(({ outbox }) => {
+      const change = {};
+      for (const lost of part) {
+        const entry = outbox[lost.entity]?.[lost.id] ?? lost;
+        // An unsent edit of an outlet that the server lost must now carry every field.
+        const fields = Object.keys(entry.data);
+        put(change, 'outbox', entry.entity, entry.id, { ...entry, fields });
+      }
+      return change;
+    });
   }
+}
+
+function changeFor(records, { rows, reset }) {
+  const change = { rows };
   for (const entity in reset ? records.rows : {}) {
     for (const id in records.rows[entity])
       if (!rows[entity]?.[id]) put(change, 'rows', entity, id, null);
@@ -57,6 +72,8 @@ function changeFor(records, { rows, reset, user }) {
 // Unsent work is never touched. Resolves to {user, reset}.
 export async function pullChanges({ api, workspace, device, getState }) {
   const pulled = await fetchPages(api, getState);
+  if (pulled.reset === 'restore')
+    await queueLostWork(workspace, getState().records, pulled);
   const { cursor, serverTime } = pulled;
   const clockOff =
     Math.abs(device.now() - Date.parse(serverTime)) > CLOCK_TOLERANCE_MS;

@@ -1,0 +1,111 @@
+// Rebuilds the schema as the backup knew it, loads the rows and migrates on, all in one transaction.
+import {
+  applyMigrations,
+  clusterOf,
+  LOCK_SCHEMA,
+  storedSchema,
+} from '../db/migrate.js';
+import { Problem } from '../errors.js';
+import { dump } from './backUp.js';
+import {
+  dropEverything,
+  listForeignKeys,
+  listTables,
+  quoted,
+} from './catalogue.js';
+import { readBackupFile } from './file.js';
+
+const namesOf = tables => tables.map(table => quoted(table.name));
+
+// The tables are locked first, so that the copy holds all that was ever acknowledged.
+async function clearAway(client, safetyFile, now) {
+  const tables = await listTables(client);
+  if (!(await storedSchema(client))) {
+    if (!tables.length) return false;
+    throw new Problem(
+      'The database holds tables that are not Pharma CRM’s. Nothing was changed.',
+    );
+  }
+  await client.query(`lock table ${namesOf(tables)}`);
+  await dump(client, safetyFile, now);
+  await dropEverything(client);
+  return true;
+}
+
+function insertInto(tables, { table, columns }) {
+  const { types } = tables.find(({ name }) => name === table) ?? {};
+  if (!types || !columns.every(column => Object.hasOwn(types, column))) {
+    throw new Problem(
+      `The backup’s table ${table} does not match this release. Nothing was changed.`,
+    );
+  }
+  return `insert into ${quoted(table)} (${columns.map(quoted)})
+    select ${columns.map((column, index) => `(r ->> ${index})::${types[column]}`)}
+    from jsonb_array_elements($1) r`;
+}
+
+// Policies, triggers and foreign keys are set aside in ways that need an owner and no superuser.
+async function load(client, parts) {
+  const tables = await listTables(client);
+  const keys = await listForeignKeys(client);
+  const alterAll = change =>
+    namesOf(tables).map(name => `alter table ${name} ${change}`);
+  await client.query(
+    [
+      ...keys.map(key => key.drop),
+      ...alterAll('no force row level security, disable trigger user'),
+      `truncate ${namesOf(tables)}`,
+    ].join(';'),
+  );
+  let insert;
+  let rows = 0;
+  for await (const part of parts) {
+    if (part.table) insert = insertInto(tables, part);
+    else rows += (await client.query(insert, [part])).rowCount;
+  }
+  await client.query(
+    [
+      ...keys.map(key => key.add),
+      `analyze ${namesOf(tables)}`,
+      ...alterAll('force row level security, enable trigger user'),
+    ].join(';'),
+  );
+  return rows;
+}
+
+// A new epoch makes phones resend what they hold.
+async function beginEpoch(client, takenAt, now) {
+  const cluster = await clusterOf(client);
+  await client.query('select act_as_system($1)', [now]);
+  await client.query(
+    `update installation
+     set epoch = gen_random_uuid(), system_identifier = $1, restored_at = app_now(), restored_to = $2`,
+    [cluster, takenAt],
+  );
+  await client.query(
+    `insert into audit_log (action, details) values ('backup.restore', $1)`,
+    [{ takenAt }],
+  );
+}
+
+// Resolves to {takenAt, rows, replaced}. What was `replaced` is kept in `safetyFile`.
+export async function restore(database, { file, safetyFile }) {
+  const now = database.instant();
+  const parts = readBackupFile(file);
+  try {
+    const { schema, takenAt } = (await parts.next()).value;
+    const outcome = await database.maintain(async client => {
+      await client.query(LOCK_SCHEMA);
+      const replaced = await clearAway(client, safetyFile, now);
+      await applyMigrations(client, schema);
+      const rows = await load(client, parts);
+      await applyMigrations(client);
+      await beginEpoch(client, takenAt, now);
+      return { takenAt, rows, replaced };
+    });
+    await database.reconnect();
+    return outcome;
+  } finally {
+    await parts.return();
+  }
+}

@@ -1,0 +1,23 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { simulate } from './simulation/simulate.js';
+
+const runs = Number(process.env.SIMULATION_RUNS ?? 80);
+const seed = Number(process.env.SIMULATION_SEED ?? 1);
+
+test(`nothing is lost, paid twice or leaked in ${runs} stories of seed ${seed}`, async t => {
+  const counts = await simulate({
+    runs,
+    seed,
+    onProgress: soFar => console.log(`Story ${soFar.runs} of ${runs}`),
+  });
+  t.diagnostic(JSON.stringify(counts));
+  for (const name of [
+    'on the server',
+    'refused in view',
+    'days paid',
+    'kills',
+    'failed syncs',
+  ])
+    assert.ok(counts[name], `No story had any: ${name}`);
+});

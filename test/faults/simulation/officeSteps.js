@@ -1,0 +1,94 @@
+// What admins do, and what happens to everyone.
+import { addDays } from '../../../domain/dates.js';
+import { signOut } from '../../../src/Controller/SessionController.js';
+import { deliverDelayed } from './network.js';
+import { choose } from './repSteps.js';
+
+const HOUR = 3600_000;
+
+// A rep whose world was shaken like this may fairly have a call refused.
+const shake = phones => phones.forEach(phone => (phone.shaken = true));
+
+export const submittedStatements = ({ server, reps }) =>
+  server.sql(
+    `select id from statements where rep_id = any ($1) and state = 'submitted'
+     order by month, array_position($1, rep_id)`,
+    [reps.map(rep => rep.id)],
+  );
+
+export async function decide(world, id, decision) {
+  const { total } = await world.server.admin.post(
+    `/approvals/statement/${id}`,
+    { decision },
+  );
+  if (decision === 'approved') world.approvedTotals.set(id, total);
+}
+
+export const OFFICE_STEPS = {
+  passTime: (world, { hours }) => world.pass(hours * HOUR),
+  deliverDelayed(world) {
+    // A pull that arrives days late tells the server that the phone had nothing to send.
+    if (world.delayed.some(({ url }) => url === '/sync/pull'))
+      shake(world.phones);
+    return deliverDelayed(world.delayed);
+  },
+  drift({ phones }, { phone, hours }) {
+    phones[phone].clockError = hours * HOUR;
+    shake([phones[phone]]);
+  },
+  endSessions: ({ server, reps }, { rep }) =>
+    server.sql('delete from tokens where user_id = $1', [reps[rep].id]),
+  async signOutAndIn({ phones }, { phone }) {
+    await phones[phone].dispatch(signOut());
+    await phones[phone].signIn(phones[phone].rep.email);
+  },
+  async unlock({ server, reps }, { rep, pick }) {
+    const repId = reps[rep].id;
+    const days = await server.sql(
+      'select date from dcrs where rep_id = $1 order by date',
+      [repId],
+    );
+    const missed = { date: addDays(await server.today(), -2) };
+    const { date } = choose([...days, missed], pick);
+    await server.admin.post('/admin/dcr-unlocks', {
+      repId,
+      date,
+      reason: 'To mend it',
+    });
+  },
+  // Between two steps, so that no call falls on the very instant.
+  async reprice(world, { qty }) {
+    const { id, name } = world.product;
+    const price = (qty * 137 + 1) / 100;
+    world.pass(30_000);
+    await world.server.admin.put(`/admin/products/${id}`, { name, price });
+    world.prices.push({ from: world.now(), price });
+    world.pass(30_000);
+  },
+  async changeRate({ server, rates }, { pick, daysAgo, qty }) {
+    const rate = {
+      category: choose(['HQ', 'EX', 'OUT'], pick),
+      from: addDays(await server.today(), -daysAgo),
+      dailyAmount: 100 + qty,
+      ratePerKm: (qty * 15 + 5) / 100,
+    };
+    await server.admin.put('/admin/allowances', [rate]);
+    rates.push(rate);
+  },
+  async decide(world, { pick, decision }) {
+    const statement = choose(await submittedStatements(world), pick);
+    if (statement) await decide(world, statement.id, decision);
+  },
+  async reassign({ server, reps, territories, phones }, { rep, pick }) {
+    const [first, second] = territories.map(territory => territory.id);
+    const territoryIds = choose([[first], [second], [first, second], []], pick);
+    await server.admin.patch(`/admin/users/${reps[rep].id}`, { territoryIds });
+    shake(phones.filter(phone => phone.rep === reps[rep]));
+  },
+  async moveOutlet({ server, territories, phones }, { pick }) {
+    const id = choose(territories[pick % 2].outletIds, pick);
+    const area = choose(territories[1 - (pick % 2)].routeAreas, pick);
+    await server.admin.patch(`/admin/outlets/${id}`, { routeAreaId: area.id });
+    shake(phones);
+  },
+};

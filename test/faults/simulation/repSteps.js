@@ -1,0 +1,196 @@
+// What a rep does on a phone, through the app's own controllers. Each step returns what it meant to
+// save: {entity, id, ...content}, with a `mark` that tells this version from every other.
+import { randomUUID } from 'node:crypto';
+import { addDays, monthOf } from '../../../domain/dates.js';
+import { dayId, statementId } from '../../../domain/ids.js';
+import {
+  deleteCall,
+  restoreCall,
+  saveCall,
+} from '../../../src/Controller/CallController.js';
+import { closeDay } from '../../../src/Controller/DayController.js';
+import {
+  addOutlet,
+  changeOutlet,
+} from '../../../src/Controller/OutletController.js';
+import {
+  resendRecord,
+  saveRecord,
+  withdrawRecord,
+} from '../../../src/Controller/RecordController.js';
+import { selectToday } from '../../../src/Redux/selectors.js';
+
+export const choose = (list, pick) => list[pick % list.length];
+
+// Ids are random, so choices go by something that is not.
+const listed = (phone, entity, field) =>
+  phone
+    .list(entity)
+    .toSorted((a, b) =>
+      b[field].localeCompare(a[field], 'en', { numeric: true }),
+    );
+const someOutlet = (phone, pick) =>
+  choose(listed(phone, 'outlets', 'name'), pick);
+const someCall = (phone, pick) =>
+  choose(listed(phone, 'calls', 'notes').slice(0, 3), pick);
+const dateOf = (phone, daysAgo) => addDays(phone.select(selectToday), -daysAgo);
+const someRefusal = (phone, pick, matches) =>
+  choose(phone.outbox().filter(matches), pick);
+
+function call({ product }, given, qty, mark) {
+  const orders = qty ? [{ productId: product.id, qty }] : [];
+  return {
+    action: saveCall({ ...given, orders, notes: mark }),
+    version: { entity: 'calls', id: given.id, mark, qty },
+  };
+}
+
+function expense({ id, date }, qty, mark) {
+  const amount = qty * 10 + 0.05;
+  return {
+    action: saveRecord('expenses', {
+      id,
+      date,
+      month: monthOf(date),
+      kind: 'other',
+      amount,
+      note: mark,
+    }),
+    version: { entity: 'expenses', id, mark, amount },
+  };
+}
+
+// The same content as the phone last showed, under a new revision.
+const again = ({ versions }, entity, id, mark, more) => ({
+  ...versions.findLast(version => version.id === id && version.mark === mark),
+  entity,
+  id,
+  ...more,
+});
+
+// Each gives {action, version}, or nothing when the phone offers nothing to act on.
+export const REP_STEPS = {
+  logCall(world, phone, { pick, daysAgo, qty, mark }) {
+    const outlet = someOutlet(phone, pick);
+    const date = dateOf(phone, daysAgo);
+    return (
+      outlet &&
+      call(world, { id: randomUUID(), outletId: outlet.id, date }, qty, mark)
+    );
+  },
+  editCall(world, phone, { pick, qty, mark }) {
+    const { id, outletId } = someCall(phone, pick) ?? {};
+    return id && call(world, { id, outletId }, qty, mark);
+  },
+  deleteCall(world, phone, { pick }) {
+    const { id, notes } = someCall(phone, pick) ?? {};
+    return (
+      id && {
+        action: deleteCall(id),
+        version: again(world, 'calls', id, notes, { deleted: true }),
+      }
+    );
+  },
+  restoreCall(world, phone, { pick }) {
+    const { id, data } =
+      someRefusal(
+        phone,
+        pick,
+        entry =>
+          entry.entity === 'calls' &&
+          entry.status === 'pending' &&
+          entry.data.deleted,
+      ) ?? {};
+    return (
+      id && {
+        action: restoreCall(id),
+        version: again(world, 'calls', id, data.notes, { deleted: false }),
+      }
+    );
+  },
+  closeDay(world, phone, { pick, km: tenths, mark }) {
+    const days = listed(phone, 'dcrs', 'date').filter(
+      day => day.state !== 'closed',
+    );
+    const { date, unlockCount = 0 } = choose(days, pick) ?? {};
+    const km = tenths / 10;
+    return (
+      date && {
+        action: closeDay(date, { km, remarks: mark }),
+        version: {
+          entity: 'dcrs',
+          id: dayId(phone.rep.id, date),
+          mark,
+          km,
+          unlockCount,
+        },
+      }
+    );
+  },
+  addOutlet(world, phone, { pick, mark }) {
+    const area = choose(listed(phone, 'routeAreas', 'name'), pick);
+    const id = randomUUID();
+    return (
+      area && {
+        action: addOutlet(id, {
+          type: 'doctor',
+          name: mark,
+          notes: mark,
+          routeAreaId: area.id,
+        }),
+        version: { entity: 'outlets', id, mark },
+      }
+    );
+  },
+  editOutlet(world, phone, { pick, mark }) {
+    const { id } = someOutlet(phone, pick) ?? {};
+    return (
+      id && {
+        action: changeOutlet(id, { notes: mark }),
+        version: { entity: 'outlets', id, mark },
+      }
+    );
+  },
+  addExpense: (world, phone, { daysAgo, qty, mark }) =>
+    expense({ id: randomUUID(), date: dateOf(phone, daysAgo) }, qty, mark),
+  editExpense(world, phone, { pick, qty, mark }) {
+    const line = choose(
+      listed(phone, 'expenses', 'note').filter(({ kind }) => kind === 'other'),
+      pick,
+    );
+    return line && expense(line, qty, mark);
+  },
+  submitMonth(world, phone, { daysAgo }) {
+    const month = monthOf(dateOf(phone, daysAgo));
+    const id = statementId(phone.rep.id, month);
+    return {
+      action: saveRecord('statements', { id, month, state: 'submitted' }),
+      version: { entity: 'statements', id },
+    };
+  },
+  resend(world, phone, { pick }) {
+    const { entity, id, data } =
+      someRefusal(
+        phone,
+        pick,
+        entry =>
+          entry.status === 'conflict' &&
+          !['dcrs', 'statements'].includes(entry.entity),
+      ) ?? {};
+    return (
+      id && {
+        action: resendRecord(entity, id),
+        version: again(world, entity, id, data.notes ?? data.note, {
+          deleted: Boolean(data.deleted),
+        }),
+      }
+    );
+  },
+  withdraw(world, phone, { pick }) {
+    const { entity, id } =
+      someRefusal(phone, pick, entry => entry.status !== 'pending') ?? {};
+    return (
+      id && { action: withdrawRecord(entity, id), version: { entity, id } }
+    );
+  },
+};

@@ -1,0 +1,64 @@
+// A story is a list of steps. Phones 0 and 1 are the first rep's, and phone 2 is the second rep's only one.
+import fc from 'fast-check';
+
+const among = (...values) => fc.constantFrom(...values);
+const upTo = max => fc.noBias(fc.integer({ min: 0, max }));
+const step = (kind, fields) =>
+  fc.record({ kind: fc.constant(kind), ...fields }, { noNullPrototype: true });
+const weighted = (...pairs) =>
+  fc.oneof(...pairs.map(([weight, arbitrary]) => ({ weight, arbitrary })));
+const sometimes = (arbitrary, oneIn) =>
+  weighted([oneIn - 1, fc.constant(null)], [1, arbitrary]);
+
+const phone = upTo(2);
+const rep = upTo(1);
+// An index into whatever there is to choose from when the step runs.
+const pick = upTo(11);
+const daysAgo = among(0, 0, 0, 0, 1, 1, 2, 3);
+const qty = upTo(30);
+// The app is killed before this write to storage.
+const killAt = sometimes(upTo(2), 10);
+
+const entry = (kind, fields) => step(kind, { phone, killAt, ...fields });
+const work = weighted(
+  [12, entry('logCall', { pick, daysAgo, qty })],
+  [7, entry('editCall', { pick, qty })],
+  [3, entry('deleteCall', { pick })],
+  [1, entry('restoreCall', { pick })],
+  [7, entry('closeDay', { pick, km: upTo(2_000) })],
+  [2, entry('addOutlet', { pick })],
+  [2, entry('editOutlet', { pick })],
+  [2, entry('addExpense', { daysAgo, qty })],
+  [1, entry('editExpense', { pick, qty })],
+  [2, entry('submitMonth', { daysAgo })],
+  [1, entry('resend', { pick })],
+  [1, entry('withdraw', { pick })],
+);
+
+const FAULTS = ['dropRequest', 'dropReply', 'delay', 'repeat', 'portal'];
+const sync = step('sync', {
+  phone,
+  killAt,
+  // What becomes of each request in turn.
+  faults: fc.array(sometimes(among(...FAULTS), 2), { maxLength: 2 }),
+  // Work done on this phone while a reply is on its way.
+  meanwhile: sometimes(work, 4),
+});
+
+const anyStep = weighted(
+  [40, work],
+  [24, sync],
+  [7, step('passTime', { hours: among(2, 9, 24, 24, 50) })],
+  [3, step('deliverDelayed', {})],
+  [1, step('drift', { phone, hours: among(-30, -3, 0, 1, 26) })],
+  [1, step('endSessions', { rep })],
+  [1, step('signOutAndIn', { phone })],
+  [4, step('unlock', { rep, pick })],
+  [2, step('reprice', { qty })],
+  [2, step('changeRate', { pick, daysAgo, qty })],
+  [3, step('decide', { pick, decision: among('approved', 'rejected') })],
+  [1, step('reassign', { rep, pick })],
+  [1, step('moveOutlet', { pick })],
+);
+
+export const stories = fc.array(anyStep, { maxLength: 80, size: 'max' });
