@@ -1,4 +1,5 @@
 import { targets } from '../../db/tables.js';
+import { lockTargets } from '../../targets/targets.js';
 import { changeOf, Claims, distinct } from '../matching.js';
 import * as cell from '../reader/cells.js';
 import {
@@ -97,7 +98,7 @@ export default {
     'A row for each rep, product and month. Or leave out Month, Quantity and Value, and give a column of quantities for each month, headed Apr-27, May-27 and so on.',
   columns,
   monthsAcross: { replaces: ['month', 'qty', 'value'], cell: qty.cell },
-  lock: tx => tx.send('select pg_advisory_xact_lock(3, 0)'),
+  lock: lockTargets,
   load,
   planner,
 };

@@ -1,6 +1,7 @@
 // The one reader of uploaded files: bytes in, typed rows and row errors out. It needs no database.
 import countBy from 'lodash/countBy.js';
 import maxBy from 'lodash/maxBy.js';
+import sumBy from 'lodash/sumBy.js';
 import { invalid, tooLarge } from '../../errors.js';
 import { attempt, quoted, reject } from '../faults.js';
 import { ordersShown, readMonth } from './dates.js';
@@ -9,7 +10,7 @@ import { isNumber, marksShown } from './numbers.js';
 import { readSheet } from './sheet.js';
 import { isBlank, unescaped } from './text.js';
 
-export const MOST_FIGURES_ACROSS = 500_000;
+const MOST_FIGURES_ACROSS = 500_000;
 const TOTAL = /^(grand |sub[ -]?)?totals? ?:?$/i;
 const GROUP_TOTAL = /^totals? | totals?$/i;
 
@@ -128,13 +129,21 @@ function rowReader(header, rows, columns, upload) {
   };
 }
 
-export function readFile(bytes, upload) {
-  const { header, rows } = readSheet(bytes, upload);
-  if (rows.length * header.months.length > MOST_FIGURES_ACROSS) {
+// With months across, a row is many records, so the limit on rows does not bound the work.
+function checkFigures({ months }, rows) {
+  const figures = sumBy(months, ({ index }) =>
+    sumBy(rows, ({ cells }) => (cells[index] ? 1 : 0)),
+  );
+  if (figures > MOST_FIGURES_ACROSS) {
     throw tooLarge(
-      `The file has more than ${MOST_FIGURES_ACROSS.toLocaleString('en')} cells under its months. Split it into several.`,
+      `The file has more than ${MOST_FIGURES_ACROSS.toLocaleString('en')} figures under its months. Split it into several.`,
     );
   }
+}
+
+export function readFile(bytes, upload) {
+  const { header, rows } = readSheet(bytes, upload);
+  checkFigures(header, rows);
   const columns = columnsOf(header, upload);
   const readRow = rowReader(header, rows, columns, upload);
   const file = {
