@@ -1,0 +1,185 @@
+import xor from 'lodash/xor.js';
+import { useWatch } from 'react-hook-form';
+import FormField from '../../../Control/FormField';
+import { Row } from '../../../Control/Layout';
+import PickerField from '../../../Control/PickerField';
+import Segmented from '../../../Control/Segmented';
+import Select from '../../../Control/Select';
+import SwitchRow from '../../../Control/SwitchRow';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { activeOf, monthOptions } from '../choices';
+
+const SPANS = [
+  { value: 12, label: 'A year' },
+  { value: 1, label: 'One month' },
+];
+const BASES = [
+  { value: 'even', label: 'Evenly' },
+  { value: 'sales', label: 'By past sales' },
+];
+
+// A team is a quick way to tick its reps, any of whom can then be left out.
+function RepsField({ choices, label, value, onChange, error }) {
+  const team = choices.teams.findLast(
+    ({ repIds }) => !xor(repIds, value).length,
+  );
+  return (
+    <Row align="flex-start">
+      <PickerField
+        grow
+        label="Team"
+        options={choices.teams}
+        value={team?.value}
+        onChange={id =>
+          onChange(choices.teams.find(option => option.value === id).repIds)
+        }
+      />
+      <PickerField
+        grow
+        multiple
+        label={value.length > 1 ? `${label} (${value.length})` : label}
+        options={activeOf(choices.reps)}
+        {...{ value, onChange, error }}
+      />
+    </Row>
+  );
+}
+
+function PeriodField({ control, choices, name, prefix }) {
+  const format = useFormat();
+  const isYear = useWatch({ control, name: 'span' }) === 12;
+  return (
+    <FormField
+      grow
+      as={Select}
+      {...{ control, name }}
+      label={`${prefix} ${isYear ? 'year' : 'month'}`}
+      options={isYear ? choices.years : monthOptions(choices, format)}
+    />
+  );
+}
+
+// Changing the span keeps each of the `periods` on something that its list offers.
+function SpanField({ form, choices, periods }) {
+  const toYears = span =>
+    span === 12 &&
+    periods.forEach(name =>
+      form.setValue(name, choices.yearOf(form.getValues(name))),
+    );
+  return (
+    <FormField
+      control={form.control}
+      name="span"
+      as={Segmented}
+      label="Period"
+      options={SPANS}
+      onChange={toYears}
+    />
+  );
+}
+
+export function CopyFields({ form, choices }) {
+  const { control } = form;
+  return (
+    <>
+      <SpanField {...{ form, choices }} periods={['sourceMonth', 'month']} />
+      <Row align="flex-start">
+        <PeriodField
+          {...{ control, choices }}
+          name="sourceMonth"
+          prefix="From"
+        />
+        <PeriodField {...{ control, choices }} name="month" prefix="To" />
+      </Row>
+      <Row align="flex-start">
+        <FormField
+          grow
+          control={control}
+          name="sourceRepId"
+          as={PickerField}
+          label="From rep"
+          options={[{ value: '', label: 'Each rep’s own' }, ...choices.reps]}
+        />
+        <FormField
+          grow
+          multiple
+          control={control}
+          name="productIds"
+          as={PickerField}
+          label="Products"
+          placeholder="All"
+          options={activeOf(choices.products)}
+        />
+      </Row>
+      <FormField
+        {...{ control, choices }}
+        name="repIds"
+        as={RepsField}
+        label="To reps"
+      />
+      <FormField
+        control={control}
+        name="growthPct"
+        label="Growth"
+        suffix="%"
+        placeholder="0"
+        keyboardType="numbers-and-punctuation"
+        hint="A minus sign lowers the targets."
+      />
+      <FormField
+        control={control}
+        name="onlyBlanks"
+        as={SwitchRow}
+        label="Fill blank cells only"
+      />
+      <FormField
+        control={control}
+        name="keepUnitValues"
+        as={SwitchRow}
+        label="Keep the value per unit"
+        hint="Otherwise values follow today’s prices."
+      />
+    </>
+  );
+}
+
+export function ShareFields({ tool, form, choices }) {
+  const { control } = form;
+  const splits = tool === 'split';
+  return (
+    <>
+      <FormField
+        {...{ control, choices }}
+        name="repIds"
+        as={RepsField}
+        label="Reps"
+      />
+      <FormField
+        control={control}
+        name="productId"
+        as={PickerField}
+        label="Product"
+        options={activeOf(choices.products)}
+      />
+      {splits && <SpanField {...{ form, choices }} periods={['month']} />}
+      <Row align="flex-start">
+        <PeriodField {...{ control, choices }} name="month" prefix="For" />
+        <FormField
+          grow
+          control={control}
+          name="qty"
+          keypad="number"
+          label={splits ? 'Team’s quantity' : 'Quantity a rep'}
+        />
+      </Row>
+      <FormField
+        control={control}
+        name="basis"
+        as={Segmented}
+        label="Share"
+        options={BASES}
+        hint={`Past sales are the product’s secondary units in the last twelve whole months before the period, by ${splits ? 'rep' : 'month'}.`}
+      />
+    </>
+  );
+}

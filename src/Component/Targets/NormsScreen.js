@@ -1,0 +1,127 @@
+import { useState } from 'react';
+import { addMonths } from '../../../domain/dates.js';
+import { DEFAULT_NORMS, normsFor } from '../../../domain/outlets.js';
+import { fetchNorms, removeNorms } from '../../API/TargetsAPI.js';
+import Loadable from '../../Content/Loadable';
+import Screen from '../../Content/Screen';
+import Card from '../../Control/Card';
+import IconButton from '../../Control/IconButton';
+import { Grid, Row, Stack } from '../../Control/Layout';
+import Pill from '../../Control/Pill';
+import { confirm } from '../../Control/questions';
+import Text from '../../Control/Text';
+import { toast } from '../../Control/toast';
+import { useDirectory } from '../../Hooks/useDirectory.js';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useRemote } from '../../Hooks/useRemote.js';
+import { useServices } from '../../Hooks/useServices.js';
+import { choicesOf } from './choices';
+import NormsSheet, { CLASSES } from './Page/NormsSheet';
+
+const FIGURES = [...CLASSES, { key: 'callsPerDay', label: 'Calls a day' }];
+
+function NormsCard({ norms, inForce, onEdit, onRemove }) {
+  const month = useFormat().month(norms.fromMonth);
+  return (
+    <Card
+      title={norms.fromMonth ? `From ${month}` : 'Standard norms'}
+      subtitle={norms.fromMonth ? undefined : 'Until the first that you set'}
+      action={
+        <Row gap={0}>
+          {inForce && <Pill tone="success" label="In force" />}
+          {norms.fromMonth ? (
+            <>
+              <IconButton
+                icon="pencil-outline"
+                label={`Edit norms from ${month}`}
+                onPress={onEdit}
+              />
+              <IconButton
+                icon="delete-outline"
+                label={`Remove norms from ${month}`}
+                onPress={onRemove}
+              />
+            </>
+          ) : null}
+        </Row>
+      }
+    >
+      <Grid min={84}>
+        {FIGURES.map(({ key, label }) => (
+          <Stack key={key} gap={0}>
+            <Text variant="figure">{norms[key]}</Text>
+            <Text variant="detail">{label}</Text>
+          </Stack>
+        ))}
+      </Grid>
+    </Card>
+  );
+}
+
+export default function NormsScreen() {
+  const { api } = useServices();
+  const format = useFormat();
+  const directory = useDirectory();
+  const query = useRemote(fetchNorms);
+  const [editing, setEditing] = useState(null);
+  const choices = directory.data && choicesOf(directory.data);
+  const list = choices && query.data;
+
+  function add() {
+    const fromMonth = addMonths(choices.thisMonth, 1);
+    setEditing({
+      isNew: true,
+      norms: { ...normsFor(list, fromMonth), fromMonth },
+    });
+  }
+
+  async function remove({ fromMonth }) {
+    const question = {
+      title: `Remove the norms from ${format.month(fromMonth)}?`,
+      message:
+        'The norms before them will run on in their place, in reports too.',
+      confirmLabel: 'Remove',
+      danger: true,
+    };
+    if (!(await confirm(question))) return;
+    await removeNorms(api, fromMonth).then(query.reload, error =>
+      toast(error.message, { tone: 'danger' }),
+    );
+  }
+
+  return (
+    <Screen
+      title="Activity norms"
+      width="form"
+      floating={list && { label: 'Set norms', icon: 'plus', onPress: add }}
+    >
+      <Text tone="muted">
+        The visits that each class of doctor is due in a month, and the calls
+        expected of a rep in a day. They hold from their first month until the
+        next ones start.
+      </Text>
+      <Loadable {...(choices ? query : directory)}>
+        {() =>
+          [...list, DEFAULT_NORMS].map(norms => (
+            <NormsCard
+              key={norms.fromMonth ?? 'standard'}
+              norms={norms}
+              inForce={norms === normsFor(list, choices.thisMonth)}
+              onEdit={() => setEditing({ norms })}
+              onRemove={() => remove(norms)}
+            />
+          ))
+        }
+      </Loadable>
+      {editing && (
+        <NormsSheet
+          {...editing}
+          choices={choices}
+          taken={list?.map(norms => norms.fromMonth) ?? []}
+          onSaved={query.reload}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,148 @@
+import { StyleSheet } from 'react-native';
+import Button from '../../../Control/Button';
+import Chip from '../../../Control/Chip';
+import { Row, Stack } from '../../../Control/Layout';
+import MonthStepper from '../../../Control/MonthStepper';
+import PickerField from '../../../Control/PickerField';
+import Search from '../../../Control/Search';
+import Segmented from '../../../Control/Segmented';
+import Select from '../../../Control/Select';
+import { ACTIONS } from './ActionsSheet';
+
+const VIEWS = [
+  { value: 'rep', label: 'By rep' },
+  { value: 'product', label: 'By product' },
+];
+const MEASURES = [
+  { value: 'qty', label: 'Quantity' },
+  { value: 'value', label: 'Value' },
+];
+
+// Whose targets are shown, for when, and in which measure.
+export default function ViewBar({
+  wide,
+  choices,
+  view,
+  month,
+  measure,
+  linked,
+  search,
+  onParams,
+  onLinked,
+  onSearch,
+  onAction,
+}) {
+  const byRep = view.by === 'rep';
+  const by = (
+    <Segmented
+      hideLabel
+      grow={!wide}
+      label="View"
+      options={VIEWS}
+      value={view.by}
+      onChange={next => onParams({ by: next })}
+    />
+  );
+  const whose = (
+    <PickerField
+      hideLabel
+      grow
+      label={byRep ? 'Rep' : 'Product'}
+      options={byRep ? choices.reps : choices.products}
+      value={view.id}
+      onChange={id => onParams({ [byRep ? 'repId' : 'productId']: id })}
+    />
+  );
+  const measures = (
+    <Segmented
+      hideLabel
+      grow={!wide}
+      label="Measure"
+      options={MEASURES}
+      value={measure}
+      onChange={next => onParams({ measure: next })}
+    />
+  );
+  const link = (
+    <Chip
+      icon={linked ? 'link-variant' : 'link-variant-off'}
+      label={wide ? 'Link quantity and value' : 'Linked'}
+      selected={linked}
+      onPress={() => onLinked(!linked)}
+    />
+  );
+  const find = (
+    <Search
+      label={byRep ? 'Find a product' : 'Find a rep'}
+      value={search}
+      onChange={onSearch}
+      style={styles.search}
+    />
+  );
+  const onMonth = next => onParams({ month: next });
+
+  if (!wide) {
+    return (
+      <Stack gap="sm">
+        <Row>
+          {by}
+          {measures}
+        </Row>
+        <Row>
+          {whose}
+          <Button
+            variant="secondary"
+            icon="tools"
+            title="Tools"
+            onPress={() => onAction('menu')}
+          />
+        </Row>
+        <MonthStepper
+          value={month}
+          min={choices.months[0]}
+          max={choices.months.at(-1)}
+          onChange={onMonth}
+        />
+        <Row>
+          {find}
+          {link}
+        </Row>
+      </Stack>
+    );
+  }
+  return (
+    <Stack gap="sm">
+      <Row gap="md">
+        {by}
+        {whose}
+        <Select
+          hideLabel
+          label="Year"
+          options={choices.years}
+          value={view.months[0]}
+          onChange={onMonth}
+          style={styles.year}
+        />
+        {measures}
+        {link}
+      </Row>
+      <Row gap="xs" wrap>
+        {find}
+        {ACTIONS.map(({ name, label, icon }) => (
+          <Button
+            key={name}
+            variant="text"
+            icon={icon}
+            title={label}
+            onPress={() => onAction(name)}
+          />
+        ))}
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { flex: 1, minWidth: 150 },
+  year: { width: 128 },
+});

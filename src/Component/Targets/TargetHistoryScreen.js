@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { fetchHistory } from '../../API/TargetsAPI.js';
+import DataTable from '../../Content/DataTable';
+import Loadable from '../../Content/Loadable';
+import Screen from '../../Content/Screen';
+import Empty from '../../Control/Empty';
+import { Row } from '../../Control/Layout';
+import PickerField from '../../Control/PickerField';
+import { useDirectory } from '../../Hooks/useDirectory.js';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useRemote } from '../../Hooks/useRemote.js';
+import { cellColumns, choicesOf, describeAmounts } from './choices';
+
+const PAGE_SIZE = 50;
+
+function columnsOf(choices, format) {
+  const amounts = (qty, value) =>
+    describeAmounts(qty === null ? null : { qty, value }, format);
+  return [
+    ...cellColumns(choices, format),
+    {
+      key: 'oldQty',
+      label: 'From',
+      numeric: true,
+      width: 140,
+      render: row => amounts(row.oldQty, row.oldValue),
+    },
+    {
+      key: 'newQty',
+      label: 'To',
+      numeric: true,
+      width: 140,
+      render: row => amounts(row.newQty, row.newValue),
+    },
+    {
+      key: 'userId',
+      label: 'Changed by',
+      format: id => choices.userById[id]?.name,
+    },
+    { key: 'at', label: 'When', format: format.instant },
+  ].map(column => ({ ...column, sortable: false }));
+}
+
+export default function TargetHistoryScreen({ navigation, route }) {
+  const { repId, productId } = route.params ?? {};
+  const format = useFormat();
+  const directory = useDirectory();
+  const [page, setPage] = useState(0);
+  const history = useRemote(fetchHistory, {
+    repId,
+    productId,
+    limit: PAGE_SIZE,
+    offset: page * PAGE_SIZE,
+  });
+
+  const filter = (name, label, options, value) => (
+    <PickerField
+      grow
+      label={label}
+      options={[{ value: '', label: 'All' }, ...options]}
+      value={value ?? ''}
+      onChange={id => {
+        setPage(0);
+        navigation.setParams({ [name]: id || undefined });
+      }}
+    />
+  );
+
+  return (
+    <Screen title="Target history">
+      <Loadable {...directory}>
+        {data => (
+          <>
+            <Row>
+              {filter('repId', 'Rep', choicesOf(data).reps, repId)}
+              {filter(
+                'productId',
+                'Product',
+                choicesOf(data).products,
+                productId,
+              )}
+            </Row>
+            <Loadable {...history}>
+              {({ rows, count }) => (
+                <DataTable
+                  label="Changes, newest first"
+                  columns={columnsOf(choicesOf(data), format)}
+                  {...{ rows, count, page }}
+                  pageSize={PAGE_SIZE}
+                  onPage={setPage}
+                  empty={
+                    <Empty
+                      icon="history"
+                      title="No changes yet"
+                      message="Every target that an admin saves or uploads is listed here."
+                    />
+                  }
+                />
+              )}
+            </Loadable>
+          </>
+        )}
+      </Loadable>
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import unzip from 'lodash/unzip.js';
+import { useMemo } from 'react';
+import { sumMoney } from '../../../domain/money.js';
+import { isPending } from '../../../domain/targetDraft.js';
+import { amountsOf, cellKey } from '../../../domain/targets.js';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { describeAmounts } from './choices';
+
+// The rows of a view, as saved. An inactive rep or product shows only while it has a target.
+function savedRows(targets, choices, { by, id, months }) {
+  const stored = new Map(
+    targets.map(target => [cellKey(target), amountsOf(target)]),
+  );
+  return (by === 'rep' ? choices.products : choices.reps)
+    .map(({ value, label, detail, active }) => {
+      const [repId, productId] = by === 'rep' ? [id, value] : [value, id];
+      const { price } = choices.productById[productId];
+      const cells = months.map(month => {
+        const key = cellKey({ repId, productId, month });
+        const entry = {
+          repId,
+          productId,
+          month,
+          price,
+          stored: stored.get(key) ?? null,
+        };
+        return { key, entry };
+      });
+      return { key: value, label, detail, active, cells };
+    })
+    .filter(row => row.active || row.cells.some(cell => cell.entry.stored));
+}
+
+function shownCell({ key, entry }, edits, measure, format) {
+  const edit = edits.get(key);
+  const changed = isPending(edit);
+  const figure = (changed ? edit.after : entry.stored)?.[measure];
+  const asTyped =
+    edit?.measure === measure && (changed || edit.after?.[measure] === figure);
+  return {
+    key,
+    entry,
+    figure,
+    changed,
+    error: edit?.error,
+    text: asTyped || edit?.error ? edit.text : String(figure ?? ''),
+    note: changed
+      ? `Was ${describeAmounts(edit.before, format).replace('No target', 'blank')}`
+      : undefined,
+  };
+}
+
+// {rows, totals} of a view with the unsaved edits over it, narrowed by a search.
+export default function useTargetRows({
+  targets,
+  choices,
+  view,
+  edits,
+  measure,
+  search,
+}) {
+  const format = useFormat();
+  const saved = useMemo(
+    () => savedRows(targets, choices, view),
+    [targets, choices, view],
+  );
+  return useMemo(() => {
+    const words = search.trim().toLowerCase();
+    const total = cells => sumMoney(cells.map(cell => cell.figure ?? 0));
+    const rows = saved
+      .filter(row => `${row.label} ${row.detail}`.toLowerCase().includes(words))
+      .map(row => {
+        const cells = row.cells.map(cell =>
+          shownCell(cell, edits, measure, format),
+        );
+        return { ...row, cells, total: total(cells) };
+      });
+    const cells = unzip(rows.map(row => row.cells)).map(total);
+    return { rows, totals: { cells, total: sumMoney(cells) } };
+  }, [saved, edits, measure, search, format]);
+}

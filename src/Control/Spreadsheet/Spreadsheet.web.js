@@ -1,0 +1,184 @@
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../Themes/theme';
+import { BodyRow, EdgeRow } from './Rows';
+import { boundsOf } from './selection';
+import { HEAD, ROW, sheetStyles } from './sheetStyles';
+import useKeys from './useKeys';
+
+const SPARE_ROWS = 6;
+const LEAST_CELL = 64;
+const SCROLLBAR = 14;
+const widthFor = text =>
+  Math.max(LEAST_CELL, 20 + Math.ceil(8.2 * text.length));
+
+const cellUnder = ({ target: { dataset } }) =>
+  dataset.col && { row: Number(dataset.row), col: Number(dataset.col) };
+
+// A grid of figures, edited by keyboard and clipboard. Only the rows in view are drawn.
+// `rows` are {key, label, detail, total, cells: [{figure, text, changed, note, error}]}, and `totals`
+// is {cells, total}. `onEnter([{row, col, text}])` returns false if a cell refused its text.
+export default function Spreadsheet({
+  label,
+  corner,
+  columns,
+  rows,
+  totals,
+  format,
+  ...editing
+}) {
+  const theme = useTheme();
+  const css = useMemo(() => sheetStyles(theme), [theme]);
+  const input = useRef();
+  const farCorner = useRef();
+  const dragging = useRef(false);
+  const [frame, setFrame] = useState({ width: 0, height: 0 });
+  const [topRow, setTopRow] = useState(0);
+
+  const textAt = ({ row, col }) => rows[row].cells[col].text;
+  const size = { rows: rows.length, cols: columns.length };
+  const keys = useKeys({ size, textAt, ...editing });
+  const { selection, typing } = keys;
+  const { at, to } = selection;
+  const { top, bottom, left, right } = boundsOf(selection);
+  const active = rows[at.row].cells[at.col];
+  const error = !typing && active.error;
+
+  const totalWidth = widthFor(format(totals.total)) + 8;
+  const cellWidth = Math.max(
+    widthFor(format(Math.max(...totals.cells))),
+    Math.floor((frame.width - HEAD - totalWidth - SCROLLBAR) / size.cols),
+  );
+  const place = ({ row, col }) => ({
+    top: (row + 1) * ROW,
+    left: HEAD + col * cellWidth,
+  });
+  const first = Math.max(0, Math.min(topRow, size.rows - 1) - SPARE_ROWS);
+  const drawn = rows.slice(
+    first,
+    first + Math.ceil(frame.height / ROW) + 2 * SPARE_ROWS,
+  );
+
+  // While the text is selected, the first key typed replaces it.
+  useLayoutEffect(() => {
+    if (!typing && document.activeElement === input.current)
+      input.current.select();
+  });
+  const inPlace = typing?.inPlace;
+  useLayoutEffect(() => {
+    const { length } = input.current.value;
+    if (inPlace) input.current.setSelectionRange(length, length);
+  }, [inPlace]);
+  useLayoutEffect(() => {
+    farCorner.current.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+  }, [to.row, to.col]);
+
+  function onMouseDown(event) {
+    const cell = cellUnder(event);
+    if (!cell) return;
+    event.preventDefault();
+    input.current.focus({ preventScroll: true });
+    dragging.current = true;
+    window.addEventListener('mouseup', () => (dragging.current = false), {
+      once: true,
+    });
+    (event.shiftKey ? keys.extendTo : keys.pick)(cell);
+  }
+
+  function onMouseOver(event) {
+    const cell = cellUnder(event);
+    if (cell && dragging.current) keys.extendTo(cell);
+  }
+
+  const bubble = {
+    top: place(at).top + (at.row - topRow > 1 ? -34 : ROW + 2),
+    left: place(at).left + (at.col < size.cols / 2 ? 0 : cellWidth),
+    translate: at.col < size.cols / 2 ? undefined : '-100%',
+  };
+  return (
+    <View
+      style={styles.frame}
+      onLayout={({ nativeEvent }) =>
+        nativeEvent.layout.width && setFrame(nativeEvent.layout)
+      }
+    >
+      <style>{css}</style>
+      <div
+        className="sheet"
+        style={{ '--cell': `${cellWidth}px`, '--total': `${totalWidth}px` }}
+        onScroll={({ currentTarget }) =>
+          setTopRow(Math.floor(currentTarget.scrollTop / ROW))
+        }
+      >
+        <div
+          role="grid"
+          aria-label={label}
+          aria-rowcount={size.rows + 2}
+          aria-multiselectable
+          {...{ onMouseDown, onMouseOver }}
+          onDoubleClick={event => cellUnder(event) && keys.editInPlace()}
+        >
+          <EdgeRow
+            side="top"
+            index={1}
+            head={corner}
+            texts={columns}
+            total="Total"
+            lit={at.col}
+          />
+          <div
+            role="rowgroup"
+            style={{ height: size.rows * ROW, paddingTop: first * ROW }}
+          >
+            {drawn.map((row, offset) => {
+              const index = first + offset;
+              return (
+                <BodyRow
+                  key={row.key}
+                  {...{ row, index, format }}
+                  {...(index >= top && index <= bottom && { left, right })}
+                  lit={index === at.row}
+                />
+              );
+            })}
+          </div>
+          <EdgeRow
+            side="bottom"
+            index={size.rows + 2}
+            head="Total"
+            texts={totals.cells.map(format)}
+            total={format(totals.total)}
+          />
+        </div>
+        <div
+          className="range"
+          style={{
+            ...place({ row: top, col: left }),
+            width: (right - left + 1) * cellWidth,
+            height: (bottom - top + 1) * ROW,
+          }}
+        />
+        <div ref={farCorner} className="corner" style={place(to)} />
+        <input
+          ref={input}
+          aria-label={`${rows[at.row].label}, ${columns[at.col]}`}
+          aria-invalid={Boolean(error)}
+          autoComplete="off"
+          inputMode="decimal"
+          className={typing ? undefined : 'idle'}
+          style={place(at)}
+          value={typing?.text ?? active.text}
+          onFocus={({ target }) => target.select()}
+          {...keys.input}
+        />
+        {error ? (
+          <div role="alert" style={bubble}>
+            {error}
+          </div>
+        ) : null}
+      </div>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1 } });
