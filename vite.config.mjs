@@ -26,9 +26,19 @@ export default defineConfig(({ mode }) => ({
     assetsInlineLimit: 0,
     reportCompressedSize: false,
     chunkSizeWarningLimit: 1000,
+    modulePreload: { polyfill: false },
     rolldownOptions: {
       moduleTypes: { '.js': 'jsx' },
       checks: { moduleLevelDirective: false },
+      output: {
+        // Left alone, each shared module becomes a file, and a screen waits for fifty of them.
+        codeSplitting: {
+          groups: [
+            { name: 'app', tags: ['$initial'], priority: 1 },
+            { name: 'shared', minShareCount: 6 },
+          ],
+        },
+      },
     },
   },
   plugins: [

@@ -1,7 +1,7 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
 import groupBy from 'lodash/groupBy.js';
 import upperFirst from 'lodash/upperFirst.js';
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
@@ -33,15 +33,22 @@ function Entry({ icon, label, active, ...touch }) {
   );
 }
 
+// A menu that was never opened is not drawn, which shortens the start.
 export default function SideMenu({ openNames }) {
+  const wide = useWide();
+  const shown = useDrawerStatus() === 'open' || wide;
+  const [drawn, setDrawn] = useState(shown);
+  if (shown && !drawn) setDrawn(true);
+  return drawn ? <Menu openNames={openNames} shown={shown} /> : null;
+}
+
+function Menu({ openNames, shown }) {
   const user = useSelector(state => state.session.user);
   const pending = useSelector(selectPendingCount);
   const { menu, openEntry } = useContext(Shell);
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
-  const wide = useWide();
-  const shown = useDrawerStatus() === 'open' || wide;
   const active = openNames
     .filter(name => menu.some(entry => entry.name === name))
     .pop();
