@@ -49,7 +49,7 @@ export default defineConfig(({ mode }) => ({
     VitePWA({
       injectRegister: 'script-defer',
       workbox: {
-        globPatterns: ['**/*.{js,css,html,svg,png,woff2}'],
+        globPatterns: ['**/*.{js,mjs,css,html,svg,png,woff2}'],
         navigateFallback: 'index.html',
         inlineWorkboxRuntime: true,
         // A new version waits for the old tabs to close: they still need their own chunks.

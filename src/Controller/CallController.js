@@ -111,17 +111,21 @@ export const saveCall =
     return id;
   };
 
+// Resolves to whether the call was deleted, and so can be restored.
 export const deleteCall = id => async (dispatch, getState) => {
   const call = find(getState(), 'calls', id);
-  if (!call) return;
+  if (!call) return false;
   dispatch(requireChangeable(call.date, call));
   // Past the window the server would refuse to delete its copy, so only the refused change is given up.
   const stored = getState().records.rows.calls?.[id];
+  const stays =
+    stored && !stored.deleted && selectCallLock(getState(), call.date);
   await dispatch(
-    stored && !stored.deleted && selectCallLock(getState(), call.date)
+    stays
       ? withdrawRecord('calls', id)
       : saveRecord('calls', { id, deleted: true }),
   );
+  return !stays;
 };
 
 export const restoreCall = id => async (dispatch, getState) => {

@@ -1,4 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
+import downloads from './downloadsSlice.js';
 import records from './recordsSlice.js';
 import session from './sessionSlice.js';
 import sync from './syncSlice.js';
@@ -7,7 +8,7 @@ import sync from './syncSlice.js';
 // `api`, and for a rep the `workspace` that stores records.
 export const createStore = device =>
   configureStore({
-    reducer: { session, sync, records },
+    reducer: { session, sync, records, downloads },
     devTools: false,
     middleware: defaults =>
       defaults({

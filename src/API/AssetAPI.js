@@ -1,0 +1,19 @@
+import { ASSET_TOO_LARGE } from '../../domain/assets.js';
+import { LIMITS } from '../../domain/limits.js';
+
+const assetsOf = productId =>
+  `/admin/products/${encodeURIComponent(productId)}/assets`;
+
+export const listAssets = (api, productId) => api.get(assetsOf(productId));
+
+export async function addAsset(api, productId, file, onProgress) {
+  // A browser sends the whole file before it reads a refusal.
+  if (file.size > LIMITS.assetBytes) throw new Error(ASSET_TOO_LARGE);
+  const name = file.name.replace(/(.)\.\w+$/, '$1').slice(0, LIMITS.nameLength);
+  return api.upload(assetsOf(productId), file, {
+    params: { name },
+    onProgress,
+  });
+}
+
+export const removeAsset = (api, id) => api.delete(`/admin/assets/${id}`);

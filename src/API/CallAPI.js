@@ -1,0 +1,1 @@
+export const getCall = (api, id) => api.get(`/calls/${encodeURIComponent(id)}`);

@@ -1,0 +1,93 @@
+import { useFormContext, useWatch } from 'react-hook-form';
+import { auditShare } from '../../../../domain/audit';
+import { LIMITS } from '../../../../domain/limits';
+import FormField from '../../../Control/FormField';
+import IconButton from '../../../Control/IconButton';
+import { Row, Stack } from '../../../Control/Layout';
+import PickerField from '../../../Control/PickerField';
+import Pill from '../../../Control/Pill';
+import { confirm } from '../../../Control/questions';
+import Stepper from '../../../Control/Stepper';
+import Text from '../../../Control/Text';
+import { useFormat } from '../../../Hooks/useFormat';
+import { makeStyles } from '../../../Themes/theme';
+import AuditDoctor from './AuditDoctor';
+import Competitors from './Competitors';
+
+export default function Audit({ name, number, areaId, products, onRemove }) {
+  const { control } = useFormContext();
+  const audit = useWatch({ name });
+  const format = useFormat();
+  const styles = useStyles();
+  // The row outlives its values by one render when it is removed.
+  if (!audit) return null;
+  const { sharePct } = auditShare([audit]);
+
+  const remove = async () => {
+    const question = {
+      title: `Remove audit ${number}?`,
+      message: 'Its quantities will be lost.',
+      confirmLabel: 'Remove',
+      danger: true,
+    };
+    if (sharePct === null || (await confirm(question))) onRemove();
+  };
+
+  return (
+    <Stack
+      role="group"
+      aria-label={`Audit ${number}`}
+      gap="sm"
+      style={styles.audit}
+    >
+      <Row>
+        <Text variant="label" bold grow>
+          Audit {number}
+        </Text>
+        {sharePct !== null && (
+          <Pill tone="brand" label={`Our share ${format.percent(sharePct)}`} />
+        )}
+        <IconButton
+          icon="trash-can-outline"
+          label={`Remove audit ${number}`}
+          tone="muted"
+          onPress={remove}
+        />
+      </Row>
+      <AuditDoctor {...{ name, areaId }} savedName={audit.doctorName} />
+      <Row align="flex-start">
+        <FormField
+          control={control}
+          name={`${name}.ownProductId`}
+          as={PickerField}
+          label="Our product"
+          grow
+          options={products
+            .filter(item => item.active || item.id === audit.ownProductId)
+            .map(item => ({
+              value: item.id,
+              label: item.name,
+              detail: item.packSize,
+            }))}
+        />
+        <Stack gap="xs">
+          <Text variant="label" tone="muted">
+            Quantity
+          </Text>
+          <FormField
+            control={control}
+            name={`${name}.ownQty`}
+            as={Stepper}
+            label="Our quantity"
+            max={LIMITS.callQty}
+          />
+        </Stack>
+      </Row>
+      <Competitors name={`${name}.competitors`} audit={audit} />
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ colors, hairline }) => ({
+  audit: { borderTopWidth: hairline, borderColor: colors.border },
+}));

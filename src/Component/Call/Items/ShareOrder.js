@@ -1,0 +1,28 @@
+import Button from '../../../Control/Button';
+import { toast } from '../../../Control/toast';
+import { shareText } from '../../../Core/share';
+import { useFormat } from '../../../Hooks/useFormat';
+import { orderText } from '../words';
+
+export default function ShareOrder({ order, products }) {
+  const format = useFormat();
+  const share = async () => {
+    try {
+      const outcome = await shareText(orderText(order, products, format), {
+        title: `Order from ${order.outletName}`,
+      });
+      if (outcome === 'copied') toast('Order copied. Paste it in a message.');
+    } catch (error) {
+      toast(error.message, { tone: 'danger' });
+    }
+  };
+  return (
+    <Button
+      variant="text"
+      icon="share-variant-outline"
+      title="Share"
+      label="Share the order"
+      onPress={share}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { memo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { LIMITS } from '../../../../domain/limits';
+import Card from '../../../Control/Card';
+import FormField from '../../../Control/FormField';
+import Audits from './Audits';
+import Folded from './Folded';
+import Order from './Order';
+import Presenting from './Presenting';
+import Products from './Products';
+import Samples from './Samples';
+
+// A doctor's call leads with detailing, a trade call with the order. The other part is one tap away.
+function CallBody({ outlet, date, call, visits, products }) {
+  const met = useWatch({ name: 'outcome' }) === 'met';
+  const detailing = (
+    <>
+      <Products products={products} />
+      <Samples products={products} saved={call?.samples} />
+      <Presenting products={products} />
+    </>
+  );
+  const order = <Order {...{ outlet, date, products }} />;
+  return (
+    <>
+      {met && outlet.type === 'doctor' && (
+        <>
+          {detailing}
+          <Folded title="Add an order" fields={['orders']}>
+            {order}
+          </Folded>
+        </>
+      )}
+      {met && outlet.type !== 'doctor' && (
+        <>
+          {order}
+          {outlet.type === 'chemist' && (
+            <Audits {...{ outlet, visits, products }} />
+          )}
+          <Folded
+            title="Add products detailed or samples"
+            fields={['productsDetailed', 'samples', 'detailViews']}
+          >
+            {detailing}
+          </Folded>
+        </>
+      )}
+      <Card>
+        <FormField
+          name="notes"
+          label="Notes"
+          multiline
+          maxLength={LIMITS.noteLength}
+        />
+        <FormField
+          name="nextObjective"
+          label="Next objective"
+          hint="Shown at the top of your next call here."
+          maxLength={LIMITS.noteLength}
+        />
+      </Card>
+    </>
+  );
+}
+
+export default memo(CallBody);

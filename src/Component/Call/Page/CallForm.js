@@ -1,0 +1,105 @@
+import { useDeferredValue, useMemo, useRef } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { rankProducts } from '../../../../domain/callEntry';
+import Screen from '../../../Content/Screen';
+import { Row, Stack } from '../../../Control/Layout';
+import Notice from '../../../Control/Notice';
+import { useFormat } from '../../../Hooks/useFormat';
+import { useRecord } from '../../../Hooks/useRecords';
+import { selectProductsByName } from '../../../Redux/callSelectors';
+import { selectVisitsByOutlet } from '../../../Redux/visitSelectors';
+import { makeStyles, useWide } from '../../../Themes/theme';
+import discardDraft from '../discardDraft';
+import useCallForm from '../useCallForm';
+import { outletDetail } from '../words';
+import CallBody from './CallBody';
+import Outcome from './Outcome';
+import Recall from './Recall';
+import Refusal from './Refusal';
+import SaveBar from './SaveBar';
+
+// The visits before this call, and the products with the outlet's usual ones first.
+function useHistory(outletId, { date, time }, id) {
+  const visits = useSelector(
+    state =>
+      (selectVisitsByOutlet(state)[outletId] ?? []).filter(
+        visit =>
+          visit.id !== id && (time ? visit.time < time : visit.date <= date),
+      ),
+    shallowEqual,
+  );
+  const catalogue = useSelector(selectProductsByName);
+  return useMemo(
+    () => ({ visits, products: rankProducts(catalogue, visits) }),
+    [visits, catalogue],
+  );
+}
+
+export default function CallForm({ params, call }) {
+  const { form, draftKey, resumed, startOver } = useCallForm(params, call);
+  const dispatch = useDispatch();
+  const format = useFormat();
+  const wide = useWide();
+  const styles = useStyles();
+  const scroll = useRef(null);
+  const { date } = params;
+  const outletId = useWatch({ control: form.control, name: 'outletId' });
+  const listed = useRecord('outlets', outletId);
+  const outlet = useMemo(
+    () =>
+      listed ?? {
+        id: outletId,
+        name: call?.outletName,
+        type: call?.outletType,
+      },
+    [listed, outletId, call?.outletName, call?.outletType],
+  );
+  const area = useRecord('routeAreas', outlet.routeAreaId);
+  const history = useHistory(outletId, call ?? params, form.getValues('id'));
+  // What lies below the first screenful is drawn a moment later, so that the call opens at once.
+  const whole = useDeferredValue(true, false);
+
+  const save = async () => {
+    await form.submit();
+    if (['time', 'reason'].some(name => form.getFieldState(name).invalid))
+      scroll.current?.scrollTo({ y: 0 });
+  };
+  const discard = async () =>
+    (await discardDraft(dispatch, draftKey, outlet.name)) && startOver();
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        title={outlet.name}
+        subtitle={`${format.relativeDate(date)} · ${outletDetail(outlet, area?.name)}`}
+        width={wide ? 'page' : 'form'}
+        scrollRef={scroll}
+        footer={<SaveBar date={date} failure={form.failure} onSave={save} />}
+      >
+        <Row align="flex-start" gap="md" style={!wide && styles.stacked}>
+          <Stack style={wide && styles.side}>
+            {call?.syncState === 'error' && <Refusal call={call} />}
+            {resumed && (
+              <Notice
+                icon="pencil-outline"
+                message="Your draft is back, as you left it."
+                action={{ label: 'Start over', onPress: discard }}
+              />
+            )}
+            <Recall {...{ outlet, date }} visits={history.visits} />
+            <Outcome outletType={outlet.type} />
+          </Stack>
+          <Stack grow={wide}>
+            {whole && <CallBody {...{ outlet, date, call }} {...history} />}
+          </Stack>
+        </Row>
+      </Screen>
+    </FormProvider>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  side: { width: '40%' },
+}));

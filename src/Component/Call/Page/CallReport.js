@@ -1,0 +1,129 @@
+import { auditShare, auditsOf } from '../../../../domain/audit';
+import Facts from '../../../Content/Facts';
+import Card from '../../../Control/Card';
+import { Row } from '../../../Control/Layout';
+import Pill from '../../../Control/Pill';
+import Text from '../../../Control/Text';
+import { useFormat } from '../../../Hooks/useFormat';
+import { assetName, duration } from '../../Detailing/words';
+import ShareOrder from '../Items/ShareOrder';
+import { outletDetail, productName } from '../words';
+
+function Lines({ rows, ...card }) {
+  return (
+    rows.length > 0 && (
+      <Card {...card}>
+        <Facts rows={rows} />
+      </Card>
+    )
+  );
+}
+
+function Words({ title, text }) {
+  return text ? (
+    <Card title={title}>
+      <Text selectable>{text}</Text>
+    </Card>
+  ) : null;
+}
+
+// A saved call with its `areaName` and `stockistName`, and the `products` and `assets` it names by id.
+export default function CallReport({ call, products, assets, pill, onOutlet }) {
+  const format = useFormat();
+  const name = id => productName(products, id);
+  const met = call.outcome === 'met';
+  const place = { ...call, type: call.outletType };
+
+  return (
+    <>
+      <Card>
+        <Row wrap gap="xs">
+          <Pill
+            tone={met ? 'success' : 'warning'}
+            icon={met ? 'check' : 'close'}
+            label={met ? 'Met' : 'Not met'}
+          />
+          {call.jointWithManager && (
+            <Pill tone="brand" label="Joint with manager" />
+          )}
+          {call.deviation && <Pill tone="warning" label="Deviation" />}
+          {pill ? <Pill {...pill} /> : null}
+        </Row>
+        <Facts
+          rows={[
+            { label: 'Outlet', value: call.outletName, onPress: onOutlet },
+            { label: 'Listed as', value: outletDetail(place, call.areaName) },
+            {
+              label: 'When',
+              value: `${format.date(call.date)}, ${format.time(call.time)}`,
+            },
+            call.repName && { label: 'Rep', value: call.repName },
+            !met && { label: 'Reason', value: call.reason },
+          ]}
+        />
+      </Card>
+      <Words
+        title="Products detailed"
+        text={call.productsDetailed
+          .map((id, index) => `${index + 1}. ${name(id)}`)
+          .join('\n')}
+      />
+      <Lines
+        title="E-detailing"
+        rows={(call.detailViews ?? []).map(view => ({
+          label: assetName(assets[view.assetId]),
+          value: duration(view.seconds),
+        }))}
+      />
+      <Lines
+        title="Samples given"
+        rows={call.samples.map(line => ({
+          label: name(line.productId),
+          value: format.number(line.qty),
+        }))}
+      />
+      {call.orders.length > 0 && (
+        <Lines
+          title="Order"
+          subtitle={call.stockistName && `Supplied by ${call.stockistName}`}
+          action={<ShareOrder order={call} products={products} />}
+          rows={[
+            ...call.orders.map(line => ({
+              label: `${name(line.productId)}\n${format.number(line.qty)} × ${format.money(line.unitPrice)}`,
+              value: format.money(line.value),
+            })),
+            {
+              label: 'Total',
+              value: format.money(call.orderValue),
+              bold: true,
+            },
+          ]}
+        />
+      )}
+      {auditsOf(call.rcpa).map(audit => (
+        <Lines
+          key={audit.doctorId + audit.ownProductId}
+          title="Prescription audit"
+          subtitle={audit.doctorName}
+          rows={[
+            {
+              label: `${name(audit.ownProductId)} (ours)`,
+              value: format.number(audit.ownQty),
+            },
+            ...audit.competitors.map(rival => ({
+              label: rival.name,
+              value: format.number(rival.qty),
+            })),
+            {
+              label: 'Our share',
+              value: format.percent(auditShare([audit]).sharePct),
+              bold: true,
+            },
+          ]}
+        />
+      ))}
+      <Words title="Notes" text={call.notes} />
+      <Words title="Next objective" text={call.nextObjective} />
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { useCallback } from 'react';
+import { useController } from 'react-hook-form';
+import { priceAt } from '../../../../domain/calls';
+import { lineValue } from '../../../../domain/money';
+import { isStockist } from '../../../../domain/outlets';
+import Card from '../../../Control/Card';
+import { Row } from '../../../Control/Layout';
+import PickerField from '../../../Control/PickerField';
+import Text from '../../../Control/Text';
+import { useFormat } from '../../../Hooks/useFormat';
+import { useById, useRecord } from '../../../Hooks/useRecords';
+import ShareOrder from '../Items/ShareOrder';
+import useOutletOptions from '../useOutletOptions';
+import usePricedOrder from '../usePricedOrder';
+import Catalogue from './Catalogue';
+
+const NO_STOCKIST = { value: null, label: 'Not named' };
+
+function Total({ outlet, date, priced }) {
+  const { field } = useController({ name: 'stockistId' });
+  const stockist = useRecord('outlets', field.value);
+  const products = useById('products');
+  const format = useFormat();
+  const supplies = useCallback(
+    other => isStockist(other.type) && other.id !== outlet.id,
+    [outlet.id],
+  );
+  const stockists = useOutletOptions(supplies, outlet.routeAreaId);
+  const order = {
+    ...priced,
+    date,
+    outletName: outlet.name,
+    stockistName: stockist?.name,
+  };
+  return (
+    <>
+      <Row>
+        <Text variant="title" grow>
+          Total {format.money(priced.orderValue)}
+        </Text>
+        <ShareOrder {...{ order, products }} />
+      </Row>
+      {(stockists.length > 0 || Boolean(field.value)) && (
+        <PickerField
+          label="Supplying stockist"
+          options={[NO_STOCKIST, ...stockists]}
+          placeholder={stockist?.name}
+          value={field.value}
+          onChange={field.onChange}
+        />
+      )}
+    </>
+  );
+}
+
+export default function Order({ outlet, date, products }) {
+  const priced = usePricedOrder(date);
+  const format = useFormat();
+
+  const describe = (product, qty) => {
+    const price = priceAt(product, priced.time);
+    return qty
+      ? {
+          tone: 'accent',
+          detail: `${format.number(qty)} × ${format.money(price)} = ${format.money(lineValue(qty, price))}`,
+        }
+      : {
+          detail: [
+            format.money(price),
+            product.packSize,
+            product.isNew && 'New',
+          ]
+            .filter(Boolean)
+            .join(' · '),
+        };
+  };
+
+  return (
+    <Card title="Order">
+      <Catalogue
+        name="orders"
+        noun="order"
+        first={5}
+        searchable
+        {...{ products, describe }}
+      />
+      {priced.orders.length > 0 && <Total {...{ outlet, date, priced }} />}
+    </Card>
+  );
+}

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useSelector } from 'react-redux';
+import { withViewing } from '../../../../domain/callEntry';
+import Card from '../../../Control/Card';
+import Chip from '../../../Control/Chip';
+import IconButton from '../../../Control/IconButton';
+import { Row } from '../../../Control/Layout';
+import PickerSheet from '../../../Control/PickerSheet';
+import Text from '../../../Control/Text';
+import { useById } from '../../../Hooks/useRecords';
+import { selectAssetsByProduct } from '../../../Redux/callSelectors';
+import Player from '../../Detailing/Page/Player';
+import { assetName, duration } from '../../Detailing/words';
+
+const CHIPS = 4;
+
+// Opens the player over the call, and keeps what was really shown.
+export default function Presenting({ products }) {
+  const { getValues, setValue } = useFormContext();
+  const views = useWatch({ name: 'detailViews' });
+  const assetsOf = useSelector(selectAssetsByProduct);
+  const assets = useById('assets');
+  const [productId, setProductId] = useState(null);
+  const [browsing, setBrowsing] = useState(false);
+  const offered = products.filter(item => item.active && assetsOf[item.id]);
+  const playing = offered.find(product => product.id === productId);
+  if (!offered.length && !views.length) return null;
+
+  const record = (asset, seconds) => {
+    const detailed = getValues('productsDetailed');
+    if (!detailed.includes(asset.productId))
+      setValue('productsDetailed', [...detailed, asset.productId]);
+    setValue(
+      'detailViews',
+      withViewing(getValues('detailViews'), asset.id, seconds),
+    );
+  };
+  const forget = view =>
+    setValue(
+      'detailViews',
+      views.filter(other => other !== view),
+    );
+
+  return (
+    <Card title="E-detailing">
+      <Row wrap gap={0}>
+        {offered.slice(0, CHIPS).map(product => (
+          <Chip
+            key={product.id}
+            icon="play-circle-outline"
+            label={`Show ${product.name}`}
+            onPress={() => setProductId(product.id)}
+          />
+        ))}
+        {offered.length > CHIPS && (
+          <Chip
+            icon="magnify"
+            label="Show another"
+            onPress={() => setBrowsing(true)}
+          />
+        )}
+      </Row>
+      {views.map(view => (
+        <Row key={view.assetId}>
+          <Text grow>{assetName(assets[view.assetId])}</Text>
+          <Text variant="strong">{duration(view.seconds)}</Text>
+          <IconButton
+            icon="close"
+            tone="muted"
+            label={`Remove ${assetName(assets[view.assetId])}`}
+            onPress={() => forget(view)}
+          />
+        </Row>
+      ))}
+      {browsing && (
+        <PickerSheet
+          title="Show a product"
+          options={offered.map(({ id, name }) => ({ value: id, label: name }))}
+          onChange={setProductId}
+          onClose={() => setBrowsing(false)}
+        />
+      )}
+      {playing && (
+        <Player
+          product={playing}
+          assets={assetsOf[playing.id]}
+          onShown={record}
+          onClose={() => setProductId(null)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import Button from '../../../Control/Button';
+import Card from '../../../Control/Card';
+import ChipGroup from '../../../Control/ChipGroup';
+import PickerSheet from '../../../Control/PickerSheet';
+import Text from '../../../Control/Text';
+import { makeStyles } from '../../../Themes/theme';
+
+const CHIPS = 6;
+
+const optionOf = product => ({
+  value: product.id,
+  label: product.name,
+  tag: product.isNew && 'New',
+  detail: [product.packSize, product.isNew && 'New']
+    .filter(Boolean)
+    .join(' · '),
+});
+
+export default function Products({ products }) {
+  const { field } = useController({ name: 'productsDetailed' });
+  const [browsing, setBrowsing] = useState(false);
+  const styles = useStyles();
+  const chosen = product => field.value.includes(product.id);
+  const offered = products.filter(product => product.active || chosen(product));
+
+  return (
+    <Card
+      title="Products detailed"
+      action={
+        offered.length > CHIPS && (
+          <Button
+            variant="text"
+            icon="magnify"
+            title="All"
+            label="All products to detail"
+            onPress={() => setBrowsing(true)}
+            style={styles.action}
+          />
+        )
+      }
+    >
+      {offered.length ? (
+        <ChipGroup
+          multiple
+          ordered
+          hideLabel
+          label="Products detailed"
+          options={offered
+            .filter((product, index) => index < CHIPS || chosen(product))
+            .map(optionOf)}
+          value={field.value}
+          onChange={field.onChange}
+        />
+      ) : (
+        <Text variant="detail">Your admin has not added any products yet.</Text>
+      )}
+      {browsing && (
+        <PickerSheet
+          multiple
+          title="Products detailed"
+          options={offered.map(optionOf)}
+          value={field.value}
+          onChange={field.onChange}
+          onClose={() => setBrowsing(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  action: { marginVertical: -space.md },
+}));

@@ -1,0 +1,32 @@
+import { useMemo } from 'react';
+import Card from '../../../Control/Card';
+import FormField from '../../../Control/FormField';
+import Notice from '../../../Control/Notice';
+import PickerField from '../../../Control/PickerField';
+import useOutletOptions from '../useOutletOptions';
+
+const anyOutlet = () => true;
+
+// The cause may be the outlet itself, so a refused call can be given another.
+export default function Refusal({ call }) {
+  const kept = useMemo(
+    () => [{ value: call.outletId, label: call.outletName }],
+    [call.outletId, call.outletName],
+  );
+  const options = useOutletOptions(anyOutlet, call.routeAreaId, kept);
+  return (
+    <Card>
+      <Notice
+        tone="danger"
+        title="The server refused this call"
+        message={call.syncMessage}
+      />
+      <FormField
+        name="outletId"
+        as={PickerField}
+        label="Outlet"
+        options={options}
+      />
+    </Card>
+  );
+}

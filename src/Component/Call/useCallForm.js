@@ -1,0 +1,148 @@
+import { useNavigation } from '@react-navigation/native';
+import pick from 'lodash/pick.js';
+import { useEffect, useRef, useState } from 'react';
+import { useDispatch, useStore } from 'react-redux';
+import * as z from 'zod';
+import { auditLines, auditsOf } from '../../../domain/audit';
+import { auditsForm, clockTime, lastOrder } from '../../../domain/callEntry';
+import { timeIn } from '../../../domain/dates';
+import { toast } from '../../Control/toast';
+import { saveCall } from '../../Controller/CallController';
+import { readClock } from '../../Controller/ClockController';
+import { saveDraft } from '../../Controller/RecordController';
+import { useServices } from '../../Hooks/useServices';
+import { useSubmit } from '../../Hooks/useSubmit';
+import useGoBack from '../../Navigation/useGoBack';
+import { callDraftKey } from '../../Redux/callSelectors';
+import { selectById, selectDraft } from '../../Redux/selectors';
+import { selectVisitsByOutlet } from '../../Redux/visitSelectors';
+
+const BLANK = {
+  outcome: 'met',
+  reason: null,
+  jointWithManager: false,
+  productsDetailed: [],
+  samples: [],
+  orders: [],
+  stockistId: null,
+  detailViews: [],
+  notes: '',
+  nextObjective: '',
+};
+const WORKLISTS = ['Home', 'Day'];
+
+// The rest is checked as the call is saved. Audits count only on a call that was met.
+const schema = z.preprocess(
+  values => (values.outcome === 'met' ? values : { ...values, audits: [] }),
+  z
+    .looseObject({ time: clockTime, audits: auditsForm })
+    .refine(values => values.outcome === 'met' || values.reason, {
+      path: ['reason'],
+      error: 'Choose a reason',
+    }),
+);
+
+function startingValues(state, { outletId, call, id, clock }) {
+  if (call) {
+    return {
+      ...pick(call, ['id', 'outletId', ...Object.keys(BLANK)]),
+      time: timeIn(call.time, clock.timeZone),
+      audits: auditsOf(call.rcpa),
+    };
+  }
+  const ordered = lastOrder(selectVisitsByOutlet(state)[outletId] ?? []);
+  const supplier = selectById('outlets')(state)[ordered?.stockistId];
+  return {
+    ...BLANK,
+    id,
+    outletId,
+    time: timeIn(clock.now, clock.timeZone),
+    stockistId: supplier && !supplier.retired ? supplier.id : null,
+    audits: [],
+  };
+}
+
+// The call's form, kept as a draft on every change. `resumed` says that it opened on such a draft.
+export default function useCallForm(params, call) {
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const dispatch = useDispatch();
+  const store = useStore();
+  const { device } = useServices();
+  const draftKey = callDraftKey(params);
+  const [{ fresh, draft }] = useState(() => ({
+    fresh: startingValues(store.getState(), {
+      outletId: params.outletId,
+      call,
+      id: device.newId(),
+      clock: dispatch(readClock()),
+    }),
+    draft: selectDraft(store.getState(), draftKey),
+  }));
+  const [resumed, setResumed] = useState(Boolean(draft));
+  // From the first tap on Save: a second tap must not save, nor a late keystroke bring the draft back.
+  const saving = useRef(false);
+
+  const outletOf = values =>
+    selectById('outlets')(store.getState())[values.outletId] ?? {
+      name: call?.outletName,
+      type: call?.outletType,
+    };
+
+  const leave = () => {
+    const below = navigation.getState().routes.slice(0, -1).reverse();
+    const steps = below.findIndex(route => WORKLISTS.includes(route.name)) + 1;
+    if (params.callId || !steps) goBack();
+    else navigation.pop(steps);
+  };
+
+  const form = useSubmit({
+    schema,
+    defaultValues: draft?.values ?? fresh,
+    async onValid({ audits, ...values }) {
+      if (saving.current) return;
+      saving.current = true;
+      const rcpa =
+        outletOf(values).type === 'chemist' ? auditLines(audits) : [];
+      try {
+        await dispatch(
+          saveCall(
+            { ...values, rcpa, date: params.date },
+            { dropDraft: draftKey },
+          ),
+        );
+      } catch (error) {
+        saving.current = false;
+        throw error;
+      }
+      leave();
+      toast('Call saved');
+    },
+  });
+
+  const keepDraft = useRef();
+  keepDraft.current = values =>
+    dispatch(
+      saveDraft(draftKey, {
+        params,
+        outletName: outletOf(values).name,
+        // The form goes on changing its own values in place.
+        values: JSON.parse(JSON.stringify(values)),
+      }),
+    ).catch(error => toast(error.message, { tone: 'danger' }));
+
+  const { watch } = form;
+  useEffect(
+    () =>
+      watch((values, { name }) => {
+        if (name && !saving.current) keepDraft.current(values);
+      }).unsubscribe,
+    [watch],
+  );
+
+  const startOver = () => {
+    form.reset(fresh);
+    setResumed(false);
+  };
+  return { form, draftKey, resumed, startOver };
+}

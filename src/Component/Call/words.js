@@ -1,0 +1,48 @@
+// A call's contents as short texts. `products` are by id, and `format` is useFormat's.
+import { OUTLET_TYPE_LABELS } from '../../../domain/outlets';
+
+export const productName = (products, id) =>
+  products[id]?.name ?? 'Unknown product';
+
+export const outletDetail = ({ type, speciality, visitClass }, areaName) =>
+  [
+    speciality ?? OUTLET_TYPE_LABELS[type],
+    visitClass && `Class ${visitClass}`,
+    areaName,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+export function visitSummary(call, products, format) {
+  if (call.outcome !== 'met') return `Not met: ${call.reason}`;
+  const name = id => productName(products, id);
+  const listed = lines =>
+    lines.map(line => `${name(line.productId)} × ${line.qty}`).join(', ');
+  return (
+    [
+      call.productsDetailed.map(name).join(', '),
+      call.samples.length && `Samples: ${listed(call.samples)}`,
+      call.orders.length &&
+        `Order ${format.money(call.orderValue)}: ${listed(call.orders)}`,
+    ]
+      .filter(Boolean)
+      .join('\n') || 'Met'
+  );
+}
+
+export function orderText(order, products, format) {
+  const { outletName, date, stockistName, orders, orderValue } = order;
+  const lines = orders.map(({ productId, qty, unitPrice, value }) => {
+    const pack = products[productId]?.packSize;
+    return `${productName(products, productId)}${pack ? ` (${pack})` : ''}: ${format.number(qty)} × ${format.money(unitPrice)} = ${format.money(value)}`;
+  });
+  return [
+    `Order from ${outletName}`,
+    format.date(date),
+    ...(stockistName ? [`Supplier: ${stockistName}`] : []),
+    '',
+    ...lines,
+    '',
+    `Total: ${format.money(orderValue)}`,
+  ].join('\n');
+}

@@ -1,0 +1,41 @@
+import { useDispatch, useSelector } from 'react-redux';
+import Bar from '../../../Control/Bar';
+import Button from '../../../Control/Button';
+import { downloadAsset } from '../../../Controller/AssetController';
+import { assetDetail } from '../words';
+import StageMessage from './StageMessage';
+
+export default function Missing({ asset, download: { progress, error } }) {
+  const dispatch = useDispatch();
+  const online = useSelector(state => state.sync.online);
+  if (progress !== undefined) {
+    return (
+      <StageMessage
+        icon="download-outline"
+        title="Downloading"
+        message={assetDetail(asset)}
+      >
+        <Bar tone="brand" label="Download" percent={progress * 100} />
+      </StageMessage>
+    );
+  }
+  return (
+    <StageMessage
+      icon="cloud-off-outline"
+      title="Not downloaded"
+      message={
+        online
+          ? (error ?? assetDetail(asset))
+          : 'You are offline. Download it when you have a connection.'
+      }
+    >
+      {online && (
+        <Button
+          icon="download-outline"
+          title="Download"
+          onPress={() => dispatch(downloadAsset(asset))}
+        />
+      )}
+    </StageMessage>
+  );
+}
