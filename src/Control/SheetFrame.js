@@ -31,6 +31,7 @@ export default function SheetFrame({
       </Row>
       {scroll ? (
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           style={styles.shrink}
           contentContainerStyle={styles.body}

@@ -188,6 +188,9 @@ export default {
         batch.faultyMonths.add(monthOf(record.date));
     }
 
+    for (const call of wholeRecords(refused(callEntries)))
+      batch.faultyMonths.add(monthOf(batch.dateOf(call.time)));
+
     // Calls go first: their policy refuses a day that is already closed.
     calls.save(tx, changedCalls);
     dcrs.save(tx, [...touched]);
