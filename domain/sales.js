@@ -1,5 +1,5 @@
 // Which sales count, and how they stand against targets. The view counted_sales is the same rule in SQL.
-import { daysBetween, monthEnd, monthStart } from './dates.js';
+import { addMonths, daysBetween, monthEnd, monthStart } from './dates.js';
 import { fromMinor, percent, sumMoney, toMinor } from './money.js';
 
 const coverKey = ({ repId, kind, productId, month }) =>
@@ -77,3 +77,12 @@ export function timeGone(from, to, today) {
 // Achievement against the time gone: at 100 the target is met exactly on the last day.
 export const paceOf = (achievementPct, gonePct) =>
   achievementPct === null ? null : percent(achievementPct, gonePct);
+
+// The first month of the month, quarter or year that `month` is in.
+export function periodStart(period, month, yearStartMonth) {
+  const length = { month: 1, quarter: 3, year: 12 }[period];
+  return addMonths(
+    month,
+    -((Number(month.slice(5)) - yearStartMonth + 12) % length),
+  );
+}

@@ -1,7 +1,7 @@
+import max from 'lodash/max.js';
 import sortBy from 'lodash/sortBy.js';
 import { useSelector } from 'react-redux';
-import { isMonth, monthOf } from '../../../domain/dates.js';
-import { heldFrom } from '../../../domain/days.js';
+import { monthOf } from '../../../domain/dates.js';
 import { timeGone } from '../../../domain/sales.js';
 import Screen from '../../Content/Screen';
 import Section from '../../Content/Section';
@@ -11,6 +11,7 @@ import MonthStepper from '../../Control/MonthStepper';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useById, useList, useToday } from '../../Hooks/useRecords.js';
 import { selectAchievement } from '../../Redux/salesSelectors.js';
+import useHeldMonth from '../Sales/useHeldMonth';
 import ProductProgress from './Items/ProductProgress';
 import MonthTarget from './Page/MonthTarget';
 
@@ -19,13 +20,8 @@ export default function MyTargetsScreen({ navigation, route }) {
   const format = useFormat();
   const products = useById('products');
   const thisMonth = monthOf(today);
-  const first = monthOf(heldFrom(today));
-  const last = useList('targets').reduce(
-    (latest, target) => (target.month > latest ? target.month : latest),
-    thisMonth,
-  );
-  const asked = route.params?.month;
-  const month = isMonth(asked) && asked >= first ? asked : thisMonth;
+  const latest = max(useList('targets').map(target => target.month));
+  const { month, ...bounds } = useHeldMonth(route.params?.month, latest);
   const whole = useSelector(state => selectAchievement(state, month));
   const gone = timeGone(month, month, today);
   const rows = sortBy(
@@ -54,8 +50,7 @@ export default function MyTargetsScreen({ navigation, route }) {
           <>
             <MonthStepper
               value={month}
-              min={first}
-              max={last}
+              {...bounds}
               onChange={next => navigation.setParams({ month: next })}
             />
             <MonthTarget title="Secondary sales" month={month} />

@@ -15,6 +15,14 @@ export default [
     load: () => import('./TargetHistoryScreen'),
   },
   {
+    name: 'Achievement',
+    path: 'achievement',
+    title: 'Achievement',
+    roles: ['manager', 'admin'],
+    load: () => import('./AchievementScreen'),
+    menu: { group: 'Targets', icon: 'trophy-outline', order: 20 },
+  },
+  {
     name: 'Norms',
     path: 'norms',
     title: 'Activity norms',

@@ -1,0 +1,77 @@
+import { StyleSheet } from 'react-native';
+import { lineValue } from '../../../../domain/money.js';
+import Card from '../../../Control/Card';
+import Chip from '../../../Control/Chip';
+import { Row, Stack } from '../../../Control/Layout';
+import Text from '../../../Control/Text';
+import TextField from '../../../Control/TextField';
+import { useFormat } from '../../../Hooks/useFormat.js';
+
+// `line` is what is typed, and `read` what it comes to. A number pad has no minus, hence the chip.
+export default function SaleLine({ product, line, read, uploaded, onChange }) {
+  const format = useFormat();
+  const { name, packSize, price } = product;
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <Stack grow gap={0}>
+          <Text variant="strong">{name}</Text>
+          <Text variant="detail">
+            {[packSize, format.money(price)].filter(Boolean).join(' · ')}
+          </Text>
+        </Stack>
+        <TextField
+          hideLabel
+          selectTextOnFocus
+          label={`Units of ${name}`}
+          placeholder="Units"
+          keypad="number"
+          value={line.qty}
+          onChange={qty => onChange(qty ? { ...line, qty } : { qty })}
+          style={styles.figure}
+        />
+      </Row>
+      {read && (
+        <Row>
+          <Chip
+            label="Returns"
+            aria-label={`Returns of ${name}`}
+            selected={Boolean(line.returned)}
+            onPress={() => onChange({ ...line, returned: !line.returned })}
+          />
+          <Text variant="detail" align="right" grow>
+            Value
+          </Text>
+          <TextField
+            hideLabel
+            label={`Value of ${name}`}
+            placeholder={
+              read.error
+                ? ''
+                : format.number(lineValue(Math.abs(read.qty), price))
+            }
+            keypad="decimal"
+            value={line.value}
+            onChange={value => onChange({ ...line, value })}
+            style={styles.figure}
+          />
+        </Row>
+      )}
+      {read?.error ? (
+        <Text role="alert" variant="label" tone="danger">
+          {read.error}
+        </Text>
+      ) : null}
+      {uploaded && (
+        <Text variant="detail" tone="warning">
+          The office’s upload counts in place of what you enter.
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 12, gap: 8 },
+  figure: { width: 120 },
+});

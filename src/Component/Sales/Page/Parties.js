@@ -1,0 +1,46 @@
+import sortBy from 'lodash/sortBy.js';
+import { isStockist, OUTLET_TYPE_LABELS } from '../../../../domain/outlets.js';
+import { Row } from '../../../Control/Layout';
+import PickerField from '../../../Control/PickerField';
+
+export const stockistsOf = outlets =>
+  outlets.filter(outlet => isStockist(outlet.type) && !outlet.retired);
+
+// A primary sale has only a stockist. A secondary one may also name the chemist who bought.
+export default function Parties({ kind, outlets, areas, parties, onChange }) {
+  const optionsOf = list =>
+    sortBy(list, 'name').map(({ id, name, type, routeAreaId }) => ({
+      value: id,
+      label: name,
+      detail: [OUTLET_TYPE_LABELS[type], areas[routeAreaId]?.name]
+        .filter(Boolean)
+        .join(' · '),
+    }));
+  const chemists = outlets.filter(
+    outlet => outlet.type === 'chemist' && !outlet.retired,
+  );
+  const side = kind === 'primary' ? 'toOutletId' : 'fromOutletId';
+  return (
+    <Row align="flex-start">
+      <PickerField
+        grow
+        label="Stockist"
+        options={optionsOf(stockistsOf(outlets))}
+        value={parties[side]}
+        onChange={id => onChange({ ...parties, [side]: id })}
+      />
+      {kind === 'secondary' && (
+        <PickerField
+          grow
+          label="Sold to"
+          options={[
+            { value: '', label: 'All chemists' },
+            ...optionsOf(chemists),
+          ]}
+          value={parties.toOutletId ?? ''}
+          onChange={id => onChange({ ...parties, toOutletId: id || undefined })}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,83 @@
+import groupBy from 'lodash/groupBy.js';
+import { totalOf } from '../../../../domain/sales.js';
+import DataTable from '../../../Content/DataTable';
+import Section from '../../../Content/Section';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useById } from '../../../Hooks/useRecords.js';
+
+export function ByProduct({ sales }) {
+  const format = useFormat();
+  const products = useById('products');
+  const rows = Object.entries(groupBy(sales, 'productId')).map(
+    ([id, lines]) => ({
+      product: products[id]?.name,
+      ...totalOf(lines),
+    }),
+  );
+  return (
+    rows.length > 0 && (
+      <Section title="By product">
+        <DataTable
+          keepGrid
+          label="Sales by product"
+          rows={rows}
+          totals={totalOf(sales)}
+          initialSort={{ key: 'value', descending: true }}
+          columns={[
+            { key: 'product', label: 'Product' },
+            {
+              key: 'qty',
+              label: 'Units',
+              numeric: true,
+              width: 80,
+              format: format.number,
+            },
+            {
+              key: 'value',
+              label: 'Value',
+              numeric: true,
+              width: 120,
+              format: format.exactMoney,
+            },
+          ]}
+        />
+      </Section>
+    )
+  );
+}
+
+export function ByMonth({ sales, months, onMonth }) {
+  const format = useFormat();
+  const valuesOf = matches => {
+    const { primary, secondary } = groupBy(sales.filter(matches), 'kind');
+    return {
+      primary: primary && totalOf(primary).value,
+      secondary: secondary && totalOf(secondary).value,
+    };
+  };
+  const figure = { numeric: true, width: 116, format: format.wholeMoney };
+  return (
+    <Section title="By month">
+      <DataTable
+        keepGrid
+        label="Sales by month"
+        rows={months.map(month => ({
+          month,
+          ...valuesOf(sale => sale.month === month),
+        }))}
+        totals={valuesOf(sale => months.includes(sale.month))}
+        onRowPress={row => onMonth(row.month)}
+        columns={[
+          {
+            key: 'month',
+            label: 'Month',
+            width: 100,
+            format: format.shortMonth,
+          },
+          { key: 'primary', label: 'Primary', ...figure },
+          { key: 'secondary', label: 'Secondary', ...figure },
+        ]}
+      />
+    </Section>
+  );
+}

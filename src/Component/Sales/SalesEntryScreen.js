@@ -1,0 +1,202 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { totalOf } from '../../../domain/sales.js';
+import Screen from '../../Content/Screen';
+import Button from '../../Control/Button';
+import Chip from '../../Control/Chip';
+import Empty from '../../Control/Empty';
+import { Row, Stack } from '../../Control/Layout';
+import List from '../../Control/List';
+import Notice from '../../Control/Notice';
+import { confirm } from '../../Control/questions';
+import Search from '../../Control/Search';
+import Text from '../../Control/Text';
+import { toast } from '../../Control/toast';
+import { saveSales } from '../../Controller/SalesController.js';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useById, useList } from '../../Hooks/useRecords.js';
+import useGoBack from '../../Navigation/useGoBack';
+import useLeaveGuard from '../../Navigation/useLeaveGuard';
+import SaleLine from './Items/SaleLine';
+import Parties, { stockistsOf } from './Page/Parties';
+import useHeldMonth from './useHeldMonth';
+import useSalesLines from './useSalesLines';
+
+export default function SalesEntryScreen({ navigation, route }) {
+  const { fromOutletId, toOutletId, ...params } = route.params ?? {};
+  const dispatch = useDispatch();
+  const format = useFormat();
+  const goBack = useGoBack();
+  const outlets = useList('outlets');
+  const areas = useById('routeAreas');
+  const { month } = useHeldMonth(params.month);
+  const kind = params.kind === 'primary' ? 'primary' : 'secondary';
+  const side = kind === 'primary' ? 'toOutletId' : 'fromOutletId';
+  const isEdit = Boolean(fromOutletId || toOutletId);
+  const stockists = stockistsOf(outlets);
+
+  const [chosen, setChosen] = useState({ fromOutletId, toOutletId });
+  const [typed, setTyped] = useState({});
+  const [search, setSearch] = useState('');
+  const [onlyEntered, setOnlyEntered] = useState(false);
+  const [{ busy, failure }, setOutcome] = useState({});
+  const onlyStockist =
+    !isEdit && stockists.length === 1 ? stockists[0].id : undefined;
+  const parties = { ...chosen, [side]: chosen[side] ?? onlyStockist };
+  const sheet = { kind, month, ...parties };
+  const rows = useSalesLines(sheet, typed);
+  const dirty = Object.keys(typed).length > 0;
+  const release = useLeaveGuard(
+    dirty,
+    'The sales that you typed have not been saved.',
+  );
+
+  const entered = rows.filter(row => row.read);
+  const total = totalOf(
+    entered.map(row => row.read).filter(read => !read.error),
+  );
+  const firstSale = rows.find(row => row.sale)?.sale;
+  const words = search.trim().toLowerCase();
+  const shown = rows.filter(
+    row =>
+      row.product.name.toLowerCase().includes(words) &&
+      (!onlyEntered || row.read || typed[row.id]),
+  );
+
+  async function save(lines, done) {
+    setOutcome({ busy: true });
+    try {
+      await dispatch(saveSales(sheet, lines));
+    } catch (error) {
+      setOutcome({ failure: error.message });
+      return;
+    }
+    toast(done);
+    release();
+    goBack();
+  }
+
+  async function remove() {
+    const question = {
+      title: 'Remove this entry?',
+      message: 'All its products are taken out of the month’s sales.',
+      confirmLabel: 'Remove',
+      danger: true,
+    };
+    if (await confirm(question))
+      await save(
+        Object.fromEntries(rows.map(row => [row.id, {}])),
+        'Entry removed',
+      );
+  }
+
+  const heading = {
+    title: kind === 'primary' ? 'Primary sales' : 'Secondary sales',
+    subtitle: format.month(month),
+    width: 'form',
+  };
+  if (!isEdit && !stockists.length) {
+    return (
+      <Screen {...heading}>
+        <Empty
+          icon="warehouse"
+          title="Add a stockist first"
+          message="Sales are entered for each stockist of your territory."
+          action={{
+            label: 'Add stockist',
+            onPress: () =>
+              navigation.navigate('OutletForm', { type: 'stockist' }),
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      {...heading}
+      scroll={false}
+      action={
+        isEdit && firstSale
+          ? { icon: 'delete-outline', label: 'Remove entry', onPress: remove }
+          : undefined
+      }
+      footer={
+        <>
+          <Stack grow gap={0}>
+            <Text variant="title">{format.money(total.value)}</Text>
+            <Text variant="detail">{format.count(total.qty, 'unit')}</Text>
+          </Stack>
+          <Button
+            title="Save sales"
+            busy={busy}
+            disabled={!dirty}
+            onPress={() => save(typed, 'Sales saved')}
+          />
+        </>
+      }
+    >
+      {failure ? <Notice tone="danger" message={failure} /> : null}
+      <List
+        data={shown}
+        header={
+          <>
+            {isEdit ? (
+              <Text variant="title">
+                {[firstSale?.fromName, firstSale?.toName]
+                  .filter(Boolean)
+                  .join(' → ')}
+              </Text>
+            ) : (
+              <Parties
+                {...{ kind, outlets, areas, parties }}
+                onChange={setChosen}
+              />
+            )}
+            {!isEdit && firstSale && (
+              <Notice message="These are the figures entered so far. What you type replaces them." />
+            )}
+            <Row>
+              <Search
+                label="Find a product"
+                value={search}
+                onChange={setSearch}
+                style={styles.search}
+              />
+              <Chip
+                label="Entered"
+                count={entered.length}
+                selected={onlyEntered}
+                onPress={() => setOnlyEntered(!onlyEntered)}
+              />
+            </Row>
+          </>
+        }
+        renderItem={({ id, ...row }) => (
+          <SaleLine
+            {...row}
+            onChange={line => setTyped(lines => ({ ...lines, [id]: line }))}
+          />
+        )}
+        empty={
+          rows.length ? (
+            <Empty
+              icon="magnify"
+              title="No product matches"
+              message="Clear the search, or show all products."
+            />
+          ) : (
+            <Empty
+              icon="pill"
+              title="No products yet"
+              message="Products that the office adds appear after the next sync."
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ search: { flex: 1 } });

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { timeGone } from '../../../../domain/sales.js';
+import { runReport } from '../../../API/ReportAPI.js';
+import DataTable from '../../../Content/DataTable';
+import Loadable from '../../../Content/Loadable';
+import Empty from '../../../Control/Empty';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useRemote } from '../../../Hooks/useRemote.js';
+import achievementColumns from './columns';
+
+export const REPORT = 'target-achievement';
+const PAGE_SIZE = 50;
+
+export default function Breakdown({ scope, by, gone, today, onRow }) {
+  const format = useFormat();
+  const [page, setPage] = useState(0);
+  const [sort, setSort] = useState(
+    by === 'month'
+      ? { key: 'month' }
+      : { key: 'achievementPct', descending: true },
+  );
+  const query = useRemote(runReport, REPORT, {
+    ...scope,
+    by,
+    sort: sort.key,
+    descending: sort.descending || undefined,
+    limit: PAGE_SIZE,
+    offset: page * PAGE_SIZE,
+  });
+  const goneOf = ({ month }) =>
+    by === 'month' && month ? timeGone(month, month, today) : gone;
+  return (
+    <Loadable {...query} data={query.data ?? query.previous}>
+      {({ rows, totals, count }) => (
+        <DataTable
+          label="Achievement"
+          columns={achievementColumns(by, format, goneOf)}
+          {...{ rows, totals, count, page, sort }}
+          pageSize={PAGE_SIZE}
+          onPage={setPage}
+          onSort={next => {
+            setSort(next);
+            setPage(0);
+          }}
+          onRowPress={onRow}
+          empty={
+            <Empty
+              icon="bullseye-arrow"
+              title="No targets or sales in this period"
+              message="Choose another month."
+            />
+          }
+        />
+      )}
+    </Loadable>
+  );
+}

@@ -1,0 +1,86 @@
+import StatTile from '../../../Content/StatTile';
+import Card from '../../../Control/Card';
+import { Grid, Row, Stack } from '../../../Control/Layout';
+import Pill from '../../../Control/Pill';
+import Ring from '../../../Control/Ring';
+import Text from '../../../Control/Text';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useWide } from '../../../Themes/theme';
+import { describePace } from '../pace';
+
+export default function Headline({ totals, gone }) {
+  const format = useFormat();
+  const wide = useWide();
+  const {
+    targetValue,
+    targetQty,
+    achievedValue,
+    achievedQty,
+    achievementPct,
+    gap,
+    salesEntries,
+  } = totals;
+  const hasTarget = achievementPct !== null;
+  const measured = hasTarget && salesEntries > 0;
+  const pace = describePace(achievementPct, gone);
+  const due = (targetValue * gone) / 100;
+  const Frame = wide ? Row : Stack;
+
+  return (
+    <Frame gap="md" align="stretch">
+      <Stack grow={wide}>
+        <Card fill>
+          <Row gap="lg" grow={wide}>
+            <Ring
+              label="Achievement"
+              size={124}
+              percent={measured ? achievementPct : null}
+              text={measured ? format.percent(achievementPct) : undefined}
+              tone={pace.tone}
+            />
+            <Stack grow gap="xs" align="flex-start">
+              <Text variant="title">
+                {measured
+                  ? 'of target achieved'
+                  : hasTarget
+                    ? 'No sales entered'
+                    : 'No target set'}
+              </Text>
+              <Text tone="muted">
+                {gone === 100
+                  ? 'The period is over'
+                  : `${format.percent(gone)} of the time has gone`}
+              </Text>
+              {measured && <Pill {...pace} />}
+            </Stack>
+          </Row>
+        </Card>
+      </Stack>
+      <Stack grow={wide}>
+        <Grid columns={2}>
+          <StatTile
+            label="Target"
+            value={format.wholeMoney(hasTarget ? targetValue : null)}
+            note={hasTarget && format.count(targetQty, 'unit')}
+          />
+          <StatTile
+            label="Achieved"
+            value={format.wholeMoney(salesEntries ? achievedValue : null)}
+            note={salesEntries > 0 && format.count(achievedQty, 'unit')}
+          />
+          <StatTile
+            label={gap < 0 ? 'Over target' : 'Gap'}
+            value={format.wholeMoney(hasTarget ? Math.abs(gap) : null)}
+          />
+          <StatTile
+            label={achievedValue >= due ? 'Ahead of pace' : 'Behind pace'}
+            value={format.wholeMoney(
+              measured ? Math.abs(achievedValue - due) : null,
+            )}
+            tone={measured ? pace.tone : undefined}
+          />
+        </Grid>
+      </Stack>
+    </Frame>
+  );
+}

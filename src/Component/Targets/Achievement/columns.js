@@ -1,0 +1,77 @@
+import Bar from '../../../Control/Bar';
+import { Stack } from '../../../Control/Layout';
+import Pill from '../../../Control/Pill';
+import Text from '../../../Control/Text';
+import { describePace } from '../pace';
+
+export const GROUPINGS = [
+  { value: 'team', label: 'Teams', heading: 'Team' },
+  { value: 'rep', label: 'Reps', heading: 'Rep' },
+  { value: 'product', label: 'Products', heading: 'Product' },
+  { value: 'month', label: 'Months', heading: 'Month' },
+];
+
+// `goneOf(row)` is the share of the row's time that has gone.
+export default function achievementColumns(by, format, goneOf) {
+  const isMeasured = row => row.achievementPct !== null && row.salesEntries > 0;
+  const paceFor = row => describePace(row.achievementPct, goneOf(row));
+  const money = (key, label, isKnown) => ({
+    key,
+    label,
+    numeric: true,
+    width: 120,
+    format: (value, row) => format.wholeMoney(isKnown(row) ? value : null),
+  });
+  const names = {
+    team: row => row.team ?? 'No manager',
+    rep: row => row.rep,
+    product: row => [row.product, row.packSize].filter(Boolean).join(', '),
+    month: row => format.month(row.month),
+  };
+  return [
+    {
+      key: by,
+      label: GROUPINGS.find(({ value }) => value === by).heading,
+      width: 180,
+      render: names[by],
+    },
+    money('targetValue', 'Target', row => row.targetValue),
+    money('achievedValue', 'Achieved', row => row.salesEntries),
+    money('gap', 'Gap', row => row.targetValue),
+    {
+      key: 'achievementPct',
+      label: 'Achievement',
+      numeric: true,
+      width: 130,
+      format: (value, row) => format.percent(isMeasured(row) ? value : null),
+      render: row =>
+        isMeasured(row) ? (
+          <Stack gap="xs" style={BAR}>
+            <Text bold align="right">
+              {format.percent(row.achievementPct)}
+            </Text>
+            <Bar
+              label="Achievement"
+              percent={row.achievementPct}
+              tone={paceFor(row).tone}
+              marker={goneOf(row) < 100 ? goneOf(row) : null}
+            />
+          </Stack>
+        ) : null,
+    },
+    {
+      key: 'pace',
+      label: 'Pace',
+      width: 150,
+      sortable: false,
+      render: row =>
+        row.targetValue && !row.salesEntries ? (
+          <Pill label="No sales entered" />
+        ) : (
+          <Pill {...paceFor(row)} />
+        ),
+    },
+  ];
+}
+
+const BAR = { minWidth: 100 };

@@ -1,0 +1,148 @@
+import {
+  isMonth,
+  monthEnd,
+  monthOf,
+  monthStart,
+} from '../../../domain/dates.js';
+import { periodStart, timeGone } from '../../../domain/sales.js';
+import { runReport } from '../../API/ReportAPI.js';
+import Loadable from '../../Content/Loadable';
+import Screen from '../../Content/Screen';
+import { Grid } from '../../Control/Layout';
+import MonthStepper from '../../Control/MonthStepper';
+import Segmented from '../../Control/Segmented';
+import Tabs from '../../Control/Tabs';
+import { useDirectory } from '../../Hooks/useDirectory.js';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useSettings, useToday, useUser } from '../../Hooks/useRecords.js';
+import { useRemote } from '../../Hooks/useRemote.js';
+import Breakdown, { REPORT } from './Achievement/Breakdown';
+import { GROUPINGS } from './Achievement/columns';
+import Headline from './Achievement/Headline';
+import WithoutTarget from './Achievement/WithoutTarget';
+import { choicesOf } from './choices';
+
+const PERIODS = [
+  { value: 'month', label: 'Month' },
+  { value: 'quarter', label: 'Quarter to date' },
+  { value: 'year', label: 'Year to date' },
+];
+// A row opens this screen again, narrowed to it and broken down further.
+const DRILLS = {
+  team: row => row.teamId && { teamId: row.teamId, by: 'rep' },
+  rep: row => ({ repId: row.repId, by: 'product' }),
+  product: row => ({ productId: row.productId, by: 'rep' }),
+  month: row => ({ month: row.month, period: 'month', by: 'rep' }),
+};
+
+const among = (options, value, otherwise) =>
+  options.some(option => option.value === value) ? value : otherwise;
+
+export default function AchievementScreen({ navigation, route }) {
+  const params = route.params ?? {};
+  const { teamId, repId, productId } = params;
+  const format = useFormat();
+  const today = useToday();
+  const isAdmin = useUser().role === 'admin';
+  const { yearStartMonth } = useSettings();
+  const directory = useDirectory();
+
+  const thisMonth = monthOf(today);
+  const month =
+    isMonth(params.month) && params.month < thisMonth
+      ? params.month
+      : thisMonth;
+  const period = among(PERIODS, params.period, 'month');
+  const first = periodStart(period, month, yearStartMonth);
+  const gone = timeGone(first, month, today);
+  const narrowed = { team: teamId || repId, rep: repId, product: productId };
+  const groupings = GROUPINGS.filter(({ value }) => !narrowed[value]);
+  const by = among(
+    groupings,
+    params.by,
+    among(groupings, 'rep', groupings[0].value),
+  );
+  const scope = {
+    from: monthStart(first),
+    to: monthEnd(month),
+    teamId,
+    repId,
+    productId,
+  };
+  // Smallest target first, so that the reps with none are on the first page.
+  const summary = useRemote(runReport, REPORT, {
+    ...scope,
+    by: 'rep',
+    sort: 'targetValue',
+  });
+
+  const { userById = {}, productById = {} } = directory.data
+    ? choicesOf(directory.data)
+    : {};
+  const whose =
+    userById[repId]?.name ??
+    (userById[teamId] && `${userById[teamId].name}’s team`) ??
+    (isAdmin ? 'Company' : 'My team');
+  const months =
+    first === month
+      ? format.month(month)
+      : `${format.shortMonth(first)} to ${format.shortMonth(month)}`;
+
+  function drill(row) {
+    const next = DRILLS[by](row);
+    if (next) navigation.push('Achievement', { ...params, ...next });
+  }
+
+  return (
+    <Screen
+      title="Achievement"
+      subtitle={[whose, productById[productId]?.name, months]
+        .filter(Boolean)
+        .join(' · ')}
+    >
+      <Grid min={340}>
+        <Segmented
+          hideLabel
+          label="Period"
+          options={PERIODS}
+          value={period}
+          onChange={next => navigation.setParams({ period: next })}
+        />
+        <MonthStepper
+          value={month}
+          max={thisMonth}
+          onChange={next => navigation.setParams({ month: next })}
+        />
+      </Grid>
+      <Loadable {...summary}>
+        {({ totals, rows }) => (
+          <>
+            <Headline totals={totals} gone={gone} />
+            <WithoutTarget
+              reps={rows.filter(row => !row.targetValue)}
+              onSet={
+                isAdmin &&
+                (id => navigation.navigate('Targets', { repId: id, month }))
+              }
+            />
+          </>
+        )}
+      </Loadable>
+      {!summary.error && (
+        <>
+          <Tabs
+            label="Break down by"
+            options={groupings}
+            value={by}
+            onChange={next => navigation.setParams({ by: next })}
+          />
+          <Breakdown
+            key={JSON.stringify([scope, by])}
+            {...{ scope, by, gone, today }}
+            onRow={drill}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
