@@ -73,8 +73,8 @@ export const selectDayOf = createSelector(
 // `day` → its worklist.
 export const selectWorklistOf = createSelector(
   [selectList('outlets'), selectProgressOf, state => selectUser(state)?.id],
-  (outlets, progressOf, repId) => day =>
-    worklistOf(day, { outlets, progressOf, repId }),
+  (outlets, progressOf, repId) =>
+    memoize(day => worklistOf(day, { outlets, progressOf, repId })),
 );
 
 // Earlier days that wait for the rep, newest first.

@@ -74,7 +74,7 @@ export default function CloseDayScreen({ route: { params } }) {
       width="form"
       footer={
         blocked ? (
-          <Button grow title="Back to the day" onPress={goBack} />
+          <Button grow title="Go back" onPress={goBack} />
         ) : (
           <Button
             grow

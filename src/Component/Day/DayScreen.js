@@ -2,6 +2,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { isDate } from '../../../domain/dates.js';
 import { heldFrom } from '../../../domain/days.js';
 import Screen from '../../Content/Screen';
+import Button from '../../Control/Button';
 import { toast } from '../../Control/toast';
 import { deleteCall, restoreCall } from '../../Controller/CallController.js';
 import { useDay } from '../../Hooks/useDay.js';
@@ -85,7 +86,20 @@ export default function DayScreen({ navigation, route }) {
       <DayLayout lists={lists} firstList={looksBack ? 'calls' : 'worklist'}>
         <DayPicker date={date} dayOf={heldDay} onSelect={select} />
         <DraftNotices />
-        <DaySummary day={day} areasById={areasById} action={other} />
+        <DaySummary
+          day={day}
+          areasById={areasById}
+          action={
+            other && (
+              <Button
+                variant="secondary"
+                title={other.label}
+                icon={other.icon}
+                onPress={other.onPress}
+              />
+            )
+          }
+        />
         <DayNotices day={day} />
         {day.closed && <Closing dcr={day.dcr} allowances={allowances} />}
       </DayLayout>

@@ -1,13 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import Button from '../../Control/Button';
+import { useDispatch } from 'react-redux';
+import { timeIn } from '../../../domain/dates.js';
+import { readClock } from '../../Controller/ClockController.js';
 import OutletFinder from './Page/OutletFinder';
 
-// The floating `pill` follows the day: Add call until the worklist is through, then Close day.
+const EVENING = '18:00';
+
+// The floating `pill` follows the day: Add call until the worklist is through or evening comes, then Close day.
 // `other` is whichever of the two the pill is not, and `finder` is Add call's sheet.
 export function useNextAction(day) {
   const navigation = useNavigation();
   const [finding, setFinding] = useState(false);
+  const { now, today, timeZone } = useDispatch()(readClock());
   const { date, progress, calls } = day;
   const add = !day.lock && {
     label: 'Add call',
@@ -22,18 +27,13 @@ export function useNextAction(day) {
   };
   const through =
     !day.closeLock &&
-    (!calls.length || (progress.planned > 0 && !progress.untried));
+    (!calls.length ||
+      (progress.planned > 0 && !progress.untried) ||
+      (date === today && timeIn(now, timeZone) >= EVENING));
   const [pill, other] = (through ? [close, add] : [add, close]).filter(Boolean);
   return {
     pill,
-    other: other && (
-      <Button
-        variant="secondary"
-        title={other.label}
-        icon={other.icon}
-        onPress={other.onPress}
-      />
-    ),
+    other,
     finder: finding && (
       <OutletFinder day={day} onClose={() => setFinding(false)} />
     ),

@@ -3,7 +3,7 @@ export const STATUSES = {
   open: { label: 'Open', tone: 'brand' },
   closed: { label: 'Closed', tone: 'success' },
   late: { label: 'Late', description: 'Closed late', tone: 'warning' },
-  unlocked: { label: 'Unlock', description: 'Unlocked', tone: 'warning' },
+  unlocked: { label: 'Unlocked', tone: 'info' },
   missed: { label: 'Missed', tone: 'danger' },
   leave: { label: 'Leave', tone: 'neutral' },
   holiday: { label: 'Holiday', tone: 'neutral' },

@@ -6,6 +6,7 @@ import MenuGrid from '../../Content/MenuGrid';
 import Screen from '../../Content/Screen';
 import Section from '../../Content/Section';
 import SummaryRow from '../../Content/SummaryRow';
+import Button from '../../Control/Button';
 import { Row, Stack } from '../../Control/Layout';
 import Notice from '../../Control/Notice';
 import { readClock } from '../../Controller/ClockController.js';
@@ -63,7 +64,7 @@ export default function HomeScreen({ navigation }) {
         <Stack style={wide && styles.half}>
           <Section
             title="Today’s outlets"
-            action={{ label: 'See all', onPress: openDay }}
+            action={day.calls.length || !day.closeLock ? other : undefined}
           >
             {day.closed && !day.refusal && !day.callRefused ? (
               <Notice
@@ -76,7 +77,13 @@ export default function HomeScreen({ navigation }) {
               <DayNotices day={day} />
             )}
             {!day.closed && <Worklist brief day={day} />}
-            {(day.calls.length > 0 || !day.closeLock) && other}
+            {!day.closed && day.worklist.length > 0 && (
+              <Button
+                variant="secondary"
+                title={`See the whole worklist (${day.worklist.length})`}
+                onPress={openDay}
+              />
+            )}
           </Section>
         </Stack>
         <Stack gap="md" style={wide && styles.half}>
