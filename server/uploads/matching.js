@@ -18,7 +18,7 @@ export const codeKey = ({ code }) => code && fold(code);
 
 // A condition that holds for at least the rows whose `column` folds to one of `keys`.
 export const mayFoldTo = (column, keys) =>
-  `(translate(lower(${column}), E' \\t\\n\\r', '') = any (${keys}) or octet_length(${column}) > length(${column}))`;
+  `(regexp_replace(translate(lower(${column}), E' \\t\\n\\r', ''), '[.]$', '') = any (${keys}) or octet_length(${column}) > length(${column}))`;
 
 export const distinct = (rows, valueOf) =>
   [...new Set(rows.map(({ values }) => valueOf(values)))].filter(Boolean);

@@ -196,7 +196,7 @@ export function outletUpload({ label, types, nouns, own }) {
         statedType: {
           label: 'Type',
           names: ['type, outlet type'],
-          cell: cell.text,
+          cell: cell.paragraph,
         },
       }),
       phone: {

@@ -10,12 +10,15 @@ import { tidy, word } from './text.js';
 
 const SHEET_ERROR = /^(#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!)|#{3,})$/;
 
+// What a failed decoding leaves, or a control character other than white space.
+const DAMAGED = /\uFFFD|[^\P{Cc}\s]/u;
+
 function textReader(label, max) {
   const schema = field.text(label, max);
   return cell => {
     if (SHEET_ERROR.test(cell))
       reject(`${label} is the spreadsheet error ${quoted(cell)}`);
-    if (cell.includes('\uFFFD'))
+    if (DAMAGED.test(cell))
       reject(`${label} has a damaged character. Save the file as CSV UTF-8.`);
     return checked(schema, cell) || undefined;
   };
@@ -23,7 +26,12 @@ function textReader(label, max) {
 
 export const text = label => {
   const read = textReader(label, LIMITS.nameLength);
-  return { read: cell => read(tidy(cell)) };
+  return {
+    read: cell =>
+      /[\p{L}\p{N}]/u.test(cell)
+        ? read(tidy(cell))
+        : reject(`${label} ${quoted(cell)} has no letter or digit`),
+  };
 };
 
 export const paragraph = label => ({

@@ -12,7 +12,17 @@ const FORMS = {
   ',': /^(?=.*\d)([1-9]\d{0,2}(\.\d{3})+|\d*)(,\d+)?$/,
 };
 
-export const SCIENTIFIC = /^\d([.,]\d+)?e\+\d+$/i;
+export const SCIENTIFIC = /^-?\d(?:[.,](\d+))?e\+(\d+)$/i;
+
+// 1.2505E+03 has all of its whole digits, where 1.25E+03 may have lost one.
+function readScientific(cell, subject) {
+  const [, decimals = '', exponent] = SCIENTIFIC.exec(cell);
+  return decimals.length >= Number(exponent)
+    ? Number(cell.replace(',', '.'))
+    : reject(
+        `${subject} was shortened by the spreadsheet. Format the column as a plain number.`,
+      );
+}
 
 // The cell's value under each decimal mark that it fits, as [mark, value] pairs.
 function readingsOf(cell) {
@@ -32,7 +42,8 @@ function readingsOf(cell) {
     });
 }
 
-export const isNumber = cell => readingsOf(cell).length > 0;
+export const isNumber = cell =>
+  readingsOf(cell).length > 0 || SCIENTIFIC.test(cell);
 
 // The decimal marks that a cell proves. `1,200` alone proves nothing, but for a whole number
 // where either mark is usual.
@@ -56,13 +67,8 @@ export function readNumber(cell, label, clues) {
   if (/^\d{1,15}$/.test(cell)) return Number(cell);
   const readings = readingsOf(cell);
   const subject = `${label} ${quoted(cell)}`;
-  if (!readings.length) {
-    reject(
-      SCIENTIFIC.test(cell)
-        ? `${subject} was shortened by the spreadsheet. Format the column as a plain number.`
-        : `${subject} is not a number`,
-    );
-  }
+  if (SCIENTIFIC.test(cell)) return readScientific(cell, subject);
+  if (!readings.length) reject(`${subject} is not a number`);
   const [[firstMark, first], [, second] = readings[0]] = readings;
   if (firstMark === ',' && clues.delimiter !== ';' && clues.marks.has('.'))
     reject(`${subject} has a decimal comma, unlike the file’s other numbers`);

@@ -63,16 +63,15 @@ function cluesOf(rows, columns, { delimiter }) {
 // A total has a label and figures and no more. A product may be called Total, so it must also
 // lack something that a real row has, or close the file.
 function isTotal(cells, columns, isLast) {
-  if (!cells.some(cell => TOTAL.test(cell) || GROUP_TOTAL.test(cell)))
+  const label = cells.find(cell => TOTAL.test(cell) || GROUP_TOTAL.test(cell));
+  if (!label) return false;
+  const read = columns.map(({ places }) => cells[places[0].index] ?? '');
+  if (!read.every(cell => cell === label || isBlank(cell) || isNumber(cell)))
     return false;
-  const filled = cells.filter(cell => !isBlank(cell));
-  const labels = filled.filter(cell => !isNumber(cell));
-  if (labels.length > 1) return false;
   const incomplete = columns.some(
-    ({ required, numeric, places }) =>
-      required && !numeric && isBlank(cells[places[0].index] ?? ''),
+    ({ required, numeric }, at) => required && !numeric && isBlank(read[at]),
   );
-  return TOTAL.test(labels[0])
+  return TOTAL.test(label)
     ? incomplete || isLast
     : incomplete && columns.some(({ key, across }) => across || key === 'qty');
 }

@@ -8,21 +8,26 @@ export const isBlank = cell => BLANK.test(cell);
 export const unescaped = cell =>
   cell.replace(ESCAPE, '').replace(TEXT_FORMULA, '$1').trim();
 
-export const tidy = text =>
-  text
-    .normalize()
-    .replace(/[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim();
+// Most text is plain ASCII, which can skip the slower steps.
+const PLAIN = /^[ -~]*$/;
 
-// Names are the same when they differ only in case, spacing or the shape of quotes and dashes.
-export const fold = text =>
-  tidy(text)
-    .toLowerCase()
-    .replaceAll(' ', '')
-    .replace(/[‘’´]/g, "'")
+const normalized = (text, form) =>
+  text.normalize(form).replace(/[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g, '');
+
+export const tidy = text =>
+  (PLAIN.test(text) ? text : normalized(text)).replace(/\s+/g, ' ').trim();
+
+const straightened = text =>
+  normalized(text.replace(/[‘’´]/g, "'"), 'NFKC')
     .replace(/[“”]/g, '"')
     .replace(/[–—]/g, '-');
+
+// Names are the same when they differ only in case, spacing, a closing full stop or the shape of
+// quotes and dashes.
+export const fold = text =>
+  (PLAIN.test(text) ? text : straightened(text))
+    .toLowerCase()
+    .replace(/\s+|\.\s*$/g, '');
 
 // For headings and fixed choices, in which punctuation means nothing either.
 export const word = text =>
