@@ -4,8 +4,9 @@ import * as field from '../../domain/fields.js';
 import { asCsvDownload } from '../csv.js';
 import { findReport, REPORTS } from './catalogue.js';
 import { spooled } from './export.js';
+import { readPeriod, readToday } from './overview.js';
 import { runReport } from './run.js';
-import { filterSchema, openScope } from './scope.js';
+import { filterSchema, openScope, periodOf } from './scope.js';
 import { createView } from './view.js';
 
 const roles = ['manager', 'admin'];
@@ -78,5 +79,27 @@ export default [
     params: z.object({ name: z.string() }),
     query: reportQuery,
     handler: answerReport,
+  },
+  {
+    method: 'GET',
+    url: '/admin/overview/today',
+    summary: 'Who has reported today and yesterday, and what needs attention',
+    roles,
+    manual: true,
+    handler: ({ user, transact }) =>
+      readToday(work => transact(work, READ_ONLY), user),
+  },
+  {
+    method: 'GET',
+    url: '/admin/overview/period',
+    summary: 'A period’s main figures, their trends and the previous period’s',
+    roles,
+    manual: true,
+    query: filterSchema.pick({ from: true, to: true }),
+    handler: ({ user, transact, query }) =>
+      readPeriod(
+        work => transact(work, READ_ONLY),
+        periodOf(query, user.today),
+      ),
   },
 ];

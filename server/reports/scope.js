@@ -1,13 +1,8 @@
 // A report's filters: checked, and turned into the conditions that its facts are written with.
 import * as z from 'zod';
-import {
-  addMonths,
-  monthOf,
-  monthRange,
-  monthStart,
-} from '../../domain/dates.js';
+import { monthOf, monthRange } from '../../domain/dates.js';
 import * as field from '../../domain/fields.js';
-import { LIMITS } from '../../domain/limits.js';
+import { fillPeriod, periodFault } from '../../domain/periods.js';
 import { jsonList } from '../db/table.js';
 import { visitNorms } from '../db/tables.js';
 import { invalid } from '../errors.js';
@@ -28,17 +23,11 @@ export const filterSchema = z.object({
   ),
 });
 
-// This month so far, unless told otherwise.
 export function periodOf(filters, today) {
-  const to = filters.to ?? (filters.from > today ? filters.from : today);
-  const from = filters.from ?? monthStart(monthOf(to));
-  if (from > to)
-    throw invalid(`From (${from}) is after To (${to}). Swap the dates.`);
-  if (to >= addMonths(monthOf(from), 12 * LIMITS.reportYears) + from.slice(7))
-    throw invalid(
-      `A report covers at most ${LIMITS.reportYears} years. Choose a shorter range.`,
-    );
-  return { from, to };
+  const period = fillPeriod(filters, today);
+  const fault = periodFault(period);
+  if (fault) throw invalid(fault);
+  return period;
 }
 
 // Statements name their values, as :from. Only those that they use are sent.

@@ -5,7 +5,8 @@ import { invalid } from '../errors.js';
 import { DIMENSIONS, GROUPINGS, NONE } from './dimensions.js';
 import { NARROWINGS } from './scope.js';
 
-const CHART_BARS = 8;
+// One more than a screen draws, so that it can tell when there are more.
+const CHART_BARS = 11;
 const TIME = ['day', 'month'];
 const REP_ID = { key: 'repId', label: 'Rep id', type: 'id', quiet: true };
 

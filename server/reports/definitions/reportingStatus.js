@@ -92,7 +92,14 @@ export default {
   rankedBy: 'missed',
   headline: ['onTimePct', 'missed', 'late', 'open'],
   chart: ({ uses }) =>
-    uses('day') ? { value: 'closed', beside: 'missed' } : { value: 'missed' },
+    uses('day')
+      ? {
+          value: 'closed',
+          tone: 'success',
+          beside: 'missed',
+          besideTone: 'danger',
+        }
+      : { value: 'missed', tone: 'danger' },
   mix: {
     title: 'Days',
     parts: [

@@ -116,3 +116,24 @@ export const DOCTOR_DETAILS = [
   least('class', 'Class', 'visit_class'),
   least('standing', 'Standing', 'standing', { type: 'state' }),
 ];
+
+// For each date, the doctors who were first met on it and the visits that fell within their norm.
+export const progressByDay = scope => `
+  select date, count(*) filter (where nth = 1) as visited,
+    count(*) filter (where nth_in_month <= case month ${eachMonth(
+      scope,
+      index => `when ${index} then ${requiredIn(scope, index)}`,
+      ' ',
+    )} end) as attained
+  from (
+    select date, month, ${known('visit_class')},
+      row_number() over (partition by m.outlet_id order by month, date) as nth,
+      row_number() over (partition by m.outlet_id, month order by date) as nth_in_month
+    from (
+      select distinct rep_id, outlet_id, date,
+        (date_part('year', date) * 12 + date_part('month', date)
+          - date_part('year', :from::date) * 12 - date_part('month', :from::date))::int as month
+      from calls c where ${metCalls(scope)}
+    ) m left join (${listOf(scope, false)}) l using (outlet_id)
+  ) visits
+  group by date`;

@@ -1,0 +1,189 @@
+// The home of managers and admins. Its figures are those of the reports that they open.
+// `read(work)` runs each part in a transaction of its own, so that the parts run side by side.
+import groupBy from 'lodash/groupBy.js';
+import keyBy from 'lodash/keyBy.js';
+import pick from 'lodash/pick.js';
+import {
+  addDays,
+  addMonths,
+  dateRange,
+  monthOf,
+  monthStart,
+} from '../../domain/dates.js';
+import { fromMinor, percent, toMinor } from '../../domain/money.js';
+import { previousPeriod } from '../../domain/periods.js';
+import { findReport } from './catalogue.js';
+import { progressByDay } from './facts/doctors.js';
+import { readFigures } from './run.js';
+import { bind, openScope } from './scope.js';
+import { createView } from './view.js';
+
+const NAMES_SHOWN = 6;
+const MISSED_DAYS_BACK = 30;
+const SALES_MONTHS = 6;
+
+const reportReader = read => (name, by, filters) =>
+  read(async (tx, user) =>
+    readFigures(
+      tx,
+      createView(findReport(name), await openScope(tx, user, filters), by),
+    ),
+  );
+
+function stageOf({ status, calls }) {
+  if (status === 'closed' || status === 'late') return 'closed';
+  if (status !== 'open' && status !== 'unlocked') return 'away';
+  return calls ? 'working' : 'silent';
+}
+
+function describeReporting(date, rows) {
+  const {
+    closed = [],
+    working = [],
+    silent = [],
+    away = [],
+  } = groupBy(
+    rows.filter(row => row.date === date),
+    stageOf,
+  );
+  return {
+    date,
+    closed: closed.length,
+    working: working.length,
+    silent: silent.length,
+    away: away.length,
+    silentReps: silent
+      .slice(0, NAMES_SHOWN)
+      .map(row => pick(row, 'repId', 'rep')),
+  };
+}
+
+const waiting = (table, more = '') =>
+  `(select count(*) from ${table} where state = 'submitted' and rep_id <> my_id() ${more})`;
+const WAITING = `select
+  ${waiting('tour_plans', 'and not deleted')} + ${waiting('leaves', 'and not deleted')} + ${waiting('statements')} as approvals,
+  (select count(*) from unlock_requests where state = 'requested') as unlocks`;
+
+export async function readToday(read, { today }) {
+  const report = reportReader(read);
+  const yesterday = addDays(today, -1);
+  const missedFrom = addDays(today, -MISSED_DAYS_BACK);
+  const [days, missed, classA, phones, requests] = await Promise.all([
+    report('reporting-status', 'repDay', { from: yesterday, to: today }),
+    report('reporting-status', 'day', { from: missedFrom, to: today }),
+    report('visit-frequency', 'class', { visitClass: 'A' }),
+    report('phone-sync', 'team', {}),
+    read(tx => tx.row(WAITING)),
+  ]);
+  return {
+    reps: phones.totals.reps,
+    days: [today, yesterday].map(date => describeReporting(date, days.rows)),
+    attention: {
+      missedDays: missed.totals.missed,
+      missedFrom,
+      unseenClassA: classA.totals.unseen,
+      silentPhones: phones.totals.silent,
+      ...requests,
+    },
+  };
+}
+
+function figuresOf(report, period) {
+  return Promise.all([
+    report('daily-activity', 'day', period),
+    report('visit-frequency', 'class', period),
+    report('target-achievement', 'rep', period),
+  ]).then(([activity, doctors, sales]) => ({
+    activity,
+    sales,
+    figures: {
+      ...period,
+      ...pick(
+        activity.totals,
+        'doctorCalls',
+        'fieldDays',
+        'callAverage',
+        'orderValue',
+      ),
+      ...pick(
+        doctors.totals,
+        'listed',
+        'required',
+        'coveragePct',
+        'attainmentPct',
+      ),
+      ...pick(
+        sales.totals,
+        'targetValue',
+        'achievedValue',
+        'achievementPct',
+        'salesEntries',
+      ),
+    },
+  }));
+}
+
+// Coverage, attainment and orders run up through the period.
+function trendOf({ figures, activity }, progress) {
+  const [workOn, progressOn] = [activity.rows, progress].map(rows =>
+    keyBy(rows, 'date'),
+  );
+  const soFar = { visited: 0, attained: 0, orders: 0 };
+  return dateRange(figures.from, figures.to).map(date => {
+    const {
+      doctorCalls = 0,
+      chemistCalls = 0,
+      callAverage = null,
+      orderValue = 0,
+    } = workOn[date] ?? {};
+    soFar.visited += progressOn[date]?.visited ?? 0;
+    soFar.attained += progressOn[date]?.attained ?? 0;
+    soFar.orders += toMinor(orderValue);
+    return {
+      date,
+      doctorCalls,
+      chemistCalls,
+      callAverage,
+      coveragePct: percent(soFar.visited, figures.listed),
+      attainmentPct: percent(soFar.attained, figures.required),
+      orderValue: fromMinor(soFar.orders),
+    };
+  });
+}
+
+export async function readPeriod(read, period) {
+  const report = reportReader(read);
+  const salesFrom = monthStart(addMonths(monthOf(period.to), 1 - SALES_MONTHS));
+  const [current, previous, scorecard, salesMonths, progress] =
+    await Promise.all([
+      figuresOf(report, period),
+      figuresOf(report, previousPeriod(period)),
+      report('rep-scorecard', 'rep', period),
+      report('target-achievement', 'month', { from: salesFrom, to: period.to }),
+      read(async (tx, user) => {
+        const scope = await openScope(tx, user, period);
+        return tx.rows(...bind(progressByDay(scope), scope.values));
+      }),
+    ]);
+  const salesOf = keyBy(current.sales.rows, 'repId');
+  return {
+    current: current.figures,
+    previous: previous.figures,
+    days: trendOf(current, progress),
+    months: salesMonths.rows.map(row =>
+      pick(row, 'month', 'targetValue', 'achievedValue', 'achievementPct'),
+    ),
+    reps: scorecard.rows.map(row => ({
+      ...pick(
+        row,
+        'repId',
+        'rep',
+        'callAverage',
+        'coveragePct',
+        'attainmentPct',
+        'orderValue',
+      ),
+      achievementPct: salesOf[row.repId]?.achievementPct ?? null,
+    })),
+  };
+}

@@ -1,0 +1,7 @@
+import { timeIn } from '../../../domain/dates.js';
+
+export function greetingAt({ now, timeZone }) {
+  const time = timeIn(now, timeZone);
+  if (time < '12:00') return 'Good morning';
+  return time < '17:00' ? 'Good afternoon' : 'Good evening';
+}

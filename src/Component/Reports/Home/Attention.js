@@ -1,0 +1,94 @@
+import { StyleSheet } from 'react-native';
+import Card from '../../../Control/Card';
+import { Stack } from '../../../Control/Layout';
+import ListRow from '../../../Control/ListRow';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useUser } from '../../../Hooks/useRecords.js';
+import { reportLink, useOpenLink } from '../useOpenLink';
+
+export default function Attention({
+  approvals,
+  unlocks,
+  missedDays,
+  missedFrom,
+  unseenClassA,
+  silentPhones,
+}) {
+  const { count, shortDate } = useFormat();
+  const open = useOpenLink();
+  const isAdmin = useUser().role === 'admin';
+  const items = [
+    approvals && {
+      icon: 'clipboard-check-outline',
+      tone: 'warning',
+      title: `${count(approvals, 'request')} to approve`,
+      detail: 'Tour plans, leave and expenses',
+      link: { screen: 'Approvals' },
+    },
+    unlocks && {
+      icon: 'lock-open-variant-outline',
+      tone: 'warning',
+      title: `${count(unlocks, 'unlock')} asked for`,
+      detail: isAdmin
+        ? 'Reps cannot report these days until then'
+        : 'Only an admin can grant them',
+      link: isAdmin && { screen: 'Unlocks' },
+    },
+    missedDays && {
+      icon: 'calendar-remove-outline',
+      tone: 'danger',
+      title: count(missedDays, 'missed day'),
+      detail: `Since ${shortDate(missedFrom)}`,
+      link: reportLink('reporting-status', {
+        by: 'repDay',
+        status: 'missed',
+        from: missedFrom,
+      }),
+    },
+    unseenClassA && {
+      icon: 'account-star-outline',
+      tone: 'danger',
+      title: count(unseenClassA, 'class A doctor'),
+      detail: 'Not yet seen this month',
+      link: reportLink('visit-frequency', {
+        by: 'doctor',
+        visitClass: 'A',
+        standing: 'unseen',
+      }),
+    },
+    silentPhones && {
+      icon: 'cellphone-off',
+      tone: 'warning',
+      title: `${count(silentPhones, 'phone')} not synced`,
+      detail: 'For two days or more',
+      link: reportLink('phone-sync'),
+    },
+  ].filter(Boolean);
+  return (
+    <Card fill title="Needs attention">
+      <Stack gap={0} style={styles.flush}>
+        {items.map(({ link, ...item }) => (
+          <ListRow
+            plain
+            key={item.icon}
+            {...item}
+            onPress={link ? () => open(link) : undefined}
+          />
+        ))}
+        {items.length === 0 && (
+          <ListRow
+            plain
+            icon="check-circle-outline"
+            tone="success"
+            title="All clear"
+            detail="Nothing is waiting or overdue"
+          />
+        )}
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  flush: { marginHorizontal: -12, marginVertical: -8 },
+});

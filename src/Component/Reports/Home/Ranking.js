@@ -1,0 +1,135 @@
+import orderBy from 'lodash/orderBy.js';
+import { useState } from 'react';
+import Avatar from '../../../Content/Avatar';
+import Bar from '../../../Control/Bar';
+import Button from '../../../Control/Button';
+import Card from '../../../Control/Card';
+import ChipGroup from '../../../Control/ChipGroup';
+import { Divider, Row, Stack } from '../../../Control/Layout';
+import Text from '../../../Control/Text';
+import Touch from '../../../Control/Touch';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { makeStyles } from '../../../Themes/theme';
+import { reportLink, useOpenLink } from '../useOpenLink';
+
+const [FIRST, LAST] = [5, 3];
+const MEASURES = {
+  attainmentPct: { label: 'Attainment', write: 'percent' },
+  coveragePct: { label: 'Coverage', write: 'percent' },
+  callAverage: { label: 'Call average', write: 'average' },
+  orderValue: { label: 'Orders', write: 'wholeMoney' },
+  achievementPct: {
+    label: 'Sales',
+    write: 'percent',
+    report: 'target-achievement',
+  },
+};
+
+function Place({ place, rep, text, bar, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touch onPress={onPress} style={styles.place}>
+      <Text variant="label" tone="muted" align="right" style={styles.number}>
+        {place}
+      </Text>
+      <Avatar name={rep} size={36} />
+      <Stack grow gap="xs">
+        <Row>
+          <Text variant="label" lines={1} grow>
+            {rep}
+          </Text>
+          <Text variant="label" bold>
+            {text}
+          </Text>
+        </Row>
+        <Stack aria-hidden>
+          <Bar {...bar} />
+        </Stack>
+      </Stack>
+    </Touch>
+  );
+}
+
+// The leaders and the last few. Reps with the same figure share a place.
+export default function Ranking({ reps, current: { from, to } }) {
+  const format = useFormat();
+  const open = useOpenLink();
+  const [key, setKey] = useState('attainmentPct');
+  const { write, report = 'rep-scorecard' } = MEASURES[key];
+  const ranked = orderBy(
+    reps.filter(rep => rep[key] !== null),
+    [key, 'rep'],
+    ['desc', 'asc'],
+  );
+  const lastFrom = Math.max(FIRST, ranked.length - LAST);
+
+  const placeOf = row => (
+    <Place
+      key={row.repId}
+      place={ranked.findIndex(other => other[key] === row[key]) + 1}
+      rep={row.rep}
+      text={format[write](row[key])}
+      bar={
+        write === 'percent'
+          ? { percent: row[key] }
+          : { percent: (100 * row[key]) / ranked[0][key], tone: 'brand' }
+      }
+      onPress={() => open(reportLink(report, { from, to, repId: row.repId }))}
+    />
+  );
+  return (
+    <Card
+      fill
+      title="Rep ranking"
+      action={
+        <Button
+          variant="text"
+          title="See all"
+          label="See all reps’ figures"
+          onPress={() =>
+            open(
+              reportLink(report, {
+                from,
+                to,
+                by: 'rep',
+                sort: key,
+                descending: 'true',
+              }),
+            )
+          }
+        />
+      }
+    >
+      <ChipGroup
+        scroll
+        hideLabel
+        label="Rank by"
+        options={Object.entries(MEASURES).map(([value, { label }]) => ({
+          value,
+          label,
+        }))}
+        value={key}
+        onChange={setKey}
+      />
+      <Stack gap="xs">
+        {ranked.slice(0, FIRST).map(placeOf)}
+        {lastFrom > FIRST && <Divider />}
+        {ranked.slice(lastFrom).map(placeOf)}
+        {ranked.length === 0 && (
+          <Text tone="muted">No rep has this figure for the period yet.</Text>
+        )}
+      </Stack>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ radius, space, touch }) => ({
+  place: {
+    minHeight: touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    borderRadius: radius.field,
+  },
+  number: { minWidth: 18 },
+}));

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import Button from '../../../Control/Button';
+import Card from '../../../Control/Card';
+import Donut from '../../../Control/Chart/Donut';
+import Chip from '../../../Control/Chip';
+import { Row, Stack } from '../../../Control/Layout';
+import Segmented from '../../../Control/Segmented';
+import Text from '../../../Control/Text';
+import { reportLink, useOpenLink } from '../useOpenLink';
+
+const DAYS = [
+  { value: 0, label: 'Today' },
+  { value: 1, label: 'Yesterday' },
+];
+
+export default function Reporting({ days }) {
+  const open = useOpenLink();
+  const [shown, setShown] = useState(0);
+  const { date, closed, working, silent, away, silentReps } = days[shown];
+  const due = closed + working + silent;
+  const others = silent - silentReps.length;
+  return (
+    <Card
+      title="Who has reported"
+      action={
+        <Button
+          variant="text"
+          title="See all"
+          label="See all reps’ days"
+          onPress={() =>
+            open(
+              reportLink('reporting-status', {
+                by: 'repDay',
+                from: date,
+                to: date,
+              }),
+            )
+          }
+        />
+      }
+    >
+      <Segmented
+        hideLabel
+        label="Day"
+        options={DAYS}
+        value={shown}
+        onChange={setShown}
+      />
+      <Donut
+        label="Reps by the state of their day"
+        size={120}
+        centre={due ? `${closed + working} of ${due}` : 'Day off'}
+        caption={due ? 'reported' : undefined}
+        data={[
+          { label: 'Day closed', value: closed, tone: 'success' },
+          { label: 'Calls in, day open', value: working, tone: 'brand' },
+          { label: 'Nothing yet', value: silent, tone: 'warning' },
+          { label: 'Leave or day off', value: away, tone: 'neutral' },
+        ]}
+      />
+      {silent > 0 && (
+        <Stack gap={0}>
+          <Text variant="detail">{`Nothing yet from${others ? ` these and ${others} more` : ''}:`}</Text>
+          <Row wrap gap={0}>
+            {silentReps.map(({ repId, rep }) => (
+              <Chip
+                key={repId}
+                label={rep}
+                onPress={() =>
+                  open({ screen: 'RepDay', params: { repId, date } })
+                }
+              />
+            ))}
+          </Row>
+        </Stack>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import Card from '../../../Control/Card';
+import TrendChart from '../../../Control/Chart/TrendChart';
+import Segmented from '../../../Control/Segmented';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useWide } from '../../../Themes/theme';
+
+const MOST_COLUMNS = 45;
+
+export default function Trends({ days, months }) {
+  const format = useFormat();
+  const wide = useWide();
+  const [shown, setShown] = useState('Calls');
+  const daily = days.map(day => ({
+    ...day,
+    label: format.shortDate(day.date),
+  }));
+  const charts = {
+    Calls: {
+      label: 'Calls each day',
+      data: daily,
+      kind: daily.length > MOST_COLUMNS ? 'line' : 'columns',
+      series: [
+        { key: 'doctorCalls', label: 'Doctors' },
+        { key: 'chemistCalls', label: 'Chemists' },
+      ],
+    },
+    Coverage: {
+      label: 'Coverage so far',
+      data: daily,
+      kind: 'line',
+      format: format.percent,
+      series: [
+        { key: 'coveragePct', label: 'Coverage' },
+        { key: 'attainmentPct', label: 'Attainment' },
+      ],
+    },
+    Sales: {
+      label: 'Sales against target',
+      data: months.map(month => ({
+        ...month,
+        label: format.shortMonth(month.month),
+      })),
+      format: format.wholeMoney,
+      series: [
+        { key: 'achievedValue', label: 'Sold' },
+        { key: 'targetValue', label: 'Target', tone: 'neutral' },
+      ],
+    },
+  };
+  const chooser = (
+    <Segmented
+      hideLabel
+      label="Chart"
+      options={Object.keys(charts).map(name => ({ value: name, label: name }))}
+      value={shown}
+      onChange={setShown}
+    />
+  );
+  return (
+    <Card title={charts[shown].label} action={wide && chooser}>
+      {!wide && chooser}
+      <TrendChart key={shown} height={wide ? 220 : 180} {...charts[shown]} />
+    </Card>
+  );
+}

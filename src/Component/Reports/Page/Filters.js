@@ -1,0 +1,117 @@
+import { useEffect, useState } from 'react';
+import { isDate } from '../../../../domain/dates.js';
+import { namedPeriods, periodFault } from '../../../../domain/periods.js';
+import Card from '../../../Control/Card';
+import DateField from '../../../Control/DateField';
+import FieldButton from '../../../Control/FieldButton';
+import { Grid, Stack } from '../../../Control/Layout';
+import Notice from '../../../Control/Notice';
+import PickerField from '../../../Control/PickerField';
+import Select from '../../../Control/Select';
+import { useSettings, useToday } from '../../../Hooks/useRecords.js';
+import { useWide } from '../../../Themes/theme';
+
+const ALL = 'all';
+
+function Choice({ label, everything, options, value, onChange }) {
+  return (
+    <PickerField
+      label={label}
+      value={value ?? ALL}
+      options={[{ value: ALL, label: everything }, ...options]}
+      onChange={next => onChange(next === ALL ? undefined : next)}
+    />
+  );
+}
+
+function Fields({ period: { from, to }, params, directory, onChange }) {
+  const wide = useWide();
+  const presets = namedPeriods(useToday(), useSettings().yearStartMonth);
+  const [typed, setTyped] = useState({ from, to });
+  useEffect(() => setTyped({ from, to }), [from, to]);
+
+  const isWhole = range => isDate(range.from) && isDate(range.to);
+  const fault = isWhole(typed) && periodFault(typed);
+  function changePeriod(range) {
+    setTyped(range);
+    if (isWhole(range) && !periodFault(range)) onChange(range);
+  }
+
+  const names = Object.keys(presets);
+  const preset = (
+    <Select
+      label="Period"
+      placeholder="Chosen dates"
+      options={names.map(name => ({ value: name, label: name }))}
+      value={names.find(
+        name => presets[name].from === from && presets[name].to === to,
+      )}
+      onChange={name => name && changePeriod(presets[name])}
+    />
+  );
+  const reps = (directory?.users ?? []).filter(user => user.role === 'rep');
+  return (
+    <>
+      {!wide && preset}
+      <Grid columns={wide ? 5 : 2}>
+        {wide && preset}
+        <DateField
+          label="From"
+          value={typed.from}
+          onChange={date => changePeriod({ ...typed, from: date })}
+        />
+        <DateField
+          label="To"
+          value={typed.to}
+          onChange={date => changePeriod({ ...typed, to: date })}
+        />
+        <Choice
+          label="Rep"
+          everything="All reps"
+          options={reps.map(({ id, name, email }) => ({
+            value: id,
+            label: name,
+            detail: email,
+          }))}
+          value={params.repId}
+          onChange={repId => onChange({ repId })}
+        />
+        <Choice
+          label="Territory"
+          everything="All territories"
+          options={(directory?.territories ?? []).map(({ id, name }) => ({
+            value: id,
+            label: name,
+          }))}
+          value={params.territoryId}
+          onChange={territoryId => onChange({ territoryId })}
+        />
+      </Grid>
+      {fault ? <Notice tone="danger" message={fault} /> : null}
+    </>
+  );
+}
+
+// A phone keeps the fields folded, so that the figures come first.
+export default function Filters({ summary, ...fields }) {
+  const wide = useWide();
+  const [open, setOpen] = useState(false);
+  return (
+    <Stack dataSet={{ print: 'hide' }}>
+      {!wide && (
+        <FieldButton
+          hideLabel
+          label="Filters"
+          icon={open ? 'chevron-up' : 'tune-variant'}
+          text={summary}
+          onPress={() => setOpen(!open)}
+        />
+      )}
+      {(wide || open) && (
+        <Card>
+          <Fields {...fields} />
+        </Card>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,46 @@
+import Chip from '../../../Control/Chip';
+import { Row } from '../../../Control/Layout';
+import { STATES } from '../words';
+
+function nameOf({ param, label, value, name }) {
+  if (value === 'none') return `No ${label.toLowerCase()}`;
+  const state =
+    (param === 'status' || param === 'standing') && STATES[value].label;
+  return `${label}: ${name ?? (state || (param.endsWith('Id') ? 'chosen one' : value))}`;
+}
+
+// What a drill-down has narrowed the report to, and its ready-made lists.
+export default function Narrowings({
+  report: { narrowings, shortcuts },
+  params,
+  onChange,
+}) {
+  const offered = shortcuts.filter(shortcut =>
+    Object.entries(shortcut.params).some(
+      ([param, value]) => params[param] !== value,
+    ),
+  );
+  if (!narrowings.length && !offered.length) return null;
+  return (
+    <Row wrap gap={0}>
+      {narrowings.map(narrowing => (
+        <Chip
+          key={narrowing.param}
+          selected
+          icon="close"
+          label={nameOf(narrowing)}
+          onPress={() => onChange({ [narrowing.param]: undefined })}
+        />
+      ))}
+      {offered.map(shortcut => (
+        <Chip
+          key={shortcut.label}
+          dataSet={{ print: 'hide' }}
+          icon="filter-variant"
+          label={shortcut.label}
+          onPress={() => onChange(shortcut.params)}
+        />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,86 @@
+import { StyleSheet } from 'react-native';
+import DataTable from '../../../Content/DataTable';
+import Bar from '../../../Control/Bar';
+import { Stack } from '../../../Control/Layout';
+import Pill from '../../../Control/Pill';
+import Text from '../../../Control/Text';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useOpenLink } from '../useOpenLink';
+import { blankText, cellFormat, isFigure, STATES } from '../words';
+
+const WIDTHS = {
+  money: 124,
+  number: 84,
+  average: 84,
+  percent: 104,
+  state: 116,
+  date: 108,
+};
+
+function Progress({ label, percent, text }) {
+  return (
+    <Stack gap={3} style={styles.progress}>
+      <Text>{text}</Text>
+      <Bar label={label} percent={percent} />
+    </Stack>
+  );
+}
+
+function cellOf(column, row, { write, below, leads }) {
+  const value = row[column.key];
+  const blank = blankText(column, row);
+  if (blank) return <Text variant="detail">{blank}</Text>;
+  if (value === null) return null;
+  if (column.type === 'state') return <Pill {...STATES[value]} />;
+  const text = write ? write(value) : value;
+  if (column.progress)
+    return <Progress label={column.label} percent={value} text={text} />;
+  if (column.warnsBelowZero && value < 0)
+    return (
+      <Text bold tone="danger">
+        {text}
+      </Text>
+    );
+  if (!row[below?.key]) return text;
+  return (
+    <Stack gap={0}>
+      <Text bold={leads} tone={leads && row.link ? 'accent' : undefined}>
+        {text}
+      </Text>
+      <Text variant="caption">{row[below.key]}</Text>
+    </Stack>
+  );
+}
+
+export default function ReportTable({ report, ...paging }) {
+  const format = useFormat();
+  const open = useOpenLink();
+  const { title, columns, rows, totals, count, sort } = report;
+  const shown = columns.filter(
+    ({ quiet, under, type }) => !quiet && !under && type !== 'days',
+  );
+  return (
+    <DataTable
+      {...{ rows, totals, count, sort, ...paging }}
+      label={title}
+      onRowPress={
+        rows.some(row => row.link) ? row => open(row.link) : undefined
+      }
+      columns={shown.map((column, index) => {
+        const write = cellFormat(column, format);
+        const below = columns.find(other => other.under === column.key);
+        return {
+          key: column.key,
+          label: column.label,
+          numeric: isFigure(column),
+          width: index ? WIDTHS[column.type] : undefined,
+          format: write,
+          render: row =>
+            cellOf(column, row, { write, below, leads: index === 0 }),
+        };
+      })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ progress: { width: 72 } });

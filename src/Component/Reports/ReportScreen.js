@@ -1,0 +1,188 @@
+import { StyleSheet } from 'react-native';
+import { isDate } from '../../../domain/dates.js';
+import { fillPeriod } from '../../../domain/periods.js';
+import { runReport } from '../../API/ReportAPI.js';
+import Loadable from '../../Content/Loadable';
+import Screen from '../../Content/Screen';
+import Button from '../../Control/Button';
+import Card from '../../Control/Card';
+import Empty from '../../Control/Empty';
+import { Row, Stack } from '../../Control/Layout';
+import Notice from '../../Control/Notice';
+import Tabs from '../../Control/Tabs';
+import Text from '../../Control/Text';
+import { canPrint, print } from '../../Core/print';
+import { useDirectory } from '../../Hooks/useDirectory.js';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useToday } from '../../Hooks/useRecords.js';
+import { useRemote } from '../../Hooks/useRemote.js';
+import { useWide } from '../../Themes/theme';
+import { joined } from '../Day/words';
+import Filters from './Page/Filters';
+import Headline from './Page/Headline';
+import Narrowings from './Page/Narrowings';
+import ReportCharts from './Page/ReportCharts';
+import ReportTable from './Page/ReportTable';
+import { useExport } from './useExport';
+import { periodName, REPORT_ICONS } from './words';
+
+const NO_PRINT = { print: 'hide' };
+const UNSORTED = { sort: undefined, descending: undefined };
+
+function NoRows({ report, today, change }) {
+  const yearBack = `${today.slice(0, 4) - 1}${today.slice(4, 8)}01`;
+  return (
+    <Card>
+      <Empty
+        icon={REPORT_ICONS[report.name]}
+        title="Nothing for these filters"
+        message={report.whenEmpty}
+        action={
+          report.from > yearBack && {
+            label: 'Look at the last 12 months',
+            onPress: () => change({ from: yearBack, to: today }),
+          }
+        }
+      />
+    </Card>
+  );
+}
+
+function Actions({ report, query }) {
+  const format = useFormat();
+  const wide = useWide();
+  const { exportCsv, exporting } = useExport(report, query);
+  return (
+    <Row dataSet={NO_PRINT}>
+      <Text heading variant="strong" grow>
+        {format.count(report.count, 'row')}
+      </Text>
+      {canPrint && wide && (
+        <Button
+          variant="text"
+          icon="printer-outline"
+          title="Print"
+          onPress={print}
+        />
+      )}
+      <Button
+        variant="secondary"
+        icon="download"
+        title="Export CSV"
+        busy={exporting}
+        onPress={exportCsv}
+      />
+    </Row>
+  );
+}
+
+export default function ReportScreen({ navigation, route }) {
+  const { name, page: pageParam, ...params } = route.params;
+  const format = useFormat();
+  const today = useToday();
+  const directory = useDirectory().data;
+  const pageSize = useWide() ? 50 : 20;
+
+  const page = Math.max(0, (parseInt(pageParam, 10) || 1) - 1);
+  const result = useRemote(runReport, name, {
+    ...params,
+    limit: pageSize,
+    offset: page * pageSize,
+  });
+  // The last answer stays, dimmed, while the next one loads.
+  const last = result.previous?.name === name ? result.previous : undefined;
+  const report = result.data ?? last;
+
+  const period = fillPeriod(
+    {
+      from: isDate(params.from) ? params.from : null,
+      to: isDate(params.to) ? params.to : null,
+    },
+    today,
+  );
+  const nameIn = (list, id) =>
+    directory?.[list].find(entry => entry.id === id)?.name;
+  const summary = joined([
+    periodName(period, format),
+    nameIn('users', params.repId),
+    nameIn('territories', params.territoryId),
+  ]);
+  const change = next => navigation.setParams({ page: undefined, ...next });
+  const refused = result.error?.status === 400;
+
+  return (
+    <Screen
+      title={report?.title ?? 'Report'}
+      subtitle={summary}
+      onRefresh={result.reload}
+      top={
+        report && (
+          <Stack dataSet={NO_PRINT}>
+            <Tabs
+              label="Group by"
+              value={params.by ?? report.groupings[0].value}
+              options={report.groupings.map(({ value, label }) => ({
+                value,
+                label: `By ${label.toLowerCase()}`,
+              }))}
+              onChange={by => change({ by, ...UNSORTED })}
+            />
+          </Stack>
+        )
+      }
+    >
+      <Filters {...{ period, params, directory, summary }} onChange={change} />
+      {refused ? (
+        <Notice
+          tone="danger"
+          message={result.error.message}
+          action={{
+            label: 'Reset filters',
+            onPress: () => navigation.replaceParams({ name }),
+          }}
+        />
+      ) : (
+        <Loadable {...result} data={report}>
+          {() => (
+            <>
+              <Narrowings
+                report={report}
+                params={params}
+                onChange={next => change({ ...next, ...UNSORTED })}
+              />
+              {report.count === 0 ? (
+                <NoRows {...{ report, today, change }} />
+              ) : (
+                <Stack
+                  aria-busy={!result.data}
+                  style={!result.data && styles.stale}
+                >
+                  <Headline report={report} />
+                  <ReportCharts report={report} />
+                  <Actions report={report} query={params} />
+                  <ReportTable
+                    {...{ report, page, pageSize }}
+                    onPage={next =>
+                      change({ page: next ? String(next + 1) : undefined })
+                    }
+                    onSort={({ key, descending }) =>
+                      change({ sort: key, descending: String(descending) })
+                    }
+                  />
+                </Stack>
+              )}
+              <Notice
+                tone="neutral"
+                icon="information-outline"
+                title="How this is worked out"
+                message={report.definition}
+              />
+            </>
+          )}
+        </Loadable>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ stale: { opacity: 0.5 } });

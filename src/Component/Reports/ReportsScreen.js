@@ -1,0 +1,52 @@
+import groupBy from 'lodash/groupBy.js';
+import { listReports } from '../../API/ReportAPI.js';
+import Loadable from '../../Content/Loadable';
+import Screen from '../../Content/Screen';
+import Section from '../../Content/Section';
+import Card from '../../Control/Card';
+import Icon from '../../Control/Icon';
+import IconTile from '../../Control/IconTile';
+import { Grid, Row, Stack } from '../../Control/Layout';
+import Text from '../../Control/Text';
+import { useRemote } from '../../Hooks/useRemote.js';
+import { reportLink, useOpenLink } from './useOpenLink';
+import { REPORT_ICONS } from './words';
+
+function ReportCard({ name, title, summary }) {
+  const open = useOpenLink();
+  return (
+    <Card fill onPress={() => open(reportLink(name))}>
+      <Row gap="md">
+        <IconTile icon={REPORT_ICONS[name] ?? 'chart-box-outline'} />
+        <Stack grow gap={2}>
+          <Text variant="strong">{title}</Text>
+          <Text variant="detail">{summary}</Text>
+        </Stack>
+        <Icon name="chevron-right" size={20} />
+      </Row>
+    </Card>
+  );
+}
+
+export default function ReportsScreen() {
+  const catalogue = useRemote(listReports);
+  return (
+    <Screen title="Reports">
+      <Loadable {...catalogue}>
+        {reports =>
+          Object.entries(groupBy(reports, 'section')).map(
+            ([section, entries]) => (
+              <Section key={section} title={section}>
+                <Grid min={420} gap="sm">
+                  {entries.map(report => (
+                    <ReportCard key={report.name} {...report} />
+                  ))}
+                </Grid>
+              </Section>
+            ),
+          )
+        }
+      </Loadable>
+    </Screen>
+  );
+}

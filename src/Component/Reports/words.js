@@ -1,0 +1,76 @@
+// How a report's values are named, coloured and written.
+import { monthEnd, monthOf, monthStart } from '../../../domain/dates.js';
+import { STATUSES, statusName } from '../Day/words';
+
+export const REPORT_ICONS = {
+  'rep-scorecard': 'podium',
+  'daily-activity': 'clipboard-text-clock-outline',
+  'reporting-status': 'calendar-check-outline',
+  'plan-adherence': 'map-marker-path',
+  'speciality-coverage': 'stethoscope',
+  'visit-frequency': 'repeat-variant',
+  'product-detailing': 'presentation-play',
+  'prescription-audit': 'prescription',
+  'target-achievement': 'bullseye-arrow',
+  'secondary-sales': 'warehouse',
+  'order-booking': 'cart-outline',
+  'sample-dispatch': 'package-variant-closed',
+  expenses: 'wallet-outline',
+  'phone-sync': 'cellphone-check',
+};
+
+export const STATES = {
+  ...Object.fromEntries(
+    Object.entries(STATUSES).map(([status, { tone }]) => [
+      status,
+      { label: statusName(status), tone },
+    ]),
+  ),
+  unseen: { label: 'Not visited', tone: 'danger' },
+  short: { label: 'Short of norm', tone: 'warning' },
+  complete: { label: 'At norm', tone: 'success' },
+  field: { label: 'Field work', tone: 'brand' },
+  meeting: { label: 'Meeting' },
+  noPlan: { label: 'No plan', tone: 'warning' },
+  draft: { label: 'Not submitted' },
+  submitted: { label: 'Submitted', tone: 'warning' },
+  approved: { label: 'Approved', tone: 'success' },
+  rejected: { label: 'Rejected', tone: 'danger' },
+  recent: { label: 'In touch', tone: 'success' },
+  silent: { label: 'Silent', tone: 'danger' },
+  never: { label: 'Never synced', tone: 'warning' },
+};
+
+const FORMATS = {
+  number: 'number',
+  money: 'exactMoney',
+  percent: 'percent',
+  average: 'average',
+  month: 'month',
+  date: 'date',
+  instant: 'instant',
+};
+
+export const isFigure = ({ type }) =>
+  ['number', 'money', 'percent', 'average'].includes(type);
+
+export const cellFormat = ({ type }, format) => format[FORMATS[type]];
+
+// Tiles and charts leave out the small change.
+export const briefFormat = (column, format) =>
+  column.type === 'money' ? format.wholeMoney : cellFormat(column, format);
+
+// The words that stand in for a figure that was never given, such as "No target set".
+export const blankText = ({ blank }, row) =>
+  blank && !row[blank.unless] ? blank.text : null;
+
+export function periodName({ from, to }, format) {
+  if (from === to) return format.date(from);
+  const month = monthOf(from);
+  if (from === monthStart(month) && to === monthEnd(month))
+    return format.month(month);
+  if (month === monthOf(to))
+    return `${Number(from.slice(8))}–${format.date(to)}`;
+  const sameYear = from.slice(0, 4) === to.slice(0, 4);
+  return `${(sameYear ? format.shortDate : format.date)(from)} – ${format.date(to)}`;
+}
