@@ -10,8 +10,8 @@ import { tidy, word } from './text.js';
 
 const SHEET_ERROR = /^(#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!)|#{3,})$/;
 
-// What a failed decoding leaves, or a control character other than white space.
-const DAMAGED = /\uFFFD|[^\P{Cc}\s]/u;
+// A lost character, UTF-8 once opened as Windows-1252, or a control character other than white space.
+const DAMAGED = /\uFFFD|Ã[¡-¿]|â€|à[¤¥]|[^\P{Cc}\s]/u;
 
 function textReader(label, max) {
   const schema = field.text(label, max);

@@ -1,12 +1,16 @@
 // From a file's bytes to its header and the rows below it, numbered as a spreadsheet shows them.
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import maxBy from 'lodash/maxBy.js';
 import Papa from 'papaparse';
 import { LIMITS } from '../../../domain/limits.js';
 import { invalid, tooLarge } from '../../errors.js';
 import { asHeader, checkHeader } from './header.js';
 
+const DETECTION = {
+  includeEncodings: ['utf-8', 'utf-16le', 'utf-16be', 'windows-1252'],
+  maxBytes: LIMITS.uploadBytes,
+};
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_WITHIN = { rows: 100, characters: 100_000 };
 // How .xlsx and .ods files begin, and how .xls files do.
@@ -20,7 +24,9 @@ function textOf(bytes) {
       'This is a workbook, not a CSV file. In your spreadsheet choose Save As, then CSV UTF-8, and upload that file.',
     );
   }
-  const text = iconv.decode(bytes, chardet.detect(bytes));
+  const { encoding } = chardet.detect(bytes, DETECTION);
+  if (!encoding) throw invalid('This is not a text file. Upload a CSV file.');
+  const text = iconv.decode(bytes, encoding);
   if (!text.trim()) throw invalid('The file is empty');
   return text.replace(/\r\n?/g, '\n').replace(DELIMITER_LINE, '');
 }
