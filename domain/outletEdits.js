@@ -33,9 +33,9 @@ export const withConsequences = change => ({
   ...(change.retired === false && { retiredReason: null }),
 });
 
-// A speciality as those in use spell it, so that reports do not split on case or accents.
+const lettersOf = text => fold(text).replace(/ /g, '');
+
+// A speciality as those in use spell it, so that reports do not split on case, accents or punctuation.
 export const spellingInUse = (speciality, inUse) =>
   speciality &&
-  (inUse.includes(speciality)
-    ? speciality
-    : (inUse.find(used => fold(used) === fold(speciality)) ?? speciality));
+  (inUse.find(used => lettersOf(used) === lettersOf(speciality)) ?? speciality);

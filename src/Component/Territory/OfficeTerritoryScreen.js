@@ -72,6 +72,7 @@ function Browser({ navigation, territories }) {
 
   return (
     <TerritoryView
+      title={isAdmin ? 'Outlets' : undefined}
       view={view}
       territories={territories}
       summary={summary}

@@ -33,6 +33,7 @@ function Progress({ outlet, objective }) {
     <Card>
       <Row gap="lg">
         <Ring
+          tone={due ? 'brand' : 'success'}
           size={72}
           percent={percent(done, required) ?? 100}
           text={`${done}/${required}`}
@@ -61,7 +62,7 @@ function Progress({ outlet, objective }) {
   );
 }
 
-function Details({ outlet }) {
+function Details({ outlet, onRetire }) {
   const format = useFormat();
   const today = useToday();
   const isDoctor = outlet.type === 'doctor';
@@ -105,6 +106,17 @@ function Details({ outlet }) {
           <Text>{outlet.notes}</Text>
         </Stack>
       ) : null}
+      {onRetire && (
+        <Row>
+          <Button
+            variant="text"
+            tone="danger"
+            icon="archive-outline"
+            title="Retire"
+            onPress={onRetire}
+          />
+        </Row>
+      )}
     </Card>
   );
 }
@@ -131,32 +143,19 @@ function Samples({ visits, products }) {
 export default function OutletOverview({ outlet, visits, products, onRetire }) {
   const order = lastOrder(visits);
   return (
-    <>
-      <Grid min={420}>
-        <Stack>
-          <Progress outlet={outlet} objective={openObjective(visits)} />
-          <Details outlet={outlet} />
-        </Stack>
-        <Stack>
-          {order ? (
-            <OrderCard title="Last order" call={order} products={products} />
-          ) : (
-            <Card title="Last order" subtitle="No order has been booked yet." />
-          )}
-          <Samples visits={visits} products={products} />
-        </Stack>
-      </Grid>
-      {onRetire && (
-        <Row>
-          <Button
-            variant="text"
-            tone="danger"
-            icon="archive-outline"
-            title="Retire"
-            onPress={onRetire}
-          />
-        </Row>
-      )}
-    </>
+    <Grid min={420}>
+      <Stack>
+        <Progress outlet={outlet} objective={openObjective(visits)} />
+        <Details outlet={outlet} onRetire={onRetire} />
+      </Stack>
+      <Stack>
+        {order ? (
+          <OrderCard title="Last order" call={order} products={products} />
+        ) : (
+          <Card title="Last order" subtitle="No order has been booked yet." />
+        )}
+        <Samples visits={visits} products={products} />
+      </Stack>
+    </Grid>
   );
 }

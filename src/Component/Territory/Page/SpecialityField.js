@@ -3,7 +3,7 @@ import Chip from '../../../Control/Chip';
 import { Row, Stack } from '../../../Control/Layout';
 import TextField from '../../../Control/TextField';
 
-const SUGGESTIONS = 6;
+const SUGGESTIONS = 5;
 
 export default function SpecialityField({ inUse, ...field }) {
   const suggested = inUse.includes(field.value)

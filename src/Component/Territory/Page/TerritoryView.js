@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import sum from 'lodash/sum.js';
+import { useEffect, useRef } from 'react';
 import Loadable from '../../../Content/Loadable';
 import Pager from '../../../Content/Pager';
 import Screen from '../../../Content/Screen';
@@ -25,6 +26,7 @@ const routeItems = (areas, openId, rows) =>
 
 // The territory as every role sees it. `summary` and `list` are as useRemote gives them, `view` as useView does.
 export default function TerritoryView({
+  title = 'Territory',
   view,
   territories,
   summary,
@@ -43,6 +45,13 @@ export default function TerritoryView({
   const isBare = counts && sum(Object.values(counts)) === 0;
   const mixesTerritories = !territory && territories.length > 1;
 
+  // A different list starts at its top.
+  const scroller = useRef(null);
+  const asked = JSON.stringify([view.query, paging?.page]);
+  useEffect(() => {
+    scroller.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [asked]);
+
   const add = name =>
     navigation.navigate('OutletForm', {
       type: TABS[tab].type,
@@ -53,7 +62,7 @@ export default function TerritoryView({
 
   if (territories.length === 0 && (isBare || !counts)) {
     return (
-      <Screen title="Territory">
+      <Screen title={title}>
         <Empty icon="map-marker-off-outline" {...noTerritory} />
       </Screen>
     );
@@ -114,7 +123,7 @@ export default function TerritoryView({
 
   return (
     <Screen
-      title="Territory"
+      title={title}
       subtitle={joined([territory?.name, reps.join(', ')])}
       scroll={false}
       top={
@@ -140,7 +149,7 @@ export default function TerritoryView({
       <Loadable {...summary}>
         {showsAreas ? (
           <List
-            key={territory?.id}
+            key={`route ${territory?.id}`}
             data={routeItems(areas, filters.areaId, rows)}
             renderItem={renderItem}
             getItemType={item => item.kind}
@@ -149,15 +158,7 @@ export default function TerritoryView({
         ) : (
           <Loadable {...list}>
             <List
-              // A different list starts at its top.
-              key={JSON.stringify([
-                territory?.id,
-                tab,
-                filters,
-                view.sort,
-                paging?.page,
-                Boolean(view.q),
-              ])}
+              ref={scroller}
               data={rows}
               renderItem={renderItem}
               header={

@@ -58,6 +58,7 @@ export default function Toolbar({ view, territories, summary }) {
   const { tab, filters, sort, namesOnly, change } = view;
   const choices = summary && tab !== 'route' ? choicesOf(view, summary) : [];
   const chosen = choices.filter(({ name }) => filters[name]);
+  const setCount = chosen.length + (sort === 'name' ? 0 : 1);
   const close = () => setOpen(false);
 
   // One line of chips: what was chosen in the sheet, to switch off, and then the statuses.
@@ -111,8 +112,10 @@ export default function Toolbar({ view, territories, summary }) {
           <IconButton
             tinted
             icon="tune-variant"
-            label="Filter and sort"
-            badge={chosen.length + (sort === 'name' ? 0 : 1)}
+            label={
+              setCount ? `Filter and sort, ${setCount} set` : 'Filter and sort'
+            }
+            badge={setCount}
             onPress={() => setOpen(true)}
           />
         )}
