@@ -1,3 +1,4 @@
+import { NOT_YET } from '../../../domain/dayRanges.js';
 import { unlockRequestRecord } from '../../../domain/records.js';
 import { unlockRequests } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
@@ -11,8 +12,7 @@ export default simpleKind({
   build(record, before, { user }) {
     if (before && before.state !== 'requested')
       throw outdated(before, `This request was already ${before.state}`);
-    if (record.date > user.today)
-      throw invalid('A date that has not come yet cannot be unlocked');
+    if (record.date > user.today) throw invalid(NOT_YET);
     return { ...record, state: 'requested' };
   },
 });

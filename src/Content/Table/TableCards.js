@@ -13,6 +13,7 @@ function SortBar({ columns, sort, onSort }) {
   const sortable = columns.filter(
     column => column.sortable !== false && column.label,
   );
+  if (!sortable.length) return null;
   const sortBy = key => onSort(columns.find(column => column.key === key));
   return (
     <Row style={styles.sort}>
