@@ -1,0 +1,164 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { addRep, addUser, RATES } from '../support/company.js';
+import { PASSWORD, startServer } from '../support/server.js';
+
+const server = await startServer({ now: '2027-03-10T12:00:00+05:30' });
+after(server.stop);
+const { admin, guest } = server;
+
+const statusOf = async (client, path = '/sync/pull') =>
+  (await client.request('GET', path)).status;
+const tryPassword = (email, password) =>
+  guest.request('POST', '/auth/login', { email, password });
+const change = (user, fields) => admin.patch(`/admin/users/${user.id}`, fields);
+
+test('deactivation, a new password and a new role end every session at once', async () => {
+  for (const fields of [
+    { active: false },
+    { password: 'a new password' },
+    { role: 'manager' },
+  ]) {
+    const rep = await addUser(server);
+    const second = await server.signIn(rep.user.email);
+    await change(rep, fields);
+    await change(rep, { active: true, role: 'rep' });
+    assert.deepEqual([await statusOf(rep), await statusOf(second)], [401, 401]);
+  }
+});
+
+test('a deactivated user is told no more than a stranger', async () => {
+  const rep = await addUser(server);
+  await change(rep, { active: false });
+  for (const email of [rep.user.email, 'nobody@example.com']) {
+    const { status, body } = await tryPassword(email, PASSWORD);
+    assert.deepEqual(
+      [status, body.message],
+      [401, 'Incorrect e-mail or password'],
+    );
+  }
+});
+
+test('changing one’s own password ends the other sessions, and signing out ends only one', async () => {
+  const rep = await addUser(server);
+  const [second, third] = [
+    await server.signIn(rep.user.email),
+    await server.signIn(rep.user.email),
+  ];
+  await guest.post('/auth/logout', {
+    refreshToken: third.session.refreshToken,
+  });
+  assert.deepEqual([await statusOf(second), await statusOf(third)], [200, 401]);
+  await rep.post('/auth/password', {
+    currentPassword: PASSWORD,
+    password: 'a new password',
+  });
+  assert.deepEqual([await statusOf(rep), await statusOf(second)], [200, 401]);
+});
+
+test('territories are read afresh on every request', async () => {
+  const rep = await addRep(server);
+  await change(rep, { territoryIds: [] });
+  assert.equal((await rep.pull()).changes.outlets, undefined);
+});
+
+test('ten failures lock one account for a while, and nobody else at that address', async () => {
+  const [rep, other] = [await addUser(server), await addUser(server)];
+  for (let tries = 0; tries < 10; tries++)
+    assert.equal(
+      (await tryPassword(rep.user.email.toUpperCase(), 'wrong')).status,
+      401,
+    );
+  assert.equal((await tryPassword(rep.user.email, PASSWORD)).status, 429);
+  assert.equal(await statusOf(rep), 200);
+  for (let tries = 0; tries < 12; tries++)
+    await server.signIn(other.user.email);
+  server.clock.advance({ minutes: 16 });
+  await server.signIn(rep.user.email);
+});
+
+test('guesses sent all at once get no more tries', async () => {
+  const { email } = (await addUser(server)).user;
+  const replies = await Promise.all(
+    Array.from({ length: 40 }, () => tryPassword(email, 'wrong')),
+  );
+  assert.equal(replies.filter(reply => reply.status === 401).length, 10);
+});
+
+test('the database holds no password and no token', async () => {
+  const { session } = await addUser(server);
+  const stored = JSON.stringify(
+    await server.sql(
+      'select t::text from tokens t union all select c::text from credentials c union all select a::text from audit_log a',
+    ),
+  );
+  assert.match(stored, /\$argon2id\$/);
+  for (const secret of [
+    session.token,
+    session.refreshToken,
+    PASSWORD,
+    'a new password',
+  ])
+    assert.ok(!stored.includes(secret));
+});
+
+test('admin actions are logged with who did them', async () => {
+  const rep = await addRep(server);
+  await admin.put('/admin/allowances', RATES);
+  await admin.post('/admin/dcr-unlocks', {
+    repId: rep.id,
+    date: '2027-03-01',
+    reason: 'Forgot',
+  });
+  const logged = await server.sql(
+    'select distinct action from audit_log where user_id = $1',
+    [admin.id],
+  );
+  for (const action of [
+    'user.create',
+    'user.change',
+    'allowances.save',
+    'day.unlock',
+  ])
+    assert.ok(
+      logged.some(row => row.action === action),
+      action,
+    );
+});
+
+test('replies carry security headers, allow no other origin, and the API’s are never cached', async () => {
+  for (const path of ['/health', '/app/', '/admin/users', '/no-such-route']) {
+    const { headers } = await admin.request('GET', path, undefined, {
+      origin: 'https://other.example',
+    });
+    assert.match(headers.get('content-security-policy'), /script-src 'self';/);
+    assert.match(
+      headers.get('content-security-policy'),
+      /frame-ancestors 'self'/,
+    );
+    assert.match(headers.get('strict-transport-security'), /max-age/);
+    assert.equal(headers.get('x-content-type-options'), 'nosniff');
+    assert.equal(headers.get('referrer-policy'), 'no-referrer');
+    assert.equal(headers.get('access-control-allow-origin'), null);
+    if (path === '/admin/users')
+      assert.equal(headers.get('cache-control'), 'no-store');
+  }
+});
+
+test('a token lasts an hour, a lost refresh reply signs nobody out, and 90 idle days do', async () => {
+  const rep = await addUser(server);
+  const { token, refreshToken } = rep.session;
+  server.clock.advance({ minutes: 61 });
+  const stale = await guest.request('GET', '/sync/pull', undefined, {
+    authorization: `Bearer ${token}`,
+  });
+  assert.equal(stale.status, 401);
+  server.fail('/auth/refresh', 'lostReply');
+  await assert.rejects(
+    guest.post('/auth/refresh', { refreshToken }),
+    /fetch failed/,
+  );
+  assert.equal(await statusOf(rep), 200);
+  server.clock.advance({ days: 91 });
+  assert.equal(await statusOf(rep), 401);
+});

@@ -1,0 +1,152 @@
+// The same limits straight against the tables, with no route in between.
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { startTeams } from './support/teams.js';
+
+const {
+  server,
+  rep,
+  manager,
+  tables,
+  theirTables,
+  theirRows,
+  theirs,
+  secretsIn,
+} = await startTeams();
+after(server.stop);
+const { database } = server;
+const catalogue = sql => database.asOwner(tx => tx.rows(sql));
+const PUBLIC = `relnamespace = 'public'::regnamespace`;
+const relations = await catalogue(
+  `select relname as name from pg_class where ${PUBLIC} and relkind in ('r', 'p', 'v', 'm')`,
+);
+
+const NOT_ALLOWED = '42501';
+const orNothing = rows =>
+  rows.catch(error =>
+    error.code === NOT_ALLOWED ? [] : Promise.reject(error),
+  );
+const as = (user, sql, values) =>
+  orNothing(database.asUser(user.id, tx => tx.rows(sql, values)));
+
+test('every table has forced row-level security, and every view reads as its caller', async () => {
+  const open = await catalogue(`
+    select relname from pg_class c where ${PUBLIC} and case relkind
+      when 'v' then not coalesce(reloptions::text ~ 'security_invoker=(true|on)', false)
+      when 'm' then true
+      else relkind in ('r', 'p') and not (relrowsecurity and relforcerowsecurity
+        and exists (select from pg_policy where polrelid = c.oid)) end`);
+  assert.ok(relations.length > 30);
+  assert.deepEqual(open, []);
+});
+
+test('the app’s roles own nothing, bypass nothing and cannot log in', async () => {
+  const roles = await catalogue(`
+    select rolsuper or rolbypassrls or rolcanlogin or exists (select from pg_class where relowner = r.oid) as mighty
+    from pg_roles r where rolname in ('crm_rep', 'crm_manager', 'crm_admin', 'crm_system')`);
+  assert.deepEqual(roles, Array(4).fill({ mighty: false }));
+  assert.deepEqual(
+    await catalogue(
+      `select proname from pg_proc where pronamespace = 'public'::regnamespace and prosecdef`,
+    ),
+    [],
+  );
+});
+
+test('with no identity there are no rows', async () => {
+  for (const role of ['crm_rep', 'crm_manager', 'crm_admin']) {
+    for (const { name } of relations) {
+      const rows = database.asOwner(tx => {
+        tx.send(`set local role ${role}`);
+        return tx.rows(`select 1 from ${name} limit 1`);
+      });
+      assert.deepEqual(await orNothing(rows), [], `${name} as ${role}`);
+    }
+  }
+});
+
+test('an identity ends with its transaction', async () => {
+  await as(rep, 'select 1');
+  assert.deepEqual(
+    await catalogue('select my_id() as id, current_user = session_user as own'),
+    [{ id: null, own: true }],
+  );
+});
+
+test('a rep and a manager read nothing of another team, and a rep nothing of a colleague', async () => {
+  for (const user of [rep, manager]) {
+    assert.ok((await as(user, 'select 1 from calls')).length);
+    for (const { name } of relations) {
+      const rows = await as(user, `select t::text from ${name} t`);
+      assert.deepEqual(
+        secretsIn(JSON.stringify(rows)),
+        [],
+        `${name} as ${user.user.role}`,
+      );
+    }
+  }
+  for (const { name, types } of tables) {
+    const [column, own] = types.rep_id
+      ? ['rep_id', rep.id]
+      : ['territory_id', rep.user.territoryIds[0]];
+    if (types[column])
+      assert.deepEqual(
+        await as(rep, `select 1 from ${name} where ${column} <> $1`, [own]),
+        [],
+        name,
+      );
+  }
+});
+
+test('no role but the server’s own reads passwords or sessions', async () => {
+  for (const user of [rep, manager, server.admin]) {
+    for (const name of ['credentials', 'tokens', 'installation'])
+      assert.deepEqual(await as(user, `select 1 from ${name}`), []);
+  }
+});
+
+test('they change, delete and add nothing of another team', async () => {
+  const before = await theirRows();
+  for (const user of [rep, manager]) {
+    for (const { name } of theirTables) {
+      const { types } = tables.find(table => table.name === name);
+      const column = types.state ? 'state' : Object.keys(types)[0];
+      await as(user, `update ${name} set ${column} = ${column}`);
+      await as(user, `delete from ${name}`);
+      if (!theirs[name].length) continue;
+      const columns = Object.keys(types).map(each => `"${each}"`);
+      await assert.rejects(
+        database.asUser(user.id, tx =>
+          tx.rows(
+            `insert into ${name} (${columns}) select ${columns} from json_populate_record(null::${name}, $1)`,
+            [theirs[name][0]],
+          ),
+        ),
+        { code: NOT_ALLOWED },
+        name,
+      );
+    }
+  }
+  assert.deepEqual(await theirRows(), before);
+});
+
+test('a rep cannot approve, reopen a closed day or widen their own reach', async () => {
+  for (const sql of [
+    `update tour_plans set state = 'approved'`,
+    `update statements set state = 'approved'`,
+    `update dcrs set state = 'unlocked' where state = 'closed'`,
+    `update calls set order_value = 1 where dcr_id in (select id from dcrs where state = 'closed')`,
+    `update users set role = 'admin'`,
+    'update allowances set daily_amount = 1',
+  ])
+    assert.deepEqual(await as(rep, `${sql} returning 1`), [], sql);
+});
+
+test('an admin cannot alter the audit log', async () => {
+  assert.ok((await as(server.admin, 'select 1 from audit_log')).length);
+  for (const sql of [
+    `update audit_log set action = ''`,
+    'delete from audit_log',
+  ])
+    assert.deepEqual(await as(server.admin, `${sql} returning 1`), []);
+});
