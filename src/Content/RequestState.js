@@ -14,7 +14,11 @@ export const REQUEST_STATES = {
 };
 
 export const SYNC_PILLS = {
-  pending: { label: 'Pending sync', icon: 'cloud-upload-outline' },
+  pending: {
+    label: 'Pending sync',
+    tone: 'warning',
+    icon: 'cloud-upload-outline',
+  },
   error: { label: 'Refused', tone: 'danger' },
 };
 

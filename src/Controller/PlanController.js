@@ -10,7 +10,7 @@ import {
 } from '../Redux/planSelectors.js';
 import { selectUser } from '../Redux/selectors.js';
 import { readClock } from './ClockController.js';
-import { saveRecord, saveRecords } from './RecordController.js';
+import { saveRecord, saveRecords, withdrawRecord } from './RecordController.js';
 
 const currentPlan = (state, month) =>
   selectPlanVersions(state, month).current ?? { month, days: [] };
@@ -54,8 +54,17 @@ export const copyStandardPlan = month => async (dispatch, getState) => {
   return days.length;
 };
 
-// Takes back a submitted plan, or starts the revision of an approved one.
-export const reopenPlan = month => writePlan(month, () => ({}));
+// Takes back a submitted plan, or starts the revision of an approved one. Changes that arrived
+// too late for the approval become that revision.
+export const reopenPlan = month => async (dispatch, getState) => {
+  const { id, state } = currentPlan(getState(), month);
+  const unsent = getState().records.outbox.tourPlans?.[id];
+  const tooLate = state === 'approved' && unsent?.status === 'conflict';
+  await dispatch(
+    writePlan(month, plan => ({ days: (tooLate ? unsent.data : plan).days })),
+  );
+  if (tooLate) await dispatch(withdrawRecord('tourPlans', id));
+};
 
 export const submitPlan = month =>
   writePlan(month, plan => {

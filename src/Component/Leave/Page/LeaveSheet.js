@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { leaveForm } from '../../../../domain/records.js';
 import FormSheet from '../../../Content/FormSheet';
@@ -34,7 +35,8 @@ export default function LeaveSheet({ leave, onClose }) {
       toast('Leave request submitted');
     },
   });
-  const { control } = form;
+  const { control, watch, getValues, setValue } = form;
+  const firstDay = watch('from');
   const { run } = useAction(({ message }) =>
     form.setError('root', { message }),
   );
@@ -45,6 +47,10 @@ export default function LeaveSheet({ leave, onClose }) {
       toast('Leave request withdrawn');
     }
   }
+
+  useEffect(() => {
+    if (firstDay > getValues('to')) setValue('to', firstDay);
+  }, [firstDay, getValues, setValue]);
 
   return (
     <FormSheet

@@ -2,9 +2,9 @@ import range from 'lodash/range.js';
 import { useDispatch, useSelector } from 'react-redux';
 import * as z from 'zod';
 import { dayTemplateRecord } from '../../../../domain/records.js';
+import Facts from '../../../Content/Facts';
 import FormSheet from '../../../Content/FormSheet';
 import ChipGroup from '../../../Control/ChipGroup';
-import Facts from '../../../Content/Facts';
 import FormField from '../../../Control/FormField';
 import { toast } from '../../../Control/toast';
 import {
@@ -42,11 +42,12 @@ export default function StandardPlanSheet({ copyInto, onClose }) {
       await dispatch(saveStandardPlan(week));
       const filled = copyInto && (await dispatch(copyStandardPlan(copyInto)));
       onClose();
-      toast(
-        copyInto
-          ? `${format.count(filled, 'day')} filled in`
-          : 'Standard plan saved',
-      );
+      if (!copyInto) toast('Standard plan saved');
+      else if (filled) toast(`${format.count(filled, 'day')} filled in`);
+      else
+        toast('The standard plan has no areas for the empty days', {
+          tone: 'warning',
+        });
     },
   });
 
