@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { Row } from '../../../Control/Layout';
+import { Pressable, View } from 'react-native';
 import ListRow from '../../../Control/ListRow';
 import Pill from '../../../Control/Pill';
 import Text from '../../../Control/Text';
@@ -26,15 +25,20 @@ export default function OutletRow({
     ? { label: format.ago(progress.lastVisit), icon: 'history' }
     : { label: 'Never seen', tone: 'warning' };
 
-  // A desktop has room to line the figures up in columns.
+  // A desktop has room to line the figures up in columns. They open the outlet too, for the mouse.
   const columns = wide && (
-    <Row>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
+      style={styles.columns}
+    >
       <Text variant="detail" lines={2} style={styles.place}>
         {place}
       </Text>
       <Pill {...lastVisit} style={styles.figure} />
       <Pill {...standing} style={styles.figure} />
-    </Row>
+    </Pressable>
   );
 
   return (
@@ -66,8 +70,14 @@ export default function OutletRow({
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = makeStyles(({ space, touch }) => ({
   inArea: { marginLeft: space.md },
+  columns: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: touch,
+  },
   place: { width: 190 },
   figure: { width: 120 },
 }));
