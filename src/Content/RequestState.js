@@ -45,7 +45,7 @@ export function RequestNotices({ request }) {
         <Notice
           tone={approved ? 'success' : 'danger'}
           icon="comment-text-outline"
-          title={approved ? 'Approver’s comment' : 'Mend it and submit again'}
+          title={approved ? 'Approver’s comment' : 'Sent back for changes'}
           message={comment}
         />
       ) : null}

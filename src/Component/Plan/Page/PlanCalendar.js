@@ -56,7 +56,9 @@ export default function PlanCalendar({
   ...calendar
 }) {
   const byDate = keyBy(plan.days, 'date');
-  const counts = countBy(plan.days, 'workType');
+  const counts = countBy(plan.days, day =>
+    leaveOn(leaves, day.date, 'approved') ? 'leave' : day.workType,
+  );
   const empty = emptyDates(plan).length;
   const markFor = date => {
     if (!byDate[date]) return flagEmpty ? FLAGGED : EMPTY;
