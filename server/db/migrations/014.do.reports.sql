@@ -1,6 +1,15 @@
--- Most calls carry no order and no audit, so these cost a push little.
-create index calls_with_orders on calls (date) where orders <> '[]';
+-- Takes the place of the plain index on the date. Counting a company's month then reads no call.
+drop index calls_date_idx;
+create index calls_by_day on calls (date, rep_id, outlet_id, outlet_type)
+  include (outcome, deviation, order_value, territory_id, deleted);
+-- That needs recent pages vacuumed, which by default waits for the table to grow by a fifth.
+alter table calls set (autovacuum_vacuum_insert_scale_factor = 0.005);
+
+-- Few calls carry an order, an audit or a manager, so these cost a push little.
+create index calls_with_orders on calls (date, rep_id, outlet_id, outlet_type) include (order_value, territory_id)
+  where orders <> '[]' and not deleted;
 create index calls_with_audits on calls (date) where rcpa <> '[]';
+create index calls_with_manager on calls (date, rep_id) where joint_with_manager and not deleted;
 create index sales_uploaded on sales (rep_id, month, kind, product_id) where source = 'upload' and not deleted;
 create index on dispatches (date);
 create index on expenses (month);

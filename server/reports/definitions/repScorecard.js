@@ -1,56 +1,48 @@
-import {
-  dayBits,
-  daysIn,
-  doctorFacts,
-  eachMonth,
-  workingReps,
-} from '../facts/doctors.js';
+import { doctorFacts, workingReps } from '../facts/doctors.js';
 import { average, count, money, progress, quiet, ratio } from '../measures.js';
 
-const DAYS = {
-  called: 'true',
-  met: `outcome = 'met'`,
-  ordered: `orders <> '[]'`,
-  joint: 'joint_with_manager',
-};
-const TRADE = `outlet_type <> 'doctor'`;
+// How many different `things` each rep's calls that satisfy `condition` have.
+const tally = (scope, name, things, condition) => `
+  full join (
+    select rep_id, count(*) as ${name}
+    from (select distinct ${things} from calls c where ${condition} and ${scope.calls}) things
+    group by rep_id
+  ) ${name} using (rep_id)`;
 
-// One pass over the calls gives the days of each kind for each rep and outlet, and the rest follows.
-function facts(scope) {
-  const total = write => eachMonth(scope, write, ' + ');
-  const visits = (kind, condition) =>
-    `sum(${total(index => daysIn(kind + index))}) filter (where ${condition})`;
-  const days = kind => total(index => daysIn(`bit_or(${kind}${index})`));
-  const doctorVisits = `
-    select rep_id, outlet_id, ${eachMonth(scope, index => `${daysIn(`met${index}`)} as visits${index}`)}
-    from outlets_called where outlet_type = 'doctor' and coalesce(${eachMonth(scope, index => `met${index}`)}) is not null`;
-  return `
-    with outlets_called as materialized (
-      select rep_id, outlet_id, outlet_type, sum(order_value) filter (where order_value <> 0) as order_value,
-        ${Object.entries(DAYS).map(([kind, condition]) =>
-          eachMonth(
-            scope,
-            index => `${dayBits(scope, index, condition)} as ${kind}${index}`,
-          ),
-        )}
-      from calls c where ${scope.calls} group by rep_id, outlet_id, outlet_type
-    )
-    select * from (
-      select rep_id, ${days('called')} as field_days, ${days('joint')} as joint_days,
-        ${visits('met', `outlet_type = 'doctor'`)} as doctor_calls,
-        ${visits('met', TRADE)} as trade_calls, ${visits('ordered', TRADE)} as productive_calls,
-        sum(order_value) as order_value
-      from outlets_called group by rep_id
-    ) work
-    full join (
-      select rep_id, sum(listed) as listed, sum(visited) as visited, sum(required) as required,
-        sum(attained) as attained, sum(compliant) as compliant
-      from (${doctorFacts(scope, true, scope.filters.territoryId ? undefined : doctorVisits)}) doctors
-      group by rep_id
-    ) lists using (rep_id)
-    full join (${scope.roster}) roster using (rep_id)
-    where rep_id in (${workingReps(scope)})`;
-}
+const DAYS = 'date, rep_id';
+const VISITS = 'date, rep_id, outlet_id';
+const MET = `outcome = 'met'`;
+
+// Without a territory, doctor calls are the lists' visits and field days are known from the days' own
+// rows. That spares two passes over the calls.
+const doctorWork = scope =>
+  scope.filters.territoryId
+    ? tally(scope, 'field_days', DAYS, 'true') +
+      tally(scope, 'doctor_calls', VISITS, `outlet_type = 'doctor' and ${MET}`)
+    : `full join (
+        select rep_id, count(*) as field_days from dcrs
+        where call_count > 0 and date between :from and :to and ${scope.ofReps('rep_id')} group by rep_id
+      ) field_days using (rep_id)`;
+
+const facts = scope => `
+  select * from (${scope.roster}) roster
+  full join (
+    select rep_id, sum(listed) as listed, sum(visited) as visited, sum(required) as required,
+      sum(attained) as attained, sum(compliant) as compliant
+      ${scope.filters.territoryId ? '' : ', sum(visits) as doctor_calls'}
+    from (${doctorFacts(scope, true)}) doctors group by rep_id
+  ) lists using (rep_id)
+  ${doctorWork(scope)}
+  ${tally(scope, 'joint_days', DAYS, 'joint_with_manager')}
+  ${tally(scope, 'trade_calls', VISITS, `outlet_type <> 'doctor' and ${MET}`)}
+  full join (
+    select rep_id, count(*) filter (where outlet_type <> 'doctor') as productive_calls, sum(value) as order_value
+    from (
+      select rep_id, outlet_type, sum(order_value) as value
+      from calls c where orders <> '[]' and ${scope.calls} group by ${VISITS}, outlet_type
+    ) ordered group by rep_id
+  ) orders using (rep_id)
+  where rep_id in (${workingReps(scope)})`;
 
 export default {
   name: 'rep-scorecard',

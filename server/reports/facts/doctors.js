@@ -2,20 +2,16 @@
 import { monthEnd, monthStart } from '../../../domain/dates.js';
 import { normsFor } from '../../../domain/outlets.js';
 
-// The days of a month on which a condition held, as bits, since counting distinct dates is slow.
-export function dayBits(scope, index, condition = 'true') {
-  const month = scope.months[index];
-  scope.values[`start${index}`] = monthStart(month);
-  scope.values[`end${index}`] = monthEnd(month);
-  return `bit_or(1 << (c.date - :start${index}::date))
-    filter (where ${condition} and c.date between :start${index} and :end${index})`;
-}
-export const daysIn = bits => `coalesce(bit_count((${bits})::bit(32))::int, 0)`;
-
-export const eachMonth = (scope, write, separator = ', ') =>
+const eachMonth = (scope, write, separator = ', ') =>
   scope.months.map((_, index) => write(index)).join(separator);
 
-export function requiredIn(scope, index) {
+function inMonth(scope, index) {
+  scope.values[`start${index}`] = monthStart(scope.months[index]);
+  scope.values[`end${index}`] = monthEnd(scope.months[index]);
+  return `date between :start${index} and :end${index}`;
+}
+
+function requiredIn(scope, index) {
   const { classA, classB, classC, unclassed } = normsFor(
     scope.norms,
     scope.months[index],
@@ -30,24 +26,14 @@ export function requiredIn(scope, index) {
   return `case visit_class when 'A' then ${a} when 'B' then ${b} when 'C' then ${c} else ${none} end`;
 }
 
-// A doctor who has left a territory is still counted in the one they were in at the period's end.
-export const metCalls = scope => `
-  not c.deleted and c.date between :from and :to and ${scope.ofReps('c.rep_id')}
-  and c.outcome = 'met' and c.outlet_type = 'doctor'
-  ${
-    scope.filters.territoryId
-      ? `and c.outlet_id = any (array(select outlet_id from listings where ${scope.inTerritory('territory_id')}))`
-      : ''
-  }`;
-
-function visitsOf(scope, perRep) {
-  const byRep = `
-    select rep_id, outlet_id, ${eachMonth(scope, index => `${daysIn(dayBits(scope, index))} as visits${index}`)}
-    from calls c where ${metCalls(scope)} group by rep_id, outlet_id`;
-  return perRep
-    ? byRep
-    : `select outlet_id, ${eachMonth(scope, index => `sum(visits${index})::int as visits${index}`)}
-       from (${byRep}) v group by outlet_id`;
+// A doctor who changed territory counts in the one they were in at the period's end, with all their visits.
+function visitsIn(scope) {
+  const everThere = `select outlet_id from listings where ${scope.inTerritory('territory_id')}`;
+  return `
+    select distinct date, rep_id, outlet_id from calls
+    where not deleted and date between :from and :to and ${scope.ofReps('rep_id')}
+      and outcome = 'met' and outlet_type = 'doctor'
+      ${scope.filters.territoryId ? `and outlet_id = any (array(${everThere}))` : ''}`;
 }
 
 function listOf(scope, perRep) {
@@ -63,15 +49,18 @@ function listOf(scope, perRep) {
 }
 
 // One who was met but is on no list in scope is looked up. A manager may see only an earlier version.
-export const atPeriodEnd = (column, outletId) => `(
+const atPeriodEnd = (column, outletId) => `(
   select v.${column} from listings v where v.outlet_id = ${outletId} and v.from_date <= :to
   order by v.from_date desc, v.from_at desc limit 1)`;
 const known = column =>
   `case when l.outlet_id is null then ${atPeriodEnd(column, 'm.outlet_id')} else l.${column} end as ${column}`;
 
 // A row per doctor, or with `perRep` per rep and doctor, so that a shared doctor is on both lists.
-export function doctorFacts(scope, perRep, visits = visitsOf(scope, perRep)) {
+export function doctorFacts(scope, perRep) {
   const key = perRep ? 'rep_id, outlet_id' : 'outlet_id';
+  const visits = `
+    select ${key}, ${eachMonth(scope, index => `count(*) filter (where ${inMonth(scope, index)})::int as visits${index}`)}
+    from (${visitsIn(scope)}) v group by ${key}`;
   const total = write => eachMonth(scope, write, ' + ');
   return `
     select *, 1 as listed, (visits > 0)::int as visited, (visits = 0)::int as unseen,
@@ -97,7 +86,8 @@ export function doctorFacts(scope, perRep, visits = visitsOf(scope, perRep)) {
 // Reps who had left or not yet joined keep no list, unless they called on someone.
 export const workingReps = scope => `
   ${scope.roster} union
-  select rep_id from dcrs where date between :from and :to and call_count > 0 and ${scope.ofReps('rep_id')}`;
+  select id from users u where ${scope.ofReps('id')}
+    and (select true from dcrs where rep_id = u.id and date between :from and :to and call_count > 0 limit 1)`;
 
 export const coverageFacts = scope =>
   scope.uses('rep') || scope.by === 'team'
@@ -130,10 +120,8 @@ export const progressByDay = scope => `
       row_number() over (partition by m.outlet_id order by month, date) as nth,
       row_number() over (partition by m.outlet_id, month order by date) as nth_in_month
     from (
-      select distinct rep_id, outlet_id, date,
-        (date_part('year', date) * 12 + date_part('month', date)
-          - date_part('year', :from::date) * 12 - date_part('month', :from::date))::int as month
-      from calls c where ${metCalls(scope)}
+      select *, case ${eachMonth(scope, index => `when ${inMonth(scope, index)} then ${index}`, ' ')} end as month
+      from (${visitsIn(scope)}) v
     ) m left join (${listOf(scope, false)}) l using (outlet_id)
   ) visits
   group by date`;
