@@ -1,23 +1,17 @@
 import * as z from 'zod';
 import { windowPassed } from '../../domain/days.js';
 import { dayBasis } from '../../domain/expenses.js';
-import { describeFault } from '../../domain/fields.js';
 import { dayId } from '../../domain/ids.js';
 import { NOT_YET } from '../../domain/dayRanges.js';
 import { closeFields, unlockRequestRecord } from '../../domain/records.js';
 import { plannedIdsOf } from '../../domain/worklist.js';
 import { selectDayOf, selectWorklistOf } from '../Redux/daySelectors.js';
 import { selectById, selectCalendar, selectUser } from '../Redux/selectors.js';
+import { checked } from './checked.js';
 import { followDate, readClock } from './ClockController.js';
 import { saveRecord } from './RecordController.js';
 
 export const closeForm = z.object(closeFields);
-
-function checked(schema, given) {
-  const { data, error } = schema.safeParse(given);
-  if (error) throw new Error(describeFault(error));
-  return data;
-}
 
 // Midnight may have passed since the screen was drawn.
 const readDay = date => (dispatch, getState) => {

@@ -1,4 +1,8 @@
 // How the states of a day are named and coloured.
+import { joined, SYNC_PILLS } from '../Territory/words.js';
+
+export { joined };
+
 export const STATUSES = {
   open: { label: 'Open', tone: 'brand' },
   closed: { label: 'Closed', tone: 'success' },
@@ -16,16 +20,8 @@ export const statusName = status =>
 
 export const SYNC_STATES = {
   synced: { label: 'Synced', tone: 'success', icon: 'cloud-check-outline' },
-  pending: {
-    label: 'Pending sync',
-    tone: 'warning',
-    icon: 'cloud-upload-outline',
-  },
-  error: { label: 'Sync error', tone: 'danger', icon: 'cloud-alert-outline' },
+  ...SYNC_PILLS,
 };
-
-export const unsentPill = syncState =>
-  syncState !== 'synced' && SYNC_STATES[syncState];
 
 const WORK_TYPES = {
   field: 'Field work',
@@ -36,8 +32,6 @@ const WORK_TYPES = {
 
 export const planName = ({ plan }) => WORK_TYPES[plan?.workType] ?? 'No plan';
 
-export const joined = parts => parts.filter(Boolean).join(' · ');
-
 export const namesOf = (ids, byId) =>
   ids
     .map(id => byId[id]?.name)
@@ -46,10 +40,3 @@ export const namesOf = (ids, byId) =>
 
 export const planLine = (day, areasById) =>
   joined([day.holiday?.name, planName(day), namesOf(day.areaIds, areasById)]);
-
-export const OUTLET_ICONS = {
-  doctor: 'stethoscope',
-  chemist: 'pill',
-  stockist: 'warehouse',
-  superStockist: 'warehouse',
-};

@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { timeIn } from '../../../domain/dates.js';
 import Banner from '../../Content/Banner';
 import MenuGrid from '../../Content/MenuGrid';
 import Screen from '../../Content/Screen';
@@ -18,16 +17,12 @@ import DraftNotices from '../Call/Items/DraftNotices';
 import DayNotices from '../Day/Page/DayNotices';
 import Worklist from '../Day/Page/Worklist';
 import { useNextAction } from '../Day/useNextAction';
-import { joined, planLine } from '../Day/words';
+import { planLine } from '../Day/words';
 import TargetCard from '../Targets/Page/TargetCard';
+import { joined } from '../Territory/words';
+import { greetingAt } from './greeting';
 import Prompts from './Page/Prompts';
 import { MonthTile, SyncTile, TodayTile } from './Page/Tiles';
-
-function greetingAt({ now, timeZone }) {
-  const time = timeIn(now, timeZone);
-  if (time < '12:00') return 'Good morning';
-  return time < '17:00' ? 'Good afternoon' : 'Good evening';
-}
 
 export default function HomeScreen({ navigation }) {
   const dispatch = useDispatch();

@@ -7,7 +7,8 @@ import ListRow from '../../../Control/ListRow';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { makeStyles } from '../../../Themes/theme';
-import { joined, namesOf, unsentPill } from '../words';
+import { joined, SYNC_PILLS } from '../../Territory/words';
+import { namesOf } from '../words';
 
 // `soFar` is the day's totals up to and including this call.
 export default function TimelineEntry({
@@ -37,7 +38,7 @@ export default function TimelineEntry({
       tone: 'warning',
       icon: 'map-marker-alert-outline',
     },
-    unsentPill(call.syncState),
+    SYNC_PILLS[call.syncState],
   ];
   return (
     <Row align="stretch">

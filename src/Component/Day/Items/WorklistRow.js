@@ -1,10 +1,9 @@
 import { useSelector } from 'react-redux';
-import { OUTLET_TYPE_LABELS } from '../../../../domain/outlets.js';
 import { isDone } from '../../../../domain/worklist.js';
 import ListRow from '../../../Control/ListRow';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { selectProgressOf } from '../../../Redux/visitSelectors.js';
-import { joined, OUTLET_ICONS } from '../words';
+import { joined, kindOf, TYPE_ICONS } from '../../Territory/words';
 
 export function OutletLine({ row, areasById, history, pills = [], ...rest }) {
   const format = useFormat();
@@ -12,11 +11,11 @@ export function OutletLine({ row, areasById, history, pills = [], ...rest }) {
   const done = isDone(row);
   return (
     <ListRow
-      icon={done ? 'check-bold' : OUTLET_ICONS[outlet.type]}
+      icon={done ? 'check-bold' : TYPE_ICONS[outlet.type]}
       tone={done ? 'success' : 'brand'}
       title={outlet.name}
       detail={joined([
-        outlet.speciality ?? OUTLET_TYPE_LABELS[outlet.type],
+        kindOf(outlet),
         outlet.visitClass && `Class ${outlet.visitClass}`,
         areasById[outlet.routeAreaId]?.name,
       ])}

@@ -1,7 +1,7 @@
 import Card from '../../../Control/Card';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { joined } from '../words';
+import { joined } from '../../Territory/words';
 import DayPay from './DayPay';
 
 export default function Closing({ dcr, allowances }) {

@@ -19,7 +19,8 @@ import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useToday } from '../../../Hooks/useRecords.js';
 import { makeStyles, useWide } from '../../../Themes/theme';
-import { STATUSES, statusName, SYNC_STATES, unsentPill } from '../words';
+import { SYNC_PILLS } from '../../Territory/words';
+import { STATUSES, statusName, SYNC_STATES } from '../words';
 
 function marksOf(day) {
   if (!day) return {};
@@ -30,7 +31,7 @@ function marksOf(day) {
     description: [statusName(day.status), SYNC_STATES[day.syncState]?.label]
       .filter(Boolean)
       .join(', '),
-    dot: unsentPill(day.syncState)?.tone,
+    dot: SYNC_PILLS[day.syncState]?.tone,
   };
 }
 

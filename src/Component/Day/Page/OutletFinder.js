@@ -38,6 +38,13 @@ export default function OutletFinder({ day, onClose }) {
     navigation.navigate(screen, params);
   }
 
+  const addOutlet = () =>
+    go('OutletForm', {
+      callDate: date,
+      ...(name && { name }),
+      ...(day.areaIds.length === 1 && { areaId: day.areaIds[0] }),
+    });
+
   return (
     <Sheet
       title="Add call"
@@ -50,9 +57,7 @@ export default function OutletFinder({ day, onClose }) {
           variant="secondary"
           icon="account-plus-outline"
           title={name ? `Add “${name}”` : 'Add a new outlet'}
-          onPress={() =>
-            go('OutletForm', { callDate: date, ...(name && { name }) })
-          }
+          onPress={addOutlet}
         />
       }
     >

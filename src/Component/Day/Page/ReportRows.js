@@ -3,7 +3,7 @@ import DataTable from '../../../Content/DataTable';
 import ListRow from '../../../Control/ListRow';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useWide } from '../../../Themes/theme';
-import { joined } from '../words';
+import { joined } from '../../Territory/words';
 import Capped from './Capped';
 
 const PHONE_ROWS = 31;
