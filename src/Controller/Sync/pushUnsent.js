@@ -1,12 +1,31 @@
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
+import partition from 'lodash/partition.js';
 import { notOurServer } from '../../API/client.js';
 import * as SyncAPI from '../../API/SyncAPI.js';
 import { awaitsRep, entriesOf, withUnsent } from '../../Redux/outbox.js';
 import { intoBatches, recordToSend } from './batches.js';
 import { put } from './workspace.js';
 
+const PAID_FOR = ['dcrs', 'calls', 'expenses'];
+const HELD_BACK = {
+  status: 'error',
+  message:
+    'A call, a day or an expense of this month was refused. Mend or withdraw it, then submit again.',
+};
+
 const keyOf = ({ entity, id }) => `${entity} ${id}`;
+
+// The server holds a statement back only for refusals in its own batch. The phone knows the others.
+const mustWait = ({ entity, data }, batch, outbox) =>
+  entity === 'statements' &&
+  entriesOf(outbox).some(
+    other =>
+      other.status === 'error' &&
+      PAID_FOR.includes(other.entity) &&
+      other.data.date?.startsWith(data.month) &&
+      !batch.includes(other),
+  );
 
 function applyResults(records, batch, results) {
   const change = {};
@@ -32,33 +51,35 @@ function applyResults(records, batch, results) {
   return change;
 }
 
+// Resolves to each entry's result, by key.
+async function send(api, entries, cursor) {
+  if (!entries.length) return new Map();
+  const lists = mapValues(groupBy(entries, 'entity'), list =>
+    list.map(recordToSend),
+  );
+  const answered = await SyncAPI.push(api, lists, cursor ?? undefined);
+  const results = new Map(answered.map(result => [keyOf(result), result]));
+  const isAnswered = entry =>
+    ['ok', 'error', 'conflict'].includes(results.get(keyOf(entry))?.status);
+  if (!entries.every(isAnswered)) throw notOurServer();
+  return results;
+}
+
 // Refused records go again too, since an unlock or a mended outlet may have cleared their way.
 export async function pushUnsent({ api, workspace, getState }) {
-  const isCurrent = entry =>
-    getState().records.outbox[entry.entity]?.[entry.id] === entry;
   const sendable = entriesOf(getState().records.outbox).filter(
     entry => !awaitsRep(entry),
   );
 
   for (const batch of intoBatches(sendable)) {
+    const { outbox } = getState().records;
     // The rep changed something while earlier batches were under way. Its own sync will follow.
-    if (!batch.every(isCurrent)) return;
-    const lists = mapValues(groupBy(batch, 'entity'), entries =>
-      entries.map(recordToSend),
+    if (batch.some(entry => outbox[entry.entity]?.[entry.id] !== entry)) return;
+    const [waiting, going] = partition(batch, entry =>
+      mustWait(entry, batch, outbox),
     );
-    const answered = await SyncAPI.push(
-      api,
-      lists,
-      getState().sync.cursor ?? undefined,
-    );
-    const results = new Map(answered.map(result => [keyOf(result), result]));
-    if (
-      !batch.every(entry =>
-        ['ok', 'error', 'conflict'].includes(results.get(keyOf(entry))?.status),
-      )
-    ) {
-      throw notOurServer();
-    }
+    const results = await send(api, going, getState().sync.cursor);
+    for (const entry of waiting) results.set(keyOf(entry), HELD_BACK);
     await workspace.commit(records => applyResults(records, batch, results));
   }
 }

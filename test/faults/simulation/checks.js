@@ -4,7 +4,12 @@ import assert from 'node:assert/strict';
 const cents = amount => Math.round(amount * 100);
 const sum = amounts =>
   amounts.reduce((total, amount) => total + cents(amount), 0);
-const markOf = row => row.notes ?? row.note ?? row.remarks;
+export const markOf = row =>
+  row.days?.map(day => day.date + day.routeAreaIds).join() ??
+  row.notes ??
+  row.note ??
+  row.remarks ??
+  row.reason;
 
 export async function readServer({ server, reps, territories }) {
   const repIds = reps.map(rep => rep.id);
@@ -18,8 +23,9 @@ export async function readServer({ server, reps, territories }) {
       territories.map(({ id }) => id),
     ),
   };
-  for (const table of ['calls', 'dcrs', 'expenses', 'statements'])
+  for (const table of ['calls', 'dcrs', 'expenses', 'statements', 'leaves'])
     stored[table] = await where(table, 'rep_id', repIds);
+  stored.tourPlans = await where('tour_plans', 'rep_id', repIds);
   return stored;
 }
 
@@ -70,6 +76,8 @@ export function checkNothingLost(world, stored, tally) {
   // Nor is anything there twice, or there that nobody saved.
   const marked = [
     ...stored.calls,
+    ...stored.leaves,
+    ...stored.tourPlans,
     ...stored.expenses.filter(line => line.kind === 'other'),
     ...stored.dcrs.filter(day => day.closedAt),
     ...stored.outlets.filter(outlet => outlet.notes),
@@ -92,6 +100,8 @@ const COMPARED = {
   dcrs: ['state', 'km', 'remarks', 'unlockCount', 'callCount'],
   expenses: ['kind', 'month', 'amount'],
   statements: ['state', 'total'],
+  leaves: ['state', 'reason'],
+  tourPlans: ['rev', 'days'],
 };
 
 // Each phone holds exactly what its rep may see, as the server has it.
@@ -156,6 +166,7 @@ function dueFor({ rates }, day, calls) {
           calls.some(call => call.category === highest),
         )
       : day.category;
+  if (!category) return 0;
   const rate = rates
     .filter(each => each.category === category && each.from <= day.date)
     .reduce((latest, each) => (each.from >= latest.from ? each : latest));

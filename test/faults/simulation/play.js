@@ -31,7 +31,6 @@ async function enter(world, phone, step, tally) {
     mark: world.newMark(),
   });
   if (!intent) return;
-  const { entity, id } = intent.version;
   try {
     await phone.dispatch(intent.action);
   } catch (error) {
@@ -39,6 +38,7 @@ async function enter(world, phone, step, tally) {
     assert.equal(error.name, 'Error', error.stack);
     return;
   }
+  const { entity, id } = intent.version;
   const entry = phone.state().records.outbox[entity]?.[id];
   if (!entry) return phone.saved.delete(id);
   const version = {

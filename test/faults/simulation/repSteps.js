@@ -15,10 +15,17 @@ import {
 } from '../../../src/Controller/OutletController.js';
 import {
   resendRecord,
-  saveRecord,
   withdrawRecord,
 } from '../../../src/Controller/RecordController.js';
+import { planDay } from '../../../src/Controller/PlanController.js';
+import { requestLeave } from '../../../src/Controller/LeaveController.js';
+import {
+  deleteExpense,
+  saveExpense,
+  submitStatement,
+} from '../../../src/Controller/ExpenseController.js';
 import { selectToday } from '../../../src/Redux/selectors.js';
+import { markOf } from './checks.js';
 
 export const choose = (list, pick) => list[pick % list.length];
 
@@ -33,6 +40,11 @@ const someOutlet = (phone, pick) =>
   choose(listed(phone, 'outlets', 'name'), pick);
 const someCall = (phone, pick) =>
   choose(listed(phone, 'calls', 'notes').slice(0, 3), pick);
+const someClaim = (phone, pick) =>
+  choose(
+    listed(phone, 'expenses', 'note').filter(({ kind }) => kind === 'other'),
+    pick,
+  );
 const dateOf = (phone, daysAgo) => addDays(phone.select(selectToday), -daysAgo);
 const someRefusal = (phone, pick, matches) =>
   choose(phone.outbox().filter(matches), pick);
@@ -48,14 +60,7 @@ function call({ product }, given, qty, mark) {
 function expense({ id, date }, qty, mark) {
   const amount = qty * 10 + 0.05;
   return {
-    action: saveRecord('expenses', {
-      id,
-      date,
-      month: monthOf(date),
-      kind: 'other',
-      amount,
-      note: mark,
-    }),
+    action: saveExpense({ id }, { date, amount, note: mark }),
     version: { entity: 'expenses', id, mark, amount },
   };
 }
@@ -65,6 +70,7 @@ const again = ({ versions }, entity, id, mark, more) => ({
   ...versions.findLast(version => version.id === id && version.mark === mark),
   entity,
   id,
+  mark,
   ...more,
 });
 
@@ -154,17 +160,53 @@ export const REP_STEPS = {
   addExpense: (world, phone, { daysAgo, qty, mark }) =>
     expense({ id: randomUUID(), date: dateOf(phone, daysAgo) }, qty, mark),
   editExpense(world, phone, { pick, qty, mark }) {
-    const line = choose(
-      listed(phone, 'expenses', 'note').filter(({ kind }) => kind === 'other'),
-      pick,
-    );
+    const line = someClaim(phone, pick);
     return line && expense(line, qty, mark);
+  },
+  deleteExpense(world, phone, { pick }) {
+    const line = someClaim(phone, pick);
+    return (
+      line && {
+        action: deleteExpense(line),
+        version: again(world, 'expenses', line.id, line.note, {
+          deleted: true,
+        }),
+      }
+    );
+  },
+  requestLeave(world, phone, { daysAgo, mark }) {
+    const [id, date] = [randomUUID(), dateOf(phone, daysAgo)];
+    return {
+      action: requestLeave({ id, from: date, to: date, reason: mark }),
+      version: { entity: 'leaves', id, mark },
+    };
+  },
+  // The controller chooses the plan, so the version is read from what it saved.
+  planDay(world, phone, { pick, daysAgo }) {
+    const area = choose(listed(phone, 'routeAreas', 'name'), pick);
+    const date = dateOf(phone, daysAgo);
+    const before = phone.outbox();
+    const version = { entity: 'tourPlans' };
+    async function action(dispatch) {
+      await dispatch(
+        planDay(monthOf(date), {
+          date,
+          workType: 'field',
+          routeAreaIds: [area.id],
+        }),
+      );
+      const { id, data } = phone
+        .outbox()
+        .find(entry => !before.includes(entry));
+      Object.assign(version, { id, mark: markOf(data) });
+    }
+    return area && { action, version };
   },
   submitMonth(world, phone, { daysAgo }) {
     const month = monthOf(dateOf(phone, daysAgo));
     const id = statementId(phone.rep.id, month);
     return {
-      action: saveRecord('statements', { id, month, state: 'submitted' }),
+      action: submitStatement(month),
       version: { entity: 'statements', id },
     };
   },
@@ -180,7 +222,7 @@ export const REP_STEPS = {
     return (
       id && {
         action: resendRecord(entity, id),
-        version: again(world, entity, id, data.notes ?? data.note, {
+        version: again(world, entity, id, markOf(data), {
           deleted: Boolean(data.deleted),
         }),
       }

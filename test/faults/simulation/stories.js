@@ -30,6 +30,9 @@ const work = weighted(
   [2, entry('editOutlet', { pick })],
   [2, entry('addExpense', { daysAgo, qty })],
   [1, entry('editExpense', { pick, qty })],
+  [1, entry('deleteExpense', { pick })],
+  [1, entry('requestLeave', { daysAgo })],
+  [1, entry('planDay', { pick, daysAgo })],
   [2, entry('submitMonth', { daysAgo })],
   [1, entry('resend', { pick })],
   [1, entry('withdraw', { pick })],
@@ -61,4 +64,4 @@ const anyStep = weighted(
   [1, step('moveOutlet', { pick })],
 );
 
-export const stories = fc.array(anyStep, { maxLength: 80, size: 'max' });
+export const stories = fc.array(anyStep, { maxLength: 100, size: 'max' });
