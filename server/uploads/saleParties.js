@@ -52,7 +52,11 @@ function holderFinder({ users, holdings, company }) {
       const [date] = [monthEnd(month), company.today].sort();
       const then = repsOn(territoryId, date);
       const held = then.length ? then : repsOn(territoryId, company.today);
-      const joined = preferring(held, rep => rep.joinedOn <= date);
+      // A successor's first territories count from the beginning, so who had joined by then decides.
+      const [first] = held.map(rep => rep.joinedOn).sort();
+      const joined = held.filter(
+        rep => rep.joinedOn <= date || rep.joinedOn === first,
+      );
       return preferring(joined, rep => rep.active);
     },
     (territoryId, month) => territoryId + month,

@@ -8,7 +8,7 @@ import { invalid, tooLarge } from '../../errors.js';
 import { asHeader, checkHeader } from './header.js';
 
 const DETECTION = {
-  includeEncodings: ['utf-8', 'utf-16le', 'utf-16be', 'windows-1252'],
+  includeEncodings: ['utf-8', 'utf-16', 'utf-16le', 'utf-16be', 'windows-1252'],
   maxBytes: LIMITS.uploadBytes,
 };
 const DELIMITERS = [',', ';', '\t', '|'];
