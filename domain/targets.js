@@ -55,6 +55,8 @@ export function readCell(text, { measure, current, price, linked }) {
   const plain = text.trim();
   if (BLANK.test(plain)) return { after: null };
   const digits = plain.replace(CURRENCY, '');
+  if (/^[-−]\s*[\d₹$€£¥]/.test(digits))
+    return { error: 'A target cannot be negative' };
   if (AMBIGUOUS.test(digits))
     return {
       error: `${digits} could mean two numbers. Write thousands without a point`,

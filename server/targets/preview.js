@@ -41,6 +41,10 @@ async function copy(tx, request, { products }) {
     throw invalid('There are no targets to copy in that period');
   requireWithinLimit(found.length * (sourceRepId ? repIds.length : 1));
 
+  // Copying one of a team to the rest must not grow the original too.
+  const isOriginal = repId =>
+    repId === sourceRepId && sourceMonth === request.month && repIds.length > 1;
+  const recipients = repIds.filter(repId => !isOriginal(repId));
   const series = groupBy(
     sortBy(found, 'month'),
     target => target.repId + target.productId,
@@ -51,7 +55,7 @@ async function copy(tx, request, { products }) {
       ...request,
       price: products.get(productId).price,
     });
-    return (sourceRepId ? repIds : [owner]).flatMap(repId =>
+    return (sourceRepId ? recipients : [owner]).flatMap(repId =>
       grown.map((after, index) => ({
         repId,
         productId,

@@ -271,3 +271,51 @@ test('norms reach the phone, and can be taken back', async () => {
   await admin.delete('/admin/norms/2027-06');
   assert.deepEqual(await admin.get('/admin/norms'), []);
 });
+
+test('both exports come back unchanged, and an edited one changes only its edits', async () => {
+  const add = product =>
+    admin.post('/admin/products', { price: 3, ...product });
+  const awkward = [
+    await add({ name: 'Twin, "Forte"', packSize: '10 ml' }),
+    await add({ name: 'Twin, "Forte"', packSize: '20 ml' }),
+    await add({ name: '=Süper+', packSize: '1 kit' }),
+    await add({ name: 'Numbered', code: '0042' }),
+  ];
+  await put([
+    cell('2035-04', { qty: 1200, value: 999.99 }),
+    cell('2035-06', { qty: 0 }),
+    ...awkward.map(({ id }, index) =>
+      cell('2035-05', { productId: id, qty: 7 + index }),
+    ),
+  ]);
+  await server.sql('update products set active = false where id = $1', [
+    awkward[3].id,
+  ]);
+  const exported = layout =>
+    admin.get(`/admin/targets/export?from=2035-04&to=2036-03&layout=${layout}`);
+  const upload = file => admin.post('/admin/master/targets/commit', file);
+
+  for (const layout of ['long', 'across']) {
+    const { created, updated, errors } = await upload(await exported(layout));
+    assert.deepEqual(
+      { created, updated, errors },
+      { created: 0, updated: 0, errors: [] },
+      layout,
+    );
+  }
+  await upload((await exported('across')).replace('1200,,0', '1200,50,0'));
+  assert.deepEqual(
+    [await stored('2035-04'), await stored('2035-05')],
+    [
+      [1200, 999.99],
+      [50, 250],
+    ],
+  );
+  const { rows } = await admin.get(
+    `/admin/targets/history?productId=${cardiol.id}&limit=1`,
+  );
+  assert.deepEqual(
+    [rows[0].month, rows[0].oldQty, rows[0].newQty],
+    ['2035-05', null, 50],
+  );
+});

@@ -96,6 +96,15 @@ export default function AchievementScreen({ navigation, route }) {
   return (
     <Screen
       title="Achievement"
+      action={
+        isAdmin
+          ? {
+              icon: 'tray-arrow-up',
+              label: 'Upload sales',
+              onPress: () => navigation.navigate('Upload', { entity: 'sales' }),
+            }
+          : undefined
+      }
       subtitle={[whose, productById[productId]?.name, months]
         .filter(Boolean)
         .join(' · ')}

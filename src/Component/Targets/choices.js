@@ -1,4 +1,5 @@
 // What the targets screens let an admin choose from, and how they name it.
+import countBy from 'lodash/countBy.js';
 import keyBy from 'lodash/keyBy.js';
 import memoize from 'lodash/memoize.js';
 import {
@@ -19,7 +20,16 @@ export function yearLabel(first) {
 }
 
 export const choicesOf = memoize(({ users, products, settings, today }) => {
-  const [userById, productById] = [keyBy(users, 'id'), keyBy(products, 'id')];
+  const userById = keyBy(users, 'id');
+  const namesakes = countBy(products, 'name');
+  const productById = keyBy(
+    products.map(product =>
+      namesakes[product.name] > 1
+        ? { ...product, name: `${product.name} ${product.packSize}`.trim() }
+        : product,
+    ),
+    'id',
+  );
   const reps = users.filter(user => user.role === 'rep');
   const thisMonth = monthOf(today);
   const yearOf = month => yearStartOf(month, settings.yearStartMonth);
@@ -66,7 +76,9 @@ export const choicesOf = memoize(({ users, products, settings, today }) => {
       .filter(month => month === yearOf(month))
       .map(value => ({ value, label: yearLabel(value) })),
     reps: reps.map(rep => option(rep, rep.email)),
-    products: products.map(product => option(product, product.packSize)),
+    products: products.map(({ id, packSize }) =>
+      option(productById[id], packSize),
+    ),
     teams: [
       {
         value: 'all',

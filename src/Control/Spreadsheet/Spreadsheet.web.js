@@ -1,16 +1,13 @@
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../Themes/theme';
+import layOut from './layOut';
 import { BodyRow, EdgeRow } from './Rows';
 import { boundsOf } from './selection';
-import { HEAD, ROW, sheetStyles } from './sheetStyles';
+import { ROW, sheetStyles } from './sheetStyles';
 import useKeys from './useKeys';
 
 const SPARE_ROWS = 6;
-const LEAST_CELL = 64;
-const SCROLLBAR = 14;
-const widthFor = text =>
-  Math.max(LEAST_CELL, 20 + Math.ceil(8.2 * text.length));
 
 const cellUnder = ({ target: { dataset } }) =>
   dataset.col && { row: Number(dataset.row), col: Number(dataset.col) };
@@ -44,15 +41,7 @@ export default function Spreadsheet({
   const active = rows[at.row].cells[at.col];
   const error = !typing && active.error;
 
-  const totalWidth = widthFor(format(totals.total)) + 8;
-  const cellWidth = Math.max(
-    widthFor(format(Math.max(...totals.cells))),
-    Math.floor((frame.width - HEAD - totalWidth - SCROLLBAR) / size.cols),
-  );
-  const place = ({ row, col }) => ({
-    top: (row + 1) * ROW,
-    left: HEAD + col * cellWidth,
-  });
+  const { box, widthRules } = layOut({ rows, totals, format }, frame.width);
   const first = Math.max(0, Math.min(topRow, size.rows - 1) - SPARE_ROWS);
   const drawn = rows.slice(
     first,
@@ -90,10 +79,12 @@ export default function Spreadsheet({
     if (cell && dragging.current) keys.extendTo(cell);
   }
 
+  const here = box(at);
+  const onLeft = at.col < size.cols / 2;
   const bubble = {
-    top: place(at).top + (at.row - topRow > 1 ? -34 : ROW + 2),
-    left: place(at).left + (at.col < size.cols / 2 ? 0 : cellWidth),
-    translate: at.col < size.cols / 2 ? undefined : '-100%',
+    top: here.top + (at.row - topRow > 1 ? -34 : ROW + 2),
+    left: here.left + (onLeft ? 0 : here.width),
+    translate: onLeft ? undefined : '-100%',
   };
   return (
     <View
@@ -103,9 +94,9 @@ export default function Spreadsheet({
       }
     >
       <style>{css}</style>
+      <style>{widthRules}</style>
       <div
         className="sheet"
-        style={{ '--cell': `${cellWidth}px`, '--total': `${totalWidth}px` }}
         onScroll={({ currentTarget }) =>
           setTopRow(Math.floor(currentTarget.scrollTop / ROW))
         }
@@ -152,13 +143,9 @@ export default function Spreadsheet({
         </div>
         <div
           className="range"
-          style={{
-            ...place({ row: top, col: left }),
-            width: (right - left + 1) * cellWidth,
-            height: (bottom - top + 1) * ROW,
-          }}
+          style={box({ row: top, col: left }, { row: bottom, col: right })}
         />
-        <div ref={farCorner} className="corner" style={place(to)} />
+        <div ref={farCorner} className="corner" style={box(to)} />
         <input
           ref={input}
           aria-label={`${rows[at.row].label}, ${columns[at.col]}`}
@@ -166,7 +153,7 @@ export default function Spreadsheet({
           autoComplete="off"
           inputMode="decimal"
           className={typing ? undefined : 'idle'}
-          style={place(at)}
+          style={here}
           value={typing?.text ?? active.text}
           onFocus={({ target }) => target.select()}
           {...keys.input}

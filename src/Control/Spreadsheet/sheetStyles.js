@@ -10,9 +10,9 @@ export const sheetStyles = ({ colors, tones, radius }) => `
     font: 14px -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
     font-variant-numeric: tabular-nums; }
   .sheet * { box-sizing: border-box; }
-  .sheet [role=grid] { width: max-content; }
+  .sheet [role=grid] { width: max-content; min-width: 100%; }
   .sheet [role=row] { display: flex; height: ${ROW}px; }
-  .sheet [role=row] > * { flex: none; width: var(--cell); padding: 0 8px; line-height: ${ROW - 1}px;
+  .sheet [role=row] > * { flex: none; padding: 0 8px; line-height: ${ROW - 1}px;
     text-align: right; white-space: nowrap; overflow: hidden; text-overflow: ellipsis;
     border: solid ${colors.border}; border-width: 0 1px 1px 0; }
   .sheet [data-col] { cursor: cell; }
@@ -25,7 +25,7 @@ export const sheetStyles = ({ colors, tones, radius }) => `
     display: flex; flex-direction: column; justify-content: center; background: ${colors.card}; }
   .sheet .head > * { overflow: hidden; text-overflow: ellipsis; }
   .sheet .head small { font-size: 12px; font-weight: 400; color: ${colors.muted}; }
-  .sheet [role=row] > .total { right: 0; width: var(--total); border-right: 0; background: ${colors.band}; }
+  .sheet [role=row] > .total { right: 0; flex-grow: 1; width: var(--total); border-right: 0; background: ${colors.band}; }
   .sheet [role=row].edge > .head { background: inherit; }
   .sheet [role=row] > .lit { color: ${tones.brand.text}; background: ${colors.disc}; }
   .sheet [aria-selected=true] { background: ${colors.disc}; }
@@ -34,9 +34,9 @@ export const sheetStyles = ({ colors, tones, radius }) => `
     background: linear-gradient(135deg, ${tones.warning.fill} 6px, ${tones.warning.tint} 6px); }
   .sheet .fault { color: ${tones.danger.text}; background: ${tones.danger.tint}; text-decoration: underline wavy; }
   .sheet .range, .sheet input { position: absolute; z-index: 1; }
-  .sheet .corner { position: absolute; width: var(--cell); height: ${ROW}px; pointer-events: none; }
+  .sheet .corner { position: absolute; pointer-events: none; }
   .sheet .range { border: 1px solid ${colors.accent}; pointer-events: none; }
-  .sheet input { width: var(--cell); height: ${ROW}px; padding: 0 7px; font: inherit; text-align: right;
+  .sheet input { padding: 0 7px; font: inherit; text-align: right;
     border: 2px solid ${colors.fieldBorder}; border-radius: 0; color: ${colors.text}; background: ${colors.card}; }
   .sheet input:focus { outline: none; border-color: ${colors.accent}; }
   .sheet input[aria-invalid=true] { border-color: ${tones.danger.fill}; }

@@ -27,7 +27,7 @@ export default function SaleLine({ product, line, read, uploaded, onChange }) {
           placeholder="Units"
           keypad="number"
           value={line.qty}
-          onChange={qty => onChange(qty ? { ...line, qty } : { qty })}
+          onChange={qty => onChange({ ...line, qty })}
           style={styles.figure}
         />
       </Row>

@@ -77,7 +77,7 @@ export default function Headline({ totals, gone }) {
             value={format.wholeMoney(
               measured ? Math.abs(achievedValue - due) : null,
             )}
-            tone={measured ? pace.tone : undefined}
+            note={measured && `${format.wholeMoney(due)} due by now`}
           />
         </Grid>
       </Stack>
