@@ -14,7 +14,11 @@ const MEDIA = ["'self'", 'blob:', 'data:'];
 
 // The caller may add hooks before it listens.
 export async function buildApp(database, { logger = { level: 'warn' } } = {}) {
-  const app = Fastify({ logger, forceCloseConnections: 'idle' });
+  const app = Fastify({
+    logger,
+    pluginTimeout: 0,
+    forceCloseConnections: 'idle',
+  });
   app.decorateRequest('user', null);
   app.setErrorHandler(replyToFailure);
 
