@@ -34,7 +34,9 @@ export function rankProducts(products, visits) {
   for (const call of visits.slice(0, VISITS_FOR_HABITS)) {
     const lines = [...call.samples, ...call.orders];
     const ids = [...call.productsDetailed, ...lines.map(l => l.productId)];
-    for (const id of new Set(ids)) uses.set(id, (uses.get(id) ?? 0) + 1);
+    // Among equals, the order of the latest visit decides.
+    for (const id of new Set(ids))
+      uses.set(id, (uses.get(id) ?? -uses.size / 1e4) + 1);
   }
   const weight = product => uses.get(product.id) ?? (product.isNew ? 0.5 : 0);
   return [...products].sort((a, b) => weight(b) - weight(a));

@@ -15,7 +15,7 @@ export async function findCall(tx, id) {
     `select ${calls.shown} from calls where id = $1 and not deleted`,
     [id],
   );
-  if (!call) throw notFound('This call was deleted, or is not in your team');
+  if (!call) throw notFound('This call was deleted, or is not yours to see');
   const names = await tx.row(NAMES, [
     call.repId,
     call.routeAreaId,

@@ -1,7 +1,7 @@
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import Screen from '../../Content/Screen';
 import Button from '../../Control/Button';
-import Empty from '../../Control/Empty';
 import Notice from '../../Control/Notice';
 import { toast } from '../../Control/toast';
 import { deleteCall, restoreCall } from '../../Controller/CallController';
@@ -9,16 +9,11 @@ import { useFormat } from '../../Hooks/useFormat';
 import { useById, useRecord } from '../../Hooks/useRecords';
 import useGoBack from '../../Navigation/useGoBack';
 import { selectCall, selectCallLock } from '../../Redux/callSelectors';
+import { SYNC_PILLS } from '../Territory/words';
 import CallReport from './Page/CallReport';
+import RemoteCallScreen from './RemoteCallScreen';
 
-const SYNC_PILLS = {
-  synced: { label: 'Synced', tone: 'neutral', icon: 'cloud-check-outline' },
-  pending: {
-    label: 'Pending sync',
-    tone: 'info',
-    icon: 'cloud-upload-outline',
-  },
-};
+const SYNCED = { label: 'Synced', icon: 'cloud-check-outline' };
 const complain = error => toast(error.message, { tone: 'danger' });
 
 function HeldCall({ call, navigation }) {
@@ -91,7 +86,7 @@ function HeldCall({ call, navigation }) {
       <CallReport
         call={shown}
         {...{ products, assets }}
-        pill={SYNC_PILLS[call.syncState]}
+        pill={own && (SYNC_PILLS[call.syncState] ?? SYNCED)}
         onOutlet={
           outlet && (() => navigation.push('Outlet', { outletId: outlet.id }))
         }
@@ -103,19 +98,15 @@ function HeldCall({ call, navigation }) {
   );
 }
 
+// A call older than the months on the device comes from the server, as a manager's does.
 export default function CallDetailScreen({ navigation, route }) {
   const call = useSelector(state => selectCall(state, route.params.callId));
-  const goBack = useGoBack();
-  return call ? (
-    <HeldCall {...{ call, navigation }} />
+  // A deleted call stays in view while its screen slides away.
+  const [last, setLast] = useState(call);
+  if (call && call !== last) setLast(call);
+  return last ? (
+    <HeldCall call={last} navigation={navigation} />
   ) : (
-    <Screen title="Call">
-      <Empty
-        icon="magnify-close"
-        title="This call is not on this device"
-        message="It was deleted, or is older than the four months that are kept here."
-        action={{ label: 'Go back', onPress: goBack }}
-      />
-    </Screen>
+    <RemoteCallScreen {...{ navigation, route }} />
   );
 }

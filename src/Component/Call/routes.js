@@ -18,6 +18,6 @@ export default [
     path: 'calls/:callId',
     title: 'Call',
     roles: ['manager', 'admin'],
-    load: () => import('./TeamCallScreen'),
+    load: () => import('./RemoteCallScreen'),
   },
 ];

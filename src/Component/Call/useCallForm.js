@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 import { useEffect, useRef, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
@@ -121,15 +122,17 @@ export default function useCallForm(params, call) {
   });
 
   const keepDraft = useRef();
-  keepDraft.current = values =>
-    dispatch(
-      saveDraft(draftKey, {
-        params,
-        outletName: outletOf(values).name,
-        // The form goes on changing its own values in place.
-        values: JSON.parse(JSON.stringify(values)),
-      }),
-    ).catch(error => toast(error.message, { tone: 'danger' }));
+  keepDraft.current = live => {
+    // The form goes on changing its own values in place.
+    const values = JSON.parse(JSON.stringify(live));
+    // A stray tap that is undone leaves nothing to finish.
+    const kept = isEqual(values, fresh)
+      ? null
+      : { params, outletName: outletOf(values).name, values };
+    dispatch(saveDraft(draftKey, kept)).catch(error =>
+      toast(error.message, { tone: 'danger' }),
+    );
+  };
 
   const { watch } = form;
   useEffect(

@@ -1,17 +1,12 @@
 // A call's contents as short texts. `products` are by id, and `format` is useFormat's.
-import { OUTLET_TYPE_LABELS } from '../../../domain/outlets';
+import { joined, kindOf, productName } from '../Territory/words';
 
-export const productName = (products, id) =>
-  products[id]?.name ?? 'Unknown product';
-
-export const outletDetail = ({ type, speciality, visitClass }, areaName) =>
-  [
-    speciality ?? OUTLET_TYPE_LABELS[type],
-    visitClass && `Class ${visitClass}`,
+export const outletDetail = (outlet, areaName) =>
+  joined([
+    kindOf(outlet),
+    outlet.visitClass && `Class ${outlet.visitClass}`,
     areaName,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
 export function visitSummary(call, products, format) {
   if (call.outcome !== 'met') return `Not met: ${call.reason}`;

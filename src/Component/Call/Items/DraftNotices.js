@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import Button from '../../../Control/Button';
-import { Row } from '../../../Control/Layout';
-import Notice from '../../../Control/Notice';
+import IconButton from '../../../Control/IconButton';
+import ListRow from '../../../Control/ListRow';
 import { useFormat } from '../../../Hooks/useFormat';
 import { selectCallDrafts } from '../../../Redux/callSelectors';
 import discardDraft from '../discardDraft';
@@ -14,28 +13,27 @@ export default function DraftNotices() {
   const format = useFormat();
 
   return drafts.map(({ key, params, outletName }) => (
-    <Notice
+    <ListRow
       key={key}
       tone="warning"
       icon="pencil-outline"
-      title={`${params.callId ? 'Unsaved changes' : 'Unfinished call'}: ${outletName}`}
-      message={`${format.relativeDate(params.date)}. It is not in your report yet.`}
-    >
-      <Row>
-        <Button
-          variant="secondary"
-          title="Continue"
-          label={`Continue the call on ${outletName}`}
-          onPress={() => navigation.navigate('Call', params)}
-        />
-        <Button
-          variant="text"
-          tone="warning"
-          title="Discard"
+      title={`Continue: ${outletName}`}
+      pills={[
+        {
+          tone: 'warning',
+          label: params.callId ? 'Unsaved changes' : 'Unfinished call',
+        },
+        { label: format.relativeDate(params.date) },
+      ]}
+      onPress={() => navigation.navigate('Call', params)}
+      trailing={
+        <IconButton
+          icon="trash-can-outline"
+          tone="muted"
           label={`Discard the draft for ${outletName}`}
           onPress={() => discardDraft(dispatch, key, outletName)}
         />
-      </Row>
-    </Notice>
+      }
+    />
   ));
 }

@@ -5,6 +5,7 @@ import { rankProducts } from '../../../../domain/callEntry';
 import Screen from '../../../Content/Screen';
 import { Row, Stack } from '../../../Control/Layout';
 import Notice from '../../../Control/Notice';
+import sticky from '../../../Control/sticky';
 import { useFormat } from '../../../Hooks/useFormat';
 import { useRecord } from '../../../Hooks/useRecords';
 import { selectProductsByName } from '../../../Redux/callSelectors';
@@ -101,5 +102,5 @@ export default function CallForm({ params, call }) {
 
 const useStyles = makeStyles(() => ({
   stacked: { flexDirection: 'column', alignItems: 'stretch' },
-  side: { width: '40%' },
+  side: { width: '40%', ...sticky.top },
 }));

@@ -6,8 +6,9 @@ import Pill from '../../../Control/Pill';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat';
 import { assetName, duration } from '../../Detailing/words';
+import { productName } from '../../Territory/words';
 import ShareOrder from '../Items/ShareOrder';
-import { outletDetail, productName } from '../words';
+import { outletDetail } from '../words';
 
 function Lines({ rows, ...card }) {
   return (

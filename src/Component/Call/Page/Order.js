@@ -9,6 +9,7 @@ import PickerField from '../../../Control/PickerField';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat';
 import { useById, useRecord } from '../../../Hooks/useRecords';
+import { joined } from '../../Territory/words';
 import ShareOrder from '../Items/ShareOrder';
 import useOutletOptions from '../useOutletOptions';
 import usePricedOrder from '../usePricedOrder';
@@ -65,13 +66,11 @@ export default function Order({ outlet, date, products }) {
           detail: `${format.number(qty)} × ${format.money(price)} = ${format.money(lineValue(qty, price))}`,
         }
       : {
-          detail: [
+          detail: joined([
             format.money(price),
             product.packSize,
             product.isNew && 'New',
-          ]
-            .filter(Boolean)
-            .join(' · '),
+          ]),
         };
   };
 

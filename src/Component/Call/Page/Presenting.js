@@ -49,7 +49,8 @@ export default function Presenting({ products }) {
           <Chip
             key={product.id}
             icon="play-circle-outline"
-            label={`Show ${product.name}`}
+            label={product.name}
+            aria-label={`Show ${product.name}`}
             onPress={() => setProductId(product.id)}
           />
         ))}

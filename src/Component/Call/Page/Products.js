@@ -6,6 +6,7 @@ import ChipGroup from '../../../Control/ChipGroup';
 import PickerSheet from '../../../Control/PickerSheet';
 import Text from '../../../Control/Text';
 import { makeStyles } from '../../../Themes/theme';
+import { joined } from '../../Territory/words';
 
 const CHIPS = 6;
 
@@ -13,9 +14,7 @@ const optionOf = product => ({
   value: product.id,
   label: product.name,
   tag: product.isNew && 'New',
-  detail: [product.packSize, product.isNew && 'New']
-    .filter(Boolean)
-    .join(' · '),
+  detail: joined([product.packSize, product.isNew && 'New']),
 });
 
 export default function Products({ products }) {

@@ -33,7 +33,7 @@ function Visit({ visit, latest }) {
       style={styles.visit}
     >
       <Text variant="label" style={styles.when}>
-        {format.relativeDate(visit.date)}
+        {format.ago(visit.date)}
       </Text>
       <Text variant="detail" grow lines={latest ? 6 : 2}>
         {visit.repName ? `${visit.repName}: ` : ''}
@@ -112,5 +112,5 @@ const useStyles = makeStyles(({ colors, space, touch, hairline }) => ({
     borderTopWidth: hairline,
     borderColor: colors.border,
   },
-  when: { minWidth: 68 },
+  when: { width: 84 },
 }));

@@ -6,7 +6,7 @@ import { useFormat } from '../../Hooks/useFormat';
 import { useRemote } from '../../Hooks/useRemote';
 import CallReport from './Page/CallReport';
 
-export default function TeamCallScreen({ navigation, route }) {
+export default function RemoteCallScreen({ navigation, route }) {
   const query = useRemote(CallAPI.getCall, route.params.callId);
   const format = useFormat();
   const { data } = query;

@@ -1,0 +1,46 @@
+// A rep at work in the browser, for the journeys of calls and detailing.
+import { monthOf } from '../../domain/dates.js';
+import { openPage, signIn } from './browser.js';
+import { addRep, planFor } from './company.js';
+import { PASSWORD } from './server.js';
+
+const LAST_VISIT_DAYS = 8;
+
+export const button = (page, name) => page.getByRole('button', { name }).last();
+export const see = (page, text) =>
+  page.getByText(text).filter({ visible: true }).first().waitFor();
+export const worklistRow = (page, outlet) =>
+  button(page, new RegExp(`^${outlet.name}`));
+
+export async function pageOf(server, browser, email, width) {
+  const page = await openPage(browser, { url: server.url, width });
+  await page.clock.setSystemTime(server.clock.now());
+  await signIn(page, { email, password: PASSWORD });
+  return page;
+}
+
+// A new rep on Home, with this month planned in the HQ area. `earlier(rep, date)` gives last week's calls.
+export async function repAtHome(server, browser, earlier = () => []) {
+  server.clock.advance({ days: -LAST_VISIT_DAYS });
+  const rep = await addRep(server);
+  const date = await server.today();
+  await rep.pushOk({
+    tourPlans: [planFor(rep, monthOf(date))],
+    calls: earlier(rep, date),
+  });
+  server.clock.advance({ days: LAST_VISIT_DAYS });
+  const page = await pageOf(server, browser, rep.user.email);
+  await worklistRow(page, rep.outlets.doctor).waitFor();
+  return { rep, page, ...rep.outlets };
+}
+
+// The rep's calls of a date, once the app has sent some by itself.
+export async function syncedCalls(page, rep, date) {
+  for (let tries = 0; tries < 100; tries++) {
+    const { calls = [] } = (await rep.pull()).changes;
+    const found = calls.filter(call => call.date === date);
+    if (found.length) return found;
+    await page.waitForTimeout(300);
+  }
+  throw new Error('No call reached the server');
+}
