@@ -9,7 +9,7 @@ import { csvStream } from '../../server/csv.js';
 import { UPLOADS } from '../../server/uploads/entities/index.js';
 import { readFile } from '../../server/uploads/reader/readFile.js';
 
-const SEEDED = { seed: 2027, numRuns: 200 };
+const SEEDED = { seed: 2027, numRuns: 200, endOnFailure: true };
 const read = (entity, file) => readFile(Buffer.from(file), UPLOADS[entity]);
 const valuesOf = file => file.rows.map(row => row.values);
 
@@ -84,7 +84,7 @@ test('a price list reads the same however an office saves it', () => {
             quoted: how.quoted,
           },
         );
-        const addBOM = how.addBOM && how.encoding !== 'win1252';
+        const addBOM = how.addBOM || how.encoding.startsWith('utf16');
         const file = read(
           'products',
           iconv.encode(text, how.encoding, { addBOM }),
