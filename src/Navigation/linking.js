@@ -1,4 +1,8 @@
-import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  getPathFromState,
+  getStateFromPath,
+} from '@react-navigation/native';
 import { routesOf } from './routes';
 
 const BASE = '/app';
@@ -7,13 +11,20 @@ const BASE = '/app';
 let wanted = null;
 let entered = false;
 
+// The library remembers the path without its last slash, and would write that back to the address bar.
+function stateOf(path, config) {
+  const state = getStateFromPath(path, config);
+  if (state) delete findFocusedRoute(state).path;
+  return state;
+}
+
 export function linkingOf(role) {
   const screens = Object.fromEntries(
     routesOf(role).map(({ name, path }) => [name, path]),
   );
   const config = { path: BASE, screens: { Main: { screens } } };
   const initialState =
-    wanted && role !== 'guest' ? getStateFromPath(wanted, config) : undefined;
+    wanted && role !== 'guest' ? stateOf(wanted, config) : undefined;
   return {
     initialState,
     onReady() {
@@ -26,7 +37,7 @@ export function linkingOf(role) {
       prefixes: [],
       config,
       getStateFromPath(path, options) {
-        const state = getStateFromPath(path, options);
+        const state = stateOf(path, options);
         if (!state && !entered && role === 'guest') {
           wanted = path;
         }
