@@ -34,8 +34,12 @@ async function open(t, { user }, screen, width) {
   await page.clock.setSystemTime(server.clock.now());
   await page.reload();
   await signIn(page, { email: user.email, password: PASSWORD });
-  if (user.role === 'rep') await sync(page);
-  await press(page, screen);
+  if (user.role === 'rep') {
+    await sync(page);
+    await press(page, screen);
+  } else {
+    await page.getByRole('link', { name: screen, exact: true }).click();
+  }
   return page;
 }
 
