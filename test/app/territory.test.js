@@ -8,13 +8,7 @@ import {
 import { saveRecords } from '../../src/Controller/RecordController.js';
 import { selectOutletRows } from '../../src/Redux/territorySelectors.js';
 import { selectVisitsByOutlet } from '../../src/Redux/visitSelectors.js';
-import {
-  addRep,
-  addUser,
-  callOn,
-  openOf,
-  setUpCompany,
-} from '../support/company.js';
+import { addRep, callOn, openOf, setUpCompany } from '../support/company.js';
 import { phoneOf } from '../support/phone.js';
 import { startServer } from '../support/server.js';
 

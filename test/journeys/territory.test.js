@@ -169,7 +169,7 @@ test('a rep finds, reads, edits, retires and adds outlets with no network', asyn
   await goOffline(page);
   await page.reload();
 
-  await press(page, /Town Centre.*Today.*1 of 1 doctors met/);
+  await press(page, /Town Centre.*Today.*1 of 1 doctor met/);
   await lists(page, [doctor.name, chemist.name, 'Delta']);
   await tab(page, 'Doctors');
   await search(page, 'RÁO dr bina');
@@ -227,6 +227,9 @@ test('an admin orders areas, moves several outlets and edits one', async () => {
   await press(page, 'Westfield');
   await press(page, 'Move area 3 up');
   await press(page, 'Add area');
+  await type(page, 'Area 4', 'riverside');
+  await press(page, 'Save');
+  await see(page, 'Another area already has this name');
   await type(page, 'Area 4', 'Far Farms');
   await type(page, 'Distance of area 4', '120.5');
   await press(page, 'Save');

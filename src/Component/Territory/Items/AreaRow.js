@@ -24,7 +24,7 @@ export default function AreaRow({ area, open, showTerritory, onPress }) {
         <Bar percent={area.coveragePct} label={`Coverage of ${area.name}`} />
       </Stack>
       <Text variant="detail" align="right" style={styles.met}>
-        {`${area.met} of ${area.listed} doctors met`}
+        {`${area.met} of ${format.count(area.listed, 'doctor')} met`}
       </Text>
     </Row>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import pickBy from 'lodash/pickBy.js';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { adminOutlet, spellingInUse } from '../../../../domain/outletEdits.js';
 import {
   OUTLET_TYPE_LABELS,
@@ -113,7 +113,11 @@ export default function OutletForm({
     onValid: save,
   });
   const release = useLeaveGuard(form.dirty);
-  const { control } = form;
+  const { control, failure } = form;
+  const scroller = useRef(null);
+  useEffect(() => {
+    if (failure) scroller.current?.scrollTo({ y: 0 });
+  }, [failure]);
   const type = form.watch('type');
   const noun = OUTLET_TYPE_LABELS[type].toLowerCase();
 
@@ -121,6 +125,7 @@ export default function OutletForm({
     <Screen
       title={`${outlet ? 'Edit' : 'Add'} ${noun}`}
       width="form"
+      scrollRef={scroller}
       footer={
         <Button
           grow
@@ -137,8 +142,8 @@ export default function OutletForm({
           message={outlet.syncMessage}
         />
       )}
-      {form.failure ? (
-        <Notice tone="danger" title="Not saved" message={form.failure} />
+      {failure ? (
+        <Notice tone="danger" title="Not saved" message={failure} />
       ) : null}
       <Card>
         {!typeIsFixed && (

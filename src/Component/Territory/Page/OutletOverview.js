@@ -89,7 +89,10 @@ function Details({ outlet, onRetire }) {
               ? `${outlet.visitClass ?? 'None'} from ${format.shortDate(outlet.classFrom)}`
               : outlet.visitClass,
           },
-          { label: 'Area', value: outlet.areaName },
+          {
+            label: 'Area',
+            value: outlet.areaName ?? 'No longer in your territory',
+          },
           { label: 'Territory', value: outlet.territoryName },
           {
             label: 'Phone',

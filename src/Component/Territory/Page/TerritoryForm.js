@@ -1,6 +1,6 @@
 import { useFieldArray } from 'react-hook-form';
 import { CATEGORIES } from '../../../../domain/expenses.js';
-import { territory as schema } from '../../../../domain/masters.js';
+import { territory as territoryRules } from '../../../../domain/masters.js';
 import { saveTerritory } from '../../../API/TerritoryAPI.js';
 import FormSheet from '../../../Content/FormSheet';
 import Section from '../../../Content/Section';
@@ -14,12 +14,27 @@ import { toast } from '../../../Control/toast';
 import { useServices } from '../../../Hooks/useServices.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
 
-const CATEGORY_WORDS = { HQ: 'headquarters', EX: 'day trip', OUT: 'overnight' };
+const CATEGORY_WORDS = { HQ: 'in town', EX: 'day trip', OUT: 'overnight' };
 const CATEGORY_OPTIONS = CATEGORIES.map(value => ({
   value,
   label: `${value} (${CATEGORY_WORDS[value]})`,
 }));
 const NEW_AREA = { name: '', category: 'HQ', distanceKm: '' };
+
+// The database refuses this too, but cannot point at the field.
+const schema = territoryRules.superRefine(({ routeAreas }, context) => {
+  const seen = new Set();
+  routeAreas.forEach(({ name }, index) => {
+    if (seen.has(name.toLowerCase())) {
+      context.addIssue({
+        code: 'custom',
+        path: ['routeAreas', index, 'name'],
+        message: 'Another area already has this name',
+      });
+    }
+    seen.add(name.toLowerCase());
+  });
+});
 
 function AreaFields({ control, index, areas }) {
   const path = `routeAreas.${index}`;

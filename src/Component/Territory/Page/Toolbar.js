@@ -97,7 +97,7 @@ export default function Toolbar({ view, territories, summary }) {
   );
 
   return (
-    <Stack gap="xs" dataSet={{ print: 'hide' }}>
+    <Stack gap="sm" dataSet={{ print: 'hide' }}>
       {!wide && territorySwitch}
       <Row>
         {wide && territorySwitch}
