@@ -32,6 +32,12 @@ export const average = quotient('average', 1, 2);
 // A percentage of a goal, which screens colour by how near it is.
 export const progress = (...given) => ({ ...ratio(...given), progress: true });
 
+// The same for a goal that has whole months, which is judged against the time gone.
+export const monthProgress = (...given) => ({
+  ...progress(...given),
+  paced: true,
+});
+
 export const shareOfAll = (key, label, part) =>
   measure(
     'percent',

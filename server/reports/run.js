@@ -66,6 +66,7 @@ export async function runReport(tx, view, { sort, limit, offset }) {
     whenEmpty: report.whenEmpty,
     from: scope.from,
     to: scope.to,
+    gonePct: scope.gonePct,
     by,
     groupings: report.groupings.map(value => ({
       value,

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { monthOf, monthRange } from '../../domain/dates.js';
 import * as field from '../../domain/fields.js';
 import { fillPeriod, periodFault } from '../../domain/periods.js';
+import { timeGone } from '../../domain/sales.js';
 import { jsonList } from '../db/table.js';
 import { visitNorms } from '../db/tables.js';
 import { invalid } from '../errors.js';
@@ -64,8 +65,6 @@ const chosenReps = ({ repId, teamId }) =>
         ${teamId ? 'and manager_id is not distinct from :team' : ''})`
     : 'null';
 
-const HOLDS_AT_END = 'from_date <= :to and :to < to_date';
-
 export async function openScope(tx, user, filters) {
   const period = periodOf(filters, user.today);
   await requireKnown(tx, filters);
@@ -93,30 +92,44 @@ export async function openScope(tx, user, filters) {
     if (!filters.territoryId) return 'true';
     return territory ? `${column} = :territoryId` : `${column} is null`;
   };
-  // For what belongs to a rep and to no place: a territory stands for the reps who held it at the end.
-  const ofHolders = column =>
+  // For what belongs to a rep and to no place, a territory stands for the reps who held it.
+  const holding = (column, when) =>
     filters.territoryId
-      ? `${ofReps(column)} and ${column} = any (array(
-          select rep_id from holdings where ${inTerritory('territory_id')} and ${HOLDS_AT_END}))`
+      ? `${ofReps(column)} and exists (
+          select from (select rep_id as holder, from_date as since, to_date as until from holdings
+            where ${inTerritory('territory_id')}) held
+          where holder = ${column} and ${when})`
       : ofReps(column);
+  const ofHolders = (column, date = ':to') =>
+    holding(column, `since <= ${date} and ${date} < until`);
 
   return {
     ...period,
     filters,
     values,
     norms,
+    gonePct: timeGone(values.firstMonth, values.lastMonth, user.today),
     months: monthRange(values.firstMonth, values.lastMonth),
+    seesAll: user.role === 'admin',
     wholeCompany: user.role === 'admin' && !repIds,
     ofReps,
     inTerritory,
     ofHolders,
+    ofMonthHolders: column =>
+      ofHolders(
+        column,
+        `((month || '-01')::date + interval '1 month - 1 day')::date`,
+      ),
+    ofAnyHolders: column => holding(column, 'since <= :to and :from < until'),
     // The period's calls, as `c`.
     calls: `not c.deleted and c.date between :from and :to
       and ${ofReps('c.rep_id')} and ${inTerritory('c.territory_id')}`,
     holdings: `select distinct rep_id, territory_id from holdings
-      where ${HOLDS_AT_END} and ${ofReps('rep_id')}`,
+      where from_date <= :to and :to < to_date and ${ofReps('rep_id')}`,
     // The reps who get a row even with nothing to show.
-    roster: `select id as rep_id from users where role = 'rep' and ${ofHolders('id')}
+    roster: (
+      holders = ofHolders,
+    ) => `select id as rep_id from users where role = 'rep' and ${holders('id')}
       ${filters.repId ? '' : 'and active and joined_on <= :to'}`,
   };
 }

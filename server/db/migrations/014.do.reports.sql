@@ -1,5 +1,4 @@
--- Takes the place of the plain index on the date. Counting a company's month then reads no call.
-drop index calls_date_idx;
+-- With this, counting a company's month reads no call.
 create index calls_by_day on calls (date, rep_id, outlet_id, outlet_type)
   include (outcome, deviation, order_value, territory_id, deleted);
 -- That needs recent pages vacuumed, which by default waits for the table to grow by a fifth.

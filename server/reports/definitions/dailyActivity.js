@@ -17,7 +17,7 @@ export default {
       select rep_id, date, state, late, km from dcrs
       where date between :from and :to and ${scope.ofReps('rep_id')}
     ) days left join (${callDays(scope)}) calls using (rep_id, date)
-    where doctor_calls is not null or ${scope.ofHolders('rep_id')}`,
+    where doctor_calls is not null or ${scope.ofHolders('rep_id', 'date')}`,
   details: {
     repDay: [
       { key: 'state', label: 'State', type: 'state', sql: 'min(state)' },

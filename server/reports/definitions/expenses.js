@@ -19,7 +19,7 @@ export default {
       ${amountOf('other', 'other')}, ${amountOf('adjustment', 'adjustments')},
       case when s.state = 'approved' then amount end as approved
     from expenses e left join statements s using (rep_id, month)
-    where not e.deleted and month between :firstMonth and :lastMonth and ${scope.ofHolders('rep_id')}`,
+    where not e.deleted and month between :firstMonth and :lastMonth and ${scope.ofMonthHolders('rep_id')}`,
   details: {
     repMonth: [
       { key: 'state', label: 'Statement', type: 'state', sql: 'min(state)' },

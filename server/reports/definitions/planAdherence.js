@@ -12,7 +12,7 @@ const facts = scope => `
       select rep_id, (day ->> 'date')::date as date, day ->> 'workType' as work_type
       from (
         select rep_id, jsonb_array_elements(days) as day from plans_in_force
-        where month between :firstMonth and :lastMonth and ${scope.ofHolders('rep_id')}
+        where month between :firstMonth and :lastMonth and ${scope.ofAnyHolders('rep_id')}
       ) days
     ) plans
     full join (
@@ -22,11 +22,12 @@ const facts = scope => `
           count(distinct array_position(d.planned_outlet_ids, outlet_id)) filter (where outcome = 'met')::int as planned_met
         from calls c where c.rep_id = d.rep_id and c.date = d.date and not c.deleted
       ) made
-      where d.date between :from and :to and ${scope.ofHolders('d.rep_id')}
+      where d.date between :from and :to and ${scope.ofAnyHolders('d.rep_id')}
     ) work using (rep_id, date)
     left join (select *, true as on_leave from (${leaveDays(scope)}) l) leaves using (rep_id, date)
   ) days
-  where date between :from and least(:to, :today::date) and (plan = 'field' or calls > 0)`;
+  where date between :from and least(:to, :today::date) and (plan = 'field' or calls > 0)
+    and ${scope.ofHolders('rep_id', 'date')}`;
 
 export default {
   name: 'plan-adherence',

@@ -1,5 +1,12 @@
 import { doctorFacts, workingReps } from '../facts/doctors.js';
-import { average, count, money, progress, quiet, ratio } from '../measures.js';
+import {
+  average,
+  count,
+  money,
+  monthProgress,
+  quiet,
+  ratio,
+} from '../measures.js';
 
 // How many different `things` each rep's calls that satisfy `condition` have.
 const tally = (scope, name, things, condition) => `
@@ -25,7 +32,7 @@ const doctorWork = scope =>
       ) field_days using (rep_id)`;
 
 const facts = scope => `
-  select * from (${scope.roster}) roster
+  select * from (${scope.roster()}) roster
   full join (
     select rep_id, sum(listed) as listed, sum(visited) as visited, sum(required) as required,
       sum(attained) as attained, sum(compliant) as compliant
@@ -62,9 +69,9 @@ export default {
     average('callAverage', 'Call average', 'doctor_calls', 'field_days'),
     quiet(count('listed', 'Doctors listed')),
     quiet(count('visited', 'Doctors visited')),
-    progress('coveragePct', 'Coverage', 'visited', 'listed'),
-    progress('attainmentPct', 'Attainment', 'attained', 'required'),
-    progress('compliancePct', 'Compliance', 'compliant', 'listed'),
+    monthProgress('coveragePct', 'Coverage', 'visited', 'listed'),
+    monthProgress('attainmentPct', 'Attainment', 'attained', 'required'),
+    ratio('compliancePct', 'Compliance', 'compliant', 'listed'),
     ratio(
       'productivePct',
       'Productive calls',

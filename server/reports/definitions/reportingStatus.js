@@ -25,13 +25,14 @@ const facts = scope => `
   select *, (status = 'closed')::int as closed, (status = 'late')::int as late, (status = 'missed')::int as missed,
     (status in ('open', 'unlocked'))::int as open, (status = 'leave')::int as leave
   from (
-    select r.rep_id, calendar.date, d.call_count as calls, ${STATUS} as status
+    select r.rep_id, calendar.date, case when held then d.call_count end as calls,
+      case when held then ${STATUS} else 'none' end as status
     from (
       select id as rep_id, joined_on,
         case when active then 'infinity' else coalesce((select max(date) from dcrs where rep_id = u.id), '-infinity') end as left_on
       from users u
-      where id in (${scope.roster} union
-        select rep_id from dcrs where date between :from and :to and ${scope.ofHolders('rep_id')})
+      where id in (${scope.roster(scope.ofAnyHolders)} union
+        select rep_id from dcrs where date between :from and :to and ${scope.ofAnyHolders('rep_id')})
       offset 0
     ) r
     cross join (
@@ -41,6 +42,7 @@ const facts = scope => `
       from (select :from::date + generate_series(0, :to::date - :from::date) as date) days
       offset 0
     ) calendar
+    cross join lateral (select ${scope.ofHolders('r.rep_id', 'calendar.date')} as held) holding
     left join dcrs d on (d.rep_id, d.date) = (r.rep_id, calendar.date) and d.date between :from and :to
     left join (${leaveDays(scope)}) l on (l.rep_id, l.date) = (r.rep_id, calendar.date)
     offset 0

@@ -1,5 +1,5 @@
 import { coverageFacts, DOCTOR_DETAILS } from '../facts/doctors.js';
-import { count, progress, quietIn } from '../measures.js';
+import { count, monthProgress, quietIn } from '../measures.js';
 
 export default {
   name: 'speciality-coverage',
@@ -21,14 +21,17 @@ export default {
     quietIn('doctor', count('visited', 'Visited')),
     quietIn('doctor', count('unseen', 'Not visited')),
     count('visits', 'Visits'),
-    quietIn('doctor', progress('coveragePct', 'Coverage', 'visited', 'listed')),
+    quietIn(
+      'doctor',
+      monthProgress('coveragePct', 'Coverage', 'visited', 'listed'),
+    ),
   ],
   rankedBy: 'listed',
   headline: ['coveragePct', 'listed', 'visited', 'unseen'],
   chart: ({ by }) =>
     by === 'doctor'
       ? { value: 'visits' }
-      : { value: 'visited', goal: 'listed', rankedBy: 'listed' },
+      : { value: 'visited', goal: 'listed', paced: true, rankedBy: 'listed' },
   mix: {
     title: 'Listed doctors',
     parts: [

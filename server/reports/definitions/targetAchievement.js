@@ -1,8 +1,8 @@
-import { count, formula, money, progress, quiet } from '../measures.js';
+import { count, formula, money, monthProgress, quiet } from '../measures.js';
 
 function facts(scope) {
-  const inScope = `month between :firstMonth and :lastMonth and ${scope.ofHolders('rep_id')}`;
-  const idleReps = `union all select rep_id, null, null, 0, 0, 0, 0, 0 from (${scope.roster}) roster`;
+  const inScope = `month between :firstMonth and :lastMonth and ${scope.ofMonthHolders('rep_id')}`;
+  const idleReps = `union all select rep_id, null, null, 0, 0, 0, 0, 0 from (${scope.roster()}) roster`;
   return `
     select rep_id, product_id, month, qty as target_qty, value as target_value,
       0 as achieved_qty, 0 as achieved_value, 0 as sales_entries
@@ -43,10 +43,15 @@ export default {
       [],
       'case when target_value > 0 then target_value - achieved_value end',
     ),
-    progress('achievementPct', 'Achievement', 'achieved_value', 'target_value'),
+    monthProgress(
+      'achievementPct',
+      'Achievement',
+      'achieved_value',
+      'target_value',
+    ),
     quiet(count('salesEntries', 'Sales entries')),
   ],
   rankedBy: 'achievementPct',
   headline: ['achievementPct', 'achievedValue', 'targetValue', 'gap'],
-  chart: () => ({ value: 'achievedValue', goal: 'targetValue' }),
+  chart: () => ({ value: 'achievedValue', goal: 'targetValue', paced: true }),
 };

@@ -1,5 +1,5 @@
 import { coverageFacts, DOCTOR_DETAILS } from '../facts/doctors.js';
-import { count, progress, quiet, quietIn } from '../measures.js';
+import { count, monthProgress, ratio, quiet, quietIn } from '../measures.js';
 
 export default {
   name: 'visit-frequency',
@@ -24,16 +24,21 @@ export default {
     count('required', 'Visits required'),
     count('visits', 'Visits made'),
     quiet(count('attained', 'Visits counted')),
-    quiet(progress('coveragePct', 'Coverage', 'visited', 'listed')),
-    progress('attainmentPct', 'Attainment', 'attained', 'required'),
+    quiet(monthProgress('coveragePct', 'Coverage', 'visited', 'listed')),
+    monthProgress('attainmentPct', 'Attainment', 'attained', 'required'),
     quietIn(
       'doctor',
-      progress('compliancePct', 'Compliance', 'compliant', 'listed'),
+      ratio('compliancePct', 'Compliance', 'compliant', 'listed'),
     ),
   ],
   rankedBy: 'required',
   headline: ['attainmentPct', 'compliancePct', 'coveragePct', 'unseen'],
-  chart: () => ({ value: 'attained', goal: 'required', rankedBy: 'required' }),
+  chart: () => ({
+    value: 'attained',
+    goal: 'required',
+    paced: true,
+    rankedBy: 'required',
+  }),
   mix: {
     title: 'Listed doctors',
     parts: [

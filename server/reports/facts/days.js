@@ -34,4 +34,4 @@ export const leaveDays = scope => `
     :from::date + generate_series(greatest(from_date, :from) - :from, least(to_date, :to) - :from) as date
   from leaves
   where state = 'approved' and not deleted and from_date <= :to and to_date >= :from
-    and ${scope.ofHolders('rep_id')}`;
+    and ${scope.ofReps('rep_id')}`;

@@ -48,12 +48,18 @@ function listOf(scope, perRep) {
   return `select * from listings l where ${listed} and ${held}`;
 }
 
-// One who was met but is on no list in scope is looked up. A manager may see only an earlier version.
-const atPeriodEnd = (column, outletId) => `(
-  select v.${column} from listings v where v.outlet_id = ${outletId} and v.from_date <= :to
-  order by v.from_date desc, v.from_at desc limit 1)`;
-const known = column =>
-  `case when l.outlet_id is null then ${atPeriodEnd(column, 'm.outlet_id')} else l.${column} end as ${column}`;
+// A doctor who was met but is on no list in scope is looked up. A manager gets the last version that
+// the team had held by then, which a territory gained later does not change.
+const WAS_HELD = `exists (select from holdings h
+  where h.territory_id = v.territory_id and h.from_date <= :to and v.from_date < h.to_date)`;
+const known = (
+  scope,
+  column,
+) => `case when l.outlet_id is not null then l.${column} else (
+    select v.${column} from listings v
+    where v.outlet_id = m.outlet_id and v.from_date <= :to and ${scope.seesAll ? 'true' : WAS_HELD}
+    order by v.from_date desc, v.from_at desc limit 1
+  ) end as ${column}`;
 
 // A row per doctor, or with `perRep` per rep and doctor, so that a shared doctor is on both lists.
 export function doctorFacts(scope, perRep) {
@@ -74,7 +80,7 @@ export function doctorFacts(scope, perRep) {
         ${total(index => requiredIn(scope, index))} as required,
         ${total(index => `least(visits${index}, ${requiredIn(scope, index)})`)} as attained
       from (
-        select ${key}, ${['name', 'territory_id', 'speciality', 'visit_class'].map(known)},
+        select ${key}, ${['name', 'territory_id', 'speciality', 'visit_class'].map(column => known(scope, column))},
           ${eachMonth(scope, index => `coalesce(visits${index}, 0) as visits${index}`)}
         from (${listOf(scope, perRep)}) l full join (${visits}) m using (${key})
         offset 0
@@ -85,7 +91,7 @@ export function doctorFacts(scope, perRep) {
 
 // Reps who had left or not yet joined keep no list, unless they called on someone.
 export const workingReps = scope => `
-  ${scope.roster} union
+  ${scope.roster()} union
   select id from users u where ${scope.ofReps('id')}
     and (select true from dcrs where rep_id = u.id and date between :from and :to and call_count > 0 limit 1)`;
 
@@ -116,7 +122,7 @@ export const progressByDay = scope => `
       ' ',
     )} end) as attained
   from (
-    select date, month, ${known('visit_class')},
+    select date, month, ${known(scope, 'visit_class')},
       row_number() over (partition by m.outlet_id order by month, date) as nth,
       row_number() over (partition by m.outlet_id, month order by date) as nth_in_month
     from (

@@ -1,5 +1,7 @@
 // How a report's values are named, coloured and written.
 import { monthEnd, monthOf, monthStart } from '../../../domain/dates.js';
+import { paceOf } from '../../../domain/sales.js';
+import { progressTone } from '../../Themes/theme';
 import { STATUSES, statusName } from '../Day/words';
 
 export const REPORT_ICONS = {
@@ -59,6 +61,12 @@ export const cellFormat = ({ type }, format) => format[FORMATS[type]];
 // Tiles and charts leave out the small change.
 export const briefFormat = (column, format) =>
   column.type === 'money' ? format.wholeMoney : cellFormat(column, format);
+
+// A goal for whole months is coloured by its pace, so that a team on course is not red on the 5th.
+export function goalTone(percent, paced, gonePct) {
+  const standing = paced ? paceOf(percent, gonePct) : percent;
+  return standing === null ? undefined : progressTone(standing);
+}
 
 // The words that stand in for a figure that was never given, such as "No target set".
 export const blankText = ({ blank }, row) =>

@@ -1,5 +1,7 @@
 import orderBy from 'lodash/orderBy.js';
 import { useState } from 'react';
+import { monthOf } from '../../../../domain/dates.js';
+import { timeGone } from '../../../../domain/sales.js';
 import Avatar from '../../../Content/Avatar';
 import Bar from '../../../Control/Bar';
 import Button from '../../../Control/Button';
@@ -9,8 +11,10 @@ import { Divider, Row, Stack } from '../../../Control/Layout';
 import Text from '../../../Control/Text';
 import Touch from '../../../Control/Touch';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { useToday } from '../../../Hooks/useRecords.js';
 import { makeStyles } from '../../../Themes/theme';
 import { reportLink, useOpenLink } from '../useOpenLink';
+import { goalTone } from '../words';
 
 const [FIRST, LAST] = [5, 3];
 const MEASURES = {
@@ -61,6 +65,7 @@ export default function Ranking({ reps, current: { from, to } }) {
     [key, 'rep'],
     ['desc', 'asc'],
   );
+  const gonePct = timeGone(monthOf(from), monthOf(to), useToday());
   const lastFrom = Math.max(FIRST, ranked.length - LAST);
 
   const placeOf = row => (
@@ -71,7 +76,7 @@ export default function Ranking({ reps, current: { from, to } }) {
       text={format[write](row[key])}
       bar={
         write === 'percent'
-          ? { percent: row[key] }
+          ? { percent: row[key], tone: goalTone(row[key], true, gonePct) }
           : { percent: (100 * row[key]) / ranked[0][key], tone: 'brand' }
       }
       onPress={() => open(reportLink(report, { from, to, repId: row.repId }))}

@@ -1,10 +1,11 @@
 import StatTile from '../../../Content/StatTile';
 import { Grid } from '../../../Control/Layout';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { progressTone } from '../../../Themes/theme';
-import { blankText, briefFormat } from '../words';
+import { blankText, briefFormat, goalTone } from '../words';
 
-export default function Headline({ report: { headline, columns, totals } }) {
+export default function Headline({
+  report: { headline, columns, totals, gonePct },
+}) {
   const format = useFormat();
   return (
     <Grid min={150}>
@@ -18,10 +19,12 @@ export default function Headline({ report: { headline, columns, totals } }) {
             value={
               blankText(column, totals) ?? briefFormat(column, format)(value)
             }
-            tone={
-              column.progress && value !== null
-                ? progressTone(value)
-                : undefined
+            tone={column.progress && goalTone(value, column.paced, gonePct)}
+            note={
+              column.paced &&
+              value !== null &&
+              gonePct < 100 &&
+              `${Math.round(gonePct)}% of the time has gone`
             }
           />
         );

@@ -1,16 +1,17 @@
 import chunk from 'lodash/chunk.js';
 import keyBy from 'lodash/keyBy.js';
 import { dateRange, monthOf, monthRange } from '../../../../domain/dates.js';
+import { percent } from '../../../../domain/money.js';
 import Card from '../../../Control/Card';
 import BarChart from '../../../Control/Chart/BarChart';
 import Donut from '../../../Control/Chart/Donut';
 import TrendChart from '../../../Control/Chart/TrendChart';
 import { Grid, Stack } from '../../../Control/Layout';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { progressTone, useWide } from '../../../Themes/theme';
+import { useWide } from '../../../Themes/theme';
 import Columns from '../Items/Columns';
 import { useOpenLink } from '../useOpenLink';
-import { briefFormat } from '../words';
+import { briefFormat, goalTone } from '../words';
 import StatusGrid from './StatusGrid';
 
 const MOST_COLUMNS = 45;
@@ -50,16 +51,23 @@ function Trend({ report: { chart, from, to }, columnsByKey, title }) {
   );
 }
 
-function Leaders({ report: { chart }, points, columnsByKey, title }) {
+function Leaders({ report: { chart, gonePct }, points, columnsByKey, title }) {
   const format = useFormat();
   const open = useOpenLink();
   const wide = useWide();
   const column = columnsByKey[chart.value];
+  function toneOf(point) {
+    const value = point[chart.value];
+    if (column.progress) return goalTone(value, column.paced, gonePct);
+    return chart.goal
+      ? goalTone(percent(value, point[chart.goal]), chart.paced, gonePct)
+      : chart.tone;
+  }
   const bars = points.map(point => ({
     label: point[chart.labelKey],
     value: point[chart.value],
     target: point[chart.goal] || undefined,
-    tone: column.progress ? progressTone(point[chart.value]) : chart.tone,
+    tone: toneOf(point),
     link: point.link,
   }));
   const longest = Math.max(

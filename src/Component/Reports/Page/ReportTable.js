@@ -5,8 +5,9 @@ import { Stack } from '../../../Control/Layout';
 import Pill from '../../../Control/Pill';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { useWide } from '../../../Themes/theme';
 import { useOpenLink } from '../useOpenLink';
-import { blankText, cellFormat, isFigure, STATES } from '../words';
+import { blankText, cellFormat, goalTone, isFigure, STATES } from '../words';
 
 const WIDTHS = {
   money: 124,
@@ -17,16 +18,17 @@ const WIDTHS = {
   date: 108,
 };
 
-function Progress({ label, percent, text }) {
+function Progress({ text, ...bar }) {
+  const wide = useWide();
   return (
     <Stack gap={3} style={styles.progress}>
-      <Text>{text}</Text>
-      <Bar label={label} percent={percent} />
+      <Text align={wide ? 'right' : undefined}>{text}</Text>
+      <Bar {...bar} />
     </Stack>
   );
 }
 
-function cellOf(column, row, { write, below, leads }) {
+function cellOf(column, row, { write, below, leads, gonePct }) {
   const value = row[column.key];
   const blank = blankText(column, row);
   if (blank) return <Text variant="detail">{blank}</Text>;
@@ -34,7 +36,14 @@ function cellOf(column, row, { write, below, leads }) {
   if (column.type === 'state') return <Pill {...STATES[value]} />;
   const text = write ? write(value) : value;
   if (column.progress)
-    return <Progress label={column.label} percent={value} text={text} />;
+    return (
+      <Progress
+        label={column.label}
+        percent={value}
+        text={text}
+        tone={goalTone(value, column.paced, gonePct)}
+      />
+    );
   if (column.warnsBelowZero && value < 0)
     return (
       <Text bold tone="danger">
@@ -55,7 +64,7 @@ function cellOf(column, row, { write, below, leads }) {
 export default function ReportTable({ report, ...paging }) {
   const format = useFormat();
   const open = useOpenLink();
-  const { title, columns, rows, totals, count, sort } = report;
+  const { title, columns, rows, totals, count, sort, gonePct } = report;
   const shown = columns.filter(
     ({ quiet, under, type }) => !quiet && !under && type !== 'days',
   );
@@ -76,7 +85,7 @@ export default function ReportTable({ report, ...paging }) {
           width: index ? WIDTHS[column.type] : undefined,
           format: write,
           render: row =>
-            cellOf(column, row, { write, below, leads: index === 0 }),
+            cellOf(column, row, { write, below, leads: index === 0, gonePct }),
         };
       })}
     />

@@ -1,0 +1,313 @@
+// Each report's default rows, worked out the slow and plain way, with none of the server's SQL.
+// Every function gives {[row key]: figures}.
+import _ from 'lodash';
+import { dateRange, monthRange } from '../../../domain/dates.js';
+import { dayStatus } from '../../../domain/days.js';
+import { average, percent, sumMoney } from '../../../domain/money.js';
+import { normsFor, requiredVisits } from '../../../domain/outlets.js';
+import { plannedDay } from '../../../domain/plans.js';
+
+const sum = (list, key) => sumMoney(_.map(list, key));
+const count = (list, test) => _.filter(list, test).length;
+const per = (list, keyOf, figures) =>
+  _.mapValues(_.groupBy(list, keyOf), figures);
+const linesOf = (calls, list) =>
+  calls.flatMap(call => call[list].map(line => ({ ...call, ...line })));
+const visitsTo = (calls, ...types) =>
+  _.uniqBy(
+    calls.filter(
+      call => call.outcome === 'met' && types.includes(call.outletType),
+    ),
+    call => call.repId + call.date + call.outletId,
+  );
+const TRADE = ['chemist', 'stockist', 'superStockist'];
+
+// `visible` are the reps whom the reader may see, and `reps` those asked about. Null is everyone.
+export function reckon(
+  facts,
+  { outlets, users },
+  { from, to, visible, reps: asked },
+) {
+  const reps = users.filter(user => !asked || asked.includes(user.id));
+  const ofReps = list =>
+    list.filter(row => reps.some(rep => rep.id === row.repId));
+  const dated = list => list.filter(row => from <= row.date && row.date <= to);
+  const months = monthRange(from.slice(0, 7), to.slice(0, 7));
+  const monthly = list =>
+    ofReps(list).filter(row => months.includes(row.month));
+  const calls = dated(ofReps(facts.calls));
+  const callsOf = (repId, date) =>
+    calls.filter(call => call.repId === repId && (!date || call.date === date));
+  const dcrOf = (repId, date) => _.find(facts.dcrs, { repId, date });
+  const calendarOf = rep => ({
+    plans: _.filter(facts.tourPlans, { repId: rep.id }),
+    leaves: _.filter(facts.leaves, { repId: rep.id }),
+    holidays: facts.holidays,
+    weeklyOff: [7],
+    joinedOn: rep.joinedOn,
+  });
+
+  function doctorsOf(territoryIds, theirCalls) {
+    const visits = visitsTo(theirCalls, 'doctor');
+    return outlets
+      .filter(outlet => outlet.type === 'doctor')
+      .map(doctor => {
+        const own = _.filter(visits, { outletId: doctor.id });
+        const onList =
+          (!territoryIds || territoryIds.includes(doctor.territoryId)) &&
+          doctor.listedFrom <= to &&
+          !(doctor.listedTo < from && doctor.listedTo);
+        const owed = months.map(month => ({
+          required: requiredVisits(
+            normsFor(facts.visitNorms, month),
+            doctor.visitClass,
+          ),
+          made: count(own, visit => visit.date.startsWith(month)),
+        }));
+        return { ...doctor, onList, visits: own.length, owed };
+      })
+      .filter(doctor => doctor.onList || doctor.visits);
+  }
+  function coverageOf(doctors) {
+    const owed = doctors.flatMap(doctor => doctor.owed);
+    const visited = count(doctors, 'visits');
+    const complete = count(doctors, doctor =>
+      doctor.owed.every(({ made, required }) => made >= required),
+    );
+    return {
+      listed: doctors.length,
+      visited,
+      coveragePct: percent(visited, doctors.length),
+      attainmentPct: percent(
+        _.sumBy(owed, ({ made, required }) => Math.min(made, required)),
+        sum(owed, 'required'),
+      ),
+      compliancePct: percent(complete, doctors.length),
+    };
+  }
+  const doctors = doctorsOf(
+    asked && reps.flatMap(rep => rep.territoryIds),
+    calls,
+  );
+
+  const audits = _(
+    linesOf(
+      dated(facts.calls).filter(
+        call => !visible || visible.includes(call.repId),
+      ),
+      'rcpa',
+    ),
+  )
+    .groupBy(line => [
+      line.outletId,
+      line.doctorId,
+      line.ownProductId,
+      line.date.slice(0, 7),
+    ])
+    .map(lines =>
+      _.filter(lines, { id: _.sortBy(lines, 'time', 'id').at(-1).id }),
+    )
+    .map(lines => ({ ...lines[0], competitorQty: sum(lines, 'competitorQty') }))
+    .value();
+
+  const sales = monthly(facts.sales).filter(
+    sale =>
+      sale.source === 'upload' ||
+      !_.some(facts.sales, {
+        ..._.pick(sale, 'repId', 'kind', 'productId', 'month'),
+        source: 'upload',
+      }),
+  );
+  const secondary = _.filter(sales, { kind: 'secondary' });
+  const repProduct = row => `${row.repId},${row.productId}`;
+  const eachRep = figures =>
+    Object.fromEntries(reps.map(rep => [rep.id, figures(rep)]));
+
+  const stock = [
+    ...ofReps(facts.dispatches).map(line => ({
+      ...line,
+      sent: line.qty,
+      gave: 0,
+    })),
+    ...linesOf(ofReps(facts.calls), 'samples').map(line => ({
+      ...line,
+      sent: 0,
+      gave: line.qty,
+    })),
+  ].filter(line => line.date <= to);
+
+  const detailing = [
+    ...calls.flatMap(call =>
+      call.productsDetailed.map((productId, index) => ({
+        productId,
+        place: index + 1,
+        seconds: 0,
+      })),
+    ),
+    ...linesOf(calls, 'detailViews').map(({ assetId, seconds }) => ({
+      productId: _.find(facts.assets, { id: assetId }).productId,
+      place: 0,
+      seconds,
+    })),
+  ];
+
+  return {
+    'daily-activity': per(
+      dated(ofReps(facts.dcrs)),
+      day => `${day.repId},${day.date}`,
+      ([day]) => {
+        const made = callsOf(day.repId, day.date);
+        return {
+          state: day.state,
+          doctorCalls: visitsTo(made, 'doctor').length,
+          chemistCalls: visitsTo(made, 'chemist').length,
+          stockistCalls: visitsTo(made, 'stockist', 'superStockist').length,
+          notMet: count(made, { outcome: 'notMet' }),
+          deviations: count(made, 'deviation'),
+          orderValue: sum(linesOf(made, 'orders'), 'value'),
+          km: day.km ?? 0,
+        };
+      },
+    ),
+    'order-booking': per(linesOf(calls, 'orders'), 'productId', lines => ({
+      qty: sum(lines, 'qty'),
+      value: sum(lines, 'value'),
+      sharePct: percent(sum(lines, 'value'), sum(calls, 'orderValue')),
+    })),
+    'prescription-audit': per(ofReps(audits), 'ownProductId', lines => {
+      const [ownQty, competitorQty] = [
+        sum(lines, 'ownQty'),
+        sum(lines, 'competitorQty'),
+      ];
+      return {
+        audits: lines.length,
+        ownQty,
+        competitorQty,
+        sharePct: percent(ownQty, ownQty + competitorQty),
+      };
+    }),
+    'speciality-coverage': per(
+      doctors,
+      doctor => doctor.speciality ?? 'Unspecified',
+      list => _.pick(coverageOf(list), 'listed', 'visited', 'coveragePct'),
+    ),
+    'visit-frequency': per(doctors, 'visitClass', list => ({
+      ..._.omit(coverageOf(list), 'visited'),
+      visits: sum(list, 'visits'),
+      unseen: count(list, { visits: 0 }),
+    })),
+    'rep-scorecard': eachRep(rep => {
+      const made = callsOf(rep.id);
+      const fieldDays = _.uniqBy(made, 'date').length;
+      const doctorCalls = visitsTo(made, 'doctor').length;
+      const withOrders = made.filter(call => call.orders.length);
+      return {
+        fieldDays,
+        doctorCalls,
+        callAverage: average(doctorCalls, fieldDays),
+        ...coverageOf(doctorsOf(rep.territoryIds, made)),
+        productivePct: percent(
+          visitsTo(withOrders, ...TRADE).length,
+          visitsTo(made, ...TRADE).length,
+        ),
+        jointDays: _.uniqBy(_.filter(made, 'jointWithManager'), 'date').length,
+        orderValue: sum(made, 'orderValue'),
+      };
+    }),
+    'sample-dispatch': _.pickBy(
+      per(stock, repProduct, lines => ({
+        dispatched: sum(dated(lines), 'sent'),
+        given: sum(dated(lines), 'gave'),
+        balance: sum(lines, 'sent') - sum(lines, 'gave'),
+      })),
+      figures => _.some(figures),
+    ),
+    'secondary-sales': per(sales, 'productId', lines => {
+      const [bought, sold] = _.partition(lines, { kind: 'primary' });
+      return {
+        primaryQty: sum(bought, 'qty'),
+        primaryValue: sum(bought, 'value'),
+        secondaryQty: sum(sold, 'qty'),
+        secondaryValue: sum(sold, 'value'),
+      };
+    }),
+    'target-achievement': per(
+      [...monthly(facts.targets), ...secondary],
+      repProduct,
+      lines => {
+        const [sold, set] = _.partition(lines, 'kind');
+        return {
+          targetQty: sum(set, 'qty'),
+          targetValue: sum(set, 'value'),
+          achievedQty: sum(sold, 'qty'),
+          achievedValue: sum(sold, 'value'),
+          achievementPct: percent(sum(sold, 'value'), sum(set, 'value')),
+        };
+      },
+    ),
+    'reporting-status': eachRep(rep => {
+      const days = dateRange(from, to).map(date =>
+        dayStatus(
+          date,
+          {
+            ...calendarOf(rep),
+            dcr: dcrOf(rep.id, date),
+            callCount: callsOf(rep.id, date).length,
+          },
+          facts.today,
+        ),
+      );
+      const { closed = 0, late = 0, missed = 0, leave = 0 } = _.countBy(days);
+      return {
+        days,
+        closed,
+        late,
+        missed,
+        leave,
+        onTimePct: percent(closed, closed + late + missed),
+      };
+    }),
+    'plan-adherence': eachRep(rep => {
+      const planned = dateRange(from, to).filter(
+        date => plannedDay(date, calendarOf(rep))?.workType === 'field',
+      );
+      const due = dated(_.filter(facts.dcrs, { repId: rep.id }))
+        .filter(
+          ({ date }) => planned.includes(date) || callsOf(rep.id, date).length,
+        )
+        .flatMap(({ date, plannedOutletIds }) =>
+          plannedOutletIds.map(outletId => ({ date, outletId })),
+        );
+      return {
+        plannedDays: planned.length,
+        keptDays: count(planned, date =>
+          _.some(callsOf(rep.id, date), { deviation: false }),
+        ),
+        plannedCalls: due.length,
+        plannedMet: count(due, call =>
+          _.some(callsOf(rep.id), { ...call, outcome: 'met' }),
+        ),
+        deviations: count(callsOf(rep.id), 'deviation'),
+      };
+    }),
+    'product-detailing': per(detailing, 'productId', lines => ({
+      detailed: count(lines, 'place'),
+      first: count(lines, { place: 1 }),
+      averagePosition: average(sum(lines, 'place'), count(lines, 'place')),
+      seconds: sum(lines, 'seconds'),
+    })),
+    expenses: per(
+      monthly(facts.expenses),
+      line => `${line.repId},${line.month}`,
+      lines => ({
+        allowance: sum(_.filter(lines, { kind: 'DA' }), 'amount'),
+        travel: sum(_.filter(lines, { kind: 'travel' }), 'amount'),
+        other: sum(_.filter(lines, { kind: 'other' }), 'amount'),
+        total: sum(lines, 'amount'),
+        state:
+          _.find(facts.statements, _.pick(lines[0], 'repId', 'month'))?.state ??
+          'draft',
+      }),
+    ),
+  };
+}
