@@ -48,7 +48,7 @@ export function changeOf(before, given, fresh) {
     if (given[key] !== undefined && !(before && same(before[key], given[key])))
       fields[key] = given[key];
   }
-  const after = { ...(before ?? fresh), ...fields };
+  const after = Object.assign({}, before ?? fresh, fields);
   if (!before) return { action: 'created', fields, after };
   const action = Object.keys(fields).length ? 'updated' : 'unchanged';
   return { action, fields, after };

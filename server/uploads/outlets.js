@@ -98,9 +98,9 @@ function planner(types, { places, outlets, specialities, today }, rows) {
 
   function place(values, row) {
     const { type, name, code, visitClass, phone, notes, listedFrom } = values;
-    const stated = OUTLET_TYPES.find(
-      one => word(one) === word(values.statedType ?? ''),
-    );
+    const stated =
+      values.statedType &&
+      OUTLET_TYPES.find(one => word(one) === word(values.statedType));
     if (stated && !types.includes(stated))
       reject(
         `This row is a ${OUTLET_TYPE_LABELS[stated].toLowerCase()}, which has its own upload`,
@@ -132,7 +132,11 @@ function planner(types, { places, outlets, specialities, today }, rows) {
     changes.push(change);
     return {
       changes: [change],
-      shown: { ...change.after, area: area.name, territory: area.territory },
+      show: () => ({
+        ...change.after,
+        area: area.name,
+        territory: area.territory,
+      }),
     };
   }
 

@@ -1,4 +1,5 @@
 // Territories and areas, as uploads name them.
+import memoize from 'lodash/memoize.js';
 import { routeAreas, territories } from '../db/tables.js';
 import { quoted, reject } from './faults.js';
 import { indexBy, preferring } from './matching.js';
@@ -31,7 +32,7 @@ export function areaFinder(places) {
     one => fold(one.name),
   );
 
-  return ({ area, territory }) => {
+  function find({ area, territory }) {
     let found = areasNamed(fold(area));
     if (territory) {
       const { id } =
@@ -51,5 +52,7 @@ export function areaFinder(places) {
       );
     }
     return closest(found, area);
-  };
+  }
+
+  return memoize(find, ({ area, territory = '' }) => `${area}\n${territory}`);
 }

@@ -9,7 +9,7 @@ import { readAside } from './reader/readAside.js';
 
 const ROWS_SHOWN = 200;
 const ROWS_PER_TURN = 1_000;
-const ROWS_PER_STATEMENT = 5_000;
+const ROWS_PER_STATEMENT = 10_000;
 
 function actionOf(changes) {
   if (!changes.some(isWrite)) return 'unchanged';
@@ -41,7 +41,7 @@ async function plan(upload, file, stored) {
     for (const { row, values } of rows) {
       const result = attempt(errors, row, () => planner.place(values, row));
       if (!result) continue;
-      const shown = placed.length < ROWS_SHOWN && result.shown;
+      const shown = placed.length < ROWS_SHOWN && result.show();
       placed.push({ row, changes: result.changes, shown });
     }
   }

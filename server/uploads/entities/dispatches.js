@@ -91,7 +91,7 @@ function planner({ stored, ...references }) {
     changes.push(change);
     return {
       changes: [change],
-      shown: { ...change.after, rep: rep.email, product: product.name },
+      show: () => ({ ...change.after, rep: rep.email, product: product.name }),
     };
   }
 

@@ -87,7 +87,7 @@ function planner(stored, rows) {
       { id: randomUUID(), packSize: '', isNew: false, active: true },
     );
     changes.push(change);
-    return { changes: [change], shown: change.after };
+    return { changes: [change], show: () => change.after };
   }
 
   return { place, writes: () => [[saveTo(products), changes]] };

@@ -145,7 +145,7 @@ function planner(stored) {
     nets.set(key, Object.assign(net, sum, change, { valued }));
     return {
       changes: [net],
-      shown: {
+      show: () => ({
         kind,
         month,
         qty,
@@ -154,7 +154,7 @@ function planner(stored) {
         from: seller?.name,
         to: buyer?.name,
         rep: rep.email,
-      },
+      }),
     };
   }
 

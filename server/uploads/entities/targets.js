@@ -81,11 +81,11 @@ function planner({ stored, ...references }) {
     all.push(...changes);
     return {
       changes,
-      shown: {
+      show: () => ({
         ...(values.months ?? changes[0].after),
         rep: rep.email,
         product: product.name,
-      },
+      }),
     };
   }
 

@@ -126,12 +126,12 @@ function planner(stored) {
     return {
       changes:
         ofArea?.action === 'created' ? [ofArea] : [own, ofArea].filter(Boolean),
-      shown: {
+      show: () => ({
         ...ofArea?.after,
         area: ofArea?.after.name,
         territory: territory.name,
         headquarters: earlier ?? own.after.headquarters,
-      },
+      }),
     };
   }
 

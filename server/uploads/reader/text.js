@@ -6,7 +6,9 @@ const TEXT_FORMULA = /^="([^"]*)"$/;
 export const isBlank = cell => BLANK.test(cell);
 
 export const unescaped = cell =>
-  cell.replace(ESCAPE, '').replace(TEXT_FORMULA, '$1').trim();
+  cell[0] === "'" || cell[0] === '='
+    ? cell.replace(ESCAPE, '').replace(TEXT_FORMULA, '$1').trim()
+    : cell;
 
 // Most text is plain ASCII, which can skip the slower steps.
 const PLAIN = /^[ -~]*$/;
