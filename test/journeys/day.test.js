@@ -74,16 +74,14 @@ async function closeDay(page, km) {
   await see(page, 'Day closed');
 }
 
-// From Home or the day, whose header it then returns to.
 async function sync(page) {
-  const back = page.url();
-  await visit(page, 'sync');
+  await tap(page, /^Sync($|,)/);
   await Promise.all([
     page.waitForResponse(/sync\/pull/),
     tap(page, 'Sync now'),
   ]);
   await see(page, 'Nothing is waiting');
-  await page.goto(back);
+  await tap(page, 'Back');
 }
 
 test('Acceptance check 6: Closing without calls', async t => {
