@@ -141,7 +141,7 @@ export async function openDatabase({
     async reconnect() {
       const client = await primary.connect();
       await client.query(
-        `select pg_terminate_backend(pid) from pg_stat_activity
+        `select pg_terminate_backend(pid, 5000) from pg_stat_activity
          where (datname, usename, application_name) = (current_database(), current_user, $1)
            and pid <> pg_backend_pid()`,
         [APPLICATION],

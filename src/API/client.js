@@ -116,8 +116,8 @@ export function createClient({
     );
   const withBody =
     method =>
-    (url, data = {}) =>
-      request({ method, url, data });
+    (url, data = {}, options) =>
+      request({ ...options, method, url, data });
 
   const api = {
     authorized,

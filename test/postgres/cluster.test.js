@@ -1,17 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import pg from 'pg';
 import { startPostgres } from '../support/postgres.js';
-
-async function query(url, sql) {
-  const client = new pg.Client(url);
-  await client.connect();
-  try {
-    return (await client.query(sql)).rows;
-  } finally {
-    await client.end();
-  }
-}
+import { query } from './logins.js';
 
 test('the test cluster is really down when stopped or killed, and keeps its commits', async t => {
   const cluster = await startPostgres({ durable: true });

@@ -1,6 +1,7 @@
 // What admins do, and what happens to everyone.
 import { addDays } from '../../../domain/dates.js';
 import { signOut } from '../../../src/Controller/SessionController.js';
+import { backupOf, restoreTo } from '../support/backups.js';
 import { deliverDelayed } from './network.js';
 import { choose } from './repSteps.js';
 
@@ -25,6 +26,18 @@ export async function decide(world, id, decision) {
 }
 
 export const OFFICE_STEPS = {
+  async backUp(world) {
+    const { prices, rates, approvedTotals } = world;
+    world.backup = {
+      file: await backupOf(world.server),
+      facts: structuredClone({ prices, rates, approvedTotals }),
+    };
+  },
+  async restore(world) {
+    await restoreTo(world.server, world.backup.file);
+    Object.assign(world, world.backup.facts);
+    shake(world.phones);
+  },
   passTime: (world, { hours }) => world.pass(hours * HOUR),
   deliverDelayed(world) {
     // A pull that arrives days late tells the server that the phone had nothing to send.

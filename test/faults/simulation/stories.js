@@ -65,3 +65,18 @@ const anyStep = weighted(
 );
 
 export const stories = fc.array(anyStep, { maxLength: 100, size: 'max' });
+
+// Admins' moves are lost with the backup, and with them what phones were allowed to hold.
+const stretch = fc.array(
+  anyStep.filter(({ kind }) => !['reassign', 'moveOutlet'].includes(kind)),
+  { maxLength: 50, size: 'max' },
+);
+export const storiesWithRestore = fc
+  .tuple(stretch, stretch, stretch)
+  .map(([first, lost, last]) => [
+    ...first,
+    { kind: 'backUp' },
+    ...lost,
+    { kind: 'restore' },
+    ...last,
+  ]);

@@ -11,6 +11,8 @@ import { faultyLine } from './network.js';
 export const START = '2027-03-29T09:00:00+05:30';
 const FIRST_PRICE = 12.35;
 const FIRST_DATE = '2027-01-01';
+// Timeouts are among the line's faults, and must not come from a busy machine.
+const NO_DEADLINE_MS = 24 * 3600_000;
 const cheapHash = await hash(PASSWORD, { memoryCost: 8, timeCost: 1 });
 
 export const openServer = () => startServer({ now: START });
@@ -61,7 +63,7 @@ export async function createWorld(server) {
     const phone = await phoneOf(
       server,
       { user: rep },
-      { adapter: line.adapter },
+      { adapter: line.adapter, deadlineMs: NO_DEADLINE_MS },
     );
     // `saved` has the last version of each record that the phone said it had saved.
     phones.push(Object.assign(phone, { rep, line, saved: new Map() }));

@@ -1,0 +1,166 @@
+// Each limit against a server whose heap is capped, so that reading too much would end it.
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import http from 'node:http';
+import { json } from 'node:stream/consumers';
+import { after, test } from 'node:test';
+import { dateIn } from '../../domain/dates.js';
+import { callOn, outletIn, setUpCompany } from '../support/company.js';
+import { ADMIN, TIME_ZONE } from '../support/server.js';
+import { FIRST_ADMIN, scratchFolder, serve } from './support/command.js';
+
+const MB = 1024 * 1024;
+const server = await serve({
+  ...FIRST_ADMIN,
+  DATA_DIR: scratchFolder(),
+  NODE_OPTIONS: '--max-old-space-size=200',
+});
+after(server.stop);
+server.admin = await server.signIn(ADMIN.email);
+server.today = () => dateIn(Date.now(), TIME_ZONE);
+const { admin, rep, products, today } = await setUpCompany(server);
+
+const call = fields => callOn(rep, today, rep.outlets.doctor, fields);
+const lines = (count, qty = 1) =>
+  Array(count).fill({ productId: products[0].id, qty });
+const faultsOf = async lists =>
+  (await rep.push(lists)).map(result => result.message ?? null);
+async function assertRefused(reply, status, message) {
+  const { status: given, body } = await reply;
+  assert.equal(given, status, body.message);
+  assert.match(body.message, message);
+}
+
+// Sends `sent` bytes and never ends, so an answer can only be one that did not wait for the rest.
+async function unfinished(client, path, headers, sent) {
+  const request = http.request(server.url + path, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${client.session.token}`, ...headers },
+  });
+  request.write(Buffer.alloc(sent, ' '));
+  const [response] = await once(request, 'response');
+  const body = await json(response);
+  request.on('error', () => {}).destroy();
+  return { status: response.statusCode, body };
+}
+
+for (const [name, client, path, megabytes, type] of [
+  ['a push', rep, '/sync/push', 5, 'application/json'],
+  ['an upload', admin, '/admin/master/doctors/preview', 20, 'text/csv'],
+  [
+    'an asset',
+    admin,
+    `/admin/products/${products[0].id}/assets?name=a.pdf`,
+    200,
+    'application/pdf',
+  ],
+]) {
+  test(`${name} over ${megabytes} MB is refused before it is read`, () =>
+    assertRefused(
+      unfinished(
+        client,
+        path,
+        { 'content-type': type, 'content-length': megabytes * MB + 1 },
+        1,
+      ),
+      413,
+      new RegExp(`${megabytes} MB`),
+    ));
+}
+
+test('a push of no stated length is cut off at the limit', () =>
+  assertRefused(
+    unfinished(
+      rep,
+      '/sync/push',
+      { 'content-type': 'application/json' },
+      5 * MB + 1,
+    ),
+    413,
+    /5 MB/,
+  ));
+
+test('a push holds 2,000 records and no more', async () => {
+  const outlets = Array.from({ length: 2_001 }, () => outletIn(rep.areas.hq));
+  await assertRefused(
+    rep.request('POST', '/sync/push', { outlets }),
+    413,
+    /2,000 records/,
+  );
+  await rep.pushOk({ outlets: outlets.slice(1) });
+});
+
+test('lines, names, notes and quantities are taken at their limit and refused past it', async () => {
+  const recordsAt = extra => ({
+    outlets: [outletIn(rep.areas.hq, { name: 'n'.repeat(200 + extra) })],
+    calls: [
+      call({ samples: lines(100), orders: lines(100 + extra) }),
+      call({ notes: 'n'.repeat(2_000 + extra) }),
+      call({ orders: lines(1, 100_000 + extra) }),
+    ],
+  });
+  await rep.pushOk(recordsAt(0));
+  assert.deepEqual(await faultsOf(recordsAt(1)), [
+    'Name is longer than 200 characters',
+    'A call can have at most 200 lines',
+    'Notes is longer than 2,000 characters',
+    'Quantity must be between 1 and 100,000',
+  ]);
+});
+
+test('a report covers 3 years and no more', async () => {
+  const path = '/admin/reports/daily-activity?from=2024-01-01&to=';
+  await admin.get(`${path}2026-12-31`);
+  await assertRefused(
+    admin.request('GET', `${path}2027-01-01`),
+    400,
+    /3 years/,
+  );
+  await assertRefused(
+    admin.request('GET', `${path}2099-12-31`),
+    400,
+    /3 years/,
+  );
+});
+
+test('an upload of too many rows or columns is refused', async () => {
+  const preview = text =>
+    admin.request(
+      'POST',
+      '/admin/master/doctors/preview',
+      `name,area\n${text}`,
+    );
+  for (const rows of [100_001, 5_000_000]) {
+    const { status, body } = await preview('a,b\n'.repeat(rows));
+    assert.ok([400, 413].includes(status));
+    assert.match(body.message, /100,000/);
+  }
+  for (const filler of [',', '\n', '"'])
+    assert.ok((await preview(filler.repeat(MB))).status < 500);
+});
+
+test('a small body that is all list, all faults or all nesting costs no more than its size', async () => {
+  assert.match(
+    (
+      await faultsOf({ calls: [call({ samples: Array(1_500_000).fill({}) })] })
+    )[0],
+    /at most 200/,
+  );
+  const faulty = Array.from({ length: 200 }, () =>
+    call({
+      rcpa: Array(200).fill({}),
+      orders: Array(200).fill({}),
+      samples: Array(200).fill({}),
+    }),
+  );
+  assert.ok((await faultsOf({ calls: faulty })).every(Boolean));
+  const nested = `{"calls":${'['.repeat(MB)}${']'.repeat(MB)}}`;
+  await rep.post('/sync/push', nested, { 'content-type': 'application/json' });
+  const targets = await admin.request(
+    'PUT',
+    '/admin/targets',
+    Array(1_000_000).fill({}),
+  );
+  assert.equal(targets.status, 400);
+  assert.equal((await server.guest.get('/health')).status, 'ok');
+});
