@@ -7,18 +7,22 @@ import device from './src/Core/device';
 import { createStore } from './src/Redux/store.js';
 import RootNavigator from './src/RootNavigator';
 
+import { ThemeProvider } from './src/Themes/theme';
+
 const store = createStore(device);
 
 export default function App() {
   return (
-    <GestureRoot>
-      <Provider store={store}>
-        <SafeAreaProvider>
-          <RootNavigator />
-          <QuestionHost />
-          <ToastHost />
-        </SafeAreaProvider>
-      </Provider>
-    </GestureRoot>
+    <ThemeProvider>
+      <GestureRoot>
+        <Provider store={store}>
+          <SafeAreaProvider>
+            <RootNavigator />
+            <QuestionHost />
+            <ToastHost />
+          </SafeAreaProvider>
+        </Provider>
+      </GestureRoot>
+    </ThemeProvider>
   );
 }

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Row, Stack } from '../Control/Layout';
 import Text from '../Control/Text';
 import { makeStyles, useWide } from '../Themes/theme';
 import Avatar from './Avatar';
 
-export default function Banner({ greeting, name, detail, children }) {
+function Banner({ greeting, name, detail, children }) {
   const styles = useStyles();
   const wide = useWide();
   return (
@@ -33,6 +34,8 @@ export default function Banner({ greeting, name, detail, children }) {
     </View>
   );
 }
+
+export default memo(Banner);
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   banner: {

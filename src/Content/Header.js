@@ -3,7 +3,7 @@ import {
   useNavigation,
   useRoute,
 } from '@react-navigation/native';
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from '../Control/IconButton';
@@ -42,7 +42,7 @@ function Leading({ onBack }) {
   );
 }
 
-export default function Header({ title, subtitle, action, onBack }) {
+function Header({ title, subtitle, action, onBack }) {
   const { role } = useContext(Shell);
   const { name } = useRoute();
   const insets = useSafeAreaInsets();
@@ -91,6 +91,8 @@ export default function Header({ title, subtitle, action, onBack }) {
     </View>
   );
 }
+
+export default memo(Header);
 
 const useStyles = makeStyles(({ colors, space, touch }) => ({
   header: { backgroundColor: colors.brand },

@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import Card from '../Control/Card';
 import IconTile from '../Control/IconTile';
 import { Grid } from '../Control/Layout';
@@ -9,7 +9,7 @@ import { makeStyles, useWide } from '../Themes/theme';
 import Section from './Section';
 import Shell from './Shell';
 
-export default function MenuGrid() {
+function MenuGrid() {
   const { menu, openEntry } = useContext(Shell);
   const styles = useStyles();
   const wide = useWide();
@@ -38,6 +38,8 @@ export default function MenuGrid() {
     </Card>
   ));
 }
+
+export default memo(MenuGrid);
 
 const useStyles = makeStyles(({ radius, space }) => ({
   card: { padding: space.sm },

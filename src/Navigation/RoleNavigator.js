@@ -6,7 +6,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useContext, useMemo, useState } from 'react';
+import { useContext, useMemo } from 'react';
 import Shell from '../Content/Shell';
 import { makeStyles, useTheme, useWide } from '../Themes/theme';
 import LazyScreen from './LazyScreen';
@@ -45,7 +45,7 @@ function RoleStack() {
 
 export default function RoleNavigator({ role }) {
   const navigator = useNavigationContainerRef();
-  const [openNames, setOpenNames] = useState([]);
+
   const { linking, initialState, onReady } = useMemo(
     () => linkingOf(role),
     [role],
@@ -69,25 +69,14 @@ export default function RoleNavigator({ role }) {
       },
     };
   }, [colors, dark]);
-  const track = () =>
-    setOpenNames(
-      navigator
-        .getRootState()
-        .routes[0].state?.routes.map(route => route.name) ?? [],
-    );
-  const ready = () => {
-    onReady();
-    track();
-  };
-  const renderMenu = () => !guest && <SideMenu openNames={openNames} />;
+  const renderMenu = () => !guest && <SideMenu />;
 
   return (
     <Shell value={shell}>
       <NavigationContainer
         ref={navigator}
         {...{ linking, initialState, theme, documentTitle }}
-        onReady={ready}
-        onStateChange={track}
+        onReady={onReady}
       >
         <Drawer.Navigator
           drawerContent={renderMenu}

@@ -1,7 +1,7 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
 import groupBy from 'lodash/groupBy.js';
 import upperFirst from 'lodash/upperFirst.js';
-import { useContext, useState } from 'react';
+import { useCallback, useContext, useState, useSyncExternalStore } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
@@ -34,24 +34,39 @@ function Entry({ icon, label, active, ...touch }) {
 }
 
 // A menu that was never opened is not drawn, which shortens the start.
-export default function SideMenu({ openNames }) {
+export default function SideMenu() {
   const wide = useWide();
   const shown = useDrawerStatus() === 'open' || wide;
   const [drawn, setDrawn] = useState(shown);
   if (shown && !drawn) setDrawn(true);
-  return drawn ? <Menu openNames={openNames} shown={shown} /> : null;
+  return drawn ? <Menu shown={shown} /> : null;
 }
 
-function Menu({ openNames, shown }) {
+// The topmost open screen that the menu lists.
+function useActiveEntry() {
+  const { menu, navigator } = useContext(Shell);
+  const subscribe = useCallback(
+    listener => navigator.addListener('state', listener),
+    [navigator],
+  );
+  return useSyncExternalStore(subscribe, () => {
+    const routes = navigator.isReady()
+      ? navigator.getRootState().routes[0].state?.routes
+      : undefined;
+    return routes
+      ?.filter(({ name }) => menu.some(entry => entry.name === name))
+      .pop()?.name;
+  });
+}
+
+function Menu({ shown }) {
   const user = useSelector(state => state.session.user);
   const pending = useSelector(selectPendingCount);
   const { menu, openEntry } = useContext(Shell);
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
-  const active = openNames
-    .filter(name => menu.some(entry => entry.name === name))
-    .pop();
+  const active = useActiveEntry();
 
   const leave = async () => {
     const question = {

@@ -29,5 +29,5 @@ export default function shellOf(role, navigator) {
   const goBack = () =>
     stack().routes.length > 1 ? navigator.goBack() : openEntry(first);
 
-  return { role, menu: menuOf(role), openEntry, goBack };
+  return { navigator, role, menu: menuOf(role), openEntry, goBack };
 }

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { dark, light } from './palettes';
 
@@ -26,10 +27,22 @@ const themes = {
   dark: { ...metrics, ...dark, dark: true },
 };
 
-export const useTheme = () =>
-  useColorScheme() === 'dark' ? themes.dark : themes.light;
+const Theme = createContext(themes.light);
+const Wide = createContext(false);
 
-export const useWide = () => useWindowDimensions().width >= WIDE_FROM;
+// The one listener to the system's scheme and the window. One for each widget slowed every screen.
+export function ThemeProvider({ children }) {
+  const theme = useColorScheme() === 'dark' ? themes.dark : themes.light;
+  const wide = useWindowDimensions().width >= WIDE_FROM;
+  return (
+    <Theme value={theme}>
+      <Wide value={wide}>{children}</Wide>
+    </Theme>
+  );
+}
+
+export const useTheme = () => useContext(Theme);
+export const useWide = () => useContext(Wide);
 
 export function makeStyles(factory) {
   const sheets = new Map();
