@@ -1,7 +1,11 @@
+// A company's year can take longer than the usual deadline.
+const BULK = { deadlineMs: 120_000 };
+
 export const fetchTargets = (api, scope) => api.get('/admin/targets', scope);
-export const saveTargets = (api, changes) => api.put('/admin/targets', changes);
+export const saveTargets = (api, changes) =>
+  api.put('/admin/targets', changes, BULK);
 export const previewTool = (api, tool, request) =>
-  api.post(`/admin/targets/${tool}/preview`, request);
+  api.post(`/admin/targets/${tool}/preview`, request, BULK);
 export const fetchHistory = (api, filter) =>
   api.get('/admin/targets/history', filter);
 export const exportUrl = (api, scope) =>

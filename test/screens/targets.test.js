@@ -70,7 +70,7 @@ test('on a phone an admin edits one month as a list, and a bad figure blocks the
   await fireEventAsync.changeText(field, '40');
   expect(screen.getByText('Was 10 (₹125)')).toBeTruthy();
   await fireEventAsync.press(save());
-  expect(api.put).toHaveBeenCalledWith('/admin/targets', [
+  expect(api.put.mock.lastCall[1]).toEqual([
     { ...cell, qty: 40, value: 500, expected: { qty: 10, value: 125 } },
   ]);
 });

@@ -16,6 +16,7 @@ import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useSettings, useToday, useUser } from '../../Hooks/useRecords.js';
 import { useRemote } from '../../Hooks/useRemote.js';
+import useGoBack from '../../Navigation/useGoBack';
 import Breakdown, { REPORT } from './Achievement/Breakdown';
 import { GROUPINGS } from './Achievement/columns';
 import Headline from './Achievement/Headline';
@@ -46,6 +47,7 @@ export default function AchievementScreen({ navigation, route }) {
   const isAdmin = useUser().role === 'admin';
   const { yearStartMonth } = useSettings();
   const directory = useDirectory();
+  const goBack = useGoBack();
 
   const thisMonth = monthOf(today);
   const month =
@@ -96,6 +98,7 @@ export default function AchievementScreen({ navigation, route }) {
   return (
     <Screen
       title="Achievement"
+      onBack={teamId || repId || productId ? goBack : undefined}
       action={
         isAdmin
           ? {

@@ -31,8 +31,7 @@ function savedRows(targets, choices, { by, id, months }) {
     .filter(row => row.active || row.cells.some(cell => cell.entry.stored));
 }
 
-function shownCell({ key, entry }, edits, measure, format) {
-  const edit = edits.get(key);
+function shownCell({ key, entry }, edit, measure, format) {
   const changed = isPending(edit);
   const figure = (changed ? edit.after : entry.stored)?.[measure];
   const asTyped =
@@ -50,6 +49,26 @@ function shownCell({ key, entry }, edits, measure, format) {
   };
 }
 
+const total = cells => sumMoney(cells.map(cell => cell.figure ?? 0));
+
+// Gives `edits` → the row as shown, and the same object while its own edits stay, so that a
+// keystroke draws one row again rather than all.
+function rowViewer(row, measure, format) {
+  let shown;
+  let shownEdits;
+  return edits => {
+    const own = row.cells.map(cell => edits.get(cell.key));
+    if (!shown || own.some((edit, col) => edit !== shownEdits[col])) {
+      const cells = row.cells.map((cell, col) =>
+        shownCell(cell, own[col], measure, format),
+      );
+      shown = { ...row, cells, total: total(cells) };
+      shownEdits = own;
+    }
+    return shown;
+  };
+}
+
 // {rows, totals} of a view with the unsaved edits over it, narrowed by a search.
 export default function useTargetRows({
   targets,
@@ -60,22 +79,15 @@ export default function useTargetRows({
   search,
 }) {
   const format = useFormat();
-  const saved = useMemo(
-    () => savedRows(targets, choices, view),
-    [targets, choices, view],
-  );
-  return useMemo(() => {
+  const viewers = useMemo(() => {
     const words = search.trim().toLowerCase();
-    const total = cells => sumMoney(cells.map(cell => cell.figure ?? 0));
-    const rows = saved
+    return savedRows(targets, choices, view)
       .filter(row => `${row.label} ${row.detail}`.toLowerCase().includes(words))
-      .map(row => {
-        const cells = row.cells.map(cell =>
-          shownCell(cell, edits, measure, format),
-        );
-        return { ...row, cells, total: total(cells) };
-      });
+      .map(row => rowViewer(row, measure, format));
+  }, [targets, choices, view, search, measure, format]);
+  return useMemo(() => {
+    const rows = viewers.map(show => show(edits));
     const cells = unzip(rows.map(row => row.cells)).map(total);
     return { rows, totals: { cells, total: sumMoney(cells) } };
-  }, [saved, edits, measure, search, format]);
+  }, [viewers, edits]);
 }

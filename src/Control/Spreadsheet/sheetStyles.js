@@ -4,6 +4,7 @@ export const HEAD = 216;
 // Plain CSS, since a keystroke must not pay for hundreds of styled views.
 export const sheetStyles = ({ colors, tones, radius }) => `
   .sheet { flex: 0 1 auto; min-height: 0; overflow: auto; position: relative; isolation: isolate;
+    overflow-anchor: none; will-change: scroll-position;
     scroll-padding: ${ROW}px var(--total) ${ROW}px ${HEAD}px;
     border: 1px solid ${colors.border}; border-radius: ${radius.tile}px;
     background: ${colors.card}; color: ${colors.text}; user-select: none;
@@ -25,7 +26,7 @@ export const sheetStyles = ({ colors, tones, radius }) => `
     display: flex; flex-direction: column; justify-content: center; background: ${colors.card}; }
   .sheet .head > * { overflow: hidden; text-overflow: ellipsis; }
   .sheet .head small { font-size: 12px; font-weight: 400; color: ${colors.muted}; }
-  .sheet [role=row] > .total { right: 0; flex-grow: 1; width: var(--total); border-right: 0; background: ${colors.band}; }
+  .sheet [role=row] > .total { right: 0; flex-grow: 1; width: var(--total); border-right: 0; box-shadow: -1px 0 ${colors.border}; background: ${colors.band}; }
   .sheet [role=row].edge > .head { background: inherit; }
   .sheet [role=row] > .lit { color: ${tones.brand.text}; background: ${colors.disc}; }
   .sheet [aria-selected=true] { background: ${colors.disc}; }

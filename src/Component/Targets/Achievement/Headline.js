@@ -77,7 +77,7 @@ export default function Headline({ totals, gone }) {
             value={format.wholeMoney(
               measured ? Math.abs(achievedValue - due) : null,
             )}
-            note={measured && `${format.wholeMoney(due)} due by now`}
+            note={measured && `${format.wholeMoney(due)} at an even pace`}
           />
         </Grid>
       </Stack>
