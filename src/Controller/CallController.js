@@ -2,13 +2,13 @@
 import { clockTime } from '../../domain/callEntry.js';
 import { outletAtCall, priceOrders } from '../../domain/calls.js';
 import { instantAt, millis, timeIn } from '../../domain/dates.js';
-import { describeFault } from '../../domain/fields.js';
 import { dayId } from '../../domain/ids.js';
 import { isDeviation, plannedDay } from '../../domain/plans.js';
 import { callRecord } from '../../domain/records.js';
 import { withUnsent } from '../Redux/outbox.js';
 import { selectCallLock } from '../Redux/callSelectors.js';
 import { selectById, selectCalendar, selectUser } from '../Redux/selectors.js';
+import { checked } from './checked.js';
 import { followDate, readClock } from './ClockController.js';
 import { beginDay } from './DayController.js';
 import { saveRecord, withdrawRecord } from './RecordController.js';
@@ -24,12 +24,6 @@ const NO_LINES = {
 };
 
 const find = (state, entity, id) => selectById(entity)(state)[id];
-
-function checked(schema, input) {
-  const { data, error } = schema.safeParse(input);
-  if (error) throw new Error(describeFault(error));
-  return data;
-}
 
 const requireChangeable = (date, call) => (dispatch, getState) => {
   dispatch(followDate());

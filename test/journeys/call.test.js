@@ -22,6 +22,9 @@ after(() => browser.close().finally(server.stop));
 const { today, products } = await setUpCompany(server);
 const [cardiol, tussin] = products.map(product => product.id);
 
+// Nothing on the screen tells when a draft has reached storage.
+const WRITE_MS = 1500;
+
 const start = earlier => repAtHome(server, browser, earlier);
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const chip = (page, name) => page.getByRole('checkbox', { name });
@@ -103,6 +106,7 @@ test('a draft is offered again after a reload, and goes once it is saved', async
   await worklistRow(page, doctor).click();
   await chip(page, 'Tussin Syrup').click();
   await field(page, 'Notes').fill('Asked about the taste');
+  await page.waitForTimeout(WRITE_MS);
   await page.goto('/app/');
   await button(page, `Continue: ${doctor.name}`).click();
   assert.equal(
@@ -152,6 +156,7 @@ test('at a chemist: the last order again, and an audit of a doctor added on the 
     await field(page, `Competitor ${index + 1} quantity`).fill(qty);
   }
   await button(page, 'Remove competitor 1').click();
+  await page.waitForTimeout(WRITE_MS);
   await page.reload();
   await see(page, 'Our share 25%');
   await button(page, 'Save call').click();

@@ -6,6 +6,9 @@ import {
 } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
+// Loaded here, so that compiling it does not count against a wait.
+import '../../src/Component/Call/CallScreen';
+import Button from '../../src/Control/Button';
 import { openWorkspace } from '../../src/Controller/Sync/workspace.js';
 import device from '../../src/Core/device';
 import RoleNavigator from '../../src/Navigation/RoleNavigator';
@@ -18,14 +21,19 @@ const [REP, AREA, DOCTOR, PRODUCT, FILM] = [1, 2, 3, 4, 5].map(
   number => `6f1c1f0e-58b6-4d0c-9a51-0c6f3c1b7a1${number}`,
 );
 
-// The list of outlets stands in for the home screen.
+const mockHome = ({ navigation }) => (
+  <Button
+    title="Start call"
+    onPress={() => navigation.navigate('Call', { outletId: DOCTOR })}
+  />
+);
 jest.mock('../../src/Component/Home/routes', () => [
   {
     name: 'Home',
     path: '',
-    title: 'Territory',
+    title: 'Home',
     roles: ['rep'],
-    load: () => import('../../src/Component/Territory/RepTerritoryScreen'),
+    load: async () => ({ default: mockHome }),
   },
 ]);
 
@@ -89,8 +97,7 @@ test('a rep shows a film, gives samples and saves the call', async () => {
       <RoleNavigator role="rep" />
     </Provider>,
   );
-  await fireEventAsync.press(await screen.findByText('Dr. Bina Rao', {}, SLOW));
-  await press(/Start call/);
+  await press('Start call');
 
   await press('Show Cardiol 10');
   const video = await screen.findByTestId('video');

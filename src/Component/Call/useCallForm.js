@@ -1,7 +1,10 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual.js';
+import noop from 'lodash/noop.js';
 import pick from 'lodash/pick.js';
 import { useEffect, useRef, useState } from 'react';
+import { createFormControl } from 'react-hook-form';
 import { useDispatch, useStore } from 'react-redux';
 import * as z from 'zod';
 import { auditLines, auditsOf } from '../../../domain/audit';
@@ -12,7 +15,6 @@ import { saveCall } from '../../Controller/CallController';
 import { readClock } from '../../Controller/ClockController';
 import { saveDraft } from '../../Controller/RecordController';
 import { useServices } from '../../Hooks/useServices';
-import { useSubmit } from '../../Hooks/useSubmit';
 import useGoBack from '../../Navigation/useGoBack';
 import { callDraftKey } from '../../Redux/callSelectors';
 import { selectById, selectDraft } from '../../Redux/selectors';
@@ -81,6 +83,7 @@ export default function useCallForm(params, call) {
     draft: selectDraft(store.getState(), draftKey),
   }));
   const [resumed, setResumed] = useState(Boolean(draft));
+  const [failure, setFailure] = useState(null);
   // From the first tap on Save: a second tap must not save, nor a late keystroke bring the draft back.
   const saving = useRef(false);
 
@@ -97,32 +100,44 @@ export default function useCallForm(params, call) {
     else navigation.pop(steps);
   };
 
-  const form = useSubmit({
-    schema,
-    defaultValues: draft?.values ?? fresh,
-    async onValid({ audits, ...values }) {
-      if (saving.current) return;
-      saving.current = true;
-      const rcpa =
-        outletOf(values).type === 'chemist' ? auditLines(audits) : [];
-      try {
-        await dispatch(
-          saveCall(
-            { ...values, rcpa, date: params.date },
-            { dropDraft: draftKey },
-          ),
-        );
-      } catch (error) {
-        saving.current = false;
-        throw error;
-      }
+  // Made outside React, so that the form's own state changes redraw only the fields that watch them.
+  const [form] = useState(() =>
+    createFormControl({
+      resolver: zodResolver(schema),
+      defaultValues: draft?.values ?? fresh,
+    }),
+  );
+
+  // Resolves to false when a field is at fault, and then shows why beside it.
+  const save = async () => {
+    if (saving.current) return true;
+    const { data } = schema.safeParse(form.getValues());
+    if (!data) {
+      await form.handleSubmit(noop)();
+      return false;
+    }
+    saving.current = true;
+    const { audits, ...values } = data;
+    const rcpa = outletOf(values).type === 'chemist' ? auditLines(audits) : [];
+    try {
+      await dispatch(
+        saveCall(
+          { ...values, rcpa, date: params.date },
+          { dropDraft: draftKey },
+        ),
+      );
       leave();
       toast('Call saved');
-    },
-  });
+    } catch (error) {
+      saving.current = false;
+      setFailure(error.message);
+    }
+    return true;
+  };
 
   const keepDraft = useRef();
   keepDraft.current = live => {
+    setFailure(null);
     // The form goes on changing its own values in place.
     const values = JSON.parse(JSON.stringify(live));
     // A stray tap that is undone leaves nothing to finish.
@@ -147,5 +162,5 @@ export default function useCallForm(params, call) {
     form.reset(fresh);
     setResumed(false);
   };
-  return { form, draftKey, resumed, startOver };
+  return { form, save, failure, draftKey, resumed, startOver };
 }

@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useRef } from 'react';
-import { FormProvider, useWatch } from 'react-hook-form';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { rankProducts } from '../../../../domain/callEntry';
 import Screen from '../../../Content/Screen';
@@ -37,8 +37,22 @@ function useHistory(outletId, { date, time }, id) {
   );
 }
 
+// Drawn just after the first frame, so that the call opens at once.
+function Later({ children }) {
+  return useDeferredValue(true, false) ? children : null;
+}
+
+// Runs the form's life cycle apart from the screen, which its state changes would otherwise redraw.
+function FormHost({ form }) {
+  useForm({ formControl: form.formControl });
+  return null;
+}
+
 export default function CallForm({ params, call }) {
-  const { form, draftKey, resumed, startOver } = useCallForm(params, call);
+  const { form, save, failure, draftKey, resumed, startOver } = useCallForm(
+    params,
+    call,
+  );
   const dispatch = useDispatch();
   const format = useFormat();
   const wide = useWide();
@@ -58,11 +72,9 @@ export default function CallForm({ params, call }) {
   );
   const area = useRecord('routeAreas', outlet.routeAreaId);
   const history = useHistory(outletId, call ?? params, form.getValues('id'));
-  // What lies below the first screenful is drawn a moment later, so that the call opens at once.
-  const whole = useDeferredValue(true, false);
 
-  const save = async () => {
-    await form.submit();
+  const submit = async () => {
+    if (await save()) return;
     if (['time', 'reason'].some(name => form.getFieldState(name).invalid))
       scroll.current?.scrollTo({ y: 0 });
   };
@@ -71,12 +83,13 @@ export default function CallForm({ params, call }) {
 
   return (
     <FormProvider {...form}>
+      <FormHost form={form} />
       <Screen
         title={outlet.name}
         subtitle={`${format.relativeDate(date)} · ${outletDetail(outlet, area?.name)}`}
         width={wide ? 'page' : 'form'}
         scrollRef={scroll}
-        footer={<SaveBar date={date} failure={form.failure} onSave={save} />}
+        footer={<SaveBar date={date} failure={failure} onSave={submit} />}
       >
         <Row align="flex-start" gap="md" style={!wide && styles.stacked}>
           <Stack style={wide && styles.side}>
@@ -92,7 +105,9 @@ export default function CallForm({ params, call }) {
             <Outcome outletType={outlet.type} />
           </Stack>
           <Stack grow={wide}>
-            {whole && <CallBody {...{ outlet, date, call }} {...history} />}
+            <Later>
+              <CallBody {...{ outlet, date, call }} {...history} />
+            </Later>
           </Stack>
         </Row>
       </Screen>
