@@ -24,6 +24,10 @@ import { greetingAt } from './greeting';
 import Prompts from './Page/Prompts';
 import { MonthTile, SyncTile, TodayTile } from './Page/Tiles';
 
+// Made once, so that saving a call does not redraw them.
+const TARGET_CARD = <TargetCard />;
+const MENU = <MenuGrid />;
+
 export default function HomeScreen({ navigation }) {
   const dispatch = useDispatch();
   const user = useUser();
@@ -50,7 +54,7 @@ export default function HomeScreen({ navigation }) {
       <SummaryRow>
         <TodayTile day={day} />
         <MonthTile />
-        <TargetCard />
+        {TARGET_CARD}
         <SyncTile />
       </SummaryRow>
       <DraftNotices />
@@ -82,7 +86,7 @@ export default function HomeScreen({ navigation }) {
           </Section>
         </Stack>
         <Stack gap="md" style={wide && styles.half}>
-          <MenuGrid />
+          {MENU}
         </Stack>
       </Columns>
       {finder}

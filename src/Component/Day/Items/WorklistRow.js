@@ -1,4 +1,5 @@
-import { useSelector } from 'react-redux';
+import { memo } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
 import { isDone } from '../../../../domain/worklist.js';
 import ListRow from '../../../Control/ListRow';
 import { useFormat } from '../../../Hooks/useFormat.js';
@@ -34,27 +35,29 @@ export function OutletLine({ row, areasById, history, pills = [], ...rest }) {
 }
 
 // An outlet on the rep's own list, with how it stands this month.
-export default function WorklistRow({ row, date, ...rest }) {
+function WorklistRow({ outlet, call, planned, added, date, onOpen, ...rest }) {
   const format = useFormat();
-  const progressOf = useSelector(selectProgressOf);
-  const { lastVisit, done, required, overdue, due } = progressOf(row.outlet, {
-    date,
-  });
+  const { lastVisit, done, required, overdue, due } = useSelector(
+    state => selectProgressOf(state)(outlet, { date }),
+    shallowEqual,
+  );
+  const row = { outlet, call };
   const history = lastVisit
     ? {
         label: format.ago(lastVisit),
         icon: 'history',
         tone: due && overdue > 0 ? 'warning' : 'neutral',
       }
-    : { label: 'Never visited', tone: row.added ? 'neutral' : 'warning' };
+    : { label: 'Never visited', tone: added ? 'neutral' : 'warning' };
   return (
     <OutletLine
       row={row}
       history={history}
+      onPress={() => onOpen(row)}
       pills={[
         { label: `${done} of ${required} this month` },
-        row.planned === false && {
-          label: row.added ? 'New, not planned' : 'Not planned',
+        planned === false && {
+          label: added ? 'New, not planned' : 'Not planned',
           tone: 'info',
         },
       ]}
@@ -62,3 +65,6 @@ export default function WorklistRow({ row, date, ...rest }) {
     />
   );
 }
+
+// Saving a call redraws only the rows that it changed.
+export default memo(WorklistRow);

@@ -81,9 +81,10 @@ export default function OutletFinder({ day, onClose }) {
         renderItem={outlet => (
           <WorklistRow
             plain
-            row={{ outlet, call: calls.get(outlet.id) }}
+            outlet={outlet}
+            call={calls.get(outlet.id)}
             {...{ date, areasById }}
-            onPress={() => go('Call', { outletId: outlet.id, date })}
+            onOpen={() => go('Call', { outletId: outlet.id, date })}
           />
         )}
       />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition.js';
+import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import { isDone } from '../../../../domain/worklist.js';
 import Card from '../../../Control/Card';
@@ -65,6 +66,17 @@ export default function Worklist({ day, brief }) {
   const areasById = useById('routeAreas');
   const outlets = useList('outlets');
   const { date, worklist, lock } = day;
+  const locked = Boolean(lock);
+  const open = useCallback(
+    row => {
+      const outletId = row.outlet.id;
+      if (isDone(row))
+        navigation.navigate('CallDetail', { callId: row.call.id });
+      else if (locked) navigation.navigate('Outlet', { outletId });
+      else navigation.navigate('Call', { outletId, date });
+    },
+    [navigation, date, locked],
+  );
   if (!outlets.length && !lock) return <NoOutlets date={date} />;
 
   const [called, untried] = partition(worklist, 'call');
@@ -73,18 +85,11 @@ export default function Worklist({ day, brief }) {
   called.sort((a, b) => (a.call.time < b.call.time ? 1 : -1));
   const picking = day.picksAreas && !lock;
 
-  function open(row) {
-    const outletId = row.outlet.id;
-    if (isDone(row)) navigation.navigate('CallDetail', { callId: row.call.id });
-    else if (lock) navigation.navigate('Outlet', { outletId });
-    else navigation.navigate('Call', { outletId, date });
-  }
-
-  const renderRow = row => (
+  const renderRow = ({ outlet, call, planned, added }) => (
     <WorklistRow
-      key={row.outlet.id}
-      {...{ row, date, areasById }}
-      onPress={() => open(row)}
+      key={outlet.id}
+      {...{ outlet, call, planned, added, date, areasById }}
+      onOpen={open}
     />
   );
 
