@@ -35,10 +35,15 @@ export function linker(
   const isSettled = name =>
     names.includes(name) || scope.filters[DIMENSIONS[name].param];
   const ends = report.endsAt && names.includes(report.endsAt);
+  const steps = names.includes('team')
+    ? ['rep', ...report.drill]
+    : report.drill;
   const next = ends
     ? null
-    : report.drill.find(step => !GROUPINGS[step].dimensions.every(isSettled));
-  const onward = next ? { name: report.name, by: next } : report.continuesIn;
+    : steps.find(step => !GROUPINGS[step].dimensions.every(isSettled));
+  const onward = next
+    ? { name: report.name, by: next }
+    : report.continuesIn?.(scope);
   if (!onward) return row => lastStop(row, scope);
 
   const kept = {

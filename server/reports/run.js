@@ -5,7 +5,7 @@ import { linker } from './links.js';
 import { bind } from './scope.js';
 
 const describeColumn = ({ quietIn, ...column }, by) => ({
-  ...omit(column, 'sql', 'sums', 'applies'),
+  ...omit(column, 'sql', 'shown', 'sums', 'applies'),
   ...(quietIn === by && { quiet: true }),
 });
 const totalsOf = view =>
@@ -79,8 +79,14 @@ export async function runReport(tx, view, { sort, limit, offset }) {
     rows: withLinks(rows, linker(view)),
     count,
     totals: { ...Object.fromEntries(keys.map(key => [key, null])), ...totals },
-    headline: report.headline.filter(has),
-    chart: { ...chart, points: withLinks(points, linker(view, [chart.axis])) },
-    mix,
+    // Rows picked by their outcome, such as missed days, have nothing to chart.
+    ...(!report.narrowedBy?.some(name => scope.uses(name)) && {
+      headline: report.headline.filter(has),
+      chart: {
+        ...chart,
+        points: withLinks(points, linker(view, [chart.axis])),
+      },
+      mix,
+    }),
   };
 }

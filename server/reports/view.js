@@ -90,7 +90,10 @@ export function createView(report, baseScope, by = report.groupings[0]) {
     ${report.having ? `having ${report.having(scope)}` : ''}`;
 
   const figures = [
-    ...details.map(detail => ({ ...detail, sql: `g."${detail.key}"` })),
+    ...details.map(detail => ({
+      ...detail,
+      sql: detail.shown ?? `g."${detail.key}"`,
+    })),
     ...measures,
   ];
   const labels = listOf(names, 'columns');

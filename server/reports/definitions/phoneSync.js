@@ -11,7 +11,7 @@ export default {
   whenEmpty: 'Reps appear here once an admin has created them.',
   groupings: ['rep', 'team'],
   drill: ['rep'],
-  continuesIn: { name: 'reporting-status', by: 'repDay' },
+  continuesIn: () => ({ name: 'reporting-status', by: 'repDay' }),
   facts: scope => `
     select *, 1 - silent as recent, 1 as reps from (
       select u.id as rep_id, max(last_sync_at) as synced_at,

@@ -61,7 +61,7 @@ export default {
   whenEmpty: 'Reps appear here once an admin has created them.',
   groupings: ['rep', 'team'],
   drill: ['rep'],
-  continuesIn: { name: 'daily-activity', by: 'repDay' },
+  continuesIn: () => ({ name: 'daily-activity', by: 'repDay' }),
   facts,
   measures: [
     count('fieldDays', 'Field days'),

@@ -23,7 +23,9 @@ export default {
   whenEmpty: 'No targets were set and no sales were entered for these months.',
   groupings: ['repProduct', 'rep', 'product', 'team', 'month'],
   drill: ['rep', 'product'],
-  continuesIn: { name: 'secondary-sales', by: 'seller' },
+  // There a territory picks sales and here it picks reps, so the two would not add up.
+  continuesIn: ({ filters }) =>
+    !filters.territoryId && { name: 'secondary-sales', by: 'seller' },
   facts,
   measures: [
     count('targetQty', 'Target units'),

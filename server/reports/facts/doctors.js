@@ -109,6 +109,9 @@ const least = (key, label, column, more) => ({
 });
 export const DOCTOR_DETAILS = [
   least('speciality', 'Speciality', 'speciality', { under: 'doctor' }),
+  least('territory', 'Territory', 'territory_id::text', {
+    shown: '(select name from territories where id = g.territory::uuid)',
+  }),
   least('class', 'Class', 'visit_class'),
   least('standing', 'Standing', 'standing', { type: 'state' }),
 ];

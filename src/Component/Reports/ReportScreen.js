@@ -81,7 +81,8 @@ export default function ReportScreen({ navigation, route }) {
   const format = useFormat();
   const today = useToday();
   const directory = useDirectory().data;
-  const pageSize = useWide() ? 50 : 20;
+  const wide = useWide();
+  const pageSize = wide ? 50 : 20;
 
   const page = Math.max(0, (parseInt(pageParam, 10) || 1) - 1);
   const result = useRemote(runReport, name, {
@@ -123,7 +124,7 @@ export default function ReportScreen({ navigation, route }) {
               value={params.by ?? report.groupings[0].value}
               options={report.groupings.map(({ value, label }) => ({
                 value,
-                label: `By ${label.toLowerCase()}`,
+                label: wide ? `By ${label.toLowerCase()}` : label,
               }))}
               onChange={by => change({ by, ...UNSORTED })}
             />
@@ -157,8 +158,8 @@ export default function ReportScreen({ navigation, route }) {
                   aria-busy={!result.data}
                   style={!result.data && styles.stale}
                 >
-                  <Headline report={report} />
-                  <ReportCharts report={report} />
+                  {report.headline && <Headline report={report} />}
+                  {report.chart && <ReportCharts report={report} />}
                   <Actions report={report} query={params} />
                   <ReportTable
                     {...{ report, page, pageSize }}
