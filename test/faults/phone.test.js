@@ -2,11 +2,18 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { statementId } from '../../domain/ids.js';
 import { deleteCall, saveCall } from '../../src/Controller/CallController.js';
 import { closeDay } from '../../src/Controller/DayController.js';
 import { saveRecord } from '../../src/Controller/RecordController.js';
 import { signOut } from '../../src/Controller/SessionController.js';
-import { addRep, callOn, outletIn, setUpCompany } from '../support/company.js';
+import {
+  addRep,
+  callOn,
+  closeOf,
+  outletIn,
+  setUpCompany,
+} from '../support/company.js';
 import { phoneOf, startPhone } from '../support/phone.js';
 import { startServer } from '../support/server.js';
 import { deliverDelayed, faultyLine } from './simulation/network.js';
@@ -149,6 +156,58 @@ test('a deleted call does not come back, from a late request or from another pho
     assert.deepEqual(each.list('calls'), []);
   }
   assert.deepEqual(await storedCalls(), []);
+});
+
+test('nor does one whose deletion found nothing to delete', async () => {
+  const { rep, phone, line, delayed, logCall, storedCalls } = await newRep();
+  const id = await logCall();
+  line.faults = ['delay'];
+  await phone.trySync();
+  await phone.dispatch(deleteCall(id));
+  const other = callOn(rep, today, rep.outlets.chemist);
+  await rep.pushOk({ calls: [other], dcrs: [closeOf(rep, today)] });
+  await phone.sync();
+
+  await server.admin.post('/admin/dcr-unlocks', {
+    repId: rep.id,
+    date: today,
+    reason: 'To mend it',
+  });
+  await deliverDelayed(delayed);
+  await phone.sync();
+  assert.equal(phone.find('calls', id), undefined);
+  await phone.sync();
+  assert.deepEqual(
+    (await storedCalls()).map(call => call.id),
+    [other.id],
+  );
+});
+
+test('a statement waits behind a refusal in an earlier batch', async () => {
+  const { rep, phone, logCall } = await newRep();
+  await phone.dispatch(
+    saveRecord(
+      'calls',
+      callOn(rep, today, outletIn(rep.areas.hq), { date: today }),
+    ),
+  );
+  const month = today.slice(0, 7);
+  const id = statementId(rep.id, month);
+  // Enough of one day to fill a batch.
+  for (let count = 0; count < 45; count++)
+    await logCall({ notes: 'n'.repeat(2_000) });
+  await phone.dispatch(
+    saveRecord('statements', { id, month, state: 'submitted' }),
+  );
+  await phone.sync();
+  assert.match(
+    phone.find('statements', id).syncMessage,
+    /of this month was refused/,
+  );
+  assert.deepEqual(
+    await server.sql('select from statements where id = $1', [id]),
+    [],
+  );
 });
 
 test('a full storage is reported, shows nothing as saved and loses nothing', async () => {

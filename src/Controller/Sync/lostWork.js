@@ -1,27 +1,50 @@
 // After the server was restored from a backup: the work that the phone holds and the server has lost.
+import isEqual from 'lodash/isEqual.js';
+import isNil from 'lodash/isNil.js';
+import omitBy from 'lodash/omitBy.js';
 import { heldFrom } from '../../../domain/days.js';
-import { PUSHED_ENTITIES } from './batches.js';
+import * as schemas from '../../../domain/records.js';
 
 const submittedAgain = row => ({
   ...row,
   state: row.state === 'draft' ? 'draft' : 'submitted',
 });
+
+// What the rep entered, without what the server or an approver made of it.
+const contentOf = (schema, row) =>
+  omitBy(
+    schema.safeParse({ ...row, state: 'draft', recordedAt: null }).data,
+    isNil,
+  );
+
+// Since the restore, another phone may have used the same revision for something else.
+const isLost = (schema, row, restored) =>
+  !restored ||
+  restored.rev < row.rev ||
+  (restored.rev === row.rev &&
+    !isEqual(contentOf(schema, row), contentOf(schema, restored)));
 const isNewer = (row, restored) => !restored || restored.rev < row.rev;
 
 // For each kind, the record to send again, or false.
 const RESENT = {
   outlets: (row, restored, repId) =>
     !row.deleted &&
-    (restored ? isNewer(row, restored) : row.createdBy === repId) &&
+    (restored
+      ? isLost(schemas.outletRecord, row, restored)
+      : row.createdBy === repId) &&
     row,
+  dayTemplates: (row, restored) =>
+    isLost(schemas.dayTemplateRecord, row, restored) && row,
+  calls: (row, restored) => isLost(schemas.callRecord, row, restored) && row,
   dcrs: (row, restored) =>
     row.state === 'closed'
       ? restored?.closedAt !== row.closedAt && row
       : !restored && { ...row, state: 'open' },
+  // The server deletes a plan that a later one replaces, and keeps its revision.
   tourPlans: (row, restored) =>
-    !(row.deleted && !restored) &&
-    isNewer(row, restored) &&
-    submittedAgain(row),
+    (row.deleted
+      ? restored?.rev < row.rev
+      : isLost(schemas.tourPlanRecord, row, restored)) && submittedAgain(row),
   leaves: (row, restored) =>
     row.state !== 'rejected' && isNewer(row, restored) && submittedAgain(row),
   statements: (row, restored) =>
@@ -30,12 +53,10 @@ const RESENT = {
     row.state !== 'declined' &&
     isNewer(row, restored) && { ...row, state: 'requested' },
   expenses: (row, restored) =>
-    row.kind === 'other' && isNewer(row, restored) && row,
+    row.kind === 'other' && isLost(schemas.expenseRecord, row, restored) && row,
   sales: (row, restored) =>
-    row.source !== 'upload' && isNewer(row, restored) && row,
+    row.source !== 'upload' && isLost(schemas.saleRecord, row, restored) && row,
 };
-const byRevision = (row, restored) =>
-  Boolean(row.rev) && isNewer(row, restored) && row;
 
 // A pull no longer brings these, so their absence says nothing.
 function isAgedOut({ date, to, month, recordedAt, closedAt }, firstDate) {
@@ -46,12 +67,12 @@ function isAgedOut({ date, to, month, recordedAt, closedAt }, firstDate) {
 // The outbox entries for what `heldRows` have and the full pull has not.
 export function lostWork(heldRows, { rows, user, today }) {
   const firstDate = heldFrom(today);
-  return PUSHED_ENTITIES.flatMap(entity =>
+  return Object.keys(RESENT).flatMap(entity =>
     Object.values(heldRows[entity] ?? {}).flatMap(row => {
       const restored = rows[entity]?.[row.id];
       const data =
         (restored || !isAgedOut(row, firstDate)) &&
-        (RESENT[entity] ?? byRevision)(row, restored, user.id);
+        RESENT[entity](row, restored, user.id);
       return data ? { entity, id: row.id, data, status: 'pending' } : [];
     }),
   );

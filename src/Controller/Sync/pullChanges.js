@@ -59,8 +59,29 @@ async function queueLostWork(workspace, { rows }, pulled) {
   }
 }
 
+// A record that reached the server after its deletion, from a late request or another phone, is deleted again.
+function repeatDeletions(change, records) {
+  for (const entity of PUSHED_ENTITIES) {
+    for (const [id, row] of Object.entries(change.rows[entity] ?? {})) {
+      const data = records.rows[entity]?.[id];
+      const isBack =
+        data?.untraced && data.deleted && !row.deleted && row.rev <= data.rev;
+      if (!isBack || records.outbox[entity]?.[id]) continue;
+      const fields = ['deleted', 'rev', 'recordedAt'];
+      put(change, 'outbox', entity, id, {
+        entity,
+        id,
+        data,
+        fields,
+        status: 'pending',
+      });
+    }
+  }
+}
+
 function changeFor(records, { rows, reset }) {
   const change = { rows };
+  repeatDeletions(change, records);
   for (const entity in reset ? records.rows : {}) {
     for (const id in records.rows[entity])
       if (!rows[entity]?.[id]) put(change, 'rows', entity, id, null);

@@ -37,7 +37,16 @@ function applyResults(records, batch, results) {
       record ??
       (status === 'ok' &&
         withUnsent(records.rows[entity]?.[id], { ...sent, status: 'pending' }));
-    if (row) put(change, 'rows', entity, id, { ...row, syncState: 'synced' });
+    // The server had nothing to delete and kept no trace, so the phone does, in case the record turns up.
+    const trace = record &&
+      !record.rev &&
+      sent.data.deleted && { ...sent.data, untraced: true };
+    if (row)
+      put(change, 'rows', entity, id, {
+        ...trace,
+        ...row,
+        syncState: 'synced',
+      });
     // A record that was edited meanwhile stays pending.
     if (records.outbox[entity]?.[id] !== sent) continue;
     put(
