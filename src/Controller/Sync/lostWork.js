@@ -36,9 +36,10 @@ const RESENT = {
   dayTemplates: (row, restored) =>
     isLost(schemas.dayTemplateRecord, row, restored) && row,
   calls: (row, restored) => isLost(schemas.callRecord, row, restored) && row,
+  // A day that was unlocked keeps its last close, which is what it is paid by.
   dcrs: (row, restored) =>
-    row.state === 'closed'
-      ? restored?.closedAt !== row.closedAt && row
+    row.closedAt
+      ? restored?.closedAt !== row.closedAt && { ...row, state: 'closed' }
       : !restored && { ...row, state: 'open' },
   // The server deletes a plan that a later one replaces, and keeps its revision.
   tourPlans: (row, restored) =>
@@ -59,7 +60,10 @@ const RESENT = {
 };
 
 // A pull no longer brings these, so their absence says nothing.
-function isAgedOut({ date, to, month, recordedAt, closedAt }, firstDate) {
+export function isAgedOut(
+  { date, to, month, recordedAt, closedAt },
+  firstDate,
+) {
   const period = month ? `${month}-01` : (to ?? date);
   return period < firstDate && !((recordedAt ?? closedAt) >= firstDate);
 }

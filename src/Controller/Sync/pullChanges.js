@@ -1,8 +1,9 @@
 import chunk from 'lodash/chunk.js';
+import { heldFrom } from '../../../domain/days.js';
 import * as SyncAPI from '../../API/SyncAPI.js';
 import { selectOutbox } from '../../Redux/selectors.js';
 import { PUSHED_ENTITIES } from './batches.js';
-import { lostWork } from './lostWork.js';
+import { isAgedOut, lostWork } from './lostWork.js';
 import { put } from './workspace.js';
 
 const CLOCK_TOLERANCE_MS = 10 * 60_000;
@@ -49,7 +50,10 @@ async function queueLostWork(workspace, { rows }, pulled) {
     await workspace.commit(({ outbox }) => {
       const change = {};
       for (const lost of part) {
-        const entry = outbox[lost.entity]?.[lost.id] ?? lost;
+        const unsent = outbox[lost.entity]?.[lost.id];
+        const outranks =
+          lost.data.state === 'closed' && unsent?.data.state !== 'closed';
+        const entry = outranks ? lost : (unsent ?? lost);
         // An unsent edit of an outlet that the server lost must now carry every field.
         const fields = Object.keys(entry.data);
         put(change, 'outbox', entry.entity, entry.id, { ...entry, fields });
@@ -79,12 +83,17 @@ function repeatDeletions(change, records) {
   }
 }
 
-function changeFor(records, { rows, reset }) {
+function changeFor(records, { rows, reset, today }) {
   const change = { rows };
+  const firstDate = heldFrom(today);
   repeatDeletions(change, records);
   for (const entity in reset ? records.rows : {}) {
-    for (const id in records.rows[entity])
-      if (!rows[entity]?.[id]) put(change, 'rows', entity, id, null);
+    for (const [id, row] of Object.entries(records.rows[entity])) {
+      // A full pull brings no deletions, and the rep's must outlast it in case of a restore.
+      const kept =
+        row.deleted && entity !== 'outlets' && !isAgedOut(row, firstDate);
+      if (!kept && !rows[entity]?.[id]) put(change, 'rows', entity, id, null);
+    }
   }
   return change;
 }

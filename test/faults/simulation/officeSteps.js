@@ -23,6 +23,8 @@ export async function decide(world, id, decision) {
     { decision },
   );
   if (decision === 'approved') world.approvedTotals.set(id, total);
+  // A rejected statement is the rep's to submit again, and no restore brings it back.
+  else world.phones.forEach(phone => phone.saved.delete(id));
 }
 
 export const OFFICE_STEPS = {
