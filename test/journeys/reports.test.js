@@ -97,7 +97,7 @@ test('Acceptance check 12: Coverage report', async () => {
   await openRow(page, 'ENT');
   await seeRow(page, rep.territory.name, '2', '1');
   await openRow(page, rep.territory.name);
-  await seeRow(page, 'Dr. Chetan Shah', 'C', 'Not visited');
+  await seeRow(page, 'Dr. Chetan Shah', rep.territory.name, 'C', 'Not visited');
   await page.reload();
   await openRow(page, exDoctor.name);
   await page.waitForURL(new RegExp(`outlets/${exDoctor.id}`));

@@ -24,20 +24,31 @@ create table samples_given (
 ) with (fillfactor = 80);
 call share_by_rep('samples_given');
 
-create function tally_samples() returns trigger language plpgsql set role = crm_system as $$
+create function tally_added_calls() returns trigger language plpgsql set role = crm_system as $$
 begin
   insert into samples_given as tally
-  select rep_id, date_trunc('month', date::timestamp), (line ->> 'productId')::uuid,
-    tg_argv[0]::int * sum((line -> 'qty')::int)
-  from changed, jsonb_array_elements(samples) line
-  where not deleted
+  select rep_id, date_trunc('month', date::timestamp), (line ->> 'productId')::uuid, sum((line -> 'qty')::int)
+  from (select rep_id, date, jsonb_array_elements(samples) as line from added where not deleted) lines
   group by 1, 2, 3
   on conflict (rep_id, month_start, product_id) do update set qty = tally.qty + excluded.qty;
   return null;
 end $$;
-create trigger tally_added_samples after insert on calls referencing new table as changed
-  for each statement execute function tally_samples('1');
-create trigger tally_new_samples after update on calls referencing new table as changed
-  for each statement execute function tally_samples('1');
-create trigger tally_old_samples after update on calls referencing old table as changed
-  for each statement execute function tally_samples('-1');
+create trigger tally_added_calls after insert on calls referencing new table as added
+  for each statement execute function tally_added_calls();
+
+-- By row, so that a push which changes no samples pays nothing. A call never changes its rep or date.
+create function tally_changed_call() returns trigger language plpgsql set role = crm_system as $$
+begin
+  insert into samples_given as tally
+  select new.rep_id, date_trunc('month', new.date::timestamp), (line ->> 'productId')::uuid,
+    sum(sign * (line -> 'qty')::int)
+  from (values (-1, old.samples, old.deleted), (1, new.samples, new.deleted)) versions (sign, samples, deleted),
+    jsonb_array_elements(samples) line
+  where not deleted
+  group by 3
+  on conflict (rep_id, month_start, product_id) do update set qty = tally.qty + excluded.qty;
+  return null;
+end $$;
+create trigger tally_changed_call after update on calls
+  for each row when (old.samples <> new.samples or old.deleted <> new.deleted)
+  execute function tally_changed_call();
