@@ -108,7 +108,7 @@ export async function changeUser(tx, id, { passwordHash, ...change }) {
   audit(tx, 'user.change', {
     id,
     ...change,
-    passwordReset: Boolean(passwordHash),
+    ...(passwordHash && { passwordReset: true }),
   });
   return user;
 }

@@ -20,6 +20,8 @@ export default function Dialog({
       transparent
       visible
       aria-label={title}
+      // On the web a covered modal loses its `role`, and falls back on this.
+      accessibilityRole="dialog"
       onRequestClose={onClose}
       supportedOrientations={['portrait', 'landscape']}
     >

@@ -6,7 +6,7 @@ import {
   selectStatement,
 } from '../Redux/expenseSelectors.js';
 import { selectToday, selectUser } from '../Redux/selectors.js';
-import { saveRecord } from './RecordController.js';
+import { saveRecord, withdrawRecord } from './RecordController.js';
 
 // A line of a month older than the phone holds came from the server, and is stored so that its revisions go on.
 const hold =
@@ -45,6 +45,15 @@ export const deleteExpense = line => async dispatch => {
   await dispatch(hold(line));
   await dispatch(saveRecord('expenses', { id: line.id, deleted: true }));
 };
+
+// A claim that was raised too late for its statement: the rest is claimed in the next open month.
+export const claimTheRest =
+  ({ id, date, note }, amount) =>
+  async (dispatch, getState, { device }) => {
+    const rest = { date, amount, note };
+    await dispatch(saveExpense({ id: device.newId() }, rest));
+    await dispatch(withdrawRecord('expenses', id));
+  };
 
 export const submitStatement = (month, older) => async (dispatch, getState) => {
   const { refused, total } = selectStatement(getState(), month, older);

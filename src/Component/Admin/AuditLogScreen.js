@@ -6,6 +6,8 @@ import DataTable from '../../Content/DataTable';
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
 import Empty from '../../Control/Empty';
+import { Stack } from '../../Control/Layout';
+import Text from '../../Control/Text';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useRemote } from '../../Hooks/useRemote.js';
@@ -44,24 +46,23 @@ export default function AuditLogScreen({ navigation, route }) {
   const format = useFormat();
   const named = keyBy([...users, ...territories, ...products], 'id');
 
+  const renderChange = ({ action, details }) => (
+    <Stack gap={0}>
+      <Text bold>
+        {upperFirst(action.split('.').map(lowerCase).join(': '))}
+      </Text>
+      <Text variant="detail">{inWords(details, named)}</Text>
+    </Stack>
+  );
+
   const columns = [
-    { key: 'at', label: 'When', format: format.instant },
+    { key: 'action', label: 'What', width: 420, render: renderChange },
     {
       key: 'userName',
       label: 'Who',
-      format: name => name ?? 'The server’s operator',
+      render: row => row.userName ?? 'The server’s operator',
     },
-    {
-      key: 'action',
-      label: 'What',
-      format: action => upperFirst(action.split('.').map(lowerCase).join(': ')),
-    },
-    {
-      key: 'details',
-      label: 'Details',
-      width: 420,
-      format: details => inWords(details, named),
-    },
+    { key: 'at', label: 'When', format: format.instant },
   ].map(column => ({ ...column, sortable: false }));
 
   return (

@@ -16,12 +16,16 @@ import { useServices } from '../../Hooks/useServices.js';
 import { leaveDates, leaveLength } from './describeLeave';
 import LeaveSheet from './Page/LeaveSheet';
 
-export default function LeaveScreen() {
+export default function LeaveScreen({ route }) {
   const leaves = orderBy(useList('leaves'), 'from', 'desc');
   const tomorrow = addDays(useToday(), 1);
   const format = useFormat();
   const { device } = useServices();
-  const [editing, setEditing] = useState(null);
+  const [editing, setEditing] = useState(() =>
+    leaves.find(
+      ({ id, state }) => id === route.params?.leaveId && state === 'submitted',
+    ),
+  );
 
   const request = () =>
     setEditing({ id: device.newId(), from: tomorrow, to: tomorrow });

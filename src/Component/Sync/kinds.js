@@ -1,6 +1,7 @@
 // How each kind of unsent record is named, and the screen on which it is mended.
 import { monthOf } from '../../../domain/dates.js';
 import { weekdayName } from '../../Core/format.js';
+import { leaveDates } from '../Leave/describeLeave';
 
 export const KINDS = {
   outlets: data => ({
@@ -22,7 +23,6 @@ export const KINDS = {
     icon: 'calendar-check-outline',
     title: data.state === 'closed' ? 'Closed day' : 'Daily report',
     detail: format.day(data.date),
-    mend: ['Day', { date: data.date }],
   }),
   unlockRequests: (data, format) => ({
     icon: 'lock-open-outline',
@@ -45,8 +45,8 @@ export const KINDS = {
   leaves: (data, format) => ({
     icon: 'beach',
     title: 'Leave request',
-    detail: `${format.shortDate(data.from)} to ${format.shortDate(data.to)}`,
-    mend: ['Leave'],
+    detail: leaveDates(data, format),
+    mend: ['Leave', { leaveId: data.id }],
   }),
   expenses: (data, format) => ({
     icon: 'receipt-text-outline',

@@ -30,7 +30,12 @@ function HolidayForm({ onSave, onClose }) {
         as={DateField}
         label="Date"
       />
-      <FormField control={form.control} name="name" label="Name" />
+      <FormField
+        control={form.control}
+        name="name"
+        label="Name"
+        onSubmit={form.submit}
+      />
     </FormSheet>
   );
 }

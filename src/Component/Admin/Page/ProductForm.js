@@ -59,6 +59,7 @@ export default function ProductForm({ product, onSaved, onClose }) {
         label="Price"
         keypad="decimal"
         suffix={currency}
+        onSubmit={form.submit}
         hint={id && 'A new price applies to calls made from now on'}
       />
       <FormField

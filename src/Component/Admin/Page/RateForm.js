@@ -43,6 +43,7 @@ export default function RateForm({ category, title, rate, onSaved, onClose }) {
         control={control}
         name="ratePerKm"
         label="Rate per km"
+        onSubmit={form.submit}
         keypad="decimal"
         suffix={currency}
       />

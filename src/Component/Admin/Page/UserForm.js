@@ -24,6 +24,11 @@ const BLANK = {
   territoryIds: [],
   active: true,
 };
+// The fields that a role's form hides.
+const UNSET_FOR = {
+  manager: { territoryIds: [] },
+  admin: { territoryIds: [], managerId: null },
+};
 const existingUser = newUser.extend({
   password: optional(password),
   active: flag('Active'),
@@ -42,12 +47,11 @@ export default function UserForm({
     schema: user.id ? existingUser : newUser,
     defaultValues: { ...BLANK, ...user, managerId: user.managerId ?? '' },
     async onValid(values, { dirtyFields }) {
-      // Only what was touched, so that another admin's change to the rest stays.
-      await saveUser(
-        api,
-        user.id,
-        user.id ? pick(values, Object.keys(dirtyFields)) : values,
-      );
+      await saveUser(api, user.id, {
+        // Only what was touched, so that another admin's change to the rest stays.
+        ...(user.id ? pick(values, Object.keys(dirtyFields)) : values),
+        ...(dirtyFields.role && UNSET_FOR[values.role]),
+      });
       toast(`${values.name} saved`);
       onSaved();
     },
@@ -135,11 +139,11 @@ export default function UserForm({
           label="Active"
         />
       ) : null}
-      {user.role === 'rep' && user.active && !active && (
+      {user.role === 'rep' && user.active && (!active || role !== 'rep') && (
         <Notice
           tone="warning"
           title={`Last sync: ${user.lastSyncAt ? format.instant(user.lastSyncAt) : 'never'}`}
-          message="Work that is still on their phone cannot be sent while they are deactivated."
+          message="Work that is still on their phone can be sent only while they are an active rep."
         />
       )}
     </FormSheet>

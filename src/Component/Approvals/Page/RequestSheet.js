@@ -13,6 +13,7 @@ import { useAction } from '../../../Hooks/useAction.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRemote } from '../../../Hooks/useRemote.js';
 import { useServices } from '../../../Hooks/useServices.js';
+import useLeaveGuard from '../../../Navigation/useLeaveGuard';
 import { KINDS } from '../kinds';
 
 const DISCARDING = {
@@ -36,6 +37,7 @@ export default function RequestSheet({ item, onClose }) {
   const request = query.data;
   const waiting = request?.state === 'submitted' && !request.deleted;
   const disabled = !waiting || busy || query.loading;
+  useLeaveGuard(Boolean(comment.trim()), 'Your comment has not been sent.');
 
   async function decide(decision, text) {
     setFailure(null);

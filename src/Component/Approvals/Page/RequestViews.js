@@ -2,7 +2,9 @@
 import keyBy from 'lodash/keyBy.js';
 import { planVersions } from '../../../../domain/planning.js';
 import Facts from '../../../Content/Facts';
+import Card from '../../../Control/Card';
 import Notice from '../../../Control/Notice';
+import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import StatementLines from '../../Expenses/Page/StatementLines';
 import StatementTotals from '../../Expenses/Page/StatementTotals';
@@ -32,14 +34,18 @@ export function LeaveView({ request }) {
   const format = useFormat();
   const day = date => `${format.weekday(date)}, ${format.date(date)}`;
   return (
-    <Facts
-      rows={[
-        { label: 'First day', value: day(request.from) },
-        { label: 'Last day', value: day(request.to) },
-        { label: 'Length', value: leaveLength(request, format) },
-        { label: 'Reason', value: request.reason },
-      ]}
-    />
+    <>
+      <Facts
+        rows={[
+          { label: 'First day', value: day(request.from) },
+          { label: 'Last day', value: day(request.to) },
+          { label: 'Length', value: leaveLength(request, format) },
+        ]}
+      />
+      <Card title="Reason">
+        <Text>{request.reason}</Text>
+      </Card>
+    </>
   );
 }
 

@@ -12,7 +12,7 @@ import {
 } from '../../../Controller/ExpenseController.js';
 import { useAction } from '../../../Hooks/useAction.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useToday } from '../../../Hooks/useRecords.js';
+import { useSettings, useToday } from '../../../Hooks/useRecords.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
 
 // `line` is a claim, or the `{id, date}` of a new one. `month` is the one on screen.
@@ -20,6 +20,7 @@ export default function ExpenseSheet({ line, month, onClose }) {
   const dispatch = useDispatch();
   const format = useFormat();
   const today = useToday();
+  const { currency } = useSettings();
   const isNew = !line.kind;
   const form = useSubmit({
     schema: expenseForm,
@@ -73,6 +74,7 @@ export default function ExpenseSheet({ line, month, onClose }) {
         name="amount"
         label="Amount"
         keypad="decimal"
+        suffix={currency}
       />
       <FormField
         control={control}

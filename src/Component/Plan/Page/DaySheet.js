@@ -76,7 +76,11 @@ export default function DaySheet({ plan, date, onDate }) {
         disabled={!takesAreas(day.workType)}
         value={takesAreas(day.workType) ? routeAreaIds : []}
         onChange={ids => setEdit({ ...day, routeAreaIds: ids })}
-        hint="A call outside the day’s areas counts as a deviation."
+        hint={
+          day.workType === 'field' && !routeAreaIds.length
+            ? 'Pick at least one, or every call of this day counts as a deviation.'
+            : 'A call outside the day’s areas counts as a deviation.'
+        }
       />
     </Sheet>
   );

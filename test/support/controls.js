@@ -1,0 +1,30 @@
+// Working the app's controls by their names. The last match is the one in the topmost screen or sheet.
+export const press = (page, name, role = 'button') =>
+  page.getByRole(role, { name, exact: true }).last().click();
+
+export const type = (page, label, text) =>
+  page
+    .getByLabel(label, { exact: true })
+    .and(page.locator('input, textarea'))
+    .filter({ visible: true })
+    .last()
+    .fill(text);
+
+export const openMenuEntry = (page, name) =>
+  page
+    .getByRole('navigation', { name: 'Menu' })
+    .getByText(name, { exact: true })
+    .last()
+    .click();
+
+// Leaves a rep on the Sync screen, once a sync has gone both ways.
+export async function syncNow(page) {
+  await page.goto('/app/sync');
+  await Promise.all([
+    page.waitForResponse(/sync\/pull/),
+    press(page, 'Sync now'),
+  ]);
+  await page
+    .getByRole('button', { name: 'Sync now', disabled: false })
+    .waitFor();
+}
