@@ -2,7 +2,7 @@
 import * as z from 'zod';
 import * as field from './fields.js';
 import { newOutlet } from './records.js';
-import { fold } from './search.js';
+import { digitsOf, fold } from './search.js';
 
 export const OUTLETS_AT_ONCE = 1_000;
 
@@ -33,9 +33,20 @@ export const withConsequences = change => ({
   ...(change.retired === false && { retiredReason: null }),
 });
 
-const lettersOf = text => fold(text).replace(/ /g, '');
+export const specialityKey = text => fold(text).replace(/ /g, '');
 
 // A speciality as those in use spell it, so that reports do not split on case, accents or punctuation.
 export const spellingInUse = (speciality, inUse) =>
   speciality &&
-  (inUse.find(used => lettersOf(used) === lettersOf(speciality)) ?? speciality);
+  (inUse.find(used => specialityKey(used) === specialityKey(speciality)) ??
+    speciality);
+
+const LEAST_DIGITS = 7;
+
+// Master lists often hold several numbers in one cell. `2555 0100/01` stays whole.
+export function phoneNumbers(phone) {
+  const parts = phone.split(/[/,;]/).map(part => part.trim());
+  return parts.every(part => digitsOf(part).length >= LEAST_DIGITS)
+    ? parts
+    : [phone];
+}

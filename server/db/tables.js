@@ -58,14 +58,18 @@ export const territories = describeTable('territories', {
   headquarters: 'text',
 });
 
-export const routeAreas = describeTable('route_areas', {
-  id: 'uuid',
-  territoryId: 'uuid',
-  name: 'text',
-  sequence: 'int',
-  category: 'text',
-  distanceKm: 'numeric',
-});
+export const routeAreas = describeTable(
+  'route_areas',
+  {
+    id: 'uuid',
+    territoryId: 'uuid',
+    name: 'text',
+    sequence: 'int',
+    category: 'text',
+    distanceKm: 'numeric',
+  },
+  { derived: { deleted: 'deleted' } },
+);
 
 export const outlets = describeTable(
   'outlets',

@@ -106,7 +106,7 @@ export async function describeTerritory(tx, { today }, territoryId) {
   const [rows, areas, holders] = await Promise.all([
     loadTerritoryRows(tx, today, territoryId),
     tx.rows(
-      `select ${routeAreas.shown} from route_areas where territory_id = $1
+      `select ${routeAreas.shown} from route_areas where territory_id = $1 and not deleted
          and (app_setting('app.role') = 'admin' or territory_id = any (my_territories()))
        order by sequence, name`,
       [territoryId],

@@ -13,7 +13,7 @@ const readOutlet = (tx, id) =>
 async function placeIn(tx, routeAreaId) {
   if (!routeAreaId) return {};
   const area = await tx.row(
-    'select territory_id from route_areas where id = $1',
+    'select territory_id from route_areas where id = $1 and not deleted',
     [routeAreaId],
   );
   if (!area) throw invalid('There is no such area');

@@ -48,6 +48,7 @@ export const PULLED_LISTS = {
   territories: list(tables.territories, { scope: inMyTerritories('id') }),
   routeAreas: list(tables.routeAreas, {
     scope: inMyTerritories('territory_id'),
+    held: LIVE,
   }),
   outlets: list(tables.outlets),
   products: list(tables.products),

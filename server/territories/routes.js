@@ -1,7 +1,18 @@
 import * as z from 'zod';
 import * as field from '../../domain/fields.js';
 import { territory } from '../../domain/masters.js';
-import { listTerritories, saveTerritory } from './territories.js';
+import {
+  listTerritories,
+  listUnusedAreaIds,
+  saveTerritory,
+} from './territories.js';
+
+const params = z.object({ id: field.id() });
+const given = territory.extend({
+  removedAreaIds: field
+    .list('Removed areas', field.id('Area'), 1_000)
+    .default([]),
+});
 
 export default [
   {
@@ -12,11 +23,19 @@ export default [
     handler: ({ tx }) => listTerritories(tx),
   },
   {
+    method: 'GET',
+    url: '/admin/territories/:id/unused-areas',
+    summary: 'List the ids of the areas that can be removed',
+    roles: ['admin'],
+    params,
+    handler: ({ tx, params: { id } }) => listUnusedAreaIds(tx, id),
+  },
+  {
     method: 'POST',
     url: '/admin/territories',
     summary: 'Create a territory',
     roles: ['admin'],
-    body: territory,
+    body: given,
     handler: ({ tx, body }) => saveTerritory(tx, null, body),
   },
   {
@@ -24,8 +43,8 @@ export default [
     url: '/admin/territories/:id',
     summary: 'Change a territory, its areas and their order',
     roles: ['admin'],
-    params: z.object({ id: field.id() }),
-    body: territory,
-    handler: ({ tx, params, body }) => saveTerritory(tx, params.id, body),
+    params,
+    body: given,
+    handler: ({ tx, params: { id }, body }) => saveTerritory(tx, id, body),
   },
 ];

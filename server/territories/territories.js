@@ -1,19 +1,51 @@
 import { randomUUID } from 'node:crypto';
+import partition from 'lodash/partition.js';
 import { audit } from '../audit.js';
 import { jsonList } from '../db/table.js';
 import { routeAreas, territories } from '../db/tables.js';
-import { invalid, notFound } from '../errors.js';
+import { conflict, invalid, notFound } from '../errors.js';
 
 export const listTerritories = (tx, id = null) =>
   tx.rows(
     `select ${territories.shown},
-       ${jsonList(`select ${routeAreas.shown} from route_areas where territory_id = t.id order by sequence, name`)}
+       ${jsonList(`select ${routeAreas.shown} from route_areas where territory_id = t.id and not deleted order by sequence, name`)}
          as route_areas
      from territories t where $1::uuid is null or id = $1 order by name`,
     [id],
   );
 
-// Areas are stored in the order given. One that is left out stays, after those given.
+// The areas that no outlet was ever in, and that no plan or day names.
+export async function listUnusedAreaIds(tx, territoryId) {
+  const byHolders =
+    'rep_id in (select rep_id from holdings where territory_id = $1)';
+  const rows = await tx.rows(
+    `select id from route_areas where territory_id = $1 and not deleted
+     except select route_area_id from listings where territory_id = $1
+     except select unnest(planned_areas(days)) from tour_plans where ${byHolders} and not deleted
+     except select unnest(route_area_ids) from day_templates where ${byHolders}
+     except select unnest(area_ids) from dcrs where ${byHolders}`,
+    [territoryId],
+  );
+  return rows.map(row => row.id);
+}
+
+async function removeAreas(tx, territoryId, areas) {
+  const ids = areas.map(area => area.id);
+  // Waits for a sync that is adding an outlet to one of them.
+  tx.send(
+    'select from route_areas where id = any ($1) order by id for update',
+    [ids],
+  );
+  const unused = await listUnusedAreaIds(tx, territoryId);
+  const used = areas.find(area => !unused.includes(area.id));
+  if (used)
+    throw conflict(
+      `${used.name} cannot be removed, since an outlet, a plan or a day’s report has used it`,
+    );
+  tx.send('update route_areas set deleted = true where id = any ($1)', [ids]);
+}
+
+// Areas are stored in the order given. One that is neither given nor removed stays, after those given.
 export async function saveTerritory(tx, id, given) {
   const [before] = id
     ? await listTerritories(tx, id)
@@ -25,14 +57,20 @@ export async function saveTerritory(tx, id, given) {
     headquarters: given.headquarters ?? given.name,
   };
 
-  const left = new Map(before.routeAreas.map(area => [area.id, area]));
+  const [removed, kept] = partition(before.routeAreas, area =>
+    given.removedAreaIds.includes(area.id),
+  );
+  const left = new Map(kept.map(area => [area.id, area]));
   if (given.routeAreas.some(area => area.id && !left.delete(area.id))) {
-    throw invalid('An area is listed twice or belongs to another territory');
+    throw invalid(
+      'An area is listed twice, has been removed or belongs to another territory',
+    );
   }
   const areas = [...given.routeAreas, ...left.values()];
   if (!areas.length)
     areas.push({ name: territory.headquarters, category: 'HQ', distanceKm: 0 });
 
+  if (removed.length) await removeAreas(tx, territory.id, removed);
   territories.save(tx, [territory]);
   routeAreas.save(
     tx,
@@ -43,6 +81,9 @@ export async function saveTerritory(tx, id, given) {
       sequence: index + 1,
     })),
   );
-  audit(tx, 'territory.save', territory);
+  audit(tx, 'territory.save', {
+    ...territory,
+    ...(removed.length && { removedAreas: removed.map(area => area.name) }),
+  });
   return (await listTerritories(tx, territory.id))[0];
 }

@@ -1,4 +1,5 @@
 // What the uploads share in finding the stored record that a row means.
+import once from 'lodash/once.js';
 import { reject } from './faults.js';
 import { fold, tidy } from './reader/text.js';
 
@@ -31,7 +32,9 @@ export function preferring(records, test) {
 
 // The stored spelling, unless the given one is another name altogether.
 export const spelling = (stored, given) =>
-  given === undefined || (stored && fold(stored) === fold(given))
+  given === undefined ||
+  given === stored ||
+  (stored && fold(stored) === fold(given))
     ? stored
     : given;
 
@@ -88,7 +91,7 @@ export class Claims {
 // `unfitForNew` is the row's fault should there be none.
 export function codeOrNameMatcher({ stored, rows, what, nameIs }) {
   const withCode = indexBy(stored, codeKey);
-  const codesInFile = new Set(distinct(rows, codeKey));
+  const codesInFile = once(() => new Set(distinct(rows, codeKey)));
   const codes = new Claims('code');
   const [records, names, uncodedNames] = [what, nameIs, nameIs].map(
     subject => new Claims(subject),
@@ -104,8 +107,8 @@ export function codeOrNameMatcher({ stored, rows, what, nameIs }) {
       // A record that another row names by its code is that row's.
       found = namesakes.filter(record =>
         key
-          ? !record.code && !records.has(record.id)
-          : !codesInFile.has(codeKey(record)),
+          ? !record.code && !records.has(record)
+          : !codesInFile().has(codeKey(record)),
       );
       if (key) uncodedNames.check(nameKey);
       else if (!found.length) names.check(nameKey);
@@ -118,7 +121,7 @@ export function codeOrNameMatcher({ stored, rows, what, nameIs }) {
     }
 
     const [record] = found;
-    if (record) records.take(record.id, row);
+    if (record) records.take(record, row);
     else if (unfitForNew) reject(unfitForNew);
     names.add(nameKey, row);
     if (key) codes.add(key, row);

@@ -1,6 +1,7 @@
 // What the uploads of doctors, chemists and stockists have in common.
 import { randomUUID } from 'node:crypto';
-import sortBy from 'lodash/sortBy.js';
+import memoize from 'lodash/memoize.js';
+import { specialityKey } from '../../domain/outletEdits.js';
 import { OUTLET_TYPE_LABELS, OUTLET_TYPES } from '../../domain/outlets.js';
 import { reject } from './faults.js';
 import {
@@ -62,7 +63,8 @@ async function load(types, tx, rows) {
   const areas = places.areas.filter(area => named.has(fold(area.name)));
   const outlets = await tx.rows(
     `select id, retired, ${COLUMNS} from outlets
-     where type = any ($1) and (route_area_id = any ($2) or ${mayFoldTo('code', '$3')})`,
+     where type = any ($1) and (route_area_id = any ($2) or ${mayFoldTo('code', '$3')})
+     order by id`,
     [types, areas.map(area => area.id), distinct(rows, codeKey)],
   );
   const specialities = await tx.rows(
@@ -76,7 +78,12 @@ async function load(types, tx, rows) {
 
 function planner(types, { places, outlets, specialities, today }, rows) {
   const findArea = areaFinder(places);
-  const outletsAt = indexBy(outlets, one => one.routeAreaId + fold(one.name));
+  // Short keys, since each is hashed several times for each of 100,000 rows.
+  const areaNumbers = new Map(places.areas.map(({ id }, at) => [id, at]));
+  const placeKey = (areaId, name) => `${areaNumbers.get(areaId)} ${fold(name)}`;
+  const outletsAt = indexBy(outlets, one =>
+    placeKey(one.routeAreaId, one.name),
+  );
   const match = codeOrNameMatcher({
     stored: outlets,
     rows,
@@ -85,15 +92,18 @@ function planner(types, { places, outlets, specialities, today }, rows) {
   });
   // The most used spelling of each comes last, and so stays.
   const inUse = new Map(
-    specialities.map(one => [fold(one.speciality), one.speciality]),
+    specialities.map(one => [specialityKey(one.speciality), one.speciality]),
   );
-  const changes = [];
+  const keyOfSpeciality = memoize(specialityKey);
+  const created = [];
+  const changeTo = new Map();
 
   function specialityOf(before, given) {
     if (!given) return undefined;
-    const key = fold(given);
+    const key = keyOfSpeciality(given);
     if (!inUse.has(key)) inUse.set(key, given);
-    return spelling(before?.speciality, inUse.get(key));
+    const stored = before?.speciality;
+    return stored && keyOfSpeciality(stored) === key ? stored : inUse.get(key);
   }
 
   function place(values, row) {
@@ -106,7 +116,7 @@ function planner(types, { places, outlets, specialities, today }, rows) {
         `This row is a ${OUTLET_TYPE_LABELS[stated].toLowerCase()}, which has its own upload`,
       );
     const area = findArea(values);
-    const key = area.id + fold(name);
+    const key = placeKey(area.id, name);
     const before = match({
       row,
       code,
@@ -127,9 +137,10 @@ function planner(types, { places, outlets, specialities, today }, rows) {
         notes,
         listedFrom,
       },
-      { id: randomUUID(), type: types[0], listedFrom: today },
+      before ?? { id: randomUUID(), type: types[0], listedFrom: today },
     );
-    changes.push(change);
+    if (before) changeTo.set(before, change);
+    else created.push(change);
     return {
       changes: [change],
       show: () => ({
@@ -140,12 +151,11 @@ function planner(types, { places, outlets, specialities, today }, rows) {
     };
   }
 
-  const having = action => changes.filter(change => change.action === action);
   return {
     place,
     writes: () => [
-      [update, sortBy(having('updated'), change => change.after.id)],
-      [insert, having('created')],
+      [update, outlets.flatMap(outlet => changeTo.get(outlet) ?? [])],
+      [insert, created],
     ],
   };
 }

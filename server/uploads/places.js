@@ -14,7 +14,9 @@ export const AREA_NAMES = [
 
 export const loadPlaces = async tx => ({
   territories: await tx.rows(`select ${territories.stored} from territories`),
-  areas: await tx.rows(`select ${routeAreas.stored} from route_areas`),
+  areas: await tx.rows(
+    `select ${routeAreas.stored} from route_areas where not deleted`,
+  ),
 });
 
 // Stored names may differ in spacing alone, and then the one spelled as given is meant.

@@ -8,6 +8,7 @@ import { isWrite } from './matching.js';
 import { readAside } from './reader/readAside.js';
 
 const ROWS_SHOWN = 200;
+const COLUMN_OF_FIELD = { routeAreaId: 'area', territoryId: 'territory' };
 const ROWS_PER_TURN = 1_000;
 const ROWS_PER_STATEMENT = 10_000;
 
@@ -16,6 +17,15 @@ function actionOf(changes) {
   return changes.every(change => change.action === 'created')
     ? 'created'
     : 'updated';
+}
+
+// The keys of the columns in which a row alters what is stored.
+function alteredBy(changes, columns) {
+  const keys = changes
+    .filter(change => change.action === 'updated')
+    .flatMap(change => Object.keys(change.fields))
+    .map(name => COLUMN_OF_FIELD[name] ?? name);
+  return columns.map(({ key }) => key).filter(key => keys.includes(key));
 }
 
 function columnsShown({ columns, monthsAcross }, { months }) {
@@ -52,6 +62,7 @@ async function plan(upload, file, stored) {
   const understood = ({ row, changes, shown }) => ({
     row,
     action: actionOf(changes),
+    altered: alteredBy(changes, columns),
     ...Object.fromEntries(columns.map(({ key }) => [key, shown[key] ?? null])),
   });
   return {

@@ -3,3 +3,5 @@ export const saveTerritory = (api, id, territory) =>
   id
     ? api.put(`/admin/territories/${id}`, territory)
     : api.post('/admin/territories', territory);
+export const fetchUnusedAreaIds = (api, id) =>
+  api.get(`/admin/territories/${id}/unused-areas`);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { likelyDuplicates } from '../../domain/duplicates.js';
-import { spellingInUse } from '../../domain/outletEdits.js';
+import { phoneNumbers, spellingInUse } from '../../domain/outletEdits.js';
 import {
   auditSummary,
   salesSummary,
@@ -252,4 +252,12 @@ test('samples and sales add up by product, and by month and direction', () => {
       ['2027-02', false, 9],
     ],
   );
+});
+
+test('a cell with several phone numbers is split into those that can be dialled', () => {
+  assert.deepEqual(phoneNumbers('555 0100 / +1 555-0101'), [
+    '555 0100',
+    '+1 555-0101',
+  ]);
+  assert.deepEqual(phoneNumbers('555 0100/01'), ['555 0100/01']);
 });

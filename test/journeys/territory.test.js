@@ -169,7 +169,12 @@ test('a rep finds, reads, edits, retires and adds outlets with no network', asyn
   await goOffline(page);
   await page.reload();
 
-  await press(page, /Town Centre.*Today.*1 of 1 doctor met/);
+  await control(
+    page,
+    'button',
+    /Town Centre.*Today.*1 of 1 doctor met/,
+  ).waitFor();
+  await press(page, 'Today: Town Centre');
   await lists(page, [doctor.name, chemist.name, 'Delta']);
   await tab(page, 'Doctors');
   await search(page, 'RÁO dr bina');
@@ -234,6 +239,11 @@ test('an admin orders areas, moves several outlets and edits one', async () => {
   await type(page, 'Distance of area 4', '120.5');
   await press(page, 'Save');
   await see(page, 'Town Centre, Hill Station, Riverside, Far Farms');
+  await press(page, 'Westfield');
+  await press(page, 'Remove area 4');
+  assert.ok(await control(page, 'button', 'Remove area 1').isDisabled());
+  await press(page, 'Save');
+  await see(page, 'Town Centre, Hill Station, Riverside');
 
   await press(page, 'Outlets of Westfield');
   await tab(page, 'Doctors');

@@ -58,6 +58,20 @@ test('Acceptance check 10: Master upload errors', async () => {
 
   await choose(
     page,
+    'lost.csv',
+    `Name,Area\n${'Dr. Lost,Nowhere\n'.repeat(11)}`,
+  );
+  const [errors] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Save all errors as CSV').click(),
+  ]);
+  assert.match(
+    await text(await errors.createReadStream()),
+    /\n12,Unknown area “Nowhere”/,
+  );
+
+  await choose(
+    page,
     'doctors.csv',
     'Name,Area,Phone\nDr. First,Riverside,01\n,Riverside,02\nDr. Third,Riverside,03\n',
   );

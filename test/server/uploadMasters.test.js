@@ -245,3 +245,32 @@ test('oversize, unreadable and unauthorised uploads are refused', async () => {
   const manager = await addUser(server, { role: 'manager' });
   assert.equal(await status(manager, 'doctors', 'name,area'), 403);
 });
+
+test('a speciality does not split on accents or punctuation', async () => {
+  const { rows } = await commit(
+    'doctors',
+    'name,area,speciality',
+    'Dr. Ear 1,Adajan,ENT',
+    'Dr. Ear 2,Adajan,E.N.T.',
+    'Dr. Ear 3,Adajan,Ént',
+  );
+  assert.deepEqual(
+    rows.map(row => row.speciality),
+    ['ENT', 'ENT', 'ENT'],
+  );
+});
+
+test('a preview names the columns in which a row alters its record', async () => {
+  const header = 'code,name,area,territory,class,phone';
+  await commit('doctors', header, 'AL1,Dr. Alter,Adajan,,A,555');
+  const { rows } = await preview(
+    'doctors',
+    header,
+    'AL1,dr. alter,Market,Surat,B,555',
+    'AL2,Dr. Other,Adajan,,A,',
+  );
+  assert.deepEqual(
+    rows.map(row => row.altered),
+    [['area', 'visitClass'], []],
+  );
+});

@@ -15,9 +15,10 @@ create table route_areas (
   sequence int not null,
   category text not null default 'HQ' check (category in ('HQ', 'EX', 'OUT')),
   distance_km numeric(7, 2) not null default 0 check (distance_km >= 0),
+  deleted boolean not null default false,
   unique (id, territory_id)
 );
-create unique index route_areas_name on route_areas (territory_id, lower(name));
+create unique index route_areas_name on route_areas (territory_id, lower(name)) where not deleted;
 call share('route_areas', 'territory_id = any ((select my_past_territories())::uuid[])');
 call track_changes('route_areas');
 
@@ -79,6 +80,7 @@ call share('outlets', 'territory_id = any ((select my_territories())::uuid[])');
 call track_revisions('outlets');
 create index on outlets (territory_id, tx);
 create index on outlets (route_area_id);
+revoke delete on outlets from crm_admin;
 grant insert, update on outlets to crm_rep;
 create policy rep_adds on outlets for insert to crm_rep
   with check (territory_id = any ((select my_territories())::uuid[]));
@@ -88,7 +90,9 @@ create policy rep_edits on outlets for update to crm_rep
 -- An outlet as it counted over time. Its versions tile all of time: reports go by the dates and
 -- calls by the instants. Both ranges leave out their end.
 create table listings (
-  outlet_id uuid not null references outlets,
+  -- No foreign key: the triggers below copy it from outlets, which are never deleted, and checking it
+  -- takes a fifth of a large upload's time.
+  outlet_id uuid not null,
   from_at timestamptz not null,
   to_at timestamptz not null default 'infinity',
   from_date date not null default '-infinity',
@@ -114,15 +118,17 @@ $$);
 -- A rep's own change of class or retirement counts from the next month; anyone else's from today.
 create function date_outlet_change() returns trigger language plpgsql as $$
 declare
-  by_rep boolean := coalesce(app_setting('app.role') = 'rep', false);
-  next_month date := date_trunc('month', app_today()::timestamp) + interval '1 month';
+  today date := app_today();
+  -- Null unless a rep makes the change.
+  next_month date := case when app_setting('app.role') = 'rep'
+    then date_trunc('month', today::timestamp) + interval '1 month' end;
 begin
   if new.visit_class is distinct from old.visit_class then
-    new.earlier_class := case when old.class_from > app_today() then old.earlier_class else old.visit_class end;
-    new.class_from := case when by_rep then next_month else app_today() end;
+    new.earlier_class := case when old.class_from > today then old.earlier_class else old.visit_class end;
+    new.class_from := coalesce(next_month, today);
   end if;
   if new.retired <> old.retired then
-    new.listed_to := case when not new.retired then null when by_rep then next_month - 1 else app_today() end;
+    new.listed_to := case when new.retired then coalesce(next_month - 1, today) end;
   end if;
   return new;
 end $$;
@@ -165,6 +171,8 @@ declare
   left_territories uuid[];
   counts_from date;
   counts_at timestamptz;
+  instant timestamptz := app_now();
+  today date := app_today();
 begin
   select
     array_agg(id) filter (where (n.type, n.name, n.route_area_id, n.speciality, n.listed_from, n.listed_to)
@@ -177,7 +185,7 @@ begin
   from new_rows n full join old_rows o using (id);
 
   -- A class that counts from today joins the other changes, so that each version is written once.
-  if counts_from <= app_today() then
+  if counts_from <= today then
     changed := changed || reclassed;
     reclassed_now := reclassed;
     reclassed := null;
@@ -185,19 +193,19 @@ begin
 
   if changed is not null then
     with later as (
-      select l.ctid as place, l.from_at < app_now() as begun, l.outlet_id, l.from_at, l.to_at, l.from_date, l.to_date,
+      select l.ctid as place, l.from_at < instant as begun, l.outlet_id, l.from_at, l.to_at, l.from_date, l.to_date,
         o.type, o.name, o.route_area_id, o.territory_id, o.speciality, o.listed_from, o.listed_to,
         case when o.id = any (reclassed_now) then o.visit_class else l.visit_class end as visit_class
       from listings l join outlets o on o.id = l.outlet_id
-      where l.outlet_id = any (changed) and o.id = any (changed) and l.to_at > app_now()
+      where l.outlet_id = any (changed) and o.id = any (changed) and l.to_at > instant
     ), ended as (
-      update listings set to_at = app_now(), to_date = app_today()
+      update listings set to_at = instant, to_date = today
       where ctid = any (array(select place from later where begun))
     ), replaced as (
       delete from listings where ctid = any (array(select place from later where not begun))
     )
     insert into listings
-    select outlet_id, greatest(from_at, app_now()), to_at, case when begun then app_today() else from_date end,
+    select outlet_id, greatest(from_at, instant), to_at, case when begun then today else from_date end,
       to_date, type, name, route_area_id, territory_id, speciality, visit_class, listed_from, listed_to
     from later;
   end if;
@@ -209,7 +217,7 @@ begin
   end if;
 
   if reclassed is not null then
-    select greatest(app_now(), counts_from::timestamp at time zone time_zone) into counts_at from settings;
+    select greatest(instant, counts_from::timestamp at time zone time_zone) into counts_at from settings;
     perform split_listings(reclassed, counts_at, counts_from);
     update listings l set visit_class = o.visit_class from outlets o
     where o.id = any (reclassed) and l.outlet_id = o.id and l.to_at > counts_at;

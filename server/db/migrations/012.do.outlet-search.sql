@@ -6,16 +6,18 @@ alter table outlets add search_key text collate "C" not null default '';
 
 create function key_outlet() returns trigger language plpgsql as $$
 declare
-  words text := concat_ws(' ', new.name, new.speciality,
-    (select name from route_areas where id = new.route_area_id),
-    new.code, regexp_replace(new.phone, '[^0-9]+', '', 'g'));
+  words text;
 begin
+  select name into words from route_areas where id = new.route_area_id;
+  words := concat_ws(' ', new.name, new.speciality, words, new.code,
+    regexp_replace(new.phone collate "C", '[^0-9]+', '', 'g'));
   if octet_length(words) > length(words) then
     words := regexp_replace(normalize(words, nfd), '[\u0300-\u036f\u2018\u2019]', '', 'g');
   end if;
-  words := regexp_replace(replace(lower(words), '''', '') collate "C",
-    '[^a-z0-9\u00c0-\u1fff\u2070-\U0010ffff]+', ' ', 'g');
-  new.search_key := regexp_replace(trim(words), '^(dr|doctor) ', '');
+  -- Each match is costly, so the pattern leaves single spaces alone.
+  words := trim(regexp_replace(replace(lower(words), '''', '') collate "C",
+    '[^a-z0-9\u00c0-\u1fff\u2070-\U0010ffff]{2,}|[^ a-z0-9\u00c0-\u1fff\u2070-\U0010ffff]', ' ', 'g'));
+  new.search_key := substr(words, case when words ^@ 'dr ' then 4 when words ^@ 'doctor ' then 8 else 1 end);
   return new;
 end $$;
 create trigger key_outlet before insert or update of name, speciality, route_area_id, code, phone on outlets

@@ -11,7 +11,7 @@ export default outletUpload({
       label: 'Speciality',
       names: ['speciality, specialty, specialisation, specialization, spec'],
       cell: cell.text,
-      help: 'Takes the spelling in use if only case or spacing differs.',
+      help: 'Takes the spelling in use if only case, accents or punctuation differ.',
     },
     visitClass: {
       label: 'Class',

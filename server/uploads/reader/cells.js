@@ -1,5 +1,6 @@
 // The kinds of cell. Each makes, from its column's label, a `read(cell, clues)` for cells that are
 // not blank. `clue` says what such cells tell about the way that the file writes numbers or dates.
+import memoize from 'lodash/memoize.js';
 import * as field from '../../../domain/fields.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { fromMinor, toMinor } from '../../../domain/money.js';
@@ -90,10 +91,11 @@ export const choice = choices => label => {
       spellings.split(', ').map(spelling => [keyOf(spelling), value]),
     ),
   );
+  const valueOf = memoize(cell => values.get(keyOf(cell)));
   const usual = choices.map(([, spellings]) => spellings.split(', ')[0]);
   return {
     read: cell =>
-      values.get(keyOf(cell)) ??
+      valueOf(cell) ??
       reject(`${label} ${quoted(cell)} must be one of ${usual.join(', ')}`),
   };
 };

@@ -1,7 +1,7 @@
 import { on } from 'node:events';
 import { setImmediate as breathe } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
-import { Refusal } from '../../errors.js';
+import { Refusal, tooLarge } from '../../errors.js';
 import { UPLOADS } from '../entities/index.js';
 import { readFile } from './readFile.js';
 
@@ -24,10 +24,17 @@ async function readInThread(bytes, entity) {
   }
 }
 
+function explain(error) {
+  if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+  throw tooLarge(
+    'The server has too little memory to read this file. Check that it is a plain CSV list, or split it into several.',
+  );
+}
+
 // Reads a file without holding up other requests. Large ones take turns, which bounds the memory.
 export async function readAside(bytes, entity) {
   if (bytes.length < THREAD_FROM_BYTES) return readFile(bytes, UPLOADS[entity]);
-  const reading = queue.then(() => readInThread(bytes, entity));
+  const reading = queue.then(() => readInThread(bytes, entity)).catch(explain);
   queue = reading.then(
     () => {},
     () => {},

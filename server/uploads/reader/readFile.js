@@ -81,14 +81,14 @@ const repeatsHeader = (cells, columns) =>
     ({ places: [{ index, text }] }) => headingOf(cells[index] ?? '') === text,
   );
 
-function readCell(cells, { places, read }, clues) {
+function readCell(cells, { label, places, read }, clues) {
   let value;
   for (const { index, text } of places) {
     const cell = cells[index] ?? '';
     const next = isBlank(cell) ? value : read(unescaped(cell), clues);
     if (value !== undefined && next !== value) {
       reject(
-        `The columns ${quoted(places[0].text)} and ${quoted(text)} mean the same but differ. Remove one.`,
+        `The columns ${quoted(places[0].text)} and ${quoted(text)} both give ${quoted(label)}, and they differ. Remove one.`,
       );
     }
     value = next;

@@ -17,7 +17,9 @@ const normalized = (text, form) =>
   text.normalize(form).replace(/[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g, '');
 
 export const tidy = text =>
-  (PLAIN.test(text) ? text : normalized(text)).replace(/\s+/g, ' ').trim();
+  PLAIN.test(text) && !text.includes('  ')
+    ? text.trim()
+    : normalized(text).replace(/\s+/g, ' ').trim();
 
 const straightened = text =>
   normalized(text.replace(/[‘’´]/g, "'"), 'NFKC')

@@ -35,7 +35,7 @@ function useStateFor(key, initial) {
 
 function Browser({ navigation, territories }) {
   const isAdmin = useUser().role === 'admin';
-  const view = useView(territories, { pagesAll: true });
+  const view = useView(territories, { pagesAll: true, allByDefault: isAdmin });
   const q = useSettled(view.q);
   const query = view.query && { ...view.query, q };
   const key = JSON.stringify(query);

@@ -23,18 +23,7 @@ export const joined = parts => parts.filter(Boolean).join(' · ');
 export const kindOf = outlet =>
   outlet.speciality ?? OUTLET_TYPE_LABELS[outlet.type];
 
-export const SYNC_PILLS = {
-  pending: {
-    label: 'Pending sync',
-    tone: 'warning',
-    icon: 'cloud-upload-outline',
-  },
-  error: {
-    label: 'Not accepted',
-    tone: 'danger',
-    icon: 'alert-circle-outline',
-  },
-};
+export { SYNC_PILLS } from '../../Content/RequestState';
 
 export const visitsPill = ({ done, required, due }) => ({
   label: `${done} of ${required} ${required === 1 ? 'visit' : 'visits'}`,

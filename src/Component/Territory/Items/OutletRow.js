@@ -1,10 +1,11 @@
 import { Pressable, View } from 'react-native';
+import { SYNC_PILLS } from '../../../Content/RequestState';
 import ListRow from '../../../Control/ListRow';
 import Pill from '../../../Control/Pill';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { makeStyles, useWide } from '../../../Themes/theme';
-import { joined, kindOf, SYNC_PILLS, TYPE_ICONS, visitsPill } from '../words';
+import { joined, kindOf, TYPE_ICONS, visitsPill } from '../words';
 
 export default function OutletRow({
   outlet,

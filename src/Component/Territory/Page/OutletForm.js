@@ -138,7 +138,7 @@ export default function OutletForm({
       {outlet?.syncState === 'error' && (
         <Notice
           tone="danger"
-          title="The server did not accept this outlet"
+          title="The server refused this outlet"
           message={outlet.syncMessage}
         />
       )}

@@ -1,11 +1,13 @@
 import { lastOrder, openObjective } from '../../../../domain/callEntry.js';
 import { percent } from '../../../../domain/money.js';
+import { phoneNumbers } from '../../../../domain/outletEdits.js';
 import { samplesGiven } from '../../../../domain/outletHistory.js';
 import {
   countedClass,
   OUTLET_TYPE_LABELS,
 } from '../../../../domain/outlets.js';
 import Facts from '../../../Content/Facts';
+import { SYNC_PILLS } from '../../../Content/RequestState';
 import Button from '../../../Control/Button';
 import Card from '../../../Control/Card';
 import { Grid, Row, Stack } from '../../../Control/Layout';
@@ -13,13 +15,15 @@ import Notice from '../../../Control/Notice';
 import Pill from '../../../Control/Pill';
 import Ring from '../../../Control/Ring';
 import Text from '../../../Control/Text';
-import { toast } from '../../../Control/toast';
 import { dial } from '../../../Core/dial';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useToday } from '../../../Hooks/useRecords.js';
-import { productName, SYNC_PILLS } from '../words';
+import { showFailure } from '../../Day/showFailure';
+import { productName } from '../words';
 import { OrderCard } from './VisitHistory';
 
+// Characters of a name that a small phone's header is sure to show.
+const HEADER_FITS = 24;
 const SYNCED = {
   label: 'Synced',
   tone: 'success',
@@ -62,14 +66,21 @@ function Progress({ outlet, objective }) {
   );
 }
 
+function phoneRows(phone) {
+  if (!phone) return [{ label: 'Phone', value: null }];
+  return phoneNumbers(phone).map((number, index) => ({
+    label: index ? `Phone ${index + 1}` : 'Phone',
+    value: number,
+    onPress: () => dial(number).catch(showFailure),
+  }));
+}
+
 function Details({ outlet, onRetire }) {
   const format = useFormat();
   const today = useToday();
   const isDoctor = outlet.type === 'doctor';
   const classWaits =
     countedClass(outlet, today) !== (outlet.visitClass ?? null);
-  const call = () =>
-    dial(outlet.phone).catch(error => toast(error.message, { tone: 'danger' }));
   return (
     <Card
       title="Details"
@@ -81,6 +92,10 @@ function Details({ outlet, onRetire }) {
     >
       <Facts
         rows={[
+          outlet.name.length > HEADER_FITS && {
+            label: 'Name',
+            value: outlet.name,
+          },
           { label: 'Type', value: OUTLET_TYPE_LABELS[outlet.type] },
           isDoctor && { label: 'Speciality', value: outlet.speciality },
           isDoctor && {
@@ -94,13 +109,9 @@ function Details({ outlet, onRetire }) {
             value: outlet.areaName ?? 'No longer in your territory',
           },
           { label: 'Territory', value: outlet.territoryName },
-          {
-            label: 'Phone',
-            value: outlet.phone,
-            onPress: outlet.phone ? call : undefined,
-          },
+          ...phoneRows(outlet.phone),
           outlet.code && { label: 'Code', value: outlet.code },
-          { label: 'Listed since', value: format.date(outlet.listedFrom) },
+          { label: 'Listed from', value: format.date(outlet.listedFrom) },
         ]}
       />
       {outlet.notes ? (

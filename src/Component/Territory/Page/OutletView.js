@@ -73,7 +73,7 @@ export default function OutletView({
       {outlet.syncState === 'error' && (
         <Notice
           tone="danger"
-          title="The server did not accept this outlet"
+          title="The server refused this outlet"
           message={outlet.syncMessage}
           action={{ label: 'Mend', onPress: edit }}
         />

@@ -1,7 +1,11 @@
+import differenceBy from 'lodash/differenceBy.js';
 import { useFieldArray } from 'react-hook-form';
 import { CATEGORIES } from '../../../../domain/expenses.js';
 import { territory as territoryRules } from '../../../../domain/masters.js';
-import { saveTerritory } from '../../../API/TerritoryAPI.js';
+import {
+  fetchUnusedAreaIds,
+  saveTerritory,
+} from '../../../API/TerritoryAPI.js';
 import FormSheet from '../../../Content/FormSheet';
 import Section from '../../../Content/Section';
 import Button from '../../../Control/Button';
@@ -11,6 +15,7 @@ import { Divider, Row, Stack } from '../../../Control/Layout';
 import Select from '../../../Control/Select';
 import Text from '../../../Control/Text';
 import { toast } from '../../../Control/toast';
+import { useRemote } from '../../../Hooks/useRemote.js';
 import { useServices } from '../../../Hooks/useServices.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
 
@@ -36,7 +41,7 @@ const schema = territoryRules.superRefine(({ routeAreas }, context) => {
   });
 });
 
-function AreaFields({ control, index, areas }) {
+function AreaFields({ control, index, areas, removable }) {
   const path = `routeAreas.${index}`;
   const area = `area ${index + 1}`;
   return (
@@ -60,14 +65,13 @@ function AreaFields({ control, index, areas }) {
           disabled={index === areas.fields.length - 1}
           onPress={() => areas.move(index, index + 1)}
         />
-        {!areas.fields[index].id && (
-          <IconButton
-            icon="close"
-            tone="danger"
-            label={`Remove ${area}`}
-            onPress={() => areas.remove(index)}
-          />
-        )}
+        <IconButton
+          icon="trash-can-outline"
+          tone={removable ? 'danger' : undefined}
+          label={`Remove ${area}`}
+          disabled={!removable}
+          onPress={() => areas.remove(index)}
+        />
       </Row>
       <Row align="flex-start">
         <FormField
@@ -98,6 +102,7 @@ function AreaFields({ control, index, areas }) {
 export default function TerritoryForm({ territory, onSaved, onClose }) {
   const { api } = useServices();
   const { id, name = '', headquarters = '', routeAreas = [] } = territory;
+  const unusedIds = useRemote(id && fetchUnusedAreaIds, id).data ?? [];
   const form = useSubmit({
     schema,
     defaultValues: {
@@ -111,7 +116,12 @@ export default function TerritoryForm({ territory, onSaved, onClose }) {
       })),
     },
     async onValid(values) {
-      await saveTerritory(api, id, values);
+      const removedAreaIds = differenceBy(
+        routeAreas,
+        values.routeAreas,
+        'id',
+      ).map(area => area.id);
+      await saveTerritory(api, id, { ...values, removedAreaIds });
       toast(`Saved ${values.name}`);
       onSaved();
     },
@@ -133,9 +143,21 @@ export default function TerritoryForm({ territory, onSaved, onClose }) {
         hint="If blank, the same as the name."
       />
       <Section title="Areas in route order" detail={areas.fields.length}>
-        {areas.fields.map(({ key }, index) => (
-          <AreaFields key={key} control={control} index={index} areas={areas} />
+        {areas.fields.map((area, index) => (
+          <AreaFields
+            key={area.key}
+            control={control}
+            index={index}
+            areas={areas}
+            removable={!area.id || unusedIds.includes(area.id)}
+          />
         ))}
+        {areas.fields.some(area => area.id) && (
+          <Text variant="detail">
+            An area that an outlet or a plan has used can be renamed, but not
+            removed.
+          </Text>
+        )}
         {areas.fields.length === 0 && (
           <Text variant="detail">
             With none, the territory gets one HQ area named after its

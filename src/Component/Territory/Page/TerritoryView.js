@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import sum from 'lodash/sum.js';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import Loadable from '../../../Content/Loadable';
 import Pager from '../../../Content/Pager';
 import Screen from '../../../Content/Screen';
+import Chip from '../../../Control/Chip';
 import Empty from '../../../Control/Empty';
+import { Row } from '../../../Control/Layout';
 import List from '../../../Control/List';
 import Tabs from '../../../Control/Tabs';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { useToday } from '../../../Hooks/useRecords.js';
 import AreaRow from '../Items/AreaRow';
 import OutletRow from '../Items/OutletRow';
 import { joined, TABS } from '../words';
@@ -39,6 +42,7 @@ export default function TerritoryView({
 }) {
   const navigation = useNavigation();
   const format = useFormat();
+  const today = useToday();
   const { counts, areas = [], reps = [] } = summary.data ?? {};
   const { rows = [], count = 0 } = list.data ?? {};
   const { tab, filters, showsAreas, territory } = view;
@@ -51,6 +55,32 @@ export default function TerritoryView({
   useEffect(() => {
     scroller.current?.scrollToOffset({ offset: 0, animated: false });
   }, [asked]);
+
+  const route = useRef(null);
+  const todays = areas.filter(area => area.nextPlanned === today);
+  // An area's place in the list is known only once the one that was open has closed.
+  const [wanted, setWanted] = useState(null);
+  useEffect(() => {
+    if (!wanted || wanted.id !== filters.areaId || list.loading) return;
+    setWanted(null);
+    route.current?.scrollToIndex({ index: wanted.index });
+  }, [wanted, filters.areaId, list.loading]);
+
+  const shortcuts = todays.length > 0 && (
+    <Row wrap gap={0}>
+      {todays.map(area => (
+        <Chip
+          key={area.id}
+          icon="calendar-outline"
+          label={`Today: ${area.name}`}
+          onPress={() => {
+            view.change({ open: area.id });
+            setWanted({ id: area.id, index: areas.indexOf(area) });
+          }}
+        />
+      ))}
+    </Row>
+  );
 
   const add = name =>
     navigation.navigate('OutletForm', {
@@ -149,11 +179,12 @@ export default function TerritoryView({
       <Loadable {...summary}>
         {showsAreas ? (
           <List
+            ref={route}
             key={`route ${territory?.id}`}
             data={routeItems(areas, filters.areaId, rows)}
             renderItem={renderItem}
             getItemType={item => item.kind}
-            header={isBare && nothing}
+            header={isBare ? nothing : shortcuts}
           />
         ) : (
           <Loadable {...list}>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import sumBy from 'lodash/sumBy.js';
 import Facts from '../../../Content/Facts';
+import { SYNC_PILLS } from '../../../Content/RequestState';
 import Card from '../../../Control/Card';
 import Empty from '../../../Control/Empty';
 import Icon from '../../../Control/Icon';
@@ -9,7 +10,7 @@ import ListRow from '../../../Control/ListRow';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useUser } from '../../../Hooks/useRecords.js';
-import { joined, productName, SYNC_PILLS } from '../words';
+import { joined, productName } from '../words';
 
 // A manager sees another team's call only as far as the outlet recalls it.
 function useOpener() {

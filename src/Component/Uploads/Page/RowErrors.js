@@ -1,11 +1,15 @@
+import Papa from 'papaparse';
 import { Fragment, useState } from 'react';
 import Pager from '../../../Content/Pager';
 import Section from '../../../Content/Section';
+import Button from '../../../Control/Button';
 import Card from '../../../Control/Card';
 import { Divider, Row } from '../../../Control/Layout';
 import Pill from '../../../Control/Pill';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { useServices } from '../../../Hooks/useServices.js';
+import { showFailure } from '../../Day/showFailure';
 
 const PAGE_SIZE = 10;
 
@@ -13,6 +17,15 @@ export default function RowErrors({ errors }) {
   const format = useFormat();
   const [wanted, setPage] = useState(0);
   const page = Math.min(wanted, Math.ceil(errors.length / PAGE_SIZE) - 1);
+  const { device } = useServices();
+  const save = () => {
+    const data = errors.map(({ row, message }) => [row, message]);
+    const csv = Papa.unparse(
+      { fields: ['Row', 'Error'], data },
+      { escapeFormulae: true },
+    );
+    device.files.saveText('row-errors.csv', csv).catch(showFailure);
+  };
   return (
     <Section title="Row errors" detail={format.number(errors.length)}>
       <Card>
@@ -34,6 +47,16 @@ export default function RowErrors({ errors }) {
         count={errors.length}
         onPage={setPage}
       />
+      {errors.length > PAGE_SIZE && (
+        <Row>
+          <Button
+            variant="text"
+            icon="download"
+            title="Save all errors as CSV"
+            onPress={save}
+          />
+        </Row>
+      )}
     </Section>
   );
 }

@@ -26,6 +26,13 @@ function tableColumns({ columns, rows }) {
   const filled = columns.filter(({ key }) =>
     rows.some(row => row[key] !== null && row[key] !== ''),
   );
+  const labelOf = key => columns.find(column => column.key === key).label;
+  const changedIn = {
+    key: 'altered',
+    label: 'Changed in',
+    sortable: false,
+    format: keys => keys.map(labelOf).join(', '),
+  };
   return [
     { key: 'row', label: 'Row', width: 64, format: row => `Row ${row}` },
     {
@@ -33,6 +40,7 @@ function tableColumns({ columns, rows }) {
       label: 'Result',
       render: row => <Pill {...ACTIONS[row.action]} />,
     },
+    ...(rows.some(row => row.altered.length) ? [changedIn] : []),
     ...filled.map(column => ({
       ...column,
       format: value => (typeof value === 'boolean' ? inWords(value) : value),
