@@ -71,7 +71,7 @@ export const auditsForm = z
   .array(
     z.object({
       doctorId: field.id('Doctor'),
-      ownProductId: field.id('Own product'),
+      ownProductId: field.id('Our product'),
       ownQty: z.number(),
       competitors: z
         .array(

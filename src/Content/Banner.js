@@ -49,8 +49,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     maxWidth: 1200,
     alignSelf: 'center',
     padding: space.lg,
-    paddingTop: space.xs,
-    paddingBottom: space.xl,
+    paddingTop: space.md,
   },
   contentWide: { paddingHorizontal: space.xl },
   halo: {

@@ -2,6 +2,7 @@ import Button from '../Control/Button';
 import Notice from '../Control/Notice';
 import { confirm } from '../Control/questions';
 import Sheet from '../Control/Sheet';
+import useLeaveGuard from '../Navigation/useLeaveGuard';
 
 // A sheet around a useSubmit form. It asks before typed text is lost.
 export default function FormSheet({
@@ -12,6 +13,8 @@ export default function FormSheet({
   onClose,
   children,
 }) {
+  useLeaveGuard(form.dirty && !form.busy);
+
   async function close() {
     const question = {
       title: 'Discard your changes?',

@@ -18,6 +18,8 @@ export function toast(message, { tone = 'success', action } = {}) {
   });
 }
 
+export const toastFailure = error => toast(error.message, { tone: 'danger' });
+
 function Stripe({ message, tone, action }) {
   const { tones } = useTheme();
   const styles = useStyles();

@@ -11,18 +11,19 @@ import Icon from '../Control/Icon';
 import { Row, Stack } from '../Control/Layout';
 import { confirm } from '../Control/questions';
 import Text from '../Control/Text';
-import { toast } from '../Control/toast';
+import { toastFailure } from '../Control/toast';
 import Touch from '../Control/Touch';
 import { signOut } from '../Controller/SessionController.js';
 import { selectPendingCount } from '../Redux/selectors.js';
 import { makeStyles, useWide } from '../Themes/theme';
 
 function Entry({ icon, label, active, ...touch }) {
+  const wide = useWide();
   const styles = useStyles();
   return (
     <Touch
       aria-current={active ? 'page' : undefined}
-      style={[styles.entry, active && styles.active]}
+      style={[styles.entry, wide && styles.dense, active && styles.active]}
       {...touch}
     >
       <Icon name={icon} size={20} tone={active ? 'brand' : 'muted'} />
@@ -77,11 +78,7 @@ function Menu({ shown }) {
     if (pending && !(await confirm(question))) {
       return;
     }
-    try {
-      await dispatch(signOut());
-    } catch (error) {
-      toast(error.message, { tone: 'danger' });
-    }
+    await dispatch(signOut()).catch(toastFailure);
   };
 
   return (
@@ -159,6 +156,8 @@ const useStyles = makeStyles(({ colors, radius, space, touch, hairline }) => ({
     paddingHorizontal: space.md,
     borderRadius: radius.field,
   },
+  // A pointer needs less room than a thumb, and an admin's entries then fit a laptop's screen.
+  dense: { minHeight: 34 },
   active: { backgroundColor: colors.disc },
   foot: {
     padding: space.sm,

@@ -173,6 +173,20 @@ test('at a chemist: the last order again, and an audit of a doctor added on the 
   await page.close();
 });
 
+test('a second call on an outlet is saved beside the first', async () => {
+  const { page, doctor } = await start();
+  await worklistRow(page, doctor).click();
+  await button(page, 'Save call').click();
+  await see(page, 'Call saved');
+  await page.goto(`/app/call/${doctor.id}`);
+  await button(page, 'Add another call').click();
+  await button(page, 'Save call').click();
+  await see(page, 'Call saved');
+  await page.goto('/app/day');
+  await page.getByRole('tab', { name: /Calls\s*2/ }).waitFor();
+  await page.close();
+});
+
 test('a second call asks first, a deleted call comes back, and a locked day says why', async () => {
   const { rep, page, chemist } = await start();
   await rep.pushOk({ calls: [callOn(rep, today, chemist)] });

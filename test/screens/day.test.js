@@ -86,7 +86,10 @@ async function signedInStore() {
       userId: user.id,
       dispatch,
     });
-    await services.workspace.commit(() => ({ rows }));
+    await services.workspace.commit(() => ({
+      rows,
+      progress: { lastSyncAt: NOON },
+    }));
     dispatch(signedIn({ user }));
     dispatch(followDate());
   });

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import Screen from '../../Content/Screen';
 import Button from '../../Control/Button';
 import Notice from '../../Control/Notice';
-import { toast } from '../../Control/toast';
+import { toast, toastFailure } from '../../Control/toast';
 import { deleteCall, restoreCall } from '../../Controller/CallController';
 import { useFormat } from '../../Hooks/useFormat';
 import { useById, useRecord } from '../../Hooks/useRecords';
@@ -14,7 +14,7 @@ import CallReport from './Page/CallReport';
 import RemoteCallScreen from './RemoteCallScreen';
 
 const SYNCED = { label: 'Synced', icon: 'cloud-check-outline' };
-const complain = error => toast(error.message, { tone: 'danger' });
+const complain = toastFailure;
 
 function HeldCall({ call, navigation }) {
   const dispatch = useDispatch();

@@ -40,7 +40,7 @@ function Gate({ navigation, outletId, date: givenDate, callId }) {
   const [opened, setOpened] = useState(clear);
   if (clear && !opened) setOpened(true);
 
-  if (opened) return <CallForm params={params} call={call} />;
+  if (opened || clear) return <CallForm params={params} call={call} />;
   if (missing) {
     return (
       <Screen title="Call">

@@ -1,5 +1,5 @@
 import { confirm } from '../../Control/questions';
-import { toast } from '../../Control/toast';
+import { toastFailure } from '../../Control/toast';
 import { saveDraft } from '../../Controller/RecordController';
 
 // Asks first. Resolves to whether the draft is gone.
@@ -16,7 +16,7 @@ export default async function discardDraft(dispatch, key, outletName) {
     await dispatch(saveDraft(key, null));
     return true;
   } catch (error) {
-    toast(error.message, { tone: 'danger' });
+    toastFailure(error);
     return false;
   }
 }

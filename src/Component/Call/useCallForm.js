@@ -10,7 +10,7 @@ import * as z from 'zod';
 import { auditLines, auditsOf } from '../../../domain/audit';
 import { auditsForm, clockTime, lastOrder } from '../../../domain/callEntry';
 import { timeIn } from '../../../domain/dates';
-import { toast } from '../../Control/toast';
+import { toast, toastFailure } from '../../Control/toast';
 import { saveCall } from '../../Controller/CallController';
 import { readClock } from '../../Controller/ClockController';
 import { saveDraft } from '../../Controller/RecordController';
@@ -144,9 +144,7 @@ export default function useCallForm(params, call) {
     const kept = isEqual(values, fresh)
       ? null
       : { params, outletName: outletOf(values).name, values };
-    dispatch(saveDraft(draftKey, kept)).catch(error =>
-      toast(error.message, { tone: 'danger' }),
-    );
+    dispatch(saveDraft(draftKey, kept)).catch(toastFailure);
   };
 
   const { watch } = form;

@@ -24,9 +24,10 @@ import DraftNotices from '../Call/Items/DraftNotices';
 import { RefusedCall } from './Page/DayNotices';
 import DayPay from './Page/DayPay';
 import DaySummary from './Page/DaySummary';
+import { afterFirstSync } from './Page/FirstSync';
 import Unvisited from './Page/Unvisited';
 
-export default function CloseDayScreen({ route: { params } }) {
+function CloseDayScreen({ route: { params } }) {
   const dispatch = useDispatch();
   const format = useFormat();
   const goBack = useGoBack();
@@ -129,3 +130,5 @@ export default function CloseDayScreen({ route: { params } }) {
     </Screen>
   );
 }
+
+export default afterFirstSync('Close day', CloseDayScreen);

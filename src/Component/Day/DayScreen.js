@@ -3,7 +3,7 @@ import { isDate } from '../../../domain/dates.js';
 import { heldFrom } from '../../../domain/days.js';
 import Screen from '../../Content/Screen';
 import Button from '../../Control/Button';
-import { toast } from '../../Control/toast';
+import { toast, toastFailure } from '../../Control/toast';
 import { deleteCall, restoreCall } from '../../Controller/CallController.js';
 import { useDay } from '../../Hooks/useDay.js';
 import { useById, useList, useToday, useUser } from '../../Hooks/useRecords.js';
@@ -14,13 +14,13 @@ import DayLayout from './Page/DayLayout';
 import DayNotices, { Lock } from './Page/DayNotices';
 import DayPicker from './Page/DayPicker';
 import DaySummary from './Page/DaySummary';
+import { afterFirstSync } from './Page/FirstSync';
 import RemoteDay from './Page/RemoteDay';
 import Timeline from './Page/Timeline';
 import Worklist from './Page/Worklist';
-import { showFailure } from './showFailure';
 import { useNextAction } from './useNextAction';
 
-export default function DayScreen({ navigation, route }) {
+function DayScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const today = useToday();
   const user = useUser();
@@ -43,7 +43,7 @@ export default function DayScreen({ navigation, route }) {
 
   async function remove({ id }) {
     await dispatch(deleteCall(id));
-    const undo = () => dispatch(restoreCall(id)).catch(showFailure);
+    const undo = () => dispatch(restoreCall(id)).catch(toastFailure);
     toast('Call deleted', { action: { label: 'Undo', onPress: undo } });
   }
 
@@ -73,7 +73,7 @@ export default function DayScreen({ navigation, route }) {
           day={day}
           productsById={productsById}
           onDelete={
-            day.lock ? undefined : call => remove(call).catch(showFailure)
+            day.lock ? undefined : call => remove(call).catch(toastFailure)
           }
         />
       ),
@@ -107,3 +107,5 @@ export default function DayScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+export default afterFirstSync('Daily report', DayScreen);

@@ -9,13 +9,14 @@ import Card from '../../Control/Card';
 import Empty from '../../Control/Empty';
 import { Grid, Row } from '../../Control/Layout';
 import Segmented from '../../Control/Segmented';
+import { toastFailure } from '../../Control/toast';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useById, useSettings, useToday } from '../../Hooks/useRecords.js';
 import { useServices } from '../../Hooks/useServices.js';
+import { afterFirstSync } from './Page/FirstSync';
 import RangePicker from './Page/RangePicker';
 import ReportRows from './Page/ReportRows';
 import { callTable, dayTable, toCsv } from './reportTables.js';
-import { showFailure } from './showFailure';
 import { useDaysBetween } from './useDaysBetween';
 
 const KINDS = [
@@ -69,7 +70,7 @@ function Report({ days, kind, fileName, onKind }) {
           icon="download"
           title="Export CSV"
           disabled={!table.rows.length}
-          onPress={() => save().catch(showFailure)}
+          onPress={() => save().catch(toastFailure)}
         />
       </Row>
       {table.rows.length ? (
@@ -87,7 +88,7 @@ function Report({ days, kind, fileName, onKind }) {
   );
 }
 
-export default function DcrReportScreen({ navigation, route: { params } }) {
+function DcrReportScreen({ navigation, route: { params } }) {
   const today = useToday();
   const { from, to } = dayRange.safeParse({
     from: params?.from,
@@ -116,3 +117,5 @@ export default function DcrReportScreen({ navigation, route: { params } }) {
     </Screen>
   );
 }
+
+export default afterFirstSync('DCR report', DcrReportScreen);

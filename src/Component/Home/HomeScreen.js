@@ -15,6 +15,7 @@ import { useById, useToday, useUser } from '../../Hooks/useRecords.js';
 import { useWide } from '../../Themes/theme';
 import DraftNotices from '../Call/Items/DraftNotices';
 import DayNotices from '../Day/Page/DayNotices';
+import FirstSync, { useHasSynced } from '../Day/Page/FirstSync';
 import Worklist from '../Day/Page/Worklist';
 import { useNextAction } from '../Day/useNextAction';
 import { planLine } from '../Day/words';
@@ -28,9 +29,13 @@ import { MonthTile, SyncTile, TodayTile } from './Page/Tiles';
 const TARGET_CARD = <TargetCard />;
 const MENU = <MenuGrid />;
 
-export default function HomeScreen({ navigation }) {
-  const dispatch = useDispatch();
-  const user = useUser();
+function Greeting({ detail }) {
+  const clock = useDispatch()(readClock());
+  const { name } = useUser();
+  return <Banner greeting={greetingAt(clock)} {...{ name, detail }} />;
+}
+
+function Dashboard({ navigation }) {
   const format = useFormat();
   const wide = useWide();
   const areasById = useById('routeAreas');
@@ -44,9 +49,7 @@ export default function HomeScreen({ navigation }) {
       title="Home"
       floating={pill}
       banner={
-        <Banner
-          greeting={greetingAt(dispatch(readClock()))}
-          name={user.name}
+        <Greeting
           detail={joined([format.day(day.date), planLine(day, areasById)])}
         />
       }
@@ -90,6 +93,17 @@ export default function HomeScreen({ navigation }) {
         </Stack>
       </Columns>
       {finder}
+    </Screen>
+  );
+}
+
+export default function HomeScreen({ navigation }) {
+  return useHasSynced() ? (
+    <Dashboard navigation={navigation} />
+  ) : (
+    <Screen title="Home" banner={<Greeting />}>
+      <FirstSync />
+      {MENU}
     </Screen>
   );
 }

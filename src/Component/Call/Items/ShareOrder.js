@@ -1,5 +1,5 @@
 import Button from '../../../Control/Button';
-import { toast } from '../../../Control/toast';
+import { toast, toastFailure } from '../../../Control/toast';
 import { shareText } from '../../../Core/share';
 import { useFormat } from '../../../Hooks/useFormat';
 import { orderText } from '../words';
@@ -13,7 +13,7 @@ export default function ShareOrder({ order, products }) {
       });
       if (outcome === 'copied') toast('Order copied. Paste it in a message.');
     } catch (error) {
-      toast(error.message, { tone: 'danger' });
+      toastFailure(error);
     }
   };
   return (

@@ -2,9 +2,9 @@ import sortBy from 'lodash/sortBy.js';
 import { useDispatch } from 'react-redux';
 import Card from '../../../Control/Card';
 import ChipGroup from '../../../Control/ChipGroup';
+import { toastFailure } from '../../../Control/toast';
 import { pickAreas } from '../../../Controller/DayController.js';
 import { useList } from '../../../Hooks/useRecords.js';
-import { showFailure } from '../showFailure';
 
 export default function AreaPicker({ day }) {
   const dispatch = useDispatch();
@@ -21,7 +21,7 @@ export default function AreaPicker({ day }) {
         }
         options={areas.map(({ id, name }) => ({ value: id, label: name }))}
         value={day.areaIds}
-        onChange={ids => dispatch(pickAreas(day.date, ids)).catch(showFailure)}
+        onChange={ids => dispatch(pickAreas(day.date, ids)).catch(toastFailure)}
       />
     </Card>
   );

@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { prompt } from '../../../Control/questions';
 import Notice from '../../../Control/Notice';
-import { toast } from '../../../Control/toast';
+import { toast, toastFailure } from '../../../Control/toast';
 import { requestUnlock } from '../../../Controller/DayController.js';
 import { withdrawRecord } from '../../../Controller/RecordController.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useList, useToday } from '../../../Hooks/useRecords.js';
-import { showFailure } from '../showFailure';
 
 export function Lock({ day: { date, lock, status } }) {
   const dispatch = useDispatch();
@@ -52,7 +51,7 @@ export function Lock({ day: { date, lock, status } }) {
       message={refusal ? refusal.comment : lock}
       action={{
         label: 'Request unlock',
-        onPress: () => ask().catch(showFailure),
+        onPress: () => ask().catch(toastFailure),
       }}
     />
   );
@@ -83,7 +82,7 @@ export default function DayNotices({ day }) {
           action={{
             label: 'Dismiss',
             onPress: () =>
-              dispatch(withdrawRecord('dcrs', refusal.id)).catch(showFailure),
+              dispatch(withdrawRecord('dcrs', refusal.id)).catch(toastFailure),
           }}
         />
       )}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition.js';
 import { useCallback } from 'react';
-import { useSelector } from 'react-redux';
 import { isDone } from '../../../../domain/worklist.js';
 import Card from '../../../Control/Card';
 import Empty from '../../../Control/Empty';
@@ -15,30 +14,16 @@ const HOME_ROWS = { waiting: 4, called: 2 };
 
 function NoOutlets({ date }) {
   const navigation = useNavigation();
-  const neverSynced = useSelector(state => !state.sync.lastSyncAt);
   return (
     <Card flush>
-      {neverSynced ? (
-        <Empty
-          icon="cloud-download-outline"
-          title="Your territory has not arrived yet"
-          message="It comes with the first sync."
-          action={{
-            label: 'Open Sync',
-            onPress: () => navigation.navigate('Sync'),
-          }}
-        />
-      ) : (
-        <Empty
-          icon="account-plus-outline"
-          title="Add your first doctor, chemist or stockist"
-          action={{
-            label: 'Add outlet',
-            onPress: () =>
-              navigation.navigate('OutletForm', { callDate: date }),
-          }}
-        />
-      )}
+      <Empty
+        icon="account-plus-outline"
+        title="Add your first doctor, chemist or stockist"
+        action={{
+          label: 'Add outlet',
+          onPress: () => navigation.navigate('OutletForm', { callDate: date }),
+        }}
+      />
     </Card>
   );
 }
