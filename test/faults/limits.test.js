@@ -132,7 +132,7 @@ test('an upload of too many rows or columns is refused', async () => {
     );
   for (const rows of [100_001, 5_000_000]) {
     const { status, body } = await preview('a,b\n'.repeat(rows));
-    assert.ok([400, 413].includes(status));
+    assert.ok([400, 413].includes(status), `${rows} rows answered ${status}`);
     assert.match(body.message, /100,000/);
   }
   for (const filler of [',', '\n', '"'])

@@ -39,13 +39,13 @@ const known = {
   },
 };
 
-test('only sign-in is public, only reps sync, and under /admin managers have only the reports', () => {
+test('only sign-in is public, only reps sync, and under /admin managers have only reports and overviews', () => {
   for (const route of routes) {
     const { url, roles } = route;
     if (roles === 'public')
       assert.match(url, /^\/auth\/(login|refresh|logout|setup)$/);
     else if (url.startsWith('/sync/')) assert.deepEqual(roles, ['rep']);
-    else if (/^\/(approvals|admin\/reports)/.test(url))
+    else if (/^\/(approvals|admin\/(reports|overview))/.test(url))
       assert.ok(!roles.includes('rep'), nameOf(route));
     else if (url.startsWith('/admin/'))
       assert.deepEqual(roles, ['admin'], nameOf(route));
