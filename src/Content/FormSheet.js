@@ -2,7 +2,7 @@ import Button from '../Control/Button';
 import Notice from '../Control/Notice';
 import { confirm } from '../Control/questions';
 import Sheet from '../Control/Sheet';
-import useLeaveGuard from '../Navigation/useLeaveGuard';
+import useLeaveGuard from './useLeaveGuard';
 
 // A sheet around a useSubmit form. It asks before typed text is lost.
 export default function FormSheet({

@@ -10,7 +10,7 @@ import Button from '../../src/Control/Button';
 import { QuestionHost } from '../../src/Control/questions';
 import device from '../../src/Core/device';
 import RoleNavigator from '../../src/Navigation/RoleNavigator';
-import useLeaveGuard from '../../src/Navigation/useLeaveGuard';
+import useLeaveGuard from '../../src/Content/useLeaveGuard';
 import { createStore } from '../../src/Redux/store.js';
 
 const mockScreens = {

@@ -19,7 +19,7 @@ import { useFormat } from '../../Hooks/useFormat.js';
 import { useById, useList, useToday } from '../../Hooks/useRecords.js';
 import { useSubmit } from '../../Hooks/useSubmit.js';
 import useGoBack from '../../Navigation/useGoBack';
-import useLeaveGuard from '../../Navigation/useLeaveGuard';
+import useLeaveGuard from '../../Content/useLeaveGuard';
 import DraftNotices from '../Call/Items/DraftNotices';
 import { RefusedCall } from './Page/DayNotices';
 import DayPay from './Page/DayPay';

@@ -17,7 +17,7 @@ import { saveSales } from '../../Controller/SalesController.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useById, useList } from '../../Hooks/useRecords.js';
 import useGoBack from '../../Navigation/useGoBack';
-import useLeaveGuard from '../../Navigation/useLeaveGuard';
+import useLeaveGuard from '../../Content/useLeaveGuard';
 import SaleLine from './Items/SaleLine';
 import Parties, { stockistsOf } from './Page/Parties';
 import useHeldMonth from './useHeldMonth';

@@ -11,7 +11,7 @@ import { toast } from '../../../Control/toast';
 import { monthName, weekdayName } from '../../../Core/format.js';
 import { useServices } from '../../../Hooks/useServices.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
-import useLeaveGuard from '../../../Navigation/useLeaveGuard';
+import useLeaveGuard from '../../../Content/useLeaveGuard';
 
 const WEEKDAYS = range(1, 8).map(value => ({
   value,

@@ -13,7 +13,7 @@ import { useAction } from '../../../Hooks/useAction.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRemote } from '../../../Hooks/useRemote.js';
 import { useServices } from '../../../Hooks/useServices.js';
-import useLeaveGuard from '../../../Navigation/useLeaveGuard';
+import useLeaveGuard from '../../../Content/useLeaveGuard';
 import { KINDS } from '../kinds';
 
 const DISCARDING = {

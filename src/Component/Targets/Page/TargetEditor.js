@@ -8,7 +8,7 @@ import Text from '../../../Control/Text';
 import { toast } from '../../../Control/toast';
 import useSpreadsheet from '../../../Control/useSpreadsheet';
 import { useRemote } from '../../../Hooks/useRemote.js';
-import useLeaveGuard from '../../../Navigation/useLeaveGuard';
+import useLeaveGuard from '../../../Content/useLeaveGuard';
 import { makeStyles } from '../../../Themes/theme';
 import BulkSheet from '../Bulk/BulkSheet';
 import { TOOLS } from '../Bulk/tools';

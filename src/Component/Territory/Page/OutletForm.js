@@ -18,7 +18,7 @@ import { toast } from '../../../Control/toast';
 import { useServices } from '../../../Hooks/useServices.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
 import useGoBack from '../../../Navigation/useGoBack';
-import useLeaveGuard from '../../../Navigation/useLeaveGuard';
+import useLeaveGuard from '../../../Content/useLeaveGuard';
 import { optionsOf } from '../words';
 import DuplicatesSheet from './DuplicatesSheet';
 import SpecialityField from './SpecialityField';

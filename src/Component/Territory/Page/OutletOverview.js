@@ -18,7 +18,7 @@ import Text from '../../../Control/Text';
 import { dial } from '../../../Core/dial';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useToday } from '../../../Hooks/useRecords.js';
-import { showFailure } from '../../Day/showFailure';
+import { toastFailure } from '../../../Control/toast';
 import { productName } from '../words';
 import { OrderCard } from './VisitHistory';
 
@@ -71,7 +71,7 @@ function phoneRows(phone) {
   return phoneNumbers(phone).map((number, index) => ({
     label: index ? `Phone ${index + 1}` : 'Phone',
     value: number,
-    onPress: () => dial(number).catch(showFailure),
+    onPress: () => dial(number).catch(toastFailure),
   }));
 }
 

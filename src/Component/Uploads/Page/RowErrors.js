@@ -9,7 +9,7 @@ import Pill from '../../../Control/Pill';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useServices } from '../../../Hooks/useServices.js';
-import { showFailure } from '../../Day/showFailure';
+import { toastFailure } from '../../../Control/toast';
 
 const PAGE_SIZE = 10;
 
@@ -24,7 +24,7 @@ export default function RowErrors({ errors }) {
       { fields: ['Row', 'Error'], data },
       { escapeFormulae: true },
     );
-    device.files.saveText('row-errors.csv', csv).catch(showFailure);
+    device.files.saveText('row-errors.csv', csv).catch(toastFailure);
   };
   return (
     <Section title="Row errors" detail={format.number(errors.length)}>
