@@ -130,11 +130,8 @@ test('an upload of too many rows or columns is refused', async () => {
       '/admin/master/doctors/preview',
       `name,area\n${text}`,
     );
-  for (const rows of [100_001, 5_000_000]) {
-    const { status, body } = await preview('a,b\n'.repeat(rows));
-    assert.ok([400, 413].includes(status), `${rows} rows answered ${status}`);
-    assert.match(body.message, /100,000/);
-  }
+  await assertRefused(preview('a,b\n'.repeat(100_001)), 413, /100,000 rows/);
+  await assertRefused(preview('a,b\n'.repeat(5_000_000)), 413, /split it/i);
   for (const filler of [',', '\n', '"'])
     assert.ok((await preview(filler.repeat(MB))).status < 500);
 });
