@@ -266,6 +266,7 @@ test('refused leave is mended from the Sync screen', async t => {
   await reconnect(page, 'Refused');
   assert.deepEqual(await seriousFaults(page), []);
   await press(page, 'Mend: Leave request');
+  await page.getByRole('dialog').getByText('The server refused this').waitFor();
   await type(page, 'First day', '2027-03-12');
   await press(page, 'Submit');
   await see(page, 'Leave request submitted');

@@ -2,10 +2,10 @@ import http from 'node:http';
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import {
+  act,
   fireEventAsync,
   renderAsync,
   screen,
-  waitFor,
 } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { WRONG_CREDENTIALS } from '../../domain/accountMessages.js';
@@ -23,7 +23,6 @@ const USER = {
   email: 'ravi@example.com',
   role: 'rep',
 };
-const PATIENTLY = { timeout: 30_000 };
 
 // Jest cannot load the real server, so this answers its sign-in route.
 const requests = [];
@@ -71,7 +70,10 @@ async function launch() {
 async function signInWith(fields) {
   for (const [label, text] of Object.entries(fields))
     await fireEventAsync.changeText(screen.getByLabelText(label), text);
-  await fireEventAsync.press(screen.getByRole('button', { name: 'Sign in' }));
+  // The press resolves once the server has answered.
+  await act(() =>
+    fireEventAsync.press(screen.getByRole('button', { name: 'Sign in' })),
+  );
 }
 
 test('a phone asks for its server’s address, signs in there and remembers it', async () => {
@@ -85,16 +87,12 @@ test('a phone asks for its server’s address, signs in there and remembers it',
   expect(requests).toEqual([]);
 
   await signInWith({ 'Server address': `${origin}/app/sign-in` });
-  await screen.findByText('Incorrect e-mail or password', {}, PATIENTLY);
+  await screen.findByText('Incorrect e-mail or password');
   await signInWith({ Password: PASSWORD });
-  await waitFor(
-    () =>
-      expect(store.getState().session).toMatchObject({
-        server: origin,
-        user: USER,
-      }),
-    PATIENTLY,
-  );
+  expect(store.getState().session).toMatchObject({
+    server: origin,
+    user: USER,
+  });
   expect(requests[1]).toMatchObject({ url: '/auth/login', email: USER.email });
 
   await screen.unmountAsync();

@@ -11,7 +11,7 @@ import Empty from '../../Control/Empty';
 import { Grid, Stack } from '../../Control/Layout';
 import MonthStepper from '../../Control/MonthStepper';
 import { confirm } from '../../Control/questions';
-import { toast } from '../../Control/toast';
+import { toast, toastFailure } from '../../Control/toast';
 import { submitStatement } from '../../Controller/ExpenseController.js';
 import { useAction } from '../../Hooks/useAction.js';
 import { useFormat } from '../../Hooks/useFormat.js';
@@ -38,17 +38,19 @@ function submitQuestion({ month, total, openDates }, today, format) {
   };
 }
 
-export default function ExpensesScreen() {
+export default function ExpensesScreen({ route }) {
   const { month, thisMonth, setMonth, older, query } = useMonth();
   const statement = useSelector(state => selectStatement(state, month, older));
   const statements = useList('statements');
   const today = useToday();
   const format = useFormat();
   const { device } = useServices();
-  const [editing, setEditing] = useState(null);
-  const { run, busy } = useAction(({ message }) =>
-    toast(message, { tone: 'danger' }),
+  const [editing, setEditing] = useState(() =>
+    statement.lines.find(
+      line => line.id === route.params?.expenseId && line.syncState === 'error',
+    ),
   );
+  const { run, busy } = useAction(toastFailure);
   const { lines, refused } = statement;
   const frozen = isFrozen(statements, month);
 

@@ -5,6 +5,7 @@ import {
   ConflictNotices,
   REQUEST_STATES,
   statePills,
+  SYNC_PILLS,
 } from '../../Content/RequestState';
 import Screen from '../../Content/Screen';
 import Empty from '../../Control/Empty';
@@ -23,7 +24,8 @@ export default function LeaveScreen({ route }) {
   const { device } = useServices();
   const [editing, setEditing] = useState(() =>
     leaves.find(
-      ({ id, state }) => id === route.params?.leaveId && state === 'submitted',
+      ({ id, syncState }) =>
+        id === route.params?.leaveId && syncState === 'error',
     ),
   );
 
@@ -51,7 +53,9 @@ export default function LeaveScreen({ route }) {
           tone={REQUEST_STATES[leave.state].tone}
           title={leaveDates(leave, format)}
           detail={`${leaveLength(leave, format)} · ${leave.reason}`}
-          pills={statePills(leave)}
+          pills={
+            leave.syncState === 'error' ? [SYNC_PILLS.error] : statePills(leave)
+          }
           onPress={
             leave.state === 'submitted' ? () => setEditing(leave) : undefined
           }

@@ -12,7 +12,7 @@ import { Grid, Stack } from '../../Control/Layout';
 import MonthStepper from '../../Control/MonthStepper';
 import Notice from '../../Control/Notice';
 import { confirm } from '../../Control/questions';
-import { toast } from '../../Control/toast';
+import { toast, toastFailure } from '../../Control/toast';
 import {
   discardPlan,
   reopenPlan,
@@ -63,9 +63,7 @@ export default function TourPlanScreen() {
   const [date, setDate] = useState();
   const [editingWeek, setEditingWeek] = useState(false);
   const [triedMonth, setTriedMonth] = useState(null);
-  const { run, busy } = useAction(({ message }) =>
-    toast(message, { tone: 'danger' }),
-  );
+  const { run, busy } = useAction(toastFailure);
 
   const plan = current ?? { month, days: [], state: 'draft' };
   const reopening = REOPENING[plan.state];

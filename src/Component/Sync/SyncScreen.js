@@ -12,6 +12,7 @@ import { syncNow } from '../../Controller/SyncController.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { selectErrorCount, selectOutbox } from '../../Redux/selectors.js';
 import UnsentRecord from './Items/UnsentRecord';
+import { KINDS } from './kinds';
 
 export default function SyncScreen() {
   const { running, error, lastSyncAt } = useSelector(state => state.sync);
@@ -24,6 +25,7 @@ export default function SyncScreen() {
       sortBy(
         outbox,
         ({ status }) => status === 'pending',
+        ({ entity }) => Object.keys(KINDS).indexOf(entity),
         ({ data }) => data.time ?? data.date,
       ),
     [outbox],

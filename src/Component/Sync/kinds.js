@@ -1,4 +1,5 @@
 // How each kind of unsent record is named, and the screen on which it is mended.
+// They are listed in this order, which puts a refused record above those that it holds up.
 import { monthOf } from '../../../domain/dates.js';
 import { weekdayName } from '../../Core/format.js';
 import { leaveDates } from '../Leave/describeLeave';
@@ -52,7 +53,10 @@ export const KINDS = {
     icon: 'receipt-text-outline',
     title: `Expense of ${format.money(data.amount)}`,
     detail: format.day(data.date),
-    mend: ['Expenses', { month: data.month ?? monthOf(data.date) }],
+    mend: [
+      'Expenses',
+      { month: data.month ?? monthOf(data.date), expenseId: data.id },
+    ],
   }),
   statements: (data, format) => ({
     icon: 'file-send-outline',

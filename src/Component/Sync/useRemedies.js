@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { isFrozen } from '../../../domain/expenses.js';
 import { sumMoney } from '../../../domain/money.js';
 import { confirm } from '../../Control/questions';
-import { toast } from '../../Control/toast';
+import { toast, toastFailure } from '../../Control/toast';
 import { claimTheRest } from '../../Controller/ExpenseController.js';
 import { reopenPlan } from '../../Controller/PlanController.js';
 import {
@@ -36,9 +36,7 @@ export function useRemedies({ entity, id, data, status }, { title, mend }) {
       entity === 'tourPlans' &&
       selectPlanVersions(state, data.month).current?.id === id,
   );
-  const { run } = useAction(({ message }) =>
-    toast(message, { tone: 'danger' }),
-  );
+  const { run } = useAction(toastFailure);
 
   async function withdraw() {
     const question = {

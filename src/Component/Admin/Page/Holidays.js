@@ -9,12 +9,10 @@ import FormField from '../../../Control/FormField';
 import IconButton from '../../../Control/IconButton';
 import ListRow from '../../../Control/ListRow';
 import Text from '../../../Control/Text';
-import { toast } from '../../../Control/toast';
+import { toast, toastFailure } from '../../../Control/toast';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useServices } from '../../../Hooks/useServices.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
-
-const showFailure = error => toast(error.message, { tone: 'danger' });
 
 function HolidayForm({ onSave, onClose }) {
   const form = useSubmit({
@@ -52,7 +50,7 @@ export default function Holidays({ holidays, onChanged }) {
     toast(`${holiday.name} removed`, {
       action: {
         label: 'Undo',
-        onPress: () => save(holiday).catch(showFailure),
+        onPress: () => save(holiday).catch(toastFailure),
       },
     });
   }
@@ -85,7 +83,7 @@ export default function Holidays({ holidays, onChanged }) {
             <IconButton
               icon="trash-can-outline"
               label={`Remove ${holiday.name}`}
-              onPress={() => remove(holiday).catch(showFailure)}
+              onPress={() => remove(holiday).catch(toastFailure)}
             />
           }
         />

@@ -1,6 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { expenseForm } from '../../../../domain/records.js';
 import FormSheet from '../../../Content/FormSheet';
+import { RequestNotices } from '../../../Content/RequestState';
 import Button from '../../../Control/Button';
 import DateField from '../../../Control/DateField';
 import FormField from '../../../Control/FormField';
@@ -62,6 +63,7 @@ export default function ExpenseSheet({ line, month, onClose }) {
       title={isNew ? 'Add expense' : 'Edit expense'}
       onClose={onClose}
     >
+      <RequestNotices request={line} />
       <FormField
         control={control}
         name="date"

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { leaveForm } from '../../../../domain/records.js';
 import FormSheet from '../../../Content/FormSheet';
+import { RequestNotices } from '../../../Content/RequestState';
 import Button from '../../../Control/Button';
 import DateField from '../../../Control/DateField';
 import FormField from '../../../Control/FormField';
@@ -59,6 +60,7 @@ export default function LeaveSheet({ leave, onClose }) {
       saveLabel="Submit"
       onClose={onClose}
     >
+      <RequestNotices request={leave} />
       <Row align="flex-start">
         <FormField
           grow

@@ -1,5 +1,5 @@
 import Button from '../../../Control/Button';
-import { Row } from '../../../Control/Layout';
+import { Row, Stack } from '../../../Control/Layout';
 import ListRow from '../../../Control/ListRow';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
@@ -41,10 +41,10 @@ export default function UnsentRecord({ entry }) {
       pills={[state, data.deleted && { label: 'Deleted' }]}
     >
       {status === 'pending' ? null : (
-        <>
+        <Stack gap="sm">
           <Text tone={state.tone}>{message}</Text>
           <Remedies key={entry.id} entry={entry} kind={kind} />
-        </>
+        </Stack>
       )}
     </ListRow>
   );
