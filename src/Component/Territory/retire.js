@@ -1,13 +1,10 @@
 import { LIMITS } from '../../../domain/limits.js';
 import { prompt } from '../../Control/questions';
-import { toast } from '../../Control/toast';
+import { toast, toastFailure } from '../../Control/toast';
 
 // Shows how `apply(change)` went.
 export const attempt = (apply, change, done) =>
-  apply(change).then(
-    () => toast(done),
-    error => toast(error.message, { tone: 'danger' }),
-  );
+  apply(change).then(() => toast(done), toastFailure);
 
 // Asks why, and asks again with the same words if the save fails.
 export async function retire(what, apply, initial, failure) {

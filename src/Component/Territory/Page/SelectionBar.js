@@ -8,7 +8,7 @@ import { Row } from '../../../Control/Layout';
 import PickerSheet from '../../../Control/PickerSheet';
 import { confirm } from '../../../Control/questions';
 import Text from '../../../Control/Text';
-import { toast } from '../../../Control/toast';
+import { toastFailure } from '../../../Control/toast';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useServices } from '../../../Hooks/useServices.js';
 import { areaOptions } from '../areaOptions';
@@ -32,7 +32,7 @@ export default function SelectionBar({
   const chooseArea = () =>
     fetchTerritories(api).then(
       territories => setAreas(areaOptions(territories, territoryId)),
-      error => toast(error.message, { tone: 'danger' }),
+      toastFailure,
     );
 
   async function move(routeAreaId) {

@@ -4,15 +4,13 @@ import Card from '../../../Control/Card';
 import { Grid, Row, Stack } from '../../../Control/Layout';
 import Pill from '../../../Control/Pill';
 import Text from '../../../Control/Text';
-import { toast } from '../../../Control/toast';
+import { toastFailure } from '../../../Control/toast';
 import { useServices } from '../../../Hooks/useServices.js';
 
 export default function ColumnGuide({ entity, label, summary, columns }) {
   const { api, device } = useServices();
   const download = () =>
-    saveTemplate(api, device.files, entity).catch(error =>
-      toast(error.message, { tone: 'danger' }),
-    );
+    saveTemplate(api, device.files, entity).catch(toastFailure);
 
   return (
     <Card
