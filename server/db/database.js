@@ -3,6 +3,7 @@ import { signInRequired } from '../errors.js';
 import { startEmbedded } from './embedded.js';
 import { migrate } from './migrate.js';
 import { prepared, Transaction } from './transaction.js';
+import { scheduleUpkeep } from './upkeep.js';
 
 const { DATE, INT8, NUMERIC } = pg.types.builtins;
 const PARSERS = { [DATE]: String, [INT8]: Number, [NUMERIC]: Number };
@@ -14,7 +15,7 @@ const types = {
 const AUTHENTICATE = prepared('select * from authenticate($1, $2)');
 const APPLICATION = 'pharma-crm';
 const SNAPSHOT = 'begin isolation level repeatable read, read only';
-const MAINTENANCE_MS = 6 * 3600_000;
+
 const ignore = () => {};
 
 function createPool(options) {
@@ -80,18 +81,14 @@ export async function openDatabase({
     return { ...account, ...session, now };
   };
 
-  // The embedded database has no autovacuum.
-  const analyze = () => primary.query('vacuum analyze');
-  const maintenance =
-    embedded &&
-    setInterval(() => analyze().catch(ignore), MAINTENANCE_MS).unref();
+  const upkeep = embedded && scheduleUpkeep(primary);
 
   const database = {
     embedded: Boolean(embedded),
     dataDir: embedded && dataDir,
     clock,
     instant,
-    analyze,
+    analyze: () => primary.query('vacuum analyze'),
 
     asToken: (tokenHash, work) =>
       run({}, async tx => {
@@ -151,7 +148,7 @@ export async function openDatabase({
     },
 
     async close() {
-      clearInterval(maintenance);
+      clearInterval(upkeep);
       await Promise.all(
         [...new Set([primary, replica])].map(pool => pool.end()),
       );

@@ -52,7 +52,7 @@ create table calls (
   next_objective text,
   stockist_id uuid,
   products_detailed uuid[] not null,
-  -- Lines live on the row, which makes a push three times as fast; views spread them out.
+  -- Lines live on the row, which makes a push three times as fast as child tables do.
   samples jsonb not null,
   orders jsonb not null,
   rcpa jsonb not null,
@@ -61,7 +61,6 @@ create table calls (
   deleted boolean not null default false
 );
 create index on calls (rep_id, date);
-create index on calls (date);
 create index on calls (outlet_id, time);
 call share_by_rep('calls');
 call let_rep_write('calls', 'true',
