@@ -2,13 +2,13 @@ import { useDispatch, useSelector } from 'react-redux';
 import { credentials } from '../../../domain/accounts.js';
 import { serverAddress } from '../../../domain/serverAddress.js';
 import { fetchSetup } from '../../API/AuthAPI.js';
-import Button from '../../Control/Button';
 import FormField from '../../Control/FormField';
 import Notice from '../../Control/Notice';
 import { signIn } from '../../Controller/SessionController.js';
 import { useRemote } from '../../Hooks/useRemote.js';
 import { useServices } from '../../Hooks/useServices.js';
 import { useSubmit } from '../../Hooks/useSubmit.js';
+import Credentials from './Page/Credentials';
 import Welcome from './Page/Welcome';
 
 const schema = credentials.extend({ server: serverAddress });
@@ -18,7 +18,7 @@ export default function SignInScreen() {
   const dispatch = useDispatch();
   const knowsServer = Boolean(useServices().device.defaultServer);
   const setup = useRemote(knowsServer ? fetchSetup : null);
-  const { control, submit, busy, failure } = useSubmit({
+  const form = useSubmit({
     schema,
     defaultValues: { server, email: lastEmail, password: '' },
     onValid: values => dispatch(signIn(values)),
@@ -35,7 +35,7 @@ export default function SignInScreen() {
       ) : null}
       {knowsServer ? null : (
         <FormField
-          control={control}
+          control={form.control}
           name="server"
           label="Server address"
           keypad="url"
@@ -43,24 +43,7 @@ export default function SignInScreen() {
           hint="Your admin has it"
         />
       )}
-      <FormField
-        control={control}
-        name="email"
-        label="E-mail"
-        keypad="email"
-        autoComplete="username"
-        onSubmit={submit}
-      />
-      <FormField
-        control={control}
-        name="password"
-        label="Password"
-        password
-        autoComplete="current-password"
-        onSubmit={submit}
-      />
-      {failure ? <Notice tone="danger" message={failure} /> : null}
-      <Button title="Sign in" busy={busy} onPress={submit} />
+      <Credentials form={form} />
     </Welcome>
   );
 }
