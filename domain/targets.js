@@ -4,6 +4,7 @@ import { addMonths, monthRange } from './dates.js';
 import * as field from './fields.js';
 import { LIMITS } from './limits.js';
 import { lineValue, toMinor } from './money.js';
+import { monthNamed } from './monthNames.js';
 
 const { typed } = field;
 
@@ -43,6 +44,17 @@ export const asChange = ({ repId, productId, month, before, after }) => ({
   ...after,
   expected: before,
 });
+
+// Whether a spreadsheet's heading, such as Apr, Apr-27, April 2027 or 2027-04, means `month`.
+export function headingMeans(heading, month) {
+  const text = heading.trim().toLowerCase();
+  const [, name, year = ''] =
+    text.match(/^([a-z]{3,9})[\s\-'’./]*(\d\d|\d{4})?$/) ?? [];
+  return name
+    ? monthNamed(name) === Number(month.slice(5)) &&
+        month.slice(0, 4).endsWith(year)
+    : text === month;
+}
 
 const BLANK = /^(|-|–|nil)$/i;
 const CURRENCY = /^(rs\.?|inr|[₹$€£¥])\s*|\s*[₹$€£¥]$/gi;

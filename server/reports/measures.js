@@ -1,5 +1,6 @@
 // The kinds of figure. Each names the columns of the facts that it `sums`, and is worked out from
 // those sums, so a row, a chart and the totals all divide last.
+import camelCase from 'lodash/camelCase.js';
 import snakeCase from 'lodash/snakeCase.js';
 
 const measure = (type, key, label, sums, sql) => ({
@@ -17,15 +18,18 @@ export const money = summed('money');
 
 const columnsIn = sql => sql.match(/[a-z_]+/g);
 
-// `part` and `whole` are sums of columns, such as 'own_qty + competitor_qty'.
-const quotient = (type, scale, places) => (key, label, part, whole) =>
-  measure(
+// `part` and `whole` are sums of columns, such as 'own_qty + competitor_qty'. Where both are
+// figures of the report too, `terms` lets a screen show the division.
+const quotient = (type, scale, places) => (key, label, part, whole) => ({
+  ...measure(
     type,
     key,
     label,
     columnsIn(`${part} ${whole}`),
     `round(${scale}.0 * (${part}) / nullif(${whole}, 0), ${places})`,
-  );
+  ),
+  terms: [part, whole].map(camelCase),
+});
 
 export const ratio = quotient('percent', 100, 1);
 export const average = quotient('average', 1, 2);

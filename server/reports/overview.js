@@ -88,6 +88,10 @@ export async function readToday(read, { today }) {
   };
 }
 
+// Where no sales were entered there is no achievement to rank or compare, rather than 0%.
+const achievementOf = sales =>
+  sales?.salesEntries ? sales.achievementPct : null;
+
 function figuresOf(report, period) {
   return Promise.all([
     report('daily-activity', 'day', period),
@@ -108,17 +112,14 @@ function figuresOf(report, period) {
       ...pick(
         doctors.totals,
         'listed',
+        'unseen',
         'required',
+        'attained',
         'coveragePct',
         'attainmentPct',
       ),
-      ...pick(
-        sales.totals,
-        'targetValue',
-        'achievedValue',
-        'achievementPct',
-        'salesEntries',
-      ),
+      ...pick(sales.totals, 'targetValue', 'achievedValue', 'salesEntries'),
+      achievementPct: achievementOf(sales.totals),
     },
   }));
 }
@@ -170,9 +171,10 @@ export async function readPeriod(read, period) {
     current: current.figures,
     previous: previous.figures,
     days: trendOf(current, progress),
-    months: salesMonths.rows.map(row =>
-      pick(row, 'month', 'targetValue', 'achievedValue', 'achievementPct'),
-    ),
+    months: salesMonths.rows.map(row => ({
+      ...pick(row, 'month', 'targetValue', 'achievedValue'),
+      achievementPct: achievementOf(row),
+    })),
     reps: scorecard.rows.map(row => ({
       ...pick(
         row,
@@ -183,7 +185,7 @@ export async function readPeriod(read, period) {
         'attainmentPct',
         'orderValue',
       ),
-      achievementPct: salesOf[row.repId]?.achievementPct ?? null,
+      achievementPct: achievementOf(salesOf[row.repId]),
     })),
   };
 }

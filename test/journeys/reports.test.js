@@ -141,3 +141,35 @@ test('bad filters are explained, and an empty report says what to do', async () 
   );
   await page.close();
 });
+
+test('a headline figure shows its division', async () => {
+  const page = await pageOf(manager.user.email, 1440);
+  await page.goto(`/app/reports/rep-scorecard?from=${DATE}&to=${DATE}`);
+  // Call average, coverage, attainment and productive calls.
+  for (const working of ['2 ÷ 1', '2 of 4', '2 of 9', '1 of 1'])
+    await see(page, working);
+  await page.close();
+});
+
+test('a stale bookmark opens the first page, or leads to the list of reports', async () => {
+  const page = await pageOf(ADMIN.email, 1440);
+  await page.goto(`/app/reports/order-booking?from=${DATE}&page=9`);
+  await seeRow(page, 'Cardiol 10', '1', '10');
+  await page.goto('/app/reports/gone');
+  await press(page, 'See all reports');
+  await see(page, 'Rep scorecard');
+  await page.close();
+});
+
+test('the home says that no sales were entered, and ranks nobody at 0%', async () => {
+  await server.admin.put('/admin/targets', [
+    { repId: rep.id, productId: products[0].id, month: '2027-03', qty: 10 },
+  ]);
+  const page = await pageOf(manager.user.email, 1440);
+  const tile = page.getByRole('button', { name: /Sales against target/ });
+  await tile.getByText('No sales entered').waitFor();
+  assert.doesNotMatch(await tile.innerText(), /0%/);
+  await press(page, 'Sales', 'radio');
+  await see(page, 'No rep has this figure for the period yet.');
+  await page.close();
+});

@@ -159,6 +159,34 @@ test('the grid works by keyboard, refuses bad cells, undoes, and asks before lea
   await page.close();
 });
 
+test('a block pasted with its names and headings lands by them, and says what it left out', async () => {
+  const page = await open(
+    ADMIN.email,
+    1440,
+    `targets?repId=${company.rep.id}&month=2026-04`,
+  );
+  const firstThree = async name => (await rowOf(page, name)).slice(0, 3);
+  await cell(page, 0, 5).click();
+  await paste(
+    page,
+    'Product\tJune 2026\tApr-26\tMay-25\ntussin  syrup\t3\t1\t9\nOther\t9\t9\t9\nCardiol 10\t30\t10\t9\n',
+  );
+  await shows(page, 'Not in the grid, so left out: May-25, Other');
+  await shows(page, '4 unsaved changes');
+
+  await cell(page, 0, 1).click();
+  await paste(page, 'Tussin Syrup\t2');
+  await shows(page, '5 unsaved changes');
+  assert.deepEqual(
+    [await firstThree('Cardiol'), await firstThree('Tussin')],
+    [
+      ['10', '', '30'],
+      ['1', '2', '3'],
+    ],
+  );
+  await page.close();
+});
+
 test('an admin whose cell was changed meanwhile is told, and chooses', async () => {
   const second = await addUser(server, { role: 'admin', name: 'Bala Admin' });
   const target = {

@@ -195,12 +195,11 @@ for (const seed of SEEDS) {
           achievementPct: 'target-achievement',
           orderValue: 'daily-activity',
         };
-        for (const [key, name] of Object.entries(opened))
-          assert.equal(
-            current[key],
-            (await runAs(client, name, period)).totals[key],
-            key,
-          );
+        for (const [key, name] of Object.entries(opened)) {
+          const { totals } = await runAs(client, name, period);
+          const unmeasured = totals.salesEntries === 0;
+          assert.equal(current[key], unmeasured ? null : totals[key], key);
+        }
         const running = ['coveragePct', 'attainmentPct', 'orderValue'];
         assert.deepEqual(
           _.pick(days.at(-1), running),

@@ -70,8 +70,12 @@ export default {
     quiet(count('listed', 'Doctors listed')),
     quiet(count('visited', 'Doctors visited')),
     monthProgress('coveragePct', 'Coverage', 'visited', 'listed'),
+    quiet(count('required', 'Visits required')),
+    quiet(count('attained', 'Visits counted')),
     monthProgress('attainmentPct', 'Attainment', 'attained', 'required'),
     ratio('compliancePct', 'Compliance', 'compliant', 'listed'),
+    quiet(count('tradeCalls', 'Chemist and stockist calls')),
+    quiet(count('productiveCalls', 'Calls with an order')),
     ratio(
       'productivePct',
       'Productive calls',

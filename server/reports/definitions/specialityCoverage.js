@@ -36,7 +36,7 @@ export default {
     title: 'Listed doctors',
     parts: [
       { key: 'visited', tone: 'success' },
-      { key: 'unseen', tone: 'danger' },
+      { key: 'unseen', tone: 'neutral' },
     ],
   },
   shortcuts: [

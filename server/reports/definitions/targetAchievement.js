@@ -45,12 +45,15 @@ export default {
       [],
       'case when target_value > 0 then target_value - achieved_value end',
     ),
-    monthProgress(
-      'achievementPct',
-      'Achievement',
-      'achieved_value',
-      'target_value',
-    ),
+    {
+      ...monthProgress(
+        'achievementPct',
+        'Achievement',
+        'achieved_value',
+        'target_value',
+      ),
+      blank: { unless: 'salesEntries', text: 'No sales' },
+    },
     quiet(count('salesEntries', 'Sales entries')),
   ],
   rankedBy: 'achievementPct',

@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
 import { isDate } from '../../../domain/dates.js';
-import { fillPeriod } from '../../../domain/periods.js';
+import { fillPeriod, periodFault } from '../../../domain/periods.js';
 import { runReport } from '../../API/ReportAPI.js';
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
@@ -18,6 +18,8 @@ import { useToday } from '../../Hooks/useRecords.js';
 import { useRemote } from '../../Hooks/useRemote.js';
 import { useWide } from '../../Themes/theme';
 import { joined } from '../Day/words';
+import Stale from './Items/Stale';
+import Definition from './Page/Definition';
 import Filters from './Page/Filters';
 import Headline from './Page/Headline';
 import Narrowings from './Page/Narrowings';
@@ -90,7 +92,6 @@ export default function ReportScreen({ navigation, route }) {
     limit: pageSize,
     offset: page * pageSize,
   });
-  // The last answer stays, dimmed, while the next one loads.
   const last = result.previous?.name === name ? result.previous : undefined;
   const report = result.data ?? last;
 
@@ -104,12 +105,35 @@ export default function ReportScreen({ navigation, route }) {
   const nameIn = (list, id) =>
     directory?.[list].find(entry => entry.id === id)?.name;
   const summary = joined([
-    periodName(period, format),
+    !periodFault(period) && periodName(period, format),
     nameIn('users', params.repId),
     nameIn('territories', params.territoryId),
   ]);
   const change = next => navigation.setParams({ page: undefined, ...next });
+  const toPage = next => change({ page: next ? String(next + 1) : undefined });
   const refused = result.error?.status === 400;
+
+  // A bookmark can name a page that the report no longer has.
+  const pastEnd = page > 0 && result.data?.rows.length === 0;
+  useEffect(() => {
+    if (pastEnd) navigation.setParams({ page: undefined });
+  }, [pastEnd, navigation]);
+
+  if (result.error?.status === 404) {
+    return (
+      <Screen title="Report">
+        <Empty
+          icon="chart-box-outline"
+          title="There is no such report"
+          message="The address may be mistyped."
+          action={{
+            label: 'See all reports',
+            onPress: () => navigation.replace('Reports'),
+          }}
+        />
+      </Screen>
+    );
+  }
 
   return (
     <Screen
@@ -152,32 +176,25 @@ export default function ReportScreen({ navigation, route }) {
                 onChange={next => change({ ...next, ...UNSORTED })}
               />
               {report.count === 0 ? (
-                <NoRows {...{ report, today, change }} />
+                <>
+                  <NoRows {...{ report, today, change }} />
+                  <Definition text={report.definition} />
+                </>
               ) : (
-                <Stack
-                  aria-busy={!result.data}
-                  style={!result.data && styles.stale}
-                >
+                <Stale when={!result.data}>
                   {report.headline && <Headline report={report} />}
+                  <Definition text={report.definition} />
                   {report.chart && <ReportCharts report={report} />}
                   <Actions report={report} query={params} />
                   <ReportTable
                     {...{ report, page, pageSize }}
-                    onPage={next =>
-                      change({ page: next ? String(next + 1) : undefined })
-                    }
+                    onPage={toPage}
                     onSort={({ key, descending }) =>
                       change({ sort: key, descending: String(descending) })
                     }
                   />
-                </Stack>
+                </Stale>
               )}
-              <Notice
-                tone="neutral"
-                icon="information-outline"
-                title="How this is worked out"
-                message={report.definition}
-              />
             </>
           )}
         </Loadable>
@@ -185,5 +202,3 @@ export default function ReportScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ stale: { opacity: 0.5 } });

@@ -5,7 +5,6 @@ import Banner from '../../Content/Banner';
 import Loadable from '../../Content/Loadable';
 import MenuGrid from '../../Content/MenuGrid';
 import Screen from '../../Content/Screen';
-import ChipGroup from '../../Control/ChipGroup';
 import { readClock } from '../../Controller/ClockController.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useSettings, useToday, useUser } from '../../Hooks/useRecords.js';
@@ -14,62 +13,8 @@ import { useRemote } from '../../Hooks/useRemote.js';
 import { useWide } from '../../Themes/theme';
 import { joined } from '../Day/words';
 import { greetingAt } from '../Home/greeting';
-import Attention from './Home/Attention';
-import Figures from './Home/Figures';
+import Dashboard, { PERIODS } from './Home/Dashboard';
 import FirstSteps from './Home/FirstSteps';
-import Ranking from './Home/Ranking';
-import Reporting from './Home/Reporting';
-import Trends from './Home/Trends';
-import Columns from './Items/Columns';
-
-const PERIODS = ['This month', 'Last month', 'This quarter', 'This year'];
-
-function Dashboard({ now, period, chosen, onChoose }) {
-  const wide = useWide();
-  const { data } = period;
-  const figures = (
-    <>
-      <ChipGroup
-        scroll
-        hideLabel
-        label="Period"
-        options={PERIODS.map(name => ({ value: name, label: name }))}
-        value={chosen}
-        onChange={onChoose}
-      />
-      <Loadable {...period}>{() => <Figures {...data} />}</Loadable>
-    </>
-  );
-  const reporting = <Reporting days={now.days} />;
-  const attention = <Attention {...now.attention} />;
-  const details = data && (
-    <>
-      <Trends {...data} />
-      <Ranking {...data} />
-    </>
-  );
-  return wide ? (
-    <>
-      {figures}
-      <Columns
-        main={details}
-        side={
-          <>
-            {reporting}
-            {attention}
-          </>
-        }
-      />
-    </>
-  ) : (
-    <>
-      {reporting}
-      {figures}
-      {attention}
-      {details}
-    </>
-  );
-}
 
 export default function TeamHomeScreen({ navigation, route }) {
   const dispatch = useDispatch();
@@ -104,19 +49,17 @@ export default function TeamHomeScreen({ navigation, route }) {
         />
       }
     >
-      <Loadable {...now}>
-        {() =>
-          reps === 0 ? (
-            <FirstSteps role={user.role} directory={directory} />
-          ) : (
-            <Dashboard
-              {...{ period, chosen }}
-              now={now.data}
-              onChoose={name => navigation.setParams({ period: name })}
-            />
-          )
-        }
-      </Loadable>
+      {now.error ? (
+        <Loadable {...now} />
+      ) : reps === 0 ? (
+        <FirstSteps role={user.role} directory={directory} />
+      ) : (
+        <Dashboard
+          {...{ period, chosen }}
+          now={now.data}
+          onChoose={name => navigation.setParams({ period: name })}
+        />
+      )}
       {!wide && <MenuGrid />}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { reportCsvUrl } from '../../API/ReportAPI.js';
-import { toast } from '../../Control/toast';
+import { toast, toastFailure } from '../../Control/toast';
 import { useServices } from '../../Hooks/useServices.js';
 
 // Saves every row of the report that is shown, in its order.
@@ -21,7 +21,7 @@ export function useExport(report, query) {
       );
       if (saved) toast('Report exported');
     } catch (error) {
-      toast(error.message, { tone: 'danger' });
+      toastFailure(error);
     } finally {
       setExporting(false);
     }

@@ -1,3 +1,4 @@
+import pickBy from 'lodash/pickBy.js';
 import {
   isMonth,
   monthEnd,
@@ -8,6 +9,7 @@ import { periodStart, timeGone } from '../../../domain/sales.js';
 import { runReport } from '../../API/ReportAPI.js';
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
+import Button from '../../Control/Button';
 import { Grid } from '../../Control/Layout';
 import MonthStepper from '../../Control/MonthStepper';
 import Segmented from '../../Control/Segmented';
@@ -17,6 +19,7 @@ import { useFormat } from '../../Hooks/useFormat.js';
 import { useSettings, useToday, useUser } from '../../Hooks/useRecords.js';
 import { useRemote } from '../../Hooks/useRemote.js';
 import useGoBack from '../../Navigation/useGoBack';
+import { reportLink, useOpenLink } from '../Reports/useOpenLink';
 import Breakdown, { REPORT } from './Achievement/Breakdown';
 import { GROUPINGS } from './Achievement/columns';
 import Headline from './Achievement/Headline';
@@ -28,9 +31,10 @@ const PERIODS = [
   { value: 'quarter', label: 'Quarter to date' },
   { value: 'year', label: 'Year to date' },
 ];
+const NO_TEAM = 'none';
 // A row opens this screen again, narrowed to it and broken down further.
 const DRILLS = {
-  team: row => row.teamId && { teamId: row.teamId, by: 'rep' },
+  team: row => ({ teamId: row.teamId ?? NO_TEAM, by: 'rep' }),
   rep: row => ({ repId: row.repId, by: 'product' }),
   product: row => ({ productId: row.productId, by: 'rep' }),
   month: row => ({ month: row.month, period: 'month', by: 'rep' }),
@@ -48,6 +52,7 @@ export default function AchievementScreen({ navigation, route }) {
   const { yearStartMonth } = useSettings();
   const directory = useDirectory();
   const goBack = useGoBack();
+  const open = useOpenLink();
 
   const thisMonth = monthOf(today);
   const month =
@@ -84,6 +89,7 @@ export default function AchievementScreen({ navigation, route }) {
   const whose =
     userById[repId]?.name ??
     (userById[teamId] && `${userById[teamId].name}’s team`) ??
+    (teamId === NO_TEAM ? 'No manager' : undefined) ??
     (isAdmin ? 'Company' : 'My team');
   const months =
     first === month
@@ -91,8 +97,9 @@ export default function AchievementScreen({ navigation, route }) {
       : `${format.shortMonth(first)} to ${format.shortMonth(month)}`;
 
   function drill(row) {
-    const next = DRILLS[by](row);
-    if (next) navigation.push('Achievement', { ...params, ...next });
+    // One rep's product in one month splits no further here, so it leads to the sales behind it.
+    if (groupings.length === 1) open(row.link);
+    else navigation.push('Achievement', { ...params, ...DRILLS[by](row) });
   }
 
   return (
@@ -152,6 +159,12 @@ export default function AchievementScreen({ navigation, route }) {
             key={JSON.stringify([scope, by])}
             {...{ scope, by, gone, today }}
             onRow={drill}
+          />
+          <Button
+            variant="text"
+            icon="chart-box-outline"
+            title="Open as a report, to export or print"
+            onPress={() => open(reportLink(REPORT, { ...pickBy(scope), by }))}
           />
         </>
       )}

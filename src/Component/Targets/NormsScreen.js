@@ -10,7 +10,7 @@ import { Grid, Row, Stack } from '../../Control/Layout';
 import Pill from '../../Control/Pill';
 import { confirm } from '../../Control/questions';
 import Text from '../../Control/Text';
-import { toast } from '../../Control/toast';
+import { toastFailure } from '../../Control/toast';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useRemote } from '../../Hooks/useRemote.js';
@@ -84,9 +84,7 @@ export default function NormsScreen() {
       danger: true,
     };
     if (!(await confirm(question))) return;
-    await removeNorms(api, fromMonth).then(query.reload, error =>
-      toast(error.message, { tone: 'danger' }),
-    );
+    await removeNorms(api, fromMonth).then(query.reload, toastFailure);
   }
 
   return (

@@ -15,6 +15,7 @@ const cellUnder = ({ target: { dataset } }) =>
 // A grid of figures, edited by keyboard and clipboard. Only the rows in view are drawn.
 // `rows` are {key, label, detail, total, cells: [{figure, text, changed, note, error}]}, and `totals`
 // is {cells, total}. `onEnter([{row, col, text}])` returns false if a cell refused its text.
+// `columnNamed(heading)` is the index of the column that a pasted heading means, or -1.
 export default function Spreadsheet({
   label,
   corner,
@@ -32,9 +33,8 @@ export default function Spreadsheet({
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const [topRow, setTopRow] = useState(0);
 
-  const textAt = ({ row, col }) => rows[row].cells[col].text;
   const size = { rows: rows.length, cols: columns.length };
-  const keys = useKeys({ size, textAt, ...editing });
+  const keys = useKeys({ rows, size, ...editing });
   const { selection, typing } = keys;
   const { at, to } = selection;
   const { top, bottom, left, right } = boundsOf(selection);

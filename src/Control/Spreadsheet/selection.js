@@ -37,13 +37,15 @@ export function tabbed({ row, col }, step, size) {
     : { row: Math.floor(place / size.cols), col: place % size.cols };
 }
 
-// Where the clipboard's text lands. As in a spreadsheet, a block repeats over a selection that is a
-// multiple of its size. `outside` counts the filled cells for which there was no room.
-export function pasted(clipboard, selection, size) {
-  const block = clipboard
+export const blockOf = clipboard =>
+  clipboard
     .replace(/(\r\n|\r|\n)$/, '')
     .split(/\r\n|\r|\n/)
     .map(line => line.split('\t'));
+
+// Where a block of bare figures lands. As in a spreadsheet, it repeats over a selection that is a
+// multiple of its size. `outside` counts the filled cells for which there was no room.
+export function pasted(block, selection, size) {
   const width = block.reduce(
     (widest, line) => Math.max(widest, line.length),
     0,

@@ -1,6 +1,8 @@
 import { useRef, useState } from 'react';
 import { toast } from '../toast';
+import pasteByName from './pasteByName';
 import {
+  blockOf,
   boundsOf,
   cellsOf,
   fill,
@@ -12,6 +14,7 @@ import {
 
 const FAR = 1e9;
 const PAGE_ROWS = 10;
+const NAMES_SHOWN = 3;
 const STEPS = {
   ArrowUp: [-1, 0],
   ArrowDown: [1, 0],
@@ -23,9 +26,28 @@ const STEPS = {
   End: [0, FAR],
 };
 
+function describeLeftOut({ outside, leftOut = [] }) {
+  const more = leftOut.length - NAMES_SHOWN;
+  return [
+    leftOut.length &&
+      `Not in the grid, so left out: ${leftOut.slice(0, NAMES_SHOWN).join(', ')}${more > 0 ? ` and ${more} more` : ''}`,
+    outside && `${outside} of the pasted cells did not fit in the grid`,
+  ]
+    .filter(Boolean)
+    .join('. ');
+}
+
 // The selection, and the handlers of the one input that lies over its active cell.
 // `typing` is null, or {text, inPlace}; in place, the arrows move the caret rather than the cell.
-export default function useKeys({ size, textAt, onEnter, onTyping, commands }) {
+export default function useKeys({
+  rows,
+  size,
+  columnNamed,
+  onEnter,
+  onTyping,
+  commands,
+}) {
+  const textAt = ({ row, col }) => rows[row].cells[col].text;
   const [chosen, select] = useState(only({ row: 0, col: 0 }));
   const [typing, setTypingState] = useState(null);
   // Escape and then Tab leaves the grid.
@@ -130,14 +152,15 @@ export default function useKeys({ size, textAt, onEnter, onTyping, commands }) {
     if (typing && !/[\t\r\n]/.test(text)) return;
     event.preventDefault();
     if (!text) return;
-    const { area, entries, outside } = pasted(text, selection, size);
+    const block = blockOf(text);
+    const { area, entries, ...rest } =
+      pasteByName(block, at, { rows, size, columnNamed }) ??
+      pasted(block, selection, size);
     setTyping(null);
-    select(area);
-    onEnter(entries);
-    if (outside)
-      toast(`${outside} of the pasted cells did not fit in the grid`, {
-        tone: 'warning',
-      });
+    if (area) select(area);
+    if (entries.length) onEnter(entries);
+    const warning = describeLeftOut(rest);
+    if (warning) toast(warning, { tone: 'warning' });
   }
 
   return {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import Card from '../../../Control/Card';
 import TrendChart from '../../../Control/Chart/TrendChart';
+import Empty from '../../../Control/Empty';
 import Segmented from '../../../Control/Segmented';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useWide } from '../../../Themes/theme';
@@ -18,6 +19,7 @@ export default function Trends({ days, months }) {
   const charts = {
     Calls: {
       label: 'Calls each day',
+      none: 'Calls show here as reps sync them.',
       data: daily,
       kind: daily.length > MOST_COLUMNS ? 'line' : 'columns',
       series: [
@@ -27,6 +29,7 @@ export default function Trends({ days, months }) {
     },
     Coverage: {
       label: 'Coverage so far',
+      none: 'No doctor has been met in this period.',
       data: daily,
       kind: 'line',
       format: format.percent,
@@ -37,6 +40,7 @@ export default function Trends({ days, months }) {
     },
     Sales: {
       label: 'Sales against target',
+      none: 'No targets were set and no sales were entered.',
       data: months.map(month => ({
         ...month,
         label: format.shortMonth(month.month),
@@ -48,6 +52,10 @@ export default function Trends({ days, months }) {
       ],
     },
   };
+  const { none, ...chart } = charts[shown];
+  const hasFigures = chart.data.some(point =>
+    chart.series.some(({ key }) => point[key]),
+  );
   const chooser = (
     <Segmented
       hideLabel
@@ -58,9 +66,13 @@ export default function Trends({ days, months }) {
     />
   );
   return (
-    <Card title={charts[shown].label} action={wide && chooser}>
+    <Card title={chart.label} action={wide && chooser}>
       {!wide && chooser}
-      <TrendChart key={shown} height={wide ? 220 : 180} {...charts[shown]} />
+      {hasFigures ? (
+        <TrendChart key={shown} height={wide ? 220 : 180} {...chart} />
+      ) : (
+        <Empty icon="chart-bar" title="Nothing to chart yet" message={none} />
+      )}
     </Card>
   );
 }

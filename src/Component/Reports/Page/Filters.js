@@ -31,7 +31,9 @@ function Fields({ period: { from, to }, params, directory, onChange }) {
   useEffect(() => setTyped({ from, to }), [from, to]);
 
   const isWhole = range => isDate(range.from) && isDate(range.to);
-  const fault = isWhole(typed) && periodFault(typed);
+  // Dates that came in the address are refused by the screen itself.
+  const isTyped = typed.from !== from || typed.to !== to;
+  const fault = isTyped && isWhole(typed) && periodFault(typed);
   function changePeriod(range) {
     setTyped(range);
     if (isWhole(range) && !periodFault(range)) onChange(range);
@@ -68,10 +70,10 @@ function Fields({ period: { from, to }, params, directory, onChange }) {
         <Choice
           label="Rep"
           everything="All reps"
-          options={reps.map(({ id, name, email }) => ({
+          options={reps.map(({ id, name, email, active }) => ({
             value: id,
             label: name,
-            detail: email,
+            detail: active ? email : `${email} · Inactive`,
           }))}
           value={params.repId}
           onChange={repId => onChange({ repId })}
@@ -103,7 +105,7 @@ export default function Filters({ summary, ...fields }) {
           hideLabel
           label="Filters"
           icon={open ? 'chevron-up' : 'tune-variant'}
-          text={summary}
+          text={summary || 'Choose dates'}
           onPress={() => setOpen(!open)}
         />
       )}

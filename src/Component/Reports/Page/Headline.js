@@ -3,28 +3,40 @@ import { Grid } from '../../../Control/Layout';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { blankText, briefFormat, goalTone } from '../words';
 
-export default function Headline({
-  report: { headline, columns, totals, gonePct },
-}) {
+// Such as "255 of 1,444", unless another tile shows it.
+function workingOf({ type, terms }, { headline, totals }, { number }) {
+  if (!terms || headline.includes(terms[0])) return undefined;
+  const [part, whole] = terms.map(key => totals[key]);
+  return whole && part !== undefined
+    ? `${number(part)} ${type === 'percent' ? 'of' : '÷'} ${number(whole)}`
+    : undefined;
+}
+
+export default function Headline({ report }) {
+  const { headline, columns, totals, gonePct } = report;
   const format = useFormat();
   return (
     <Grid min={150}>
       {headline.map(key => {
         const column = columns.find(other => other.key === key);
         const value = totals[key];
+        const blank = blankText(column, totals);
         return (
           <StatTile
             key={key}
             label={column.label}
-            value={
-              blankText(column, totals) ?? briefFormat(column, format)(value)
+            value={blank ?? briefFormat(column, format)(value)}
+            detail={workingOf(column, report, format)}
+            tone={
+              column.progress && !blank
+                ? goalTone(value, column.paced, gonePct)
+                : undefined
             }
-            tone={column.progress && goalTone(value, column.paced, gonePct)}
             note={
               column.paced &&
               value !== null &&
               gonePct < 100 &&
-              `${Math.round(gonePct)}% of the time has gone`
+              `${format.percent(gonePct)} of the time has gone`
             }
           />
         );

@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { totalOf } from '../../../../domain/sales.js';
+import { SYNC_PILLS } from '../../../Content/RequestState';
 import Section from '../../../Content/Section';
 import ListRow from '../../../Control/ListRow';
 import Text from '../../../Control/Text';
@@ -45,11 +46,9 @@ export default function Entries({ sales, counted, onOpen }) {
             title={[fromName, toName].filter(Boolean).join(' → ')}
             {...summary(lines)}
             pills={[
-              lines.some(sale => sale.syncState === 'pending') && {
-                label: 'Pending sync',
-                tone: 'info',
-              },
-              refused && { label: 'Refused', tone: 'danger' },
+              lines.some(sale => sale.syncState === 'pending') &&
+                SYNC_PILLS.pending,
+              refused && SYNC_PILLS.error,
               replaced.length > 0 && {
                 label: `${replaced.length} replaced by upload`,
                 tone: 'warning',

@@ -6,6 +6,7 @@ import Loadable from '../../../Content/Loadable';
 import Empty from '../../../Control/Empty';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRemote } from '../../../Hooks/useRemote.js';
+import { useWide } from '../../../Themes/theme';
 import achievementColumns from './columns';
 
 export const REPORT = 'target-achievement';
@@ -13,6 +14,7 @@ const PAGE_SIZE = 50;
 
 export default function Breakdown({ scope, by, gone, today, onRow }) {
   const format = useFormat();
+  const wide = useWide();
   const [page, setPage] = useState(0);
   const [sort, setSort] = useState(
     by === 'month'
@@ -34,7 +36,7 @@ export default function Breakdown({ scope, by, gone, today, onRow }) {
       {({ rows, totals, count }) => (
         <DataTable
           label="Achievement"
-          columns={achievementColumns(by, format, goneOf)}
+          columns={achievementColumns(by, format, goneOf, wide)}
           {...{ rows, totals, count, page, sort }}
           pageSize={PAGE_SIZE}
           onPage={setPage}

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import Bar from '../../../Control/Bar';
 import { Stack } from '../../../Control/Layout';
 import Pill from '../../../Control/Pill';
@@ -12,7 +13,7 @@ export const GROUPINGS = [
 ];
 
 // `goneOf(row)` is the share of the row's time that has gone.
-export default function achievementColumns(by, format, goneOf) {
+export default function achievementColumns(by, format, goneOf, wide) {
   const isMeasured = row => row.achievementPct !== null && row.salesEntries > 0;
   const paceFor = row => describePace(row.achievementPct, goneOf(row));
   const money = (key, label, isKnown) => ({
@@ -46,8 +47,8 @@ export default function achievementColumns(by, format, goneOf) {
       format: (value, row) => format.percent(isMeasured(row) ? value : null),
       render: row =>
         isMeasured(row) ? (
-          <Stack gap="xs" style={BAR}>
-            <Text bold align="right">
+          <Stack gap="xs" style={styles.bar}>
+            <Text bold align={wide ? 'right' : undefined}>
               {format.percent(row.achievementPct)}
             </Text>
             <Bar
@@ -74,4 +75,4 @@ export default function achievementColumns(by, format, goneOf) {
   ];
 }
 
-const BAR = { minWidth: 100 };
+const styles = StyleSheet.create({ bar: { minWidth: 92 } });

@@ -9,7 +9,7 @@ import FormSheet from '../../../Content/FormSheet';
 import Button from '../../../Control/Button';
 import Notice from '../../../Control/Notice';
 import Sheet from '../../../Control/Sheet';
-import { toast } from '../../../Control/toast';
+import { toast, toastFailure } from '../../../Control/toast';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useServices } from '../../../Hooks/useServices.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
@@ -63,7 +63,7 @@ export default function BulkSheet({
       onChanged();
       toast('Undone');
     } catch (error) {
-      toast(error.message, { tone: 'danger' });
+      toastFailure(error);
     }
   }
 

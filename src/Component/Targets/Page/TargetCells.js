@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { headingMeans } from '../../../../domain/targets.js';
 import Empty from '../../../Control/Empty';
 import List from '../../../Control/List';
 import { Row } from '../../../Control/Layout';
@@ -56,6 +57,11 @@ export default function TargetCells({
             corner={view.by === 'rep' ? 'Product' : 'Rep'}
             columns={view.months.map(format.shortMonth)}
             {...{ rows, totals, onTyping }}
+            columnNamed={heading =>
+              view.months.findIndex(shownMonth =>
+                headingMeans(heading, shownMonth),
+              )
+            }
             format={inCell}
             commands={draft}
             onEnter={entries =>

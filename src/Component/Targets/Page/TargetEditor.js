@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { monthsFrom } from '../../../../domain/targets.js';
 import { fetchTargets } from '../../../API/TargetsAPI.js';
 import Loadable from '../../../Content/Loadable';
@@ -23,7 +23,7 @@ import TargetCells from './TargetCells';
 import ViewBar from './ViewBar';
 
 const KEYS =
-  'Type to replace · arrows, Tab and Enter move · Shift selects · paste a block from a spreadsheet · Ctrl+D fills down · Ctrl+Z undoes · Ctrl+S saves · Esc, Tab leaves the grid';
+  'Type to replace · arrows, Tab and Enter move · Shift selects · paste from a spreadsheet, names and all · Ctrl+D fills down · Ctrl+Z undoes · Ctrl+S saves · Esc, Tab leaves the grid';
 
 const chosen = (options, id) =>
   (
@@ -49,7 +49,7 @@ export default function TargetEditor({ navigation, params, choices }) {
     () => ({ by, id, months: monthsFrom(year, 12) }),
     [by, id, year],
   );
-  const whose = { [`${by}Id`]: id };
+  const whose = useMemo(() => ({ [`${by}Id`]: id }), [by, id]);
 
   const query = useRemote(fetchTargets, {
     ...whose,
@@ -69,20 +69,26 @@ export default function TargetEditor({ navigation, params, choices }) {
 
   const close = () => setOpen(null);
 
-  function onParams(next) {
-    if (next.by) setSearch('');
-    navigation.setParams(next);
-  }
+  const onParams = useCallback(
+    next => {
+      if (next.by) setSearch('');
+      navigation.setParams(next);
+    },
+    [navigation],
+  );
 
-  function onAction(name) {
-    close();
-    if (name === 'history') navigation.navigate('TargetHistory', whose);
-    else if (dirty && name !== 'menu')
-      toast('Save or undo your changes first', { tone: 'warning' });
-    else if (name === 'upload')
-      navigation.navigate('Upload', { entity: 'targets' });
-    else setOpen(name);
-  }
+  const onAction = useCallback(
+    name => {
+      setOpen(null);
+      if (name === 'history') navigation.navigate('TargetHistory', whose);
+      else if (dirty && name !== 'menu')
+        toast('Save or undo your changes first', { tone: 'warning' });
+      else if (name === 'upload')
+        navigation.navigate('Upload', { entity: 'targets' });
+      else setOpen(name);
+    },
+    [navigation, whose, dirty],
+  );
 
   function onChanged() {
     draft.forget();

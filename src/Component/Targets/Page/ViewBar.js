@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../../Control/Button';
 import Chip from '../../../Control/Chip';
@@ -19,7 +20,7 @@ const MEASURES = [
 ];
 
 // Whose targets are shown, for when, and in which measure.
-export default function ViewBar({
+function ViewBar({
   wide,
   choices,
   view,
@@ -141,6 +142,9 @@ export default function ViewBar({
     </Stack>
   );
 }
+
+// It stays as it is while cells are typed in.
+export default memo(ViewBar);
 
 const styles = StyleSheet.create({
   search: { flex: 1, minWidth: 150 },

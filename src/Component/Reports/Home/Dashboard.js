@@ -1,0 +1,83 @@
+import Loadable from '../../../Content/Loadable';
+import ChipGroup from '../../../Control/ChipGroup';
+import { useWide } from '../../../Themes/theme';
+import Columns from '../Items/Columns';
+import Skeleton from '../Items/Skeleton';
+import Stale from '../Items/Stale';
+import Attention from './Attention';
+import Figures, { FiguresSkeleton } from './Figures';
+import Ranking from './Ranking';
+import Reporting from './Reporting';
+import Trends from './Trends';
+
+export const PERIODS = [
+  'This month',
+  'Last month',
+  'This quarter',
+  'This year',
+];
+
+// `now` is today's state, once it has come, and `period` the request for the chosen period's figures.
+export default function Dashboard({ now, period, chosen, onChoose }) {
+  const wide = useWide();
+  const data = period.data ?? period.previous;
+  const stale = Boolean(data && !period.data);
+  const figures = (
+    <>
+      <ChipGroup
+        scroll
+        hideLabel
+        label="Period"
+        options={PERIODS.map(name => ({ value: name, label: name }))}
+        value={chosen}
+        onChange={onChoose}
+      />
+      <Stale when={stale}>
+        {period.error ? (
+          <Loadable {...period} />
+        ) : data ? (
+          <Figures {...data} />
+        ) : (
+          <FiguresSkeleton />
+        )}
+      </Stale>
+    </>
+  );
+  const reporting = now ? (
+    <Reporting days={now.days} />
+  ) : (
+    <Skeleton height={338} />
+  );
+  const attention = now ? (
+    <Attention {...now.attention} />
+  ) : (
+    <Skeleton height={260} />
+  );
+  const details = !period.error && (
+    <Stale grow={wide} when={stale}>
+      {data ? <Trends {...data} /> : <Skeleton height={354} />}
+      {data ? <Ranking {...data} /> : <Skeleton height={244} />}
+    </Stale>
+  );
+  return wide ? (
+    <>
+      {figures}
+      <Columns
+        main={details}
+        side={
+          <>
+            {reporting}
+            {attention}
+          </>
+        }
+      />
+    </>
+  ) : (
+    <>
+      {reporting}
+      {figures}
+      {attention}
+      {details}
+    </>
+  );
+}
