@@ -34,7 +34,9 @@ export default defineConfig(({ mode }) => ({
         // Left alone, each shared module becomes a file, and a screen waits for fifty of them.
         codeSplitting: {
           groups: [
-            { name: 'app', tags: ['$initial'], priority: 1 },
+            { name: 'app', tags: ['$initial'], priority: 2 },
+            // All that a rep's Home needs, and no more: it is what a cold start waits for.
+            { name: 'home', test: /Home[\\/]HomeScreen/, priority: 1 },
             { name: 'shared', minShareCount: 6 },
           ],
         },

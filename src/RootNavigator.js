@@ -5,6 +5,7 @@ import Empty from './Control/Empty';
 import Spinner from './Control/Spinner';
 import { startApp } from './Controller/AppController.js';
 import RoleNavigator from './Navigation/RoleNavigator';
+import { preloadRepHome } from './Navigation/usePreload';
 import { makeStyles } from './Themes/theme';
 
 export default function RootNavigator() {
@@ -14,6 +15,7 @@ export default function RootNavigator() {
 
   useEffect(() => {
     dispatch(startApp());
+    preloadRepHome();
   }, [dispatch]);
 
   if (status === 'starting' || status === 'blocked') {

@@ -45,6 +45,8 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.brand,
   },
   content: {
+    // Positioned, to be drawn over the halos.
+    position: 'relative',
     width: '100%',
     maxWidth: 1200,
     alignSelf: 'center',

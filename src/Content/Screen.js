@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useContext, useEffect } from 'react';
+import { startTransition, useContext, useEffect } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -7,6 +7,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '../Control/bare';
 import Clearance from '../Control/Clearance';
 import FloatingPill from '../Control/FloatingPill';
 import { Row } from '../Control/Layout';
@@ -45,7 +46,8 @@ export default function Screen({
   const gutter = useWide() ? space.xl : space.md;
 
   useEffect(() => {
-    navigation.setOptions({ title });
+    // It names the browser's tab, and redraws the whole stack to do so.
+    startTransition(() => navigation.setOptions({ title }));
   }, [navigation, title]);
 
   const column = [styles.column, { maxWidth: WIDTHS[width] }];
@@ -116,11 +118,11 @@ export default function Screen({
           dataSet={{ print: 'hide' }}
           style={[styles.footer, { paddingBottom: insets.bottom }]}
         >
-          <View style={[column, { paddingHorizontal: gutter }]}>
+          <Box style={[column, { paddingHorizontal: gutter }]}>
             <Row justify="flex-end" style={styles.footerRow}>
               {footer}
             </Row>
-          </View>
+          </Box>
         </View>
       ) : null}
     </KeyboardAvoidingView>

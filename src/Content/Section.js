@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from '../Control/bare';
 import Button from '../Control/Button';
 import { Row, Stack } from '../Control/Layout';
 import Text from '../Control/Text';
@@ -9,7 +9,7 @@ export default function Section({ title, detail, action, children }) {
   return (
     <Stack gap="sm">
       <Row style={styles.band}>
-        <View style={styles.stripe} />
+        <Box style={styles.stripe} />
         <Text heading variant="strong" tone="brand" grow style={styles.title}>
           {title}
         </Text>

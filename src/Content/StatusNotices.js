@@ -1,9 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Notice from '../Control/Notice';
 
-export default function StatusNotices({ role }) {
+function StatusNotices({ role }) {
   const offline = useSelector(state => state.sync.online === false);
   const clockOff = useSelector(state => state.sync.clockOff);
   const expired = useSelector(state => state.session.expired);
@@ -45,3 +46,5 @@ export default function StatusNotices({ role }) {
     </View>
   );
 }
+
+export default memo(StatusNotices);

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { makeStyles } from '../Themes/theme';
+import { Box } from './bare';
 import { Row, Stack } from './Layout';
 import Text from './Text';
 import Touch from './Touch';
@@ -10,23 +10,21 @@ export default function Card({
   action,
   flush,
   fill,
-  onPress,
   style,
   children,
   ...rest
 }) {
   const styles = useStyles();
-  const Frame = onPress ? Touch : View;
+  const Frame = rest.onPress ? Touch : Box;
   return (
     <Frame
-      onPress={onPress}
       style={[styles.card, !flush && styles.padded, fill && styles.fill, style]}
       {...rest}
     >
       {title ? (
         <Row style={flush && styles.padded}>
           <Stack grow gap={2}>
-            <Text variant="strong" heading={!onPress}>
+            <Text variant="strong" heading={!rest.onPress}>
               {title}
             </Text>
             {subtitle ? <Text variant="detail">{subtitle}</Text> : null}

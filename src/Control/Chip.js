@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { makeStyles } from '../Themes/theme';
+import { Box } from './bare';
 import Icon from './Icon';
 import Text from './Text';
 import Touch from './Touch';
@@ -23,7 +23,7 @@ export default function Chip({
       style={styles.target}
       {...rest}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
+      <Box style={[styles.chip, selected && styles.selected]}>
         {order ? (
           <Text
             aria-hidden
@@ -55,7 +55,7 @@ export default function Chip({
             {tag}
           </Text>
         ) : null}
-      </View>
+      </Box>
     </Touch>
   );
 }

@@ -1,8 +1,11 @@
 import moment from 'moment';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { makeStyles, useTheme } from '../Themes/theme';
 import Text from './Text';
 import Touch from './Touch';
+
+// Below this window width a cell is too narrow for its longest word, Unlocked, at the usual size.
+const TIGHT_BELOW = 390;
 
 export default function DayCell({
   date,
@@ -18,6 +21,7 @@ export default function DayCell({
 }) {
   const { tones } = useTheme();
   const styles = useStyles();
+  const tight = useWindowDimensions().width < TIGHT_BELOW && label?.length > 6;
   const day = moment(date, 'YYYY-MM-DD');
   const Cell = onPress ? Touch : View;
   const name = [
@@ -59,7 +63,7 @@ export default function DayCell({
         variant="caption"
         tone={tone}
         lines={1}
-        style={styles.label}
+        style={[styles.label, tight && styles.tight]}
       >
         {label}
       </Text>
@@ -97,7 +101,9 @@ const useStyles = makeStyles(({ colors, radius }) => ({
     overflow: 'hidden',
     backgroundColor: colors.brand,
   },
-  label: { minHeight: 15, maxWidth: '100%', fontSize: 10 },
+  // It may use the cell's border too.
+  label: { minHeight: 15, maxWidth: '115%', fontSize: 10 },
+  tight: { fontSize: 9, letterSpacing: -0.3 },
   dot: {
     position: 'absolute',
     top: 2,

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { makeStyles } from '../Themes/theme';
+import { Box } from './bare';
 import Text from './Text';
 
 export default function Field({
@@ -13,7 +14,7 @@ export default function Field({
 }) {
   const styles = useFieldStyles();
   return (
-    <View style={[styles.field, grow && styles.grow, style]}>
+    <Box style={[styles.field, grow && styles.grow, style]}>
       {label && !hideLabel ? (
         <Text variant="label" tone="muted">
           {label}
@@ -26,7 +27,7 @@ export default function Field({
         </Text>
       ) : null}
       {hint && !error ? <Text variant="detail">{hint}</Text> : null}
-    </View>
+    </Box>
   );
 }
 

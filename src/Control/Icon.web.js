@@ -1,24 +1,22 @@
 import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
-import { StyleSheet, Text } from 'react-native';
 import { inkOf, useTheme } from '../Themes/theme';
+import { element } from './bare';
+import stylesBy from './stylesBy';
+
+const look = stylesBy((color, size) => ({
+  color,
+  width: size,
+  flexShrink: 0,
+  display: 'inline',
+  fontFamily: 'MaterialDesignIcons',
+  fontSize: size,
+  fontWeight: '400',
+  lineHeight: size,
+}));
 
 export default function Icon({ name, size = 22, tone = 'muted', style }) {
-  const color = inkOf(useTheme(), tone);
-  return (
-    <Text
-      aria-hidden
-      dataSet={{
-        glyph: glyphs[name] ? String.fromCodePoint(glyphs[name]) : '?',
-      }}
-      style={[
-        styles.icon,
-        { color, fontSize: size, lineHeight: size, width: size },
-        style,
-      ]}
-    />
-  );
+  return element([look(inkOf(useTheme(), tone), size), style], {
+    'aria-hidden': true,
+    'data-glyph': glyphs[name] ? String.fromCodePoint(glyphs[name]) : '?',
+  });
 }
-
-const styles = StyleSheet.create({
-  icon: { fontFamily: 'MaterialDesignIcons', fontWeight: '400', flexShrink: 0 },
-});

@@ -1,21 +1,22 @@
-import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../Themes/theme';
+import { Box } from './bare';
 import Icon from './Icon';
+import stylesBy from './stylesBy';
+
+const tile = stylesBy((size, borderRadius, backgroundColor) => ({
+  width: size,
+  height: size,
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius,
+  backgroundColor,
+}));
 
 export default function IconTile({ icon, tone = 'brand', size = 44, round }) {
   const { tones, radius } = useTheme();
-  const shape = {
-    width: size,
-    height: size,
-    borderRadius: round ? size / 2 : radius.tile,
-  };
   return (
-    <View style={[styles.tile, shape, { backgroundColor: tones[tone].tint }]}>
+    <Box style={tile(size, round ? size / 2 : radius.tile, tones[tone].tint)}>
       <Icon name={icon} tone={tone} size={Math.round(size * 0.52)} />
-    </View>
+    </Box>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: { alignItems: 'center', justifyContent: 'center' },
-});

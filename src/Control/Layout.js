@@ -1,6 +1,8 @@
 import { Children, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { makeStyles, useTheme } from '../Themes/theme';
+import { Box } from './bare';
+import stylesBy from './stylesBy';
 
 export function useWidth() {
   const [width, setWidth] = useState(0);
@@ -12,32 +14,40 @@ export function useWidth() {
   ];
 }
 
-export function Stack({ gap = 'md', align, justify, grow, style, ...rest }) {
-  const { space } = useTheme();
-  const styles = useStyles();
-  return (
-    <View
-      style={[
-        { gap: space[gap] ?? gap, alignItems: align, justifyContent: justify },
-        grow && styles.grow,
-        style,
-      ]}
-      {...rest}
-    />
-  );
-}
+const flow = stylesBy((flexDirection, gap, alignItems, justifyContent) => ({
+  flexDirection,
+  gap,
+  alignItems,
+  justifyContent,
+}));
 
-export function Row({ gap = 'sm', align = 'center', wrap, style, ...rest }) {
-  const styles = useStyles();
-  return (
-    <Stack
-      gap={gap}
-      align={align}
-      style={[styles.row, wrap && styles.wrap, style]}
-      {...rest}
-    />
-  );
-}
+const flowing = (direction, usual) =>
+  function Flow({
+    gap = usual.gap,
+    align = usual.align,
+    justify,
+    grow,
+    wrap,
+    style,
+    ...rest
+  }) {
+    const { space } = useTheme();
+    const styles = useStyles();
+    return (
+      <Box
+        style={[
+          flow(direction, space[gap] ?? gap, align, justify),
+          grow && styles.grow,
+          wrap && styles.wrap,
+          style,
+        ]}
+        {...rest}
+      />
+    );
+  };
+
+export const Stack = flowing('column', { gap: 'md' });
+export const Row = flowing('row', { gap: 'sm', align: 'center' });
 
 export function Grid({ min = 240, columns, gap = 'md', style, children }) {
   const { space } = useTheme();
@@ -57,19 +67,19 @@ export function Grid({ min = 240, columns, gap = 'md', style, children }) {
   };
   return (
     <View onLayout={onLayout} style={style}>
-      <View style={[styles.row, styles.wrap, { margin: -gutter / 2 }]}>
+      <Box style={[styles.row, styles.wrap, { margin: -gutter / 2 }]}>
         {cells.map(cell => (
-          <View key={cell.key} style={[styles.row, cellStyle]}>
-            <View style={styles.grow}>{cell}</View>
-          </View>
+          <Box key={cell.key} style={[styles.row, cellStyle]}>
+            <Box style={styles.grow}>{cell}</Box>
+          </Box>
         ))}
-      </View>
+      </Box>
     </View>
   );
 }
 
 export function Divider() {
-  return <View style={useStyles().divider} />;
+  return <Box style={useStyles().divider} />;
 }
 
 const useStyles = makeStyles(({ colors, hairline }) => ({

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { makeStyles } from '../Themes/theme';
+import { Box } from './bare';
 import Card from './Card';
 import Icon from './Icon';
 import IconTile from './IconTile';
@@ -7,6 +7,8 @@ import { Row, Stack } from './Layout';
 import Pill from './Pill';
 import Text from './Text';
 import Touch from './Touch';
+
+const FlushCard = props => <Card flush {...props} />;
 
 export default function ListRow({
   icon,
@@ -21,15 +23,15 @@ export default function ListRow({
   children,
 }) {
   const styles = useStyles();
-  const Frame = plain ? View : Card;
-  const Main = onPress ? Touch : View;
+  const Frame = plain ? Box : FlushCard;
+  const Main = onPress ? Touch : Box;
   const shown = pills.filter(Boolean);
   return (
-    <Frame flush style={styles.row}>
+    <Frame style={styles.row}>
       <Main onPress={onPress} style={styles.main}>
         {icon ? <IconTile icon={icon} tone={tone} /> : null}
         <Stack grow gap={2}>
-          <Text variant="strong" lines={2}>
+          <Text variant="strong" lines={2} align="left">
             {title}
           </Text>
           {detail ? <Text variant="detail">{detail}</Text> : null}

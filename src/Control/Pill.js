@@ -1,20 +1,23 @@
-import { View } from 'react-native';
 import { makeStyles, useTheme } from '../Themes/theme';
+import { Box } from './bare';
 import Icon from './Icon';
+import stylesBy from './stylesBy';
 import Text from './Text';
+
+const tinted = stylesBy(backgroundColor => ({ backgroundColor }));
 
 export default function Pill({ label, tone = 'neutral', icon, style }) {
   const { tones } = useTheme();
   const styles = useStyles();
   return (
-    <View style={[styles.slot, style]}>
-      <View style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
+    <Box style={[styles.slot, style]}>
+      <Box style={[styles.pill, tinted(tones[tone].tint)]}>
         {icon ? <Icon name={icon} size={13} tone={tone} /> : null}
         <Text variant="caption" tone={tone} lines={1} style={styles.label}>
           {label}
         </Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

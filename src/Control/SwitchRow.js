@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { makeStyles } from '../Themes/theme';
+import { Box } from './bare';
 import Field from './Field';
 import { Stack } from './Layout';
 import Text from './Text';
@@ -30,9 +30,9 @@ export default function SwitchRow({
           <Text variant="strong">{label}</Text>
           {hint ? <Text variant="detail">{hint}</Text> : null}
         </Stack>
-        <View style={[styles.track, value && styles.on]}>
-          <View style={styles.thumb} />
-        </View>
+        <Box style={[styles.track, value && styles.on]}>
+          <Box style={styles.thumb} />
+        </Box>
       </Touch>
     </Field>
   );

@@ -1,7 +1,9 @@
-import { Text as NativeText } from 'react-native';
 import { inkOf, makeStyles, useTheme } from '../Themes/theme';
+import { BareText } from './bare';
+import stylesBy from './stylesBy';
 
 const MUTED = ['detail', 'caption'];
+const ink = stylesBy(color => ({ color }));
 
 export default function Text({
   variant = 'body',
@@ -21,12 +23,12 @@ export default function Text({
     tone ?? (MUTED.includes(variant) ? 'muted' : 'text'),
   );
   return (
-    <NativeText
+    <BareText
       numberOfLines={lines}
       {...(heading && { role: 'heading', 'aria-level': 2 })}
       style={[
         styles[variant],
-        { color },
+        ink(color),
         bold && styles.bold,
         styles[align],
         grow && styles.grow,
@@ -40,6 +42,7 @@ export default function Text({
 const useStyles = makeStyles(theme => ({
   ...theme.type,
   bold: { fontWeight: '700' },
+  left: { textAlign: 'left' },
   center: { textAlign: 'center' },
   right: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   grow: { flex: 1 },

@@ -9,13 +9,21 @@ import toneIcons from './toneIcons';
 
 const ABOVE_FOOTER = 88;
 
+let showing = null;
+
 export function toast(message, { tone = 'success', action } = {}) {
+  showing = message;
   Toast.show({
     type: 'stripe',
     text1: message,
     visibilityTime: action || tone === 'danger' ? 7000 : 3000,
     props: { tone, action },
+    onHide: () => (showing = null),
   });
+}
+
+export function hideToast(message) {
+  if (showing === message) Toast.hide();
 }
 
 export const toastFailure = error => toast(error.message, { tone: 'danger' });

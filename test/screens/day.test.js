@@ -1,4 +1,5 @@
 import {
+  act,
   fireEvent,
   fireEventAsync,
   renderAsync,
@@ -13,6 +14,7 @@ import device from '../../src/Core/device';
 import RoleNavigator from '../../src/Navigation/RoleNavigator';
 import { signedIn } from '../../src/Redux/sessionSlice.js';
 import { createStore } from '../../src/Redux/store.js';
+import { syncChanged } from '../../src/Redux/syncSlice.js';
 
 const TODAY = '2027-03-10';
 const NOON = `${TODAY}T12:00:00.000Z`;
@@ -73,7 +75,7 @@ const rows = {
   },
 };
 
-async function signedInStore() {
+async function signedInStore(synced = true) {
   const store = createStore({
     ...device,
     manualSync: true,
@@ -88,7 +90,7 @@ async function signedInStore() {
     });
     await services.workspace.commit(() => ({
       rows,
-      progress: { lastSyncAt: NOON },
+      progress: { lastSyncAt: synced ? NOON : null },
     }));
     dispatch(signedIn({ user }));
     dispatch(followDate());
@@ -100,6 +102,24 @@ const press = async (name, role = 'button') =>
   fireEventAsync.press(
     (await screen.findAllByRole(role, { name }, LOADED)).at(-1),
   );
+
+test('before the first sync, Home and the day claim nothing about the rep’s work', async () => {
+  const store = await signedInStore(false);
+  await renderAsync(
+    <Provider store={store}>
+      <RoleNavigator role="rep" />
+    </Provider>,
+  );
+  const claims = /still open|Missed|No plan|Create this month/;
+  await screen.findByText('Fetching your territory', {}, LOADED);
+  expect(screen.queryByText(claims)).toBeNull();
+  await press('Daily report');
+  await act(async () => store.dispatch(syncChanged({ online: false })));
+  await screen.findByText('Your territory has not arrived yet');
+  expect(screen.queryByText(claims)).toBeNull();
+  await act(async () => store.dispatch(syncChanged({ lastSyncAt: NOON })));
+  await screen.findByText('Where are you working?', {}, LOADED);
+}, 60_000);
 
 test('a rep picks an area, sees who is left, and closes the day after mending the distance', async () => {
   const store = await signedInStore();

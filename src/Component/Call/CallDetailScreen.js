@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { SYNC_PILLS } from '../../Content/RequestState';
 import Screen from '../../Content/Screen';
 import Button from '../../Control/Button';
 import Notice from '../../Control/Notice';
@@ -9,7 +10,6 @@ import { useFormat } from '../../Hooks/useFormat';
 import { useById, useRecord } from '../../Hooks/useRecords';
 import useGoBack from '../../Navigation/useGoBack';
 import { selectCall, selectCallLock } from '../../Redux/callSelectors';
-import { SYNC_PILLS } from '../Territory/words';
 import CallReport from './Page/CallReport';
 import RemoteCallScreen from './RemoteCallScreen';
 

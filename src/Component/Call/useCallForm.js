@@ -10,7 +10,7 @@ import * as z from 'zod';
 import { auditLines, auditsOf } from '../../../domain/audit';
 import { auditsForm, clockTime, lastOrder } from '../../../domain/callEntry';
 import { timeIn } from '../../../domain/dates';
-import { toast, toastFailure } from '../../Control/toast';
+import { hideToast, toast, toastFailure } from '../../Control/toast';
 import { saveCall } from '../../Controller/CallController';
 import { readClock } from '../../Controller/ClockController';
 import { saveDraft } from '../../Controller/RecordController';
@@ -32,6 +32,7 @@ const BLANK = {
   notes: '',
   nextObjective: '',
 };
+const SAVED = 'Call saved';
 const WORKLISTS = ['Home', 'Day'];
 
 // The rest is checked as the call is saved. Audits count only on a call that was met.
@@ -127,7 +128,7 @@ export default function useCallForm(params, call) {
         ),
       );
       leave();
-      toast('Call saved');
+      toast(SAVED);
     } catch (error) {
       saving.current = false;
       setFailure(error.message);
@@ -155,6 +156,9 @@ export default function useCallForm(params, call) {
       }).unsubscribe,
     [watch],
   );
+
+  // Left over from the call before, it would seem to speak of this one.
+  useEffect(() => hideToast(SAVED), []);
 
   const startOver = () => {
     form.reset(fresh);

@@ -27,7 +27,7 @@ export function useNextAction(day) {
   };
   const through =
     !day.closeLock &&
-    (!calls.length ||
+    ((!calls.length && day.status !== 'unlocked') ||
       (progress.planned > 0 && !progress.untried) ||
       (date === today && timeIn(now, timeZone) >= EVENING));
   const [pill, other] = (through ? [close, add] : [add, close]).filter(Boolean);

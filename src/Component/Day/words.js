@@ -1,5 +1,6 @@
 // How the states of a day are named and coloured.
-import { joined, SYNC_PILLS } from '../Territory/words.js';
+import { SYNC_PILLS } from '../../Content/RequestState';
+import { joined } from '../Territory/words.js';
 
 export { joined };
 

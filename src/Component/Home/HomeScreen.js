@@ -6,6 +6,7 @@ import Screen from '../../Content/Screen';
 import Section from '../../Content/Section';
 import SummaryRow from '../../Content/SummaryRow';
 import Button from '../../Control/Button';
+import Later from '../../Control/Later';
 import { Row, Stack } from '../../Control/Layout';
 import Notice from '../../Control/Notice';
 import { readClock } from '../../Controller/ClockController.js';
@@ -26,8 +27,23 @@ import Prompts from './Page/Prompts';
 import { MonthTile, SyncTile, TodayTile } from './Page/Tiles';
 
 // Made once, so that saving a call does not redraw them.
-const TARGET_CARD = <TargetCard />;
-const MENU = <MenuGrid />;
+const MONTH_TILE = <MonthTile />;
+const TARGET_CARD = (
+  <Later>
+    <TargetCard />
+  </Later>
+);
+const SYNC_TILE = (
+  <Later>
+    <SyncTile />
+  </Later>
+);
+const PROMPTS = <Prompts />;
+const MENU = (
+  <Later>
+    <MenuGrid />
+  </Later>
+);
 
 function Greeting({ detail }) {
   const clock = useDispatch()(readClock());
@@ -56,12 +72,12 @@ function Dashboard({ navigation }) {
     >
       <SummaryRow>
         <TodayTile day={day} />
-        <MonthTile />
+        {MONTH_TILE}
         {TARGET_CARD}
-        <SyncTile />
+        {SYNC_TILE}
       </SummaryRow>
       <DraftNotices />
-      <Prompts />
+      {PROMPTS}
       <Columns gap="md" align={wide ? 'flex-start' : 'stretch'}>
         <Stack style={wide && styles.half}>
           <Section

@@ -23,8 +23,6 @@ export const joined = parts => parts.filter(Boolean).join(' · ');
 export const kindOf = outlet =>
   outlet.speciality ?? OUTLET_TYPE_LABELS[outlet.type];
 
-export { SYNC_PILLS } from '../../Content/RequestState';
-
 export const visitsPill = ({ done, required, due }) => ({
   label: `${done} of ${required} ${required === 1 ? 'visit' : 'visits'}`,
   tone: !due ? 'success' : done ? 'info' : 'neutral',

@@ -55,13 +55,14 @@ export default function Audit({ name, number, areaId, products, onRemove }) {
         />
       </Row>
       <AuditDoctor {...{ name, areaId }} savedName={audit.doctorName} />
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <FormField
           control={control}
           name={`${name}.ownProductId`}
           as={PickerField}
           label="Our product"
           grow
+          style={styles.product}
           options={products
             .filter(item => item.active || item.id === audit.ownProductId)
             .map(item => ({
@@ -90,4 +91,5 @@ export default function Audit({ name, number, areaId, products, onRemove }) {
 
 const useStyles = makeStyles(({ colors, hairline }) => ({
   audit: { borderTopWidth: hairline, borderColor: colors.border },
+  product: { minWidth: 150 },
 }));

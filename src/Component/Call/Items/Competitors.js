@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { useFieldArray, useFormContext } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { LIMITS } from '../../../../domain/limits';
 import Chip from '../../../Control/Chip';
@@ -33,7 +34,7 @@ export default function Competitors({ name, audit }) {
         Competitors
       </Text>
       {fields.map((field, index) => (
-        <Row key={field.id} align="flex-start" gap="xs">
+        <Row key={field.id} wrap align="flex-start" gap="xs">
           <FormField
             control={control}
             name={`${name}.${index}.name`}
@@ -42,20 +43,23 @@ export default function Competitors({ name, audit }) {
             maxLength={LIMITS.nameLength}
             hideLabel
             grow
+            style={styles.brand}
           />
-          <FormField
-            control={control}
-            name={`${name}.${index}.qty`}
-            as={Stepper}
-            label={`Competitor ${index + 1} quantity`}
-            max={LIMITS.callQty}
-          />
-          <IconButton
-            icon="close"
-            tone="muted"
-            label={`Remove competitor ${index + 1}`}
-            onPress={() => remove(index)}
-          />
+          <Row gap="xs" align="flex-start">
+            <FormField
+              control={control}
+              name={`${name}.${index}.qty`}
+              as={Stepper}
+              label={`Competitor ${index + 1} quantity`}
+              max={LIMITS.callQty}
+            />
+            <IconButton
+              icon="close"
+              tone="muted"
+              label={`Remove competitor ${index + 1}`}
+              onPress={() => remove(index)}
+            />
+          </Row>
         </Row>
       ))}
       <Row wrap gap={0}>
@@ -78,3 +82,5 @@ export default function Competitors({ name, audit }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ brand: { minWidth: 110 } });

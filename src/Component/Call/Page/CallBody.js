@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { LIMITS } from '../../../../domain/limits';
 import Card from '../../../Control/Card';
 import FormField from '../../../Control/FormField';
+import Later from '../../../Control/Later';
 import Audits from './Audits';
 import Folded from './Folded';
 import Order from './Order';
@@ -13,9 +14,10 @@ import Samples from './Samples';
 // A doctor's call leads with detailing, a trade call with the order. The other part is one tap away.
 function CallBody({ outlet, date, call, visits, products }) {
   const met = useWatch({ name: 'outcome' }) === 'met';
-  const detailing = (
+  const doctor = outlet.type === 'doctor';
+  const detailed = <Products products={products} />;
+  const given = (
     <>
-      <Products products={products} />
       <Samples products={products} saved={call?.samples} />
       <Presenting products={products} />
     </>
@@ -23,42 +25,43 @@ function CallBody({ outlet, date, call, visits, products }) {
   const order = <Order {...{ outlet, date, products }} />;
   return (
     <>
-      {met && outlet.type === 'doctor' && (
-        <>
-          {detailing}
-          <Folded title="Add an order" fields={['orders']}>
-            {order}
-          </Folded>
-        </>
-      )}
-      {met && outlet.type !== 'doctor' && (
-        <>
-          {order}
-          {outlet.type === 'chemist' && (
-            <Audits {...{ outlet, visits, products }} />
-          )}
+      {met && (doctor ? detailed : order)}
+      <Later>
+        {met && doctor && (
+          <>
+            {given}
+            <Folded title="Add an order" fields={['orders']}>
+              {order}
+            </Folded>
+          </>
+        )}
+        {met && outlet.type === 'chemist' && (
+          <Audits {...{ outlet, visits, products }} />
+        )}
+        {met && !doctor && (
           <Folded
             title="Add products detailed or samples"
             fields={['productsDetailed', 'samples', 'detailViews']}
           >
-            {detailing}
+            {detailed}
+            {given}
           </Folded>
-        </>
-      )}
-      <Card>
-        <FormField
-          name="notes"
-          label="Notes"
-          multiline
-          maxLength={LIMITS.noteLength}
-        />
-        <FormField
-          name="nextObjective"
-          label="Next objective"
-          hint="Shown at the top of your next call here."
-          maxLength={LIMITS.noteLength}
-        />
-      </Card>
+        )}
+        <Card>
+          <FormField
+            name="notes"
+            label="Notes"
+            multiline
+            maxLength={LIMITS.noteLength}
+          />
+          <FormField
+            name="nextObjective"
+            label="Next objective"
+            hint="Shown at the top of your next call here."
+            maxLength={LIMITS.noteLength}
+          />
+        </Card>
+      </Later>
     </>
   );
 }

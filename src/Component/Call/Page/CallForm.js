@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { rankProducts } from '../../../../domain/callEntry';
@@ -35,11 +35,6 @@ function useHistory(outletId, { date, time }, id) {
     () => ({ visits, products: rankProducts(catalogue, visits) }),
     [visits, catalogue],
   );
-}
-
-// Drawn just after the first frame, so that the call opens at once.
-function Later({ children }) {
-  return useDeferredValue(true, false) ? children : null;
 }
 
 // Runs the form's life cycle apart from the screen, which its state changes would otherwise redraw.
@@ -105,9 +100,7 @@ export default function CallForm({ params, call }) {
             <Outcome outletType={outlet.type} />
           </Stack>
           <Stack grow={wide}>
-            <Later>
-              <CallBody {...{ outlet, date, call }} {...history} />
-            </Later>
+            <CallBody {...{ outlet, date, call }} {...history} />
           </Stack>
         </Row>
       </Screen>

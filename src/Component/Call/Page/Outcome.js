@@ -44,6 +44,7 @@ function Outcome({ outletType }) {
           name="reason"
           as={ChipGroup}
           label="Reason"
+          style={styles.reason}
           hint="A call that was not met is saved without products or quantities."
           options={reasons.map(label => ({ value: label, label }))}
         />
@@ -61,5 +62,6 @@ export default memo(Outcome);
 
 const useStyles = makeStyles(({ space }) => ({
   card: { gap: space.xs, paddingBottom: space.xs },
+  reason: { marginTop: space.sm },
   time: { width: 132 },
 }));

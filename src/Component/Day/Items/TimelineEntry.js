@@ -1,13 +1,14 @@
 import { View } from 'react-native';
 import { isMet, unitsOf } from '../../../../domain/dayReport.js';
 import { OUTLET_TYPE_LABELS } from '../../../../domain/outlets.js';
+import { SYNC_PILLS } from '../../../Content/RequestState';
 import IconButton from '../../../Control/IconButton';
 import { Row, Stack } from '../../../Control/Layout';
 import ListRow from '../../../Control/ListRow';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { makeStyles } from '../../../Themes/theme';
-import { joined, SYNC_PILLS } from '../../Territory/words';
+import { joined } from '../../Territory/words';
 import { namesOf } from '../words';
 
 // `soFar` is the day's totals up to and including this call.

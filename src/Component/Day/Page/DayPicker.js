@@ -9,6 +9,7 @@ import {
   monthStart,
   weekdayOf,
 } from '../../../../domain/dates.js';
+import { SYNC_PILLS } from '../../../Content/RequestState';
 import Button from '../../../Control/Button';
 import Calendar from '../../../Control/Calendar';
 import Card from '../../../Control/Card';
@@ -19,7 +20,6 @@ import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useToday } from '../../../Hooks/useRecords.js';
 import { makeStyles, useWide } from '../../../Themes/theme';
-import { SYNC_PILLS } from '../../Territory/words';
 import { STATUSES, statusName, SYNC_STATES } from '../words';
 
 function marksOf(day) {

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   addDays,
   addMonths,
@@ -54,10 +55,11 @@ export default function RangePicker({ from, to, onChange }) {
         )}
         onChange={name => change(presets[name])}
       />
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <DateField
           grow
           label="From"
+          style={styles.date}
           max={today}
           value={typed.from}
           onChange={date => change({ ...typed, from: date })}
@@ -65,6 +67,7 @@ export default function RangePicker({ from, to, onChange }) {
         <DateField
           grow
           label="To"
+          style={styles.date}
           max={today}
           value={typed.to}
           onChange={date => change({ ...typed, to: date })}
@@ -74,3 +77,5 @@ export default function RangePicker({ from, to, onChange }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ date: { minWidth: 144 } });

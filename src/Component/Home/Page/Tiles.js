@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { monthOf, monthStart } from '../../../../domain/dates.js';
 import { callTotals } from '../../../../domain/dayReport.js';
@@ -37,16 +37,17 @@ export function TodayTile({ day }) {
   );
 }
 
+// Most of it is off a phone's screen, so a saved call shows before it is counted here.
 export function MonthTile() {
+  return <MonthCalls calls={useDeferredValue(useList('calls'))} />;
+}
+
+const MonthCalls = memo(({ calls }) => {
   const navigation = useNavigation();
   const format = useFormat();
   const today = useToday();
-  const calls = useList('calls');
   const from = monthStart(monthOf(today));
-  const totals = useMemo(
-    () => callTotals(calls.filter(call => call.date >= from)),
-    [calls, from],
-  );
+  const totals = callTotals(calls.filter(call => call.date >= from));
   return (
     <SummaryCard
       title="This month’s calls"
@@ -64,7 +65,7 @@ export function MonthTile() {
       onPress={() => navigation.navigate('DcrReport', { from, to: today })}
     />
   );
-}
+});
 
 export function SyncTile() {
   const navigation = useNavigation();
