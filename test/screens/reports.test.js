@@ -62,12 +62,13 @@ test('on a phone a report explains itself, and its export asks for every row and
   expect(screen.getByText(report.definition)).toBeTruthy();
 
   await press('Export CSV');
-  await waitFor(() =>
+  await waitFor(() => {
+    expect(screen.getByRole('button', { name: 'Export CSV' })).toBeEnabled();
     expect(dialogs.saved).toEqual({
       name: 'order-booking-2027-05-01-to-2027-05-12.csv',
       text: CSV,
-    }),
-  );
+    });
+  });
   expect(asked).toEqual([
     ['/admin/reports/order-booking?by=product&format=csv', 'Bearer token'],
   ]);

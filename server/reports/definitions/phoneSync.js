@@ -43,7 +43,7 @@ export default {
   ].map(figure => quietIn('rep', figure)),
   rankedBy: 'silent',
   headline: ['silent', 'recent', 'reps'],
-  chart: () => ({ value: 'silent' }),
+  chart: () => ({ value: 'silent', tone: 'danger' }),
   mix: {
     title: 'Phones',
     parts: [

@@ -7,6 +7,7 @@ import BarChart from '../../../Control/Chart/BarChart';
 import Donut from '../../../Control/Chart/Donut';
 import TrendChart from '../../../Control/Chart/TrendChart';
 import { Grid, Stack } from '../../../Control/Layout';
+import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useWide } from '../../../Themes/theme';
 import Columns from '../Items/Columns';
@@ -122,12 +123,16 @@ export default function ReportCharts({ report }) {
   const columnsByKey = keyBy(columns, 'key');
   const labelOf = key => columnsByKey[key].label;
   const overTime = chart.axis === 'day' || chart.axis === 'month';
-  const points = chart.points.slice(0, wide ? BARS.wide : BARS.narrow);
+  // A bar of nothing says nothing.
+  const leaders = chart.points.filter(
+    point => point[chart.value] || point[chart.goal],
+  );
+  const points = leaders.slice(0, wide ? BARS.wide : BARS.narrow);
   const title = chart.goal
     ? `${labelOf(chart.value)} against ${labelOf(chart.goal).toLowerCase()}`
     : `${labelOf(chart.value)} by ${chart.axis}`;
   const leading =
-    !overTime && chart.points.length > points.length
+    !overTime && leaders.length > points.length
       ? `The top ${points.length} by ${labelOf(chart.rankedBy ?? chart.value).toLowerCase()}`
       : undefined;
   const Chart = overTime ? Trend : Leaders;
@@ -135,7 +140,11 @@ export default function ReportCharts({ report }) {
     <Columns
       main={
         <Card fill title={title} subtitle={leading}>
-          <Chart {...{ report, points, columnsByKey, title }} />
+          {overTime || points.length ? (
+            <Chart {...{ report, points, columnsByKey, title }} />
+          ) : (
+            <Text tone="muted">None for these filters.</Text>
+          )}
         </Card>
       }
       side={mix && <Mix {...{ report, columnsByKey }} />}
