@@ -155,7 +155,7 @@ function trendOf({ figures, activity }, progress) {
 export async function readPeriod(read, period) {
   const report = reportReader(read);
   const salesFrom = monthStart(addMonths(monthOf(period.to), 1 - SALES_MONTHS));
-  const [current, previous, scorecard, salesMonths, progress] =
+  const [current, previous, scorecard, salesMonths, { progress, callNorm }] =
     await Promise.all([
       figuresOf(report, period),
       figuresOf(report, previousPeriod(period)),
@@ -163,12 +163,15 @@ export async function readPeriod(read, period) {
       report('target-achievement', 'month', { from: salesFrom, to: period.to }),
       read(async (tx, user) => {
         const scope = await openScope(tx, user, period);
-        return tx.rows(...bind(progressByDay(scope), scope.values));
+        return {
+          callNorm: scope.callNorm,
+          progress: await tx.rows(...bind(progressByDay(scope), scope.values)),
+        };
       }),
     ]);
   const salesOf = keyBy(current.sales.rows, 'repId');
   return {
-    current: current.figures,
+    current: { ...current.figures, callNorm },
     previous: previous.figures,
     days: trendOf(current, progress),
     months: salesMonths.rows.map(row => ({

@@ -67,6 +67,7 @@ export async function runReport(tx, view, { sort, limit, offset }) {
     from: scope.from,
     to: scope.to,
     gonePct: scope.gonePct,
+    callNorm: scope.callNorm,
     by,
     groupings: report.groupings.map(value => ({
       value,

@@ -2,6 +2,7 @@
 import * as z from 'zod';
 import { monthOf, monthRange } from '../../domain/dates.js';
 import * as field from '../../domain/fields.js';
+import { normsFor } from '../../domain/outlets.js';
 import { fillPeriod, periodFault } from '../../domain/periods.js';
 import { timeGone } from '../../domain/sales.js';
 import { jsonList } from '../db/table.js';
@@ -108,6 +109,7 @@ export async function openScope(tx, user, filters) {
     filters,
     values,
     norms,
+    callNorm: normsFor(norms, values.lastMonth).callsPerDay,
     gonePct: timeGone(values.firstMonth, values.lastMonth, user.today),
     months: monthRange(values.firstMonth, values.lastMonth),
     seesAll: user.role === 'admin',

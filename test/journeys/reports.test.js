@@ -142,9 +142,14 @@ test('bad filters are explained, and an empty report says what to do', async () 
   await page.close();
 });
 
-test('a headline figure shows its division', async () => {
+test('a headline figure shows its division, and the call average its month’s norm', async () => {
+  const norms = { classA: 3, classB: 2, classC: 1, unclassed: 1 };
+  await server.admin.put('/admin/norms/2027-02', { ...norms, callsPerDay: 8 });
+  await server.admin.put('/admin/norms/2027-03', { ...norms, callsPerDay: 12 });
   const page = await pageOf(manager.user.email, 1440);
+  await see(page, 'norm 12');
   await page.goto(`/app/reports/rep-scorecard?from=${DATE}&to=${DATE}`);
+  await see(page, 'The norm is 8');
   // Call average, coverage, attainment and productive calls.
   for (const working of ['2 ÷ 1', '2 of 4', '2 of 9', '1 of 1'])
     await see(page, working);

@@ -17,8 +17,8 @@ const TILES = [
     icon: 'account-voice',
     report: 'rep-scorecard',
     write: 'average',
-    basis: ({ doctorCalls, fieldDays }, { count }) =>
-      `${count(doctorCalls, 'call')} in ${count(fieldDays, 'day')}`,
+    basis: ({ doctorCalls, fieldDays, callNorm }, { number, count }) =>
+      `${number(doctorCalls)} in ${count(fieldDays, 'day')}${callNorm ? `, norm ${callNorm}` : ''}`,
   },
   {
     key: 'coveragePct',

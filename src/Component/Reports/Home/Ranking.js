@@ -1,6 +1,7 @@
 import orderBy from 'lodash/orderBy.js';
 import { useState } from 'react';
 import { monthOf } from '../../../../domain/dates.js';
+import { percent } from '../../../../domain/money.js';
 import { timeGone } from '../../../../domain/sales.js';
 import Avatar from '../../../Content/Avatar';
 import Bar from '../../../Control/Bar';
@@ -55,7 +56,7 @@ function Place({ place, rep, text, bar, onPress }) {
 }
 
 // The leaders and the last few. Reps with the same figure share a place.
-export default function Ranking({ reps, current: { from, to } }) {
+export default function Ranking({ reps, current: { from, to, callNorm } }) {
   const format = useFormat();
   const open = useOpenLink();
   const [key, setKey] = useState('attainmentPct');
@@ -68,17 +69,23 @@ export default function Ranking({ reps, current: { from, to } }) {
   const gonePct = timeGone(monthOf(from), monthOf(to), useToday());
   const lastFrom = Math.max(FIRST, ranked.length - LAST);
 
+  function barOf(value) {
+    if (write === 'percent')
+      return { percent: value, tone: goalTone(value, true, gonePct) };
+    if (key === 'callAverage' && callNorm) {
+      const ofNorm = percent(value, callNorm);
+      return { percent: ofNorm, tone: goalTone(ofNorm) };
+    }
+    return { percent: percent(value, ranked[0][key]), tone: 'brand' };
+  }
+
   const placeOf = row => (
     <Place
       key={row.repId}
       place={ranked.findIndex(other => other[key] === row[key]) + 1}
       rep={row.rep}
       text={format[write](row[key])}
-      bar={
-        write === 'percent'
-          ? { percent: row[key], tone: goalTone(row[key], true, gonePct) }
-          : { percent: (100 * row[key]) / ranked[0][key], tone: 'brand' }
-      }
+      bar={barOf(row[key])}
       onPress={() => open(reportLink(report, { from, to, repId: row.repId }))}
     />
   );

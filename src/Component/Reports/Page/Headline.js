@@ -12,6 +12,14 @@ function workingOf({ type, terms }, { headline, totals }, { number }) {
     : undefined;
 }
 
+// What the figure is to be judged against.
+function yardstickOf({ key, paced }, { gonePct, callNorm }, format) {
+  if (key === 'callAverage') return callNorm > 0 && `The norm is ${callNorm}`;
+  return (
+    paced && gonePct < 100 && `${format.percent(gonePct)} of the time has gone`
+  );
+}
+
 export default function Headline({ report }) {
   const { headline, columns, totals, gonePct } = report;
   const format = useFormat();
@@ -33,10 +41,7 @@ export default function Headline({ report }) {
                 : undefined
             }
             note={
-              column.paced &&
-              value !== null &&
-              gonePct < 100 &&
-              `${format.percent(gonePct)} of the time has gone`
+              value !== null && !blank && yardstickOf(column, report, format)
             }
           />
         );
