@@ -54,6 +54,14 @@ body,
   transition: visibility 0s 0.3s;
 }
 
+/* The stack gives a covered screen display: none, and so has it laid out from nothing on the way back. */
+@supports (content-visibility: hidden) {
+  [style='display: none;']:has(> [aria-hidden='true']) {
+    display: flex !important;
+    content-visibility: hidden;
+  }
+}
+
 [data-surface='brand'] {
   --focus: #fff;
 }

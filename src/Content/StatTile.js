@@ -24,6 +24,7 @@ function Delta({ change, text, lowerIsBetter }) {
 export default function StatTile({
   label,
   value,
+  detail,
   icon,
   tone,
   delta,
@@ -46,6 +47,7 @@ export default function StatTile({
         <Text variant={shown.length > 10 ? 'title' : 'figure'} tone={tone}>
           {shown}
         </Text>
+        {detail ? <Text variant="detail">{detail}</Text> : null}
         {delta != null || note ? (
           <Row wrap gap={6}>
             {delta != null && (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { inkOf, makeStyles, useTheme } from '../Themes/theme';
 import Icon from './Icon';
@@ -11,7 +12,7 @@ const INK = {
   danger: 'onBrand',
 };
 
-export default function Button({
+function Button({
   title,
   variant = 'primary',
   tone,
@@ -43,6 +44,8 @@ export default function Button({
     </Touch>
   );
 }
+
+export default memo(Button);
 
 const useStyles = makeStyles(({ colors, radius, space, touch }) => ({
   button: {

@@ -16,6 +16,7 @@ import Touch from '../Control/Touch';
 import { signOut } from '../Controller/SessionController.js';
 import { selectPendingCount } from '../Redux/selectors.js';
 import { makeStyles, useWide } from '../Themes/theme';
+import { entryOf } from './routes';
 
 function Entry({ icon, label, active, ...touch }) {
   const wide = useWide();
@@ -43,9 +44,9 @@ export default function SideMenu() {
   return drawn ? <Menu shown={shown} /> : null;
 }
 
-// The topmost open screen that the menu lists.
+// The entry of the topmost open screen that has one.
 function useActiveEntry() {
-  const { menu, navigator } = useContext(Shell);
+  const { role, navigator } = useContext(Shell);
   const subscribe = useCallback(
     listener => navigator.addListener('state', listener),
     [navigator],
@@ -55,8 +56,9 @@ function useActiveEntry() {
       ? navigator.getRootState().routes[0].state?.routes
       : undefined;
     return routes
-      ?.filter(({ name }) => menu.some(entry => entry.name === name))
-      .pop()?.name;
+      ?.map(({ name }) => entryOf(role, name))
+      .filter(Boolean)
+      .pop();
   });
 }
 

@@ -59,6 +59,17 @@ export const routesOf = role =>
     route => route.name !== firstRouteOf(role),
   );
 
+// The menu entry that a screen belongs to: its own, or the one whose address begins its address.
+export function entryOf(role, name) {
+  const routes = routesOf(role);
+  const { path } = routes.find(route => route.name === name);
+  return routes.find(
+    route =>
+      (route.menu || route.name === 'Home') &&
+      (route.name === name || path.startsWith(`${route.path}/`)),
+  )?.name;
+}
+
 export function menuOf(role) {
   const entries = routesOf(role)
     .filter(route => route.menu && route.name !== 'Home')

@@ -7,7 +7,7 @@ import {
 } from '../../src/Controller/OutletController.js';
 import { saveRecords } from '../../src/Controller/RecordController.js';
 import { selectOutletRows } from '../../src/Redux/territorySelectors.js';
-import { selectVisitsByOutlet } from '../../src/Redux/visitSelectors.js';
+import { selectVisitsOf } from '../../src/Redux/visitSelectors.js';
 import { addRep, callOn, openOf, setUpCompany } from '../support/company.js';
 import { phoneOf } from '../support/phone.js';
 import { startServer } from '../support/server.js';
@@ -88,12 +88,12 @@ test('a territory moves to another rep while the first has unsent work there', a
   assert.ok(!onDisk(next).includes(successor.outlets.doctor.id));
   assert.equal(next.find('outlets', chemist.id).notes, 'Pays on Fridays');
   assert.deepEqual(next.list('calls'), []);
-  const visits = next.select(selectVisitsByOutlet);
+  const visitsOf = next.select(selectVisitsOf);
   assert.deepEqual(
-    visits[doctor.id].map(call => [call.repName, call.nextObjective]),
+    visitsOf(doctor.id).map(call => [call.repName, call.nextObjective]),
     [['First Rep', 'Bring the study']],
   );
-  assert.equal(visits[chemist.id][0].orderValue, 50);
+  assert.equal(visitsOf(chemist.id)[0].orderValue, 50);
   const { done, lastVisit } = rowOn(next, added.id).progress;
   assert.deepEqual([done, lastVisit], [0, today]);
 });

@@ -18,7 +18,7 @@ import { useServices } from '../../Hooks/useServices';
 import useGoBack from '../../Navigation/useGoBack';
 import { callDraftKey } from '../../Redux/callSelectors';
 import { selectById, selectDraft } from '../../Redux/selectors';
-import { selectVisitsByOutlet } from '../../Redux/visitSelectors';
+import { selectVisitsOf } from '../../Redux/visitSelectors';
 
 const BLANK = {
   outcome: 'met',
@@ -54,7 +54,7 @@ function startingValues(state, { outletId, call, id, clock }) {
       audits: auditsOf(call.rcpa),
     };
   }
-  const ordered = lastOrder(selectVisitsByOutlet(state)[outletId] ?? []);
+  const ordered = lastOrder(selectVisitsOf(state)(outletId));
   const supplier = selectById('outlets')(state)[ordered?.stockistId];
   return {
     ...BLANK,

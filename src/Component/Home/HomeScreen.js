@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import Banner from '../../Content/Banner';
@@ -58,7 +59,7 @@ function Dashboard({ navigation }) {
   const day = useDay(useToday());
   const { pill, other, finder } = useNextAction(day);
   const Columns = wide ? Row : Stack;
-  const openDay = () => navigation.navigate('Day');
+  const openDay = useCallback(() => navigation.navigate('Day'), [navigation]);
 
   return (
     <Screen

@@ -5,11 +5,9 @@ import { changeOutlet } from '../../Controller/OutletController.js';
 import { useById, useList } from '../../Hooks/useRecords.js';
 import { selectAcceptedSales } from '../../Redux/salesSelectors.js';
 import { selectOutletRows } from '../../Redux/territorySelectors.js';
-import { selectVisitsByOutlet } from '../../Redux/visitSelectors.js';
+import { selectVisitsOf } from '../../Redux/visitSelectors.js';
 import OutletGone from './Page/OutletGone';
 import OutletView from './Page/OutletView';
-
-const NO_VISITS = [];
 
 export default function RepOutletScreen({ navigation, route }) {
   const { outletId } = route.params;
@@ -17,7 +15,7 @@ export default function RepOutletScreen({ navigation, route }) {
   const outlet = useSelector(state =>
     selectOutletRows(state).find(row => row.id === outletId),
   );
-  const visits = useSelector(selectVisitsByOutlet)[outletId] ?? NO_VISITS;
+  const visits = useSelector(selectVisitsOf)(outletId);
   const calls = useList('calls');
   const products = useById('products');
   const accepted = useSelector(selectAcceptedSales);

@@ -31,6 +31,7 @@ export default function BarChart({
           (item.target
             ? progressTone((item.value / item.target) * 100)
             : 'brand');
+        const track = item.target ?? max;
         return (
           <Item key={index} onPress={() => onPress(item)} style={styles.item}>
             <Row>
@@ -45,13 +46,9 @@ export default function BarChart({
               </Text>
             </Row>
             <View style={styles.lane}>
-              {item.target != null && (
+              {track != null && (
                 <View
-                  style={[
-                    styles.bar,
-                    styles.target,
-                    { width: share(item.target) },
-                  ]}
+                  style={[styles.bar, styles.target, { width: share(track) }]}
                 />
               )}
               <View

@@ -9,7 +9,7 @@ import sticky from '../../../Control/sticky';
 import { useFormat } from '../../../Hooks/useFormat';
 import { useRecord } from '../../../Hooks/useRecords';
 import { selectProductsByName } from '../../../Redux/callSelectors';
-import { selectVisitsByOutlet } from '../../../Redux/visitSelectors';
+import { selectVisitsOf } from '../../../Redux/visitSelectors';
 import { makeStyles, useWide } from '../../../Themes/theme';
 import discardDraft from '../discardDraft';
 import useCallForm from '../useCallForm';
@@ -24,7 +24,7 @@ import SaveBar from './SaveBar';
 function useHistory(outletId, { date, time }, id) {
   const visits = useSelector(
     state =>
-      (selectVisitsByOutlet(state)[outletId] ?? []).filter(
+      selectVisitsOf(state)(outletId).filter(
         visit =>
           visit.id !== id && (time ? visit.time < time : visit.date <= date),
       ),

@@ -85,13 +85,19 @@ export default function Worklist({ day, brief }) {
         <NothingOwed day={day} />
       )}
       {brief ? (
-        waiting.slice(0, HOME_ROWS.waiting).map(renderRow)
+        // In one list, the row of a saved call moves down instead of being built again.
+        [
+          ...waiting.slice(0, HOME_ROWS.waiting),
+          ...called.slice(0, HOME_ROWS.called),
+        ].map(renderRow)
       ) : (
-        <Capped key={date} items={waiting}>
-          {renderRow}
-        </Capped>
+        <>
+          <Capped key={date} items={waiting}>
+            {renderRow}
+          </Capped>
+          {called.map(renderRow)}
+        </>
       )}
-      {called.slice(0, brief ? HOME_ROWS.called : undefined).map(renderRow)}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import Bar from '../../../Control/Bar';
 import Button from '../../../Control/Button';
@@ -5,9 +6,16 @@ import { downloadAsset } from '../../../Controller/AssetController';
 import { assetDetail } from '../words';
 import StageMessage from './StageMessage';
 
+// Opening a file is a request for it, but a large one may be on mobile data, so it asks first.
+const UNASKED_BYTES = 10_000_000;
+
 export default function Missing({ asset, download: { progress, error } }) {
   const dispatch = useDispatch();
   const online = useSelector(state => state.sync.online);
+  useEffect(() => {
+    if (online && asset.size <= UNASKED_BYTES) dispatch(downloadAsset(asset));
+  }, [asset, online, dispatch]);
+
   if (progress !== undefined) {
     return (
       <StageMessage

@@ -67,10 +67,15 @@ const MonthCalls = memo(({ calls }) => {
   );
 });
 
+// Off a phone's screen too.
 export function SyncTile() {
+  const pending = useDeferredValue(useSelector(selectPendingCount));
+  return <SyncState pending={pending} />;
+}
+
+const SyncState = memo(({ pending }) => {
   const navigation = useNavigation();
   const format = useFormat();
-  const pending = useSelector(selectPendingCount);
   const refused = useSelector(selectErrorCount);
   const lastSyncAt = useSelector(state => state.sync.lastSyncAt);
   return (
@@ -89,4 +94,4 @@ export function SyncTile() {
       onPress={() => navigation.navigate('Sync')}
     />
   );
-}
+});
