@@ -42,10 +42,17 @@ export const optional = schema =>
     )
     .optional();
 
+// Null counts as left out, since many JSON writers cannot leave a field out.
+export const orElse = (schema, fallback) =>
+  schema
+    .nullable()
+    .default(fallback)
+    .overwrite(value => value ?? (Array.isArray(fallback) ? [] : fallback));
+
 export const id = (label = 'Id') =>
   z
     .string({ error: requiredOr(label, 'is not a valid id') })
-    .regex(UUID, { error: requiredOr(label, 'is not a valid id') })
+    .regex(UUID, { error: requiredOr(label, 'is not a valid id'), abort: true })
     .toLowerCase();
 
 export const date = (label = 'Date') =>
@@ -54,7 +61,7 @@ export const month = (label = 'Month') =>
   formatted(label, isMonth, 'must be a month, as yyyy-mm');
 
 const INSTANT =
-  /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
+  /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:?\d\d)$/;
 export const instant = label =>
   formatted(
     label,
@@ -112,6 +119,11 @@ export function readNumber(value) {
 
 // A numeric rule that also takes the text of a form field or a query string.
 export const typed = schema => z.preprocess(readNumber, schema);
+
+// Listing every fault of a large input would take seconds, and only the first is ever shown.
+// zod does not promise this option, so a test watches it.
+export const parseToFirstFault = (schema, input) =>
+  schema.safeParse(input, { abortEarly: true });
 
 // The first fault, in words. Messages of ours name their field; zod's own need the path.
 export function describeFault({ issues: [{ message, path }] }) {

@@ -6,14 +6,16 @@ import { LIMITS } from './limits.js';
 import { OUTLET_TYPES, VISIT_CLASSES } from './outlets.js';
 import { emptyDates, WORK_TYPES } from './plans.js';
 
-const { optional, typed } = field;
+const { optional, orElse, typed } = field;
 
 const identity = {
   id: field.id(),
-  rev: field.whole('Revision', 1, 1_000_000).default(1),
+  rev: orElse(field.whole('Revision', 1, 1_000_000), 1),
   recordedAt: field.instant('Recording time').nullish(),
 };
-const deleted = field.flag('Deleted').default(false);
+const deleted = orElse(field.flag('Deleted'), false);
+// Null and left out are the same content, so either is a repeat of the other.
+const orNull = schema => optional(schema).default(null);
 const ids = (label, max) =>
   field.list(label, field.id(label), max).overwrite(all => [...new Set(all)]);
 const areaIds = ids('Areas', 200);
@@ -45,13 +47,13 @@ export const dcrRecord = z.object({
   km: closeFields.km.nullish(),
   remarks: closeFields.remarks,
   closedAt: field.instant('Closing time').nullish(),
-  unlockCount: field.whole('Unlock count', 0, 1_000_000).default(0),
-  areaIds: areaIds.optional(),
-  plannedOutletIds: ids('Planned calls', 5_000).optional(),
+  unlockCount: orElse(field.whole('Unlock count', 0, 1_000_000), 0),
+  areaIds: areaIds.nullish(),
+  plannedOutletIds: ids('Planned calls', 5_000).nullish(),
 });
 
 const lines = (label, shape) =>
-  field.list(label, z.object(shape), LIMITS.linesPerCall).default([]);
+  orElse(field.list(label, z.object(shape), LIMITS.linesPerCall), []);
 const productLine = {
   productId: field.id('Product'),
   qty: field.whole('Quantity', 1, LIMITS.callQty),
@@ -68,23 +70,24 @@ export const callRecord = z
     dcrId: field.id('Day'),
     outletId: field.id('Outlet'),
     time: field.instant('Time'),
-    outcome: field.oneOf('Outcome', ['met', 'notMet']).default('met'),
-    reason: optional(field.name('Reason')),
-    jointWithManager: field.flag('Joint with manager').default(false),
-    notes: optional(field.text('Notes')),
-    nextObjective: optional(field.text('Next objective')),
-    stockistId: optional(field.id('Stockist')),
-    productsDetailed: ids('Products detailed', LIMITS.linesPerCall).default([]),
+    outcome: orElse(field.oneOf('Outcome', ['met', 'notMet']), 'met'),
+    reason: orNull(field.name('Reason')),
+    jointWithManager: orElse(field.flag('Joint with manager'), false),
+    notes: orNull(field.text('Notes')),
+    nextObjective: orNull(field.text('Next objective')),
+    stockistId: orNull(field.id('Stockist')),
+    productsDetailed: orElse(ids('Products detailed', LIMITS.linesPerCall), []),
     samples: lines('Samples', productLine),
     orders: lines('The order', productLine),
     rcpa: lines('The audit', {
       doctorId: field.id('Doctor'),
       ownProductId: field.id('Own product'),
       ownQty: field.whole('Own quantity', 0, LIMITS.callQty),
-      competitorName: field.text('Competitor', LIMITS.nameLength).default(''),
-      competitorQty: field
-        .whole('Competitor quantity', 0, LIMITS.callQty)
-        .default(0),
+      competitorName: orElse(field.text('Competitor', LIMITS.nameLength), ''),
+      competitorQty: orElse(
+        field.whole('Competitor quantity', 0, LIMITS.callQty),
+        0,
+      ),
     }),
     detailViews: lines('Detailing', {
       assetId: field.id('Asset'),
@@ -133,7 +136,7 @@ export const tourPlanRecord = z
       z.object({
         date: field.date(),
         workType: field.oneOf('Work type', WORK_TYPES),
-        routeAreaIds: areaIds.default([]),
+        routeAreaIds: orElse(areaIds, []),
       }),
       31,
     ),
@@ -184,6 +187,7 @@ export const expenseForm = z.object({
 });
 export const expenseRecord = expenseForm.extend({
   ...identity,
+  note: expenseForm.shape.note.default(null),
   kind: z.literal(
     'other',
     'Only other expenses can be claimed; DA and travel come from the closed day',

@@ -1,14 +1,12 @@
-import { createRequire } from 'node:module';
 import zlib from 'node:zlib';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
-import { replyToFailure } from './http/failures.js';
+import { replyToFailure, replyToUnreadable } from './http/failures.js';
 import { loadRoutes, mount } from './http/mount.js';
 import { serveOpenApi } from './http/openapi.js';
 import { serveWebApp } from './http/webApp.js';
-
-export const { version } = createRequire(import.meta.url)('../package.json');
+import { version } from './version.js';
 
 const MEDIA = ["'self'", 'blob:', 'data:'];
 
@@ -18,6 +16,8 @@ export async function buildApp(database, { logger = { level: 'warn' } } = {}) {
     logger,
     pluginTimeout: 0,
     forceCloseConnections: 'idle',
+    frameworkErrors: replyToFailure,
+    clientErrorHandler: replyToUnreadable,
   });
   app.decorateRequest('user', null);
   app.setErrorHandler(replyToFailure);

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { readConfig } from './config.js';
 import { Problem } from './errors.js';
+import { version } from './version.js';
 
 const COMMANDS = {
   serve: { module: 'serve', help: 'start the server' },
@@ -35,7 +36,12 @@ const USAGE = [
 ].join('\n');
 
 async function main([name, ...values]) {
-  if (['help', '--help', '-h'].includes(name)) return console.log(USAGE);
+  if (
+    name === 'help' ||
+    [name, ...values].some(word => ['--help', '-h'].includes(word))
+  )
+    return console.log(USAGE);
+  if (name === '--version') return console.log(version);
   const command = Object.hasOwn(COMMANDS, name) && COMMANDS[name];
   if (!command || values.length !== (command.argument ? 1 : 0))
     throw new Problem(USAGE);

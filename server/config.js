@@ -1,6 +1,16 @@
 import { isTimeZone } from '../domain/dates.js';
 import { Problem } from './errors.js';
 
+// The value is never quoted back, since it holds a password.
+function readDatabaseUrl(env, name) {
+  const url = env[name];
+  if (url && !/^postgres(ql)?:\/\//.test(url))
+    throw new Problem(
+      `${name} must look like postgres://user:password@host/database.`,
+    );
+  return url;
+}
+
 export function readConfig(env) {
   const port = Number(env.PORT || 8080);
   if (!Number.isInteger(port) || port < 0 || port > 65_535) {
@@ -19,8 +29,8 @@ export function readConfig(env) {
     host: env.HOST || '127.0.0.1',
     admin: { email: env.ADMIN_EMAIL, password: env.ADMIN_PASSWORD },
     database: {
-      url: env.DATABASE_URL,
-      replicaUrl: env.DATABASE_URL && env.REPLICA_URL,
+      url: readDatabaseUrl(env, 'DATABASE_URL'),
+      replicaUrl: env.DATABASE_URL && readDatabaseUrl(env, 'REPLICA_URL'),
       dataDir: env.DATA_DIR || './data',
       timeZone,
     },

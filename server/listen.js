@@ -10,13 +10,16 @@ export async function listen(database, { port, host }) {
     await stopTasks?.();
     await database.close();
   });
+  await app.ready();
   try {
     await app.listen({ port, host });
   } catch (error) {
     await app.close();
     throw error.code === 'EADDRINUSE'
       ? new Problem(`Port ${port} is in use. Set PORT to another one.`)
-      : error;
+      : new Problem(
+          `Cannot listen on ${host}, port ${port} (${error.message}). Check HOST and PORT.`,
+        );
   }
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.once(signal, () => app.close());

@@ -21,7 +21,9 @@ export default [
     url: '/auth/login',
     summary: 'Sign in',
     roles: 'public',
-    body: credentials.extend({ deviceId: field.name('Device id').optional() }),
+    body: credentials.extend({
+      deviceId: field.optional(field.name('Device id')),
+    }),
     handler: ({ database, body }) => signIn(database, body),
   },
   {

@@ -85,12 +85,13 @@ const noteDevice = (tx, { userId, deviceId }) =>
     [userId, deviceId, RESEND_PERIOD],
   );
 
-export async function signIn(
-  database,
-  { deviceId = randomUUID(), ...credentials },
-) {
+export async function signIn(database, { deviceId, ...credentials }) {
   const result = await withPassword(database, credentials, (tx, user) => {
-    const session = { sessionId: randomUUID(), userId: user.id, deviceId };
+    const session = {
+      sessionId: randomUUID(),
+      userId: user.id,
+      deviceId: deviceId ?? randomUUID(),
+    };
     forgetExpired(tx, user.id);
     noteDevice(tx, session);
     return {

@@ -1,9 +1,9 @@
 import { firstAdmin } from '../../domain/accounts.js';
 import { describeFault } from '../../domain/fields.js';
 import { createFirstAdmin, issueSetupToken } from '../auth/setup.js';
-import { openDatabase } from '../db/database.js';
 import { Problem } from '../errors.js';
 import { listen } from '../listen.js';
+import { openForCommand } from './open.js';
 
 function readAdmin({ email, password }) {
   if (!email && !password) return null;
@@ -21,10 +21,11 @@ function readAdmin({ email, password }) {
 
 export default async function serve(config) {
   const admin = readAdmin(config.admin);
-  const database = await openDatabase(config.database);
+  const database = await openForCommand(config.database);
   if (admin) await createFirstAdmin(database, admin);
-  const token = await issueSetupToken(database);
   const address = await listen(database, config);
+  // Only now, so that a start that fails leaves the last link working.
+  const token = await issueSetupToken(database);
   console.log(`Pharma CRM is running at ${address}`);
   if (token)
     console.log(

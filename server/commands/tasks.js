@@ -10,8 +10,8 @@ import { resetPassword } from '../auth/passwords.js';
 import { hashToken, newToken } from '../auth/tokens.js';
 import { backUp } from '../backup/backUp.js';
 import { restore } from '../backup/restore.js';
-import { openDatabase } from '../db/database.js';
 import { Problem } from '../errors.js';
+import { openForCommand } from './open.js';
 
 const TASKS = { backUp, restore, resetPassword };
 const HOST = '127.0.0.1';
@@ -71,7 +71,7 @@ export function requireDatabase({ url, dataDir }) {
 export async function runTask(options, name, input) {
   let database;
   try {
-    database = await openDatabase(options);
+    database = await openForCommand(options);
   } catch (error) {
     if (error.code === 'folderInUse' && fs.existsSync(keyFile(options.dataDir)))
       return askServer(options.dataDir, { name, input });

@@ -6,10 +6,20 @@ import { Worker } from 'node:worker_threads';
 import { tryLock } from 'fs-native-extensions';
 import { Problem } from '../errors.js';
 
+function openLockFile(dataDir) {
+  try {
+    fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    return fs.openSync(path.join(dataDir, 'lock'), 'a+');
+  } catch (error) {
+    throw new Problem(
+      `Cannot write to the data folder ${path.resolve(dataDir)} (${error.code}). Set DATA_DIR to a folder that this user can write to.`,
+    );
+  }
+}
+
 // Two processes on one folder would overwrite each other's commits.
 function lockFolder(dataDir) {
-  fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const descriptor = fs.openSync(path.join(dataDir, 'lock'), 'a+');
+  const descriptor = openLockFile(dataDir);
   if (tryLock(descriptor)) return descriptor;
   fs.closeSync(descriptor);
   throw new Problem(

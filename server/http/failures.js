@@ -23,10 +23,25 @@ function asRefusal(error, request) {
   return null;
 }
 
+// For a request that Node could not read as HTTP, so that there is no reply object.
+export function replyToUnreadable(error, socket) {
+  const body = JSON.stringify({
+    code: 'invalid',
+    message: `The request could not be read: ${error.message}`,
+  });
+  if (socket.writable)
+    socket.write(
+      `HTTP/1.1 400 Bad Request\r\nContent-Type: application/json\r\nContent-Length: ${Buffer.byteLength(body)}\r\nConnection: close\r\n\r\n${body}`,
+    );
+  socket.destroy();
+}
+
 // Anything that is not the caller's fault is a 5xx, so that phones keep their work and their session.
 export function replyToFailure(error, request, reply) {
   const refusal = asRefusal(error, request);
   reply.type('application/json');
+  // Fastify would hang up on a client that is still sending, which then never reads the refusal.
+  reply.removeHeader('connection');
   if (refusal) {
     const { status, code, message, details } = refusal;
     return reply.code(status).send({ ...details, code, message });
@@ -36,10 +51,8 @@ export function replyToFailure(error, request, reply) {
     { route: request.routeOptions.url, code: error.code },
     error.stack,
   );
-  return reply
-    .code(500)
-    .send({
-      code: 'serverTrouble',
-      message: 'The server could not do this just now. Try again.',
-    });
+  return reply.code(500).send({
+    code: 'serverTrouble',
+    message: 'The server could not do this just now. Try again.',
+  });
 }

@@ -1,6 +1,6 @@
 // Turns route descriptions into Fastify routes. docs/architecture.md describes their fields.
 import fs from 'node:fs';
-import { describeFault } from '../../domain/fields.js';
+import { describeFault, parseToFirstFault } from '../../domain/fields.js';
 import { hashToken } from '../auth/tokens.js';
 import { forbidden, invalid, signInRequired } from '../errors.js';
 
@@ -18,7 +18,9 @@ export async function loadRoutes() {
 
 function parse(schema, input) {
   if (!schema) return input;
-  const result = schema.safeParse(input ?? {});
+  if (Buffer.isBuffer(input))
+    throw invalid('Send the body as JSON, with Content-Type: application/json');
+  const result = parseToFirstFault(schema, input ?? {});
   if (!result.success) throw invalid(describeFault(result.error));
   return result.data;
 }
@@ -30,7 +32,10 @@ export function mount(app, database, route) {
     const token = /^Bearer (\S+)$/i.exec(
       request.headers.authorization ?? '',
     )?.[1];
-    if (!token) throw signInRequired();
+    if (!token)
+      throw signInRequired(
+        'Sign in, and send the token as Authorization: Bearer <token>',
+      );
     return database.asToken(hashToken(token), (tx, user) => {
       if (!roles.includes(user.role)) throw forbidden();
       return work(tx, user);

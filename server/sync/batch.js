@@ -1,7 +1,7 @@
 // One push: reads its records, keeps a result for each, and judges revisions alike for every kind.
 import crypto from 'node:crypto';
 import { dateIn } from '../../domain/dates.js';
-import { describeFault } from '../../domain/fields.js';
+import { describeFault, parseToFirstFault } from '../../domain/fields.js';
 import { deletion } from '../../domain/records.js';
 import { conflict, invalid, Refusal } from '../errors.js';
 
@@ -24,8 +24,19 @@ export function forPhone(row) {
 export const outdated = (row, message = 'This was changed on another device') =>
   conflict(message, { record: forPhone(row) });
 
-const isDeletion = (schema, raw) =>
-  raw?.deleted === true && 'deleted' in schema.shape;
+// `whole` is the record with all its fields, which a deletion need not have.
+function parseRecord(schema, raw) {
+  const parsed = parseToFirstFault(schema, raw);
+  const isDeletion = raw?.deleted === true;
+  if (isDeletion && !('deleted' in schema.shape))
+    return { fault: 'This kind of record cannot be deleted' };
+  const { data, error } = isDeletion ? deletion.safeParse(raw) : parsed;
+  return {
+    record: data,
+    whole: parsed.data,
+    fault: error && describeFault(error),
+  };
+}
 
 export class Batch {
   results = [];
@@ -41,24 +52,20 @@ export class Batch {
     claimed && claimed < this.user.now ? claimed : this.user.now;
   dateOf = instant => dateIn(instant, this.user.timeZone);
 
+  addResult(entity, raw, fault) {
+    const id = typeof raw?.id === 'string' ? raw.id : null;
+    const result = fault
+      ? { entity, id, status: 'error', message: fault }
+      : { entity, id, status: 'ok' };
+    this.results.push(result);
+    return result;
+  }
+
   // An entry per record of a list. Those that are malformed have no `record` and are already refused.
   read(entity, schema) {
     return (this.body[entity] ?? []).map(raw => {
-      const result = {
-        entity,
-        id: typeof raw?.id === 'string' ? raw.id : null,
-        status: 'ok',
-      };
-      this.results.push(result);
-      const parsed = schema.safeParse(raw);
-      const removal = isDeletion(schema, raw) ? deletion.safeParse(raw) : null;
-      const { data, error } = removal ?? parsed;
-      if (error)
-        Object.assign(result, {
-          status: 'error',
-          message: describeFault(error),
-        });
-      return { raw, result, record: data, whole: parsed.data };
+      const { record, whole, fault } = parseRecord(schema, raw);
+      return { raw, result: this.addResult(entity, raw, fault), record, whole };
     });
   }
 

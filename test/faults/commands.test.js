@@ -1,6 +1,8 @@
 // The command line on one embedded data folder, from the first start on.
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import fs from 'node:fs';
+import net from 'node:net';
 import path from 'node:path';
 import { test } from 'node:test';
 import { openDatabase } from '../../server/db/database.js';
@@ -44,6 +46,36 @@ test('a mistaken command or setting is explained, and makes no database', async 
   await assertRefused(['backup', file], settings, /no database in/);
   await assertRefused(['restore', file], settings, /could not be read/);
   assert.ok(!fs.existsSync(dataDir));
+});
+
+test('a database or folder that cannot be used is named, without its password', async () => {
+  const closed = net.createServer().listen(0, '127.0.0.1');
+  await once(closed, 'listening');
+  const address = `127.0.0.1:${closed.address().port}`;
+  await once(closed.close(), 'close');
+  const url = `postgres://crm:s3cret@${address}/crm`;
+  const down = /^(?!.*s3cret).*DATABASE_URL.*ECONNREFUSED/s;
+  await assertRefused(['serve'], { DATABASE_URL: url }, down);
+  await assertRefused(['backup', file], { DATABASE_URL: url }, down);
+  await assertRefused(
+    ['serve'],
+    { DATABASE_URL: address },
+    /DATABASE_URL must look like/,
+  );
+
+  const notFolder = path.join(scratchFolder(), 'file');
+  fs.writeFileSync(notFolder, '');
+  await assertRefused(
+    ['serve'],
+    { DATA_DIR: notFolder },
+    /Cannot write.*DATA_DIR/,
+  );
+});
+
+test('--help after a command is no file name', async () => {
+  const { code, output } = await command(['backup', '--help'], settings);
+  assert.equal(code, 0);
+  assert.match(output, /^Usage/);
 });
 
 test('the first start has no account, and prints a link that works once', async () => {

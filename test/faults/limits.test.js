@@ -5,6 +5,8 @@ import http from 'node:http';
 import { json } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { dateIn } from '../../domain/dates.js';
+import { parseToFirstFault } from '../../domain/fields.js';
+import { callRecord } from '../../domain/records.js';
 import { callOn, outletIn, setUpCompany } from '../support/company.js';
 import { ADMIN, TIME_ZONE } from '../support/server.js';
 import { FIRST_ADMIN, scratchFolder, serve } from './support/command.js';
@@ -80,6 +82,26 @@ test('a push of no stated length is cut off at the limit', () =>
     /5 MB/,
   ));
 
+test('a client that sends all of an oversized push still gets the refusal', async () => {
+  for (let round = 0; round < 5; round++) {
+    const reply = await rep.request('POST', '/sync/push', {
+      notes: 'n'.repeat(12 * MB),
+    });
+    await assertRefused(reply, 413, /5 MB/);
+    assert.notEqual(reply.headers.get('connection'), 'close');
+  }
+});
+
+test('checking a record stops at its first fault', () => {
+  for (const fields of [
+    { samples: Array(200).fill({}), orders: Array(200).fill({}) },
+    { productsDetailed: Array(200).fill('') },
+  ]) {
+    const { error } = parseToFirstFault(callRecord, call(fields));
+    assert.equal(error.issues.length, 1);
+  }
+});
+
 test('a push holds 2,000 records and no more', async () => {
   const outlets = Array.from({ length: 2_001 }, () => outletIn(rep.areas.hq));
   await assertRefused(
@@ -143,7 +165,7 @@ test('a small body that is all list, all faults or all nesting costs no more tha
     )[0],
     /at most 200/,
   );
-  const faulty = Array.from({ length: 200 }, () =>
+  const faulty = Array.from({ length: 2_000 }, () =>
     call({
       rcpa: Array(200).fill({}),
       orders: Array(200).fill({}),

@@ -9,6 +9,8 @@ import { clientFor } from '../../support/client.js';
 import { ADMIN, PASSWORD, TIME_ZONE } from '../../support/server.js';
 
 const CLI = fileURLToPath(new URL('../../../server/cli.js', import.meta.url));
+// These processes end before V8's optimising compilers, nearly half of a start's work, pay off.
+const SHORT_LIVED = ['--liftoff-only', '--wasm-lazy-validation', '--no-opt'];
 const cleanUps = [];
 process.once('exit', () => cleanUps.reverse().forEach(cleanUp => cleanUp()));
 
@@ -27,7 +29,7 @@ export function scratchFolder() {
 
 // Only `settings` reach the command, so it never finds a real company's database.
 function launch(args, settings) {
-  const child = spawn(process.execPath, [CLI, ...args], {
+  const child = spawn(process.execPath, [...SHORT_LIVED, CLI, ...args], {
     cwd: scratchFolder(),
     env: { PORT: '0', TIME_ZONE, ...settings },
   });
