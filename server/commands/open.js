@@ -13,7 +13,7 @@ export async function openForCommand(options) {
     await database?.close();
     if (!options.url || error instanceof Problem) throw error;
     throw new Problem(
-      `Cannot use the database at DATABASE_URL: ${error.message || error.code}. Check the address, the login and that PostgreSQL is running.`,
+      `Cannot use the database at DATABASE_URL: ${error.message || error.code}. Check the address, that PostgreSQL is running, and that the login owns the database and may create roles.`,
     );
   }
 }

@@ -12,11 +12,13 @@ import { ADMIN, TIME_ZONE } from '../support/server.js';
 import { FIRST_ADMIN, scratchFolder, serve } from './support/command.js';
 
 const MB = 1024 * 1024;
-const server = await serve({
-  ...FIRST_ADMIN,
-  DATA_DIR: scratchFolder(),
-  NODE_OPTIONS: '--max-old-space-size=200',
-});
+const server = await serve(
+  {
+    ...FIRST_ADMIN,
+    DATA_DIR: scratchFolder(),
+  },
+  ['--max-old-space-size=200'],
+);
 after(server.stop);
 server.admin = await server.signIn(ADMIN.email);
 server.today = () => dateIn(Date.now(), TIME_ZONE);

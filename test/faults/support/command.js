@@ -28,8 +28,8 @@ export function scratchFolder() {
 }
 
 // Only `settings` reach the command, so it never finds a real company's database.
-function launch(args, settings) {
-  const child = spawn(process.execPath, [...SHORT_LIVED, CLI, ...args], {
+function launch(args, settings, flags = SHORT_LIVED) {
+  const child = spawn(process.execPath, [...flags, CLI, ...args], {
     cwd: scratchFolder(),
     env: { PORT: '0', TIME_ZONE, ...settings },
   });
@@ -47,8 +47,8 @@ export async function command(args, settings) {
 }
 
 // Resolves once it listens, to what test/support/company.js needs of a server.
-export async function serve(settings) {
-  const run = launch(['serve'], settings);
+export async function serve(settings, flags) {
+  const run = launch(['serve'], settings, flags);
   async function printed(pattern) {
     while (!pattern.test(run.output)) {
       const ended = await Promise.race([
