@@ -28,6 +28,8 @@ export const newUser = firstAdmin.extend({
   managerId: field.optional(field.id('Manager')),
   territoryIds: field
     .list('Territories', field.id('Territory'), 500)
+    .nullable()
+    .overwrite(ids => ids ?? [])
     .optional(),
 });
 

@@ -5,13 +5,6 @@ import { isStockist } from '../../../domain/outlets.js';
 import { isDeviation, plannedDay } from '../../../domain/plans.js';
 import { invalid } from '../../errors.js';
 
-const LEFT_BLANK = {
-  reason: null,
-  notes: null,
-  nextObjective: null,
-  stockistId: null,
-};
-
 export const outletIdsOf = call =>
   [
     call.outletId,
@@ -54,7 +47,7 @@ export function buildCall(record, before, facts) {
   const date = batch.dateOf(record.time);
   if (record.dcrId !== dayOn(date).id)
     throw invalid(
-      `The call’s time falls on ${date}, which is not its report’s date`,
+      `The call’s time falls on ${date}, which is not its report’s date, or dcrId is not that day’s id`,
     );
   if (before && before.date !== date)
     throw invalid('A call cannot move to another day');
@@ -87,16 +80,9 @@ export function buildCall(record, before, facts) {
   }
 
   // Spreading these into one literal took a tenth of a push.
-  return Object.assign(
-    {},
-    place,
-    LEFT_BLANK,
-    record,
-    priceOrders(record, productsById),
-    {
-      rcpa: auditLines(record, before, when, facts),
-      date,
-      recordedAt,
-    },
-  );
+  return Object.assign({}, place, record, priceOrders(record, productsById), {
+    rcpa: auditLines(record, before, when, facts),
+    date,
+    recordedAt,
+  });
 }

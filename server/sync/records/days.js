@@ -175,7 +175,9 @@ export default {
     facts.faultyDays = new Set(
       refused(callEntries).map(
         ({ raw, record }) =>
-          stored.get(record?.id)?.dcrId ?? record?.dcrId ?? raw?.dcrId,
+          stored.get(record?.id)?.dcrId ??
+          record?.dcrId ??
+          String(raw?.dcrId).toLowerCase(),
       ),
     );
     const closed = [];

@@ -1,18 +1,13 @@
 import { isDate, isMonth, monthOf } from '../../../domain/dates.js';
+import { monthNamed } from '../../../domain/monthNames.js';
 import { quoted, reject } from '../faults.js';
 
 const LONGEST = 50;
-const MONTHS =
-  'january february march april may june july august september october november december'.split(
-    ' ',
-  );
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
 // A time with a zone may lie on another date in the company's, so only its midnight is dropped.
 const TIME =
   /[ t](00:00(:00(\.0+)?)? ?(z|[+-]\d\d:?\d\d)|\d\d?:\d\d(:\d\d(\.\d+)?)?( ?[ap]m)?)$/;
 
-const monthNamed = name =>
-  name.length < 3 ? 0 : MONTHS.findIndex(month => month.startsWith(name)) + 1;
 const two = number => String(number).padStart(2, '0');
 const fullYear = year =>
   year.length === 2 ? `${year < '70' ? 20 : 19}${year}` : year;

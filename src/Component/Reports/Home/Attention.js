@@ -32,7 +32,9 @@ export default function Attention({
       detail: isAdmin
         ? 'Reps cannot report these days until then'
         : 'Only an admin can grant them',
-      link: isAdmin && { screen: 'Unlocks' },
+      link: isAdmin
+        ? { screen: 'Unlocks' }
+        : reportLink('reporting-status', { from: missedFrom }),
     },
     missedDays && {
       icon: 'calendar-remove-outline',
