@@ -13,6 +13,8 @@ const LIFETIMES = { access: '1 hour', refresh: '90 days' };
 const RESEND_PERIOD = '14 days';
 const MAX_FAILURES = 10;
 const FAILURE_WINDOW = '15 minutes';
+// Guesses are counted one at a time, or several could each be the tenth.
+const LOCK_ACCOUNT = `select pg_advisory_xact_lock(hashtextextended('sign-in ' || $1, 0))`;
 
 function issue(tx, kind, { sessionId, userId, deviceId }) {
   const token = newToken();
@@ -65,6 +67,7 @@ export async function withPassword(database, { email, password }, work) {
   const before = await database.asSystem(tx => findAccount(tx, email));
   const matches = await passwordMatches(before?.passwordHash, password);
   return database.asSystem(async tx => {
+    tx.send(LOCK_ACCOUNT, [email]);
     const { passwordHash, ...user } = (await findAccount(tx, email)) ?? {};
     if (!matches || passwordHash !== before.passwordHash) {
       noteFailure(tx, email);

@@ -78,11 +78,13 @@ test('ten failures lock one account for a while, and nobody else at that address
 });
 
 test('guesses sent all at once get no more tries', async () => {
-  const { email } = (await addUser(server)).user;
-  const replies = await Promise.all(
-    Array.from({ length: 40 }, () => tryPassword(email, 'wrong')),
-  );
-  assert.equal(replies.filter(reply => reply.status === 401).length, 10);
+  for (let round = 0; round < 3; round++) {
+    const { email } = (await addUser(server)).user;
+    const replies = await Promise.all(
+      Array.from({ length: 40 }, () => tryPassword(email, 'wrong')),
+    );
+    assert.equal(replies.filter(reply => reply.status === 401).length, 10);
+  }
 });
 
 test('the database holds no password and no token', async () => {
