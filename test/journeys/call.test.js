@@ -173,6 +173,17 @@ test('at a chemist: the last order again, and an audit of a doctor added on the 
   await page.close();
 });
 
+test('the last call’s “Call saved” is not shown over the next', async () => {
+  const { page, doctor, chemist } = await start();
+  await worklistRow(page, doctor).click();
+  await button(page, 'Save call').click();
+  await see(page, 'Call saved');
+  await worklistRow(page, chemist).click();
+  await button(page, 'Add an audit').waitFor();
+  assert.equal(await page.getByText('Call saved').count(), 0);
+  await page.close();
+});
+
 test('a second call on an outlet is saved beside the first', async () => {
   const { page, doctor } = await start();
   await worklistRow(page, doctor).click();

@@ -229,6 +229,17 @@ test('a new rep reports twelve calls with no network, and the manager sees the s
     await see(desk, text);
 });
 
+test('the browser’s Back asks before a sheet’s typed text is lost', async t => {
+  const desk = await pageOf(t, admin, { width: 1440 });
+  await desk.getByRole('link', { name: 'DCR unlock' }).click();
+  await tap(desk, 'Unlock days');
+  const reason = desk.getByRole('textbox', { name: 'Reason' });
+  await reason.fill('Phone was lost');
+  await desk.evaluate(() => window.history.back());
+  await tap(desk, 'Keep editing');
+  assert.equal(await reason.inputValue(), 'Phone was lost');
+});
+
 test('an admin unlocks a run of dates', async t => {
   const rep = await newRep({ name: 'Runa Rep' });
   goTo(march(17));
