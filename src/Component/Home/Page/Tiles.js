@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { monthOf, monthStart } from '../../../../domain/dates.js';
 import { callTotals } from '../../../../domain/dayReport.js';
 import { percent } from '../../../../domain/money.js';
+import { normsFor } from '../../../../domain/outlets.js';
 import SummaryCard from '../../../Content/SummaryCard';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useList, useToday } from '../../../Hooks/useRecords.js';
@@ -47,6 +48,8 @@ const MonthCalls = memo(({ calls }) => {
   const format = useFormat();
   const today = useToday();
   const from = monthStart(monthOf(today));
+  const { callsPerDay } = normsFor(useList('visitNorms'), monthOf(today));
+  const norm = callsPerDay ? `, norm ${format.number(callsPerDay)}` : '';
   const totals = callTotals(calls.filter(call => call.date >= from));
   return (
     <SummaryCard
@@ -59,7 +62,7 @@ const MonthCalls = memo(({ calls }) => {
       ]}
       note={
         totals.fieldDays
-          ? `${format.count(totals.fieldDays, 'field day')}, call average ${format.average(totals.callAverage)}`
+          ? `${format.count(totals.fieldDays, 'field day')}, call average ${format.average(totals.callAverage)}${norm}`
           : 'No field days yet'
       }
       onPress={() => navigation.navigate('DcrReport', { from, to: today })}
