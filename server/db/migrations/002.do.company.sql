@@ -4,7 +4,10 @@ create table installation (
   -- Part of every pull cursor. It changes when transaction ids stop being comparable.
   epoch uuid not null default gen_random_uuid(),
   system_identifier text not null,
-  setup_token_hash text
+  setup_token_hash text,
+  -- When a backup was last restored, and when that backup had been taken.
+  restored_at timestamptz,
+  restored_to timestamptz
 );
 call protect('installation');
 

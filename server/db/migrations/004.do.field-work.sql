@@ -73,9 +73,14 @@ create table unlock_requests (
   date date not null,
   reason text not null,
   state text not null check (state in ('requested', 'granted', 'declined')),
-  comment text
+  comment text,
+  requested_at timestamptz not null default app_now(),
+  decided_at timestamptz,
+  decided_by uuid references users
 );
 create index on unlock_requests (rep_id, date);
+create index on unlock_requests (requested_at) where state = 'requested';
+create index on unlock_requests (decided_at) where state = 'declined';
 call share_by_rep('unlock_requests');
 call let_rep_write('unlock_requests', $$state = 'requested'$$, $$state = 'requested'$$);
 call track_revisions('unlock_requests');
@@ -143,6 +148,12 @@ begin
          with check (decided_by = (select my_id()))', name);
   end loop;
 end $$;
+
+-- A rep may also discard a plan that was rejected, which keeps its state.
+alter policy rep_adds on tour_plans with check (
+  rep_id = (select my_id()) and (state in ('draft', 'submitted') or (deleted and state = 'rejected')));
+alter policy rep_edits on tour_plans with check (
+  rep_id = (select my_id()) and (state in ('draft', 'submitted') or (deleted and state = 'rejected')));
 
 create table day_templates (
   id uuid primary key,
