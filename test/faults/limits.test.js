@@ -155,7 +155,7 @@ test('an upload of too many rows or columns is refused', async () => {
       `name,area\n${text}`,
     );
   await assertRefused(preview('a,b\n'.repeat(100_001)), 413, /100,000 rows/);
-  await assertRefused(preview('a,b\n'.repeat(5_000_000)), 413, /split it/i);
+  await assertRefused(preview('a,b\n'.repeat(5_000_000)), 413, /100,000 rows/);
   for (const filler of [',', '\n', '"'])
     assert.ok((await preview(filler.repeat(MB))).status < 500);
 });

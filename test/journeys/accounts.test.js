@@ -10,7 +10,6 @@ import {
   seriousFaults,
   signIn,
 } from '../support/browser.js';
-import { pageOf, see } from '../support/calling.js';
 import {
   addRep,
   addUser,
@@ -19,7 +18,14 @@ import {
   planFor,
   setUpCompany,
 } from '../support/company.js';
-import { openMenuEntry, press, syncNow, type } from '../support/controls.js';
+import {
+  openMenuEntry,
+  pageOf,
+  press,
+  see,
+  syncNow,
+  type,
+} from '../support/controls.js';
 import { statementOf } from '../support/pay.js';
 import { ADMIN, PASSWORD, startServer } from '../support/server.js';
 

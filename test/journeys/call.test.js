@@ -9,11 +9,11 @@ import {
 import {
   button,
   repAtHome,
-  see,
   syncedCalls,
   worklistRow,
 } from '../support/calling.js';
 import { callOn, setUpCompany } from '../support/company.js';
+import { see } from '../support/controls.js';
 import { startServer } from '../support/server.js';
 
 const server = await startServer({ now: '2027-03-10T12:00:00+05:30' });

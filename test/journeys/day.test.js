@@ -11,6 +11,7 @@ import {
   signIn,
 } from '../support/browser.js';
 import { callOn, closeOf, outletIn } from '../support/company.js';
+import { see } from '../support/controls.js';
 import { march, startCompany, TODAY } from '../support/days.js';
 import { PASSWORD } from '../support/server.js';
 
@@ -31,8 +32,6 @@ const {
 const button = (page, name) =>
   page.getByRole('button', { name, exact: typeof name === 'string' });
 const tap = (page, name) => button(page, name).last().click();
-const see = (page, text) =>
-  page.getByText(text).filter({ visible: true }).first().waitFor();
 const visit = (page, path) => page.goto(`/app/${path}`);
 
 async function pageOf(t, { user }, options) {

@@ -4,13 +4,12 @@ import { attach, demoFile } from '../support/assets.js';
 import { goOffline, goOnline, launchBrowser } from '../support/browser.js';
 import {
   button,
-  pageOf,
   repAtHome,
-  see,
   syncedCalls,
   worklistRow,
 } from '../support/calling.js';
 import { setUpCompany } from '../support/company.js';
+import { pageOf, see } from '../support/controls.js';
 import { ADMIN, startServer } from '../support/server.js';
 
 const server = await startServer({ now: '2027-03-10T12:00:00+05:30' });

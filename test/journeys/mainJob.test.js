@@ -1,8 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { goOffline, goOnline, launchBrowser } from '../support/browser.js';
-import { pageOf, see } from '../support/calling.js';
-import { openMenuEntry, press, syncNow, type } from '../support/controls.js';
+import {
+  openMenuEntry,
+  pageOf,
+  press,
+  see,
+  syncNow,
+  type,
+} from '../support/controls.js';
 import { ADMIN, PASSWORD, startServer } from '../support/server.js';
 
 const server = await startServer({ now: '2027-03-10T12:00:00+05:30' });

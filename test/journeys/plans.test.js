@@ -9,6 +9,7 @@ import {
   signIn,
 } from '../support/browser.js';
 import { addRep, planFor, setUpCompany } from '../support/company.js';
+import { press, seeExactly } from '../support/controls.js';
 import { workDay } from '../support/pay.js';
 import { PASSWORD, startServer } from '../support/server.js';
 
@@ -20,13 +21,6 @@ const { manager } = await setUpCompany(server);
 const newRep = name => addRep(server, { managerId: manager.id, name });
 const button = (page, name) =>
   page.getByRole('button', { name, exact: true }).last();
-const press = (page, name) => button(page, name).click();
-const see = (page, text) =>
-  page
-    .getByText(text, { exact: true })
-    .filter({ visible: true })
-    .first()
-    .waitFor();
 
 async function open(t, { user }, screen, width) {
   const page = await openPage(browser, { url: `${server.url}/app/`, width });
@@ -48,7 +42,7 @@ async function sync(page) {
   const pulled = page.waitForResponse(/sync\/pull/);
   await press(page, 'Sync now');
   await pulled;
-  await see(page, 'Nothing is waiting');
+  await seeExactly(page, 'Nothing is waiting');
   await press(page, 'Back');
 }
 
@@ -63,7 +57,7 @@ async function openRequest(desk, rep, kind) {
 test('Acceptance check 3: Incomplete tour plan', async t => {
   const rep = await newRep('Isha Iyer');
   const page = await open(t, rep, 'Tour plan');
-  await see(page, "Create this month's tour plan");
+  await seeExactly(page, "Create this month's tour plan");
   await goOffline(page);
 
   await press(page, /^1 April 2027/);
@@ -74,7 +68,7 @@ test('Acceptance check 3: Incomplete tour plan', async t => {
       .waitFor();
     await press(page, 'Confirm day');
   }
-  await see(page, 'Friday, 30 April');
+  await seeExactly(page, 'Friday, 30 April');
   await press(page, 'Cancel');
   await button(page, '1 April 2027, Field: Riverside').waitFor();
 
@@ -84,10 +78,10 @@ test('Acceptance check 3: Incomplete tour plan', async t => {
     );
   const before = await ground();
   await press(page, 'Submit');
-  await see(page, 'Still empty: 30 Apr');
+  await seeExactly(page, 'Still empty: 30 Apr');
   assert.equal(await page.getByRole('button', { name: /, Empty$/ }).count(), 1);
   assert.notEqual(await ground(), before);
-  await see(page, 'Draft');
+  await seeExactly(page, 'Draft');
   assert.deepEqual(await seriousFaults(page), []);
 
   await goOnline(page);
@@ -105,19 +99,19 @@ test('Acceptance check 4: Tour plan approval', async t => {
     .all())
     await chip.click();
   await press(page, 'Save and copy');
-  await see(page, '30 days filled in');
+  await seeExactly(page, '30 days filled in');
   await press(page, 'Submit');
-  await see(page, 'Submitted');
+  await seeExactly(page, 'Submitted');
   await sync(page);
 
   const desk = await open(t, manager, 'Approvals', 1440);
   await openRequest(desk, rep, /Tour plan/);
-  await see(desk, 'Field: Riverside');
+  await seeExactly(desk, 'Field: Riverside');
   await press(desk, 'Approve');
-  await see(desk, 'Tour plan of Jatin Joshi approved');
+  await seeExactly(desk, 'Tour plan of Jatin Joshi approved');
 
   await sync(page);
-  await see(page, 'Approved');
+  await seeExactly(page, 'Approved');
   await button(page, 'Revise').waitFor();
 });
 
@@ -135,18 +129,18 @@ test('a revision that changes while the manager looks at it must be looked at ag
 
   const desk = await open(t, manager, 'Approvals', 1440);
   await openRequest(desk, rep, /Tour plan/);
-  await see(desk, 'was Field: Town Centre');
+  await seeExactly(desk, 'was Field: Town Centre');
   await rep.pushOk({
     tourPlans: [{ ...revisionWith('holiday'), id: revision.id, rev: 2 }],
   });
   await press(desk, 'Approve');
-  await see(
+  await seeExactly(
     desk,
     'The rep changed this meanwhile. Look at it again before deciding.',
   );
-  await see(desk, '3 May 2027, Holiday');
+  await seeExactly(desk, '3 May 2027, Holiday');
   await press(desk, 'Approve');
-  await see(desk, 'Tour plan of Kiran Kale approved');
+  await seeExactly(desk, 'Tour plan of Kiran Kale approved');
 });
 
 test('a statement is submitted, rejected, mended and approved', async t => {
@@ -155,16 +149,16 @@ test('a statement is submitted, rejected, mended and approved', async t => {
   const page = await open(t, rep, 'Expenses');
   const submit = async total => {
     await press(page, 'Submit month');
-    await see(page, `Submit ${total} for March 2027?`);
+    await seeExactly(page, `Submit ${total} for March 2027?`);
     await press(page, 'Submit');
-    await see(page, 'Submitted');
+    await seeExactly(page, 'Submitted');
   };
 
   await goOffline(page);
   await press(page, 'Previous month');
   await press(page, 'Add expense');
   await press(page, 'Save');
-  await see(page, 'Amount is required');
+  await seeExactly(page, 'Amount is required');
   await page.getByLabel('Amount').fill('1,500');
   await page.getByLabel('Receipt note').fill('Hotel, bill 41');
   await press(page, 'Save');
@@ -174,14 +168,14 @@ test('a statement is submitted, rejected, mended and approved', async t => {
 
   const desk = await open(t, manager, 'Approvals', 1440);
   await openRequest(desk, rep, /Expense statement/);
-  await see(desk, 'Claimed 55 km, suggested 40 km');
+  await seeExactly(desk, 'Claimed 55 km, suggested 40 km');
   await press(desk, 'Reject');
   await desk.getByLabel('Reason for rejecting').fill('The bill says 150');
   await press(desk, 'Reject');
-  await see(desk, 'Expense statement of Lata Lal rejected');
+  await seeExactly(desk, 'Expense statement of Lata Lal rejected');
 
   await sync(page);
-  await see(page, 'The bill says 150');
+  await seeExactly(page, 'The bill says 150');
   assert.deepEqual(await seriousFaults(page), []);
   await press(page, /Hotel, bill 41/);
   await page.getByLabel('Amount').fill('150');
@@ -191,9 +185,9 @@ test('a statement is submitted, rejected, mended and approved', async t => {
 
   await openRequest(desk, rep, /Expense statement.*₹560/);
   await press(desk, 'Approve');
-  await see(desk, 'Expense statement of Lata Lal approved');
+  await seeExactly(desk, 'Expense statement of Lata Lal approved');
   await sync(page);
-  await see(page, 'Approved');
+  await seeExactly(page, 'Approved');
 });
 
 test('leave is requested offline, refused when reversed or overlapping, and withdrawn', async t => {
@@ -209,12 +203,12 @@ test('leave is requested offline, refused when reversed or overlapping, and with
   await goOffline(page);
   await press(page, 'Request leave');
   await request('2027-04-22', '2027-04-20');
-  await see(page, 'The last day is before the first');
+  await seeExactly(page, 'The last day is before the first');
   await request('2027-04-20', '2027-04-22');
-  await see(page, '3 days · Wedding');
+  await seeExactly(page, '3 days · Wedding');
   await press(page, 'Request leave');
   await request('2027-04-22', '2027-04-23');
-  await see(
+  await seeExactly(
     page,
     'These dates overlap your leave from 20 Apr 2027 to 22 Apr 2027',
   );
@@ -225,7 +219,7 @@ test('leave is requested offline, refused when reversed or overlapping, and with
   await press(page, /3 days · Wedding/);
   await press(page, 'Withdraw request');
   await press(page, 'Withdraw');
-  await see(page, 'Leave request withdrawn');
+  await seeExactly(page, 'Leave request withdrawn');
   await sync(page);
   assert.deepEqual(
     (await rep.pull()).changes.leaves.map(leave => leave.from),
@@ -239,8 +233,11 @@ test('a month older than the phone holds comes from the server, and says so when
   const page = await open(t, rep, 'Reports');
   for (let month = 0; month < 4; month++) await press(page, 'Previous month');
   await press(page, /Expense statement.*₹380/);
-  await see(page, 'Sat, 12 Dec');
+  await seeExactly(page, 'Sat, 12 Dec');
   await goOffline(page);
   await press(page, 'Previous month');
-  await see(page, 'The server could not be reached. Check your connection.');
+  await seeExactly(
+    page,
+    'The server could not be reached. Check your connection.',
+  );
 });

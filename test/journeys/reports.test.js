@@ -1,12 +1,7 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import { after, test } from 'node:test';
-import {
-  launchBrowser,
-  openPage,
-  seriousFaults,
-  signIn,
-} from '../support/browser.js';
+import { launchBrowser, seriousFaults } from '../support/browser.js';
 import {
   addRep,
   callOn,
@@ -14,7 +9,8 @@ import {
   outletIn,
   setUpCompany,
 } from '../support/company.js';
-import { ADMIN, PASSWORD, startServer } from '../support/server.js';
+import { pageOf, see } from '../support/controls.js';
+import { ADMIN, startServer } from '../support/server.js';
 
 const DATE = '2027-02-10';
 const server = await startServer({ now: `${DATE}T20:00:00+05:30` });
@@ -37,16 +33,8 @@ await rep.pushOk({
 });
 server.clock.set('2027-03-03T12:00:00+05:30');
 
-async function pageOf(email, width) {
-  const page = await openPage(browser, { url: server.url, width });
-  await page.clock.setSystemTime(server.clock.now());
-  await signIn(page, { email, password: PASSWORD });
-  return page;
-}
 const press = (page, name, role = 'button') =>
   page.getByRole(role, { name }).last().click();
-const see = (page, text) =>
-  page.getByText(text).filter({ visible: true }).first().waitFor();
 const table = page => page.getByRole('table').last();
 const openRow = (page, name) =>
   table(page).getByRole('button', { name }).click();
@@ -67,7 +55,7 @@ const seeRow = (page, ...cells) =>
     .waitFor();
 
 test('Acceptance check 12: Coverage report', async () => {
-  const page = await pageOf(ADMIN.email, 1440);
+  const page = await pageOf(server, browser, ADMIN.email, 1440);
   await see(page, 'Needs attention');
   await page.getByText('Reports', { exact: true }).last().click();
   await press(page, /Speciality-wise coverage/);
@@ -105,7 +93,7 @@ test('Acceptance check 12: Coverage report', async () => {
 });
 
 test('a manager goes from the dashboard to the call behind an order, on a phone', async () => {
-  const page = await pageOf(manager.user.email, 390);
+  const page = await pageOf(server, browser, manager.user.email, 390);
   await see(page, 'Who has reported');
   await press(page, 'Last month', 'radio');
   await see(page, '₹50');
@@ -122,7 +110,7 @@ test('a manager goes from the dashboard to the call behind an order, on a phone'
 });
 
 test('bad filters are explained, and an empty report says what to do', async () => {
-  const page = await pageOf(manager.user.email, 1440);
+  const page = await pageOf(server, browser, manager.user.email, 1440);
   await page.goto('/app/reports/order-booking?from=2027-03-02&to=2027-03-01');
   await see(page, 'From is after To');
   await press(page, 'Reset filters');
@@ -146,7 +134,7 @@ test('a headline figure shows its division, and the call average its month’s n
   const norms = { classA: 3, classB: 2, classC: 1, unclassed: 1 };
   await server.admin.put('/admin/norms/2027-02', { ...norms, callsPerDay: 8 });
   await server.admin.put('/admin/norms/2027-03', { ...norms, callsPerDay: 12 });
-  const page = await pageOf(manager.user.email, 1440);
+  const page = await pageOf(server, browser, manager.user.email, 1440);
   await see(page, 'norm 12');
   await page.goto(`/app/reports/rep-scorecard?from=${DATE}&to=${DATE}`);
   await see(page, 'The norm is 8');
@@ -157,7 +145,7 @@ test('a headline figure shows its division, and the call average its month’s n
 });
 
 test('a stale bookmark opens the first page, or leads to the list of reports', async () => {
-  const page = await pageOf(ADMIN.email, 1440);
+  const page = await pageOf(server, browser, ADMIN.email, 1440);
   await page.goto(`/app/reports/order-booking?from=${DATE}&page=9`);
   await seeRow(page, 'Cardiol 10', '1', '10');
   await page.goto('/app/reports/gone');
@@ -170,7 +158,7 @@ test('the home says that no sales were entered, and ranks nobody at 0%', async (
   await server.admin.put('/admin/targets', [
     { repId: rep.id, productId: products[0].id, month: '2027-03', qty: 10 },
   ]);
-  const page = await pageOf(manager.user.email, 1440);
+  const page = await pageOf(server, browser, manager.user.email, 1440);
   const tile = page.getByRole('button', { name: /Sales against target/ });
   await tile.getByText('No sales entered').waitFor();
   assert.doesNotMatch(await tile.innerText(), /0%/);

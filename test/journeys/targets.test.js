@@ -4,12 +4,11 @@ import {
   goOffline,
   goOnline,
   launchBrowser,
-  openPage,
   seriousFaults,
-  signIn,
 } from '../support/browser.js';
 import { addRep, addUser, setUpCompany } from '../support/company.js';
-import { ADMIN, PASSWORD, startServer } from '../support/server.js';
+import { pageOf, press } from '../support/controls.js';
+import { ADMIN, startServer } from '../support/server.js';
 
 let server, browser, company, teammate;
 
@@ -25,15 +24,11 @@ before(async () => {
 after(() => browser.close().finally(server.stop));
 
 async function open(email, width, path = '') {
-  const page = await openPage(browser, { url: `${server.url}/app/`, width });
-  await page.clock.setSystemTime(server.clock.now());
-  await signIn(page, { email, password: PASSWORD });
+  const page = await pageOf(server, browser, email, width);
   if (path) await page.goto(`/app/${path}`);
   return page;
 }
 
-const press = (page, name) =>
-  page.getByRole('button', { name, exact: true }).last().click();
 const cell = (page, row, col) =>
   page.locator(`[data-row="${row}"][data-col="${col}"]`);
 const shows = (page, text) =>

@@ -4,9 +4,7 @@ import {
   goOffline,
   goOnline,
   launchBrowser,
-  openPage,
   seriousFaults,
-  signIn,
 } from '../support/browser.js';
 import {
   addRep,
@@ -16,6 +14,7 @@ import {
   planFor,
   setUpCompany,
 } from '../support/company.js';
+import { pageOf, press, seeExactly } from '../support/controls.js';
 import { fillArea, mostRowsMounted } from '../support/outlets.js';
 import { ADMIN, PASSWORD, startServer } from '../support/server.js';
 
@@ -23,32 +22,18 @@ const server = await startServer({ now: '2027-03-10T12:00:00+05:30' });
 const browser = await launchBrowser();
 after(() => browser.close().finally(server.stop));
 
-async function pageOf(email, width) {
-  const page = await openPage(browser, { url: server.url, width });
-  await page.clock.setSystemTime(server.clock.now());
-  await signIn(page, { email, password: PASSWORD });
-  return page;
-}
 async function territoryOf(rep) {
-  const page = await pageOf(rep.user.email);
+  const page = await pageOf(server, browser, rep.user.email);
   await page.goto('/app/territory');
-  await see(page, 'Town Centre');
+  await seeExactly(page, 'Town Centre');
   return page;
 }
 
 const control = (page, role, name) =>
   page.getByRole(role, { name, exact: true }).last();
-const press = (page, name, role = 'button') =>
-  control(page, role, name).click();
 const type = (page, name, text) => control(page, 'textbox', name).fill(text);
 const tab = (page, name) => press(page, new RegExp(`^${name}`), 'tab');
 const search = (page, text) => page.getByRole('searchbox').last().fill(text);
-const see = (page, text) =>
-  page
-    .getByText(text, { exact: true })
-    .filter({ visible: true })
-    .first()
-    .waitFor();
 const rowsOf = page => page.getByTestId('outlet-row').filter({ visible: true });
 
 // Waits until the list shows just these names, from the top down.
@@ -67,13 +52,13 @@ async function lists(page, names) {
 }
 
 test('Acceptance check 1: Empty app', async () => {
-  const admin = await pageOf(ADMIN.email, 1440);
+  const admin = await pageOf(server, browser, ADMIN.email, 1440);
   await admin.goto('/app/territories');
-  await see(admin, 'Add your first territory');
+  await seeExactly(admin, 'Add your first territory');
   await press(admin, 'Add territory');
   await type(admin, 'Name', 'Territory T');
   await press(admin, 'Save');
-  await see(admin, 'Vacant');
+  await seeExactly(admin, 'Vacant');
 
   await admin.goto('/app/users');
   await press(admin, 'Add user');
@@ -84,13 +69,13 @@ test('Acceptance check 1: Empty app', async () => {
   await press(admin, /Territory T/, 'checkbox');
   await press(admin, 'Done');
   await press(admin, 'Save');
-  await see(admin, 'r@example.com');
+  await seeExactly(admin, 'r@example.com');
 
-  const rep = await pageOf('r@example.com');
+  const rep = await pageOf(server, browser, 'r@example.com');
   await rep.goto('/app/territory');
-  await see(rep, 'Add your first doctor, chemist or stockist');
+  await seeExactly(rep, 'Add your first doctor, chemist or stockist');
   await press(rep, 'Add outlet');
-  await see(rep, 'Add doctor');
+  await seeExactly(rep, 'Add doctor');
   await Promise.all([admin.close(), rep.close()]);
 });
 
@@ -101,7 +86,7 @@ test('Acceptance check 2: Outlet sync', async () => {
   await press(page, 'Add doctor');
   await type(page, 'Name', 'Dr. Deepa Dixit');
   await press(page, 'Save');
-  await see(page, 'Area is required');
+  await seeExactly(page, 'Area is required');
   await control(page, 'combobox', 'Area').selectOption({ label: 'Riverside' });
   await type(page, 'Speciality', 'card');
   await press(page, 'Cardiology');
@@ -118,7 +103,7 @@ test('Acceptance check 2: Outlet sync', async () => {
   await press(page, 'Sync now');
   await page.goto('/app/territory?tab=doctors');
   await press(page, /^Dr. Deepa Dixit/);
-  await see(page, 'Synced');
+  await seeExactly(page, 'Synced');
   assert.deepEqual(
     (await stored()).map(row => [row.name, row.speciality, row.areaName]),
     [['Dr. Deepa Dixit', 'Cardiology', 'Riverside']],
@@ -134,7 +119,7 @@ test('Acceptance check 11: Access limits', async () => {
   const pages = [await territoryOf(owner), await territoryOf(other)];
   await Promise.all(pages.map(page => search(page, 'dara')));
   await lists(pages[0], ['Dr. Dara Private']);
-  await see(pages[1], 'No match');
+  await seeExactly(pages[1], 'No match');
   assert.doesNotMatch(JSON.stringify(await other.pull()), /Dara Private/);
   await Promise.all(pages.map(page => page.close()));
 });
@@ -196,19 +181,19 @@ test('a rep finds, reads, edits, retires and adds outlets with no network', asyn
     'Cardiol 10 × 10',
     '2, last on 10 Mar',
   ])
-    await see(page, text);
+    await seeExactly(page, text);
   await tab(page, 'Audit');
-  await see(page, '10 ours, 30 competitors’');
+  await seeExactly(page, '10 ours, 30 competitors’');
   await tab(page, 'Overview');
   await press(page, 'Edit');
   await type(page, 'Phone', '555 010 0100');
   await press(page, 'Save');
-  await see(page, '555 010 0100');
+  await seeExactly(page, '555 010 0100');
   await press(page, 'Retire');
   await type(page, 'Reason', 'Moved abroad');
   await press(page, 'Retire');
   await press(page, 'Restore');
-  await see(page, 'Start call');
+  await seeExactly(page, 'Start call');
   await press(page, 'Back');
 
   await search(page, 'Beena Roy');
@@ -216,7 +201,7 @@ test('a rep finds, reads, edits, retires and adds outlets with no network', asyn
   await control(page, 'combobox', 'Area').selectOption({ label: 'Riverside' });
   await type(page, 'Phone', '5550100100');
   await press(page, 'Save');
-  await see(page, 'Same phone');
+  await seeExactly(page, 'Same phone');
   await press(page, 'Save anyway');
   await press(page, 'Start call: Beena Roy');
   await page.waitForURL(/\/app\/call/);
@@ -227,28 +212,28 @@ test('an admin orders areas, moves several outlets and edits one', async () => {
   const { territory, outlets, areas } = await addRep(server, {
     territoryName: 'Westfield',
   });
-  const page = await pageOf(ADMIN.email, 1440);
+  const page = await pageOf(server, browser, ADMIN.email, 1440);
   await page.goto('/app/territories');
   await press(page, 'Westfield');
   await press(page, 'Move area 3 up');
   await press(page, 'Add area');
   await type(page, 'Area 4', 'riverside');
   await press(page, 'Save');
-  await see(page, 'Another area already has this name');
+  await seeExactly(page, 'Another area already has this name');
   await type(page, 'Area 4', 'Far Farms');
   await type(page, 'Distance of area 4', '120.5');
   await press(page, 'Save');
-  await see(page, 'Town Centre, Hill Station, Riverside, Far Farms');
+  await seeExactly(page, 'Town Centre, Hill Station, Riverside, Far Farms');
   await press(page, 'Westfield');
   await press(page, 'Remove area 4');
   assert.ok(await control(page, 'button', 'Remove area 1').isDisabled());
   await press(page, 'Save');
-  await see(page, 'Town Centre, Hill Station, Riverside');
+  await seeExactly(page, 'Town Centre, Hill Station, Riverside');
 
   await press(page, 'Outlets of Westfield');
   await tab(page, 'Doctors');
   await search(page, 'ent');
-  await see(page, '3 doctors found');
+  await seeExactly(page, '3 doctors found');
   await search(page, 'ent riverside');
   await lists(page, [outlets.exDoctor.name]);
   await press(page, 'Clear search');
@@ -257,13 +242,13 @@ test('an admin orders areas, moves several outlets and edits one', async () => {
   await press(page, 'Move to area');
   await press(page, 'Hill Station, Westfield', 'radio');
   await press(page, 'Move');
-  await see(page, 'Moved 2 outlets to Hill Station, Westfield');
+  await seeExactly(page, 'Moved 2 outlets to Hill Station, Westfield');
 
   await press(page, /^Dr. Bina Rao/);
   await press(page, 'Edit');
   await type(page, 'Code', 'W-7');
   await press(page, 'Save');
-  await see(page, 'W-7');
+  await seeExactly(page, 'W-7');
   const { rows } = await server.admin.get(
     `/outlets?territoryId=${territory.id}&areaId=${areas.out.id}`,
   );

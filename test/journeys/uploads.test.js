@@ -1,13 +1,9 @@
 import assert from 'node:assert/strict';
 import { text } from 'node:stream/consumers';
 import { after, test } from 'node:test';
-import {
-  launchBrowser,
-  openPage,
-  seriousFaults,
-  signIn,
-} from '../support/browser.js';
+import { launchBrowser, seriousFaults } from '../support/browser.js';
 import { setUpCompany } from '../support/company.js';
+import { pageOf } from '../support/controls.js';
 import { ADMIN, startServer } from '../support/server.js';
 
 const NOW = '2027-03-10T12:00:00+05:30';
@@ -19,9 +15,7 @@ await setUpCompany(server);
 const button = (page, name) => page.getByRole('button', { name });
 
 async function openAsAdmin(path, width) {
-  const page = await openPage(browser, { url: server.url, width });
-  await page.clock.setSystemTime(NOW);
-  await signIn(page, ADMIN);
+  const page = await pageOf(server, browser, ADMIN.email, width);
   await page.goto(`/app/${path}`);
   return page;
 }

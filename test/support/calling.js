@@ -1,23 +1,13 @@
 // A rep at work in the browser, for the journeys of calls and detailing.
 import { monthOf } from '../../domain/dates.js';
-import { openPage, signIn } from './browser.js';
 import { addRep, planFor } from './company.js';
-import { PASSWORD } from './server.js';
+import { pageOf } from './controls.js';
 
 const LAST_VISIT_DAYS = 8;
 
 export const button = (page, name) => page.getByRole('button', { name }).last();
-export const see = (page, text) =>
-  page.getByText(text).filter({ visible: true }).first().waitFor();
 export const worklistRow = (page, outlet) =>
   button(page, new RegExp(`^${outlet.name}`));
-
-export async function pageOf(server, browser, email, width) {
-  const page = await openPage(browser, { url: server.url, width });
-  await page.clock.setSystemTime(server.clock.now());
-  await signIn(page, { email, password: PASSWORD });
-  return page;
-}
 
 // A new rep on Home, with this month planned in the HQ area. `earlier(rep, date)` gives last week's calls.
 export async function repAtHome(server, browser, earlier = () => []) {

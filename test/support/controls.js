@@ -1,4 +1,19 @@
 // Working the app's controls by their names. The last match is the one in the topmost screen or sheet.
+import { openPage, signIn } from './browser.js';
+import { PASSWORD } from './server.js';
+
+// A signed-in page whose clock is the server's.
+export async function pageOf(server, browser, email, width) {
+  const page = await openPage(browser, { url: server.url, width });
+  await page.clock.setSystemTime(server.clock.now());
+  await signIn(page, { email, password: PASSWORD });
+  return page;
+}
+
+export const see = (page, text, options) =>
+  page.getByText(text, options).filter({ visible: true }).first().waitFor();
+export const seeExactly = (page, text) => see(page, text, { exact: true });
+
 export const press = (page, name, role = 'button') =>
   page.getByRole(role, { name, exact: true }).last().click();
 

@@ -39,7 +39,8 @@ function parse(text, delimiter, options) {
   );
   return Papa.parse(
     text.includes(' "') ? text.replace(quotedCell, '$1') : text,
-    { delimiter, newline: '\n', ...options },
+    // Fast mode would split the whole file before the row limit could stop it.
+    { delimiter, newline: '\n', fastMode: false, ...options },
   );
 }
 

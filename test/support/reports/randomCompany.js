@@ -65,13 +65,11 @@ function randomCall(random, rep, date, { outlets, products, asset }) {
     orders: lines(),
     rcpa:
       outlet.type === 'chemist' && doctor
-        ? random
-            .some(RIVALS, 2)
-            .map(competitorName => ({
-              ...own,
-              competitorName,
-              competitorQty: random.between(0, 20),
-            }))
+        ? random.some(RIVALS, 2).map(competitorName => ({
+            ...own,
+            competitorName,
+            competitorQty: random.between(0, 20),
+          }))
         : [],
   });
 }
