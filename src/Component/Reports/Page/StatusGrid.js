@@ -54,6 +54,7 @@ export default function StatusGrid({ report: { rows, from, to } }) {
   const styles = useStyles();
   const wide = useWide();
   const open = useOpenLink();
+  const Name = wide ? Stack : Row;
   const dates = dateRange(from, to);
   const lettered = wide && dates.length <= LETTERED_UP_TO;
   const every = lettered ? 1 : Math.ceil(dates.length / (wide ? 20 : 8));
@@ -72,16 +73,16 @@ export default function StatusGrid({ report: { rows, from, to } }) {
         {rows.map(row => (
           <Touch
             key={row.repId}
-            label={joined([row.rep, faultsOf(row) || 'none missed or late'])}
+
             onPress={() => open(row.link)}
             style={wide ? styles.line : styles.block}
           >
-            <Row style={wide && styles.name}>
-              <Text variant="label" lines={1} grow>
+            <Name gap={0} style={wide && styles.name}>
+              <Text variant="label" lines={1} grow={!wide}>
                 {row.rep}
               </Text>
-              {!wide && <Text variant="caption">{faultsOf(row)}</Text>}
-            </Row>
+              <Text variant="caption">{faultsOf(row)}</Text>
+            </Name>
             <Row aria-hidden gap={2} grow={wide}>
               {row.days.map((status, index) => (
                 <Cell key={index} {...{ status, lettered }} />
