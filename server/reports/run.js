@@ -46,7 +46,7 @@ export async function runReport(tx, view, { sort, limit, offset }) {
       tx,
       view,
       [
-        `${jsonList(`${view.rows(sort)} limit :limit offset :offset`)} as rows`,
+        `${jsonList(view.page(sort))} as rows`,
         totalsOf(view),
         '(select count(*) from grouped) as count',
         `${jsonList(chartSql)} as points`,

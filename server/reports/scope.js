@@ -66,8 +66,14 @@ const chosenReps = ({ repId, teamId }) =>
         ${teamId ? 'and manager_id is not distinct from :team' : ''})`
     : 'null';
 
+// At the default page cost, a spinning disk's, the planner reads every call to find a month's.
+// Reports look each key up once, so remembering lookups only costs time.
+const PLANNING = `select set_config('random_page_cost', '1.1', true),
+  set_config('enable_memoize', 'off', true)`;
+
 export async function openScope(tx, user, filters) {
   const period = periodOf(filters, user.today);
+  tx.send(PLANNING);
   await requireKnown(tx, filters);
   const values = {
     ...filters,

@@ -14,6 +14,8 @@ const listOf = (names, part) =>
   uniq(names.flatMap(name => DIMENSIONS[name][part] ?? []));
 const selectList = columns =>
   columns.map(({ key, sql }) => `${sql} as "${key}"`).join(', ');
+const term = ({ key, type }) =>
+  type === 'text' ? `lower("${key}")` : `"${key}"`;
 const idColumns = names =>
   listOf(names, 'keys').map(key => ({ key: camelCase(key), sql: `g.${key}` }));
 
@@ -24,6 +26,15 @@ function described(names, source, more) {
     id => !shown.some(({ key }) => key === id.key),
   );
   return `select ${selectList([...shown, ...ids])} from ${source} g ${listOf(names, 'join').join(' ')}`;
+}
+
+// The first few by the figure `key`, picked before their other figures are worked out.
+function leaders(name, source, measures, key) {
+  const { join = '', columns, keys } = DIMENSIONS[name];
+  const { sql } = measures.find(measure => measure.key === key);
+  const picked = `(select g.* from ${source} g ${join}
+    order by ${sql} desc nulls last, ${columns[0].sql}, g.${keys[0]} limit ${CHART_BARS})`;
+  return `${described([name], picked, measures)} order by "${key}" desc nulls last, 1, g.${keys[0]}`;
 }
 
 function narrowingsOf(report, { filters }) {
@@ -62,12 +73,18 @@ export function createView(report, baseScope, by = report.groupings[0]) {
   const sums = uniq(measures.flatMap(measure => measure.sums));
   const has = key => measures.some(measure => measure.key === key);
 
-  const aggregate = (dimensions, more = []) =>
+  const aggregate = (
+    dimensions,
+    more = [],
+    fold = (how, name) => `${how}(${name})`,
+  ) =>
     [
       ...listOf(dimensions, 'keys'),
-      ...listOf(dimensions, 'carries').map(name => `min(${name}) as ${name}`),
+      ...listOf(dimensions, 'carries').map(
+        name => `${fold('min', name)} as ${name}`,
+      ),
       ...more,
-      ...sums.map(name => `coalesce(sum(${name}), 0) as ${name}`),
+      ...sums.map(name => `coalesce(${fold('sum', name)}, 0) as ${name}`),
     ].join(', ');
 
   // A team is narrowed by its reps, which the facts have done already.
@@ -78,15 +95,18 @@ export function createView(report, baseScope, by = report.groupings[0]) {
         ? `${key} is null`
         : `${key} = :${param}`,
     );
+  // Facts that are a row each already are taken as they are.
+  const isFlat = report.oneFactPer === by;
   const grouped = `
     select ${aggregate(
       names,
       details.map(({ key, sql }) => `${sql} as "${key}"`),
+      isFlat ? (_, name) => name : undefined,
     )}
     from (${report.facts(scope)}) facts
     ${names.includes('team') ? 'left join (select id as rep_id, manager_id as team_id from users) teams using (rep_id)' : ''}
     where ${conditions.join(' and ') || 'true'}
-    group by ${listOf(names, 'keys')}
+    ${isFlat ? '' : `group by ${listOf(names, 'keys')}`}
     ${report.having ? `having ${report.having(scope)}` : ''}`;
 
   const figures = [
@@ -119,13 +139,24 @@ export function createView(report, baseScope, by = report.groupings[0]) {
     );
     if (!column)
       throw invalid(`${report.title} has no column ${key} to sort by`);
-    const term = ({ key: name, type }) =>
-      type === 'text' ? `lower("${name}")` : `"${name}"`;
     return [
       `${term(column)} ${descending ? 'desc' : 'asc'} nulls last`,
       ...labels.filter(label => label !== column).map(term),
       ...ids.map(id => `"${id}"`),
-    ].join(', ');
+    ];
+  }
+
+  const everyRow = `(${described(names, 'grouped', figures)}) r`;
+  const rows = (sort, condition = 'true') =>
+    `select * from ${everyRow} where ${condition} order by ${orderBy(sort).join(', ')}`;
+
+  // Rows that the sorted column alone puts beyond the page are dropped before they are described.
+  function page(sort) {
+    const [leading] = orderBy(sort);
+    const value = term(columns.find(({ key }) => key === sort.key));
+    const edge = `select ${value} from ${everyRow} order by ${leading} limit 1 offset :limit::int + :offset::int`;
+    const near = `(${value} ${sort.descending ? '>=' : '<='} (${edge})) is not false`;
+    return `${rows(sort, near)} limit :limit offset :offset`;
   }
 
   // Over time where the rows are, and otherwise the leaders of their first dimension.
@@ -137,15 +168,10 @@ export function createView(report, baseScope, by = report.groupings[0]) {
         ? 'grouped'
         : `(select ${aggregate([axis])} from grouped group by ${listOf([axis], 'keys')})`;
     const [label] = DIMENSIONS[axis].columns;
-    const order = [...TIME, 'class'].includes(axis)
-      ? `"${label.key}"`
-      : `"${plan.rankedBy ?? plan.value}" desc nulls last, 1 limit ${CHART_BARS}`;
-    return {
-      ...plan,
-      axis,
-      labelKey: label.key,
-      sql: `${described([axis], source, measures)} order by ${order}`,
-    };
+    const sql = [...TIME, 'class'].includes(axis)
+      ? `${described([axis], source, measures)} order by "${label.key}"`
+      : leaders(axis, source, measures, plan.rankedBy ?? plan.value);
+    return { ...plan, axis, labelKey: label.key, sql };
   };
 
   return {
@@ -160,8 +186,8 @@ export function createView(report, baseScope, by = report.groupings[0]) {
     chartOf,
     // Each of these reads from `grouped`.
     grouped,
-    rows: sort =>
-      `select * from (${described(names, 'grouped', figures)}) r order by ${orderBy(sort)}`,
+    rows,
+    page,
     totals: `select ${selectList(measures)} from (select ${aggregate([])} from grouped) g`,
   };
 }

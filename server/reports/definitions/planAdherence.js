@@ -23,6 +23,7 @@ const facts = scope => `
         from calls c where c.rep_id = d.rep_id and c.date = d.date and not c.deleted
       ) made
       where d.date between :from and :to and ${scope.ofAnyHolders('d.rep_id')}
+      offset 0
     ) work using (rep_id, date)
     left join (select *, true as on_leave from (${leaveDays(scope)}) l) leaves using (rep_id, date)
   ) days

@@ -3,17 +3,29 @@ import { average, count } from '../measures.js';
 
 const KEYS =
   'call_id, rep_id, date, time, territory_id, outlet_id, outlet_name, speciality';
+const HAS_VIEWS = 'jsonb_array_length(c.detail_views) > 0';
 
-const facts = scope => `
-  select ${KEYS}, product_id, 1 as detailed, (position = 1)::int as first, position, 0 as seconds
+// Unless products are told apart, a call's figures follow from how many it has.
+const byCall = calls => `
+  select ${KEYS}, null::uuid as product_id, products as detailed, 1 as first, products * (products + 1) / 2 as position
+  from (select ${OF_CALL}, cardinality(products_detailed) as products from ${calls}) calls`;
+
+const byProduct = calls => `
+  select ${KEYS}, product_id, 1 as detailed, (position = 1)::int as first, position
   from (
     select ${OF_CALL}, unnest(products_detailed) as product_id,
       generate_series(1, cardinality(products_detailed)) as position
-    from calls c where products_detailed <> '{}' and ${scope.calls}
-  ) detailed
-  union all
-  select ${KEYS}, product_id, 0, 0, 0, (line -> 'seconds')::int
-  from (${linesOf('detail_views', scope.calls)}) lines join assets on id = (line ->> 'assetId')::uuid`;
+    from ${calls}
+  ) detailed`;
+
+function facts(scope) {
+  const calls = `calls c where cardinality(products_detailed) > 0 and ${scope.calls}`;
+  return `
+    select *, 0 as seconds from (${(scope.uses('product') ? byProduct : byCall)(calls)}) detailed
+    union all
+    select ${KEYS}, product_id, 0, 0, 0, (line -> 'seconds')::int
+    from (${linesOf('detail_views', scope.calls, HAS_VIEWS)}) lines join assets on id = (line ->> 'assetId')::uuid`;
+}
 
 export default {
   name: 'product-detailing',

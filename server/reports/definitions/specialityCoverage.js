@@ -15,6 +15,7 @@ export default {
   drill: ['territory', 'doctor'],
   endsAt: 'doctor',
   facts: coverageFacts,
+  oneFactPer: 'doctor',
   details: { doctor: DOCTOR_DETAILS },
   measures: [
     quietIn('doctor', count('listed', 'Listed')),

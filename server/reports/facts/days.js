@@ -14,8 +14,8 @@ export function callDays(scope) {
     select date, rep_id, not_met, deviations, order_value,
       ${eachKind(name => `made.${name} - coalesce(repeats.${name}, 0)`)}
     from (
-      select date, rep_id, ${eachKind((_, isKind) => `count(*) filter (where ${isKind} and outcome = 'met')`)},
-        count(*) filter (where outcome <> 'met') as not_met, count(*) filter (where deviation) as deviations,
+      select date, rep_id, ${eachKind((_, isKind) => `count(*) filter (where ${isKind} and outcome = 'met')::int`)},
+        count(*) filter (where outcome <> 'met')::int as not_met, count(*) filter (where deviation)::int as deviations,
         sum(order_value) filter (where order_value <> 0) as order_value
       from calls c where ${scope.calls} group by date, rep_id
     ) made left join (

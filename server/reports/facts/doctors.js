@@ -62,6 +62,7 @@ const known = (
   ) end as ${column}`;
 
 // A row per doctor, or with `perRep` per rep and doctor, so that a shared doctor is on both lists.
+// Each `offset 0` has its columns worked out once, not again wherever they are used.
 export function doctorFacts(scope, perRep) {
   const key = perRep ? 'rep_id, outlet_id' : 'outlet_id';
   const visits = `
@@ -86,6 +87,7 @@ export function doctorFacts(scope, perRep) {
         offset 0
       ) joined
       where ${scope.inTerritory('territory_id')}
+      offset 0
     ) doctors`;
 }
 
@@ -100,20 +102,20 @@ export const coverageFacts = scope =>
     ? `select * from (${doctorFacts(scope, true)}) lists where rep_id in (${workingReps(scope)})`
     : doctorFacts(scope, false);
 
-const least = (key, label, column, more) => ({
+const detail = (key, label, column, more) => ({
   key,
   label,
   type: 'text',
-  sql: `min(${column})`,
+  sql: column,
   ...more,
 });
 export const DOCTOR_DETAILS = [
-  least('speciality', 'Speciality', 'speciality', { under: 'doctor' }),
-  least('territory', 'Territory', 'territory_id::text', {
-    shown: '(select name from territories where id = g.territory::uuid)',
+  detail('speciality', 'Speciality', 'speciality', { under: 'doctor' }),
+  detail('territory', 'Territory', 'territory_id', {
+    shown: '(select name from territories where id = g.territory)',
   }),
-  least('class', 'Class', 'visit_class'),
-  least('standing', 'Standing', 'standing', { type: 'state' }),
+  detail('class', 'Class', 'visit_class'),
+  detail('standing', 'Standing', 'standing', { type: 'state' }),
 ];
 
 // For each date, the doctors who were first met on it and the visits that fell within their norm.
