@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Empty from './Control/Empty';
@@ -13,7 +13,8 @@ export default function RootNavigator() {
   const dispatch = useDispatch();
   const styles = useStyles();
 
-  useEffect(() => {
+  // Storage is asked before the spinner is drawn, not after.
+  useLayoutEffect(() => {
     dispatch(startApp());
     preloadRepHome();
   }, [dispatch]);

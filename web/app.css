@@ -54,11 +54,28 @@ body,
   transition: visibility 0s 0.3s;
 }
 
-/* The stack gives a covered screen display: none, and so has it laid out from nothing on the way back. */
-@supports (content-visibility: hidden) {
-  [style='display: none;']:has(> [aria-hidden='true']) {
-    display: flex !important;
-    content-visibility: hidden;
+.stack {
+  position: relative;
+  flex: 1;
+}
+
+/* Without a bounded height, a list renders every row. */
+.stack > * {
+  position: absolute;
+  inset: 0;
+  display: flex;
+  flex-direction: column;
+  contain: strict;
+}
+
+/* A covered screen keeps its layout and scroll position, so that going back is quick. */
+.stack > [aria-hidden='true'] {
+  content-visibility: hidden;
+}
+
+@supports not (content-visibility: hidden) {
+  .stack > [aria-hidden='true'] {
+    visibility: hidden;
   }
 }
 
@@ -105,6 +122,7 @@ body [role='button']:focus-visible {
     height: auto !important;
     overflow: visible !important;
     transform: none !important;
+    contain: none !important;
     background: none !important;
   }
 

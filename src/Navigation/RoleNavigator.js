@@ -5,10 +5,10 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import { useContext, useMemo } from 'react';
 import Shell from '../Content/Shell';
 import { makeStyles, useTheme, useWide } from '../Themes/theme';
+import createStack from './createStack';
 import LazyScreen from './LazyScreen';
 import { linkingOf } from './linking';
 import { routesOf } from './routes';
@@ -17,7 +17,7 @@ import SideMenu from './SideMenu';
 import usePreload from './usePreload';
 
 const Drawer = createDrawerNavigator();
-const Stack = createStackNavigator();
+const Stack = createStack();
 const documentTitle = {
   formatter: options =>
     [options?.title, 'Pharma CRM'].filter(Boolean).join(' · '),
@@ -25,11 +25,8 @@ const documentTitle = {
 
 function RoleStack() {
   const { role } = useContext(Shell);
-  const styles = useStyles();
   return (
-    <Stack.Navigator
-      screenOptions={{ headerShown: false, cardStyle: styles.card }}
-    >
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
       {routesOf(role).map(route => (
         <Stack.Screen
           key={route.name}
@@ -98,8 +95,6 @@ export default function RoleNavigator({ role }) {
 }
 
 const useStyles = makeStyles(() => ({
-  // Without a bounded height, a list on the web renders every row.
-  card: { flex: 1 },
   permanent: { width: 248 },
   sliding: { width: 296 },
 }));

@@ -10,10 +10,8 @@ import {
 } from '../../src/Controller/CallController.js';
 import { closeDay } from '../../src/Controller/DayController.js';
 import { saveDraft } from '../../src/Controller/RecordController.js';
-import {
-  selectCallDrafts,
-  selectSampleBalances,
-} from '../../src/Redux/callSelectors.js';
+import { selectSampleBalances } from '../../src/Redux/callSelectors.js';
+import { selectCallDrafts } from '../../src/Redux/draftSelectors.js';
 import { addRep, planFor, setUpCompany } from '../support/company.js';
 import { phoneOf } from '../support/phone.js';
 import { startServer } from '../support/server.js';

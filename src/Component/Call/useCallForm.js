@@ -16,7 +16,7 @@ import { readClock } from '../../Controller/ClockController';
 import { saveDraft } from '../../Controller/RecordController';
 import { useServices } from '../../Hooks/useServices';
 import useGoBack from '../../Navigation/useGoBack';
-import { callDraftKey } from '../../Redux/callSelectors';
+import { callDraftKey } from '../../Redux/draftSelectors';
 import { selectById, selectDraft } from '../../Redux/selectors';
 import { selectVisitsOf } from '../../Redux/visitSelectors';
 

@@ -4,6 +4,7 @@ import isNil from 'lodash/isNil.js';
 import omitBy from 'lodash/omitBy.js';
 import { heldFrom } from '../../../domain/days.js';
 import * as schemas from '../../../domain/records.js';
+import { isAgedOut } from './isAgedOut.js';
 
 const submittedAgain = row => ({
   ...row,
@@ -58,15 +59,6 @@ const RESENT = {
   sales: (row, restored) =>
     row.source !== 'upload' && isLost(schemas.saleRecord, row, restored) && row,
 };
-
-// A pull no longer brings these, so their absence says nothing.
-export function isAgedOut(
-  { date, to, month, recordedAt, closedAt },
-  firstDate,
-) {
-  const period = month ? `${month}-01` : (to ?? date);
-  return period < firstDate && !((recordedAt ?? closedAt) >= firstDate);
-}
 
 // The outbox entries for what `heldRows` have and the full pull has not.
 export function lostWork(heldRows, { rows, user, today }) {

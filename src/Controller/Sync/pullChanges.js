@@ -3,7 +3,7 @@ import { heldFrom } from '../../../domain/days.js';
 import * as SyncAPI from '../../API/SyncAPI.js';
 import { selectOutbox } from '../../Redux/selectors.js';
 import { PUSHED_ENTITIES } from './batches.js';
-import { isAgedOut, lostWork } from './lostWork.js';
+import { isAgedOut } from './isAgedOut.js';
 import { put } from './workspace.js';
 
 const CLOCK_TOLERANCE_MS = 10 * 60_000;
@@ -46,6 +46,8 @@ async function fetchPages(api, getState) {
 
 // Queued before the rows are replaced, so that a crash in between only means doing it again.
 async function queueLostWork(workspace, { rows }, pulled) {
+  // Loaded when needed, since building its schemas would slow every start.
+  const { lostWork } = await import('./lostWork.js');
   for (const part of chunk(lostWork(rows, pulled), ENTRIES_PER_WRITE)) {
     await workspace.commit(({ outbox }) => {
       const change = {};

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import IconButton from '../../../Control/IconButton';
 import ListRow from '../../../Control/ListRow';
 import { useFormat } from '../../../Hooks/useFormat';
-import { selectCallDrafts } from '../../../Redux/callSelectors';
+import { selectCallDrafts } from '../../../Redux/draftSelectors';
 import discardDraft from '../discardDraft';
 
 export default function DraftNotices() {

@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import Card from '../../../Control/Card';
 import ChipGroup from '../../../Control/ChipGroup';
 import { toastFailure } from '../../../Control/toast';
-import { pickAreas } from '../../../Controller/DayController.js';
+import { pickAreas } from '../dayActions';
 import { useList } from '../../../Hooks/useRecords.js';
 
 export default function AreaPicker({ day }) {

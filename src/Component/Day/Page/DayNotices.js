@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { prompt } from '../../../Control/questions';
 import Notice from '../../../Control/Notice';
 import { toast, toastFailure } from '../../../Control/toast';
-import { requestUnlock } from '../../../Controller/DayController.js';
+import { requestUnlock } from '../dayActions';
 import { withdrawRecord } from '../../../Controller/RecordController.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useList, useToday } from '../../../Hooks/useRecords.js';

@@ -1,0 +1,1 @@
+export { createStackNavigator as default } from '@react-navigation/stack';
