@@ -210,7 +210,8 @@ test('a new rep reports twelve calls with no network, and the manager sees the s
   await page.getByRole('tab', { name: /^Calls/ }).click();
   await tap(page, 'Delete the call on City Chemist');
   await page.getByRole('tab', { name: /^Calls ?11/ }).waitFor();
-  await tap(page, 'Undo');
+  // By keyboard, since the toast may still be sliding in.
+  await button(page, 'Undo').press('Enter');
   await see(page, 'So far: 12 met');
   assert.deepEqual(await seriousFaults(page), []);
   await closeDay(page, '46.5');
