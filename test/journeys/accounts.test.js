@@ -243,7 +243,7 @@ test('settings and holidays are checked, and reach the reps', async t => {
   await type(page, 'Name', 'Holi');
   await page.keyboard.press('Enter');
   await press(page, 'Remove Holi');
-  await press(page, 'Undo');
+  await page.getByRole('button', { name: 'Undo' }).press('Enter');
   await page.getByRole('button', { name: 'Remove Holi' }).waitFor();
 
   await type(page, 'Time zone', 'Asia/Kolkata');
