@@ -1,4 +1,4 @@
-import { coverageFacts, DOCTOR_DETAILS } from '../facts/doctors.js';
+import { ON_LISTED_DOCTORS } from '../facts/doctors.js';
 import { count, monthProgress, quietIn } from '../measures.js';
 
 export default {
@@ -8,15 +8,8 @@ export default {
   summary: 'Doctors visited against doctors listed, by speciality',
   definition:
     'Coverage is doctors met ÷ doctors listed. Listed are those on the list at any time in the period or met in it, with the speciality and territory they had at its end. By rep or team, a doctor in a shared territory is on each rep’s list.',
-  whenEmpty:
-    'No doctors were listed in this period. Reps add them, or an admin uploads them.',
   groupings: ['speciality', 'territory', 'rep', 'team', 'class', 'doctor'],
-  narrowedBy: ['standing'],
-  drill: ['territory', 'doctor'],
-  endsAt: 'doctor',
-  facts: coverageFacts,
-  oneFactPer: 'doctor',
-  details: { doctor: DOCTOR_DETAILS },
+  ...ON_LISTED_DOCTORS,
   measures: [
     quietIn('doctor', count('listed', 'Listed')),
     quietIn('doctor', count('visited', 'Visited')),

@@ -1,4 +1,4 @@
-import { coverageFacts, DOCTOR_DETAILS } from '../facts/doctors.js';
+import { ON_LISTED_DOCTORS } from '../facts/doctors.js';
 import { count, monthProgress, ratio, quiet, quietIn } from '../measures.js';
 
 export default {
@@ -8,15 +8,8 @@ export default {
   summary: 'Visits against each class’s norm, and the doctors missed',
   definition:
     'Attainment is visits made ÷ visits required, with no doctor counting for more than their norm in a month. Compliance is doctors who got all their visits ÷ doctors listed. Each month that the period touches counts whole.',
-  whenEmpty:
-    'No doctors were listed in this period. Reps add them, or an admin uploads them.',
   groupings: ['class', 'territory', 'rep', 'team', 'speciality', 'doctor'],
-  narrowedBy: ['standing'],
-  drill: ['territory', 'doctor'],
-  endsAt: 'doctor',
-  facts: coverageFacts,
-  oneFactPer: 'doctor',
-  details: { doctor: DOCTOR_DETAILS },
+  ...ON_LISTED_DOCTORS,
   measures: [
     quietIn('doctor', count('listed', 'Listed')),
     quietIn('doctor', count('unseen', 'Not visited')),

@@ -97,7 +97,7 @@ export const workingReps = scope => `
   select id from users u where ${scope.ofReps('id')}
     and (select true from dcrs where rep_id = u.id and date between :from and :to and call_count > 0 limit 1)`;
 
-export const coverageFacts = scope =>
+const coverageFacts = scope =>
   scope.uses('rep') || scope.by === 'team'
     ? `select * from (${doctorFacts(scope, true)}) lists where rep_id in (${workingReps(scope)})`
     : doctorFacts(scope, false);
@@ -109,7 +109,7 @@ const detail = (key, label, column, more) => ({
   sql: column,
   ...more,
 });
-export const DOCTOR_DETAILS = [
+const DOCTOR_DETAILS = [
   detail('speciality', 'Speciality', 'speciality', { under: 'doctor' }),
   detail('territory', 'Territory', 'territory_id', {
     shown: '(select name from territories where id = g.territory)',
@@ -117,6 +117,18 @@ export const DOCTOR_DETAILS = [
   detail('class', 'Class', 'visit_class'),
   detail('standing', 'Standing', 'standing', { type: 'state' }),
 ];
+
+// What the reports that count listed doctors have in common.
+export const ON_LISTED_DOCTORS = {
+  whenEmpty:
+    'No doctors were listed in this period. Reps add them, or an admin uploads them.',
+  narrowedBy: ['standing'],
+  drill: ['territory', 'doctor'],
+  endsAt: 'doctor',
+  facts: coverageFacts,
+  oneFactPer: 'doctor',
+  details: { doctor: DOCTOR_DETAILS },
+};
 
 // For each date, the doctors who were first met on it and the visits that fell within their norm.
 export const progressByDay = scope => `
