@@ -6,10 +6,12 @@ import { invalid } from '../../errors.js';
 import { byId, idsOf } from '../batch.js';
 import { AREAS, heldAt, HOLDINGS, listingsOf, outletFinder } from '../reach.js';
 
-function build(record, before, { batch, areas, holdings, findOutlet }) {
+function build(record, before, known) {
+  const { batch, areas, holdings, findOutlet, storedIds } = known;
   const { user } = batch;
   const recordedAt = batch.recordedAt(record.recordedAt);
-  if (before) findOutlet(before.id, { recordedAt });
+  // One that was added earlier in this push has no listing yet.
+  if (storedIds.has(record.id)) findOutlet(record.id, { recordedAt });
 
   const outlet = {
     retired: false,
@@ -61,15 +63,14 @@ export default {
       batch,
       holdings: facts.holdings,
       areas: keyBy(facts.areas, 'id'),
+      findOutlet: outletFinder(facts),
+      storedIds: new Set(stored.keys()),
     };
-    const findListed = outletFinder(facts);
-    const listed = new Set(rows.map(row => row.id));
-    const findOutlet = (id, when) => listed.has(id) && findListed(id, when);
+
     const changed = await batch.revise(entries, {
       table: outlets,
       stored,
-      build: (record, before) =>
-        build(record, before, { ...known, findOutlet }),
+      build: (record, before) => build(record, before, known),
     });
 
     const isOut = outlet => lost.has(outlet.id) || !isMine(outlet);
