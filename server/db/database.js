@@ -39,20 +39,24 @@ const serverPool = connectionString =>
 async function transact(pool, begin, work) {
   const client = await pool.connect();
   const tx = new Transaction(client);
+  let result;
   try {
     tx.send(begin);
-    const result = await work(tx, client);
-    tx.send('commit');
-    const failure = await tx.failure();
-    if (failure) throw failure;
-    return result;
+    result = await work(tx, client);
   } catch (error) {
     const earlier = await tx.failure();
     await client.query('rollback').catch(ignore);
-    throw error.code === '25P02' && earlier ? earlier : error;
-  } finally {
     client.release();
+    throw error.code === '25P02' && earlier ? earlier : error;
   }
+  tx.send('commit');
+  // The commit ends the transaction whatever comes of it, so one that is waiting can follow it at once.
+  const handedOn = pool.waitingCount > 0;
+  if (handedOn) client.release();
+  const failure = await tx.failure();
+  if (!handedOn) client.release();
+  if (failure) throw failure;
+  return result;
 }
 
 // Opens PostgreSQL at `url`, else the embedded database, and migrates it unless it is wanted `asItIs`.

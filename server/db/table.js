@@ -16,9 +16,10 @@ export function describeTable(name, fields, { key = 'id', derived = {} } = {}) {
       ...Object.entries(derived).map(([field, sql]) => `${sql} as "${field}"`),
     ].join(', ');
 
-  const upsert = prepared(`
+  const insert = prepared(`
     insert into ${name} (${names.map(column)})
-    select * from json_to_recordset($1) as given (${names.map(field => `"${field}" ${fields[field]}`)})
+    select * from json_to_recordset($1) as given (${names.map(field => `"${field}" ${fields[field]}`)})`);
+  const upsert = prepared(`${insert.text}
     on conflict (${key}) do update
     set (${names.map(column)}) = row(${names.map(field => `excluded.${column(field)}`)})`);
 
@@ -27,8 +28,12 @@ export function describeTable(name, fields, { key = 'id', derived = {} } = {}) {
     // What clients get, and what the server itself works with.
     shown: select(names.filter(field => field !== 'digests')),
     stored: select(names),
-    save(tx, rows) {
-      if (rows.length) tx.send(upsert, [JSON.stringify(rows)]);
+    // A caller that has read the rows as they were passes them, which spares new ones the search for a conflict.
+    save(tx, rows, earlier) {
+      if (!rows.length) return;
+      const ids = new Set(earlier?.map(row => row.id));
+      const allNew = earlier && !rows.some(row => ids.has(row.id));
+      tx.send(allNew ? insert : upsert, [JSON.stringify(rows)]);
     },
   };
 }

@@ -1,5 +1,7 @@
 // One push: reads its records, keeps a result for each, and judges revisions alike for every kind.
 import crypto from 'node:crypto';
+import memoize from 'lodash/memoize.js';
+import * as z from 'zod';
 import { dateIn } from '../../domain/dates.js';
 import { describeFault, parseToFirstFault } from '../../domain/fields.js';
 import { deletion } from '../../domain/records.js';
@@ -24,9 +26,11 @@ export function forPhone(row) {
 export const outdated = (row, message = 'This was changed on another device') =>
   conflict(message, { record: forPhone(row) });
 
+const compiled = memoize(schema => z.compile(schema));
+
 // `whole` is the record with all its fields, which a deletion need not have.
 function parseRecord(schema, raw) {
-  const parsed = parseToFirstFault(schema, raw);
+  const parsed = parseToFirstFault(compiled(schema), raw);
   const isDeletion = raw?.deleted === true;
   if (isDeletion && !('deleted' in schema.shape))
     return { fault: 'This kind of record cannot be deleted' };

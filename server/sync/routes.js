@@ -5,6 +5,7 @@ import { pull } from './pull.js';
 import { push, RECORD_SCHEMAS } from './push.js';
 
 const POLICY_VIOLATION = '42501';
+const ID_TAKEN = '23505';
 const DEADLOCK = '40P01';
 
 export default [
@@ -17,8 +18,9 @@ export default [
     describedBody: z.object(
       mapValues(RECORD_SCHEMAS, schema => z.array(schema).optional()),
     ),
-    // A record that took the id of a row the rep cannot see trips a policy. The second attempt looks for it.
-    retryIf: error => [POLICY_VIOLATION, DEADLOCK].includes(error.code),
+    // A record that took the id of a row the rep cannot see trips a policy or a key. The second attempt looks for it.
+    retryIf: error =>
+      [POLICY_VIOLATION, ID_TAKEN, DEADLOCK].includes(error.code),
     handler: ({ tx, user, body, retry }) =>
       push({ tx, user, body, checkOwners: retry }),
   },

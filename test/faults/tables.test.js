@@ -1,6 +1,8 @@
 // The same limits straight against the tables, with no route in between.
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { dateRange } from '../../domain/dates.js';
 import { startTeams } from './support/teams.js';
 
 const {
@@ -22,6 +24,7 @@ const relations = await catalogue(
 );
 
 const NOT_ALLOWED = '42501';
+const NOT_NULL = '23502';
 const orNothing = rows =>
   rows.catch(error =>
     error.code === NOT_ALLOWED ? [] : Promise.reject(error),
@@ -140,6 +143,63 @@ test('a rep cannot approve, reopen a closed day or widen their own reach', async
     'update allowances set daily_amount = 1',
   ])
     assert.deepEqual(await as(rep, `${sql} returning 1`), [], sql);
+});
+
+test('a rep’s call needs an open day and an outlet of their own', async () => {
+  const [{ call }] = await as(
+    rep,
+    `select to_json(c) as call from calls c join dcrs d on d.id = dcr_id where state = 'closed' and d.date <> '2027-03-03' limit 1`,
+  );
+  const open = await server.admin.post('/admin/dcr-unlocks', {
+    repId: rep.id,
+    date: '2027-03-03',
+    reason: 'To mend it',
+  });
+  const columns = Object.keys(
+    tables.find(({ name }) => name === 'calls').types,
+  );
+  const add = changes =>
+    as(
+      rep,
+      `insert into calls (${columns}) select ${columns} from json_populate_record(null::calls, $1) returning 1`,
+      [{ ...call, id: randomUUID(), dcr_id: open.id, ...changes }],
+    );
+  for (const changes of [
+    { dcr_id: call.dcr_id },
+    { dcr_id: theirs.dcrs.find(day => day.state === 'unlocked').id },
+    { dcr_id: randomUUID() },
+    { outlet_id: theirs.outlets[0].id },
+    { outlet_id: randomUUID() },
+  ])
+    assert.deepEqual(await add(changes), [], JSON.stringify(changes));
+  assert.equal((await add({})).length, 1);
+});
+
+test('a transaction that fails at its end leaves the next one on its connection alone', async () => {
+  const addHoliday = (date, name) =>
+    database.asSystem(tx =>
+      tx.send('insert into holidays (date, name) values ($1, $2)', [
+        date,
+        name,
+      ]),
+    );
+  const dates = dateRange('2030-01-01', '2030-01-30');
+  const isFaulty = index => index % 3 === 0;
+  const outcomes = await Promise.allSettled(
+    dates.map((date, index) =>
+      addHoliday(date, isFaulty(index) ? null : 'Feast'),
+    ),
+  );
+  assert.deepEqual(
+    outcomes.map(({ reason }) => reason?.code),
+    dates.map((_, index) => (isFaulty(index) ? NOT_NULL : undefined)),
+  );
+  assert.deepEqual(
+    await server.sql(
+      `select date from holidays where date >= '2030-01-01' order by date`,
+    ),
+    dates.filter((_, index) => !isFaulty(index)).map(date => ({ date })),
+  );
 });
 
 test('an admin cannot alter the audit log', async () => {

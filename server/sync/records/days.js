@@ -193,9 +193,8 @@ export default {
     for (const call of wholeRecords(refused(callEntries)))
       batch.faultyMonths.add(monthOf(batch.dateOf(call.time)));
 
-    // Calls go first: their policy refuses a day that is already closed.
-    calls.save(tx, changedCalls);
-    dcrs.save(tx, [...touched]);
+    dcrs.save(tx, [...touched], facts.dcrs);
+    calls.save(tx, changedCalls, facts.calls);
     const { allowances, statements } = facts;
     const linesOn = groupBy(facts.lines, 'date');
     expenses.save(
@@ -207,6 +206,7 @@ export default {
           lines: linesOn[day.date] ?? [],
         }),
       ),
+      facts.lines,
     );
   },
 };
