@@ -1,6 +1,7 @@
 // What rows can be grouped and narrowed by. `keys` are columns of a report's facts, and the first is
 // what `param` narrows. `carries` are columns that ride along. `columns` are shown, reading from `g`,
-// the grouped facts. `named` says what a value of `param` is called.
+// the grouped facts; so are `asides`, which take no part in the order.
+// `named` says what a value of `param` is called.
 import * as field from '../../domain/fields.js';
 
 // As a filter, the rows that have no value.
@@ -16,6 +17,15 @@ const text = (key, label, sql, more) => ({
 });
 const outletNamed = param =>
   `select name from listings where outlet_id = :${param} order by from_at desc limit 1`;
+
+// Tells namesakes apart.
+const OUTLET_AREA = text(
+  'area',
+  'Area',
+  `(select (select name from route_areas where id = route_area_id) from listings
+      where outlet_id = g.outlet_id and from_date <= :to order by from_at desc limit 1)`,
+  { under: 'outlet' },
+);
 
 const REP_JOIN = 'left join users rep on rep.id = g.rep_id';
 const DATE = { key: 'date', label: 'Date', type: 'date', sql: 'g.date' };
@@ -73,6 +83,7 @@ export const DIMENSIONS = {
     schema: field.id('Outlet'),
     named: outletNamed('outletId'),
     columns: [text('outlet', 'Outlet', 'g.outlet_name')],
+    asides: [OUTLET_AREA],
   },
   doctor: {
     keys: ['doctor_id'],

@@ -5,7 +5,7 @@ import { linker } from './links.js';
 import { bind } from './scope.js';
 
 const describeColumn = ({ quietIn, ...column }, by) => ({
-  ...omit(column, 'sql', 'shown', 'sums', 'applies'),
+  ...omit(column, 'sql', 'shown', 'join', 'sums', 'applies'),
   ...(quietIn === by && { quiet: true }),
 });
 const totalsOf = view =>
@@ -41,14 +41,21 @@ const nameNarrowings = (tx, { narrowings, scope }) =>
 export async function runReport(tx, view, { sort, limit, offset }) {
   const { report, scope, by, columns, ids, has } = view;
   const { sql: chartSql, ...chart } = view.chartOf();
-  const [{ rows, totals, count, points }, narrowings] = await Promise.all([
+  const [
+    {
+      rows,
+      totals: { count, ...totals },
+      points,
+    },
+    narrowings,
+  ] = await Promise.all([
     ask(
       tx,
       view,
       [
         `${jsonList(view.page(sort))} as rows`,
         totalsOf(view),
-        '(select count(*) from grouped) as count',
+
         `${jsonList(chartSql)} as points`,
       ],
       { limit, offset },

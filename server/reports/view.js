@@ -25,7 +25,11 @@ function described(names, source, more) {
   const ids = idColumns(names).filter(
     id => !shown.some(({ key }) => key === id.key),
   );
-  return `select ${selectList([...shown, ...ids])} from ${source} g ${listOf(names, 'join').join(' ')}`;
+  const joins = [
+    ...listOf(names, 'join'),
+    ...more.flatMap(({ join }) => join ?? []),
+  ];
+  return `select ${selectList([...shown, ...ids])} from ${source} g ${joins.join(' ')}`;
 }
 
 // The first few by the figure `key`, picked before their other figures are worked out.
@@ -79,12 +83,13 @@ export function createView(report, baseScope, by = report.groupings[0]) {
     fold = (how, name) => `${how}(${name})`,
   ) =>
     [
+      // Figures first: the passes over a long list read them faster where no text lies before them.
+      ...sums.map(name => `coalesce(${fold('sum', name)}, 0) as ${name}`),
       ...listOf(dimensions, 'keys'),
       ...listOf(dimensions, 'carries').map(
         name => `${fold('min', name)} as ${name}`,
       ),
       ...more,
-      ...sums.map(name => `coalesce(${fold('sum', name)}, 0) as ${name}`),
     ].join(', ');
 
   // A team is narrowed by its reps, which the facts have done already.
@@ -96,7 +101,7 @@ export function createView(report, baseScope, by = report.groupings[0]) {
         : `${key} = :${param}`,
     );
   // Facts that are a row each already are taken as they are.
-  const isFlat = report.oneFactPer === by;
+  const isFlat = report.oneFactPer?.(scope) === by;
   const grouped = `
     select ${aggregate(
       names,
@@ -110,6 +115,7 @@ export function createView(report, baseScope, by = report.groupings[0]) {
     ${report.having ? `having ${report.having(scope)}` : ''}`;
 
   const figures = [
+    ...listOf(names, 'asides'),
     ...details.map(detail => ({
       ...detail,
       sql: detail.shown ?? `g."${detail.key}"`,
@@ -123,7 +129,11 @@ export function createView(report, baseScope, by = report.groupings[0]) {
     ...figures,
     ...(ids.includes('repId') ? [REP_ID] : []),
   ];
-  const rankedBy = [report.rankedBy ?? []].flat().find(has);
+  const rankedBy = [report.rankedBy ?? []]
+    .flat()
+    .find(key =>
+      measures.some(measure => measure.key === key && measure.quietIn !== by),
+    );
   const time = names.find(name => TIME.includes(name));
 
   function defaultSort() {
@@ -188,6 +198,6 @@ export function createView(report, baseScope, by = report.groupings[0]) {
     grouped,
     rows,
     page,
-    totals: `select ${selectList(measures)} from (select ${aggregate([])} from grouped) g`,
+    totals: `select ${selectList(measures)}, count from (select ${aggregate([], ['count(*)'])} from grouped) g`,
   };
 }

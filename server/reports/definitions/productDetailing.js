@@ -6,26 +6,24 @@ const KEYS =
 const HAS_VIEWS = 'jsonb_array_length(c.detail_views) > 0';
 
 // Unless products are told apart, a call's figures follow from how many it has.
-const byCall = calls => `
-  select ${KEYS}, null::uuid as product_id, products as detailed, 1 as first, products * (products + 1) / 2 as position
-  from (select ${OF_CALL}, cardinality(products_detailed) as products from ${calls}) calls`;
+const byCall = scope => `
+  select ${KEYS}, products as detailed, sign(products)::int as first, products * (products + 1) / 2 as position, seconds
+  from (
+    select ${OF_CALL}, cardinality(products_detailed) as products,
+      case when ${HAS_VIEWS} then seconds_shown(detail_views) else 0 end as seconds
+    from calls c where (cardinality(products_detailed) > 0 or ${HAS_VIEWS}) and ${scope.calls}
+  ) calls`;
 
-const byProduct = calls => `
-  select ${KEYS}, product_id, 1 as detailed, (position = 1)::int as first, position
+const byProduct = scope => `
+  select ${KEYS}, product_id, 1 as detailed, (position = 1)::int as first, position, 0 as seconds
   from (
     select ${OF_CALL}, unnest(products_detailed) as product_id,
       generate_series(1, cardinality(products_detailed)) as position
-    from ${calls}
-  ) detailed`;
-
-function facts(scope) {
-  const calls = `calls c where cardinality(products_detailed) > 0 and ${scope.calls}`;
-  return `
-    select *, 0 as seconds from (${(scope.uses('product') ? byProduct : byCall)(calls)}) detailed
-    union all
-    select ${KEYS}, product_id, 0, 0, 0, (line -> 'seconds')::int
-    from (${linesOf('detail_views', scope.calls, HAS_VIEWS)}) lines join assets on id = (line ->> 'assetId')::uuid`;
-}
+    from calls c where cardinality(products_detailed) > 0 and ${scope.calls}
+  ) detailed
+  union all
+  select ${KEYS}, product_id, 0, 0, 0, (line -> 'seconds')::int
+  from (${linesOf('detail_views', scope.calls, HAS_VIEWS)}) lines join assets on id = (line ->> 'assetId')::uuid`;
 
 export default {
   name: 'product-detailing',
@@ -37,7 +35,8 @@ export default {
   whenEmpty: 'Products appear here when reps detail them on a call.',
   groupings: ['product', 'rep', 'speciality', 'team', 'outlet', 'call'],
   drill: ['product', 'rep', 'outlet', 'call'],
-  facts,
+  facts: scope => (scope.uses('product') ? byProduct : byCall)(scope),
+  oneFactPer: scope => !scope.uses('product') && 'call',
   measures: [
     count('detailed', 'Times detailed'),
     count('first', 'Detailed first'),

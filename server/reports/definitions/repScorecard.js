@@ -18,6 +18,7 @@ const tally = (scope, name, things, condition) => `
 
 const DAYS = 'date, rep_id';
 const VISITS = 'date, rep_id, outlet_id';
+const ORDERED = `orders <> '[]'`;
 const MET = `outcome = 'met'`;
 
 // Without a territory, doctor calls are the lists' visits and field days are known from the days' own
@@ -42,12 +43,9 @@ const facts = scope => `
   ${doctorWork(scope)}
   ${tally(scope, 'joint_days', DAYS, 'joint_with_manager')}
   ${tally(scope, 'trade_calls', VISITS, `outlet_type <> 'doctor' and ${MET}`)}
+  ${tally(scope, 'productive_calls', VISITS, `outlet_type <> 'doctor' and ${ORDERED}`)}
   full join (
-    select rep_id, count(*) filter (where outlet_type <> 'doctor') as productive_calls, sum(value) as order_value
-    from (
-      select rep_id, outlet_type, sum(order_value) as value
-      from calls c where orders <> '[]' and ${scope.calls} group by ${VISITS}, outlet_type
-    ) ordered group by rep_id
+    select rep_id, sum(order_value) as order_value from calls c where ${ORDERED} and ${scope.calls} group by rep_id
   ) orders using (rep_id)
   where rep_id in (${workingReps(scope)})`;
 

@@ -20,7 +20,7 @@ export default {
       monthProgress('coveragePct', 'Coverage', 'visited', 'listed'),
     ),
   ],
-  rankedBy: 'listed',
+  rankedBy: ['listed', 'visits'],
   headline: ['coveragePct', 'listed', 'visited', 'unseen'],
   chart: ({ by }) =>
     by === 'doctor'

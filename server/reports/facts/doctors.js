@@ -26,14 +26,20 @@ function requiredIn(scope, index) {
   return `case visit_class when 'A' then ${a} when 'B' then ${b} when 'C' then ${c} else ${none} end`;
 }
 
+const MET = `not deleted and outcome = 'met' and outlet_type = 'doctor'`;
+const IN_PERIOD = 'date between :from and :to';
+
 // A doctor who changed territory counts in the one they were in at the period's end, with all their visits.
 function visitsIn(scope) {
+  const { territoryId } = scope.filters;
+  // In the order of calls_on_doctors. `is true` keeps the planner from the index of dates.
+  if (scope.wholeCompany && !territoryId && scope.months.length === 1)
+    return `select distinct outlet_id, rep_id, date from calls where ${MET} and (${IN_PERIOD}) is true
+      and month_start = :start0`;
   const everThere = `select outlet_id from listings where ${scope.inTerritory('territory_id')}`;
   return `
-    select distinct date, rep_id, outlet_id from calls
-    where not deleted and date between :from and :to and ${scope.ofReps('rep_id')}
-      and outcome = 'met' and outlet_type = 'doctor'
-      ${scope.filters.territoryId ? `and outlet_id = any (array(${everThere}))` : ''}`;
+    select distinct date, rep_id, outlet_id from calls where ${MET} and ${IN_PERIOD} and ${scope.ofReps('rep_id')}
+      ${territoryId ? `and outlet_id = any (array(${everThere}))` : ''}`;
 }
 
 function listOf(scope, perRep) {
@@ -41,7 +47,8 @@ function listOf(scope, perRep) {
     and l.listed_from <= :to and (l.listed_to is null or l.listed_to >= :from)
     and ${scope.inTerritory('l.territory_id')}`;
   if (perRep)
-    return `select h.rep_id, l.* from listings l join (${scope.holdings}) h using (territory_id) where ${listed}`;
+    return `select h.rep_id, l.* from (${scope.holdings}) h,
+      lateral (select * from listings l where l.territory_id = h.territory_id and ${listed} offset 0) l`;
   const held = scope.wholeCompany
     ? 'true'
     : `l.territory_id = any (array(select territory_id from (${scope.holdings}) h))`;
@@ -64,7 +71,7 @@ const known = (
 // A row per doctor, or with `perRep` per rep and doctor, so that a shared doctor is on both lists.
 // Each `offset 0` has its columns worked out once, not again wherever they are used.
 export function doctorFacts(scope, perRep) {
-  const key = perRep ? 'rep_id, outlet_id' : 'outlet_id';
+  const key = perRep ? 'outlet_id, rep_id' : 'outlet_id';
   const visits = `
     select ${key}, ${eachMonth(scope, index => `count(*) filter (where ${inMonth(scope, index)})::int as visits${index}`)}
     from (${visitsIn(scope)}) v group by ${key}`;
@@ -112,7 +119,8 @@ const detail = (key, label, column, more) => ({
 const DOCTOR_DETAILS = [
   detail('speciality', 'Speciality', 'speciality', { under: 'doctor' }),
   detail('territory', 'Territory', 'territory_id', {
-    shown: '(select name from territories where id = g.territory)',
+    join: 'left join territories territory on territory.id = g.territory',
+    shown: 'territory.name',
   }),
   detail('class', 'Class', 'visit_class'),
   detail('standing', 'Standing', 'standing', { type: 'state' }),
@@ -126,7 +134,7 @@ export const ON_LISTED_DOCTORS = {
   drill: ['territory', 'doctor'],
   endsAt: 'doctor',
   facts: coverageFacts,
-  oneFactPer: 'doctor',
+  oneFactPer: () => 'doctor',
   details: { doctor: DOCTOR_DETAILS },
 };
 
