@@ -88,6 +88,10 @@ body :focus-visible {
   outline-offset: -2px;
 }
 
+body [role='main']:focus-visible {
+  outline: none;
+}
+
 body [role='button']:focus-visible {
   outline-offset: 1px;
 }
@@ -114,7 +118,15 @@ body [role='button']:focus-visible {
   }
 }
 
+@page {
+  margin: 10mm;
+}
+
 @media print {
+  :root {
+    --page: #fff;
+  }
+
   :has([data-print='page']),
   [data-print='page'] {
     position: static !important;
@@ -140,6 +152,7 @@ body [role='button']:focus-visible {
 
   [data-print='page'] {
     print-color-adjust: exact;
+    zoom: 0.75;
     max-width: none !important;
     padding: 0 !important;
   }
@@ -148,14 +161,61 @@ body [role='button']:focus-visible {
     margin-bottom: 12px !important;
   }
 
-  [role='cell'],
-  [role='columnheader'] {
-    flex-shrink: 1 !important;
+  /* Only a real table repeats its header on each sheet, and fits its columns to their contents. */
+  #root [role='table'] {
+    display: table;
+    width: 100%;
+    border-collapse: collapse;
   }
 
-  [role='table'],
-  :has(> [role='table']) {
+  #root :has(> [role='table']) {
+    display: block;
     width: 100%;
+  }
+
+  #root [role='row'] {
+    display: table-row;
+    position: static;
+  }
+
+  #root [role='row']:first-child {
+    display: table-header-group;
+  }
+
+  #root :is([role='cell'], [role='columnheader']) {
+    display: table-cell;
+    position: static;
+    width: auto !important;
+    align-content: normal;
+    vertical-align: middle;
+  }
+
+  #root [role='columnheader'] {
+    padding: 8px;
+  }
+
+  /* Chromium leaves a button's box, and all in it, out of a repeated header. */
+  #root [role='columnheader'] * {
+    display: contents;
+  }
+
+  #root [role='columnheader'][data-figure] {
+    text-align: right;
+  }
+
+  #root [role='cell'] > * {
+    display: flex;
+    min-height: 0;
+    margin-block: 0;
+  }
+
+  :where([role='cell'] > *) {
+    width: fit-content;
+  }
+
+  #root [role='cell'][data-figure] > * {
+    margin-left: auto;
+    overflow-wrap: normal;
   }
 
   [role='row'],

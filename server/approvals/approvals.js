@@ -1,3 +1,4 @@
+import pick from 'lodash/pick.js';
 import { audit } from '../audit.js';
 import { leaves, statements, tourPlans } from '../db/tables.js';
 import { conflict, forbidden, notFound } from '../errors.js';
@@ -84,6 +85,10 @@ export async function decide(
     [id, decision, comment],
   );
   await afterDecision?.(tx, decided);
-  audit(tx, `${kind}.${decision}`, { id, repId: item.repId, comment });
+  audit(tx, `${kind}.${decision}`, {
+    id,
+    ...pick(item, ['repId', 'month', 'from', 'to', 'total']),
+    comment,
+  });
   return decided;
 }

@@ -10,10 +10,14 @@ const findProduct = (tx, id) =>
   tx.row(`select ${products.shown} from products where id = $1`, [id]);
 
 export async function saveProduct(tx, id, given) {
-  if (id && !(await findProduct(tx, id)))
-    throw notFound('There is no such product');
+  const before = id && (await findProduct(tx, id));
+  if (id && !before) throw notFound('There is no such product');
   const product = { ...given, id: id ?? randomUUID() };
   products.save(tx, [product]);
-  audit(tx, 'product.save', product);
+  audit(tx, 'product.save', {
+    ...product,
+    ...(before &&
+      before.price !== product.price && { earlierPrice: before.price }),
+  });
   return findProduct(tx, product.id);
 }

@@ -4,6 +4,7 @@ import { territory } from '../../domain/masters.js';
 import {
   listTerritories,
   listUnusedAreaIds,
+  removeTerritory,
   saveTerritory,
 } from './territories.js';
 
@@ -46,5 +47,13 @@ export default [
     params,
     body: given,
     handler: ({ tx, params: { id }, body }) => saveTerritory(tx, id, body),
+  },
+  {
+    method: 'DELETE',
+    url: '/admin/territories/:id',
+    summary: 'Remove a territory that never had a rep or an outlet',
+    roles: ['admin'],
+    params,
+    handler: ({ tx, params: { id } }) => removeTerritory(tx, id),
   },
 ];

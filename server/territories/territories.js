@@ -9,7 +9,9 @@ export const listTerritories = (tx, id = null) =>
   tx.rows(
     `select ${territories.shown},
        ${jsonList(`select ${routeAreas.shown} from route_areas where territory_id = t.id and not deleted order by sequence, name`)}
-         as route_areas
+         as route_areas,
+       not exists (select from holdings where territory_id = t.id)
+         and not exists (select from listings where territory_id = t.id) as removable
      from territories t where $1::uuid is null or id = $1 order by name`,
     [id],
   );
@@ -86,4 +88,23 @@ export async function saveTerritory(tx, id, given) {
     ...(removed.length && { removedAreas: removed.map(area => area.name) }),
   });
   return (await listTerritories(tx, territory.id))[0];
+}
+
+// Only one that no rep ever held can go, since a phone may hold unsent work in any other.
+export async function removeTerritory(tx, id) {
+  // Waits for whoever is giving it to a rep, or adding an outlet to it.
+  tx.send('select from territories where id = $1 for update', [id]);
+  tx.send(
+    'select from route_areas where territory_id = $1 order by id for update',
+    [id],
+  );
+  const [territory] = await listTerritories(tx, id);
+  if (!territory) throw notFound('There is no such territory');
+  if (!territory.removable)
+    throw conflict(
+      `${territory.name} cannot be removed, since it has had a rep or an outlet`,
+    );
+  tx.send('delete from route_areas where territory_id = $1', [id]);
+  tx.send('delete from territories where id = $1', [id]);
+  audit(tx, 'territory.remove', { name: territory.name });
 }

@@ -5,3 +5,5 @@ export const saveTerritory = (api, id, territory) =>
     : api.post('/admin/territories', territory);
 export const fetchUnusedAreaIds = (api, id) =>
   api.get(`/admin/territories/${id}/unused-areas`);
+export const removeTerritory = (api, id) =>
+  api.delete(`/admin/territories/${id}`);

@@ -1,7 +1,10 @@
 import Button from '../Control/Button';
+import EnterKey from '../Control/EnterKey';
+import { Row, Stack } from '../Control/Layout';
 import Notice from '../Control/Notice';
 import { confirm } from '../Control/questions';
 import Sheet from '../Control/Sheet';
+import { useWide } from '../Themes/theme';
 import useLeaveGuard from './useLeaveGuard';
 
 // A sheet around a useSubmit form. It asks before typed text is lost.
@@ -14,6 +17,8 @@ export default function FormSheet({
   children,
 }) {
   useLeaveGuard(form.dirty && !form.busy);
+  // On a phone the return key only puts the keyboard away.
+  const onEnter = useWide() ? form.submit : undefined;
 
   async function close() {
     const question = {
@@ -32,19 +37,23 @@ export default function FormSheet({
       subtitle={subtitle}
       onClose={close}
       footer={
-        <>
-          <Button grow variant="secondary" title="Cancel" onPress={close} />
-          <Button
-            grow
-            title={saveLabel}
-            busy={form.busy}
-            onPress={form.submit}
-          />
-        </>
+        <Stack grow>
+          {form.failure ? (
+            <Notice tone="danger" message={form.failure} />
+          ) : null}
+          <Row>
+            <Button grow variant="secondary" title="Cancel" onPress={close} />
+            <Button
+              grow
+              title={saveLabel}
+              busy={form.busy}
+              onPress={form.submit}
+            />
+          </Row>
+        </Stack>
       }
     >
-      {form.failure ? <Notice tone="danger" message={form.failure} /> : null}
-      {children}
+      <EnterKey value={onEnter}>{children}</EnterKey>
     </Sheet>
   );
 }

@@ -1,5 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-import { startTransition, useContext, useEffect } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import {
+  startTransition,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+} from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -11,6 +17,7 @@ import { Box } from '../Control/bare';
 import Clearance from '../Control/Clearance';
 import FloatingPill from '../Control/FloatingPill';
 import { Row } from '../Control/Layout';
+import { takeFocus } from '../Control/focus';
 import { makeStyles, useTheme, useWide } from '../Themes/theme';
 import Header from './Header';
 import Shell from './Shell';
@@ -50,6 +57,9 @@ export default function Screen({
     startTransition(() => navigation.setOptions({ title }));
   }, [navigation, title]);
 
+  const main = useRef(null);
+  useFocusEffect(useCallback(() => takeFocus(main.current), []));
+
   const column = [styles.column, { maxWidth: WIDTHS[width] }];
   const padding = padded && { paddingHorizontal: gutter, paddingTop: gutter };
   const homeBar = footer ? 0 : insets.bottom;
@@ -62,12 +72,25 @@ export default function Screen({
       {header && role !== 'guest' && <StatusNotices role={role} />}
       {top}
       <View
+        ref={main}
         role="main"
         style={[
           styles.fill,
           { paddingLeft: insets.left, paddingRight: insets.right },
         ]}
       >
+        {/* Before the body, so that Tab reaches it before a long list. */}
+        {floating ? (
+          <View
+            dataSet={{ print: 'hide' }}
+            style={[
+              styles.floating,
+              { right: gutter + space.xs, bottom: space.lg + homeBar },
+            ]}
+          >
+            <FloatingPill {...floating} />
+          </View>
+        ) : null}
         {scroll ? (
           <ScrollView
             ref={scrollRef}
@@ -101,17 +124,6 @@ export default function Screen({
             <Clearance value={clearance}>{children}</Clearance>
           </View>
         )}
-        {floating ? (
-          <View
-            dataSet={{ print: 'hide' }}
-            style={[
-              styles.floating,
-              { right: gutter + space.xs, bottom: space.lg + homeBar },
-            ]}
-          >
-            <FloatingPill {...floating} />
-          </View>
-        ) : null}
       </View>
       {footer ? (
         <View
@@ -135,7 +147,7 @@ const useStyles = makeStyles(({ colors, space, hairline }) => ({
   content: { flexGrow: 1 },
   column: { width: '100%', alignSelf: 'center' },
   body: { flexGrow: 1, gap: space.md },
-  floating: { position: 'absolute' },
+  floating: { position: 'absolute', zIndex: 1 },
   footer: {
     borderTopWidth: hairline,
     borderColor: colors.border,

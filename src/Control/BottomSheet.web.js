@@ -1,6 +1,3 @@
-import Dialog from './Dialog';
-
-// The phone's sheet would bring Reanimated into the browser's first load.
-export default function BottomSheet(props) {
-  return <Dialog docked {...props} />;
-}
+// The phone's sheet would bring Reanimated into the browser's first load. Being one component, a
+// docked dialog also keeps what was typed in it when a tablet is turned.
+export { default } from './Dialog';

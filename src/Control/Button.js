@@ -30,7 +30,13 @@ function Button({
     <Touch
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[styles.button, styles[variant], grow && styles.grow, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        tone === 'danger' && styles.dangerEdge,
+        grow && styles.grow,
+        style,
+      ]}
       {...rest}
     >
       {busy ? (
@@ -47,7 +53,7 @@ function Button({
 
 export default memo(Button);
 
-const useStyles = makeStyles(({ colors, radius, space, touch }) => ({
+const useStyles = makeStyles(({ colors, tones, radius, space, touch }) => ({
   button: {
     minHeight: touch,
     minWidth: touch,
@@ -67,6 +73,7 @@ const useStyles = makeStyles(({ colors, radius, space, touch }) => ({
   },
   text: { paddingHorizontal: space.sm },
   danger: { backgroundColor: colors.dangerFill },
+  dangerEdge: { borderColor: tones.danger.text },
   grow: { flex: 1 },
   title: { flexShrink: 1 },
 }));

@@ -1,7 +1,9 @@
+import { useContext } from 'react';
 import {
   StyleSheet,
   unstable_createElement as createElement,
 } from 'react-native';
+import EnterKey from './EnterKey';
 import Field, { FieldFrame, useFieldStyles } from './Field';
 
 // Without an upper bound the browser accepts six-digit years.
@@ -17,6 +19,7 @@ export default function ClockField({
   ...field
 }) {
   const shared = useFieldStyles();
+  const onEnter = useContext(EnterKey);
   return (
     <Field {...field}>
       <FieldFrame error={field.error} disabled={disabled}>
@@ -29,6 +32,7 @@ export default function ClockField({
           max,
           disabled,
           onChange: event => onChange(event.target.value),
+          onKeyDown: event => event.key === 'Enter' && onEnter?.(),
           style: [shared.input, styles.bare],
         })}
       </FieldFrame>

@@ -11,6 +11,7 @@ export default function DayCell({
   date,
   tone,
   label,
+  subLabel,
   description = label,
   dot,
   selected,
@@ -22,6 +23,7 @@ export default function DayCell({
   const { tones } = useTheme();
   const styles = useStyles();
   const tight = useWindowDimensions().width < TIGHT_BELOW && label?.length > 6;
+  const twoLines = subLabel !== undefined;
   const day = moment(date, 'YYYY-MM-DD');
   const Cell = onPress ? Touch : View;
   const name = [
@@ -63,10 +65,21 @@ export default function DayCell({
         variant="caption"
         tone={tone}
         lines={1}
-        style={[styles.label, tight && styles.tight]}
+        style={[styles.label, tight && styles.tight, twoLines && styles.inside]}
       >
         {label}
       </Text>
+      {twoLines && (
+        <Text
+          aria-hidden
+          variant="caption"
+          tone={tone}
+          lines={1}
+          style={[styles.label, styles.inside, styles.second]}
+        >
+          {subLabel}
+        </Text>
+      )}
       {dot ? (
         <View style={[styles.dot, { backgroundColor: tones[dot].fill }]} />
       ) : null}
@@ -103,6 +116,8 @@ const useStyles = makeStyles(({ colors, radius }) => ({
   },
   // It may use the cell's border too.
   label: { minHeight: 15, maxWidth: '115%', fontSize: 10 },
+  inside: { maxWidth: '104%' },
+  second: { marginTop: -3 },
   tight: { fontSize: 9, letterSpacing: -0.3 },
   dot: {
     position: 'absolute',

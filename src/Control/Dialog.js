@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -6,6 +7,7 @@ import {
   View,
 } from 'react-native';
 import { makeStyles } from '../Themes/theme';
+import { focusFirstControl } from './focus';
 
 export default function Dialog({
   title,
@@ -15,6 +17,7 @@ export default function Dialog({
   children,
 }) {
   const styles = useStyles();
+  const panel = useRef(null);
   return (
     <Modal
       transparent
@@ -22,6 +25,8 @@ export default function Dialog({
       aria-label={title}
       // On the web a covered modal loses its `role`, and falls back on this.
       accessibilityRole="dialog"
+      // Not sooner: the modal first notes where to give the focus back.
+      onShow={() => !docked && focusFirstControl(panel.current)}
       onRequestClose={onClose}
       supportedOrientations={['portrait', 'landscape']}
     >
@@ -30,6 +35,7 @@ export default function Dialog({
         style={[styles.scrim, docked ? styles.bottom : styles.centre]}
       >
         <View
+          ref={panel}
           style={[styles.panel, docked ? styles.docked : { maxWidth: width }]}
         >
           {children}

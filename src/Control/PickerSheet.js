@@ -44,14 +44,21 @@ function Choices({ options, value, multiple, onChoose }) {
   );
   const words = fold(query).split(/\s+/);
   const chosen = multiple ? value : [value];
+  const found = options.filter((_, index) =>
+    words.every(word => texts[index].includes(word)),
+  );
   return (
     <>
-      <Search value={query} onChange={setQuery} autoFocus={wide} />
+      <Search
+        value={query}
+        onChange={setQuery}
+
+        blurOnSubmit={!wide}
+        onSubmitEditing={() => found.length === 1 && onChoose(found[0].value)}
+      />
       <List
         gap={0}
-        data={options.filter((_, index) =>
-          words.every(word => texts[index].includes(word)),
-        )}
+        data={found}
         keyOf={option => option.value}
         empty={
           <Empty

@@ -6,6 +6,8 @@ import IconButton from './IconButton';
 import { Row, Stack } from './Layout';
 import Text from './Text';
 
+const BODY = { body: true };
+
 export default function SheetFrame({
   title,
   subtitle,
@@ -17,9 +19,10 @@ export default function SheetFrame({
   children,
 }) {
   const styles = useStyles();
-  const Frame = useWide() ? Dialog : BottomSheet;
+  const wide = useWide();
+  const Frame = wide ? Dialog : BottomSheet;
   return (
-    <Frame title={title} onClose={onClose} width={width}>
+    <Frame title={title} onClose={onClose} width={width} docked={!wide}>
       <Row style={styles.head}>
         <Stack grow gap={2}>
           <Text heading variant="title">
@@ -32,6 +35,7 @@ export default function SheetFrame({
       {scroll ? (
         <ScrollView
           tabIndex={0}
+          dataSet={BODY}
           keyboardShouldPersistTaps="handled"
           style={styles.shrink}
           contentContainerStyle={styles.body}
@@ -39,7 +43,7 @@ export default function SheetFrame({
           {children}
         </ScrollView>
       ) : (
-        <View style={[styles.shrink, styles.body, styles.tall]}>
+        <View dataSet={BODY} style={[styles.shrink, styles.body, styles.tall]}>
           {children}
         </View>
       )}
@@ -54,7 +58,7 @@ export default function SheetFrame({
 }
 
 const useStyles = makeStyles(({ colors, space, hairline }) => ({
-  head: { padding: space.sm, paddingLeft: space.lg },
+  head: { padding: space.sm, paddingTop: space.md, paddingLeft: space.lg },
   shrink: { flexGrow: 0, flexShrink: 1 },
   body: { gap: space.md, padding: space.lg, paddingTop: space.xs },
   tall: { height: 520, paddingBottom: space.sm },

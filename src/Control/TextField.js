@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { TextInput } from 'react-native';
 import { makeStyles, useTheme } from '../Themes/theme';
+import EnterKey from './EnterKey';
 import Field, { FieldFrame, useFieldStyles } from './Field';
 import IconButton from './IconButton';
 import Text from './Text';
@@ -35,6 +36,7 @@ export default function TextField({
   const shared = useFieldStyles();
   const styles = useStyles();
   const [revealed, setRevealed] = useState(false);
+  const onEnter = useContext(EnterKey);
   return (
     <Field {...{ label, hideLabel, error, hint, grow, style }}>
       <FieldFrame error={error} disabled={disabled}>
@@ -43,7 +45,8 @@ export default function TextField({
           aria-invalid={Boolean(error)}
           value={String(value ?? '')}
           onChangeText={onChange}
-          onSubmitEditing={onSubmit}
+          onSubmitEditing={onSubmit ?? onEnter}
+          {...(onEnter && { blurOnSubmit: false })}
           readOnly={disabled}
           multiline={multiline}
           secureTextEntry={password && !revealed}

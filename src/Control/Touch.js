@@ -10,10 +10,14 @@ export default function Touch({
   ...rest
 }) {
   const styles = useStyles();
-  // react-native-web presses only buttons on Space.
-  const pressOnSpace = event => {
+  // react-native-web presses only buttons on Space, and leaves Enter on a link to an href.
+  const pressOnKey = event => {
     const own = event.target === event.currentTarget;
-    if (own && event.key === ' ' && role !== 'button' && !disabled) {
+    const missed =
+      event.key === ' '
+        ? role !== 'button'
+        : event.key === 'Enter' && role === 'link';
+    if (own && missed && !disabled) {
       event.preventDefault();
       onPress(event);
     }
@@ -24,7 +28,7 @@ export default function Touch({
       aria-label={label}
       disabled={disabled}
       onPress={onPress}
-      onKeyDown={pressOnSpace}
+      onKeyDown={pressOnKey}
       style={({ hovered, pressed }) => [
         style,
         hovered && !disabled && styles.hovered,

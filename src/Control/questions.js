@@ -1,5 +1,6 @@
 import uniqueId from 'lodash/uniqueId.js';
 import { useEffect, useId, useState, useSyncExternalStore } from 'react';
+import { useWide } from '../Themes/theme';
 import Button from './Button';
 import SheetFrame from './SheetFrame';
 import Text from './Text';
@@ -48,6 +49,8 @@ function Question({
   const [text, setText] = useState(initial);
   const [tried, setTried] = useState(false);
   const [warned, setWarned] = useState(false);
+  // A dialog on a wide screen focuses its own first field.
+  const wide = useWide();
   const missing = required && !text.trim();
   const cancel = () => onAnswer(null);
   const dismiss = () =>
@@ -78,7 +81,7 @@ function Question({
       {message ? <Text tone="muted">{message}</Text> : null}
       {label ? (
         <TextField
-          autoFocus
+          autoFocus={!wide}
           multiline
           {...{ label, placeholder, maxLength }}
           value={text}

@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { dark, light } from './palettes';
+import useOnPaper from './useOnPaper';
 
 const WIDE_FROM = 1024;
 
@@ -32,7 +33,9 @@ const Wide = createContext(false);
 
 // The one listener to the system's scheme and the window. One for each widget slowed every screen.
 export function ThemeProvider({ children }) {
-  const theme = useColorScheme() === 'dark' ? themes.dark : themes.light;
+  const onPaper = useOnPaper();
+  const theme =
+    useColorScheme() === 'dark' && !onPaper ? themes.dark : themes.light;
   const wide = useWindowDimensions().width >= WIDE_FROM;
   return (
     <Theme value={theme}>

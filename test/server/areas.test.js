@@ -97,3 +97,24 @@ test('an area that comes back is told apart from one that took its name', async 
     ['kamp', `Kamp (${spare.id.slice(0, 4)})`],
   );
 });
+
+test('a territory can be removed until it has had a rep or an outlet', async () => {
+  const add = name => admin.post('/admin/territories', { name });
+  const remove = ({ id }) =>
+    admin.request('DELETE', `/admin/territories/${id}`);
+  const mistake = await add('Mistake');
+  assert.equal(mistake.removable, true);
+  assert.ok((await remove(mistake)).status < 300);
+  assert.equal((await remove(mistake)).status, 404);
+
+  const [stocked, held] = [await add('Mistake'), await add('Held')];
+  await admin.post('/admin/outlets', outletIn(stocked.routeAreas[0]));
+  const { id } = await addRep(server);
+  for (const territoryIds of [[held.id], []])
+    await admin.patch(`/admin/users/${id}`, { territoryIds });
+  for (const territory of [stocked, held]) {
+    const { status, body } = await remove(territory);
+    assert.equal(status, 409);
+    assert.match(body.message, /has had a rep or an outlet/);
+  }
+});

@@ -1,13 +1,24 @@
 // For tests that move the clock through a rep's days.
+import assert from 'node:assert/strict';
 import { after } from 'node:test';
 import { instantAt } from '../../domain/dates.js';
-import { addRep, planFor, setUpCompany } from './company.js';
+import { addRep, callOn, planFor, setUpCompany } from './company.js';
 import { startServer, TIME_ZONE } from './server.js';
 
 // Each rep joins on Monday the 8th, and their test starts at noon on Wednesday the 10th.
 export const TODAY = '2027-03-10';
 export const march = day => `2027-03-${String(day).padStart(2, '0')}`;
 export const at = (date, time) => instantAt(date, time, TIME_ZONE);
+
+export const doctorCall = (rep, date, fields) =>
+  callOn(rep, date, rep.outlets.doctor, fields);
+
+export async function assertRefused(rep, lists, message, status = 'error') {
+  const [result] = await rep.push(lists);
+  assert.equal(result.status, status);
+  assert.match(result.message, message);
+  return result;
+}
 
 export async function startCompany() {
   const server = await startServer({ now: at(march(8), '09:00') });

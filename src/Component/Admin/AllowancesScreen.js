@@ -8,9 +8,10 @@ import Screen from '../../Content/Screen';
 import Section from '../../Content/Section';
 import Button from '../../Control/Button';
 import Card from '../../Control/Card';
-import { Grid } from '../../Control/Layout';
+import { Grid, Stack } from '../../Control/Layout';
 import ListRow from '../../Control/ListRow';
 import Notice from '../../Control/Notice';
+import Text from '../../Control/Text';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useToday } from '../../Hooks/useRecords.js';
 import { useRemote } from '../../Hooks/useRemote.js';
@@ -50,7 +51,7 @@ export default function AllowancesScreen({ navigation }) {
     },
   ];
 
-  const renderCategory = (category, rate) => (
+  const renderCategory = (category, rate, rates) => (
     <Card key={category} fill title={TITLES[category]}>
       <Facts
         rows={[
@@ -66,6 +67,18 @@ export default function AllowancesScreen({ navigation }) {
           },
         ]}
       />
+      <Stack grow gap="xs">
+        {rates
+          .filter(
+            next =>
+              next.category === category && next.from > today && next !== rate,
+          )
+          .map(next => (
+            <Text key={next.from} variant="detail">
+              {`From ${format.date(next.from)}: ${format.money(next.dailyAmount)} a day and ${format.money(next.ratePerKm)} a km`}
+            </Text>
+          ))}
+      </Stack>
       <Button
         variant="secondary"
         title={`Set ${category} rates`}
@@ -89,7 +102,7 @@ export default function AllowancesScreen({ navigation }) {
             ))}
             <Grid min={260}>
               {CATEGORIES.map(category =>
-                renderCategory(category, rateOn(rates, category, today)),
+                renderCategory(category, rateOn(rates, category, today), rates),
               )}
             </Grid>
             <ListRow

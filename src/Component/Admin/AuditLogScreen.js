@@ -1,6 +1,4 @@
 import keyBy from 'lodash/keyBy.js';
-import lowerCase from 'lodash/lowerCase.js';
-import upperFirst from 'lodash/upperFirst.js';
 import { fetchAuditLog } from '../../API/AdminAPI.js';
 import DataTable from '../../Content/DataTable';
 import Loadable from '../../Content/Loadable';
@@ -11,29 +9,7 @@ import Text from '../../Control/Text';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useRemote } from '../../Hooks/useRemote.js';
-
-const IS_ID = /^[\da-f-]{36}$/;
-
-// Details in words, with names in place of ids. An id that names nothing is left out.
-function inWords(value, named) {
-  if (value === null) return '';
-  if (typeof value === 'boolean') return value ? 'yes' : 'no';
-  if (typeof value !== 'object')
-    return named[value]?.name ?? (IS_ID.test(value) ? '' : String(value));
-  if (Array.isArray(value))
-    return value
-      .map(item => inWords(item, named))
-      .filter(Boolean)
-      .join('; ');
-  return Object.entries(value)
-    .map(([key, item]) => [
-      lowerCase(key.replace(/Ids?$/, '')),
-      inWords(item, named),
-    ])
-    .filter(([key, words]) => words && !(key === 'id' && value.name))
-    .map(([key, words]) => (key === 'id' ? words : `${key}: ${words}`))
-    .join(', ');
-}
+import { detailsOf, titleOf } from './describeChange';
 
 export default function AuditLogScreen({ navigation, route }) {
   const page = Number(route.params?.page) || 0;
@@ -48,10 +24,8 @@ export default function AuditLogScreen({ navigation, route }) {
 
   const renderChange = ({ action, details }) => (
     <Stack gap={0}>
-      <Text bold>
-        {upperFirst(action.split('.').map(lowerCase).join(': '))}
-      </Text>
-      <Text variant="detail">{inWords(details, named)}</Text>
+      <Text bold>{titleOf(action)}</Text>
+      <Text variant="detail">{detailsOf(details, named, format)}</Text>
     </Stack>
   );
 

@@ -11,7 +11,7 @@ import { Row, Stack } from '../../Control/Layout';
 import Notice from '../../Control/Notice';
 import Tabs from '../../Control/Tabs';
 import Text from '../../Control/Text';
-import { canPrint, print } from '../../Core/print';
+import { canPrint } from '../../Core/print';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useToday } from '../../Hooks/useRecords.js';
@@ -26,6 +26,7 @@ import Narrowings from './Page/Narrowings';
 import ReportCharts from './Page/ReportCharts';
 import ReportTable from './Page/ReportTable';
 import { useExport } from './useExport';
+import { PRINTED_ROWS, usePrint } from './usePrint';
 import { periodName, REPORT_ICONS } from './words';
 
 const NO_PRINT = { print: 'hide' };
@@ -50,7 +51,7 @@ function NoRows({ report, today, change }) {
   );
 }
 
-function Actions({ report, query }) {
+function Actions({ report, query, printer }) {
   const format = useFormat();
   const wide = useWide();
   const { exportCsv, exporting } = useExport(report, query);
@@ -64,7 +65,8 @@ function Actions({ report, query }) {
           variant="text"
           icon="printer-outline"
           title="Print"
-          onPress={print}
+          busy={printer.busy}
+          onPress={printer.start}
         />
       )}
       <Button
@@ -93,7 +95,8 @@ export default function ReportScreen({ navigation, route }) {
     offset: page * pageSize,
   });
   const last = result.previous?.name === name ? result.previous : undefined;
-  const report = result.data ?? last;
+  const printer = usePrint(name, params);
+  const report = printer.printed ?? result.data ?? last;
 
   const period = fillPeriod(
     {
@@ -185,9 +188,13 @@ export default function ReportScreen({ navigation, route }) {
                   {report.headline && <Headline report={report} />}
                   <Definition text={report.definition} />
                   {report.chart && <ReportCharts report={report} />}
-                  <Actions report={report} query={params} />
+                  <Actions report={report} query={params} printer={printer} />
                   <ReportTable
                     {...{ report, page, pageSize }}
+                    {...(printer.printed && {
+                      page: 0,
+                      pageSize: PRINTED_ROWS,
+                    })}
                     onPage={toPage}
                     onSort={({ key, descending }) =>
                       change({ sort: key, descending: String(descending) })

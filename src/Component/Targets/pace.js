@@ -12,7 +12,11 @@ export function describePace(achievementPct, gonePct) {
   }
   if (achievementPct >= 100) return { tone: 'success', label: 'Target met' };
   const tone = progressTone(pace);
-  if (gonePct === 100) return { tone, label: 'Short of target' };
+  if (gonePct === 100)
+    return {
+      tone: tone === 'danger' ? tone : 'warning',
+      label: 'Short of target',
+    };
   if (pace >= 100) return { tone, label: 'On pace' };
   const words = {
     success: 'Nearly on pace',

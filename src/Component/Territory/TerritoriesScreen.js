@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { createSearch } from '../../../domain/search.js';
 import { fetchTerritories } from '../../API/TerritoryAPI.js';
 import DataTable from '../../Content/DataTable';
@@ -40,6 +41,7 @@ const COLUMNS = [
     key: 'route',
     label: 'Route',
     width: 260,
+    long: true,
     render: ({ route }) => <Text lines={2}>{route}</Text>,
   },
 ];
@@ -72,6 +74,7 @@ export default function TerritoriesScreen({ navigation }) {
       variant="text"
       title="Outlets"
       label={`Outlets of ${name}`}
+      style={styles.link}
       onPress={() => navigation.navigate('Territory', { territoryId: id })}
     />
   );
@@ -141,3 +144,7 @@ export default function TerritoriesScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { alignSelf: 'flex-start', margin: -8 },
+});

@@ -35,6 +35,7 @@ const logColumns = format =>
       key: 'reason',
       label: 'Reason',
       width: 280,
+      long: true,
       format: (reason, { comment }) =>
         comment ? `${reason} (answer: ${comment})` : reason,
     },
@@ -88,7 +89,7 @@ export default function UnlocksScreen({ navigation, route }) {
                 <Empty
                   icon="lock-check-outline"
                   title="No requests are waiting"
-                  message="Unlock days opens any rep’s date without one."
+                  message="To open a rep’s day unasked, choose Unlock days."
                 />
               </Card>
             )

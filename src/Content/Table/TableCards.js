@@ -1,3 +1,4 @@
+import partition from 'lodash/partition.js';
 import { View } from 'react-native';
 import Icon from '../../Control/Icon';
 import IconButton from '../../Control/IconButton';
@@ -8,13 +9,9 @@ import Touch from '../../Control/Touch';
 import { makeStyles } from '../../Themes/theme';
 import Cell from './Cell';
 
-function SortBar({ columns, sort, onSort }) {
+function SortBar({ sortable, sort, onSort }) {
   const styles = useStyles();
-  const sortable = columns.filter(
-    column => column.sortable !== false && column.label,
-  );
-  if (!sortable.length) return null;
-  const sortBy = key => onSort(columns.find(column => column.key === key));
+  const sortBy = key => onSort(sortable.find(column => column.key === key));
   return (
     <Row style={styles.sort}>
       <Text variant="label" tone="muted">
@@ -39,10 +36,19 @@ function SortBar({ columns, sort, onSort }) {
   );
 }
 
-function Entry({ columns: [first, ...rest], row, total, onPress }) {
+function Entry({ columns: [first, ...rest], row, total, ruled, onPress }) {
   const styles = useStyles();
   const Head = onPress ? Touch : View;
-  const shown = rest.filter(column => !total || row[column.key] != null);
+  const [long, short] = partition(rest, 'long');
+  const facts = columns =>
+    columns
+      .filter(column => !total || row[column.key] != null)
+      .map(column => (
+        <Stack key={column.key} gap={0}>
+          <Text variant="caption">{column.label}</Text>
+          <Cell column={column} row={row} total={total} align={undefined} />
+        </Stack>
+      ));
   return (
     <Head
       {...(onPress && {
@@ -51,7 +57,7 @@ function Entry({ columns: [first, ...rest], row, total, onPress }) {
         accessible: false,
         onPress,
       })}
-      style={[styles.entry, total && styles.total]}
+      style={[styles.entry, ruled && styles.ruled, total && styles.total]}
     >
       <Head onPress={onPress} style={styles.head}>
         <Stack grow>
@@ -66,14 +72,10 @@ function Entry({ columns: [first, ...rest], row, total, onPress }) {
         </Stack>
         {onPress && <Icon name="chevron-right" size={20} />}
       </Head>
-      <Grid columns={rest.length === 4 || rest.length === 2 ? 2 : 3} gap="sm">
-        {shown.map(column => (
-          <Stack key={column.key} gap={0}>
-            <Text variant="caption">{column.label}</Text>
-            <Cell column={column} row={row} total={total} align={undefined} />
-          </Stack>
-        ))}
+      <Grid columns={short.length === 4 || short.length === 2 ? 2 : 3} gap="sm">
+        {facts(short)}
       </Grid>
+      {facts(long)}
     </Head>
   );
 }
@@ -89,18 +91,23 @@ export default function TableCards({
   onRowPress,
   label,
 }) {
+  const sortable = columns.filter(
+    column => column.sortable !== false && column.label,
+  );
+  const sorts = sortable.length > 0 && rows.length > 1;
   return (
     <View role="group" aria-label={label}>
-      <SortBar {...{ columns, sort, onSort }} />
+      {sorts && <SortBar {...{ sortable, sort, onSort }} />}
       {rows.map((row, index) => (
         <Entry
           key={keyOf(row, index)}
           columns={columns}
           row={row}
+          ruled={sorts || index > 0}
           onPress={onRowPress && (() => onRowPress(row))}
         />
       ))}
-      {totals ? <Entry total columns={columns} row={totals} /> : null}
+      {totals ? <Entry total ruled columns={columns} row={totals} /> : null}
     </View>
   );
 }
@@ -110,9 +117,8 @@ const useStyles = makeStyles(({ colors, radius, space, hairline }) => ({
   entry: {
     gap: 6,
     padding: space.md,
-    borderTopWidth: hairline,
-    borderColor: colors.border,
   },
+  ruled: { borderTopWidth: hairline, borderColor: colors.border },
   head: { flexDirection: 'row', alignItems: 'center' },
   total: {
     borderBottomLeftRadius: radius.card,

@@ -6,6 +6,8 @@ import Touch from '../../Control/Touch';
 import { makeStyles } from '../../Themes/theme';
 import Cell from './Cell';
 
+const FIGURE = { figure: true };
+
 export const widthOf = (column, index) =>
   column.width ?? (index === 0 ? 140 : column.numeric ? 92 : 120);
 
@@ -17,6 +19,7 @@ function Heading({ column, sort, onSort, style }) {
   return (
     <View
       role="columnheader"
+      dataSet={column.numeric ? FIGURE : undefined}
       aria-sort={
         active ? (sort.descending ? 'descending' : 'ascending') : undefined
       }
@@ -84,6 +87,7 @@ export default function TableGrid({
         <View
           key={column.key}
           role="cell"
+          dataSet={column.numeric ? FIGURE : undefined}
           style={[
             styles.cell,
             column.numeric && styles.right,

@@ -68,6 +68,12 @@ export default function UserForm({
     )
     .map(({ id, name, email }) => ({ value: id, label: name, detail: email }));
 
+  const holdersOf = territoryId =>
+    users
+      .filter(other => other.active && other.territoryIds.includes(territoryId))
+      .map(other => other.name)
+      .join(', ') || 'Vacant';
+
   return (
     <FormSheet
       form={form}
@@ -123,6 +129,7 @@ export default function UserForm({
           options={territories.map(({ id, name }) => ({
             value: id,
             label: name,
+            detail: holdersOf(id),
           }))}
           hint={
             territories.length

@@ -18,7 +18,7 @@ const TILES = [
     report: 'rep-scorecard',
     write: 'average',
     basis: ({ doctorCalls, fieldDays, callNorm }, { number, count }) =>
-      `${number(doctorCalls)} in ${count(fieldDays, 'day')}${callNorm ? `, norm ${callNorm}` : ''}`,
+      `${number(doctorCalls)} in ${count(fieldDays, 'field day')}${callNorm ? `, norm ${callNorm}` : ''}`,
   },
   {
     key: 'coveragePct',

@@ -70,7 +70,8 @@ export default function ReportTable({ report, ...paging }) {
   );
   return (
     <DataTable
-      {...{ rows, totals, count, sort, ...paging }}
+      {...{ rows, count, sort, ...paging }}
+      totals={shown.some(isFigure) ? totals : undefined}
       label={title}
       onRowPress={
         rows.some(row => row.link) ? row => open(row.link) : undefined

@@ -4,9 +4,11 @@ import { CATEGORIES } from '../../../../domain/expenses.js';
 import { territory as territoryRules } from '../../../../domain/masters.js';
 import {
   fetchUnusedAreaIds,
+  removeTerritory,
   saveTerritory,
 } from '../../../API/TerritoryAPI.js';
 import FormSheet from '../../../Content/FormSheet';
+import RemoveButton from '../../../Content/RemoveButton';
 import Section from '../../../Content/Section';
 import Button from '../../../Control/Button';
 import FormField from '../../../Control/FormField';
@@ -129,6 +131,12 @@ export default function TerritoryForm({ territory, onSaved, onClose }) {
   const { control } = form;
   const areas = useFieldArray({ control, name: 'routeAreas', keyName: 'key' });
 
+  async function remove() {
+    await removeTerritory(api, id);
+    toast(`Removed ${name}`);
+    onSaved();
+  }
+
   return (
     <FormSheet
       form={form}
@@ -155,7 +163,7 @@ export default function TerritoryForm({ territory, onSaved, onClose }) {
         {areas.fields.some(area => area.id) && (
           <Text variant="detail">
             An area that an outlet or a plan has used can be renamed, but not
-            removed.
+            removed. Nor can a territory that has had a rep or an outlet.
           </Text>
         )}
         {areas.fields.length === 0 && (
@@ -171,6 +179,14 @@ export default function TerritoryForm({ territory, onSaved, onClose }) {
           onPress={() => areas.append(NEW_AREA)}
         />
       </Section>
+      {territory.removable && (
+        <RemoveButton
+          form={form}
+          noun="territory"
+          message={`${name} has never had a rep or an outlet. Its areas go with it.`}
+          onRemove={remove}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -1,11 +1,10 @@
 import { dispatch as schema } from '../../../../domain/dispatches.js';
 import { removeDispatch, saveDispatch } from '../../../API/DispatchesAPI.js';
 import FormSheet from '../../../Content/FormSheet';
-import Button from '../../../Control/Button';
+import RemoveButton from '../../../Content/RemoveButton';
 import DateField from '../../../Control/DateField';
 import FormField from '../../../Control/FormField';
 import PickerField from '../../../Control/PickerField';
-import { confirm } from '../../../Control/questions';
 import { toast } from '../../../Control/toast';
 import { useServices } from '../../../Hooks/useServices.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
@@ -46,20 +45,9 @@ export default function DispatchForm({ directory, dispatch, onDone, onClose }) {
     }));
 
   async function remove() {
-    const sure = await confirm({
-      title: 'Remove this dispatch?',
-      message: `The sample balance of ${dispatch.rep} falls by ${qty}.`,
-      confirmLabel: 'Remove',
-      danger: true,
-    });
-    if (!sure) return;
-    try {
-      await removeDispatch(api, id);
-      toast('Dispatch removed');
-      onDone();
-    } catch (error) {
-      form.setError('root', { message: error.message });
-    }
+    await removeDispatch(api, id);
+    toast('Dispatch removed');
+    onDone();
   }
 
   return (
@@ -96,12 +84,11 @@ export default function DispatchForm({ directory, dispatch, onDone, onClose }) {
         hint="Optional: a challan or docket number"
       />
       {id ? (
-        <Button
-          variant="text"
-          tone="danger"
-          icon="delete-outline"
-          title="Remove dispatch"
-          onPress={remove}
+        <RemoveButton
+          form={form}
+          noun="dispatch"
+          message={`The sample balance of ${dispatch.rep} falls by ${qty}.`}
+          onRemove={remove}
         />
       ) : null}
     </FormSheet>

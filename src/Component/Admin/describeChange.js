@@ -1,0 +1,61 @@
+// An entry of the audit log in words.
+import lowerCase from 'lodash/lowerCase.js';
+import upperFirst from 'lodash/upperFirst.js';
+import { isDate } from '../../../domain/dates.js';
+
+const IS_ID = /^[\da-f-]{36}$/;
+const IS_MONTH = /^\d{4}-(0[1-9]|1[0-2])$/;
+const DONE = {
+  add: 'added',
+  create: 'added',
+  save: 'saved',
+  change: 'changed',
+  remove: 'removed',
+  commit: 'stored',
+  unlock: 'unlocked',
+  declineUnlock: 'unlock declined',
+};
+const LABELS = {
+  entity: 'file of',
+  isNew: 'new',
+  qty: 'quantity',
+  size: 'bytes',
+  territoryIds: 'territories',
+  unclassed: 'no class',
+};
+
+export function titleOf(action) {
+  const [subject, verb] = action.split('.');
+  return `${upperFirst(lowerCase(subject))} ${DONE[verb] ?? verb}`;
+}
+
+// With names in place of ids. An id that names nothing is left out.
+export function detailsOf(details, named, format) {
+  function inWords(value) {
+    if (value === null) return '';
+    if (typeof value === 'boolean') return value ? 'yes' : 'no';
+    if (typeof value === 'number') return format.number(value);
+    if (typeof value === 'string') {
+      if (IS_ID.test(value)) return named[value]?.name ?? '';
+      if (IS_MONTH.test(value)) return format.month(value);
+      return isDate(value) ? format.date(value) : value;
+    }
+    if (Array.isArray(value))
+      return value.length
+        ? value.map(inWords).filter(Boolean).join(', ')
+        : 'none';
+    // Whom or what it is about comes first, since the database keeps no order of keys.
+    const { id = null, name, repId = null, ...rest } = value;
+    const facts = Object.entries(rest).map(([key, item]) => {
+      const words = inWords(item);
+      return (
+        words &&
+        `${LABELS[key] ?? lowerCase(key.replace(/Ids?$/, ''))}: ${words}`
+      );
+    });
+    return [name ?? inWords(id), inWords(repId), ...facts]
+      .filter(Boolean)
+      .join(' · ');
+  }
+  return inWords(details);
+}

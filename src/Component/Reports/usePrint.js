@@ -1,0 +1,31 @@
+import { useEffect, useState } from 'react';
+import { runReport } from '../../API/ReportAPI.js';
+import { toastFailure } from '../../Control/toast';
+import { print } from '../../Core/print';
+import { useAction } from '../../Hooks/useAction.js';
+import { useServices } from '../../Hooks/useServices.js';
+
+export const PRINTED_ROWS = 1000;
+
+// Prints more than the page of rows that is shown. The screen draws `printed` while there is one.
+export function usePrint(name, query) {
+  const { api } = useServices();
+  const { run, busy } = useAction(toastFailure);
+  const [printed, setPrinted] = useState(null);
+
+  useEffect(() => {
+    if (!printed) return undefined;
+    // Outside React's own work, so that the page can still be redrawn for paper.
+    const timer = setTimeout(() => {
+      print();
+      setPrinted(null);
+    });
+    return () => clearTimeout(timer);
+  }, [printed]);
+
+  const start = () =>
+    run(() =>
+      runReport(api, name, { ...query, limit: PRINTED_ROWS }).then(setPrinted),
+    );
+  return { printed, start, busy };
+}

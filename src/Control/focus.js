@@ -1,0 +1,4 @@
+// A phone has no Tab key.
+export function takeFocus() {}
+
+export function focusFirstControl() {}

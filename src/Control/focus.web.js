@@ -1,0 +1,19 @@
+// Brings someone who works by keyboard into a view, so that they need not Tab their way there.
+export function takeFocus(view) {
+  const held = document.activeElement;
+  if (held.matches(':focus-visible') && !view.contains(held)) {
+    view.tabIndex = -1;
+    view.focus({ preventScroll: true });
+  }
+}
+
+// It waits a turn, since until then a dialog below this one takes the focus back.
+export function focusFirstControl(view) {
+  setTimeout(() => {
+    const body = view.querySelector('[data-body]');
+    if (!body.contains(document.activeElement))
+      body
+        .querySelector('input, select, textarea, [tabindex="0"]')
+        ?.focus({ preventScroll: true });
+  });
+}
