@@ -8,6 +8,8 @@ import Text from './Text';
 import toneIcons from './toneIcons';
 
 const ABOVE_FOOTER = 88;
+// Sliding in, its button would cross the footer's and take a tap meant for that, or dodge its own.
+const IN_PLACE = { type: 'timing', duration: 0 };
 
 let showing = null;
 
@@ -42,14 +44,22 @@ function Stripe({ message, tone, action }) {
       style={[
         styles.toast,
         !action && styles.passive,
-        { borderLeftColor: tones[tone].fill },
+        { borderColor: tones[tone].fill, backgroundColor: tones[tone].tint },
       ]}
     >
       <Icon name={toneIcons[tone]} tone={tone} size={20} />
       <Text grow style={styles.message}>
         {message}
       </Text>
-      {action && <Button variant="text" title={action.label} onPress={act} />}
+      {action && (
+        <Button
+          variant="text"
+          title={action.label}
+          onPress={act}
+          // The host claims any touch that moves 2 px, even with swiping off.
+          cancelable={false}
+        />
+      )}
     </View>
   );
 }
@@ -68,11 +78,12 @@ export function ToastHost() {
       position="bottom"
       bottomOffset={bottom + ABOVE_FOOTER}
       swipeable={false}
+      animationConfig={IN_PLACE}
     />
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, space, hairline }) => ({
+const useStyles = makeStyles(({ colors, radius, space }) => ({
   toast: {
     width: '92%',
     maxWidth: 440,
@@ -82,10 +93,8 @@ const useStyles = makeStyles(({ colors, radius, space, hairline }) => ({
     gap: space.sm,
     paddingHorizontal: space.md,
     borderRadius: radius.field,
-    borderWidth: hairline,
-    borderColor: colors.border,
+    borderWidth: 1,
     borderLeftWidth: 5,
-    backgroundColor: colors.card,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },
   passive: { pointerEvents: 'none' },

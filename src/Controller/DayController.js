@@ -10,6 +10,7 @@ import { selectById, selectCalendar, selectUser } from '../Redux/selectors.js';
 import { checked } from './checked.js';
 import { followDate, readClock } from './ClockController.js';
 import { saveRecord } from './RecordController.js';
+import { syncSoon } from './SyncController.js';
 
 export const closeForm = z.object(closeFields);
 
@@ -81,6 +82,8 @@ export const closeDay = (date, form) => async (dispatch, getState) => {
       late: Boolean(late) || (!closedAt && windowPassed(date, today)),
     }),
   );
+  // The phone is put away next, and a close that waits until Monday arrives late.
+  dispatch(syncSoon(0));
 };
 
 export const requestUnlock =

@@ -11,6 +11,7 @@ import {
   selectUnfinishedDays,
 } from '../../src/Redux/daySelectors.js';
 import { selectToday } from '../../src/Redux/selectors.js';
+import { syncChanged } from '../../src/Redux/syncSlice.js';
 import { RATES } from '../support/company.js';
 import { march, startCompany, TODAY } from '../support/days.js';
 import { phoneOf } from '../support/phone.js';
@@ -314,4 +315,15 @@ test('a day closes while its rate is missing, and is paid once the rate is set',
   await phone.sync();
   assert.deepEqual(phone.pay(), { DA: 600, travel: 110 });
   assert.deepEqual((await stored(phone.rep)).pay, phone.pay());
+});
+
+test('a close is sent without the pause that follows other saves', async t => {
+  const phone = await newPhone();
+  await phone.call();
+  phone.device.manualSync = false;
+  phone.dispatch(syncChanged({ online: true }));
+  const timers = t.mock.method(globalThis, 'setTimeout');
+  await phone.close();
+  assert.equal(timers.mock.calls.at(-1).arguments[1], 0);
+  await phone.sync();
 });

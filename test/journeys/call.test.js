@@ -214,7 +214,7 @@ test('a second call asks first, a deleted call comes back, and a locked day says
   const [{ id }] = await syncedCalls(page, rep, today);
   await page.goto(`/app/calls/${id}`);
   await button(page, 'Delete').click();
-  await button(page, 'Undo').press('Enter');
+  await button(page, 'Undo').click();
   await see(page, 'Not met 10:00');
 
   await page.goto(`/app/call/${chemist.id}?date=2027-03-05`);

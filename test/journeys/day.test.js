@@ -202,7 +202,7 @@ test('a new rep reports twelve calls with no network, and the manager sees the s
       .first()
       .click();
     await saveCall(page);
-    await see(page, `${done} of 10 planned calls made, and 2 more`);
+    await see(page, `${done} of 10 planned calls made, plus 2 unplanned`);
   }
 
   await page.reload();
@@ -210,8 +210,8 @@ test('a new rep reports twelve calls with no network, and the manager sees the s
   await page.getByRole('tab', { name: /^Calls/ }).click();
   await tap(page, 'Delete the call on City Chemist');
   await page.getByRole('tab', { name: /^Calls ?11/ }).waitFor();
-  // By keyboard, since the toast may still be sliding in.
-  await button(page, 'Undo').press('Enter');
+  await see(page, 'Call on City Chemist deleted');
+  await tap(page, 'Undo');
   await see(page, 'So far: 12 met');
   assert.deepEqual(await seriousFaults(page), []);
   await closeDay(page, '46.5');

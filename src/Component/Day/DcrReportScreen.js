@@ -7,12 +7,13 @@ import StatTile from '../../Content/StatTile';
 import Button from '../../Control/Button';
 import Card from '../../Control/Card';
 import Empty from '../../Control/Empty';
-import { Grid, Row } from '../../Control/Layout';
+import { Grid, Row, Stack } from '../../Control/Layout';
 import Segmented from '../../Control/Segmented';
 import { toastFailure } from '../../Control/toast';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useById, useSettings, useToday } from '../../Hooks/useRecords.js';
 import { useServices } from '../../Hooks/useServices.js';
+import { useWide } from '../../Themes/theme';
 import { afterFirstSync } from './Page/FirstSync';
 import RangePicker from './Page/RangePicker';
 import ReportRows from './Page/ReportRows';
@@ -23,6 +24,18 @@ const KINDS = [
   { value: 'days', label: 'Days' },
   { value: 'calls', label: 'Calls' },
 ];
+
+function Tiles({ figures, min }) {
+  const entries = Object.entries(figures);
+  const share = useWide() && { flex: entries.length * min };
+  return (
+    <Grid min={min} gap="sm" style={share}>
+      {entries.map(([label, value]) => (
+        <StatTile key={label} label={label} value={value} />
+      ))}
+    </Grid>
+  );
+}
 
 function Report({ days, kind, fileName, onKind }) {
   const format = useFormat();
@@ -43,19 +56,24 @@ function Report({ days, kind, fileName, onKind }) {
     Doctors: totals.doctorCalls,
     Chemists: totals.chemistCalls,
     Stockists: totals.stockistCalls,
+    'Field days': totals.fieldDays,
     'Call average': format.average(totals.callAverage),
     Samples: totals.samples,
-    Orders: format.wholeMoney(totals.orderValue),
   };
+  // Money needs more width than a third of a phone.
+  const wideTiles = {
+    Orders: format.wholeMoney(totals.orderValue),
+    Distance: `${format.number(totals.km)} km`,
+  };
+  const Groups = useWide() ? Row : Stack;
   const save = async () => device.files.saveText(fileName, toCsv(table));
 
   return (
     <>
-      <Grid min={108} gap="sm">
-        {Object.entries(tiles).map(([label, value]) => (
-          <StatTile key={label} label={label} value={value} />
-        ))}
-      </Grid>
+      <Groups gap="sm" align="stretch">
+        <Tiles figures={tiles} min={100} />
+        <Tiles figures={wideTiles} min={140} />
+      </Groups>
       <Row>
         <Segmented
           grow

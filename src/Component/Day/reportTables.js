@@ -4,7 +4,7 @@ import { timeIn } from '../../../domain/dates.js';
 import { callTotals, isMet, unitsOf } from '../../../domain/dayReport.js';
 import { sumMoney } from '../../../domain/money.js';
 import { OUTLET_TYPE_LABELS } from '../../../domain/outlets.js';
-import { namesOf, STATUSES, statusName } from './words.js';
+import { namesOf, planName, STATUSES, statusName } from './words.js';
 
 const text = (key, label, width) => ({ key, label, width });
 const figure = (key, label) => ({ key, label, numeric: true });
@@ -14,11 +14,12 @@ const yesOrBlank = flag => (flag ? 'Yes' : '');
 export function dayTable(days) {
   const rows = days
     .filter(day => day.status !== 'none')
-    .map(({ date, status, totals, closed, dcr }) => ({
+    .map(({ date, status, totals, closed, dcr, plan }) => ({
       ...totals,
       id: date,
       date,
       status: statusName(status),
+      planned: planName({ plan }),
       tone: STATUSES[status].tone,
       km: closed ? dcr.km : null,
       remarks: closed ? dcr.remarks : '',
@@ -27,6 +28,7 @@ export function dayTable(days) {
     columns: [
       text('date', 'Date', 120),
       text('status', 'State', 100),
+      text('planned', 'Plan', 100),
       figure('doctorCalls', 'Doctors'),
       figure('chemistCalls', 'Chemists'),
       figure('stockistCalls', 'Stockists'),

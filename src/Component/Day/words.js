@@ -39,5 +39,8 @@ export const namesOf = (ids, byId) =>
     .filter(Boolean)
     .join(', ');
 
-export const planLine = (day, areasById) =>
-  joined([day.holiday?.name, planName(day), namesOf(day.areaIds, areasById)]);
+export function planLine(day, areasById) {
+  const { plan, holiday, areaIds } = day;
+  const ids = plan?.workType === 'meeting' ? plan.routeAreaIds : areaIds;
+  return joined([holiday?.name, planName(day), namesOf(ids, areasById)]);
+}

@@ -99,10 +99,7 @@ export default function ExpensesScreen({ route }) {
       <Loadable {...query}>
         <Grid min={400}>
           <Stack>
-            <Card
-              title="Expense statement"
-              action={<StatePills request={statement} />}
-            >
+            <Card title="Statement" action={<StatePills request={statement} />}>
               <StatementTotals lines={lines} />
             </Card>
             <StatementNotices statement={statement} frozen={frozen} />

@@ -89,7 +89,11 @@ function Dashboard({ navigation }) {
               <Notice
                 tone="success"
                 title="Today is closed"
-                message={`${format.count(day.calls.length, 'call')} and ${format.number(day.dcr.km)} km.`}
+                message={joined([
+                  day.totals.visits && `${day.totals.visits} met`,
+                  day.totals.notMet && `${day.totals.notMet} not met`,
+                  `${format.number(day.dcr.km)} km`,
+                ])}
                 action={{ label: 'View', onPress: openDay }}
               />
             ) : (

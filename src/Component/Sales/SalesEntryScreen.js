@@ -44,6 +44,7 @@ export default function SalesEntryScreen({ navigation, route }) {
   const onlyStockist =
     !isEdit && stockists.length === 1 ? stockists[0].id : undefined;
   const parties = { ...chosen, [side]: chosen[side] ?? onlyStockist };
+  const lacksStockist = !isEdit && !parties[side];
   const sheet = { kind, month, ...parties };
   const rows = useSalesLines(sheet, typed);
   const dirty = Object.keys(typed).length > 0;
@@ -63,6 +64,11 @@ export default function SalesEntryScreen({ navigation, route }) {
       row.product.name.toLowerCase().includes(words) &&
       (!onlyEntered || row.read || typed[row.id]),
   );
+
+  function choose(next) {
+    setChosen(next);
+    setOutcome({});
+  }
 
   async function save(lines, done) {
     setOutcome({ busy: true });
@@ -137,22 +143,26 @@ export default function SalesEntryScreen({ navigation, route }) {
         </>
       }
     >
-      {failure ? <Notice tone="danger" message={failure} /> : null}
+      {failure && !lacksStockist ? (
+        <Notice tone="danger" message={failure} />
+      ) : null}
+      {!isEdit && (
+        <Parties
+          {...{ kind, outlets, areas, parties }}
+          error={lacksStockist ? failure : undefined}
+          onChange={choose}
+        />
+      )}
       <List
         data={shown}
         header={
           <>
-            {isEdit ? (
+            {isEdit && (
               <Text variant="title">
                 {[firstSale?.fromName, firstSale?.toName]
                   .filter(Boolean)
                   .join(' → ')}
               </Text>
-            ) : (
-              <Parties
-                {...{ kind, outlets, areas, parties }}
-                onChange={setChosen}
-              />
             )}
             {!isEdit && firstSale && (
               <Notice message="These are the figures entered so far. What you type replaces them." />

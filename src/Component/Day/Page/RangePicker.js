@@ -22,10 +22,10 @@ function presetsOn(today) {
   const yesterday = addDays(today, -1);
   return {
     'This month': { from: monthStart(monthOf(today)), to: today },
+    'Last month': { from: monthStart(lastMonth), to: monthEnd(lastMonth) },
     Today: { from: today, to: today },
     Yesterday: { from: yesterday, to: yesterday },
     'This week': { from: addDays(today, 1 - weekdayOf(today)), to: today },
-    'Last month': { from: monthStart(lastMonth), to: monthEnd(lastMonth) },
   };
 }
 

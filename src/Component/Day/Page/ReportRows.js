@@ -20,6 +20,7 @@ const PHONE_ROW = {
   days: (row, format) => ({
     title: format.day(row.date),
     detail: joined([
+      row.km !== null && !row.fieldDays && row.planned,
       row.doctorCalls && format.count(row.doctorCalls, 'doctor'),
       row.chemistCalls && format.count(row.chemistCalls, 'chemist'),
       row.stockistCalls && format.count(row.stockistCalls, 'stockist'),

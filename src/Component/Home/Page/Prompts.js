@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { monthOf } from '../../../../domain/dates.js';
-import { planInForce } from '../../../../domain/plans.js';
 import Notice from '../../../Control/Notice';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useList, useToday } from '../../../Hooks/useRecords.js';
 import { selectUnfinishedDays } from '../../../Redux/daySelectors.js';
+import { selectReminders } from '../../../Redux/reminderSelectors.js';
+import Capped from '../../Day/Page/Capped';
+import Reminder from './Reminder';
 
 const SHOWN = 2;
+const REMINDERS_SHOWN = 3;
 
 function UnfinishedDay({ day: { date, status, calls, closeLock }, more }) {
   const navigation = useNavigation();
@@ -37,9 +38,7 @@ function UnfinishedDay({ day: { date, status, calls, closeLock }, more }) {
 }
 
 export default function Prompts() {
-  const navigation = useNavigation();
-  const month = monthOf(useToday());
-  const plan = planInForce(useList('tourPlans'), month);
+  const reminders = useSelector(selectReminders);
   const unfinished = useSelector(selectUnfinishedDays);
   return (
     <>
@@ -50,16 +49,11 @@ export default function Prompts() {
           more={index === SHOWN - 1 ? unfinished.length - SHOWN : 0}
         />
       ))}
-      {!plan && (
-        <Notice
-          icon="calendar-plus"
-          message="Create this month's tour plan"
-          action={{
-            label: 'Plan',
-            onPress: () => navigation.navigate('TourPlan', { month }),
-          }}
-        />
-      )}
+      <Capped items={reminders} first={REMINDERS_SHOWN}>
+        {reminder => (
+          <Reminder key={Object.values(reminder).join()} {...reminder} />
+        )}
+      </Capped>
     </>
   );
 }

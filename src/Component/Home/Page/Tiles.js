@@ -16,7 +16,7 @@ import {
 function todayNote({ progress: { planned, done }, totals, closed }) {
   if (!planned) return closed ? 'The day is closed' : 'No calls are planned';
   const unplanned = totals.visits - done;
-  return `${done} of ${planned} planned calls made${unplanned ? `, and ${unplanned} more` : ''}`;
+  return `${done} of ${planned} planned calls made${unplanned ? `, plus ${unplanned} unplanned` : ''}`;
 }
 
 export function TodayTile({ day }) {

@@ -27,11 +27,11 @@ function marksOf(day, state, areasById) {
     day.workType === 'field' ? areaNamesOf(day, areasById) : [];
   // Red is kept for the empty days that block a submission.
   const { tone } = REQUEST_STATES[state === 'rejected' ? 'draft' : state];
+  const [label, ...rest] = (area ?? WORK_TYPE_NAMES[day.workType]).split(' ');
   return {
     tone: takesAreas(day.workType) ? tone : 'neutral',
-    label: more.length
-      ? `${more.length + 1} areas`
-      : (area ?? WORK_TYPE_NAMES[day.workType]),
+    label,
+    subLabel: more.length ? `+${more.length} more` : rest.join(' '),
     description: describeDay(day, areasById),
   };
 }
@@ -83,7 +83,10 @@ export default function PlanCalendar({
       <Calendar
         month={plan.month}
         days={Object.fromEntries(
-          datesOfMonth(plan.month).map(date => [date, markFor(date)]),
+          datesOfMonth(plan.month).map(date => [
+            date,
+            { subLabel: '', ...markFor(date) },
+          ]),
         )}
         {...calendar}
       />

@@ -16,7 +16,7 @@ export default function SalesTable({ title, sales }) {
     { key: 'product', label: 'Product', width: 120 },
     {
       key: 'qty',
-      label: 'Qty',
+      label: 'Units',
       numeric: true,
       width: 70,
       format: format.number,

@@ -7,7 +7,14 @@ export const stockistsOf = outlets =>
   outlets.filter(outlet => isStockist(outlet.type) && !outlet.retired);
 
 // A primary sale has only a stockist. A secondary one may also name the chemist who bought.
-export default function Parties({ kind, outlets, areas, parties, onChange }) {
+export default function Parties({
+  kind,
+  outlets,
+  areas,
+  parties,
+  error,
+  onChange,
+}) {
   const optionsOf = list =>
     sortBy(list, 'name').map(({ id, name, type, routeAreaId }) => ({
       value: id,
@@ -25,6 +32,7 @@ export default function Parties({ kind, outlets, areas, parties, onChange }) {
       <PickerField
         grow
         label="Stockist"
+        error={error}
         options={optionsOf(stockistsOf(outlets))}
         value={parties[side]}
         onChange={id => onChange({ ...parties, [side]: id })}

@@ -72,7 +72,8 @@ export function ByMonth({ sales, months, onMonth }) {
             key: 'month',
             label: 'Month',
             width: 100,
-            format: format.shortMonth,
+            // "Feb 27" would read as a date.
+            format: month => format.shortMonth(month).replace(' ', ' ’'),
           },
           { key: 'primary', label: 'Primary', ...figure },
           { key: 'secondary', label: 'Secondary', ...figure },

@@ -1,0 +1,87 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { seriousFaults } from '../support/browser.js';
+import { addRep } from '../support/company.js';
+import { openMenuEntry, press, see, type } from '../support/controls.js';
+import { startWithBrowser } from '../support/journey.js';
+import { ADMIN } from '../support/server.js';
+
+const { server, manager, open } = await startWithBrowser(
+  '2027-03-10T12:00:00+05:30',
+);
+
+test('an admin edits and deactivates users, but not the last admin', async t => {
+  const rep = await addRep(server);
+  const page = await open(t, server.admin, 1440);
+  await openMenuEntry(page, 'Users');
+  await page.getByText(rep.user.email).last().click();
+  await type(page, 'E-mail', manager.user.email);
+  await press(page, 'Save');
+  await see(page, /already/);
+  await press(page, 'Cancel');
+  await see(page, 'Discard your changes?');
+  assert.deepEqual(await seriousFaults(page), []);
+  await press(page, 'Keep editing');
+  await type(page, 'E-mail', rep.user.email);
+  await press(page, /^Active/, 'switch');
+  await see(page, 'Last sync: ');
+  await press(page, 'Save');
+  await see(page, 'Deactivated');
+  assert.equal((await rep.request('GET', '/sync/pull')).status, 401);
+
+  await page.getByText(ADMIN.email).last().click();
+  await press(page, /^Active/, 'switch');
+  await press(page, 'Save');
+  await page
+    .getByRole('dialog')
+    .getByRole('alert')
+    .getByText(/admin/)
+    .waitFor();
+  await press(page, 'Cancel');
+  await press(page, 'Discard');
+  await openMenuEntry(page, 'Audit log');
+  await see(page, 'active: no');
+  await see(page, 'The server’s operator');
+});
+
+test('a promoted rep gives up the territories that the form no longer shows', async t => {
+  const rep = await addRep(server);
+  const page = await open(t, server.admin, 1440);
+  await openMenuEntry(page, 'Users');
+  await page.getByText(rep.user.email).last().click();
+  await press(page, 'Manager', 'radio');
+  await see(page, 'Last sync: never');
+  await press(page, 'Save');
+  await see(page, `${rep.user.name} saved`);
+  const users = await server.admin.get('/admin/users');
+  const { role, territoryIds } = users.find(user => user.id === rep.id);
+  assert.deepEqual([role, territoryIds], ['manager', []]);
+});
+
+test('settings and holidays are checked, and reach the reps', async t => {
+  const rep = await addRep(server);
+  const page = await open(t, server.admin, 1440);
+  await openMenuEntry(page, 'Settings');
+  await type(page, 'Time zone', 'Middle/Earth');
+  await press(page, 'Saturday', 'checkbox');
+  await press(page, 'Save settings');
+  await see(page, /^Time zone (is|must)/);
+
+  await press(page, 'Add holiday');
+  await type(page, 'Date', '2027-03-22');
+  await type(page, 'Name', 'Holi');
+  await page.keyboard.press('Enter');
+  await press(page, 'Remove Holi');
+  await press(page, 'Undo');
+  await page.getByRole('button', { name: 'Remove Holi' }).waitFor();
+
+  await type(page, 'Time zone', 'Asia/Kolkata');
+  await press(page, 'Save settings');
+  await see(page, 'Settings saved');
+  const { settings, holidays } = (await rep.pull()).changes;
+  assert.deepEqual(settings[0].weeklyOff.sort(), [6, 7]);
+  assert.deepEqual(
+    holidays.map(({ date, name }) => [date, name]),
+    [['2027-03-22', 'Holi']],
+  );
+});
