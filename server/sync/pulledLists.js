@@ -24,8 +24,11 @@ function list(
 
 const own = (table, held, changed) =>
   list(table, { scope: MINE, held, changed });
-const onDays = condition =>
-  `date = any (array(select date from dcrs where ${MINE} and ${condition}))`;
+// The first day bounds the index scan, which the list of days alone would not.
+function onDays(condition) {
+  const days = `from dcrs where ${MINE} and ${condition}`;
+  return `date = any (array(select date ${days})) and date >= (select min(date + 0) ${days})`;
+}
 
 // An older day comes too while there is still work to do on it.
 const HELD_DAY = `(date >= ${HELD_FROM} or state = 'unlocked' or (state = 'open' and call_count > 0))`;

@@ -17,3 +17,6 @@ begin
       and (select true from listings l where l.outlet_id = calls.outlet_id limit 1)$c$);
   end loop;
 end $$;
+
+-- Every push and pull reads the rep's areas, the removed ones too.
+create index on route_areas (territory_id);

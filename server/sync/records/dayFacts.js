@@ -8,7 +8,9 @@ import { ALLOWANCES } from '../../expenses/pay.js';
 import { AREAS, HOLDINGS, listingsOf, outletFinder } from '../reach.js';
 import { outletIdsOf, productIdsOf } from './calls.js';
 
-const ON_THE_DATES = 'rep_id = $1 and date = any ($2::date[])';
+// The dates are sorted. Given only their list, an index would be read through the rep's whole history.
+const ON_THE_DATES = `rep_id = $1 and date = any ($2::date[])
+  and date between ($2::date[])[1] and ($2::date[])[cardinality($2)]`;
 
 // A call that names a stored id under another date is found by the second half of the union.
 const LOAD = prepared(`select
@@ -44,7 +46,7 @@ export async function loadDayFacts(
   };
   const facts = await tx.row(LOAD, [
     user.id,
-    dates,
+    dates.toSorted(),
     uuidArray(callIds),
     [...new Set(dates.map(monthOf))],
     distinct(productIdsOf),
