@@ -1,3 +1,4 @@
+import orderBy from 'lodash/orderBy.js';
 import pick from 'lodash/pick.js';
 import { audit } from '../audit.js';
 import { leaves, statements, tourPlans } from '../db/tables.js';
@@ -15,10 +16,16 @@ const settleStatement = (tx, { repId, month }) =>
     await settleFrom(tx, [repId], since);
   });
 
+const readWorkedDays = (tx, { repId, from, to }) =>
+  tx.row(
+    'select count(*) as worked_days from dcrs where rep_id = $1 and date between $2 and $3 and call_count > 0',
+    [repId, from, to],
+  );
+
 // `shownWith` names the lists of the rep's month that an approver needs to judge the request.
 export const KINDS = {
   tourPlan: { table: tourPlans, shownWith: ['tourPlans', 'areas', 'leaves'] },
-  leave: { table: leaves },
+  leave: { table: leaves, readFacts: readWorkedDays },
   statement: {
     table: statements,
     shownWith: ['expenses', 'days'],
@@ -26,18 +33,34 @@ export const KINDS = {
   },
 };
 
-export async function listWaiting(tx) {
+const MOST_DECIDED = 100;
+
+async function listWhere(tx, choice) {
   const lists = await Promise.all(
     Object.entries(KINDS).map(([kind, { table }]) =>
       tx.rows(
         `select $1::text as kind, ${table.shown}, (select name from users where id = rep_id) as rep_name,
            (select m.name from users u join users m on m.id = u.manager_id and m.active where u.id = rep_id) as manager_name
-         from ${table.name} where state = 'submitted' and rep_id <> my_id() order by updated_at`,
+         from ${table.name} where rep_id <> my_id() and ${choice}`,
         [kind],
       ),
     ),
   );
   return lists.flat().filter(item => !item.deleted);
+}
+
+export const listWaiting = tx =>
+  listWhere(tx, `state = 'submitted' order by updated_at`);
+
+export async function listDecided(tx) {
+  const latest = await listWhere(
+    tx,
+    `state in ('approved', 'rejected') order by decided_at desc nulls last limit ${MOST_DECIDED}`,
+  );
+  return orderBy(latest, item => item.decidedAt ?? '', 'desc').slice(
+    0,
+    MOST_DECIDED,
+  );
 }
 
 async function findRequest(tx, table, id) {
@@ -50,12 +73,13 @@ async function findRequest(tx, table, id) {
 }
 
 export async function readRequest(tx, { kind, id }) {
-  const { table, shownWith } = KINDS[kind];
+  const { table, shownWith, readFacts } = KINDS[kind];
   const item = await findRequest(tx, table, id);
   return {
     kind,
     ...item,
     ...(shownWith && (await readMonth(tx, item, shownWith))),
+    ...(await readFacts?.(tx, item)),
   };
 }
 

@@ -1,6 +1,12 @@
 import * as z from 'zod';
 import * as field from '../../domain/fields.js';
-import { decide, KINDS, listWaiting, readRequest } from './approvals.js';
+import {
+  decide,
+  KINDS,
+  listDecided,
+  listWaiting,
+  readRequest,
+} from './approvals.js';
 
 const APPROVERS = ['manager', 'admin'];
 const REQUEST = z.object({
@@ -13,9 +19,13 @@ export default [
     method: 'GET',
     url: '/approvals',
     summary:
-      'The tour plans, leave and expense statements that await a decision',
+      'The tour plans, leave and expense statements that await a decision, or the last 100 decided',
     roles: APPROVERS,
-    handler: ({ tx }) => listWaiting(tx),
+    query: z.object({
+      show: field.oneOf('Show', ['waiting', 'decided']).default('waiting'),
+    }),
+    handler: ({ tx, query }) =>
+      query.show === 'decided' ? listDecided(tx) : listWaiting(tx),
   },
   {
     method: 'GET',

@@ -1,4 +1,4 @@
-export const listWaiting = api => api.get('/approvals');
+export const listRequests = (api, show) => api.get('/approvals', { show });
 
 export const readRequest = (api, kind, id) =>
   api.get(`/approvals/${kind}/${id}`);

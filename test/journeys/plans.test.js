@@ -109,6 +109,10 @@ test('Acceptance check 4: Tour plan approval', async t => {
   await seeExactly(desk, 'Field: Riverside');
   await press(desk, 'Approve');
   await seeExactly(desk, 'Tour plan of Jatin Joshi approved');
+  await press(desk, 'Decided', 'tab');
+  await press(desk, 'Jatin Joshi');
+  await seeExactly(desk, 'Field: Riverside');
+  assert.equal(await desk.getByLabel('Comment').count(), 0);
 
   await sync(page);
   await seeExactly(page, 'Approved');

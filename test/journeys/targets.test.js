@@ -70,6 +70,7 @@ test('a pasted year, copied to a team with growth, gives report and dashboard th
   await page.getByLabel('Growth').fill('10');
   await press(page, 'Preview');
   await shows(page, '14,256');
+  await page.getByText('2 targets in months that are over').waitFor();
   await press(page, 'Save 24 targets');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
 

@@ -16,6 +16,9 @@ const DONE = {
   declineUnlock: 'unlock declined',
 };
 const LABELS = {
+  classA: 'class A',
+  classB: 'class B',
+  classC: 'class C',
   entity: 'file of',
   isNew: 'new',
   qty: 'quantity',
@@ -23,6 +26,8 @@ const LABELS = {
   territoryIds: 'territories',
   unclassed: 'no class',
 };
+
+const AMOUNTS = ['total', 'price', 'earlierPrice', 'dailyAmount', 'ratePerKm'];
 
 export function titleOf(action) {
   const [subject, verb] = action.split('.');
@@ -45,14 +50,18 @@ export function detailsOf(details, named, format) {
         ? value.map(inWords).filter(Boolean).join(', ')
         : 'none';
     // Whom or what it is about comes first, since the database keeps no order of keys.
-    const { id = null, name, repId = null, ...rest } = value;
-    const facts = Object.entries(rest).map(([key, item]) => {
-      const words = inWords(item);
-      return (
-        words &&
-        `${LABELS[key] ?? lowerCase(key.replace(/Ids?$/, ''))}: ${words}`
-      );
-    });
+    const { id = null, name, repId = null, from, ...rest } = value;
+    const facts = Object.entries({ ...(from && { from }), ...rest }).map(
+      ([key, item]) => {
+        const words = AMOUNTS.includes(key)
+          ? format.money(item)
+          : inWords(item);
+        return (
+          words &&
+          `${LABELS[key] ?? lowerCase(key.replace(/Ids?$/, ''))}: ${words}`
+        );
+      },
+    );
     return [name ?? inWords(id), inWords(repId), ...facts]
       .filter(Boolean)
       .join(' · ');

@@ -11,13 +11,19 @@ import Card from '../../Control/Card';
 import Empty from '../../Control/Empty';
 import { Divider, Grid, Row, Stack } from '../../Control/Layout';
 import ListRow from '../../Control/ListRow';
+import Tabs from '../../Control/Tabs';
 import Text from '../../Control/Text';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useRemote } from '../../Hooks/useRemote.js';
 import { KINDS } from './kinds';
+import Decided from './Page/Decided';
 import RequestSheet from './Page/RequestSheet';
 
 const PEOPLE_PER_PAGE = 20;
+const TABS = [
+  { value: 'waiting', label: 'Waiting' },
+  { value: 'decided', label: 'Decided' },
+];
 
 function Person({ items, onOpen }) {
   const format = useFormat();
@@ -81,10 +87,11 @@ function Queue({ items, onOpen }) {
   );
 }
 
-export default function ApprovalsScreen() {
-  const query = useRemote(ApprovalAPI.listWaiting);
+export default function ApprovalsScreen({ navigation, route }) {
+  const tab = route.params?.tab === 'decided' ? 'decided' : 'waiting';
+  const query = useRemote(ApprovalAPI.listRequests, tab);
   const [open, setOpen] = useState(null);
-  const count = query.data?.length;
+  const count = tab === 'waiting' && query.data?.length;
 
   function close() {
     setOpen(null);
@@ -96,10 +103,20 @@ export default function ApprovalsScreen() {
       title="Approvals"
       subtitle={count ? `${count} waiting` : undefined}
       action={{ icon: 'refresh', label: 'Refresh', onPress: query.reload }}
+      top={
+        <Tabs
+          label="Requests"
+          options={TABS}
+          value={tab}
+          onChange={next => navigation.setParams({ tab: next })}
+        />
+      }
     >
       <Loadable {...query}>
         {items =>
-          items.length ? (
+          tab === 'decided' ? (
+            <Decided items={items} onOpen={setOpen} />
+          ) : items.length ? (
             <Queue items={items} onOpen={setOpen} />
           ) : (
             <Empty

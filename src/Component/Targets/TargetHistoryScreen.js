@@ -20,14 +20,14 @@ function columnsOf(choices, format) {
     ...cellColumns(choices, format),
     {
       key: 'oldQty',
-      label: 'From',
+      label: 'Before',
       numeric: true,
       width: 140,
       render: row => amounts(row.oldQty, row.oldValue),
     },
     {
       key: 'newQty',
-      label: 'To',
+      label: 'After',
       numeric: true,
       width: 140,
       render: row => amounts(row.newQty, row.newValue),

@@ -112,5 +112,5 @@ export const cellColumns = ({ userById, productById }, format) =>
   [
     { key: 'repId', label: 'Rep', format: id => userById[id]?.name },
     { key: 'productId', label: 'Product', format: id => productById[id]?.name },
-    { key: 'month', label: 'Month', width: 80, format: format.shortMonth },
+    { key: 'month', label: 'Month', width: 120, format: format.month },
   ].map(column => ({ ...column, sortable: false }));

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { LIMITS } from '../../../../domain/limits.js';
 import * as ApprovalAPI from '../../../API/ApprovalAPI.js';
 import Loadable from '../../../Content/Loadable';
+import { REQUEST_STATES } from '../../../Content/RequestState';
 import Button from '../../../Control/Button';
 import { Row, Stack } from '../../../Control/Layout';
 import Notice from '../../../Control/Notice';
@@ -74,39 +75,57 @@ export default function RequestSheet({ item, onClose }) {
       subtitle={period(request ?? item, format)}
       onClose={close}
       footer={
-        <Stack grow>
-          {failure ? <Notice tone="danger" message={failure.message} /> : null}
-          {request && !waiting && !failure ? (
-            <Notice message="This no longer awaits a decision." />
-          ) : null}
-          <TextField
-            hideLabel
-            label="Comment"
-            placeholder="Comment (optional)"
-            maxLength={LIMITS.noteLength}
-            value={comment}
-            onChange={setComment}
-          />
-          <Row>
-            <Button
-              grow
-              variant="secondary"
-              tone="danger"
-              title="Reject"
-              disabled={disabled}
-              onPress={reject}
+        item.state === 'submitted' && (
+          <Stack grow>
+            {failure ? (
+              <Notice tone="danger" message={failure.message} />
+            ) : null}
+            {request && !waiting && !failure ? (
+              <Notice message="This no longer awaits a decision." />
+            ) : null}
+            <TextField
+              hideLabel
+              label="Comment"
+              placeholder="Comment (optional)"
+              maxLength={LIMITS.noteLength}
+              value={comment}
+              onChange={setComment}
             />
-            <Button
-              grow
-              title="Approve"
-              disabled={disabled}
-              onPress={() => decide('approved', comment)}
-            />
-          </Row>
-        </Stack>
+            <Row>
+              <Button
+                grow
+                variant="secondary"
+                tone="danger"
+                title="Reject"
+                disabled={disabled}
+                onPress={reject}
+              />
+              <Button
+                grow
+                title="Approve"
+                disabled={disabled}
+                onPress={() => decide('approved', comment)}
+              />
+            </Row>
+          </Stack>
+        )
       }
     >
-      <Loadable {...query}>{data => <View request={data} />}</Loadable>
+      <Loadable {...query}>
+        {data => (
+          <>
+            {item.state !== 'submitted' && (
+              <Notice
+                tone={REQUEST_STATES[data.state].tone}
+                icon={REQUEST_STATES[data.state].icon}
+                title={REQUEST_STATES[data.state].label}
+                message={data.comment}
+              />
+            )}
+            <View request={data} />
+          </>
+        )}
+      </Loadable>
     </Sheet>
   );
 }

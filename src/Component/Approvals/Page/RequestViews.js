@@ -21,7 +21,7 @@ export function PlanView({ request }) {
   };
   return (
     <>
-      {approved && approved.id !== request.id ? (
+      {approved && request.state === 'submitted' ? (
         <PlanChanges {...shown} approved={approved} />
       ) : null}
       <PlanCalendar {...shown} />
@@ -35,6 +35,12 @@ export function LeaveView({ request }) {
   const day = date => `${format.weekday(date)}, ${format.date(date)}`;
   return (
     <>
+      {request.workedDays > 0 && (
+        <Notice
+          tone="warning"
+          message={`Calls were reported on ${format.count(request.workedDays, 'day')} of this leave`}
+        />
+      )}
       <Facts
         rows={[
           { label: 'First day', value: day(request.from) },

@@ -144,7 +144,9 @@ export default function Figures({ current, previous, days, months }) {
             'achievementPct',
             'percent',
           )}
-          trend={months.map(month => month.achievementPct)}
+          trend={months
+            .filter(({ month }) => monthEnd(month) <= current.to)
+            .map(month => month.achievementPct)}
           onPress={() =>
             open(reportLink('target-achievement', { ...period, by: 'rep' }))
           }

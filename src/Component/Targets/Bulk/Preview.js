@@ -32,6 +32,7 @@ export default function Preview({ cells, changed, choices, firstGrouping }) {
   const format = useFormat();
   const [grouping, setGrouping] = useState(firstGrouping);
   const replaced = changed.filter(cell => cell.before).length;
+  const past = changed.filter(cell => cell.month < choices.thisMonth).length;
   const rows = useMemo(() => {
     const sorted = sortBy(
       cells,
@@ -66,6 +67,12 @@ export default function Preview({ cells, changed, choices, firstGrouping }) {
           `${format.number(cells.length - changed.length)} left as they are`,
         ].join(', ')}
       />
+      {past > 0 && (
+        <Notice
+          tone="warning"
+          message={`This changes ${format.count(past, 'target')} in months that are over, and with that their achievement.`}
+        />
+      )}
       <Tabs
         label="Show by"
         options={GROUPINGS}

@@ -38,11 +38,14 @@ function tableColumns({ columns, rows }) {
     {
       key: 'action',
       label: 'Result',
+      width: 104,
       render: row => <Pill {...ACTIONS[row.action]} />,
     },
     ...(rows.some(row => row.altered.length) ? [changedIn] : []),
     ...filled.map(column => ({
       ...column,
+      // An e-mail address has no space to break at.
+      ...(column.key === 'rep' && { width: 200, long: true }),
       format: value => (typeof value === 'boolean' ? inWords(value) : value),
     })),
   ];
