@@ -7,7 +7,12 @@ import { isDeviation, plannedDay } from '../../domain/plans.js';
 import { callRecord } from '../../domain/records.js';
 import { withUnsent } from '../Redux/outbox.js';
 import { selectCallLock } from '../Redux/callSelectors.js';
-import { selectById, selectCalendar, selectUser } from '../Redux/selectors.js';
+import {
+  selectById,
+  selectCalendar,
+  selectRecord,
+  selectUser,
+} from '../Redux/selectors.js';
 import { checked } from './checked.js';
 import { followDate, readClock } from './ClockController.js';
 import { beginDay } from './DayController.js';
@@ -22,8 +27,6 @@ const NO_LINES = {
   rcpa: [],
   detailViews: [],
 };
-
-const find = (state, entity, id) => selectById(entity)(state)[id];
 
 const requireChangeable = (date, call) => (dispatch, getState) => {
   dispatch(followDate());
@@ -44,8 +47,8 @@ function instantOf(date, time, before, { now, today, timeZone }) {
 }
 
 function placeOf(state, outletId, date) {
-  const outlet = find(state, 'outlets', outletId);
-  const area = find(state, 'routeAreas', outlet?.routeAreaId);
+  const outlet = selectRecord(state, 'outlets', outletId);
+  const area = selectRecord(state, 'routeAreas', outlet?.routeAreaId);
   if (!area) throw new Error('This outlet is no longer on your list.');
   return {
     ...outletAtCall({ ...outlet, territoryId: area.territoryId }, area),
@@ -57,18 +60,18 @@ const namedAudit = (state, rcpa, before) =>
   rcpa.map(line => ({
     ...line,
     doctorName:
-      find(state, 'outlets', line.doctorId)?.name ??
+      selectRecord(state, 'outlets', line.doctorId)?.name ??
       before?.rcpa.find(old => old.doctorId === line.doctorId)?.doctorName,
   }));
 
 // Takes a whole call with the fields of domain/records.js, except that `time` is 'HH:mm' on `date`.
-// They default to now and today, and `id` to a new one. Resolves to the id.
+// They default to now and today, and `id` to a new one. `options` are those of saveRecords. Resolves to the id.
 export const saveCall =
-  (given, { dropDraft } = {}) =>
+  (given, options) =>
   async (dispatch, getState, { device }) => {
     const clock = dispatch(readClock());
     const id = given.id ?? device.newId();
-    const before = find(getState(), 'calls', id);
+    const before = selectRecord(getState(), 'calls', id);
     const date = before?.date ?? given.date ?? clock.today;
     dispatch(requireChangeable(date, before));
 
@@ -101,13 +104,13 @@ export const saveCall =
     };
 
     if (!before) await dispatch(beginDay(date));
-    await dispatch(saveRecord('calls', record, { dropDraft }));
+    await dispatch(saveRecord('calls', record, options));
     return id;
   };
 
 // Resolves to whether the call was deleted, and so can be restored.
 export const deleteCall = id => async (dispatch, getState) => {
-  const call = find(getState(), 'calls', id);
+  const call = selectRecord(getState(), 'calls', id);
   if (!call) return false;
   dispatch(requireChangeable(call.date, call));
   // Past the window the server would refuse to delete its copy, so only the refused change is given up.

@@ -4,7 +4,7 @@ import { describeFault } from '../../domain/fields.js';
 import { withConsequences } from '../../domain/outletEdits.js';
 import { datesOfRepChange } from '../../domain/outlets.js';
 import { newOutlet } from '../../domain/records.js';
-import { selectById, selectUser } from '../Redux/selectors.js';
+import { selectById, selectRecord, selectUser } from '../Redux/selectors.js';
 import { selectOutletRows } from '../Redux/territorySelectors.js';
 import { readClock } from './ClockController.js';
 import { saveRecord } from './RecordController.js';
@@ -33,7 +33,7 @@ export const addOutlet = (id, fields) => async (dispatch, getState) =>
 // Give only the fields that the rep touched, so that an admin's correction of another one stands.
 export const changeOutlet = (id, fields) => async (dispatch, getState) => {
   const state = getState();
-  const outlet = selectById('outlets')(state)[id];
+  const outlet = selectRecord(state, 'outlets', id);
   if (!outlet) throw new Error('This outlet is no longer in your territory');
   const change = checked(newOutlet.partial(), fields, state);
   // A change before the first sync is part of adding the outlet, and counts at once.

@@ -35,16 +35,16 @@ function entryFor({ rows, outbox }, entity, given, { now, repId }) {
 }
 
 const commitAndSync =
-  makeChange =>
+  (makeChange, onStored) =>
   async (dispatch, getState, { workspace }) => {
-    await workspace.commit(makeChange);
+    await workspace.commit(makeChange, onStored);
     dispatch(syncSoon());
   };
 
 // Saves `[entity, {id, ...changed fields}]` pairs together, and with them drops a draft. Fields that only
 // the server works out may be included, to show until the sync. `deleted: true` deletes; false undoes that.
 export const saveRecords =
-  (changes, { dropDraft } = {}) =>
+  (changes, { dropDraft, onStored } = {}) =>
   (dispatch, getState) => {
     const maker = {
       now: dispatch(readClock()).now,
@@ -62,7 +62,7 @@ export const saveRecords =
             entryFor(records, entity, given, maker),
           );
         return change;
-      }),
+      }, onStored),
     );
   };
 

@@ -2,6 +2,7 @@ import { useSelector } from 'react-redux';
 import {
   selectById,
   selectList,
+  selectRecord,
   selectSettings,
   selectToday,
   selectUser,
@@ -10,7 +11,7 @@ import {
 export const useList = entity => useSelector(selectList(entity));
 export const useById = entity => useSelector(selectById(entity));
 export const useRecord = (entity, id) =>
-  useSelector(state => selectById(entity)(state)[id]);
+  useSelector(state => selectRecord(state, entity, id));
 
 export const useUser = () => useSelector(selectUser);
 export const useToday = () => useSelector(selectToday);

@@ -5,27 +5,25 @@ import uniqBy from 'lodash/uniqBy.js';
 import { changeLock } from '../../domain/callEntry.js';
 import { dateIn } from '../../domain/dates.js';
 import { heldFrom } from '../../domain/days.js';
-import { dayId } from '../../domain/ids.js';
+import { selectDcrsByDate } from './daySelectors.js';
 import {
-  selectById,
   selectList,
+  selectRecord,
   selectSettings,
   selectToday,
-  selectUser,
 } from './selectors.js';
-
-const selectDayOn = createSelector(
-  [selectById('dcrs'), state => selectUser(state)?.id, (state, date) => date],
-  (dcrs, repId, date) => repId && dcrs[dayId(repId, date)],
-);
 
 // Why a call on `date` cannot be added, or `call` changed; null when it can.
 export const selectCallLock = (state, date, call) =>
-  changeLock(date, { call, dcr: selectDayOn(state, date) }, selectToday(state));
+  changeLock(
+    date,
+    { call, dcr: selectDcrsByDate(state)[date] },
+    selectToday(state),
+  );
 
 // The rep's own call, or one recalled from an outlet's earlier visits.
 export const selectCall = (state, id) =>
-  selectById('calls')(state)[id] ??
+  selectRecord(state, 'calls', id) ??
   selectList('recalls')(state)
     .flatMap(recall => recall.calls)
     .find(call => call.id === id);

@@ -18,7 +18,7 @@ import { selectCallsByDate, selectProgressOf } from './visitSelectors.js';
 const CALL_REFUSED =
   'A call of this day was refused. Mend or withdraw it on the Sync screen first.';
 
-const selectDcrsByDate = createSelector([selectList('dcrs')], dcrs =>
+export const selectDcrsByDate = createSelector([selectList('dcrs')], dcrs =>
   keyBy(dcrs, 'date'),
 );
 

@@ -15,16 +15,17 @@ import { planVersions } from '../../domain/planning.js';
 import { overlappingLeave } from '../../domain/plans.js';
 import { selectDayOf } from './daySelectors.js';
 import { selectList, selectSettings, selectToday } from './selectors.js';
+import { selectCallsByDate } from './visitSelectors.js';
 
 // How long bad news that needs no answer stays on show.
 const NEWS_DAYS = 7;
 const PLAN_AHEAD_DAYS = 5;
 
 const selectMissedDays = createSelector(
-  [selectDayOf, selectList('unlockRequests'), selectToday],
-  (dayOf, requests, today) =>
+  [selectDayOf, selectCallsByDate, selectList('unlockRequests'), selectToday],
+  (dayOf, calls, requests, today) =>
     dateRange(addDays(today, -NEWS_DAYS), today)
-      .filter(date => dayOf(date).status === 'missed')
+      .filter(date => !calls[date] && dayOf(date).status === 'missed')
       .flatMap(date => {
         const asked = requests.filter(request => request.date === date);
         if (asked.some(({ state }) => state === 'requested')) return [];

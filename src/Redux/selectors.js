@@ -1,4 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import keyBy from 'lodash/keyBy.js';
 import memoize from 'lodash/memoize.js';
 import { entriesOf, withUnsent } from './outbox.js';
 
@@ -7,27 +8,40 @@ export const selectToday = state => state.sync.today;
 export const selectDirectory = state => state.session.directory;
 export const selectDraft = (state, key) => state.records.drafts[key];
 
-// `selectById('calls')` selects the live records by id, unsent work included. Each has a `syncState`
-// of synced, pending or error, and with an error a `syncMessage`.
-export const selectById = memoize(entity =>
+// Records are shown with unsent work laid over them. Those that have any carry a `syncState` of pending
+// or error, and with an error a `syncMessage`.
+const isLive = record => Boolean(record) && !record.deleted;
+const shownAs = weakMapMemoize(withUnsent);
+const selectRows = entity => state => state.records.rows[entity];
+const selectUnsent = entity => state => state.records.outbox[entity];
+
+export function selectRecord({ records: { rows, outbox } }, entity, id) {
+  const [row, unsent] = [rows[entity]?.[id], outbox[entity]?.[id]];
+  const record = unsent ? shownAs(row, unsent) : row;
+  return isLive(record) ? record : undefined;
+}
+
+// A save changes only the outbox, so the rows are listed once, and no large object is copied.
+export const selectList = memoize(entity =>
   createSelector(
     [
-      state => state.records.rows[entity],
-      state => state.records.outbox[entity],
+      createSelector([selectRows(entity)], rows => Object.values(rows ?? {})),
+      selectUnsent(entity),
     ],
     (rows, unsent) => {
-      const records = { ...rows };
-      for (const id in unsent)
-        records[id] = withUnsent(records[id], unsent[id]);
-      for (const id in records)
-        if (!records[id] || records[id].deleted) delete records[id];
-      return records;
+      const waiting = new Map(Object.entries(unsent ?? {}));
+      const records = rows.map(row => {
+        const entry = waiting.get(row.id);
+        return waiting.delete(row.id) ? shownAs(row, entry) : row;
+      });
+      waiting.forEach(entry => records.push(shownAs(undefined, entry)));
+      return records.filter(isLive);
     },
   ),
 );
 
-export const selectList = memoize(entity =>
-  createSelector([selectById(entity)], byId => Object.values(byId)),
+export const selectById = memoize(entity =>
+  createSelector([selectList(entity)], records => keyBy(records, 'id')),
 );
 
 export const selectOutbox = createSelector(

@@ -17,7 +17,7 @@ import { saveDraft } from '../../Controller/RecordController';
 import { useServices } from '../../Hooks/useServices';
 import useGoBack from '../../Navigation/useGoBack';
 import { callDraftKey } from '../../Redux/draftSelectors';
-import { selectById, selectDraft } from '../../Redux/selectors';
+import { selectDraft, selectRecord } from '../../Redux/selectors';
 import { selectVisitsOf } from '../../Redux/visitSelectors';
 
 const BLANK = {
@@ -55,7 +55,7 @@ function startingValues(state, { outletId, call, id, clock }) {
     };
   }
   const ordered = lastOrder(selectVisitsOf(state)(outletId));
-  const supplier = selectById('outlets')(state)[ordered?.stockistId];
+  const supplier = selectRecord(state, 'outlets', ordered?.stockistId);
   return {
     ...BLANK,
     id,
@@ -89,7 +89,7 @@ export default function useCallForm(params, call) {
   const saving = useRef(false);
 
   const outletOf = values =>
-    selectById('outlets')(store.getState())[values.outletId] ?? {
+    selectRecord(store.getState(), 'outlets', values.outletId) ?? {
       name: call?.outletName,
       type: call?.outletType,
     };
@@ -99,6 +99,11 @@ export default function useCallForm(params, call) {
     const steps = below.findIndex(route => WORKLISTS.includes(route.name)) + 1;
     if (params.callId || !steps) goBack();
     else navigation.pop(steps);
+  };
+
+  const onStored = () => {
+    leave();
+    toast(SAVED);
   };
 
   // Made outside React, so that the form's own state changes redraw only the fields that watch them.
@@ -124,11 +129,9 @@ export default function useCallForm(params, call) {
       await dispatch(
         saveCall(
           { ...values, rcpa, date: params.date },
-          { dropDraft: draftKey },
+          { dropDraft: draftKey, onStored },
         ),
       );
-      leave();
-      toast(SAVED);
     } catch (error) {
       saving.current = false;
       setFailure(error.message);

@@ -83,7 +83,7 @@ export async function openWorkspace({ device, server, userId, dispatch }) {
     : Promise.resolve();
   let closed = false;
 
-  async function write(makeChange) {
+  async function write(makeChange, onStored) {
     if (closed) throw new Error('You are signed out');
     const change = makeChange(records);
     const next = {
@@ -103,6 +103,7 @@ export async function openWorkspace({ device, server, userId, dispatch }) {
     }
     ({ records, progress } = next);
     dispatch(recordsChanged({ records, progress: change.progress }));
+    onStored?.();
   }
 
   const enqueue = step => {
@@ -116,7 +117,9 @@ export async function openWorkspace({ device, server, userId, dispatch }) {
     scope,
     // `makeChange(records)` runs when the earlier changes are done, and returns
     // {rows?, outbox?, drafts?, progress?}, in which a null removes.
-    commit: makeChange => enqueue(() => write(makeChange)),
+    // `onStored` runs with the change to the store, so that a screen draws what both do in one pass.
+    commit: (makeChange, onStored) =>
+      enqueue(() => write(makeChange, onStored)),
     // Finishes the writes already asked for, and refuses later ones.
     close: () => enqueue(() => (closed = true)),
   };
