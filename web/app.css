@@ -39,6 +39,20 @@ body,
   content: attr(data-glyph);
 }
 
+[data-touch='true'] {
+  cursor: pointer;
+}
+
+@media (hover: hover) {
+  [data-touch='true']:hover {
+    box-shadow: inset 0 0 0 400px var(--hovered);
+  }
+}
+
+[data-touch='true']:active {
+  box-shadow: inset 0 0 0 400px var(--pressed);
+}
+
 [data-snap] {
   scroll-snap-type: x mandatory;
   scroll-padding: 12px;
@@ -77,6 +91,14 @@ body,
   .stack > [aria-hidden='true'] {
     visibility: hidden;
   }
+}
+
+.toasts {
+  position: absolute;
+  inset-inline: 0;
+  display: flex;
+  justify-content: center;
+  pointer-events: none;
 }
 
 [data-surface='brand'] {

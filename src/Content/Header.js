@@ -4,8 +4,8 @@ import {
   useRoute,
 } from '@react-navigation/native';
 import { memo, useContext } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '../Control/bare';
 import IconButton from '../Control/IconButton';
 import { Row, Stack } from '../Control/Layout';
 import Text from '../Control/Text';
@@ -48,7 +48,7 @@ function Header({ title, subtitle, action, onBack }) {
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   return (
-    <View
+    <Box
       dataSet={{ surface: 'brand', print: 'title' }}
       style={[
         styles.header,
@@ -60,9 +60,9 @@ function Header({ title, subtitle, action, onBack }) {
       ]}
     >
       <Row gap="xs" style={styles.bar}>
-        <View dataSet={{ print: 'hide' }} style={styles.side}>
+        <Box dataSet={{ print: 'hide' }} style={styles.side}>
           <Leading onBack={onBack} />
-        </View>
+        </Box>
         <Stack grow gap={0}>
           <Text
             heading
@@ -80,15 +80,15 @@ function Header({ title, subtitle, action, onBack }) {
             </Text>
           ) : null}
         </Stack>
-        <View dataSet={{ print: 'hide' }} style={styles.side}>
+        <Box dataSet={{ print: 'hide' }} style={styles.side}>
           {action ? (
             <IconButton tone="onBrand" {...action} />
           ) : (
             role === 'rep' && name !== 'Sync' && <SyncButton />
           )}
-        </View>
+        </Box>
       </Row>
-    </View>
+    </Box>
   );
 }
 

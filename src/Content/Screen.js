@@ -6,14 +6,9 @@ import {
   useEffect,
   useRef,
 } from 'react';
-import {
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  View,
-} from 'react-native';
+import { RefreshControl, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Box } from '../Control/bare';
+import { AboveKeyboard, Box } from '../Control/bare';
 import Clearance from '../Control/Clearance';
 import FloatingPill from '../Control/FloatingPill';
 import { Row } from '../Control/Layout';
@@ -67,11 +62,11 @@ export default function Screen({
     (padded ? gutter : 0) + homeBar + (floating ? PILL_ROOM : 0);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <AboveKeyboard style={styles.screen}>
       {header && <Header {...{ title, subtitle, action, onBack }} />}
       {header && role !== 'guest' && <StatusNotices role={role} />}
       {top}
-      <View
+      <Box
         ref={main}
         role="main"
         style={[
@@ -81,7 +76,7 @@ export default function Screen({
       >
         {/* Before the body, so that Tab reaches it before a long list. */}
         {floating ? (
-          <View
+          <Box
             dataSet={{ print: 'hide' }}
             style={[
               styles.floating,
@@ -89,7 +84,7 @@ export default function Screen({
             ]}
           >
             <FloatingPill {...floating} />
-          </View>
+          </Box>
         ) : null}
         {scroll ? (
           <ScrollView
@@ -104,7 +99,7 @@ export default function Screen({
             }
           >
             {banner}
-            <View
+            <Box
               dataSet={PRINT_PAGE}
               style={[
                 column,
@@ -114,19 +109,19 @@ export default function Screen({
               ]}
             >
               {children}
-            </View>
+            </Box>
           </ScrollView>
         ) : (
-          <View
+          <Box
             dataSet={PRINT_PAGE}
             style={[column, styles.body, styles.fill, padding]}
           >
             <Clearance value={clearance}>{children}</Clearance>
-          </View>
+          </Box>
         )}
-      </View>
+      </Box>
       {footer ? (
-        <View
+        <Box
           dataSet={{ print: 'hide' }}
           style={[styles.footer, { paddingBottom: insets.bottom }]}
         >
@@ -135,15 +130,15 @@ export default function Screen({
               {footer}
             </Row>
           </Box>
-        </View>
+        </Box>
       ) : null}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
 const useStyles = makeStyles(({ colors, space, hairline }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  fill: { flex: 1 },
+  fill: { flex: 1, position: 'relative' },
   content: { flexGrow: 1 },
   column: { width: '100%', alignSelf: 'center' },
   body: { flexGrow: 1, gap: space.md },

@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { Box } from '../Control/bare';
 import Notice from '../Control/Notice';
 
 function StatusNotices({ role }) {
@@ -11,7 +11,7 @@ function StatusNotices({ role }) {
   const navigation = useNavigation();
   const route = useRoute();
   return (
-    <View dataSet={{ print: 'hide' }}>
+    <Box dataSet={{ print: 'hide' }}>
       {offline && (
         <Notice
           slim
@@ -43,7 +43,7 @@ function StatusNotices({ role }) {
           message="This device's clock is wrong. Check its date and time."
         />
       ) : null}
-    </View>
+    </Box>
   );
 }
 

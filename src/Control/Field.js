@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { makeStyles } from '../Themes/theme';
 import { Box } from './bare';
 import Text from './Text';
@@ -32,7 +31,7 @@ export default function Field({
 }
 
 export function FieldFrame({
-  as: Frame = View,
+  as: Frame = Box,
   error,
   disabled,
   style,
@@ -59,6 +58,7 @@ export const useFieldStyles = makeStyles(
     field: { gap: space.xs },
     grow: { flex: 1, minWidth: 0 },
     frame: {
+      position: 'relative',
       minHeight: touch + 2,
       flexDirection: 'row',
       alignItems: 'center',

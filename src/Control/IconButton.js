@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { makeStyles } from '../Themes/theme';
+import { Box } from './bare';
 import Icon from './Icon';
 import Text from './Text';
 import Touch from './Touch';
@@ -17,11 +17,11 @@ export default function IconButton({
     <Touch style={[styles.button, tinted && styles.tinted, style]} {...rest}>
       <Icon name={icon} size={24} tone={tone} />
       {badge ? (
-        <View style={styles.badge}>
+        <Box style={styles.badge}>
           <Text variant="caption" tone="onBadge" bold>
             {badge > 99 ? '99+' : badge}
           </Text>
-        </View>
+        </Box>
       ) : null}
     </Touch>
   );

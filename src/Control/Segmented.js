@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { makeStyles } from '../Themes/theme';
+import { Box } from './bare';
 import Field from './Field';
 import Text from './Text';
 import Touch from './Touch';
@@ -14,7 +14,7 @@ export default function Segmented({
   const styles = useStyles();
   return (
     <Field {...field}>
-      <View role="radiogroup" aria-label={field.label} style={styles.track}>
+      <Box role="radiogroup" aria-label={field.label} style={styles.track}>
         {options.map(option => {
           const selected = option.value === value;
           return (
@@ -37,7 +37,7 @@ export default function Segmented({
             </Touch>
           );
         })}
-      </View>
+      </Box>
     </Field>
   );
 }

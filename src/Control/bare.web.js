@@ -1,32 +1,46 @@
 // react-native-web gives every View and Text a dozen hooks and a paint layer, which was most of the cost
-// of a screen. Given only a style, these are plain elements; given any other prop, they are the library's.
-// A plain Box is not positioned, so an absolute child needs a View.
+// of a screen. These are plain elements, unless a prop needs the library.
+// A plain Box is not positioned, so an absolute child needs `position: 'relative'` on it, or a View.
 import { StyleSheet, Text, View } from 'react-native';
 import stylesBy from './stylesBy';
 
-const isEmpty = props => Object.keys(props).length === 0;
+const ATTRIBUTE = /^(aria-|(role|tabIndex|ref|children|dataSet)$)/;
+const arePlain = props =>
+  Object.keys(props).every(name => ATTRIBUTE.test(name));
 
-export function element(styleList, props) {
-  const [className, style] = StyleSheet(styleList);
-  return <div className={className} style={style} {...props} />;
+// Leaves out the props that only a phone knows.
+export function attributesOf({ dataSet, ...props }) {
+  const attributes = {};
+  for (const name in props)
+    if (ATTRIBUTE.test(name)) attributes[name] = props[name];
+  for (const name in dataSet) attributes[`data-${name}`] = dataSet[name];
+  return attributes;
 }
 
-export function Box({ style, children, ...rest }) {
-  return isEmpty(rest) ? (
-    element([styles.box$raw, style], { children })
+export function element(styleList, props, Tag = 'div') {
+  const [className, style] = StyleSheet(styleList);
+  return <Tag className={className} style={style} {...props} />;
+}
+
+export function Box({ style, ...rest }) {
+  return arePlain(rest) ? (
+    element([BOX, style], attributesOf(rest))
   ) : (
-    <View {...{ style, children }} {...rest} />
+    <View style={style} {...rest} />
   );
 }
 
-export function BareText({ style, children, numberOfLines, ...rest }) {
-  return isEmpty(rest) ? (
+// A browser makes room for the keyboard by itself.
+export const AboveKeyboard = Box;
+
+export function BareText({ style, numberOfLines, ...rest }) {
+  return arePlain(rest) ? (
     element([styles.text$raw, numberOfLines && clamp(numberOfLines), style], {
       dir: 'auto',
-      children,
+      ...attributesOf(rest),
     })
   ) : (
-    <Text {...{ style, children, numberOfLines }} {...rest} />
+    <Text {...{ style, numberOfLines }} {...rest} />
   );
 }
 
@@ -66,3 +80,4 @@ const styles = StyleSheet.create({
     wordWrap: 'break-word',
   },
 });
+export const BOX = styles.box$raw;

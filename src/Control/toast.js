@@ -1,31 +1,26 @@
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast from 'react-native-toast-message';
 import { makeStyles, useTheme } from '../Themes/theme';
+import { Box } from './bare';
 import Button from './Button';
 import Icon from './Icon';
 import Text from './Text';
+import { hide, show, ToastLayer } from './toastLayer';
 import toneIcons from './toneIcons';
 
 const ABOVE_FOOTER = 88;
-// Sliding in, its button would cross the footer's and take a tap meant for that, or dodge its own.
-const IN_PLACE = { type: 'timing', duration: 0 };
 
-let showing = null;
+let latest = null;
 
 export function toast(message, { tone = 'success', action } = {}) {
-  showing = message;
-  Toast.show({
-    type: 'stripe',
-    text1: message,
-    visibilityTime: action || tone === 'danger' ? 7000 : 3000,
-    props: { tone, action },
-    onHide: () => (showing = null),
-  });
+  latest = message;
+  show(
+    <Stripe {...{ message, tone, action }} />,
+    action || tone === 'danger' ? 7000 : 3000,
+  );
 }
 
 export function hideToast(message) {
-  if (showing === message) Toast.hide();
+  if (latest === message) hide();
 }
 
 export const toastFailure = error => toast(error.message, { tone: 'danger' });
@@ -34,16 +29,16 @@ function Stripe({ message, tone, action }) {
   const { tones } = useTheme();
   const styles = useStyles();
   const act = () => {
-    Toast.hide();
+    hide();
     action.onPress();
   };
   return (
-    <View
+    <Box
       role="alert"
       dataSet={{ print: 'hide' }}
       style={[
         styles.toast,
-        !action && styles.passive,
+        action ? styles.active : styles.passive,
         { borderColor: tones[tone].fill, backgroundColor: tones[tone].tint },
       ]}
     >
@@ -60,28 +55,13 @@ function Stripe({ message, tone, action }) {
           cancelable={false}
         />
       )}
-    </View>
+    </Box>
   );
 }
 
-const config = {
-  stripe: ({ isVisible, text1, props }) =>
-    isVisible && <Stripe message={text1} {...props} />,
-};
-
-export function ToastHost() {
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <Toast
-      config={config}
-      type="stripe"
-      position="bottom"
-      bottomOffset={bottom + ABOVE_FOOTER}
-      swipeable={false}
-      animationConfig={IN_PLACE}
-    />
-  );
-}
+export const ToastHost = () => (
+  <ToastLayer bottom={useSafeAreaInsets().bottom + ABOVE_FOOTER} />
+);
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   toast: {
@@ -97,6 +77,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderLeftWidth: 5,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },
+  active: { pointerEvents: 'auto' },
   passive: { pointerEvents: 'none' },
   message: { paddingVertical: space.sm, fontWeight: '600' },
 }));
