@@ -1,7 +1,9 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import compileEagerly from './web/compileEagerly.mjs';
 import iconSubset from './web/iconSubset.mjs';
+import preloadChunk from './web/preloadChunk.mjs';
 
 const here = path => fileURLToPath(new URL(path, import.meta.url));
 const extensions = [
@@ -48,6 +50,8 @@ export default defineConfig(({ mode }) => ({
       folders: [here('src'), here('domain')],
       cache: here('node_modules/.cache/icons'),
     }),
+    compileEagerly({ except: /^pdf/ }),
+    preloadChunk('home'),
     VitePWA({
       injectRegister: 'script-defer',
       workbox: {
