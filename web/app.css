@@ -85,6 +85,7 @@ body,
 /* A covered screen keeps its layout and scroll position, so that going back is quick. */
 .stack > [aria-hidden='true'] {
   content-visibility: hidden;
+  pointer-events: none;
 }
 
 @supports not (content-visibility: hidden) {

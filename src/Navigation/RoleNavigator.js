@@ -1,4 +1,3 @@
-import { createDrawerNavigator } from '@react-navigation/drawer';
 import {
   DarkTheme,
   DefaultTheme,
@@ -8,6 +7,7 @@ import {
 import { useContext, useMemo } from 'react';
 import Shell from '../Content/Shell';
 import { makeStyles, useTheme, useWide } from '../Themes/theme';
+import createDrawer from './createDrawer';
 import createStack from './createStack';
 import LazyScreen from './LazyScreen';
 import { linkingOf } from './linking';
@@ -16,7 +16,7 @@ import shellOf from './shellOf';
 import SideMenu from './SideMenu';
 import usePreload from './usePreload';
 
-const Drawer = createDrawerNavigator();
+const Drawer = createDrawer();
 const Stack = createStack();
 const documentTitle = {
   formatter: options =>

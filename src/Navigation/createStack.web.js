@@ -5,22 +5,45 @@ import {
   StackRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
+import unionBy from 'lodash/unionBy.js';
+import { useDeferredValue, useState } from 'react';
+import { Provider, useStore } from 'react-redux';
+
+// A screen that was closed no longer follows the store, though it may still be mounted.
+function Scene({ routeKey, navigation, children }) {
+  const store = useStore();
+  const [whileOpen] = useState(() => {
+    const isOpen = () =>
+      navigation.getState().routes.some(({ key }) => key === routeKey);
+    return {
+      ...store,
+      subscribe: listener => store.subscribe(() => isOpen() && listener()),
+    };
+  });
+  return <Provider store={whileOpen}>{children}</Provider>;
+}
 
 function StackNavigator(props) {
-  const { state, descriptors, NavigationContent } = useNavigationBuilder(
+  const { state, navigation, descriptors, render } = useNavigationBuilder(
     StackRouter,
     props,
   );
-  return (
-    <NavigationContent>
-      <div className="stack">
-        {state.routes.map(({ key }, index) => (
-          <div key={key} aria-hidden={index !== state.index}>
-            {descriptors[key].render()}
-          </div>
-        ))}
-      </div>
-    </NavigationContent>
+  const open = state.routes.map(({ key }) => ({
+    key,
+    screen: descriptors[key].render(),
+  }));
+  // A closed screen is only covered at first, and taken down after the frame that shows the next.
+  const mounted = unionBy(open, useDeferredValue(open), 'key');
+  return render(
+    <div className="stack">
+      {mounted.map(({ key, screen }, index) => (
+        <div key={key} aria-hidden={index !== state.index}>
+          <Scene routeKey={key} navigation={navigation}>
+            {screen}
+          </Scene>
+        </div>
+      ))}
+    </div>,
   );
 }
 

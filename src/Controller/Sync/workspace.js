@@ -102,8 +102,11 @@ export async function openWorkspace({ device, server, userId, dispatch }) {
       );
     }
     ({ records, progress } = next);
-    dispatch(recordsChanged({ records, progress: change.progress }));
-    onStored?.();
+    try {
+      onStored?.();
+    } finally {
+      dispatch(recordsChanged({ records, progress: change.progress }));
+    }
   }
 
   const enqueue = step => {
@@ -117,7 +120,7 @@ export async function openWorkspace({ device, server, userId, dispatch }) {
     scope,
     // `makeChange(records)` runs when the earlier changes are done, and returns
     // {rows?, outbox?, drafts?, progress?}, in which a null removes.
-    // `onStored` runs with the change to the store, so that a screen draws what both do in one pass.
+    // `onStored` runs just before the store changes, so that a screen draws what both do in one pass.
     commit: (makeChange, onStored) =>
       enqueue(() => write(makeChange, onStored)),
     // Finishes the writes already asked for, and refuses later ones.
