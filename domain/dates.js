@@ -2,11 +2,19 @@
 // Instants are milliseconds or ISO strings, and become dates only through the company's zone.
 const DAY_MS = 86_400_000;
 const QUARTER_HOUR_MS = 900_000;
+const CACHED = 20_000;
 
-const midnight = date => Date.parse(`${date}T00:00:00Z`);
 const isoOf = ms => new Date(ms).toISOString();
-// Writing a date out is slow, and the same few come up again and again.
-const written = new Map();
+
+// Reading and writing a date is slow, and the same few come up again and again.
+const [read, written] = [new Map(), new Map()];
+function midnight(date) {
+  if (!read.has(date)) {
+    if (read.size > CACHED) read.clear();
+    read.set(date, Date.parse(`${date}T00:00:00Z`));
+  }
+  return read.get(date);
+}
 function dateAt(ms) {
   const day = Math.floor(ms / DAY_MS);
   if (!written.has(day)) written.set(day, isoOf(ms).slice(0, 10));
@@ -80,7 +88,7 @@ function offsetAt(ms, timeZone) {
   const { format, offsets } = zoneOf(timeZone);
   const quarter = Math.floor(ms / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
   if (!offsets.has(quarter)) {
-    if (offsets.size > 20_000) offsets.clear();
+    if (offsets.size > CACHED) offsets.clear();
     const [month, day, year, hour, minute] = format
       .format(quarter)
       .match(/\d+/g)

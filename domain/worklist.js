@@ -19,11 +19,10 @@ export function callsByOutlet(calls) {
 
 // The outlets of the day's areas that were owed a visit when it began are its planned calls. Once stored
 // on the day they stay as they were; an outlet that turns up later is listed too, but is not planned.
-export function worklistOf(day, { outlets, repId, progressOf }) {
-  const { date, dcr } = day;
+export function owedOutlets(day, { outlets, repId, progressOf }) {
+  const { date } = day;
   const areas = new Set(day.areaIds);
-  const stored = new Set(dcr?.plannedOutletIds);
-  const calls = callsByOutlet(day.calls);
+  const stored = new Set(day.plannedIds);
   const rows = [];
   for (const outlet of outlets) {
     const added = outlet.createdBy === repId && outlet.listedFrom === date;
@@ -40,10 +39,17 @@ export function worklistOf(day, { outlets, repId, progressOf }) {
         planned,
         added,
         atStart,
-        call: calls.get(outlet.id),
       });
   }
   return rows.sort(mostOverdueFirst);
+}
+
+// The worklist: those rows, each with the call that speaks for its outlet.
+export function withCalls(rows, calls) {
+  const made = callsByOutlet(calls);
+  return rows.map(row =>
+    made.has(row.outlet.id) ? { ...row, call: made.get(row.outlet.id) } : row,
+  );
 }
 
 export const plannedIdsOf = rows =>

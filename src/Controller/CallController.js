@@ -15,8 +15,8 @@ import {
 } from '../Redux/selectors.js';
 import { checked } from './checked.js';
 import { followDate, readClock } from './ClockController.js';
-import { beginDay } from './DayController.js';
-import { saveRecord, withdrawRecord } from './RecordController.js';
+import { changesToBegin } from './DayController.js';
+import { saveRecord, saveRecords, withdrawRecord } from './RecordController.js';
 
 // A watch may run a little ahead of the phone.
 const LEEWAY_MS = 15 * 60_000;
@@ -103,8 +103,8 @@ export const saveCall =
       date,
     };
 
-    if (!before) await dispatch(beginDay(date));
-    await dispatch(saveRecord('calls', record, options));
+    const day = before ? [] : changesToBegin(state, date);
+    await dispatch(saveRecords([...day, ['calls', record]], options));
     return id;
   };
 

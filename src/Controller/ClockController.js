@@ -1,5 +1,5 @@
 import { dateIn } from '../../domain/dates.js';
-import { selectSettings } from '../Redux/selectors.js';
+import { selectSettings, selectToday } from '../Redux/selectors.js';
 import { syncChanged } from '../Redux/syncSlice.js';
 
 // {now, today, timeZone}. Now is never earlier than the last server time seen, and today is the company's.
@@ -16,6 +16,7 @@ export const readClock =
     };
   };
 
-export const followDate = () => dispatch => {
-  dispatch(syncChanged({ today: dispatch(readClock()).today }));
+export const followDate = () => (dispatch, getState) => {
+  const { today } = dispatch(readClock());
+  if (today !== selectToday(getState())) dispatch(syncChanged({ today }));
 };

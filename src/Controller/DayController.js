@@ -5,8 +5,9 @@ import { dayId } from '../../domain/ids.js';
 import { NOT_YET } from '../../domain/dayRanges.js';
 import { closeFields, unlockRequestRecord } from '../../domain/records.js';
 import { plannedIdsOf } from '../../domain/worklist.js';
-import { selectDayOf, selectWorklistOf } from '../Redux/daySelectors.js';
+import { selectDayOf } from '../Redux/daySelectors.js';
 import { selectById, selectCalendar, selectUser } from '../Redux/selectors.js';
+import { selectWorklist } from '../Redux/worklistSelectors.js';
 import { checked } from './checked.js';
 import { followDate, readClock } from './ClockController.js';
 import { saveRecord } from './RecordController.js';
@@ -20,29 +21,28 @@ const readDay = date => (dispatch, getState) => {
   return selectDayOf(getState())(date);
 };
 
+const dayChange = (state, date, change) => [
+  'dcrs',
+  { id: dayId(selectUser(state).id, date), date, ...change },
+];
+
 const saveDay = (date, change) => (dispatch, getState) =>
-  dispatch(
-    saveRecord('dcrs', {
-      id: dayId(selectUser(getState()).id, date),
-      date,
-      ...change,
-    }),
-  );
+  dispatch(saveRecord(...dayChange(getState(), date, change)));
 
 const plannedIdsIn = (state, day) =>
   day.dcr?.plannedOutletIds?.length
     ? day.dcr.plannedOutletIds
-    : plannedIdsOf(selectWorklistOf(state)(day));
+    : plannedIdsOf(selectWorklist(state, day));
 
-// Makes sure that the day exists, and fixes its planned calls if they are not stored yet.
-export const beginDay = date => async (dispatch, getState) => {
-  const day = dispatch(readDay(date));
-  if (day.lock || day.dcr?.plannedOutletIds?.length) return;
-  const plannedOutletIds = plannedIdsIn(getState(), day);
+// What to save with a new call, so that its day exists and has its planned calls fixed.
+export function changesToBegin(state, date) {
+  const day = selectDayOf(state)(date);
+  if (day.lock || day.dcr?.plannedOutletIds?.length) return [];
+  const plannedOutletIds = plannedIdsIn(state, day);
   if (plannedOutletIds.length)
-    await dispatch(saveDay(date, { plannedOutletIds }));
-  else if (!day.dcr) await dispatch(saveDay(date));
-};
+    return [dayChange(state, date, { plannedOutletIds })];
+  return day.dcr ? [] : [dayChange(state, date)];
+}
 
 // For a day with no plan. Its planned calls become those of the picked areas.
 export const pickAreas = (date, areaIds) => async (dispatch, getState) => {

@@ -1,12 +1,15 @@
-import { useMemo } from 'react';
+import { createSelector } from '@reduxjs/toolkit';
+import { useSelector } from 'react-redux';
 import { createFormat } from '../Core/format.js';
-import { useSettings, useToday } from './useRecords.js';
+import { selectSettings, selectToday } from '../Redux/selectors.js';
 
-export function useFormat() {
-  const { currency, timeZone } = useSettings();
-  const today = useToday();
-  return useMemo(
-    () => createFormat({ currency, timeZone, today }),
-    [currency, timeZone, today],
-  );
-}
+const selectFormat = createSelector(
+  [
+    state => selectSettings(state).currency,
+    state => selectSettings(state).timeZone,
+    selectToday,
+  ],
+  (currency, timeZone, today) => createFormat({ currency, timeZone, today }),
+);
+
+export const useFormat = () => useSelector(selectFormat);

@@ -5,15 +5,13 @@ import memoize from 'lodash/memoize.js';
 import { addDays } from '../../domain/dates.js';
 import { describeDay } from '../../domain/dayReport.js';
 import { closeLock } from '../../domain/days.js';
-import { worklistOf } from '../../domain/worklist.js';
 import {
   selectCalendar,
   selectList,
   selectOutbox,
   selectToday,
-  selectUser,
 } from './selectors.js';
-import { selectCallsByDate, selectProgressOf } from './visitSelectors.js';
+import { selectCallsByDate } from './visitSelectors.js';
 
 const CALL_REFUSED =
   'A call of this day was refused. Mend or withdraw it on the Sync screen first.';
@@ -49,7 +47,7 @@ export const selectDayOf = createSelector(
       const dcr = dcrs[date];
       const day = describeDay(
         date,
-        { dcr, calls: calls[date], calendar },
+        { dcr, calls: calls.get(date), calendar },
         today,
       );
       const unsent = unsentByDate[date] ?? [];
@@ -70,13 +68,6 @@ export const selectDayOf = createSelector(
     }),
 );
 
-// `day` → its worklist.
-export const selectWorklistOf = createSelector(
-  [selectList('outlets'), selectProgressOf, state => selectUser(state)?.id],
-  (outlets, progressOf, repId) =>
-    memoize(day => worklistOf(day, { outlets, progressOf, repId })),
-);
-
 // Earlier days that wait for the rep, newest first.
 export const selectUnfinishedDays = createSelector(
   [selectDayOf, selectDcrsByDate, selectCallsByDate, selectToday],
@@ -85,7 +76,7 @@ export const selectUnfinishedDays = createSelector(
       ...new Set([
         addDays(today, -1),
         ...Object.keys(dcrs),
-        ...Object.keys(calls),
+        ...[...calls.keys()].filter(date => calls.get(date).length),
       ]),
     ]
       .filter(date => date < today && dcrs[date]?.state !== 'closed')

@@ -25,7 +25,9 @@ const selectMissedDays = createSelector(
   [selectDayOf, selectCallsByDate, selectList('unlockRequests'), selectToday],
   (dayOf, calls, requests, today) =>
     dateRange(addDays(today, -NEWS_DAYS), today)
-      .filter(date => !calls[date] && dayOf(date).status === 'missed')
+      .filter(
+        date => !calls.get(date)?.length && dayOf(date).status === 'missed',
+      )
       .flatMap(date => {
         const asked = requests.filter(request => request.date === date);
         if (asked.some(({ state }) => state === 'requested')) return [];

@@ -1,6 +1,9 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import concat from 'lodash/concat.js';
+import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import memoize from 'lodash/memoize.js';
+import without from 'lodash/without.js';
 import { entriesOf, withUnsent } from './outbox.js';
 
 export const selectUser = state => state.session.user;
@@ -43,6 +46,31 @@ export const selectList = memoize(entity =>
 export const selectById = memoize(entity =>
   createSelector([selectList(entity)], records => keyBy(records, 'id')),
 );
+
+// A Map from each value of `field` to its records. A save regroups only the unsent ones.
+export function selectGroups(entity, field) {
+  const selectStored = createSelector([selectRows(entity)], rows =>
+    Object.entries(groupBy(Object.values(rows ?? {}).filter(isLive), field)),
+  );
+  return createSelector(
+    [selectStored, selectRows(entity), selectUnsent(entity)],
+    (stored, rows, unsent) => {
+      const groups = new Map(stored);
+      const change = (record, edit) => {
+        if (isLive(record))
+          groups.set(
+            record[field],
+            edit(groups.get(record[field]) ?? [], record),
+          );
+      };
+      for (const id in unsent) {
+        change(rows?.[id], without);
+        change(shownAs(rows?.[id], unsent[id]), concat);
+      }
+      return groups;
+    },
+  );
+}
 
 export const selectOutbox = createSelector(
   [state => state.records.outbox],

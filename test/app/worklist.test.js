@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { planProgress } from '../../domain/worklist.js';
-import { saveCall } from '../../src/Controller/CallController.js';
+import { deleteCall, saveCall } from '../../src/Controller/CallController.js';
 import { closeDay, pickAreas } from '../../src/Controller/DayController.js';
-import { selectDayOf, selectWorklistOf } from '../../src/Redux/daySelectors.js';
+import { selectDayOf } from '../../src/Redux/daySelectors.js';
+import { selectWorklist } from '../../src/Redux/worklistSelectors.js';
 import { outletIn } from '../support/company.js';
 import { march, startCompany, TODAY } from '../support/days.js';
 import { phoneOf } from '../support/phone.js';
@@ -11,7 +12,7 @@ import { phoneOf } from '../support/phone.js';
 const { server, newRep, goTo, approvePlan, stored } = await startCompany();
 
 const worklistOn = (phone, date = TODAY) =>
-  phone.select(selectWorklistOf)(phone.select(selectDayOf)(date));
+  phone.select(state => selectWorklist(state, selectDayOf(state)(date)));
 const namesOn = (phone, date) =>
   worklistOn(phone, date).map(row => row.outlet.name);
 const visit = (phone, outlet, fields) =>
@@ -37,6 +38,20 @@ test('the worklist is the planned areas’ outlets that are owed a visit, most o
   goTo(march(11));
   assert.deepEqual(namesOn(phone, march(11)), [stockist.name, doctor.name]);
   assert.equal(worklistOn(phone, march(11))[1].atStart.done, 1);
+});
+
+test('an unsent call for yesterday changes who is owed a visit today, until it is deleted', async () => {
+  const rep = await newRep();
+  const { doctor, chemist, stockist } = rep.outlets;
+  await approvePlan(rep);
+  goTo(march(11));
+  const phone = await phoneOf(server, rep);
+  const everyone = [doctor.name, chemist.name, stockist.name];
+  assert.deepEqual(namesOn(phone, march(11)), everyone);
+  const id = await visit(phone, chemist, { date: TODAY, time: '11:00' });
+  assert.deepEqual(namesOn(phone, march(11)), [doctor.name, stockist.name]);
+  await phone.dispatch(deleteCall(id));
+  assert.deepEqual(namesOn(phone, march(11)), everyone);
 });
 
 test('the planned calls stay as they stood when the day began', async () => {

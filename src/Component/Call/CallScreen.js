@@ -16,9 +16,9 @@ import CallForm from './Page/CallForm';
 function earlierCall(state, { callId, date, outletId }) {
   if (callId || selectDraft(state, callDraftKey({ date, outletId })))
     return undefined;
-  return selectCallsByDate(state)[date]?.find(
-    call => call.outletId === outletId,
-  );
+  return selectCallsByDate(state)
+    .get(date)
+    ?.find(call => call.outletId === outletId);
 }
 
 // Shows the form, or what stands in its way. Once open, the form stays: saving reports a later lock.

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { timeIn } from '../../../domain/dates.js';
 import { readClock } from '../../Controller/ClockController.js';
@@ -14,22 +14,20 @@ export function useNextAction(day) {
   const [finding, setFinding] = useState(false);
   const { now, today, timeZone } = useDispatch()(readClock());
   const { date, progress, calls } = day;
-  const find = useCallback(() => setFinding(true), []);
-  const openClose = useCallback(
-    () => navigation.navigate('CloseDay', { date }),
+  const actions = useMemo(
+    () => ({
+      add: { label: 'Add call', icon: 'plus', onPress: () => setFinding(true) },
+      close: {
+        label: 'Close day',
+        icon: 'check-circle-outline',
+        onPress: () => navigation.navigate('CloseDay', { date }),
+      },
+    }),
     [navigation, date],
   );
-  const add = !day.lock && {
-    label: 'Add call',
-    icon: 'plus',
-    onPress: find,
-  };
+  const add = !day.lock && actions.add;
   // An open day always offers its close, which says why if it cannot be done yet.
-  const close = (add || !day.closeLock) && {
-    label: 'Close day',
-    icon: 'check-circle-outline',
-    onPress: openClose,
-  };
+  const close = (add || !day.closeLock) && actions.close;
   const through =
     !day.closeLock &&
     ((!calls.length && day.status !== 'unlocked') ||

@@ -1,0 +1,51 @@
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual.js';
+import memoize from 'lodash/memoize.js';
+import pickBy from 'lodash/pickBy.js';
+import { owedOutlets, withCalls } from '../../domain/worklist.js';
+import { selectList, selectUser } from './selectors.js';
+import { selectProgressOf } from './visitSelectors.js';
+
+const selectUnsentBefore = memoize(date =>
+  createSelector(
+    [state => state.records.outbox.calls],
+    unsent => pickBy(unsent, ({ data }) => data.date < date),
+    {
+      memoize: lruMemoize,
+      memoizeOptions: { resultEqualityCheck: isEqual },
+    },
+  ),
+);
+
+// Who is owed a visit does not depend on the day's own calls. With the unsent ones left out, saving
+// another changes none of the arguments below, and the outlets are not gone through again.
+function progressBefore(state, date) {
+  const { records } = state;
+  const outbox = { ...records.outbox, calls: selectUnsentBefore(date)(state) };
+  return selectProgressOf({ ...state, records: { ...records, outbox } });
+}
+
+const owedOn = weakMapMemoize(
+  (outlets, progressOf, repId, date, closed, areaIds, plannedIds) =>
+    owedOutlets(
+      { date, closed, areaIds, plannedIds },
+      { outlets, progressOf, repId },
+    ),
+);
+
+export const selectWorklist = createSelector(
+  [
+    (state, { date, closed, areaIds, dcr }) =>
+      owedOn(
+        selectList('outlets')(state),
+        progressBefore(state, date),
+        selectUser(state)?.id,
+        date,
+        closed,
+        areaIds,
+        dcr?.plannedOutletIds,
+      ),
+    (state, day) => day.calls,
+  ],
+  withCalls,
+);
