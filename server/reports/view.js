@@ -7,6 +7,7 @@ import { NARROWINGS } from './scope.js';
 
 // One more than a screen draws, so that it can tell when there are more.
 const CHART_BARS = 11;
+const SAMPLED_PAGES = 100;
 const TIME = ['day', 'month'];
 const REP_ID = { key: 'repId', label: 'Rep id', type: 'id', quiet: true };
 
@@ -161,11 +162,17 @@ export function createView(report, baseScope, by = report.groupings[0]) {
     `select * from ${everyRow} where ${condition} order by ${orderBy(sort).join(', ')}`;
 
   // Rows that the sorted column alone puts beyond the page are dropped before they are described.
+  // The page's edge in any part of the rows is a safe bound, and comparing text is slow.
   function page(sort) {
     const [leading] = orderBy(sort);
-    const value = term(columns.find(({ key }) => key === sort.key));
-    const edge = `select ${value} from ${everyRow} order by ${leading} limit 1 offset :limit::int + :offset::int`;
-    const near = `(${value} ${sort.descending ? '>=' : '<='} (${edge})) is not false`;
+    const column = columns.find(({ key }) => key === sort.key);
+    const end = ':limit::int + :offset::int';
+    const looked =
+      column.type === 'text'
+        ? `(select * from ${everyRow} limit (${end} + 1)::bigint * ${SAMPLED_PAGES}) r`
+        : everyRow;
+    const edge = `select ${term(column)} from ${looked} order by ${leading} limit 1 offset ${end}`;
+    const near = `(${term(column)} ${sort.descending ? '>=' : '<='} (${edge})) is not false`;
     return `${rows(sort, near)} limit :limit offset :offset`;
   }
 

@@ -6,6 +6,8 @@ create index calls_on_doctors on calls (month_start, outlet_id, rep_id, date)
 -- The doctors in the same order, so that the two are merged as they are read.
 create index listings_of_doctors on listings (outlet_id)
   include (from_date, to_date, listed_from, listed_to, territory_id, name, speciality, visit_class) where type = 'doctor';
+create index calls_on_trade on calls (date, rep_id, outlet_id) include (territory_id)
+  where outlet_type <> 'doctor' and outcome = 'met' and not deleted;
 
 create function seconds_shown(detail_views jsonb) returns int language plpgsql immutable strict parallel safe as $$
 declare
