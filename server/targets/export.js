@@ -13,7 +13,11 @@ const NAMES = `u.email as rep, coalesce(p.code, p.name) as product, p.pack_size,
   case when p.code is not null then p.name end as description`;
 const CHOSEN = `($3::uuid is null or u.id = $3) and ($4::uuid is null or p.id = $4)`;
 const IN_PERIOD = 'not t.deleted and t.month between $1 and $2';
-const ORDER = 'u.name, u.id, p.name, p.id';
+// Names are put in order once, and not again for each of their rows.
+const ranked = table =>
+  `(select *, row_number() over (order by name, id) as place from ${table})`;
+const [USERS, PRODUCTS] = [`${ranked('users')} u`, `${ranked('products')} p`];
+const ORDER = 'u.place, p.place';
 
 const LAYOUTS = {
   long: {
@@ -23,7 +27,7 @@ const LAYOUTS = {
       { key: 'value', label: 'Value' },
     ],
     query: `select ${NAMES}, t.month, t.qty, t.value
-      from targets t join users u on u.id = t.rep_id join products p on p.id = t.product_id
+      from targets t join ${USERS} on u.id = t.rep_id join ${PRODUCTS} on p.id = t.product_id
       where ${IN_PERIOD} and ${CHOSEN} order by ${ORDER}, t.month limit $5`,
   },
   // Every active rep and product has a row, so that an empty year exports as a form to fill in.
@@ -31,7 +35,7 @@ const LAYOUTS = {
     columns: ({ from, to }) =>
       monthRange(from, to).map(month => ({ key: month })),
     query: `select ${NAMES}, given.months
-      from users u cross join products p left join (
+      from ${USERS} cross join ${PRODUCTS} left join (
         select rep_id, product_id, json_object_agg(month, qty) as months from targets t
         where ${IN_PERIOD} group by 1, 2
       ) given on (given.rep_id, given.product_id) = (u.id, p.id)
@@ -59,6 +63,6 @@ export async function exportTargets(
   return {
     fileName: `targets-${from}-to-${to}.csv`,
     columns: [...NAMING, ...columns({ from, to })],
-    rows: rows.map(({ months, ...row }) => ({ ...row, ...months })),
+    rows: rows.map(row => Object.assign(row, row.months)),
   };
 }
