@@ -25,6 +25,7 @@ function list(
 const own = (table, held, changed) =>
   list(table, { scope: MINE, held, changed });
 // The first day bounds the index scan, which the list of days alone would not.
+// `+ 0` keeps the planner from finding it by walking the days in date order.
 function onDays(condition) {
   const days = `from dcrs where ${MINE} and ${condition}`;
   return `date = any (array(select date ${days})) and date >= (select min(date + 0) ${days})`;
