@@ -111,7 +111,7 @@ body :focus-visible {
   outline-offset: -2px;
 }
 
-body [role='main']:focus-visible {
+body :is([role='main'], [role='navigation']):focus-visible {
   outline: none;
 }
 
@@ -159,6 +159,10 @@ body [role='button']:focus-visible {
     transform: none !important;
     contain: none !important;
     background: none !important;
+  }
+
+  #root :focus-visible {
+    outline: none;
   }
 
   #root [data-print='hide'],

@@ -1,8 +1,9 @@
 import sum from 'lodash/sum.js';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Card from '../Control/Card';
 import Empty from '../Control/Empty';
+import { showStart } from '../Control/focus';
 import { Stack, useWidth } from '../Control/Layout';
 import Pager from './Pager';
 import sortRows from './Table/sortRows';
@@ -50,12 +51,18 @@ export default function DataTable({
     setOwnPage(0);
   };
 
+  const table = useRef(null);
+  const turnTo = next => {
+    (onPage ?? setOwnPage)(next);
+    showStart(table.current);
+  };
+
   const width = measured || windowWidth;
   const overflowing = sum(columns.map(widthOf)) + ROW_INSET > width;
   const Body =
     overflowing && width < CARDS_BELOW && !keepGrid ? TableCards : TableGrid;
   return (
-    <Stack gap="xs" onLayout={onLayout}>
+    <Stack ref={table} gap="xs" onLayout={onLayout}>
       <Card flush>
         {rows.length === 0 ? (
           empty
@@ -76,7 +83,7 @@ export default function DataTable({
         page={page}
         pageSize={pageSize}
         count={count ?? rows.length}
-        onPage={onPage ?? setOwnPage}
+        onPage={turnTo}
       />
     </Stack>
   );

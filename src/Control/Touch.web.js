@@ -30,11 +30,12 @@ export default function Touch({
     {
       role,
       'aria-label': label,
+      // The `disabled` attribute would take the keyboard's focus away from a button that is busy or spent.
       'aria-disabled': disabled || undefined,
       'data-touch': !disabled,
       tabIndex: disabled ? -1 : 0,
       onClick: press,
-      ...(isButton ? { type: 'button', disabled } : { onKeyDown: pressOnKey }),
+      ...(isButton ? { type: 'button' } : { onKeyDown: pressOnKey }),
       ...attributesOf(rest),
     },
     isButton ? 'button' : 'div',

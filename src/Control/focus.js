@@ -2,3 +2,5 @@
 export function takeFocus() {}
 
 export function focusFirstControl() {}
+
+export function showStart() {}

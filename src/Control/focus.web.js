@@ -17,3 +17,8 @@ export function focusFirstControl(view) {
         ?.focus({ preventScroll: true });
   });
 }
+
+// Scrolls back to the top of a view that has been read to its end.
+export function showStart(view) {
+  if (view.getBoundingClientRect().top < 0) view.scrollIntoView();
+}

@@ -1,12 +1,20 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
 import groupBy from 'lodash/groupBy.js';
 import upperFirst from 'lodash/upperFirst.js';
-import { useCallback, useContext, useState, useSyncExternalStore } from 'react';
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import Avatar from '../Content/Avatar';
 import Shell from '../Content/Shell';
+import { takeFocus } from '../Control/focus';
 import Icon from '../Control/Icon';
 import { Row, Stack } from '../Control/Layout';
 import { confirm } from '../Control/questions';
@@ -41,7 +49,7 @@ export default function SideMenu() {
   const shown = useDrawerStatus() === 'open' || wide;
   const [drawn, setDrawn] = useState(shown);
   if (shown && !drawn) setDrawn(true);
-  return drawn ? <Menu shown={shown} /> : null;
+  return drawn ? <Menu shown={shown} covering={shown && !wide} /> : null;
 }
 
 // The entry of the topmost open screen that has one.
@@ -62,7 +70,7 @@ function useActiveEntry() {
   });
 }
 
-function Menu({ shown }) {
+function Menu({ shown, covering }) {
   const user = useSelector(state => state.session.user);
   const pending = useSelector(selectPendingCount);
   const { menu, openEntry } = useContext(Shell);
@@ -70,6 +78,11 @@ function Menu({ shown }) {
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const active = useActiveEntry();
+
+  const view = useRef(null);
+  useEffect(() => {
+    if (covering) takeFocus(view.current);
+  }, [covering]);
 
   const leave = async () => {
     const question = {
@@ -85,6 +98,7 @@ function Menu({ shown }) {
 
   return (
     <View
+      ref={view}
       role="navigation"
       aria-label="Menu"
       dataSet={{ print: 'menu', closed: !shown }}

@@ -63,7 +63,7 @@ test('an admin adds a user, then adds and removes a territory, by keyboard alone
   const focused = target => target.and(page.locator(':focus'));
   async function enter(role, name, key = 'Tab') {
     const target = named(role, name);
-    await target.and(page.locator(':not([disabled])')).waitFor();
+    await target.and(page.locator(':not([aria-disabled])')).waitFor();
     for (let presses = 0; !(await focused(target).count()); presses++) {
       assert.ok(presses < 60, `${key} never reached ${name}`);
       await keyboard.press(key);
@@ -102,5 +102,36 @@ test('an admin adds a user, then adds and removes a territory, by keyboard alone
   await enter('button', 'Remove');
   await see(page, 'Removed Puen');
   assert.equal((await server.admin.get('/admin/territories')).length, 3);
+  await page.close();
+});
+
+test('a table’s next page is shown from its first row, and the last page keeps the focus', async () => {
+  const page = await pageOf(server, browser, 'admin@example.com', 390);
+  await page.goto('/app/reports/speciality-coverage?by=doctor');
+  const next = page.getByRole('button', { name: 'Next page' });
+  await next.press('Enter');
+  await see(page, /^21–/);
+  assert.ok((await next.boundingBox()).y > page.viewportSize().height);
+  while (await next.isEnabled()) await page.keyboard.press('Enter');
+  await settle(page);
+  await page.keyboard.press('Shift+Tab');
+  assert.equal(
+    await page.locator(':focus').getAttribute('aria-label'),
+    'Previous page',
+  );
+  await page.close();
+});
+
+test('on a narrow screen, Tab goes on into the menu that was opened', async () => {
+  const page = await pageOf(server, browser, 'manager1@example.com', 390);
+  const menu = page.getByRole('navigation', { name: 'Menu' });
+  for (const time of ['first', 'second']) {
+    await page.getByRole('button', { name: 'Open menu' }).press('Enter');
+    await menu.waitFor();
+    await page.keyboard.press('Tab');
+    assert.equal(await menu.locator(':focus').count(), 1, `the ${time} time`);
+    await page.keyboard.press('Escape');
+    await menu.waitFor({ state: 'hidden' });
+  }
   await page.close();
 });

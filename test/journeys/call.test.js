@@ -24,6 +24,7 @@ const [cardiol, tussin] = products.map(product => product.id);
 
 // Nothing on the screen tells when a draft has reached storage.
 const WRITE_MS = 1500;
+const SECOND_TAP_MS = 250;
 
 const start = earlier => repAtHome(server, browser, earlier);
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
@@ -220,5 +221,32 @@ test('a second call asks first, a deleted call comes back, and a locked day says
   await page.goto(`/app/call/${chemist.id}?date=2027-03-05`);
   await see(page, 'Only today and yesterday can be reported');
   assert.equal(await button(page, 'Save call').count(), 0);
+  await page.close();
+});
+
+test('the second half of a double tap presses nothing that has taken the first’s place', async () => {
+  const { page, doctor, chemist } = await start();
+  async function doubleTap(target) {
+    await target.click();
+    await page.waitForTimeout(SECOND_TAP_MS);
+    await page.mouse.down({ clickCount: 2 });
+    await page.mouse.up({ clickCount: 2 });
+  }
+  await worklistRow(page, doctor).click();
+  await doubleTap(button(page, 'Increase Cardiol 10 samples'));
+  assert.equal(await field(page, 'Cardiol 10 samples').inputValue(), '2');
+  await button(page, 'Save call').click();
+  await worklistRow(page, chemist).click();
+  await button(page, 'Save call').click();
+  await see(page, 'Call saved');
+
+  await page.goto('/app/day?tab=calls');
+  const bins = page.getByRole('button', { name: /^Delete the call/ });
+  await doubleTap(button(page, 'Add call'));
+  await page.getByRole('dialog', { name: 'Add call' }).waitFor();
+  await page.keyboard.press('Escape');
+  await doubleTap(bins.first());
+  await button(page, 'Undo').click();
+  await bins.nth(1).waitFor();
   await page.close();
 });

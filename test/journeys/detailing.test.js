@@ -85,3 +85,18 @@ test('an admin attaches a PDF, which a rep shows offline once it is downloaded',
   await page.getByRole('img', { name: 'Syrup leaflet, page 1' }).waitFor();
   await page.close();
 });
+
+test('the browser’s Back closes the player, and only then leaves the call', async () => {
+  await attach(admin, cardiol, 'Leaflet', demoFile('leaflet.pdf'));
+  const { page, doctor } = await repAtHome(server, browser);
+  await worklistRow(page, doctor).click();
+  await button(page, 'Show Cardiol 10').click();
+  await page.getByRole('dialog').waitFor();
+  await page.goBack();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await button(page, 'Save call').waitFor();
+  await page.waitForURL(/\/call\//);
+  await page.goBack();
+  await worklistRow(page, doctor).waitFor();
+  await page.close();
+});

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,6 +25,9 @@ export default function Player({ product, assets, firstId, onShown, onClose }) {
   );
   const asset = assets[index];
   const download = downloads[asset.id];
+
+  // A browser's Back closes the player, as Android's does, and leaves the screen under it open.
+  usePreventRemove(true, onClose);
 
   const count = seconds => {
     const total = (uncounted.current[asset.id] ?? 0) + seconds;
