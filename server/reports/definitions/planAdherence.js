@@ -19,7 +19,7 @@ const facts = scope => `
       select d.rep_id, d.date, cardinality(d.planned_outlet_ids) as planned_calls, made.*
       from dcrs d, lateral (
         select count(*)::int as calls, count(*) filter (where deviation)::int as deviations,
-          count(distinct array_position(d.planned_outlet_ids, outlet_id)) filter (where outcome = 'met')::int as planned_met
+          count(distinct outlet_id) filter (where outcome = 'met' and outlet_id = any (d.planned_outlet_ids))::int as planned_met
         from calls c where c.rep_id = d.rep_id and c.date = d.date and not c.deleted
       ) made
       where d.date between :from and :to and ${scope.ofAnyHolders('d.rep_id')}

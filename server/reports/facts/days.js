@@ -1,32 +1,18 @@
 // A row for each rep and day with calls. An outlet met twice in a day counts once.
-// Both groupings follow the index calls_by_day, which holds all that is read here.
-export function callDays(scope) {
-  const kinds = {
-    doctor_calls: `outlet_type = 'doctor'`,
-    chemist_calls: `outlet_type = 'chemist'`,
-    stockist_calls: `outlet_type in ('stockist', 'superStockist')`,
-  };
-  const eachKind = write =>
-    Object.entries(kinds).map(
-      ([name, isKind]) => `${write(name, isKind)} as ${name}`,
-    );
-  return `
-    select date, rep_id, not_met, deviations, order_value,
-      ${eachKind(name => `made.${name} - coalesce(repeats.${name}, 0)`)}
-    from (
-      select date, rep_id, ${eachKind((_, isKind) => `count(*) filter (where ${isKind} and outcome = 'met')::int`)},
-        count(*) filter (where outcome <> 'met')::int as not_met, count(*) filter (where deviation)::int as deviations,
-        sum(order_value) filter (where order_value <> 0) as order_value
-      from calls c where ${scope.calls} group by date, rep_id
-    ) made left join (
-      select date, rep_id, ${eachKind((_, isKind) => `sum(again) filter (where ${isKind})::int`)}
-      from (
-        select date, rep_id, outlet_type, count(*) - 1 as again
-        from calls c where outcome = 'met' and ${scope.calls}
-        group by date, rep_id, outlet_id, outlet_type having count(*) > 1
-      ) outlets group by date, rep_id
-    ) repeats using (date, rep_id)`;
-}
+// Both halves follow the index calls_by_day, which holds all that is read here.
+export const callDays = scope => `
+  select date, rep_id, coalesce(doctor_calls, 0) as doctor_calls, chemist_calls,
+    visits - doctor_calls - chemist_calls as stockist_calls, not_met, deviations, order_value
+  from (
+    select date, rep_id, count(*)::int as visits, count(*) filter (where outlet_type = 'doctor')::int as doctor_calls,
+      count(*) filter (where outlet_type = 'chemist')::int as chemist_calls
+    from (select distinct date, rep_id, outlet_id, outlet_type from calls c where outcome = 'met' and ${scope.calls}) met
+    group by date, rep_id
+  ) visits full join (
+    select date, rep_id, count(*) filter (where outcome <> 'met')::int as not_met,
+      count(*) filter (where deviation)::int as deviations, sum(order_value) as order_value
+    from calls c where (outcome <> 'met' or deviation or order_value <> 0) and ${scope.calls} group by date, rep_id
+  ) rest using (date, rep_id)`;
 
 // The period's approved leave, a row for each rep and day.
 export const leaveDays = scope => `

@@ -35,7 +35,7 @@ function visitsIn(scope) {
   // In the order of calls_on_doctors. `is true` keeps the planner from the index of dates.
   if (scope.wholeCompany && !territoryId && scope.months.length === 1)
     return `select distinct outlet_id, rep_id, date from calls where ${MET} and (${IN_PERIOD}) is true
-      and month_start = :start0`;
+      and month_start = date_trunc('month', :from::date::timestamp)::date`;
   const everThere = `select outlet_id from listings where ${scope.inTerritory('territory_id')}`;
   return `
     select distinct date, rep_id, outlet_id from calls where ${MET} and ${IN_PERIOD} and ${scope.ofReps('rep_id')}
