@@ -9,7 +9,7 @@ const WAIT_MS = 30_000;
 const openPages = new WeakMap();
 
 // `close` also closes the pages left open, so their faults are not missed.
-export async function launchBrowser() {
+export async function launchBrowser({ args = [] } = {}) {
   const executablePath = findChromium();
   assert.ok(executablePath, 'Install Chromium, or set CHROMIUM to its path.');
   const browser = await chromium.launch({
@@ -21,6 +21,7 @@ export async function launchBrowser() {
       '--disable-background-networking',
       '--disable-component-update',
       '--disable-sync',
+      ...args,
     ],
   });
   const pages = new Set();
