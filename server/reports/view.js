@@ -37,7 +37,9 @@ function described(names, source, more) {
 function leaders(name, source, measures, key) {
   const { join = '', columns, keys } = DIMENSIONS[name];
   const { sql } = measures.find(measure => measure.key === key);
-  const picked = `(select g.* from ${source} g ${join}
+  const edge = `select ${sql} from (select * from ${source} g limit ${CHART_BARS * SAMPLED_PAGES}) g
+    order by 1 desc nulls last limit 1 offset ${CHART_BARS}`;
+  const picked = `(select g.* from ${source} g ${join} where (${sql} >= (${edge})) is not false
     order by ${sql} desc nulls last, ${columns[0].sql}, g.${keys[0]} limit ${CHART_BARS})`;
   return `${described([name], picked, measures)} order by "${key}" desc nulls last, 1, g.${keys[0]}`;
 }
@@ -162,13 +164,13 @@ export function createView(report, baseScope, by = report.groupings[0]) {
     `select * from ${everyRow} where ${condition} order by ${orderBy(sort).join(', ')}`;
 
   // Rows that the sorted column alone puts beyond the page are dropped before they are described.
-  // The page's edge in any part of the rows is a safe bound, and comparing text is slow.
+  // The page's edge in any part of the rows is a safe bound. Rows may come in the order of their dates, so those are all read.
   function page(sort) {
     const [leading] = orderBy(sort);
     const column = columns.find(({ key }) => key === sort.key);
     const end = ':limit::int + :offset::int';
     const looked =
-      column.type === 'text'
+      column.type !== 'date'
         ? `(select * from ${everyRow} limit (${end} + 1)::bigint * ${SAMPLED_PAGES}) r`
         : everyRow;
     const edge = `select ${term(column)} from ${looked} order by ${leading} limit 1 offset ${end}`;

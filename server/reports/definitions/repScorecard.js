@@ -1,4 +1,4 @@
-import { doctorFacts, workingReps } from '../facts/doctors.js';
+import { doctorFacts } from '../facts/doctors.js';
 import {
   average,
   count,
@@ -46,8 +46,7 @@ const facts = scope => `
   ${tally(scope, 'productive_calls', VISITS, `outlet_type <> 'doctor' and ${ORDERED}`)}
   full join (
     select rep_id, sum(order_value) as order_value from calls c where ${ORDERED} and ${scope.calls} group by rep_id
-  ) orders using (rep_id)
-  where rep_id in (${workingReps(scope)})`;
+  ) orders using (rep_id)`;
 
 export default {
   name: 'rep-scorecard',

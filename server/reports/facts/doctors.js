@@ -42,12 +42,18 @@ function visitsIn(scope) {
       ${territoryId ? `and outlet_id = any (array(${everThere}))` : ''}`;
 }
 
+// Reps who had left or not yet joined keep no list, unless they called on someone.
+const workingReps = scope => `
+  ${scope.roster()} union
+  select id from users u where ${scope.ofReps('id')}
+    and (select true from dcrs where rep_id = u.id and date between :from and :to and call_count > 0 limit 1)`;
+
 function listOf(scope, perRep) {
   const listed = `l.type = 'doctor' and l.from_date <= :to and :to < l.to_date
     and l.listed_from <= :to and (l.listed_to is null or l.listed_to >= :from)
     and ${scope.inTerritory('l.territory_id')}`;
   if (perRep)
-    return `select h.rep_id, l.* from (${scope.holdings}) h,
+    return `select h.rep_id, l.* from (select * from (${scope.holdings}) h where rep_id in (${workingReps(scope)}) offset 0) h,
       lateral (select * from listings l where l.territory_id = h.territory_id and ${listed} offset 0) l`;
   const held = scope.wholeCompany
     ? 'true'
@@ -98,16 +104,8 @@ export function doctorFacts(scope, perRep) {
     ) doctors`;
 }
 
-// Reps who had left or not yet joined keep no list, unless they called on someone.
-export const workingReps = scope => `
-  ${scope.roster()} union
-  select id from users u where ${scope.ofReps('id')}
-    and (select true from dcrs where rep_id = u.id and date between :from and :to and call_count > 0 limit 1)`;
-
 const coverageFacts = scope =>
-  scope.uses('rep') || scope.by === 'team'
-    ? `select * from (${doctorFacts(scope, true)}) lists where rep_id in (${workingReps(scope)})`
-    : doctorFacts(scope, false);
+  doctorFacts(scope, scope.uses('rep') || scope.by === 'team');
 
 const detail = (key, label, column, more) => ({
   key,
