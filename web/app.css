@@ -70,6 +70,7 @@ body,
 
 .stack {
   position: relative;
+  isolation: isolate;
   flex: 1;
 }
 
@@ -85,7 +86,8 @@ body,
 /* A covered screen keeps its layout and scroll position, so that going back is quick. */
 .stack > [aria-hidden='true'] {
   content-visibility: hidden;
-  pointer-events: none;
+  /* Out of the pointer's way. An inherited property would have the whole screen styled again. */
+  z-index: -1;
 }
 
 @supports not (content-visibility: hidden) {
