@@ -52,7 +52,6 @@ function Choices({ options, value, multiple, onChoose }) {
       <Search
         value={query}
         onChange={setQuery}
-
         blurOnSubmit={!wide}
         onSubmitEditing={() => found.length === 1 && onChoose(found[0].value)}
       />

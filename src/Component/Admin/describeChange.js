@@ -1,10 +1,9 @@
 // An entry of the audit log in words.
 import lowerCase from 'lodash/lowerCase.js';
 import upperFirst from 'lodash/upperFirst.js';
-import { isDate } from '../../../domain/dates.js';
+import { isDate, isMonth } from '../../../domain/dates.js';
 
 const IS_ID = /^[\da-f-]{36}$/;
-const IS_MONTH = /^\d{4}-(0[1-9]|1[0-2])$/;
 const DONE = {
   add: 'added',
   create: 'added',
@@ -42,7 +41,7 @@ export function detailsOf(details, named, format) {
     if (typeof value === 'number') return format.number(value);
     if (typeof value === 'string') {
       if (IS_ID.test(value)) return named[value]?.name ?? '';
-      if (IS_MONTH.test(value)) return format.month(value);
+      if (isMonth(value)) return format.month(value);
       return isDate(value) ? format.date(value) : value;
     }
     if (Array.isArray(value))
