@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { makeStyles, useTheme } from '../Themes/theme';
 import Text from './Text';
@@ -7,7 +8,7 @@ import Touch from './Touch';
 // Below this window width a cell is too narrow for its longest word, Unlocked, at the usual size.
 const TIGHT_BELOW = 390;
 
-export default function DayCell({
+function DayCell({
   date,
   tone,
   label,
@@ -86,6 +87,8 @@ export default function DayCell({
     </Cell>
   );
 }
+
+export default memo(DayCell);
 
 const useStyles = makeStyles(({ colors, radius }) => ({
   cell: {

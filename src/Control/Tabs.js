@@ -1,5 +1,6 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { makeStyles, useWide } from '../Themes/theme';
+import { Box } from './bare';
 import Text from './Text';
 import Touch from './Touch';
 
@@ -7,13 +8,13 @@ export default function Tabs({ options, value, onChange, label }) {
   const styles = useStyles();
   const wide = useWide();
   return (
-    <View style={styles.strip}>
+    <Box style={styles.strip}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
       >
-        <View
+        <Box
           role="tablist"
           aria-label={label}
           style={[styles.list, wide && styles.listWide]}
@@ -47,9 +48,9 @@ export default function Tabs({ options, value, onChange, label }) {
               </Touch>
             );
           })}
-        </View>
+        </Box>
       </ScrollView>
-    </View>
+    </Box>
   );
 }
 

@@ -6,21 +6,31 @@ import {
   useNavigationBuilder,
 } from '@react-navigation/native';
 import unionBy from 'lodash/unionBy.js';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
 import { Provider, useStore } from 'react-redux';
 
-// A screen that was closed no longer follows the store, though it may still be mounted.
-function Scene({ routeKey, navigation, children }) {
+// Only the screen on top follows the store. The others catch up as they are uncovered.
+function Scene({ routeKey, navigation, covered, children }) {
   const store = useStore();
-  const [whileOpen] = useState(() => {
-    const isOpen = () =>
-      navigation.getState().routes.some(({ key }) => key === routeKey);
-    return {
-      ...store,
-      subscribe: listener => store.subscribe(() => isOpen() && listener()),
-    };
-  });
-  return <Provider store={whileOpen}>{children}</Provider>;
+  const catchUp = useRef(null);
+  const [whileOnTop] = useState(() => ({
+    ...store,
+    subscribe(listener) {
+      catchUp.current = listener;
+      return store.subscribe(() => {
+        const { routes, index } = navigation.getState();
+        if (routes[index].key === routeKey) listener();
+      });
+    },
+  }));
+  useLayoutEffect(() => {
+    if (!covered) catchUp.current?.();
+  }, [covered]);
+  return (
+    <div aria-hidden={covered}>
+      <Provider store={whileOnTop}>{children}</Provider>
+    </div>
+  );
 }
 
 function StackNavigator(props) {
@@ -37,11 +47,14 @@ function StackNavigator(props) {
   return render(
     <div className="stack">
       {mounted.map(({ key, screen }, index) => (
-        <div key={key} aria-hidden={index !== state.index}>
-          <Scene routeKey={key} navigation={navigation}>
-            {screen}
-          </Scene>
-        </div>
+        <Scene
+          key={key}
+          routeKey={key}
+          navigation={navigation}
+          covered={index !== state.index}
+        >
+          {screen}
+        </Scene>
       ))}
     </div>,
   );

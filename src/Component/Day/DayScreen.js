@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { isDate } from '../../../domain/dates.js';
 import { heldFrom } from '../../../domain/days.js';
@@ -39,11 +39,14 @@ function DayScreen({ navigation, route }) {
   const heldDay = at =>
     at >= heldFrom(today) || dayOf(at).dcr ? dayOf(at) : undefined;
   // Today is left out of the address, so that the screen follows midnight.
-  const select = at =>
-    navigation.setParams({
-      date: at === today ? undefined : at,
-      tab: undefined,
-    });
+  const select = useCallback(
+    at =>
+      navigation.setParams({
+        date: at === today ? undefined : at,
+        tab: undefined,
+      }),
+    [navigation, today],
+  );
 
   async function remove({ id, outletName }) {
     // The next call moves up under the finger, and only the last deletion can be undone.

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import {
   addDays,
   addMonths,
@@ -10,6 +9,7 @@ import {
   weekdayOf,
 } from '../../../../domain/dates.js';
 import { SYNC_PILLS } from '../../../Content/RequestState';
+import { Box } from '../../../Control/bare';
 import Button from '../../../Control/Button';
 import Calendar from '../../../Control/Calendar';
 import Card from '../../../Control/Card';
@@ -70,7 +70,7 @@ export default function DayPicker({ date, dayOf, onSelect }) {
           onPress={() => setAsMonth(!asMonth)}
           style={styles.shrink}
         />
-        <View style={styles.grow} />
+        <Box style={styles.grow} />
         {date !== today && (
           <Button
             variant="text"
@@ -100,7 +100,7 @@ export default function DayPicker({ date, dayOf, onSelect }) {
       ) : (
         <Row gap={3} align="stretch">
           {dates.map(at => (
-            <View key={at} style={styles.grow}>
+            <Box key={at} style={styles.grow}>
               <DayCell
                 weekday
                 date={at}
@@ -109,7 +109,7 @@ export default function DayPicker({ date, dayOf, onSelect }) {
                 onPress={onSelect}
                 {...marks[at]}
               />
-            </View>
+            </Box>
           ))}
         </Row>
       )}

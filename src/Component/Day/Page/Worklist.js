@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition.js';
-import { useCallback } from 'react';
-import { isDone } from '../../../../domain/worklist.js';
+import { useCallback, useDeferredValue } from 'react';
+import { callsByOutlet, isDone } from '../../../../domain/worklist.js';
 import Card from '../../../Control/Card';
 import Empty from '../../../Control/Empty';
 import { useById, useList } from '../../../Hooks/useRecords.js';
@@ -10,7 +10,25 @@ import { planName } from '../words';
 import AreaPicker from './AreaPicker';
 import Capped from './Capped';
 
-const HOME_ROWS = { waiting: 4, called: 2 };
+const HOME_ROWS = { waiting: 5, called: 2 };
+
+// The row of a saved call leaves its place at once. The rows that then come in further down follow a frame later.
+function useRows(day, brief) {
+  const earlier = useDeferredValue(day);
+  const { worklist } = earlier.date === day.date ? earlier : day;
+  const [called, untried] = partition(worklist, 'call');
+  called.sort((a, b) => (a.call.time < b.call.time ? 1 : -1));
+  const tried = callsByOutlet(day.calls);
+  // What the rep has just added is what they mean to call on.
+  const waiting = partition(untried, 'added').flat();
+  const head = (rows, count) => (brief ? rows.slice(0, count) : rows);
+  return {
+    waiting: head(waiting, HOME_ROWS.waiting).filter(
+      row => !tried.has(row.outlet.id),
+    ),
+    called: head(called, HOME_ROWS.called),
+  };
+}
 
 function NoOutlets({ date }) {
   const navigation = useNavigation();
@@ -62,12 +80,9 @@ export default function Worklist({ day, brief }) {
     },
     [navigation, date, locked],
   );
+  const { waiting, called } = useRows(day, brief);
   if (!outlets.length && !lock) return <NoOutlets date={date} />;
 
-  const [called, untried] = partition(worklist, 'call');
-  // What the rep has just added is what they mean to call on.
-  const waiting = partition(untried, 'added').flat();
-  called.sort((a, b) => (a.call.time < b.call.time ? 1 : -1));
   const picking = day.picksAreas && !lock;
 
   const renderRow = ({ outlet, call, planned, added }) => (
@@ -84,20 +99,10 @@ export default function Worklist({ day, brief }) {
       {!worklist.length && !(picking && !day.areaIds.length) && (
         <NothingOwed day={day} />
       )}
-      {brief ? (
-        // In one list, the row of a saved call moves down instead of being built again.
-        [
-          ...waiting.slice(0, HOME_ROWS.waiting),
-          ...called.slice(0, HOME_ROWS.called),
-        ].map(renderRow)
-      ) : (
-        <>
-          <Capped key={date} items={waiting}>
-            {renderRow}
-          </Capped>
-          {called.map(renderRow)}
-        </>
-      )}
+      <Capped key={date} items={waiting}>
+        {renderRow}
+      </Capped>
+      {called.map(renderRow)}
     </>
   );
 }

@@ -10,6 +10,7 @@ import { useFormat } from '../../../Hooks/useFormat.js';
 import { useList, useToday } from '../../../Hooks/useRecords.js';
 import {
   selectErrorCount,
+  selectList,
   selectPendingCount,
 } from '../../../Redux/selectors.js';
 
@@ -40,7 +41,8 @@ export function TodayTile({ day }) {
 
 // Most of it is off a phone's screen, so a saved call shows before it is counted here.
 export function MonthTile() {
-  return <MonthCalls calls={useDeferredValue(useList('calls'))} />;
+  const records = useDeferredValue(useSelector(state => state.records));
+  return <MonthCalls calls={selectList('calls')({ records })} />;
 }
 
 const MonthCalls = memo(({ calls }) => {
