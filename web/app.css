@@ -62,6 +62,15 @@ body,
   scroll-snap-align: start;
 }
 
+/* As a flex box, a screen's scroller would lay its content out twice. */
+#root [data-page-scroller] {
+  display: block;
+}
+
+#root [data-page-scroller] > * {
+  min-height: 100%;
+}
+
 /* The closed drawer is only moved aside, where Tab and screen readers would still reach it. */
 [data-closed='true'] {
   visibility: hidden;

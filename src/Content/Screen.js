@@ -20,6 +20,7 @@ import StatusNotices from './StatusNotices';
 
 const WIDTHS = { form: 680, page: 1200, full: '100%' };
 const PILL_ROOM = 72;
+const SCROLLER = { pageScroller: true };
 const PRINT_PAGE = { print: 'page' };
 
 export default function Screen({
@@ -89,6 +90,7 @@ export default function Screen({
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            dataSet={SCROLLER}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}

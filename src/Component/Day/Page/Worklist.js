@@ -16,11 +16,11 @@ const HOME_ROWS = { waiting: 5, called: 2 };
 function useRows(day, brief) {
   const earlier = useDeferredValue(day);
   const { worklist } = earlier.date === day.date ? earlier : day;
-  const [called, untried] = partition(worklist, 'call');
+  const [called, untried] = partition(worklist, row => row.call);
   called.sort((a, b) => (a.call.time < b.call.time ? 1 : -1));
   const tried = callsByOutlet(day.calls);
   // What the rep has just added is what they mean to call on.
-  const waiting = partition(untried, 'added').flat();
+  const waiting = partition(untried, row => row.added).flat();
   const head = (rows, count) => (brief ? rows.slice(0, count) : rows);
   return {
     waiting: head(waiting, HOME_ROWS.waiting).filter(
