@@ -6,6 +6,7 @@ import { changeLock } from '../../domain/callEntry.js';
 import { dateIn } from '../../domain/dates.js';
 import { heldFrom } from '../../domain/days.js';
 import { selectDcrsByDate } from './daySelectors.js';
+import { withUnsent } from './outbox.js';
 import {
   selectList,
   selectRecord,
@@ -27,6 +28,9 @@ export const selectCall = (state, id) =>
   selectList('recalls')(state)
     .flatMap(recall => recall.calls)
     .find(call => call.id === id);
+
+export const selectIsDeleted = ({ records: { rows, outbox } }, id) =>
+  Boolean(withUnsent(rows.calls?.[id], outbox.calls?.[id])?.deleted);
 
 export const selectProductsByName = createSelector(
   [selectList('products')],

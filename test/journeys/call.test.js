@@ -174,7 +174,7 @@ test('at a chemist: the last order again, and an audit of a doctor added on the 
   await page.close();
 });
 
-test('the last call’s “Call saved” is not shown over the next', async () => {
+test('an open call hides the last one’s “Call saved”, and says when its outlet is moved away', async () => {
   const { page, doctor, chemist } = await start();
   await worklistRow(page, doctor).click();
   await button(page, 'Save call').click();
@@ -182,6 +182,20 @@ test('the last call’s “Call saved” is not shown over the next', async () =
   await worklistRow(page, chemist).click();
   await button(page, 'Add an audit').waitFor();
   assert.equal(await page.getByText('Call saved').count(), 0);
+
+  const elsewhere = await server.admin.post('/admin/territories', {
+    name: 'Elsewhere',
+    routeAreas: [{ name: 'Far Side', category: 'HQ', distanceKm: 5 }],
+  });
+  await server.admin.patch(`/admin/outlets/${chemist.id}`, {
+    routeAreaId: elsewhere.routeAreas[0].id,
+  });
+  await button(page, /^Sync/).click();
+  await button(page, 'Sync now').click();
+  await see(page, 'Nothing is waiting');
+  await button(page, 'Back').click();
+  await see(page, 'This outlet has left your list');
+  await page.getByRole('heading', { name: chemist.name }).waitFor();
   await page.close();
 });
 
@@ -214,8 +228,15 @@ test('a second call asks first, a deleted call comes back, and a locked day says
 
   const [{ id }] = await syncedCalls(page, rep, today);
   await page.goto(`/app/calls/${id}`);
+  await button(page, /^Outlet/).click();
+  await page.getByRole('tab', { name: /^Visits/ }).click();
+  await button(page, /^Today, 10:00/).click();
   await button(page, 'Delete').click();
+  await see(page, 'Call deleted');
+  await button(page, 'Back').click();
+  await see(page, 'This call was deleted');
   await button(page, 'Undo').click();
+  await button(page, 'Back').click();
   await see(page, 'Not met 10:00');
 
   await page.goto(`/app/call/${chemist.id}?date=2027-03-05`);

@@ -1,22 +1,24 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { SYNC_PILLS } from '../../Content/RequestState';
 import Screen from '../../Content/Screen';
 import Button from '../../Control/Button';
+import Empty from '../../Control/Empty';
 import Notice from '../../Control/Notice';
 import { toast, toastFailure } from '../../Control/toast';
 import { deleteCall, restoreCall } from '../../Controller/CallController';
 import { useFormat } from '../../Hooks/useFormat';
 import { useById, useRecord } from '../../Hooks/useRecords';
 import useGoBack from '../../Navigation/useGoBack';
-import { selectCall, selectCallLock } from '../../Redux/callSelectors';
+import {
+  selectCall,
+  selectCallLock,
+  selectIsDeleted,
+} from '../../Redux/callSelectors';
+import { SYNC_STATES } from '../Day/words';
 import CallReport from './Page/CallReport';
 import RemoteCallScreen from './RemoteCallScreen';
 
-const SYNCED = { label: 'Synced', icon: 'cloud-check-outline' };
-const complain = toastFailure;
-
-function HeldCall({ call, navigation }) {
+function HeldCall({ call, navigation, onLeaving }) {
   const dispatch = useDispatch();
   const goBack = useGoBack();
   const format = useFormat();
@@ -39,15 +41,21 @@ function HeldCall({ call, navigation }) {
 
   const edit = () =>
     navigation.push('Call', { outletId: call.outletId, callId: call.id });
-  const undo = () => dispatch(restoreCall(call.id)).catch(complain);
-  const remove = () =>
-    dispatch(deleteCall(call.id)).then(deleted => {
-      if (!navigation.isFocused()) return;
+  const undo = () => dispatch(restoreCall(call.id)).catch(toastFailure);
+  async function remove() {
+    onLeaving(call);
+    try {
+      const deleted = await dispatch(deleteCall(call.id));
+      if (!navigation.isFocused()) return onLeaving(null);
       goBack();
       if (deleted)
         toast('Call deleted', { action: { label: 'Undo', onPress: undo } });
       else toast('Your change was withdrawn');
-    }, complain);
+    } catch (error) {
+      onLeaving(null);
+      toastFailure(error);
+    }
+  }
 
   return (
     <Screen
@@ -86,7 +94,7 @@ function HeldCall({ call, navigation }) {
       <CallReport
         call={shown}
         {...{ products, assets }}
-        pill={own && (SYNC_PILLS[call.syncState] ?? SYNCED)}
+        pill={own && SYNC_STATES[call.syncState]}
         onOutlet={
           outlet && (() => navigation.push('Outlet', { outletId: outlet.id }))
         }
@@ -98,14 +106,30 @@ function HeldCall({ call, navigation }) {
   );
 }
 
+function DeletedCall() {
+  const goBack = useGoBack();
+  return (
+    <Screen title="Call">
+      <Empty
+        icon="trash-can-outline"
+        title="This call was deleted"
+        action={{ label: 'Go back', onPress: goBack }}
+      />
+    </Screen>
+  );
+}
+
 // A call older than the months on the device comes from the server, as a manager's does.
 export default function CallDetailScreen({ navigation, route }) {
-  const call = useSelector(state => selectCall(state, route.params.callId));
-  // A deleted call stays in view while its screen slides away.
-  const [last, setLast] = useState(call);
-  if (call && call !== last) setLast(call);
-  return last ? (
-    <HeldCall call={last} navigation={navigation} />
+  const { callId } = route.params;
+  const held = useSelector(state => selectCall(state, callId));
+  const deleted = useSelector(state => selectIsDeleted(state, callId));
+  // A call that is deleted here stays in view while its screen slides away.
+  const [leaving, setLeaving] = useState(null);
+  if (deleted && !leaving) return <DeletedCall />;
+  const call = held ?? leaving;
+  return call ? (
+    <HeldCall {...{ call, navigation }} onLeaving={setLeaving} />
   ) : (
     <RemoteCallScreen {...{ navigation, route }} />
   );

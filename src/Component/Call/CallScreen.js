@@ -51,7 +51,7 @@ function Gate({ navigation, outletId, date: givenDate, callId }) {
           message="It may have been removed, or moved to another territory."
           action={{
             label: 'Open the day',
-            onPress: () => navigation.replace('Day'),
+            onPress: () => navigation.popTo('Day'),
           }}
         />
       </Screen>

@@ -74,7 +74,7 @@ export default function useCallForm(params, call) {
   const store = useStore();
   const { device } = useServices();
   const draftKey = callDraftKey(params);
-  const [{ fresh, draft }] = useState(() => ({
+  const [{ fresh, draft, unlisted }] = useState(() => ({
     fresh: startingValues(store.getState(), {
       outletId: params.outletId,
       call,
@@ -82,6 +82,12 @@ export default function useCallForm(params, call) {
       clock: dispatch(readClock()),
     }),
     draft: selectDraft(store.getState(), draftKey),
+    // Stands in for an outlet that has left the rep's list, or leaves it while the form is open.
+    unlisted: selectRecord(store.getState(), 'outlets', params.outletId) ?? {
+      id: params.outletId,
+      name: call?.outletName,
+      type: call?.outletType,
+    },
   }));
   const [resumed, setResumed] = useState(Boolean(draft));
   const [failure, setFailure] = useState(null);
@@ -89,10 +95,7 @@ export default function useCallForm(params, call) {
   const saving = useRef(false);
 
   const outletOf = values =>
-    selectRecord(store.getState(), 'outlets', values.outletId) ?? {
-      name: call?.outletName,
-      type: call?.outletType,
-    };
+    selectRecord(store.getState(), 'outlets', values.outletId) ?? unlisted;
 
   const leave = () => {
     const below = navigation.getState().routes.slice(0, -1).reverse();
@@ -167,5 +170,5 @@ export default function useCallForm(params, call) {
     form.reset(fresh);
     setResumed(false);
   };
-  return { form, save, failure, draftKey, resumed, startOver };
+  return { form, save, failure, draftKey, resumed, startOver, unlisted };
 }

@@ -44,10 +44,8 @@ function FormHost({ form }) {
 }
 
 export default function CallForm({ params, call }) {
-  const { form, save, failure, draftKey, resumed, startOver } = useCallForm(
-    params,
-    call,
-  );
+  const { form, save, failure, draftKey, resumed, startOver, unlisted } =
+    useCallForm(params, call);
   const dispatch = useDispatch();
   const format = useFormat();
   const wide = useWide();
@@ -56,15 +54,7 @@ export default function CallForm({ params, call }) {
   const { date } = params;
   const outletId = useWatch({ control: form.control, name: 'outletId' });
   const listed = useRecord('outlets', outletId);
-  const outlet = useMemo(
-    () =>
-      listed ?? {
-        id: outletId,
-        name: call?.outletName,
-        type: call?.outletType,
-      },
-    [listed, outletId, call?.outletName, call?.outletType],
-  );
+  const outlet = listed ?? unlisted;
   const area = useRecord('routeAreas', outlet.routeAreaId);
   const history = useHistory(outletId, call ?? params, form.getValues('id'));
 
@@ -89,6 +79,13 @@ export default function CallForm({ params, call }) {
         <Row align="flex-start" gap="md" style={!wide && styles.stacked}>
           <Stack style={wide && styles.side}>
             {call?.syncState === 'error' && <Refusal call={call} />}
+            {!listed && !call && (
+              <Notice
+                tone="warning"
+                title="This outlet has left your list"
+                message="An admin may have moved it. A call on it cannot be saved until it is back."
+              />
+            )}
             {resumed && (
               <Notice
                 icon="pencil-outline"
@@ -108,7 +105,13 @@ export default function CallForm({ params, call }) {
   );
 }
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles(({ space }) => ({
   stacked: { flexDirection: 'column', alignItems: 'stretch' },
-  side: { width: '40%', ...sticky.top },
+  // The padding keeps it off the header once it sticks.
+  side: {
+    width: '40%',
+    marginTop: -space.md,
+    paddingTop: space.md,
+    ...sticky.top,
+  },
 }));

@@ -12,6 +12,10 @@ export default function SaveBar({ date, failure, onSave }) {
   const [outcome, reason, detailed, samples, audits] = useWatch({
     name: ['outcome', 'reason', 'productsDetailed', 'samples', 'audits'],
   });
+  const noted = useWatch({
+    name: ['notes', 'nextObjective'],
+    compute: texts => texts.some(Boolean),
+  });
   const { errors } = useFormState({ name: 'audits' });
   const { orders, orderValue } = usePricedOrder(date);
   const format = useFormat();
@@ -34,7 +38,8 @@ export default function SaveBar({ date, failure, onSave }) {
           <Text variant="strong">{met ? 'Met' : 'Not met'}</Text>
           <Text variant="detail" lines={2}>
             {met
-              ? contents.join(' · ') || 'Nothing entered yet'
+              ? contents.join(' · ') ||
+                (noted ? 'Notes only' : 'Nothing entered yet')
               : (reason ?? 'No reason yet')}
           </Text>
         </Stack>
