@@ -4,7 +4,9 @@ import Spinner from '../Control/Spinner';
 
 export default function Loadable({ data, error, loading, reload, children }) {
   const message = error?.message ?? error;
-  const retry = reload && { label: 'Try again', onPress: () => reload() };
+  // For an ended session, the notice under the header has the way out.
+  const retry = reload &&
+    error?.status !== 401 && { label: 'Try again', onPress: () => reload() };
   if (data == null) {
     if (error && !loading) {
       return (

@@ -1,6 +1,24 @@
+import isMatch from 'lodash/isMatch.js';
+import pick from 'lodash/pick.js';
 import { fetchDirectory } from '../API/DirectoryAPI.js';
+import { selectUser } from '../Redux/selectors.js';
 import { sessionChanged } from '../Redux/sessionSlice.js';
 import { followDate } from './ClockController.js';
+
+// An admin may have changed the name or e-mail that the user signed in with.
+const followUser =
+  users =>
+  async (dispatch, getState, { vault }) => {
+    const before = selectUser(getState());
+    const listed = pick(
+      users.find(({ id }) => id === before.id),
+      ['name', 'email'],
+    );
+    if (isMatch(before, listed)) return;
+    const user = { ...before, ...listed };
+    dispatch(sessionChanged({ user }));
+    await vault.update({ user });
+  };
 
 // Managers and admins. Call it again after changing users, territories, products, holidays or settings.
 export const refreshDirectory = () => async (dispatch, getState, services) => {
@@ -9,6 +27,7 @@ export const refreshDirectory = () => async (dispatch, getState, services) => {
   if (services.api === api) {
     dispatch(sessionChanged({ directory }));
     dispatch(followDate());
+    await dispatch(followUser(directory.users));
   }
   return directory;
 };

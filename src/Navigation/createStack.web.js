@@ -8,6 +8,7 @@ import {
 import unionBy from 'lodash/unionBy.js';
 import { useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
 import { Provider, useStore } from 'react-redux';
+import Covered from '../Control/Covered';
 
 // Only the screen on top follows the store. The others catch up as they are uncovered.
 function Scene({ routeKey, navigation, covered, children }) {
@@ -28,7 +29,9 @@ function Scene({ routeKey, navigation, covered, children }) {
   }, [covered]);
   return (
     <div aria-hidden={covered}>
-      <Provider store={whileOnTop}>{children}</Provider>
+      <Provider store={whileOnTop}>
+        <Covered value={covered}>{children}</Covered>
+      </Provider>
     </div>
   );
 }

@@ -11,7 +11,7 @@ export const selectToday = state => state.sync.today;
 export const selectDirectory = state => state.session.directory;
 export const selectDraft = (state, key) => state.records.drafts[key];
 
-// Records are shown with unsent work laid over them. Those that have any carry a `syncState` of pending
+// Records are shown with unsent work laid over them. They carry a `syncState` of synced, pending
 // or error, and with an error a `syncMessage`.
 const isLive = record => Boolean(record) && !record.deleted;
 const shownAs = weakMapMemoize(withUnsent);

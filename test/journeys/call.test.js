@@ -204,7 +204,10 @@ test('a second call on an outlet is saved beside the first', async () => {
   await worklistRow(page, doctor).click();
   await button(page, 'Save call').click();
   await see(page, 'Call saved');
-  await page.goto(`/app/call/${doctor.id}`);
+  // A sheet left open must not stay over the screen that Forward brings.
+  await button(page, 'Add call').click();
+  await page.getByRole('dialog', { name: 'Add call' }).waitFor();
+  await page.goForward();
   await button(page, 'Add another call').click();
   await button(page, 'Save call').click();
   await see(page, 'Call saved');
