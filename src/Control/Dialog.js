@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -18,6 +18,10 @@ export default function Dialog({
 }) {
   const styles = useStyles();
   const panel = useRef(null);
+  const [shown, setShown] = useState(false);
+  useEffect(() => {
+    if (shown && !docked) focusFirstControl(panel.current);
+  }, [shown, docked]);
   return (
     <Modal
       transparent
@@ -26,7 +30,7 @@ export default function Dialog({
       // On the web a covered modal loses its `role`, and falls back on this.
       accessibilityRole="dialog"
       // Not sooner: the modal first notes where to give the focus back.
-      onShow={() => !docked && focusFirstControl(panel.current)}
+      onShow={() => setShown(true)}
       onRequestClose={onClose}
       supportedOrientations={['portrait', 'landscape']}
     >
