@@ -55,6 +55,9 @@ export const outletKey = (outlet, areaName) =>
     digitsOf(outlet.phone),
   ]).replace(LEADING_TITLE, '');
 
-// `areaNameOf(outlet)` gives the name of its route area.
+// `areaNameOf(outlet)` gives the name of its route area. Chemists and stockists are found by that word too.
 export const createOutletSearch = (outlets, areaNameOf) =>
-  createSearch(outlets, outlet => [outletKey(outlet, areaNameOf(outlet))]);
+  createSearch(outlets, outlet => [
+    outletKey(outlet, areaNameOf(outlet)),
+    outlet.type !== 'doctor' && outlet.type,
+  ]);

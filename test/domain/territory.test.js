@@ -33,6 +33,7 @@ test('search is blind to case, accents, word order, apostrophes and "Dr."', () =
     },
     { name: 'Anil Mehta', speciality: 'ENT', area: 'Riverside' },
     { name: 'डॉ. शर्मा', area: 'Riverside' },
+    { name: 'Sai Agencies', type: 'stockist', area: 'Riverside' },
   ];
   const find = createOutletSearch(outlets, outlet => outlet.area);
   for (const query of [
@@ -48,6 +49,7 @@ test('search is blind to case, accents, word order, apostrophes and "Dr."', () =
     assert.deepEqual(find(query), [outlets[0]], query);
   assert.deepEqual(find('Dr.Mehta'), [outlets[1]]);
   assert.deepEqual(find('शर्मा'), [outlets[2]]);
+  assert.deepEqual(find('stockist river'), [outlets[3]]);
   assert.deepEqual(find(' Dr. '), outlets);
   assert.deepEqual(find('mehta cardiology'), []);
 });
