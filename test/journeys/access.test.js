@@ -56,7 +56,7 @@ for (const [login, width, colorScheme] of LOOKS) {
   });
 }
 
-test('an admin adds a user, then adds and removes a territory, by keyboard alone', async () => {
+test('an admin adds a user, sets a rate, and adds and removes a territory, by keyboard alone', async () => {
   const page = await pageOf(server, browser, 'admin@example.com', 1440);
   const { keyboard } = page;
   const named = (role, name) => page.getByRole(role, { name, exact: true });
@@ -92,6 +92,14 @@ test('an admin adds a user, then adds and removes a territory, by keyboard alone
   const userOf = login =>
     users.find(({ email }) => email === `${login}@example.com`);
   assert.equal(userOf('kiran').managerId, userOf('manager1').id);
+
+  await enter('link', 'Allowances', 'Shift+Tab');
+  await enter('button', 'Set HQ rates');
+  // What is typed replaces the rate in force, which is 250.
+  await focused(field('Daily amount')).waitFor();
+  await page.waitForFunction(() => String(window.getSelection()) === '250');
+  await typeInto(field('Daily amount'), '300', 'Enter');
+  await see(page, '₹300.00');
 
   await enter('link', 'Territories', 'Shift+Tab');
   await enter('button', 'Add territory');

@@ -76,12 +76,18 @@ test('settings and holidays are checked, and reach the reps', async t => {
   await page.getByRole('button', { name: 'Remove Holi' }).waitFor();
 
   await type(page, 'Time zone', 'Asia/Kolkata');
-  await press(page, 'Save settings');
+  await Promise.all([
+    page.waitForResponse(/directory/),
+    page.keyboard.press('Enter'),
+  ]);
   await see(page, 'Settings saved');
+  await page.getByLabel('Time zone').and(page.locator(':focus')).waitFor();
   const { settings, holidays } = (await rep.pull()).changes;
   assert.deepEqual(settings[0].weeklyOff.sort(), [6, 7]);
   assert.deepEqual(
     holidays.map(({ date, name }) => [date, name]),
     [['2027-03-22', 'Holi']],
   );
+  await openMenuEntry(page, 'Audit log');
+  await see(page, 'weekly off: Saturday, Sunday');
 });

@@ -65,7 +65,7 @@ test('a pasted year, copied to a team with growth, gives report and dashboard th
   await shows(page, '24 targets saved');
 
   await press(page, 'Copy');
-  await press(page, 'Team: Choose');
+  await press(page, 'Team: Optional');
   await page.getByRole('radio', { name: 'Meera Manager’s team' }).click();
   await page.getByLabel('Growth').fill('10');
   await press(page, 'Preview');

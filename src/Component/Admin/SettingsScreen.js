@@ -12,11 +12,7 @@ export default function SettingsScreen() {
       <Loadable {...directory}>
         {({ settings, holidays }) => (
           <Grid min={420}>
-            <SettingsForm
-              key={JSON.stringify(settings)}
-              settings={settings}
-              onSaved={directory.reload}
-            />
+            <SettingsForm settings={settings} onSaved={directory.reload} />
             <Holidays holidays={holidays} onChanged={directory.reload} />
           </Grid>
         )}

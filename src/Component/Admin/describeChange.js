@@ -2,6 +2,8 @@
 import lowerCase from 'lodash/lowerCase.js';
 import upperFirst from 'lodash/upperFirst.js';
 import { isDate, isMonth } from '../../../domain/dates.js';
+import { monthName, weekdayName } from '../../Core/format.js';
+import { fileSize } from '../Detailing/words';
 
 const IS_ID = /^[\da-f-]{36}$/;
 const DONE = {
@@ -21,9 +23,18 @@ const LABELS = {
   entity: 'file of',
   isNew: 'new',
   qty: 'quantity',
-  size: 'bytes',
   territoryIds: 'territories',
   unclassed: 'no class',
+  yearStartMonth: 'year starts in',
+};
+const SPELLED = {
+  size: fileSize,
+  weeklyOff: days =>
+    [...days]
+      .sort()
+      .map(day => weekdayName(day))
+      .join(', ') || 'none',
+  yearStartMonth: monthName,
 };
 
 const AMOUNTS = ['total', 'price', 'earlierPrice', 'dailyAmount', 'ratePerKm'];
@@ -52,9 +63,8 @@ export function detailsOf(details, named, format) {
     const { id = null, name, repId = null, from, ...rest } = value;
     const facts = Object.entries({ ...(from && { from }), ...rest }).map(
       ([key, item]) => {
-        const words = AMOUNTS.includes(key)
-          ? format.money(item)
-          : inWords(item);
+        const say = AMOUNTS.includes(key) ? format.money : inWords;
+        const words = (SPELLED[key] ?? say)(item);
         return (
           words &&
           `${LABELS[key] ?? lowerCase(key.replace(/Ids?$/, ''))}: ${words}`
@@ -65,5 +75,5 @@ export function detailsOf(details, named, format) {
       .filter(Boolean)
       .join(' · ');
   }
-  return inWords(details);
+  return inWords(details?.rates ?? details);
 }

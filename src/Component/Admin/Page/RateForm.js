@@ -36,6 +36,7 @@ export default function RateForm({ category, title, rate, onSaved, onClose }) {
         control={control}
         name="dailyAmount"
         label="Daily amount"
+        selectTextOnFocus
         keypad="decimal"
         suffix={currency}
       />
@@ -43,6 +44,7 @@ export default function RateForm({ category, title, rate, onSaved, onClose }) {
         control={control}
         name="ratePerKm"
         label="Rate per km"
+        selectTextOnFocus
         onSubmit={form.submit}
         keypad="decimal"
         suffix={currency}

@@ -1,9 +1,11 @@
 import range from 'lodash/range.js';
+import { useEffect } from 'react';
 import { companySettings } from '../../../../domain/masters.js';
 import { saveSettings } from '../../../API/AdminAPI.js';
 import Button from '../../../Control/Button';
 import Card from '../../../Control/Card';
 import ChipGroup from '../../../Control/ChipGroup';
+import EnterKey from '../../../Control/EnterKey';
 import FormField from '../../../Control/FormField';
 import Notice from '../../../Control/Notice';
 import Select from '../../../Control/Select';
@@ -12,6 +14,7 @@ import { monthName, weekdayName } from '../../../Core/format.js';
 import { useServices } from '../../../Hooks/useServices.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
 import useLeaveGuard from '../../../Content/useLeaveGuard';
+import { useWide } from '../../../Themes/theme';
 
 const WEEKDAYS = range(1, 8).map(value => ({
   value,
@@ -29,7 +32,7 @@ const toFields = settings => ({
 
 export default function SettingsForm({ settings, onSaved }) {
   const { api } = useServices();
-  const { control, submit, busy, dirty, failure } = useSubmit({
+  const { control, submit, reset, busy, dirty, failure } = useSubmit({
     schema: companySettings,
     defaultValues: toFields(settings),
     async onValid(values, form) {
@@ -39,40 +42,48 @@ export default function SettingsForm({ settings, onSaved }) {
     },
   });
   useLeaveGuard(dirty);
+  // The stored settings show first, and fresh ones may arrive while the admin types.
+  useEffect(
+    () => reset(toFields(settings), { keepDirtyValues: true }),
+    [reset, settings],
+  );
+  const onEnter = useWide() ? submit : undefined;
 
   return (
     <Card title="Company">
-      <FormField control={control} name="companyName" label="Company name" />
-      <FormField
-        control={control}
-        name="timeZone"
-        label="Time zone"
-        autoCapitalize="none"
-        hint="Such as Asia/Kolkata. It decides when a day begins, on every phone."
-      />
-      <FormField
-        control={control}
-        name="currency"
-        label="Currency"
-        autoCapitalize="characters"
-        hint="A three-letter code. Changing it converts nothing."
-      />
-      <FormField
-        control={control}
-        name="yearStartMonth"
-        as={Select}
-        label="The year starts in"
-        options={MONTHS}
-      />
-      <FormField
-        control={control}
-        name="weeklyOff"
-        as={ChipGroup}
-        multiple
-        label="Weekly off days"
-        options={WEEKDAYS}
-        hint="These days never count as missed"
-      />
+      <EnterKey value={onEnter}>
+        <FormField control={control} name="companyName" label="Company name" />
+        <FormField
+          control={control}
+          name="timeZone"
+          label="Time zone"
+          autoCapitalize="none"
+          hint="Such as Asia/Kolkata. It decides when a day begins, on every phone."
+        />
+        <FormField
+          control={control}
+          name="currency"
+          label="Currency"
+          autoCapitalize="characters"
+          hint="A three-letter code. Changing it converts nothing."
+        />
+        <FormField
+          control={control}
+          name="yearStartMonth"
+          as={Select}
+          label="The year starts in"
+          options={MONTHS}
+        />
+        <FormField
+          control={control}
+          name="weeklyOff"
+          as={ChipGroup}
+          multiple
+          label="Weekly off days"
+          options={WEEKDAYS}
+          hint="These days never count as missed"
+        />
+      </EnterKey>
       {failure ? <Notice tone="danger" message={failure} /> : null}
       <Button title="Save settings" busy={busy} onPress={submit} />
     </Card>

@@ -6,6 +6,12 @@ import { useOpenLink } from '../useOpenLink';
 
 const STEPS = [
   {
+    screen: 'Settings',
+    icon: 'cog-outline',
+    title: 'Check the time zone and currency',
+    detail: 'With the company’s name, off days and holidays',
+  },
+  {
     screen: 'Territories',
     icon: 'map-outline',
     title: 'Draw up territories',

@@ -128,12 +128,15 @@ export default function ReportCharts({ report }) {
     point => point[chart.value] || point[chart.goal],
   );
   const points = leaders.slice(0, wide ? BARS.wide : BARS.narrow);
-  const title = chart.goal
-    ? `${labelOf(chart.value)} against ${labelOf(chart.goal).toLowerCase()}`
-    : `${labelOf(chart.value)} by ${chart.axis}`;
+  const after = (word, key) =>
+    key ? ` ${word} ${labelOf(key).toLowerCase()}` : '';
+  const title =
+    labelOf(chart.value) +
+    after('and', overTime && chart.beside) +
+    (after('against', chart.goal) || ` by ${chart.axis}`);
   const leading =
     !overTime && leaders.length > points.length
-      ? `The top ${points.length} by ${labelOf(chart.rankedBy ?? chart.value).toLowerCase()}`
+      ? `The top ${points.length}${after('by', chart.rankedBy)}`
       : undefined;
   const Chart = overTime ? Trend : Leaders;
   return (

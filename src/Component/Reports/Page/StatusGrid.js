@@ -9,7 +9,7 @@ import { makeStyles, useTheme, useWide } from '../../../Themes/theme';
 import { joined } from '../../Day/words';
 import { useOpenLink } from '../useOpenLink';
 
-const LETTERED_UP_TO = 31;
+const LETTERED_UP_TO = { wide: 31, narrow: 14 };
 const MARKS = {
   closed: { label: 'Closed', letter: 'C', tone: 'success' },
   late: { label: 'Late', letter: 'L', tone: 'warning', strong: true },
@@ -56,7 +56,8 @@ export default function StatusGrid({ report: { rows, from, to } }) {
   const open = useOpenLink();
   const Name = wide ? Stack : Row;
   const dates = dateRange(from, to);
-  const lettered = wide && dates.length <= LETTERED_UP_TO;
+  const lettered =
+    dates.length <= (wide ? LETTERED_UP_TO.wide : LETTERED_UP_TO.narrow);
   const every = lettered ? 1 : Math.ceil(dates.length / (wide ? 20 : 8));
   return (
     <Card title="Day by day">

@@ -28,6 +28,7 @@ function RepsField({ choices, label, value, onChange, error }) {
       <PickerField
         grow
         label="Team"
+        placeholder="Optional"
         options={choices.teams}
         value={team?.value}
         onChange={id =>
@@ -169,7 +170,7 @@ export function ShareFields({ tool, form, choices }) {
           control={control}
           name="qty"
           keypad="number"
-          label={splits ? 'Team’s quantity' : 'Quantity a rep'}
+          label={splits ? 'Team’s quantity' : 'Quantity per rep'}
         />
       </Row>
       <FormField
