@@ -1,3 +1,4 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Button from '../Control/Button';
 import EnterKey from '../Control/EnterKey';
 import { Row, Stack } from '../Control/Layout';
@@ -6,6 +7,8 @@ import { confirm } from '../Control/questions';
 import Sheet from '../Control/Sheet';
 import { useWide } from '../Themes/theme';
 import useLeaveGuard from './useLeaveGuard';
+
+const SESSION_ENDED = 'Your session has ended. What you typed is kept.';
 
 // A sheet around a useSubmit form. It asks before typed text is lost.
 export default function FormSheet({
@@ -20,6 +23,17 @@ export default function FormSheet({
   // On a phone the return key only puts the keyboard away.
   const onEnter = useWide() ? form.submit : undefined;
 
+  const navigation = useNavigation();
+  // The sheet steps aside for the sign-in, and comes back with what was typed.
+  const inView = useIsFocused();
+  const signInAgain = form.failureStatus === 401 && {
+    label: 'Sign in again',
+    onPress() {
+      form.clearErrors('root');
+      navigation.navigate('SignInAgain');
+    },
+  };
+
   async function close() {
     const question = {
       title: 'Discard your changes?',
@@ -32,14 +46,18 @@ export default function FormSheet({
 
   return (
     <Sheet
-      visible
+      visible={inView}
       title={title}
       subtitle={subtitle}
       onClose={close}
       footer={
         <Stack grow>
           {form.failure ? (
-            <Notice tone="danger" message={form.failure} />
+            <Notice
+              tone="danger"
+              message={signInAgain ? SESSION_ENDED : form.failure}
+              action={signInAgain}
+            />
           ) : null}
           <Row>
             <Button grow variant="secondary" title="Cancel" onPress={close} />

@@ -10,7 +10,7 @@ export function useSubmit({ schema, defaultValues, onValid }) {
     try {
       await onValid(values, { ...form, dirtyFields });
     } catch (error) {
-      form.setError('root', { message: error.message });
+      form.setError('root', { message: error.message, type: error.status });
     }
   });
   return {
@@ -19,5 +19,6 @@ export function useSubmit({ schema, defaultValues, onValid }) {
     busy: isSubmitting,
     dirty: isDirty,
     failure: errors.root?.message,
+    failureStatus: errors.root?.type,
   };
 }

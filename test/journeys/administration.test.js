@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { seriousFaults } from '../support/browser.js';
-import { addRep } from '../support/company.js';
+import { seriousFaults, signIn } from '../support/browser.js';
+import { addRep, addUser } from '../support/company.js';
 import { openMenuEntry, press, see, type } from '../support/controls.js';
 import { startWithBrowser } from '../support/journey.js';
-import { ADMIN } from '../support/server.js';
+import { ADMIN, PASSWORD } from '../support/server.js';
 
 const { server, manager, open } = await startWithBrowser(
   '2027-03-10T12:00:00+05:30',
@@ -42,6 +42,24 @@ test('an admin edits and deactivates users, but not the last admin', async t => 
   await openMenuEntry(page, 'Audit log');
   await see(page, 'active: no');
   await see(page, 'The server’s operator');
+});
+
+test('a form keeps what was typed through a new sign-in', async t => {
+  const admin = await addUser(server, { role: 'admin' });
+  const page = await open(t, admin, 1440);
+  await openMenuEntry(page, 'Users');
+  await page.getByText(admin.user.email).last().click();
+  await type(page, 'Name', 'Typed before');
+  await server.sql('delete from tokens where user_id = $1', [admin.id]);
+  await press(page, 'Save');
+  await press(page.getByRole('dialog'), 'Sign in again');
+  await signIn(page, { email: admin.user.email, password: PASSWORD });
+  await press(page, 'Save');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  assert.deepEqual(
+    await server.sql('select name from users where id = $1', [admin.id]),
+    [{ name: 'Typed before' }],
+  );
 });
 
 test('a promoted rep gives up the territories that the form no longer shows', async t => {
