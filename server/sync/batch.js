@@ -1,20 +1,11 @@
 // One push: reads its records, keeps a result for each, and judges revisions alike for every kind.
-import crypto from 'node:crypto';
 import memoize from 'lodash/memoize.js';
 import * as z from 'zod';
 import { dateIn } from '../../domain/dates.js';
 import { describeFault, parseToFirstFault } from '../../domain/fields.js';
 import { deletion } from '../../domain/records.js';
 import { conflict, invalid, Refusal } from '../errors.js';
-
-const DIGESTS_KEPT = 20;
-// When a record was made is no part of its content.
-const UNTIMED = { recordedAt: undefined };
-
-export const digestOf = content =>
-  crypto.hash('sha1', JSON.stringify(content), 'base64url').slice(0, 12);
-export const withDigest = (digests, digest) =>
-  [...digests, digest].slice(-DIGESTS_KEPT);
+import { recordDigester, withDigest } from './digests.js';
 
 export function forPhone(row) {
   const record = { ...row };
@@ -69,7 +60,8 @@ export class Batch {
   read(entity, schema) {
     return (this.body[entity] ?? []).map(raw => {
       const { record, whole, fault } = parseRecord(schema, raw);
-      return { raw, result: this.addResult(entity, raw, fault), record, whole };
+      const result = this.addResult(entity, raw, fault);
+      return { raw, result, record, whole, schema };
     });
   }
 
@@ -117,10 +109,10 @@ export class Batch {
     };
 
     this.each(entries, entry => {
-      const { record, result } = entry;
+      const { record, result, schema } = entry;
       const { id, rev } = record;
       const before = stored.get(id);
-      const digest = digestOf(Object.assign({}, record, UNTIMED));
+      const digest = recordDigester(schema, result.entity)(record);
       if (taken.has(id)) throw invalid('Another record already has this id');
       if (
         before?.digests.includes(digest) ||

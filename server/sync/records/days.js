@@ -14,15 +14,8 @@ import { callRecord, dcrRecord } from '../../../domain/records.js';
 import { calls, dcrs, expenses } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
 import { payChanges } from '../../expenses/pay.js';
-import {
-  byId,
-  digestOf,
-  forPhone,
-  idsOf,
-  outdated,
-  wholeRecords,
-  withDigest,
-} from '../batch.js';
+import { byId, forPhone, idsOf, outdated, wholeRecords } from '../batch.js';
+import { digestOf, withDigest } from '../digests.js';
 import { buildCall, requireUnlocked } from './calls.js';
 import { loadDayFacts } from './dayFacts.js';
 
@@ -81,6 +74,7 @@ function closeDay({ record, result }, facts) {
   const { batch, dayOn, callsOn, faultyDays, believedDate } = facts;
   const day = dayOn(record.date);
   const { km, remarks, closedAt, unlockCount } = record;
+  // Stored digests have these four. A further field may follow them only when it is given.
   const digest = digestOf([
     km ?? 0,
     remarks ?? '',
