@@ -1,4 +1,4 @@
-// The steps of a phone build that need no SDK: Metro, Hermes and codegen.
+// The steps of a phone build that need no SDK: the projects' settings, Metro, Hermes and codegen.
 import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
@@ -61,7 +61,9 @@ async function compile(platform, script) {
 await main(() =>
   inScratchFolder(async folder => {
     await ensurePackages();
+    const { PROJECT_CHECKS } = await import('./lib/nativeProjects.js');
     for (const platform of ['android', 'ios']) {
+      PROJECT_CHECKS[platform].forEach(check => check());
       await compile(platform, await bundle(platform, folder));
       await reactNative([
         'codegen',
