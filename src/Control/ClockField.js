@@ -1,6 +1,8 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import moment from 'moment';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import Button from './Button';
 import FieldButton from './FieldButton';
@@ -20,6 +22,24 @@ const MODES = {
     display: 'spinner',
   },
 };
+
+// The library's component opens the dialog anew at each redraw, which undoes what the user has chosen so far.
+function AndroidDialog(props) {
+  const latest = useRef();
+  latest.current = props;
+  useEffect(() => {
+    const { onAccept, onClose, ...picker } = latest.current;
+    DateTimePickerAndroid.open({
+      ...picker,
+      onValueChange: (_, date) => latest.current.onAccept(date),
+      onDismiss: () => latest.current.onClose(),
+    });
+    return () => {
+      DateTimePickerAndroid.dismiss(picker.mode);
+    };
+  }, []);
+  return null;
+}
 
 export default function ClockField({
   mode,
@@ -51,11 +71,7 @@ export default function ClockField({
       onPress={() => setDraft(toDate(value) ?? new Date())}
     >
       {draft && Platform.OS === 'android' && (
-        <DateTimePicker
-          {...picker}
-          onValueChange={(_, date) => accept(date)}
-          onDismiss={close}
-        />
+        <AndroidDialog {...picker} onAccept={accept} onClose={close} />
       )}
       {draft && Platform.OS === 'ios' && (
         <Sheet

@@ -98,8 +98,8 @@ export default function TrendChart({
   const every = Math.ceil(LABEL_WIDTH / x.step());
   const describe = point =>
     `${point.label}: ${series.map(lane => [lane.label, format(point[lane.key])].filter(Boolean).join(' ')).join(', ')}`;
-  const point = ({ nativeEvent }) =>
-    setPointed(Math.floor((nativeEvent.offsetX - AXIS.left) / x.step()));
+  const pointAt = left => setPointed(Math.floor((left - AXIS.left) / x.step()));
+  const followFinger = ({ nativeEvent }) => pointAt(nativeEvent.locationX);
   const Marks = kind === 'line' ? Lines : Columns;
 
   return (
@@ -111,8 +111,11 @@ export default function TrendChart({
           .filter(Boolean)
           .join('. ')}
         onLayout={onLayout}
-        onPointerMove={point}
-        onPointerDown={point}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={followFinger}
+        onResponderMove={followFinger}
+        // For a hovering mouse. Phones send no pointer events.
+        onPointerMove={({ nativeEvent }) => pointAt(nativeEvent.offsetX)}
         style={{ height }}
       >
         {width > 0 && (

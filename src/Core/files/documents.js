@@ -1,10 +1,12 @@
 import {
   CachesDirectoryPath,
   mkdir,
+  stat,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
+  keepLocalCopy,
   pick,
   saveDocuments,
   types,
@@ -12,7 +14,7 @@ import {
 import uuid from 'react-native-uuid';
 import { CSV_TYPE, forExcel, safeFileName } from './conventions';
 import { download } from './download';
-import { fileUri, removeIfPresent } from './paths';
+import { filePath, fileUri, removeIfPresent } from './paths';
 
 const PICKER_TYPES = {
   // Android's file managers also call a CSV file plain text or Excel. A real
@@ -26,6 +28,22 @@ const PICKER_TYPES = {
 const whenCancelled = value => error =>
   error.code === errorCodes.OPERATION_CANCELED ? value : Promise.reject(error);
 
+// Android takes the length of an upload from the bytes at hand, which for a cloud
+// provider's file may be only its first part. The system clears the cache folder.
+async function localCopy(uri) {
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'upload' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status !== 'success') {
+    throw new Error(
+      'The file could not be read. If it is in cloud storage, check the connection and choose it again.',
+      { cause: copy.copyError },
+    );
+  }
+  return copy.localUri;
+}
+
 export async function pickFile({ kinds }) {
   const [file] = await pick({
     type: kinds.flatMap(kind => PICKER_TYPES[kind]),
@@ -33,13 +51,15 @@ export async function pickFile({ kinds }) {
   if (!file) {
     return null;
   }
+  const uri = await localCopy(file.uri);
+  const { size } = await stat(filePath(uri));
   return {
     name: file.name ?? 'file',
-    size: file.size,
+    size,
     type: file.type || 'application/octet-stream',
     // React Native sends a `{uri}` body from the disk. The tag keeps axios
     // from turning that object into JSON.
-    body: { uri: file.uri, [Symbol.toStringTag]: 'File' },
+    body: { uri, [Symbol.toStringTag]: 'File' },
   };
 }
 

@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { once } from 'node:events';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { fileURLToPath } from 'node:url';
 import convertRequestBody from 'react-native/Libraries/Network/convertRequestBody';
@@ -25,15 +25,25 @@ beforeEach(() =>
 );
 
 describe('picking', () => {
-  test('a picked file goes through axios as a file, not as JSON', async () => {
-    const uri = 'content://files/7';
-    dialogs.picks = { uri, name: 'doctors.csv', size: 9, type: 'text/csv' };
+  afterAll(() => rmSync(CachesDirectoryPath, { recursive: true }));
+
+  test('a whole local copy goes through axios as a file, not as JSON', async () => {
+    const content = 'Name,Area';
+    dialogs.picks = { name: 'doctors.csv', type: 'text/csv', content };
     const { body, ...file } = await files.pickFile({ kinds: ['csv'] });
     expect(file).toEqual({ name: 'doctors.csv', size: 9, type: 'text/csv' });
 
     const adapter = jest.fn(async () => ({ status: 200 }));
     await axios.post('/upload', body, { adapter });
-    expect(convertRequestBody(adapter.mock.lastCall[0].data).uri).toBe(uri);
+    const { uri } = convertRequestBody(adapter.mock.lastCall[0].data);
+    expect(readFileSync(fileURLToPath(uri), 'utf8')).toBe(content);
+  });
+
+  test('a file that its provider cannot deliver is refused', async () => {
+    dialogs.picks = { name: 'doctors.csv', type: 'text/csv' };
+    await expect(files.pickFile({ kinds: ['csv'] })).rejects.toThrow(
+      'could not be read',
+    );
   });
 
   test('cancelling gives null', async () => {

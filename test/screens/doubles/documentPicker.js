@@ -1,13 +1,16 @@
-import { readFileSync } from 'node:fs';
-import { basename } from 'node:path';
-import { fileURLToPath } from 'node:url';
+import { randomUUID } from 'node:crypto';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
 import { Platform } from 'react-native';
 import { errorCodes } from '../../../node_modules/@react-native-documents/picker/src/errors';
 import { types } from '../../../node_modules/@react-native-documents/picker/src/fileTypes';
+import { CachesDirectoryPath } from './fileSystem';
 
 export { errorCodes, types };
 
 // What the person does in the system's dialogs, and what that left behind.
+// `picks` is {name, type, content}; with no content, its provider cannot deliver it.
 export const dialogs = { picks: null, saves: true, saved: null };
 
 const cancelled = () =>
@@ -21,7 +24,24 @@ export async function pick({ type }) {
   if (!dialogs.picks) {
     throw cancelled();
   }
-  return [dialogs.picks];
+  // A cloud provider need not know the size, and its address is no file.
+  const { name, type: mimeType } = dialogs.picks;
+  return [{ uri: 'content://cloud/7', name, type: mimeType, size: null }];
+}
+
+// A failure resolves too.
+export async function keepLocalCopy({ files: [{ uri, fileName }] }) {
+  const { content } = dialogs.picks;
+  if (content === undefined) {
+    return [{ status: 'error', sourceUri: uri, copyError: 'No connection' }];
+  }
+  const folder = join(CachesDirectoryPath, randomUUID());
+  mkdirSync(folder, { recursive: true });
+  const path = join(folder, fileName);
+  writeFileSync(path, content);
+  return [
+    { status: 'success', sourceUri: uri, localUri: pathToFileURL(path).href },
+  ];
 }
 
 export async function saveDocuments({ sourceUris, fileName, mimeType }) {

@@ -16,6 +16,7 @@ export const CachesDirectoryPath = join(sandbox, 'Caches');
 export const exists = async path => fs.existsSync(path);
 export const mkdir = path => fs.promises.mkdir(path, { recursive: true });
 export const readdir = path => fs.promises.readdir(path);
+export const stat = path => fs.promises.stat(path);
 export const unlink = path => fs.promises.rm(path, { recursive: true });
 export const writeFile = fs.promises.writeFile;
 
