@@ -15,6 +15,7 @@ const DOUBLES = {
 // Packages that ship ES modules or JSX.
 const TO_COMPILE = [
   '@?react-native',
+  '@noble',
   '@react-navigation',
   '@reduxjs',
   '@shopify',

@@ -1,5 +1,5 @@
-import { scryptAsync } from '@noble/hashes/scrypt';
-import { bytesToHex } from '@noble/hashes/utils';
+import { scryptAsync } from '@noble/hashes/scrypt.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import { AppState, Linking, Share } from 'react-native';
 import { v5, validate } from 'uuid';
 import { z } from 'zod';
