@@ -33,6 +33,11 @@ export default defineConfig(({ mode }) => ({
       moduleTypes: { '.js': 'jsx' },
       checks: { moduleLevelDirective: false },
       output: {
+        // PDF.js asks for its decoder by name.
+        assetFileNames: ({ names }) =>
+          names[0]?.startsWith('openjpeg')
+            ? 'assets/[hash]/[name][extname]'
+            : 'assets/[name]-[hash][extname]',
         // Left alone, each shared module becomes a file, and a screen waits for fifty of them.
         codeSplitting: {
           groups: [
@@ -53,12 +58,11 @@ export default defineConfig(({ mode }) => ({
     compileEagerly({ except: /^pdf/ }),
     preloadChunk('home'),
     VitePWA({
-      injectRegister: 'script-defer',
+      injectRegister: false,
       workbox: {
         globPatterns: ['**/*.{js,mjs,css,html,svg,png,woff2}'],
         navigateFallback: 'index.html',
         inlineWorkboxRuntime: true,
-        // A new version waits for the old tabs to close: they still need their own chunks.
         clientsClaim: true,
       },
       manifest: {
@@ -67,7 +71,15 @@ export default defineConfig(({ mode }) => ({
         description: 'Daily call reports for field sales teams',
         theme_color: '#085CA7',
         background_color: '#F1F2F7',
-        icons: [{ src: 'icon.svg', sizes: 'any', type: 'image/svg+xml' }],
+        icons: [
+          { src: 'icon.svg', sizes: 'any', type: 'image/svg+xml' },
+          ...[192, 512].map(size => ({
+            src: `icon-${size}.png`,
+            sizes: `${size}x${size}`,
+            type: 'image/png',
+            purpose: 'any maskable',
+          })),
+        ],
       },
     }),
   ],

@@ -10,6 +10,7 @@
     <meta name="color-scheme" content="light dark" />
     <title>Pharma CRM</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icon-180.png" />
     <link rel="stylesheet" href="./app.css" />
   </head>
   <body>

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { Box } from '../Control/bare';
 import Notice from '../Control/Notice';
+import UpdateNotice from './UpdateNotice';
 
 function StatusNotices({ role }) {
   const offline = useSelector(state => state.sync.online === false);
@@ -43,6 +44,7 @@ function StatusNotices({ role }) {
           message="This device's clock is wrong. Check its date and time."
         />
       ) : null}
+      <UpdateNotice />
     </Box>
   );
 }

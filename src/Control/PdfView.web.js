@@ -1,5 +1,6 @@
 // Browsers on phones show no PDF inside a page, so PDF.js draws it. It loads with the first PDF.
 import workerSrc from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
+import jpeg2000Decoder from 'pdfjs-dist/wasm/openjpeg_nowasm_fallback.js?url';
 import { useEffect, useRef, useState } from 'react';
 import {
   unstable_createElement as createElement,
@@ -17,6 +18,8 @@ async function openPdf(url) {
     url,
     isEvalSupported: false,
     useWasm: false,
+    // The folder of its decoders, the plain JavaScript one included.
+    wasmUrl: new URL('.', new URL(jpeg2000Decoder, window.location)).href,
   }).promise;
   const pages = await Promise.all(
     Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1)),

@@ -38,6 +38,12 @@ export const startApp = () => async (dispatch, getState, services) => {
   );
 };
 
+// Resolves once storage has every change made so far.
+export const finishWrites =
+  () =>
+  (dispatch, getState, { workspace }) =>
+    workspace?.commit(() => ({}));
+
 export const stopApp = () => (dispatch, getState, services) => {
   services.stopWatching?.();
   services.stopWatching = null;

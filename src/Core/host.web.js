@@ -1,9 +1,15 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
 const LOCK = 'pharma-crm-storage';
 
 // A reloaded page can start before the old one has let go of the lock.
 const RELOAD_GRACE_MS = 1500;
 
 export const defaultServer = window.location.origin;
+
+// AsyncStorage keeps one connection for each name, even a closed one. A boxed
+// string is a new name to it, and the same name to the browser.
+export const connectStorage = name => createAsyncStorage(Object(name));
 
 let claim = null;
 

@@ -1,5 +1,5 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { keepStorage } from './host';
+import { connectStorage, keepStorage } from './host';
+import { reconnecting } from './reconnecting';
 
 // On phones each key is a parameter of one SQLite statement, which takes 999.
 const KEYS_PER_CALL = 900;
@@ -14,25 +14,27 @@ export function openStorage(name) {
     throw new Error(`"${name}" cannot name a storage file.`);
   }
   keepStorage();
-  const storage = createAsyncStorage(name);
+  const connected = reconnecting(() => connectStorage(name));
 
   return {
-    getAllKeys: () => storage.getAllKeys(),
+    getAllKeys: () => connected(storage => storage.getAllKeys()),
 
     async getMany(keys) {
       const parts = await Promise.all(
-        inChunks(keys).map(chunk => storage.getMany(chunk)),
+        inChunks(keys).map(chunk =>
+          connected(storage => storage.getMany(chunk)),
+        ),
       );
       const found = Object.assign({}, ...parts);
       return Object.fromEntries(keys.map(key => [key, found[key] ?? null]));
     },
 
     // Never split: callers count on all or nothing.
-    setMany: entries => storage.setMany(entries),
+    setMany: entries => connected(storage => storage.setMany(entries)),
 
     async removeMany(keys) {
       for (const chunk of inChunks(keys)) {
-        await storage.removeMany(chunk);
+        await connected(storage => storage.removeMany(chunk));
       }
     },
   };

@@ -98,7 +98,7 @@ export async function openWorkspace({ device, server, userId, dispatch }) {
       await storage.setMany(values);
     } catch (error) {
       throw new Error(
-        `This could not be saved on the device. Free some space and try again. (${error.message})`,
+        `This could not be saved on the device. Try again, and if it still fails, free some space or restart the app. (${error.message})`,
       );
     }
     ({ records, progress } = next);

@@ -1,15 +1,16 @@
 import { openDB } from 'idb';
+import { reconnecting } from '../reconnecting';
 import { download } from './download';
 
 const STORE = 'assets';
 
 const blobUrls = new Map();
-let opened;
 
-const database = () =>
-  (opened ??= openDB('pharma-crm-assets', 1, {
+const connected = reconnecting(() =>
+  openDB('pharma-crm-assets', 1, {
     upgrade: db => db.createObjectStore(STORE),
-  }));
+  }),
+);
 
 const keyOf = (scope, id) => `${scope}/${id}`;
 
@@ -21,12 +22,12 @@ function forgetUrl(key) {
 export async function downloadAsset(asset) {
   const key = keyOf(asset.scope, asset.id);
   const blob = await download(asset);
-  await (await database()).put(STORE, blob, key);
+  await connected(db => db.put(STORE, blob, key));
 }
 
 export async function assetUri({ scope, id }) {
   const key = keyOf(scope, id);
-  const blob = await (await database()).get(STORE, key);
+  const blob = await connected(db => db.get(STORE, key));
   if (blob && !blobUrls.has(key)) {
     blobUrls.set(key, URL.createObjectURL(blob));
   }
@@ -34,11 +35,10 @@ export async function assetUri({ scope, id }) {
 }
 
 export async function removeAssetsExcept(scope, ids) {
-  const db = await database();
   const kept = new Set(ids.map(id => keyOf(scope, id)));
-  for (const key of await db.getAllKeys(STORE)) {
+  for (const key of await connected(db => db.getAllKeys(STORE))) {
     if (key.startsWith(keyOf(scope, '')) && !kept.has(key)) {
-      await db.delete(STORE, key);
+      await connected(db => db.delete(STORE, key));
       forgetUrl(key);
     }
   }

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Screen from '../../../Content/Screen';
+import UpdateNotice from '../../../Content/UpdateNotice';
 import Card from '../../../Control/Card';
 import Icon from '../../../Control/Icon';
 import Text from '../../../Control/Text';
@@ -32,6 +33,7 @@ export default function Welcome({ title, subtitle, children }) {
     <Screen header={false} title={title} banner={banner}>
       <View style={styles.card}>
         <Card>
+          <UpdateNotice />
           <Text heading variant="title">
             {title}
           </Text>

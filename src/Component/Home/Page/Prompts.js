@@ -5,6 +5,7 @@ import { useFormat } from '../../../Hooks/useFormat.js';
 import { selectUnfinishedDays } from '../../../Redux/daySelectors.js';
 import { selectReminders } from '../../../Redux/reminderSelectors.js';
 import Capped from '../../Day/Page/Capped';
+import InstallPrompt from './InstallPrompt';
 import Reminder from './Reminder';
 
 const SHOWN = 2;
@@ -54,6 +55,7 @@ export default function Prompts() {
           <Reminder key={Object.values(reminder).join()} {...reminder} />
         )}
       </Capped>
+      <InstallPrompt />
     </>
   );
 }

@@ -1,0 +1,8 @@
+// A phone's app is installed and updated by its store.
+export const watchUpdate = () => () => {};
+
+export const hasUpdate = () => false;
+
+export const applyUpdate = async () => {};
+
+export const installsTo = () => null;
