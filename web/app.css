@@ -53,15 +53,6 @@ body,
   box-shadow: inset 0 0 0 400px var(--pressed);
 }
 
-[data-snap] {
-  scroll-snap-type: x mandatory;
-  scroll-padding: 12px;
-}
-
-[data-snap] > * > * {
-  scroll-snap-align: start;
-}
-
 /* As a flex box, a screen's scroller would lay its content out twice. */
 #root [data-page-scroller] {
   display: block;

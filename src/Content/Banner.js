@@ -14,13 +14,10 @@ function Banner({ greeting, name, detail, children }) {
       <View style={[styles.halo, styles.inner]} />
       <Stack style={[styles.content, wide && styles.contentWide]}>
         <Row gap="md">
-          <Avatar name={name} size={52} />
-          <Stack grow gap={0}>
-            <Text variant="label" tone="onBrandMuted">
-              {greeting}
-            </Text>
-            <Text variant="figure" tone="onBrand" lines={2}>
-              {name}
+          <Avatar name={name} size={wide ? 52 : 44} />
+          <Stack grow gap={2}>
+            <Text variant={wide ? 'figure' : 'title'} tone="onBrand">
+              {`${greeting}, ${name}`}
             </Text>
             {detail ? (
               <Text variant="detail" tone="onBrandMuted">
@@ -51,7 +48,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     maxWidth: 1200,
     alignSelf: 'center',
     padding: space.lg,
-    paddingTop: space.md,
+    paddingTop: 0,
   },
   contentWide: { paddingHorizontal: space.xl },
   halo: {
@@ -60,6 +57,6 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     opacity: 0.5,
     backgroundColor: colors.onBrandTint,
   },
-  outer: { width: 200, height: 200, right: -50, bottom: -115 },
-  inner: { width: 130, height: 130, right: -15, bottom: -80 },
+  outer: { width: 160, height: 160, right: -40, bottom: -104 },
+  inner: { width: 100, height: 100, right: -10, bottom: -70 },
 }));

@@ -1,54 +1,46 @@
-import groupBy from 'lodash/groupBy.js';
 import { memo, useContext } from 'react';
 import Card from '../Control/Card';
 import IconTile from '../Control/IconTile';
 import { Grid } from '../Control/Layout';
 import Text from '../Control/Text';
 import Touch from '../Control/Touch';
-import { makeStyles, useWide } from '../Themes/theme';
-import Section from './Section';
+import { makeStyles } from '../Themes/theme';
 import Shell from './Shell';
 
 function MenuGrid() {
   const { menu, openEntry } = useContext(Shell);
   const styles = useStyles();
-  const wide = useWide();
-  const groups = groupBy(
-    menu.filter(entry => entry.name !== 'Home'),
-    'group',
-  );
-  return Object.entries(groups).map(([group, entries]) => (
-    <Card key={group} style={styles.card}>
-      <Section title={group}>
-        <Grid columns={wide ? 6 : 3} gap={0}>
-          {entries.map(entry => (
+  return (
+    <Card role="group" aria-label="Screens" style={styles.card}>
+      <Grid columns={4} gap={0}>
+        {menu
+          .filter(entry => entry.name !== 'Home')
+          .map(entry => (
             <Touch
               key={entry.name}
               onPress={() => openEntry(entry.name)}
               style={styles.entry}
             >
-              <IconTile round icon={entry.icon} size={52} />
-              <Text variant="label" align="center">
+              <IconTile round icon={entry.icon} />
+              <Text variant="caption" tone="text" align="center">
                 {entry.label}
               </Text>
             </Touch>
           ))}
-        </Grid>
-      </Section>
+      </Grid>
     </Card>
-  ));
+  );
 }
 
 export default memo(MenuGrid);
 
 const useStyles = makeStyles(({ radius, space }) => ({
-  card: { padding: space.sm },
+  card: { padding: space.xs },
   entry: {
     flexGrow: 1,
     alignItems: 'center',
-    gap: 6,
+    gap: space.xs,
     paddingVertical: space.sm,
-    paddingHorizontal: space.xs,
     borderRadius: radius.tile,
   },
 }));

@@ -2,78 +2,76 @@ import Bar from '../Control/Bar';
 import Card from '../Control/Card';
 import formatFigure from '../Control/formatFigure';
 import Icon from '../Control/Icon';
-import IconTile from '../Control/IconTile';
 import { Row, Stack } from '../Control/Layout';
-import Ring from '../Control/Ring';
 import Text from '../Control/Text';
+import { makeStyles, useWide } from '../Themes/theme';
 
-function Figure({ label, value, tone, align, variant }) {
+function Small(props) {
+  const styles = useStyles();
   return (
-    <Stack gap={0}>
-      <Text variant={variant} tone={tone} align={align}>
-        {formatFigure(value)}
-      </Text>
-      <Text variant="detail" align={align}>
-        {label}
-      </Text>
-    </Stack>
+    <Text variant="detail" style={!useWide() && styles.small} {...props} />
   );
 }
 
+// One figure has its label beside it. Several stand in a row, each over its label.
+function Figures({ figures }) {
+  if (figures.length === 1) {
+    const [{ value, label, tone }] = figures;
+    return (
+      <Row wrap align="baseline" gap={0}>
+        <Text variant="figure">{`${formatFigure(value)} `}</Text>
+        <Text variant="label" tone={tone ?? 'muted'}>
+          {label}
+        </Text>
+      </Row>
+    );
+  }
+  return (
+    <Row wrap gap="xs" justify="space-between">
+      {figures.map(({ value, label, tone }) => (
+        <Stack key={label} gap={0}>
+          <Text variant="title" tone={tone}>
+            {formatFigure(value)}
+          </Text>
+          <Small>{label}</Small>
+        </Stack>
+      ))}
+    </Row>
+  );
+}
+
+// Small enough for two to stand side by side on a phone.
 export default function SummaryCard({
   title,
   icon,
   figures = [],
-  percent,
-  ring,
-  tone,
-  marker,
+  bar,
   note,
   onPress,
   children,
 }) {
-  const long = figures.some(({ value }) => formatFigure(value).length > 7);
-  const alignOf = index =>
-    index === 0 ? undefined : index === figures.length - 1 ? 'right' : 'center';
+  const styles = useStyles();
+  const wide = useWide();
   return (
-    <Card fill onPress={onPress}>
-      <Row>
-        {icon ? <IconTile icon={icon} size={32} round /> : null}
-        <Text variant="strong" grow>
+    <Card fill onPress={onPress} style={!wide && styles.tight}>
+      <Row gap={6}>
+        <Icon name={icon} size={16} tone="accent" />
+        <Text variant="label" tone="accent" grow>
           {title}
         </Text>
-        {onPress && <Icon name="chevron-right" size={20} />}
       </Row>
-      {ring ? (
-        <Row gap="lg">
-          <Ring percent={percent} tone={tone} label={title} size={84} />
-          <Stack grow gap="xs">
-            {figures.map(figure => (
-              <Figure key={figure.label} variant="title" {...figure} />
-            ))}
-          </Stack>
-        </Row>
-      ) : (
-        <>
-          {figures.length > 0 && (
-            <Row wrap justify="space-between">
-              {figures.map((figure, index) => (
-                <Figure
-                  key={figure.label}
-                  variant={long ? 'figure' : 'hero'}
-                  align={alignOf(index)}
-                  {...figure}
-                />
-              ))}
-            </Row>
-          )}
-          {percent != null && (
-            <Bar percent={percent} tone={tone} marker={marker} label={title} />
-          )}
-        </>
-      )}
-      {children}
-      {note ? <Text variant="detail">{note}</Text> : null}
+      <Stack gap="xs" style={styles.body}>
+        {figures.length > 0 && <Figures figures={figures} />}
+        {children}
+        {bar ? <Bar label={title} {...bar} /> : null}
+      </Stack>
+      <Small>{note}</Small>
     </Card>
   );
 }
+
+const useStyles = makeStyles(({ space, type }) => ({
+  tight: { paddingVertical: 10, paddingHorizontal: space.md, gap: space.xs },
+  body: { flexGrow: 1 },
+  small: { ...type.caption, fontWeight: '400' },
+}));

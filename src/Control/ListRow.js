@@ -10,6 +10,18 @@ import Touch from './Touch';
 
 const FlushCard = props => <Card flush {...props} />;
 
+// A dense row has room for one pill at its end. The others are plain words under that.
+const EndPills = ({ pills: [first, ...others] }) => (
+  <Stack gap={2} align="flex-end">
+    <Pill {...first} />
+    {others.map(({ label }) => (
+      <Text key={label} variant="caption">
+        {label}
+      </Text>
+    ))}
+  </Stack>
+);
+
 export default function ListRow({
   icon,
   tone,
@@ -18,7 +30,8 @@ export default function ListRow({
   pills = [],
   value,
   trailing,
-  plain,
+  dense,
+  plain = dense,
   onPress,
   children,
 }) {
@@ -28,14 +41,16 @@ export default function ListRow({
   const shown = pills.filter(Boolean);
   return (
     <Frame style={styles.row}>
-      <Main onPress={onPress} style={styles.main}>
-        {icon ? <IconTile icon={icon} tone={tone} /> : null}
+      <Main onPress={onPress} style={[styles.main, dense && styles.dense]}>
+        {icon ? (
+          <IconTile icon={icon} tone={tone} size={dense ? 36 : 44} />
+        ) : null}
         <Stack grow gap={2}>
           <Text variant="strong" lines={2} align="left">
             {title}
           </Text>
           {detail ? <Text variant="detail">{detail}</Text> : null}
-          {shown.length > 0 && (
+          {shown.length > 0 && !dense && (
             <Row wrap gap="xs" style={styles.pills}>
               {shown.map((pill, index) => (
                 <Pill key={index} {...pill} />
@@ -49,7 +64,10 @@ export default function ListRow({
             {value}
           </Text>
         )}
-        {onPress && !trailing && <Icon name="chevron-right" size={20} />}
+        {shown.length > 0 && dense && <EndPills pills={shown} />}
+        {onPress && !trailing && !dense && (
+          <Icon name="chevron-right" size={20} />
+        )}
       </Main>
       {trailing ? (
         <Row gap="xs" style={styles.trailing}>
@@ -71,6 +89,7 @@ const useStyles = makeStyles(({ radius, space, touch }) => ({
     padding: space.md,
     borderRadius: radius.card,
   },
+  dense: { paddingVertical: space.sm },
   pills: { marginTop: space.xs },
   trailing: { paddingRight: space.md, paddingLeft: space.xs },
 }));

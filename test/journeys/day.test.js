@@ -189,7 +189,7 @@ test('a new rep reports twelve calls with no network, and the manager sees the s
   await goOffline(page);
   await see(page, "Create this month's tour plan");
   await page.getByRole('checkbox', { name: 'Town Centre' }).click();
-  await see(page, '0 of 10 planned calls made');
+  await see(page, '0 of 10 planned');
   assert.deepEqual(await seriousFaults(page), []);
 
   await search(page, 'Dr. Zoya Khan');
@@ -202,7 +202,7 @@ test('a new rep reports twelve calls with no network, and the manager sees the s
       .first()
       .click();
     await saveCall(page);
-    await see(page, `${done} of 10 planned calls made, plus 2 unplanned`);
+    await see(page, `${done} of 10 planned, 2 unplanned`);
   }
 
   await page.reload();

@@ -100,7 +100,7 @@ test('a pasted year, copied to a team with growth, gives report and dashboard th
     .getByText('37.9%')
     .waitFor();
   await phone.reload();
-  await phone.getByRole('img', { name: 'Achievement: 37.9%' }).waitFor();
+  await phone.getByRole('button', { name: /^Secondary sales 37.9%/ }).waitFor();
   await page.close();
   await phone.close();
 });

@@ -18,7 +18,7 @@ export function OutletLine({ row, areasById, history, pills = [], ...rest }) {
       detail={joined([
         kindOf(outlet),
         outlet.visitClass && `Class ${outlet.visitClass}`,
-        areasById[outlet.routeAreaId]?.name,
+        !rest.dense && areasById[outlet.routeAreaId]?.name,
       ])}
       pills={[
         call

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition.js';
-import { useCallback, useDeferredValue } from 'react';
-import { callsByOutlet, isDone } from '../../../../domain/worklist.js';
+import { useCallback } from 'react';
+import { isDone } from '../../../../domain/worklist.js';
 import Card from '../../../Control/Card';
 import Empty from '../../../Control/Empty';
 import { useById, useList } from '../../../Hooks/useRecords.js';
@@ -10,24 +10,13 @@ import { planName } from '../words';
 import AreaPicker from './AreaPicker';
 import Capped from './Capped';
 
-const HOME_ROWS = { waiting: 5, called: 2 };
+const HOME_ROWS = { waiting: 4, all: 5 };
 
-// The row of a saved call leaves its place at once. The rows that then come in further down follow a frame later.
-function useRows(day, brief) {
-  const earlier = useDeferredValue(day);
-  const { worklist } = earlier.date === day.date ? earlier : day;
+function rowsOf(worklist) {
   const [called, untried] = partition(worklist, row => row.call);
   called.sort((a, b) => (a.call.time < b.call.time ? 1 : -1));
-  const tried = callsByOutlet(day.calls);
   // What the rep has just added is what they mean to call on.
-  const waiting = partition(untried, row => row.added).flat();
-  const head = (rows, count) => (brief ? rows.slice(0, count) : rows);
-  return {
-    waiting: head(waiting, HOME_ROWS.waiting).filter(
-      row => !tried.has(row.outlet.id),
-    ),
-    called: head(called, HOME_ROWS.called),
-  };
+  return { waiting: partition(untried, row => row.added).flat(), called };
 }
 
 function NoOutlets({ date }) {
@@ -80,7 +69,7 @@ export default function Worklist({ day, brief }) {
     },
     [navigation, date, locked],
   );
-  const { waiting, called } = useRows(day, brief);
+  const { waiting, called } = rowsOf(worklist);
   if (!outlets.length && !lock) return <NoOutlets date={date} />;
 
   const picking = day.picksAreas && !lock;
@@ -89,9 +78,11 @@ export default function Worklist({ day, brief }) {
     <WorklistRow
       key={outlet.id}
       {...{ outlet, call, planned, added, date, areasById }}
+      dense={brief}
       onOpen={open}
     />
   );
+  const next = [...waiting.slice(0, HOME_ROWS.waiting), ...called];
 
   return (
     <>
@@ -99,10 +90,18 @@ export default function Worklist({ day, brief }) {
       {!worklist.length && !(picking && !day.areaIds.length) && (
         <NothingOwed day={day} />
       )}
-      <Capped key={date} items={waiting}>
-        {renderRow}
-      </Capped>
-      {called.map(renderRow)}
+      {brief ? (
+        next.length > 0 && (
+          <Card flush>{next.slice(0, HOME_ROWS.all).map(renderRow)}</Card>
+        )
+      ) : (
+        <>
+          <Capped key={date} items={waiting}>
+            {renderRow}
+          </Capped>
+          {called.map(renderRow)}
+        </>
+      )}
     </>
   );
 }

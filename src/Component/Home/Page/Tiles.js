@@ -1,58 +1,56 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { monthOf, monthStart } from '../../../../domain/dates.js';
 import { callTotals } from '../../../../domain/dayReport.js';
 import { percent } from '../../../../domain/money.js';
 import { normsFor } from '../../../../domain/outlets.js';
 import SummaryCard from '../../../Content/SummaryCard';
+import { Grid } from '../../../Control/Layout';
+import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useList, useToday } from '../../../Hooks/useRecords.js';
 import {
   selectErrorCount,
-  selectList,
   selectPendingCount,
 } from '../../../Redux/selectors.js';
+import { useWide } from '../../../Themes/theme';
+import useMonthTarget from '../../Targets/useMonthTarget';
 
 function todayNote({ progress: { planned, done }, totals, closed }) {
   if (!planned) return closed ? 'The day is closed' : 'No calls are planned';
   const unplanned = totals.visits - done;
-  return `${done} of ${planned} planned calls made${unplanned ? `, plus ${unplanned} unplanned` : ''}`;
+  return `${done} of ${planned} planned${unplanned ? `, ${unplanned} unplanned` : ''}`;
 }
 
-export function TodayTile({ day }) {
+function TodayTile({ day }) {
   const navigation = useNavigation();
   const { planned, done } = day.progress;
   return (
     <SummaryCard
       title="Today’s calls"
       icon="calendar-check-outline"
-      figures={[
-        { label: 'Completed', value: day.totals.visits },
-        { label: 'Planned', value: planned },
-      ]}
-      percent={percent(done, planned)}
-      tone={done === planned ? 'success' : 'brand'}
+      figures={[{ label: 'completed', value: day.totals.visits }]}
+      bar={
+        planned > 0 && {
+          percent: percent(done, planned),
+          tone: done === planned ? 'success' : 'brand',
+        }
+      }
       note={todayNote(day)}
       onPress={() => navigation.navigate('Day')}
     />
   );
 }
 
-// Most of it is off a phone's screen, so a saved call shows before it is counted here.
-export function MonthTile() {
-  const records = useDeferredValue(useSelector(state => state.records));
-  return <MonthCalls calls={selectList('calls')({ records })} />;
-}
-
-const MonthCalls = memo(({ calls }) => {
+const MonthTile = memo(() => {
   const navigation = useNavigation();
   const format = useFormat();
   const today = useToday();
   const from = monthStart(monthOf(today));
   const { callsPerDay } = normsFor(useList('visitNorms'), monthOf(today));
   const norm = callsPerDay ? `, norm ${format.number(callsPerDay)}` : '';
-  const totals = callTotals(calls.filter(call => call.date >= from));
+  const totals = callTotals(useList('calls').filter(call => call.date >= from));
   return (
     <SummaryCard
       title="This month’s calls"
@@ -64,7 +62,7 @@ const MonthCalls = memo(({ calls }) => {
       ]}
       note={
         totals.fieldDays
-          ? `${format.count(totals.fieldDays, 'field day')}, call average ${format.average(totals.callAverage)}${norm}`
+          ? `Call average ${format.average(totals.callAverage)}${norm}`
           : 'No field days yet'
       }
       onPress={() => navigation.navigate('DcrReport', { from, to: today })}
@@ -72,31 +70,62 @@ const MonthCalls = memo(({ calls }) => {
   );
 });
 
-// Off a phone's screen too.
-export function SyncTile() {
-  const pending = useDeferredValue(useSelector(selectPendingCount));
-  return <SyncState pending={pending} />;
-}
-
-const SyncState = memo(({ pending }) => {
+const TargetTile = memo(() => {
   const navigation = useNavigation();
   const format = useFormat();
+  const { targetValue, achievedValue, achievementPct, gone, pace, ...words } =
+    useMonthTarget(monthOf(useToday()));
+  const card = {
+    title: 'Secondary sales',
+    icon: 'bullseye-arrow',
+    onPress: () => navigation.navigate('MyTargets'),
+  };
+  return pace ? (
+    <SummaryCard
+      {...card}
+      figures={[{ ...pace, value: format.percent(achievementPct) }]}
+      bar={{ percent: achievementPct, tone: pace.tone, marker: gone }}
+      note={`${format.wholeMoney(achievedValue)} of ${format.wholeMoney(targetValue)}`}
+    />
+  ) : (
+    <SummaryCard {...card} note={words.note}>
+      <Text variant="title">{words.headline}</Text>
+    </SummaryCard>
+  );
+});
+
+const SyncTile = memo(() => {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const pending = useSelector(selectPendingCount);
   const refused = useSelector(selectErrorCount);
   const lastSyncAt = useSelector(state => state.sync.lastSyncAt);
   return (
     <SummaryCard
       title="Sync"
       icon="cloud-sync-outline"
-      figures={[
-        { label: 'Pending', value: pending },
-        refused > 0 && { label: 'Refused', value: refused, tone: 'danger' },
-      ].filter(Boolean)}
-      note={
-        lastSyncAt
-          ? `Last sync: ${format.instant(lastSyncAt)}`
-          : 'Not synced yet'
+      figures={
+        refused
+          ? [
+              { label: 'Pending', value: pending },
+              { label: 'Refused', value: refused, tone: 'danger' },
+            ]
+          : [{ label: 'pending', value: pending }]
       }
+      note={`Last sync: ${format.instant(lastSyncAt)}`}
       onPress={() => navigation.navigate('Sync')}
     />
   );
 });
+
+export default function Tiles({ day }) {
+  const wide = useWide();
+  return (
+    <Grid columns={wide ? 4 : 2} gap={wide ? 'md' : 'sm'}>
+      <TodayTile day={day} />
+      <MonthTile />
+      <TargetTile />
+      <SyncTile />
+    </Grid>
+  );
+}

@@ -1,21 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 import Section from '../../../Content/Section';
-import Button from '../../../Control/Button';
 import Notice from '../../../Control/Notice';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import DayNotices from '../../Day/Page/DayNotices';
 import Worklist from '../../Day/Page/Worklist';
 import { joined } from '../../Territory/words';
 
-export default function TodaysOutlets({ day, action }) {
+export default function TodaysOutlets({ day }) {
   const navigation = useNavigation();
   const format = useFormat();
-  const openDay = useCallback(() => navigation.navigate('Day'), [navigation]);
+  const openDay = () => navigation.navigate('Day');
+  const seeAll = { label: `See all ${day.worklist.length}`, onPress: openDay };
   return (
     <Section
       title="Today’s outlets"
-      action={day.calls.length || !day.closeLock ? action : undefined}
+      action={!day.closed && day.worklist.length > 0 && seeAll}
     >
       {day.closed && !day.refusal && !day.callRefused ? (
         <Notice
@@ -32,13 +31,6 @@ export default function TodaysOutlets({ day, action }) {
         <DayNotices day={day} />
       )}
       {!day.closed && <Worklist brief day={day} />}
-      {!day.closed && day.worklist.length > 0 && (
-        <Button
-          variant="secondary"
-          title={`See the whole worklist (${day.worklist.length})`}
-          onPress={openDay}
-        />
-      )}
     </Section>
   );
 }

@@ -1,51 +1,26 @@
-import { useSelector } from 'react-redux';
-import { timeGone } from '../../../../domain/sales.js';
-import SummaryCard from '../../../Content/SummaryCard';
+import Card from '../../../Control/Card';
 import { Row, Stack } from '../../../Control/Layout';
 import Pill from '../../../Control/Pill';
 import Ring from '../../../Control/Ring';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useToday } from '../../../Hooks/useRecords.js';
-import { selectAchievement } from '../../../Redux/salesSelectors.js';
-import { describePace } from '../pace';
+import useMonthTarget from '../useMonthTarget';
 
 // A rep's secondary sales against the month's target.
-export default function MonthTarget({ month, title, onPress }) {
-  const { targetValue, achievedValue, achievementPct, hasSales } = useSelector(
-    state => selectAchievement(state, month),
-  );
+export default function MonthTarget({ month, title }) {
+  const { targetValue, achievedValue, achievementPct, pace, headline, note } =
+    useMonthTarget(month);
   const format = useFormat();
-  const gone = timeGone(month, month, useToday());
-  const card = { title, onPress, icon: 'bullseye-arrow' };
-  const noSales = `No sales entered for ${format.month(month)}`;
-
-  if (achievementPct === null) {
+  if (!pace) {
     return (
-      <SummaryCard
-        {...card}
-        note={
-          hasSales
-            ? `${format.wholeMoney(achievedValue)} sold in ${format.month(month)}`
-            : noSales
-        }
-      >
-        <Text variant="figure">No target set</Text>
-      </SummaryCard>
+      <Card title={title}>
+        <Text variant="figure">{headline}</Text>
+        <Text variant="detail">{note}</Text>
+      </Card>
     );
   }
-  if (!hasSales) {
-    return (
-      <SummaryCard
-        {...card}
-        figures={[{ label: 'Target', value: format.wholeMoney(targetValue) }]}
-        note={gone ? noSales : `${format.month(month)} has not begun`}
-      />
-    );
-  }
-  const pace = describePace(achievementPct, gone);
   return (
-    <SummaryCard {...card}>
+    <Card title={title}>
       <Row gap="lg">
         <Ring
           label="Achievement"
@@ -62,6 +37,6 @@ export default function MonthTarget({ month, title, onPress }) {
           <Pill {...pace} />
         </Stack>
       </Row>
-    </SummaryCard>
+    </Card>
   );
 }
