@@ -4,19 +4,40 @@ import sumBy from 'lodash/sumBy.js';
 import { monthOf } from './dates.js';
 import { percent } from './money.js';
 
+const pairOf = line => `${line.doctorId} ${line.ownProductId}`;
+
+// Foo and foo are one competitor.
+export const competitorKey = name => name.trim().toLowerCase();
+
+// An audit with no quantity says nothing, so it is not stored, and a stored one never counts.
+export const hasQuantity = ({ ownQty, competitors }) =>
+  Boolean(ownQty) || competitors.some(rival => rival.qty);
+
+export function withoutEmptyAudits(rcpa) {
+  const kept = new Set(
+    rcpa.filter(line => line.ownQty || line.competitorQty).map(pairOf),
+  );
+  return rcpa.filter(line => kept.has(pairOf(line)));
+}
+
+const competitorsOf = lines =>
+  Object.values(
+    // A key that is all digits would be listed out of its turn.
+    groupBy(lines, line => `_${competitorKey(line.competitorName)}`),
+  ).map(same => ({
+    name: same[0].competitorName,
+    qty: sumBy(same, 'competitorQty'),
+  }));
+
 // One call's lines as audits: {doctorId, doctorName, ownProductId, ownQty, competitors: [{name, qty}]}.
 // The own quantity counts once, however many lines repeat it.
 export const auditsOf = (rcpa = []) =>
-  Object.values(
-    groupBy(rcpa, line => `${line.doctorId} ${line.ownProductId}`),
-  ).map(lines => ({
+  Object.values(groupBy(withoutEmptyAudits(rcpa), pairOf)).map(lines => ({
     doctorId: lines[0].doctorId,
     doctorName: lines[0].doctorName,
     ownProductId: lines[0].ownProductId,
     ownQty: Math.max(...lines.map(line => line.ownQty)),
-    competitors: lines
-      .filter(line => line.competitorName)
-      .map(line => ({ name: line.competitorName, qty: line.competitorQty })),
+    competitors: competitorsOf(lines.filter(line => line.competitorName)),
   }));
 
 export const auditLines = audits =>

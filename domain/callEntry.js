@@ -1,5 +1,7 @@
 // What a rep may do with a call, and what its form offers from earlier visits, which come newest first.
+import unionBy from 'lodash/unionBy.js';
 import * as z from 'zod';
+import { hasQuantity } from './audit.js';
 import { callLock } from './days.js';
 import * as field from './fields.js';
 import { LIMITS } from './limits.js';
@@ -42,6 +44,15 @@ export function rankProducts(products, visits) {
   return [...products].sort((a, b) => weight(b) - weight(a));
 }
 
+const QUANTITY = field.typedWhole('Quantity', 0, LIMITS.callQty);
+
+// A quantity in the call's form is a number, or the text that was typed and is not one.
+export const readQuantity = text =>
+  text.trim() ? (QUANTITY.safeParse(text).data ?? text) : 0;
+export const isQuantity = qty => typeof qty === 'number';
+export const readableLines = lines =>
+  lines.filter(line => isQuantity(line.qty));
+
 // `lines` with one product's quantity set. Zero removes its line.
 export function withQty(lines, productId, qty) {
   if (!qty) return lines.filter(line => line.productId !== productId);
@@ -51,6 +62,10 @@ export function withQty(lines, productId, qty) {
       )
     : [...lines, { productId, qty }];
 }
+
+// Product ids, or lines of products, followed by those of `more` whose product is not among them.
+export const withCopied = (lines, more) =>
+  unionBy(lines, more, line => line.productId ?? line);
 
 export function withViewing(views, assetId, seconds) {
   return views.some(view => view.assetId === assetId)
@@ -66,36 +81,46 @@ export const clockTime = z
   .string('Time is required')
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter the time of the call');
 
-// The audits of a form. A competitor row that was left blank is dropped.
+export const linesForm = z.array(z.looseObject({ qty: QUANTITY }));
+
+const auditForm = z.object({
+  doctorId: field.id('Doctor'),
+  ownProductId: field.id('Our product'),
+  ownQty: QUANTITY,
+  competitors: z
+    .array(
+      z
+        .object({
+          name: field.text('Competitor', LIMITS.nameLength),
+          qty: QUANTITY,
+        })
+        .refine(rival => rival.name || !rival.qty, {
+          path: ['name'],
+          error: 'Name this competitor',
+        }),
+    )
+    .overwrite(rivals => rivals.filter(rival => rival.name || rival.qty)),
+});
+
+// The audits of a form. One with no quantity is dropped, and so is a competitor row that was left blank.
 export const auditsForm = z
   .array(
-    z.object({
-      doctorId: field.id('Doctor'),
-      ownProductId: field.id('Our product'),
-      ownQty: z.number(),
-      competitors: z
-        .array(
-          z
-            .object({
-              name: field.text('Competitor', LIMITS.nameLength),
-              qty: z.number(),
-            })
-            .refine(rival => rival.name || !rival.qty, {
-              path: ['name'],
-              error: 'Name this competitor',
-            }),
-        )
-        .overwrite(rivals => rivals.filter(rival => rival.name || rival.qty)),
-    }),
+    z.preprocess(
+      audit => (hasQuantity(audit) ? audit : null),
+      auditForm.nullable(),
+    ),
   )
   .superRefine((audits, context) => {
-    const keys = audits.map(audit => audit.doctorId + audit.ownProductId);
+    const keys = audits.map(
+      audit => audit && audit.doctorId + audit.ownProductId,
+    );
     keys.forEach((key, index) => {
-      if (keys.indexOf(key) < index)
+      if (key && keys.indexOf(key) < index)
         context.addIssue({
           code: 'custom',
           path: [index, 'ownProductId'],
           message: 'This doctor and product are already in the audit',
         });
     });
-  });
+  })
+  .overwrite(audits => audits.filter(Boolean));

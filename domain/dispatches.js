@@ -7,6 +7,6 @@ export const dispatch = z.object({
   repId: field.id('Rep'),
   productId: field.id('Product'),
   date: field.date(),
-  qty: field.typed(field.whole('Quantity', 1, LIMITS.bulkQty)),
+  qty: field.typedWhole('Quantity', 1, LIMITS.bulkQty),
   reference: field.text('Reference', LIMITS.nameLength).default(''),
 });

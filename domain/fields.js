@@ -1,6 +1,7 @@
 // The building blocks of every input's rules, with the messages that forms and the API show.
 import * as z from 'zod';
 import { isDate, isMonth } from './dates.js';
+import { latinDigits } from './digits.js';
 import { LIMITS } from './limits.js';
 import { fromMinor, toMinor } from './money.js';
 
@@ -105,10 +106,10 @@ export const list = (label, item, max) =>
     .array(item, { error: requiredOr(label, 'must be a list') })
     .max(max, `${label} can have at most ${grouped(max)} entries`);
 
-// A number as a person types it: 1,200, 1,23,456.50 or 12,5. Anything else is returned as it came.
+// A number as a person types it: 1,200, 1,23,456.50, 12,5 or ४५०. Anything else is returned as it came.
 export function readNumber(value) {
   if (typeof value !== 'string') return value;
-  const typedText = value.trim();
+  const typedText = latinDigits(value).trim();
   if (!typedText) return undefined;
   if (/^-?\d+,\d{1,2}$/.test(typedText))
     return Number(typedText.replace(',', '.'));
@@ -119,6 +120,22 @@ export function readNumber(value) {
 
 // A numeric rule that also takes the text of a form field or a query string.
 export const typed = schema => z.preprocess(readNumber, schema);
+
+const DECIMAL_MARK = /\.|,\d{0,2}$/;
+
+// The same for a whole number. 1.000 and 1,00 would be read as 1, which is seldom what was meant.
+export const typedWhole = (label, min, max) =>
+  z.preprocess(
+    (value, context) => {
+      if (
+        typeof value === 'string' &&
+        DECIMAL_MARK.test(latinDigits(value).trim())
+      )
+        context.addIssue(`${label} must be a whole number`);
+      return readNumber(value);
+    },
+    whole(label, min, max),
+  );
 
 // Listing every fault of a large input would take seconds, and only the first is ever shown.
 // zod does not promise this option, so a test watches it.

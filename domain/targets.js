@@ -1,12 +1,13 @@
 // The rules of a target, of what is typed into its cell, of the bulk tools' requests and of activity norms.
 import * as z from 'zod';
 import { addMonths, monthRange } from './dates.js';
+import { latinDigits } from './digits.js';
 import * as field from './fields.js';
 import { LIMITS } from './limits.js';
 import { lineValue, toMinor } from './money.js';
 import { monthNamed } from './monthNames.js';
 
-const { typed } = field;
+const { typed, typedWhole } = field;
 
 export const TARGETS_AT_ONCE = LIMITS.uploadRows;
 
@@ -64,7 +65,7 @@ const AMBIGUOUS = /^[1-9]\d{0,2}\.\d{3}$/;
 // What a cell holds once `text` is entered as its `measure`: {after} or {error}. The other measure
 // follows at `price`, unless it is not `linked` and the cell has one already.
 export function readCell(text, { measure, current, price, linked }) {
-  const plain = text.trim();
+  const plain = latinDigits(text).trim();
   if (BLANK.test(plain)) return { after: null };
   const digits = plain.replace(CURRENCY, '');
   if (/^[-−]\s*[\d₹$€£¥]/.test(digits))
@@ -104,7 +105,7 @@ const span = z.literal([1, 12], 'The period must be 1 or 12 months');
 const shareOut = {
   ...shared,
   productId: field.id('Product'),
-  qty: typed(MEASURES.qty),
+  qty: typedWhole('Quantity', 0, LIMITS.bulkQty),
   basis: field.oneOf('Basis', ['even', 'sales']),
 };
 
@@ -124,7 +125,7 @@ export const BULK_REQUESTS = {
   split: z.object({ ...shareOut, span }),
 };
 
-const visits = label => typed(field.whole(label, 0, 31));
+const visits = label => typedWhole(label, 0, 31);
 
 export const visitNorms = z.object({
   fromMonth: field.month('First month'),
@@ -132,5 +133,5 @@ export const visitNorms = z.object({
   classB: visits('Class B'),
   classC: visits('Class C'),
   unclassed: visits('No class'),
-  callsPerDay: typed(field.whole('Calls a day', 0, 200)),
+  callsPerDay: typedWhole('Calls a day', 0, 200),
 });

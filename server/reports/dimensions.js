@@ -124,7 +124,7 @@ export const DIMENSIONS = {
     carries: ['competitor_name'],
     param: 'competitorKey',
     label: 'Competitor',
-    schema: field.name('Competitor'),
+    schema: field.name('Competitor').toLowerCase(),
     columns: [
       text(
         'competitor',

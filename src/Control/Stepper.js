@@ -1,60 +1,77 @@
+import { useState } from 'react';
 import { TextInput } from 'react-native';
 import { makeStyles, useTheme } from '../Themes/theme';
 import IconButton from './IconButton';
-import { Row } from './Layout';
+import { Row, Stack } from './Layout';
+import Text from './Text';
 
+// `read(text)` gives the number that was typed, or else the text, which then stays as the value.
 export default function Stepper({
   label,
   value,
   onChange,
-  min = 0,
-  max = 999999,
-  step = 1,
+  read,
+  max,
+  error,
   disabled,
 }) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const count = value ?? 0;
+  // Shown for as long as it stands for the value, so that no character changes under the finger.
+  const [typed, setTyped] = useState(null);
+  const shown =
+    typed !== null && read(typed) === value ? typed : String(value || '');
   const type = text => {
-    if (/^\d*$/.test(text) && Number(text) <= max) {
-      onChange(Number(text));
-    }
+    setTyped(text);
+    onChange(read(text));
   };
   return (
-    <Row
-      gap={0}
-      dataSet={{ frame: true }}
-      style={[styles.frame, count > 0 && styles.filled]}
-    >
-      <IconButton
-        icon="minus"
-        label={`Decrease ${label}`}
-        disabled={disabled || count <= min}
-        onPress={() => onChange(Math.max(min, count - step))}
-      />
-      <TextInput
-        aria-label={label}
-        inputMode="numeric"
-        selectTextOnFocus
-        readOnly={disabled}
-        value={count ? String(count) : ''}
-        placeholder="0"
-        placeholderTextColor={colors.muted}
-        onChangeText={type}
-        onBlur={() => count < min && onChange(min)}
-        style={[styles.input, count > 9999 && styles.long]}
-      />
-      <IconButton
-        icon="plus"
-        label={`Increase ${label}`}
-        disabled={disabled || count >= max}
-        onPress={() => onChange(Math.min(max, count + step))}
-      />
-    </Row>
+    <Stack gap={0}>
+      <Row
+        gap={0}
+        dataSet={{ frame: true }}
+        style={[
+          styles.frame,
+          value > 0 && styles.filled,
+          error && styles.invalid,
+        ]}
+      >
+        <IconButton
+          icon="minus"
+          label={`Decrease ${label}`}
+          disabled={disabled || !value}
+          onPress={() => onChange(error ? 0 : value - 1)}
+        />
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          inputMode="numeric"
+          selectTextOnFocus
+          readOnly={disabled}
+          value={shown}
+          placeholder="0"
+          placeholderTextColor={colors.muted}
+          onChangeText={type}
+          onBlur={() => setTyped(null)}
+          style={[styles.input, shown.length > 4 && styles.long]}
+        />
+        <IconButton
+          icon="plus"
+          label={`Increase ${label}`}
+          disabled={disabled || Boolean(error) || value >= max}
+          onPress={() => onChange(value + 1)}
+        />
+      </Row>
+      {error ? (
+        <Text role="alert" variant="label" tone="danger" align="center">
+          {error}
+        </Text>
+      ) : null}
+    </Stack>
   );
 }
 
-const useStyles = makeStyles(({ colors, touch }) => ({
+const useStyles = makeStyles(({ colors, tones, touch }) => ({
   frame: {
     borderRadius: touch / 2 + 1,
     borderWidth: 1,
@@ -62,6 +79,7 @@ const useStyles = makeStyles(({ colors, touch }) => ({
     backgroundColor: colors.card,
   },
   filled: { borderColor: colors.accent, backgroundColor: colors.band },
+  invalid: { borderColor: tones.danger.fill, backgroundColor: colors.card },
   input: {
     flexGrow: 1,
     width: touch,

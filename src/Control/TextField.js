@@ -18,7 +18,7 @@ const KEYPADS = {
 export default function TextField({
   label,
   hideLabel,
-  error,
+  error: givenError,
   hint,
   grow,
   style,
@@ -30,6 +30,7 @@ export default function TextField({
   multiline,
   suffix,
   disabled,
+  maxLength,
   ...input
 }) {
   const { colors } = useTheme();
@@ -37,13 +38,18 @@ export default function TextField({
   const styles = useStyles();
   const [revealed, setRevealed] = useState(false);
   const onEnter = useContext(EnterKey);
+  const text = String(value ?? '');
+  // The platform's own limit would cut a long paste short without a word.
+  const excess = text.trim().length - maxLength;
+  const error =
+    excess > 0 ? `${label} is too long. Shorten it by ${excess}.` : givenError;
   return (
     <Field {...{ label, hideLabel, error, hint, grow, style }}>
       <FieldFrame error={error} disabled={disabled}>
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
-          value={String(value ?? '')}
+          value={text}
           onChangeText={onChange}
           onSubmitEditing={onSubmit ?? onEnter}
           {...(onEnter && { blurOnSubmit: false })}

@@ -55,7 +55,10 @@ function Question({
   const cancel = () => onAnswer(null);
   const dismiss = () =>
     text === initial || warned ? cancel() : setWarned(true);
-  const accept = () => (missing ? setTried(true) : onAnswer(text.trim()));
+  const accept = () =>
+    missing || text.trim().length > maxLength
+      ? setTried(true)
+      : onAnswer(text.trim());
   return (
     <SheetFrame
       title={title}

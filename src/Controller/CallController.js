@@ -1,4 +1,5 @@
 // Saving, deleting and restoring a rep's calls. Each rejects with the reason in words, having changed nothing.
+import { withoutEmptyAudits } from '../../domain/audit.js';
 import { clockTime } from '../../domain/callEntry.js';
 import { outletAtCall, priceOrders } from '../../domain/calls.js';
 import { instantAt, millis, timeIn } from '../../domain/dates.js';
@@ -57,7 +58,7 @@ function placeOf(state, outletId, date) {
 }
 
 const namedAudit = (state, rcpa, before) =>
-  rcpa.map(line => ({
+  withoutEmptyAudits(rcpa).map(line => ({
     ...line,
     doctorName:
       selectRecord(state, 'outlets', line.doctorId)?.name ??

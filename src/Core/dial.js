@@ -1,8 +1,9 @@
 import { Linking } from 'react-native';
+import { latinDigits } from '../../domain/digits.js';
 
 // Master lists often hold several numbers in one cell; the first is dialled.
 export async function dial(phone) {
-  const [number] = phone.match(/\+?\d[\d\s().-]*/) ?? [];
+  const [number] = latinDigits(phone).match(/\+?\d[\d\s().-]*/) ?? [];
   if (!number) {
     throw new Error(`"${phone}" is not a phone number.`);
   }

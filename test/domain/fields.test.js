@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as field from '../../domain/fields.js';
 import { serverAddress } from '../../domain/serverAddress.js';
+import { readCell } from '../../domain/targets.js';
 
 const faultOf = (schema, value) =>
   field.describeFault(schema.safeParse(value).error);
@@ -14,6 +15,9 @@ test('numbers are read as people type them, or refused', () => {
     ['1,23,456.50', 123456.5],
     ['12,5', 12.5],
     ['.5', 0.5],
+    ['४५०', 450],
+    ['٤٥٠', 450],
+    ['١٬٢٠٠٫٥', 1200.5],
   ]) {
     assert.equal(amount.parse(typed), value);
   }
@@ -23,6 +27,32 @@ test('numbers are read as people type them, or refused', () => {
   assert.equal(
     faultOf(amount, '-1'),
     'Amount must be between 0 and 10,000,000',
+  );
+});
+
+test('the digits of every keyboard are read', () => {
+  const scripts =
+    'arab arabext beng deva fullwide gujr guru khmr knda laoo mlym mong mtei mymr olck orya sinh tamldec telu thai tibt';
+  for (const numberingSystem of scripts.split(' ')) {
+    const typed = (1234567890).toLocaleString('en', {
+      numberingSystem,
+      useGrouping: false,
+    });
+    assert.notEqual(typed, '1234567890');
+    assert.equal(field.readNumber(typed), 1234567890, numberingSystem);
+  }
+  const cell = { measure: 'qty', current: null, price: 2 };
+  assert.deepEqual(readCell('४५०', cell).after, { qty: 450, value: 900 });
+  assert.match(readCell('१.२००', cell).error, /could mean two numbers/);
+});
+
+test('a whole number with a decimal mark is refused, never rounded or joined', () => {
+  const qty = field.typedWhole('Quantity', 0, 5000);
+  for (const typed of ['1,5', '2.5', '1.000', '1,00', '१,५', 2.5])
+    assert.equal(faultOf(qty, typed), 'Quantity must be a whole number');
+  assert.deepEqual(
+    ['1,200', ' ४५० ', 7].map(typed => qty.parse(typed)),
+    [1200, 450, 7],
   );
 });
 

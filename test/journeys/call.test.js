@@ -143,6 +143,7 @@ test('at a chemist: the last order again, and an audit of a doctor added on the 
   );
 
   await button(page, 'Add an audit').click();
+  await field(page, 'Our quantity').fill('10');
   await button(page, 'Save call').click();
   await see(page, 'Doctor is required');
   await button(page, 'Add a doctor who is not listed').click();
@@ -150,7 +151,6 @@ test('at a chemist: the last order again, and an audit of a doctor added on the 
   await button(page, /^Save(?! call)/).click();
   await button(page, 'Doctor: Dr. Nila Sen').waitFor();
   await choose(page, 'Our product', 'Cardiol 10');
-  await field(page, 'Our quantity').fill('10');
   for (const [index, qty] of ['99', '20', '10'].entries()) {
     await button(page, 'New competitor').click();
     await field(page, `Competitor ${index + 1}`).fill(`Rival ${qty}`);

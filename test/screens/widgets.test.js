@@ -6,12 +6,13 @@ import Loadable from '../../src/Content/Loadable';
 import Calendar from '../../src/Control/Calendar';
 import Donut from '../../src/Control/Chart/Donut';
 import TrendChart from '../../src/Control/Chart/TrendChart';
+import Quantity from '../../src/Component/Call/Items/Quantity';
 import ChipGroup from '../../src/Control/ChipGroup';
 import PickerField from '../../src/Control/PickerField';
 import { confirm, prompt, QuestionHost } from '../../src/Control/questions';
 import Ring from '../../src/Control/Ring';
 import Sheet from '../../src/Control/Sheet';
-import Stepper from '../../src/Control/Stepper';
+import TextField from '../../src/Control/TextField';
 import Text from '../../src/Control/Text';
 
 const metrics = {
@@ -43,13 +44,32 @@ const options = [
   { value: 'b', label: 'Névral' },
 ];
 
-test('a stepper takes whole numbers within its limit', async () => {
-  show(<Held as={Stepper} label="Quantity" initial={0} max={50} />);
-  for (const text of ['12', '1.5', '-3', '51']) {
-    fireEvent.changeText(screen.getByLabelText('Quantity'), text);
+test('a quantity keeps every typed character, and says when it is not a count', async () => {
+  show(<Held as={Quantity} label="Quantity" initial={0} />);
+  const input = screen.getByLabelText('Quantity');
+  for (const [text, fault] of [
+    ['1,5', 'Whole numbers only'],
+    ['2.5', 'Whole numbers only'],
+    ['-3', 'Whole numbers only'],
+    ['100001', 'Too large'],
+  ]) {
+    fireEvent.changeText(input, text);
+    expect(input.props.value).toBe(text);
+    expect(screen.getByText(fault)).toBeTruthy();
   }
+  fireEvent.changeText(input, '४५०');
+  expect(input.props.value).toBe('४५०');
   await press('Increase Quantity');
-  expect(screen.getByText('value 13')).toBeTruthy();
+  expect(screen.getByText('value 451')).toBeTruthy();
+  expect(input.props.value).toBe('451');
+});
+
+test('text past its limit is kept and refused, not cut short', () => {
+  show(<Held as={TextField} label="Notes" initial="" maxLength={5} />);
+  const input = screen.getByLabelText('Notes');
+  fireEvent.changeText(input, 'Too much');
+  expect(input.props.maxLength).toBeUndefined();
+  expect(screen.getByText('Notes is too long. Shorten it by 3.')).toBeTruthy();
 });
 
 test('chips keep the order in which they were tapped', () => {

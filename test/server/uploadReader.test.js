@@ -184,6 +184,7 @@ test('numbers are read as offices write them', () => {
     [12.5, 1250.5, 1250],
   );
   assert.deepEqual(quantities(['1,200', '1,000'], ';'), [1200, 1000]);
+  assert.deepEqual(prices(['४५०', '٤٥٠٫٥']), [450, 450.5]);
   assert.deepEqual(
     column('sales', { ...target, kind: 'primary' }, 'qty', [
       '-5',

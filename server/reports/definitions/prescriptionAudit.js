@@ -18,6 +18,7 @@ function latestLines(scope) {
           line ->> 'competitorName' as rival, (line -> 'competitorQty')::int as rivals
         from (${linesOf('rcpa', `not c.deleted and c.date between :from and :to and ${chemists}`)}) lines
       ) lines
+      where own + rivals > 0
       window audit as (
         partition by outlet_id, doctor_id, product_id, month collate "C"
         order by time desc, call_id desc, own desc rows unbounded preceding)
@@ -45,7 +46,7 @@ export default {
   section: 'Doctors',
   summary: 'Our share of what doctors prescribe, as chemists tell it',
   definition:
-    'Share is own quantity ÷ (own + all competitors). Only the latest audit for each chemist, doctor, product and month counts, and its own quantity counts once.',
+    'Share is own quantity ÷ (own + all competitors). Only the latest audit with a quantity for each chemist, doctor, product and month counts, and its own quantity counts once.',
   whenEmpty: 'Audits appear here when reps record them on a call at a chemist.',
   groupings: [
     'product',

@@ -1,4 +1,5 @@
 // The rules of one call. days.js runs them, since calls and their day are judged together.
+import { withoutEmptyAudits } from '../../../domain/audit.js';
 import { outletAtCall, priceOrders } from '../../../domain/calls.js';
 import { callLock } from '../../../domain/days.js';
 import { isStockist } from '../../../domain/outlets.js';
@@ -32,7 +33,7 @@ export function requireUnlocked(
 }
 
 function auditLines(record, before, when, { findOutlet }) {
-  return record.rcpa.map(line => {
+  return withoutEmptyAudits(record.rcpa).map(line => {
     const known = before?.rcpa.find(other => other.doctorId === line.doctorId);
     if (known) return { ...line, doctorName: known.doctorName };
     const doctor = findOutlet(line.doctorId, when, 'A doctor in the audit');

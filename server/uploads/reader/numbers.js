@@ -1,3 +1,4 @@
+import { latinDigits } from '../../../domain/digits.js';
 import { quoted, reject } from '../faults.js';
 
 const LONGEST = 40;
@@ -27,7 +28,7 @@ function readScientific(cell, subject) {
 // The cell's value under each decimal mark that it fits, as [mark, value] pairs.
 function readingsOf(cell) {
   if (cell.length > LONGEST) return [];
-  const bare = cell.replace(UNIT, '').trim().replace(/^\+/, '');
+  const bare = latinDigits(cell).replace(UNIT, '').trim().replace(/^\+/, '');
   const negative = SIGNED.exec(bare)?.slice(1).find(Boolean).trim();
   const unsigned = negative ?? bare;
   const digits = SPACED.test(unsigned)

@@ -8,7 +8,12 @@ import { createFormControl } from 'react-hook-form';
 import { useDispatch, useStore } from 'react-redux';
 import * as z from 'zod';
 import { auditLines, auditsOf } from '../../../domain/audit';
-import { auditsForm, clockTime, lastOrder } from '../../../domain/callEntry';
+import {
+  auditsForm,
+  clockTime,
+  lastOrder,
+  linesForm,
+} from '../../../domain/callEntry';
 import { timeIn } from '../../../domain/dates';
 import { hideToast, toast, toastFailure } from '../../Control/toast';
 import { saveCall } from '../../Controller/CallController';
@@ -35,11 +40,19 @@ const BLANK = {
 const SAVED = 'Call saved';
 const WORKLISTS = ['Home', 'Day'];
 
-// The rest is checked as the call is saved. Audits count only on a call that was met.
+// The rest is checked as the call is saved. Quantities count only on a call that was met.
 const schema = z.preprocess(
-  values => (values.outcome === 'met' ? values : { ...values, audits: [] }),
+  values =>
+    values.outcome === 'met'
+      ? values
+      : { ...values, samples: [], orders: [], audits: [] },
   z
-    .looseObject({ time: clockTime, audits: auditsForm })
+    .looseObject({
+      time: clockTime,
+      samples: linesForm,
+      orders: linesForm,
+      audits: auditsForm,
+    })
     .refine(values => values.outcome === 'met' || values.reason, {
       path: ['reason'],
       error: 'Choose a reason',

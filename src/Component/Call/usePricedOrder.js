@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import { clockTime } from '../../../domain/callEntry';
+import { clockTime, readableLines } from '../../../domain/callEntry';
 import { priceOrders } from '../../../domain/calls';
 import { instantAt, millis } from '../../../domain/dates';
 import { useById, useSettings } from '../../Hooks/useRecords';
@@ -13,5 +13,8 @@ export default function usePricedOrder(date) {
   const { timeZone } = useSettings();
   const minute = clockTime.safeParse(typed).data ?? '23:59';
   const time = millis(instantAt(date, minute, timeZone)) + END_OF_MINUTE_MS;
-  return { time, ...priceOrders({ orders, time }, products) };
+  return {
+    time,
+    ...priceOrders({ orders: readableLines(orders), time }, products),
+  };
 }

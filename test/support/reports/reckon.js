@@ -98,6 +98,7 @@ export function reckon(
       'rcpa',
     ),
   )
+    .filter(line => line.ownQty || line.competitorQty)
     .groupBy(line => [
       line.outletId,
       line.doctorId,

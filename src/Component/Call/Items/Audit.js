@@ -1,18 +1,18 @@
 import { useFormContext, useWatch } from 'react-hook-form';
-import { auditShare } from '../../../../domain/audit';
-import { LIMITS } from '../../../../domain/limits';
+import { auditShare, hasQuantity } from '../../../../domain/audit';
+import { isQuantity } from '../../../../domain/callEntry';
 import FormField from '../../../Control/FormField';
 import IconButton from '../../../Control/IconButton';
 import { Row, Stack } from '../../../Control/Layout';
 import PickerField from '../../../Control/PickerField';
 import Pill from '../../../Control/Pill';
 import { confirm } from '../../../Control/questions';
-import Stepper from '../../../Control/Stepper';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat';
 import { makeStyles } from '../../../Themes/theme';
 import AuditDoctor from './AuditDoctor';
 import Competitors from './Competitors';
+import Quantity from './Quantity';
 
 export default function Audit({ name, number, areaId, products, onRemove }) {
   const { control } = useFormContext();
@@ -21,7 +21,10 @@ export default function Audit({ name, number, areaId, products, onRemove }) {
   const styles = useStyles();
   // The row outlives its values by one render when it is removed.
   if (!audit) return null;
-  const { sharePct } = auditShare([audit]);
+  const filled = hasQuantity(audit);
+  const readable =
+    isQuantity(audit.ownQty) &&
+    audit.competitors.every(rival => isQuantity(rival.qty));
 
   const remove = async () => {
     const question = {
@@ -30,7 +33,7 @@ export default function Audit({ name, number, areaId, products, onRemove }) {
       confirmLabel: 'Remove',
       danger: true,
     };
-    if (sharePct === null || (await confirm(question))) onRemove();
+    if (!filled || (await confirm(question))) onRemove();
   };
 
   return (
@@ -44,8 +47,12 @@ export default function Audit({ name, number, areaId, products, onRemove }) {
         <Text variant="label" bold grow>
           Audit {number}
         </Text>
-        {sharePct !== null && (
-          <Pill tone="brand" label={`Our share ${format.percent(sharePct)}`} />
+        {!filled && <Pill label="Needs a quantity to be saved" />}
+        {filled && readable && (
+          <Pill
+            tone="brand"
+            label={`Our share ${format.percent(auditShare([audit]).sharePct)}`}
+          />
         )}
         <IconButton
           icon="trash-can-outline"
@@ -78,9 +85,8 @@ export default function Audit({ name, number, areaId, products, onRemove }) {
           <FormField
             control={control}
             name={`${name}.ownQty`}
-            as={Stepper}
+            as={Quantity}
             label="Our quantity"
-            max={LIMITS.callQty}
           />
         </Stack>
       </Row>

@@ -3,17 +3,18 @@ import uniqBy from 'lodash/uniqBy.js';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { competitorKey } from '../../../../domain/audit';
 import { LIMITS } from '../../../../domain/limits';
 import Chip from '../../../Control/Chip';
 import FormField from '../../../Control/FormField';
 import IconButton from '../../../Control/IconButton';
 import { Row, Stack } from '../../../Control/Layout';
-import Stepper from '../../../Control/Stepper';
 import Text from '../../../Control/Text';
 import { selectRecentCompetitors } from '../../../Redux/callSelectors';
+import Quantity from './Quantity';
 
 const SUGGESTIONS = 5;
-const keyOf = rival => rival.name.trim().toLowerCase();
+const keyOf = rival => competitorKey(rival.name);
 
 export default function Competitors({ name, audit }) {
   const { control } = useFormContext();
@@ -49,9 +50,8 @@ export default function Competitors({ name, audit }) {
             <FormField
               control={control}
               name={`${name}.${index}.qty`}
-              as={Stepper}
+              as={Quantity}
               label={`Competitor ${index + 1} quantity`}
-              max={LIMITS.callQty}
             />
             <IconButton
               icon="close"

@@ -1,20 +1,17 @@
-import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { withCopied } from '../../../../domain/callEntry';
 import Button from '../../../Control/Button';
-import { confirm } from '../../../Control/questions';
+import { Stack } from '../../../Control/Layout';
+import Text from '../../../Control/Text';
 import { toast } from '../../../Control/toast';
+import { useFormat } from '../../../Hooks/useFormat';
 import { useById } from '../../../Hooks/useRecords';
 
-const QUESTION = {
-  title: 'Replace what you entered?',
-  message: 'The products and quantities of the earlier call take its place.',
-  confirmLabel: 'Replace',
-};
-
-// Copies `fields`, lists of product ids or of lines, from an earlier call for the rep to check.
+// Adds `fields`, lists of product ids or of lines, from an earlier call to what the rep has entered.
 export default function Repeat({ title, icon, from, fields }) {
   const { setValue } = useFormContext();
+  const format = useFormat();
   const products = useById('products');
   const current = useWatch({ name: fields });
   const copies = fields.map(name =>
@@ -22,23 +19,32 @@ export default function Repeat({ title, icon, from, fields }) {
       .filter(line => products[line.productId ?? line]?.active)
       .map(line => (line.productId ? pick(line, 'productId', 'qty') : line)),
   );
-  const filled = current.some(lines => lines.length > 0);
-  const applied = filled && isEqual(current, copies);
+  const merged = current.map((lines, index) =>
+    withCopied(lines, copies[index]),
+  );
+  const applied =
+    copies.some(lines => lines.length > 0) &&
+    merged.every((lines, index) => lines.length === current[index].length);
+  const source = `From ${format.instant(from.time)}${from.repName ? `, by ${from.repName}` : ''}`;
 
-  const repeat = async () => {
-    if (filled && !applied && !(await confirm(QUESTION))) return;
+  const repeat = () => {
     setValue('outcome', 'met');
-    fields.forEach((name, index) => setValue(name, copies[index]));
+    fields.forEach((name, index) => setValue(name, merged[index]));
     if (fields.some((name, index) => copies[index].length < from[name].length))
       toast('Products that are no longer sold were left out');
   };
   return (
-    <Button
-      grow
-      variant="secondary"
-      icon={applied ? 'check' : icon}
-      title={title}
-      onPress={repeat}
-    />
+    <Stack grow gap="xs">
+      <Button
+        variant="secondary"
+        icon={applied ? 'check' : icon}
+        title={title}
+        label={`${title}. ${source}`}
+        onPress={repeat}
+      />
+      <Text aria-hidden variant="caption" align="center">
+        {source}
+      </Text>
+    </Stack>
   );
 }

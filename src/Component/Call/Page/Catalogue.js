@@ -1,15 +1,14 @@
 import { memo, useCallback, useMemo, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { withQty } from '../../../../domain/callEntry';
-import { LIMITS } from '../../../../domain/limits';
+import { isQuantity, withQty } from '../../../../domain/callEntry';
 import { createSearch } from '../../../../domain/search';
 import Button from '../../../Control/Button';
 import Chip from '../../../Control/Chip';
 import { Row, Stack } from '../../../Control/Layout';
 import Search from '../../../Control/Search';
-import Stepper from '../../../Control/Stepper';
 import Text from '../../../Control/Text';
 import { makeStyles } from '../../../Themes/theme';
+import Quantity from '../Items/Quantity';
 
 const PAGE = 20;
 
@@ -25,10 +24,9 @@ function ProductLine({ product, noun, qty, detail, tone, onQty }) {
           {detail}
         </Text>
       </Stack>
-      <Stepper
+      <Quantity
         label={`${product.name} ${noun}`}
         value={qty}
-        max={LIMITS.callQty}
         onChange={next => onQty(product.id, next)}
       />
     </Row>
@@ -119,7 +117,7 @@ export default function Catalogue({
           <Line
             key={product.id}
             {...{ product, noun, qty, onQty }}
-            {...describe(product, qty)}
+            {...describe(product, isQuantity(qty) ? qty : 0)}
           />
         );
       })}

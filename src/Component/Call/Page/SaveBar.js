@@ -1,34 +1,51 @@
 import { useFormState, useWatch } from 'react-hook-form';
+import { hasQuantity } from '../../../../domain/audit';
+import { isQuantity, readableLines } from '../../../../domain/callEntry';
 import { unitsOf } from '../../../../domain/dayReport';
+import { productLabel } from '../../../../domain/labels';
 import Button from '../../../Control/Button';
 import { Row, Stack } from '../../../Control/Layout';
 import Notice from '../../../Control/Notice';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat';
+import { useById } from '../../../Hooks/useRecords';
 import usePricedOrder from '../usePricedOrder';
 
 // What Save will store, in view of the thumb, so that a repeated visit can be checked without scrolling.
 export default function SaveBar({ date, failure, onSave }) {
-  const [outcome, reason, detailed, samples, audits] = useWatch({
-    name: ['outcome', 'reason', 'productsDetailed', 'samples', 'audits'],
+  const [outcome, reason, detailed, given, ordered, audits] = useWatch({
+    name: [
+      'outcome',
+      'reason',
+      'productsDetailed',
+      'samples',
+      'orders',
+      'audits',
+    ],
   });
   const noted = useWatch({
     name: ['notes', 'nextObjective'],
     compute: texts => texts.some(Boolean),
   });
-  const { errors } = useFormState({ name: 'audits' });
+  const { errors, isSubmitted } = useFormState({ name: 'audits' });
+  const products = useById('products');
   const { orders, orderValue } = usePricedOrder(date);
   const format = useFormat();
   const met = outcome === 'met';
+  const samples = readableLines(given);
+  const audited = audits.filter(hasQuantity);
   const contents = [
     detailed.length && format.count(detailed.length, 'product'),
     samples.length && format.count(unitsOf(samples), 'sample'),
     orders.length && `Order ${format.money(orderValue)}`,
-    audits.length && format.count(audits.length, 'audit'),
+    audited.length && format.count(audited.length, 'audit'),
   ].filter(Boolean);
-  const problem =
-    failure ??
-    (met && errors.audits && 'Complete the prescription audit, or remove it.');
+  const faulty =
+    isSubmitted && [...given, ...ordered].find(line => !isQuantity(line.qty));
+  const fault = faulty
+    ? `Correct the quantity of ${productLabel(products, faulty.productId)}.`
+    : errors.audits && 'Complete the prescription audit, or remove it.';
+  const problem = failure ?? (met && fault);
 
   return (
     <Stack grow gap="sm">

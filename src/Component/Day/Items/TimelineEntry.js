@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { auditsOf } from '../../../../domain/audit.js';
 import { isMet, unitsOf } from '../../../../domain/dayReport.js';
 import { OUTLET_TYPE_LABELS } from '../../../../domain/outlets.js';
 import { SYNC_PILLS } from '../../../Content/RequestState';
@@ -32,7 +33,7 @@ export default function TimelineEntry({
       label: `Order ${format.money(call.orderValue)}`,
       tone: 'success',
     },
-    call.rcpa.length > 0 && { label: 'Audit' },
+    auditsOf(call.rcpa).length > 0 && { label: 'Audit' },
     call.jointWithManager && { label: 'Joint', tone: 'info' },
     call.deviation && {
       label: 'Deviation',

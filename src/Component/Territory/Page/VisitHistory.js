@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import sumBy from 'lodash/sumBy.js';
+import { auditsOf } from '../../../../domain/audit.js';
 import Facts from '../../../Content/Facts';
 import { SYNC_PILLS } from '../../../Content/RequestState';
 import Card from '../../../Control/Card';
@@ -62,7 +63,7 @@ export function VisitHistory({ visits, products }) {
             label: `Order ${format.money(call.orderValue)}`,
             tone: 'success',
           },
-          call.rcpa?.length > 0 && { label: 'Audit', tone: 'info' },
+          auditsOf(call.rcpa).length > 0 && { label: 'Audit', tone: 'info' },
           SYNC_PILLS[call.syncState],
         ]}
         onPress={openerOf(call)}

@@ -1,0 +1,19 @@
+import { isQuantity, readQuantity } from '../../../../domain/callEntry';
+import { readNumber } from '../../../../domain/fields';
+import { LIMITS } from '../../../../domain/limits';
+import Stepper from '../../../Control/Stepper';
+
+// Short enough to fit under the stepper.
+const faultOf = text =>
+  readNumber(text) > LIMITS.callQty ? 'Too large' : 'Whole numbers only';
+
+export default function Quantity({ label, value, onChange }) {
+  return (
+    <Stepper
+      {...{ label, value, onChange }}
+      read={readQuantity}
+      max={LIMITS.callQty}
+      error={isQuantity(value) ? undefined : faultOf(value)}
+    />
+  );
+}
