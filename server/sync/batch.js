@@ -35,16 +35,16 @@ function parseRecord(schema, raw) {
 
 export class Batch {
   results = [];
+  // Those of well-formed records, of every list read so far.
+  entries = [];
   // The months in which a day, a call or an expense was refused; their statements wait.
   faultyMonths = new Set();
 
-  constructor({ tx, user, body, checkOwners }) {
-    Object.assign(this, { tx, user, body, checkOwners });
+  constructor({ tx, user, body, device, checkOwners }) {
+    Object.assign(this, { tx, user, body, device, checkOwners });
   }
 
-  // When a record was made: never later than its arrival.
-  recordedAt = claimed =>
-    claimed && claimed < this.user.now ? claimed : this.user.now;
+  recordedAt = believed => believed;
   dateOf = instant => dateIn(instant, this.user.timeZone);
 
   addResult(entity, raw, fault) {
@@ -57,11 +57,17 @@ export class Batch {
   }
 
   // An entry per record of a list. Those that are malformed have no `record` and are already refused.
+  // The others' `recordedAt` becomes the time that is believed, which is what rules go by.
   read(entity, schema) {
     return (this.body[entity] ?? []).map(raw => {
       const { record, whole, fault } = parseRecord(schema, raw);
       const result = this.addResult(entity, raw, fault);
-      return { raw, result, record, whole, schema };
+      const entry = { raw, result, record, whole, schema };
+      if (!record) return entry;
+      record.recordedAt = this.device.believedTime(whole ?? record);
+      if (whole) whole.recordedAt = record.recordedAt;
+      this.entries.push(entry);
+      return entry;
     });
   }
 

@@ -5,6 +5,7 @@ import { prepared } from '../db/transaction.js';
 import { invalid, restored, tooLarge } from '../errors.js';
 import { Batch } from './batch.js';
 import { readCursor } from './cursor.js';
+import { loadDevice } from './devices.js';
 import days from './records/days.js';
 import dayTemplates from './records/dayTemplates.js';
 import expenses from './records/expenses.js';
@@ -63,7 +64,8 @@ export async function push(context) {
   if (body.cursor && readCursor(String(body.cursor), user).epoch !== user.epoch)
     throw restored();
   tx.send(LOCK);
-  const batch = new Batch(context);
+  const device = await loadDevice(tx, user);
+  const batch = new Batch({ ...context, device });
   for (const kind of KINDS) {
     if (Object.keys(kind.schemas).some(entity => body[entity]?.length))
       await kind.apply(batch);
@@ -72,5 +74,6 @@ export async function push(context) {
     const name = entity.slice(0, LIMITS.nameLength);
     for (const raw of body[entity]) batch.addResult(name, raw, UNKNOWN_LIST);
   }
+  device.noteResults(batch.entries);
   return { results: batch.results };
 }

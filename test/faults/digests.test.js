@@ -13,7 +13,8 @@ const STORED = JSON.parse(
 );
 
 function digestUnder(schema, entity, raw) {
-  const batch = new Batch({ user: {}, body: { [entity]: [raw] } });
+  const device = { believedTime: () => '2027-03-11T00:00:00.000Z' };
+  const batch = new Batch({ device, body: { [entity]: [raw] } });
   const [{ record, result }] = batch.read(entity, schema);
   assert.equal(result.message, undefined);
   return recordDigester(schema, entity)(record);

@@ -29,14 +29,13 @@ const LOAD = prepared(`select
   ${HOLDINGS} as holdings,
   ${AREAS} as areas,
   ${ALLOWANCES} as allowances,
-  array(select id from assets where id = any ($7::uuid[])) as asset_ids,
-  (select iso(coalesce(clean_pull_at, first_seen_at)) from devices where rep_id = $1 and id = $8) as caught_up_at`);
+  array(select id from assets where id = any ($7::uuid[])) as asset_ids`);
 
 // The ids were checked, so they need none of the escaping that the driver would spend time on.
 const uuidArray = ids => `{${ids}}`;
 
 export async function loadDayFacts(
-  { tx, user, dateOf, recordedAt },
+  { tx, user, dateOf },
   { dates, callIds, records },
 ) {
   const distinct = read => {
@@ -52,18 +51,12 @@ export async function loadDayFacts(
     distinct(productIdsOf),
     distinct(outletIdsOf),
     distinct(call => call.detailViews.map(view => view.assetId)),
-    user.deviceId,
   ]);
-  const caughtUpOn = dateOf(facts.caughtUpAt ?? user.now);
   return {
     ...facts,
     productsById: keyBy(facts.products, 'id'),
     areasById: keyBy(facts.areas, 'id'),
     findOutlet: outletFinder(facts),
-    // New work cannot be older than the last time that this device had nothing to send.
-    believedDate(claimed) {
-      const date = dateOf(recordedAt(claimed));
-      return date > caughtUpOn ? date : caughtUpOn;
-    },
+    believedDate: dateOf,
   };
 }

@@ -71,7 +71,7 @@ function openDay({ record }, { batch, dayOn, touched, areasById }) {
 
 // Returns whether the day was closed by this record.
 function closeDay({ record, result }, facts) {
-  const { batch, dayOn, callsOn, faultyDays, believedDate } = facts;
+  const { batch, dayOn, callsOn, faultyDays } = facts;
   const day = dayOn(record.date);
   const { km, remarks, closedAt, unlockCount } = record;
   // Stored digests have these four. A further field may follow them only when it is given.
@@ -99,7 +99,7 @@ function closeDay({ record, result }, facts) {
   const lock = closeLock(
     day.date,
     { ...facts, dcr: day, callCount: day.callCount },
-    believedDate(closedAt),
+    batch.dateOf(record.recordedAt),
   );
   if (lock) throw invalid(lock);
 
@@ -111,7 +111,7 @@ function closeDay({ record, result }, facts) {
       state: 'closed',
       km: km ?? 0,
       remarks: remarks ?? '',
-      closedAt: batch.recordedAt(closedAt),
+      closedAt: record.recordedAt,
       digests: withDigest(day.digests, digest),
     },
   );
@@ -146,12 +146,7 @@ export default {
       stored,
       build: (record, before) => buildCall(record, before, facts),
       remove: (before, record) =>
-        requireUnlocked(
-          before.date,
-          batch.recordedAt(record.recordedAt),
-          false,
-          facts,
-        ),
+        requireUnlocked(before.date, record.recordedAt, false, facts),
     });
     facts.callsOn = groupBy(
       [...stored.values()].filter(call => !call.deleted),

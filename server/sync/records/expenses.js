@@ -4,6 +4,7 @@ import { expenseRecord } from '../../../domain/records.js';
 import { expenses } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
 import { outdated, simpleKind } from '../batch.js';
+import { datedAhead } from '../devices.js';
 
 function requireChangeable(line, record, { statements }) {
   if (line.kind !== 'other')
@@ -25,8 +26,8 @@ export default simpleKind({
 
   build(record, before, facts) {
     if (before) requireChangeable(before, record, facts);
-    if (record.date > facts.user.today)
-      throw invalid('An expense cannot be dated in the future');
+    if (record.date > facts.batch.dateOf(record.recordedAt))
+      throw invalid(datedAhead('expense'));
     return {
       ...record,
       note: record.note ?? '',

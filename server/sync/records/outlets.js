@@ -9,7 +9,7 @@ import { AREAS, heldAt, HOLDINGS, listingsOf, outletFinder } from '../reach.js';
 function build(record, before, known) {
   const { batch, areas, holdings, findOutlet, storedIds } = known;
   const { user } = batch;
-  const recordedAt = batch.recordedAt(record.recordedAt);
+  const { recordedAt } = record;
   // One that was added earlier in this push has no listing yet.
   if (storedIds.has(record.id)) findOutlet(record.id, { recordedAt });
 
@@ -30,6 +30,9 @@ function build(record, before, known) {
     outlet.territoryId = areas[outlet.routeAreaId]?.territoryId;
     if (!heldAt(holdings, outlet.territoryId, recordedAt))
       throw invalid('The area is not in your territory');
+    // Taking it along would show the rep whatever its new holder has noted.
+    if (known.lost.has(outlet.id) && outlet.territoryId !== before.territoryId)
+      throw invalid('The outlet is no longer in your territory');
   }
   return outlet.type === 'doctor'
     ? outlet
@@ -64,6 +67,7 @@ export default {
       holdings: facts.holdings,
       areas: keyBy(facts.areas, 'id'),
       findOutlet: outletFinder(facts),
+      lost,
       storedIds: new Set(stored.keys()),
     };
 

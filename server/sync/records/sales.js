@@ -36,7 +36,7 @@ export default simpleKind({
     };
   },
 
-  build(record, before, { batch, user, findOutlet, prices }) {
+  build(record, before, { user, findOutlet, prices }) {
     requireOwnEntry(before);
     if (record.id !== saleId(user.id, record))
       throw invalid('The id is not that of this sale');
@@ -45,7 +45,7 @@ export default simpleKind({
     if (!prices.has(record.productId))
       throw invalid('The product does not exist');
 
-    const when = { recordedAt: batch.recordedAt(record.recordedAt) };
+    const when = { recordedAt: record.recordedAt };
     const seller =
       record.fromOutletId &&
       findOutlet(record.fromOutletId, when, 'The seller');

@@ -18,7 +18,7 @@ export default simpleKind({
   load: (records, { tx }) => loadAreaIds(tx),
   remove: requireUnapproved,
 
-  build(record, before, { batch, areaIds }) {
+  build(record, before, { areaIds }) {
     requireUnapproved(before);
     if (before && before.month !== record.month)
       throw outdated(before, 'A plan cannot move to another month');
@@ -31,7 +31,7 @@ export default simpleKind({
     return {
       ...record,
       comment,
-      editedAt: batch.recordedAt(record.recordedAt),
+      editedAt: record.recordedAt,
     };
   },
 

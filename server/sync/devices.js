@@ -1,0 +1,91 @@
+// When a pushed record is taken to have been made. A phone says so itself, since work done without
+// signal is judged as of then, but it is believed only about the time since it last caught up.
+import isEqual from 'lodash/isEqual.js';
+import { instantAt, millis } from '../../domain/dates.js';
+import { LIMITS } from '../../domain/limits.js';
+import { prepared } from '../db/transaction.js';
+
+// Servers that share a database may differ by this much. A later time was noted under a wrong clock.
+const CLOCK_SLACK_MS = 10 * 60_000;
+// For a device of which no time is known but wrong ones.
+const UNKNOWN_ABSENCE_MS = 14 * 86_400_000;
+
+const MINE = 'rep_id = my_id() and id = $1';
+// The second half holds after the server's clock was put back.
+const isOlder = (column, age) =>
+  `(${column} is null or ${column} not between app_now() - interval '${age}' and app_now())`;
+
+// At most one write a minute, unless the phone's standing changes.
+const NOTE_PULL = {
+  caughtUp: prepared(`
+    update devices set last_sync_at = app_now(), caught_up_at = app_now(), behind_at = null, refused = '{}'
+    where ${MINE} and ($2 or ${isOlder('caught_up_at', '1 minute')})`),
+  // A phone pushes before it pulls, so a day later it has sent whatever it held at the earlier pull.
+  behind: prepared(`
+    update devices set last_sync_at = app_now(),
+      caught_up_at = case when behind_at < app_now() - interval '1 day' then behind_at else caught_up_at end,
+      behind_at = case when ${isOlder('behind_at', '1 day')} then app_now() else behind_at end
+    where ${MINE} and (behind_at is null or ${isOlder('last_sync_at', '1 minute')})`),
+  seen: prepared(`update devices set last_sync_at = app_now() where ${MINE}`),
+};
+
+export function notePull(tx, { deviceId }, { unsent, resetReason, paging }) {
+  // After a restore, on any of the pages, the phone has yet to learn what it must resend.
+  if (resetReason === 'restore' || paging?.full)
+    tx.send(NOTE_PULL.seen, [deviceId]);
+  else if (unsent || resetReason === 'first')
+    tx.send(NOTE_PULL.behind, [deviceId]);
+  else tx.send(NOTE_PULL.caughtUp, [deviceId, Boolean(resetReason)]);
+}
+
+export const datedAhead = what =>
+  `Its date had not come yet when this ${what} was entered. Give it the right date, or withdraw it.`;
+
+const LOAD = prepared(
+  `select iso(caught_up_at) as caught_up_at, iso(first_seen_at) as first_seen_at, refused from devices where ${MINE}`,
+);
+
+const earliest = (...instants) => instants.filter(Boolean).sort()[0];
+const latest = (...instants) => instants.filter(Boolean).sort().at(-1);
+
+export async function loadDevice(tx, { deviceId, now, timeZone }) {
+  const shifted = ms => new Date(millis(now) + ms).toISOString();
+  const stored = (await tx.row(LOAD, [deviceId])) ?? { firstSeenAt: now };
+  const { refused = {} } = stored;
+  const horizon = shifted(CLOCK_SLACK_MS);
+  const isPast = instant => instant && instant <= horizon;
+  const offlineSince =
+    [stored.caughtUpAt, stored.firstSeenAt].find(isPast) ??
+    shifted(-UNKNOWN_ABSENCE_MS);
+
+  return {
+    // Not before the phone could have been offline, nor before the record's own time, nor after its arrival.
+    // A refused record keeps its time, so that it can be mended later and waiting changes nothing.
+    believedTime({ id, rev, recordedAt, closedAt, time, date }) {
+      const heard = isPast(refused[id]?.at) ? refused[id] : {};
+      if (rev && rev === heard.rev) return earliest(heard.at, now);
+      return earliest(
+        now,
+        latest(
+          recordedAt ?? closedAt ?? now,
+          earliest(offlineSince, heard.at),
+          time ?? (date && instantAt(date, '00:00', timeZone)),
+        ),
+      );
+    },
+
+    noteResults(entries) {
+      const next = { ...refused };
+      for (const { record, result } of entries) {
+        if (result.status !== 'error') delete next[record.id];
+        else next[record.id] = { at: record.recordedAt, rev: record.rev ?? 0 };
+      }
+      if (isEqual(next, refused)) return;
+      const kept = Object.entries(next).slice(-LIMITS.pushRecords);
+      tx.send(`update devices set refused = $2 where ${MINE}`, [
+        deviceId,
+        Object.fromEntries(kept),
+      ]);
+    },
+  };
+}
