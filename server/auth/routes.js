@@ -6,10 +6,12 @@ import {
   ROLES,
 } from '../../domain/accounts.js';
 import * as field from '../../domain/fields.js';
-import { invalid } from '../errors.js';
+import { invalid, signInRequired } from '../errors.js';
+import { withPassword } from './attempts.js';
 import { hashPassword, storePassword } from './passwords.js';
-import { refresh, signIn, signOut, withPassword } from './sessions.js';
+import { refresh, signIn, signOut } from './sessions.js';
 import { completeSetup, needsSetup } from './setup.js';
+import { findSignIn } from './signIns.js';
 
 const withRefreshToken = z.object({
   refreshToken: field.name('Refresh token'),
@@ -48,6 +50,19 @@ export default [
   },
   {
     method: 'POST',
+    url: '/auth/standing',
+    summary: 'Whether a device’s sign-in was revoked, and why',
+    roles: 'public',
+    body: z.object({ deviceKey: field.name('Device key') }),
+    async handler({ database, body }) {
+      const found = await database.asSystem(tx =>
+        findSignIn(tx, body.deviceKey),
+      );
+      return { revoked: found?.revoked ?? null };
+    },
+  },
+  {
+    method: 'POST',
     url: '/auth/password',
     summary: 'Change your own password, which ends your other sessions',
     roles: ROLES,
@@ -55,8 +70,10 @@ export default [
     body: passwordChange,
     async handler({ database, user, body }) {
       const passwordHash = await hashPassword(body.password);
-      const current = { email: user.email, password: body.currentPassword };
-      const changed = await withPassword(database, current, tx => {
+      const { email, deviceId } = user;
+      const current = { email, deviceId, password: body.currentPassword };
+      const changed = await withPassword(database, current, (tx, account) => {
+        if (!account.active) throw signInRequired();
         storePassword(tx, user.id, passwordHash, user.sessionId);
         return true;
       });

@@ -1,20 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { WRONG_CREDENTIALS } from '../../domain/accountMessages.js';
 import {
-  signInRequired,
-  tooManyAttempts,
-  wrongCredentials,
-} from '../errors.js';
-import { USER_FIELDS } from '../users/users.js';
-import { passwordMatches } from './passwords.js';
+  DEACTIVATED,
+  WRONG_CREDENTIALS,
+} from '../../domain/accountMessages.js';
+import { signInRequired, wrongCredentials } from '../errors.js';
+import { withPassword } from './attempts.js';
+import { noteSignIn } from './signIns.js';
 import { hashToken, newToken } from './tokens.js';
 
 const LIFETIMES = { access: '1 hour', refresh: '90 days' };
 const RESEND_PERIOD = '14 days';
-const MAX_FAILURES = 10;
-const FAILURE_WINDOW = '15 minutes';
-// Guesses are counted one at a time, or several could each be the tenth.
-const LOCK_ACCOUNT = `select pg_advisory_xact_lock(hashtextextended('sign-in ' || $1, 0))`;
+const LOCK_SESSION =
+  'select lock_sessions(user_id) from tokens where hash = $1';
 
 function issue(tx, kind, { sessionId, userId, deviceId }) {
   const token = newToken();
@@ -30,54 +27,6 @@ const forgetExpired = (tx, userId) =>
     userId,
   ]);
 
-async function findAccount(tx, email) {
-  const [blocked, account] = await Promise.all([
-    tx.row(
-      'select 1 from sign_in_failures where email = $1 and failures >= $2 and since > app_now() - $3::interval',
-      [email, MAX_FAILURES, FAILURE_WINDOW],
-    ),
-    tx.row(
-      `select ${USER_FIELDS}, password_hash from users join credentials on user_id = id
-       where email = $1 and active for share of credentials`,
-      [email],
-    ),
-  ]);
-  if (blocked)
-    throw tooManyAttempts(
-      `Too many failed sign-ins. Try again in ${FAILURE_WINDOW}.`,
-    );
-  return account;
-}
-
-function noteFailure(tx, email) {
-  tx.send(
-    'delete from sign_in_failures where since <= app_now() - $1::interval',
-    [FAILURE_WINDOW],
-  );
-  tx.send(
-    `insert into sign_in_failures as f values ($1, 1, app_now())
-     on conflict (email) do update set failures = f.failures + 1`,
-    [email],
-  );
-}
-
-// Hashing holds no connection. The account is read again afterwards, so neither a burst of
-// guesses nor a password changed meanwhile slips through. Resolves to `work`'s result, or null.
-export async function withPassword(database, { email, password }, work) {
-  const before = await database.asSystem(tx => findAccount(tx, email));
-  const matches = await passwordMatches(before?.passwordHash, password);
-  return database.asSystem(async tx => {
-    tx.send(LOCK_ACCOUNT, [email]);
-    const { passwordHash, ...user } = (await findAccount(tx, email)) ?? {};
-    if (!matches || passwordHash !== before.passwordHash) {
-      noteFailure(tx, email);
-      return null;
-    }
-    tx.send('delete from sign_in_failures where email = $1', [email]);
-    return work(tx, user);
-  });
-}
-
 // Calls older than a device are not believed. Soon after a restore an unknown device may be one
 // that the backup never saw, with work to resend, so it counts as being as old as the backup.
 const noteDevice = (tx, { userId, deviceId }) =>
@@ -88,27 +37,33 @@ const noteDevice = (tx, { userId, deviceId }) =>
     [userId, deviceId, RESEND_PERIOD],
   );
 
-export async function signIn(database, { deviceId, ...credentials }) {
-  const result = await withPassword(database, credentials, (tx, user) => {
-    const session = {
-      sessionId: randomUUID(),
-      userId: user.id,
-      deviceId: deviceId ?? randomUUID(),
-    };
-    forgetExpired(tx, user.id);
-    noteDevice(tx, session);
-    return {
-      token: issue(tx, 'access', session),
-      refreshToken: issue(tx, 'refresh', session),
-      user,
-    };
-  });
+function beginSession(tx, user, deviceId) {
+  const session = { sessionId: randomUUID(), userId: user.id, deviceId };
+  if (!user.active) return { deviceKey: noteSignIn(tx, { ...session, user }) };
+  forgetExpired(tx, user.id);
+  noteDevice(tx, session);
+  const refreshToken = issue(tx, 'refresh', session);
+  return {
+    token: issue(tx, 'access', session),
+    refreshToken,
+    deviceKey: noteSignIn(tx, { ...session, user, refreshToken }),
+    user,
+  };
+}
+
+export async function signIn(database, attempt) {
+  const result = await withPassword(database, attempt, (tx, user) =>
+    beginSession(tx, user, attempt.deviceId ?? randomUUID()),
+  );
   if (!result) throw wrongCredentials(WRONG_CREDENTIALS);
+  if (!result.token)
+    throw wrongCredentials(DEACTIVATED, { ...result, revoked: 'deactivated' });
   return result;
 }
 
 // The refresh token stays the same and its life starts over, so a lost reply signs nobody out.
 export async function refresh(tx, refreshToken) {
+  tx.send(LOCK_SESSION, [hashToken(refreshToken)]);
   const session = await tx.row(
     `update tokens set expires_at = app_now() + $2::interval
      where hash = $1 and kind = 'refresh' and expires_at > app_now()
@@ -121,8 +76,10 @@ export async function refresh(tx, refreshToken) {
   return { token: issue(tx, 'access', session), refreshToken };
 }
 
-export const signOut = (tx, refreshToken) =>
+export function signOut(tx, refreshToken) {
+  tx.send(LOCK_SESSION, [hashToken(refreshToken)]);
   tx.send(
     'delete from tokens where (user_id, session_id) = (select user_id, session_id from tokens where hash = $1)',
     [hashToken(refreshToken)],
   );
+}

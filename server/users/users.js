@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual.js';
+import pickBy from 'lodash/pickBy.js';
 import { audit } from '../audit.js';
 import { endSessions, storePassword } from '../auth/passwords.js';
 import { conflict, invalid, notFound } from '../errors.js';
@@ -20,26 +22,40 @@ export async function requireRep(tx, repId) {
   return rep;
 }
 
-async function checkLinks(tx, { id, managerId, territoryIds }) {
-  if (managerId) {
+// One change at a time, or two admins could remove each other, or two managers form a loop.
+const LOCK_USERS = 'select pg_advisory_xact_lock(3, 0)';
+
+// Only reps hold territories, and an admin reports to nobody: either would show a manager another team.
+const fittedToRole = ({ managerId = null, territoryIds = [], ...user }) => ({
+  ...user,
+  managerId: user.role === 'admin' ? null : managerId,
+  territoryIds: user.role === 'rep' ? [...new Set(territoryIds)] : [],
+});
+
+async function checkLinks(tx, { id, managerId, territoryIds }, before) {
+  // Whoever has a manager who was deactivated keeps them until they are moved.
+  if (managerId && managerId !== before?.managerId) {
     const above = await tx.rows(
       `with recursive above as (
-         select id, role, manager_id from users where id = $1
-         union select u.id, u.role, u.manager_id from users u join above on u.id = above.manager_id
-       ) select id, role from above`,
+         select id, role, active, manager_id from users where id = $1
+         union select u.id, u.role, u.active, u.manager_id from users u join above on u.id = above.manager_id
+       ) select id, role, active from above`,
       [managerId],
     );
-    if (!above.some(user => user.id === managerId && user.role !== 'rep')) {
+    const manager = above.find(user => user.id === managerId);
+    if (!manager || manager.role === 'rep') {
       throw invalid(
         'The manager must be a user with the role of manager or admin',
       );
     }
+    if (!manager.active)
+      throw invalid('This manager is deactivated. Choose another.');
     if (above.some(user => user.id === id))
       throw invalid(
         'A user cannot report to themselves or to someone under them',
       );
   }
-  if (territoryIds?.length) {
+  if (territoryIds.length) {
     const unknown = await tx.row(
       'select unnest($1::uuid[]) except select id from territories',
       [territoryIds],
@@ -48,15 +64,17 @@ async function checkLinks(tx, { id, managerId, territoryIds }) {
   }
 }
 
-const valuesOf = ({
+const valuesOf = ({ email, name, role, managerId, territoryIds }) => [
   email,
   name,
   role,
-  managerId = null,
-  territoryIds = [],
-}) => [email, name, role, managerId, [...new Set(territoryIds)]];
+  managerId,
+  territoryIds,
+];
 
-export async function createUser(tx, { passwordHash, ...given }) {
+export async function createUser(tx, { passwordHash, ...fields }) {
+  const given = fittedToRole(fields);
+  tx.send(LOCK_USERS);
   await checkLinks(tx, given);
   const user = await tx.row(
     `insert into users (email, name, role, manager_id, territory_ids) values ($1, $2, $3, $4, $5)
@@ -69,16 +87,17 @@ export async function createUser(tx, { passwordHash, ...given }) {
 }
 
 export async function changeUser(tx, id, { passwordHash, ...change }) {
-  // One change at a time, or two admins could remove each other, or two managers form a loop.
-  tx.send('select pg_advisory_xact_lock(3, 0)');
+  tx.send(LOCK_USERS);
+  // Before the row's own lock, as a sign-in takes them.
+  tx.send('select lock_sessions($1)', [id]);
   const before = await tx.row(
     `select ${USER_FIELDS} from users where id = $1`,
     [id],
   );
   if (!before) throw notFound('There is no such user');
-  await checkLinks(tx, { id, ...change });
+  const next = fittedToRole({ ...before, ...change });
+  await checkLinks(tx, next, before);
 
-  const next = { ...before, ...change };
   const user = await tx.row(
     `update users set (email, name, role, manager_id, territory_ids, active) = ($1, $2, $3, $4, $5, $6)
      where id = $7 returning ${USER_FIELDS}`,
@@ -107,7 +126,10 @@ export async function changeUser(tx, id, { passwordHash, ...change }) {
   });
   audit(tx, 'user.change', {
     id,
-    ...change,
+    ...pickBy(
+      next,
+      (value, key) => key in change || !isEqual(value, before[key]),
+    ),
     ...(passwordHash && { passwordReset: true }),
   });
   return user;

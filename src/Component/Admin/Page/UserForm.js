@@ -24,11 +24,6 @@ const BLANK = {
   territoryIds: [],
   active: true,
 };
-// The fields that a role's form hides.
-const UNSET_FOR = {
-  manager: { territoryIds: [] },
-  admin: { territoryIds: [], managerId: null },
-};
 const existingUser = newUser.extend({
   password: optional(password),
   active: flag('Active'),
@@ -47,11 +42,9 @@ export default function UserForm({
     schema: user.id ? existingUser : newUser,
     defaultValues: { ...BLANK, ...user, managerId: user.managerId ?? '' },
     async onValid(values, { dirtyFields }) {
-      await saveUser(api, user.id, {
-        // Only what was touched, so that another admin's change to the rest stays.
-        ...(user.id ? pick(values, Object.keys(dirtyFields)) : values),
-        ...(dirtyFields.role && UNSET_FOR[values.role]),
-      });
+      // Only what was touched, so that another admin's change to the rest stays.
+      const sent = user.id ? pick(values, Object.keys(dirtyFields)) : values;
+      await saveUser(api, user.id, sent);
       toast(`${values.name} saved`);
       onSaved();
     },

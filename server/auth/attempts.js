@@ -1,0 +1,75 @@
+// Checks a password, and limits the guesses at it. Each device on which the user has signed in has
+// a count of its own, so that a stranger's guesses cannot lock it out.
+import { tooManyAttempts } from '../errors.js';
+import { USER_FIELDS } from '../users/users.js';
+import { passwordMatches } from './passwords.js';
+
+const MAX_FAILURES = 10;
+// Whoever once had the password could have made any number of devices known.
+const MAX_FAILURES_IN_ALL = 50;
+const FAILURE_WINDOW = '15 minutes';
+const STRANGERS = '';
+// Guesses are counted one at a time, or several could each be the tenth.
+const LOCK_ACCOUNT = `select pg_advisory_xact_lock(hashtextextended('sign-in ' || $1, 0))`;
+
+// `counter` is the device's id if it is known, else STRANGERS.
+async function findAccount(tx, { email, deviceId }) {
+  const [counts, account] = await Promise.all([
+    tx.rows(
+      'select device_id, failures from sign_in_failures where email = $1 and since > app_now() - $2::interval',
+      [email, FAILURE_WINDOW],
+    ),
+    tx.row(
+      `select ${USER_FIELDS}, password_hash,
+         exists (select from devices d where d.rep_id = u.id and d.id = $2)
+           or exists (select from sign_ins s where s.user_id = u.id and s.device_id = $2) as known
+       from users u join credentials on user_id = id where email = $1`,
+      [email, deviceId],
+    ),
+  ]);
+  const { passwordHash, known, ...user } = account ?? {};
+  const counter = known ? deviceId : STRANGERS;
+  const own = counts.find(count => count.deviceId === counter)?.failures;
+  const inAll = counts.reduce((sum, count) => sum + count.failures, 0);
+  if (own >= MAX_FAILURES || inAll >= MAX_FAILURES_IN_ALL)
+    throw tooManyAttempts(
+      `Too many failed sign-ins. Try again in ${FAILURE_WINDOW}.`,
+    );
+  // A deactivated user's account exists only for their own devices.
+  return user.active || known ? { user, passwordHash, counter } : { counter };
+}
+
+function noteFailure(tx, email, counter) {
+  tx.send(
+    'delete from sign_in_failures where email = $1 and since <= app_now() - $2::interval',
+    [email, FAILURE_WINDOW],
+  );
+  tx.send(
+    `insert into sign_in_failures as f (email, device_id, failures, since) values ($1, $2, 1, app_now())
+     on conflict (email, device_id) do update set failures = f.failures + 1`,
+    [email, counter],
+  );
+}
+
+// Hashing holds no connection. The account is read again afterwards, so neither a burst of
+// guesses nor a password changed meanwhile slips through. Resolves to `work`'s result, or null.
+// The user that `work` gets may be deactivated.
+export async function withPassword(database, attempt, work) {
+  const { email, password } = attempt;
+  const before = await database.asSystem(tx => findAccount(tx, attempt));
+  const matches = await passwordMatches(before.passwordHash, password);
+  return database.asSystem(async tx => {
+    tx.send(LOCK_ACCOUNT, [email]);
+    tx.send('select lock_sessions(id) from users where email = $1', [email]);
+    const { user, passwordHash, counter } = await findAccount(tx, attempt);
+    if (!matches || passwordHash !== before.passwordHash) {
+      noteFailure(tx, email, counter);
+      return null;
+    }
+    tx.send(
+      'delete from sign_in_failures where email = $1 and device_id = $2',
+      [email, counter],
+    );
+    return work(tx, user);
+  });
+}
