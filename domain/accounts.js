@@ -6,7 +6,10 @@ export const ROLES = ['rep', 'manager', 'admin'];
 export const email = field
   .name('E-mail')
   .toLowerCase()
-  .regex(/^[^\s@]+@[^\s@]+$/, 'E-mail must look like name@example.com');
+  .refine(
+    text => z.regexes.html5Email.test(text) && /@.+\..{2,}$/.test(text),
+    'E-mail must look like name@example.com',
+  );
 
 export const password = z
   .string({ error: 'Password is required' })

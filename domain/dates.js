@@ -120,11 +120,3 @@ export function instantAt(date, time, timeZone) {
       : Math.max(first, second),
   );
 }
-
-export function isTimeZone(name) {
-  try {
-    return /^[A-Za-z]/.test(name) && Boolean(zoneOf(name));
-  } catch {
-    return false;
-  }
-}

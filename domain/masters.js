@@ -1,6 +1,5 @@
-// The rules of what admins keep: territories, products, allowances and company settings.
+// The rules of what admins keep: territories, products, allowances and holidays.
 import * as z from 'zod';
-import { isTimeZone } from './dates.js';
 import { CATEGORIES } from './expenses.js';
 import * as field from './fields.js';
 import { LIMITS } from './limits.js';
@@ -35,19 +34,6 @@ export const allowance = z.object({
   dailyAmount: typed(field.decimal('Daily amount')),
   ratePerKm: typed(field.decimal('Rate per km', 0, 100_000)),
   from: optional(field.date('From')),
-});
-
-export const companySettings = z.object({
-  companyName: field.name('Company name'),
-  timeZone: field
-    .name('Time zone')
-    .refine(isTimeZone, 'Time zone must be a name such as Asia/Kolkata'),
-  currency: field
-    .name('Currency')
-    .toUpperCase()
-    .regex(/^[A-Z]{3}$/, 'Currency must be a three-letter code such as INR'),
-  weeklyOff: field.list('Weekly off days', field.whole('Weekday', 1, 7), 6),
-  yearStartMonth: typed(field.whole('First month of the year', 1, 12)),
 });
 
 export const holiday = z.object({ date: field.date(), name: field.name() });

@@ -2,6 +2,10 @@ import zlib from 'node:zlib';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
+import { logRequests } from './http/accessLog.js';
+import { createAdmission } from './http/admission.js';
+import { keepBodiesUnparsed } from './http/bodies.js';
+import { drainOnClose } from './http/drain.js';
 import { replyToFailure, replyToUnreadable } from './http/failures.js';
 import { loadRoutes, mount } from './http/mount.js';
 import { serveOpenApi } from './http/openapi.js';
@@ -9,24 +13,26 @@ import { serveWebApp } from './http/webApp.js';
 import { version } from './version.js';
 
 const MEDIA = ["'self'", 'blob:', 'data:'];
+const MINUTE_MS = 60_000;
 
-// The caller may add hooks before it listens.
-export async function buildApp(database, { logger = { level: 'warn' } } = {}) {
+// The caller may add hooks before it listens. `accessLog` takes each line of that log.
+export async function buildApp(database, { accessLog } = {}) {
   const app = Fastify({
-    logger,
+    logger: { level: 'warn', stream: process.stdout },
     pluginTimeout: 0,
-    forceCloseConnections: 'idle',
+    forceCloseConnections: true,
+    // A connection that falls silent, or trickles, would hold its room for ever.
+    connectionTimeout: 10 * MINUTE_MS,
+    requestTimeout: 30 * MINUTE_MS,
     frameworkErrors: replyToFailure,
     clientErrorHandler: replyToUnreadable,
   });
   app.decorateRequest('user', null);
+  app.decorateRequest('answered', null);
   app.setErrorHandler(replyToFailure);
-
-  // Uploads arrive as bytes, whatever their type says.
-  app.removeContentTypeParser('text/plain');
-  app.addContentTypeParser('*', { parseAs: 'buffer' }, (request, body, done) =>
-    done(null, body),
-  );
+  keepBodiesUnparsed(app);
+  drainOnClose(app);
+  if (accessLog) logRequests(app, accessLog);
 
   await app.register(helmet, {
     contentSecurityPolicy: {
@@ -52,13 +58,19 @@ export async function buildApp(database, { logger = { level: 'warn' } } = {}) {
   await serveOpenApi(app, version);
   await serveWebApp(app);
 
-  app.get('/health', () => ({ status: 'ok', version }));
+  app.get('/health', async (request, reply) => {
+    const trouble = await database.trouble();
+    reply.code(trouble ? 503 : 200).header('cache-control', 'no-store');
+    return { status: trouble ?? 'ok', version };
+  });
   await app.register(async api => {
     api.addHook('onRequest', (request, reply, done) => {
       reply.header('cache-control', 'no-store');
       done();
     });
-    for (const route of await loadRoutes()) mount(api, database, route);
+    const admission = createAdmission();
+    for (const route of await loadRoutes())
+      mount(api, { database, admission }, route);
   });
   return app;
 }

@@ -32,7 +32,7 @@ const USAGE = [
     ([name, { argument = '', help }]) =>
       `  ${`${name} ${argument}`.padEnd(22)}${help}`,
   ),
-  '\nSettings: PORT, HOST, DATA_DIR, DATABASE_URL, REPLICA_URL, ADMIN_EMAIL, ADMIN_PASSWORD, TIME_ZONE',
+  '\nSettings: PORT, HOST, DATA_DIR, BACKUP_DIR, DATABASE_URL, REPLICA_URL, ADMIN_EMAIL, ADMIN_PASSWORD, TIME_ZONE, ACCESS_LOG',
 ].join('\n');
 
 async function main([name, ...values]) {

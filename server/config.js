@@ -1,4 +1,5 @@
-import { isTimeZone } from '../domain/dates.js';
+import path from 'node:path';
+import { localZone } from '../domain/timeZones.js';
 import { Problem } from './errors.js';
 
 // The value is never quoted back, since it holds a password.
@@ -18,21 +19,20 @@ export function readConfig(env) {
       `PORT must be a number from 0 to 65535, not "${env.PORT}".`,
     );
   }
-  const timeZone =
-    env.TIME_ZONE || Intl.DateTimeFormat().resolvedOptions().timeZone;
-  if (!isTimeZone(timeZone))
-    throw new Problem(
-      `TIME_ZONE must be a name such as Asia/Kolkata, not "${timeZone}".`,
-    );
+  if (!['on', 'off'].includes(env.ACCESS_LOG || 'on'))
+    throw new Problem(`ACCESS_LOG must be on or off, not "${env.ACCESS_LOG}".`);
+  const dataDir = env.DATA_DIR || './data';
   return {
     port,
     host: env.HOST || '127.0.0.1',
+    accessLog: env.ACCESS_LOG !== 'off',
     admin: { email: env.ADMIN_EMAIL, password: env.ADMIN_PASSWORD },
     database: {
       url: readDatabaseUrl(env, 'DATABASE_URL'),
       replicaUrl: env.DATABASE_URL && readDatabaseUrl(env, 'REPLICA_URL'),
-      dataDir: env.DATA_DIR || './data',
-      timeZone,
+      dataDir,
+      backupDir: path.resolve(env.BACKUP_DIR || path.join(dataDir, 'backups')),
+      timeZone: env.TIME_ZONE || localZone(),
     },
   };
 }

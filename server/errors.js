@@ -31,6 +31,11 @@ export const notFound = refusal(404, 'notFound', 'Not found');
 export const conflict = refusal(409, 'conflict');
 export const tooLarge = refusal(413, 'tooLarge');
 export const tooManyAttempts = refusal(429, 'tooManyAttempts');
+export const busy = refusal(
+  503,
+  'busy',
+  'The server is busy. Try again in a moment.',
+);
 export const restored = refusal(
   409,
   'restored',

@@ -1,4 +1,5 @@
 // The first admin. There is no default password: it comes from the environment or a one-time link.
+import { changeSettings } from '../company/company.js';
 import { forbidden } from '../errors.js';
 import { createUser } from '../users/users.js';
 import { hashPassword } from './passwords.js';
@@ -18,12 +19,13 @@ const whileUnset = (database, work) =>
 
 export async function createFirstAdmin(
   database,
-  { password, ...admin },
+  { password, timeZone, ...admin },
   check,
 ) {
   const passwordHash = await hashPassword(password);
-  return whileUnset(database, (tx, installation) => {
+  return whileUnset(database, async (tx, installation) => {
     check?.(installation);
+    if (timeZone) await changeSettings(tx, { timeZone });
     tx.send('update installation set setup_token_hash = null');
     return createUser(tx, { ...admin, role: 'admin', passwordHash });
   });

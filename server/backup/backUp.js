@@ -41,8 +41,8 @@ export async function dump(client, file, takenAt) {
   return rows;
 }
 
-export const backUp = (database, { file }) =>
+export const backUp = (database, { file, signal }) =>
   database.maintain(
     async client => ({ rows: await dump(client, file, database.instant()) }),
-    { readOnly: true },
+    { readOnly: true, signal },
   );

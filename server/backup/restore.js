@@ -1,10 +1,12 @@
 // Rebuilds the schema as the backup knew it, loads the rows and migrates on, all in one transaction.
+import { settleTimeZone } from '../company/timeZone.js';
 import {
   applyMigrations,
   clusterOf,
   LOCK_SCHEMA,
   storedSchema,
 } from '../db/migrate.js';
+import { shareRoles } from '../db/roles.js';
 import { Problem } from '../errors.js';
 import { dump } from './backUp.js';
 import {
@@ -89,20 +91,25 @@ async function beginEpoch(client, takenAt, now) {
 }
 
 // Resolves to {takenAt, rows, replaced}. What was `replaced` is kept in `safetyFile`.
-export async function restore(database, { file, safetyFile }) {
+export async function restore(database, { file, safetyFile, signal }) {
   const now = database.instant();
   const parts = readBackupFile(file);
   try {
     const { schema, takenAt } = (await parts.next()).value;
-    const outcome = await database.maintain(async client => {
-      await client.query(LOCK_SCHEMA);
-      const replaced = await clearAway(client, safetyFile, now);
-      await applyMigrations(client, schema);
-      const rows = await load(client, parts);
-      await applyMigrations(client);
-      await beginEpoch(client, takenAt, now);
-      return { takenAt, rows, replaced };
-    });
+    const outcome = await database.maintain(
+      async client => {
+        await client.query(LOCK_SCHEMA);
+        const replaced = await clearAway(client, safetyFile, now);
+        await shareRoles(client, { isNew: !replaced });
+        await applyMigrations(client, schema);
+        const rows = await load(client, parts);
+        await applyMigrations(client);
+        await beginEpoch(client, takenAt, now);
+        await settleTimeZone(client);
+        return { takenAt, rows, replaced };
+      },
+      { signal },
+    );
     await database.reconnect();
     return outcome;
   } finally {

@@ -1,12 +1,16 @@
 import { firstAdmin } from '../../domain/accounts.js';
 import { describeFault } from '../../domain/fields.js';
-import { createFirstAdmin, issueSetupToken } from '../auth/setup.js';
+import {
+  createFirstAdmin,
+  issueSetupToken,
+  needsSetup,
+} from '../auth/setup.js';
+import { doChores } from '../chores.js';
 import { Problem } from '../errors.js';
 import { listen } from '../listen.js';
 import { openForCommand } from './open.js';
 
 function readAdmin({ email, password }) {
-  if (!email && !password) return null;
   const { data, error } = firstAdmin.safeParse({
     name: 'Admin',
     email,
@@ -20,10 +24,13 @@ function readAdmin({ email, password }) {
 }
 
 export default async function serve(config) {
-  const admin = readAdmin(config.admin);
+  const { email, password } = config.admin;
+  if (Boolean(email) !== Boolean(password))
+    throw new Problem('Set both ADMIN_EMAIL and ADMIN_PASSWORD, or neither.');
   const database = await openForCommand(config.database);
-  if (admin) await createFirstAdmin(database, admin);
-  const address = await listen(database, config);
+  if (email && (await database.asSystem(needsSetup)))
+    await createFirstAdmin(database, readAdmin(config.admin));
+  const { address, stopping } = await listen(database, config);
   // Only now, so that a start that fails leaves the last link working.
   const token = await issueSetupToken(database);
   console.log(`Pharma CRM is running at ${address}`);
@@ -31,4 +38,5 @@ export default async function serve(config) {
     console.log(
       `Make the first admin with this one-time link:\n  ${address}setup?token=${token}`,
     );
+  doChores(database, stopping);
 }

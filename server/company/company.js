@@ -1,6 +1,7 @@
 import { audit } from '../audit.js';
 import { jsonList } from '../db/table.js';
 import { holidays, products, settings } from '../db/tables.js';
+import { storableZone } from './timeZone.js';
 
 export const readSettings = tx =>
   tx.row(`select ${settings.shown} from settings`);
@@ -8,6 +9,7 @@ export const readSettings = tx =>
 export async function changeSettings(tx, change) {
   tx.send('select from settings for update');
   const next = { ...(await readSettings(tx)), ...change };
+  if (change.timeZone) next.timeZone = await storableZone(tx, change.timeZone);
   settings.save(tx, [next]);
   audit(tx, 'settings.change', change);
   return next;

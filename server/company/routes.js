@@ -1,4 +1,5 @@
-import { companySettings, holiday } from '../../domain/masters.js';
+import { holiday } from '../../domain/masters.js';
+import { companySettings } from '../../domain/settings.js';
 import {
   changeSettings,
   readDirectory,

@@ -1,63 +1,40 @@
-import pg from 'pg';
+import { dateIn } from '../../domain/dates.js';
 import { signInRequired } from '../errors.js';
 import { startEmbedded } from './embedded.js';
 import { migrate } from './migrate.js';
-import { prepared, Transaction } from './transaction.js';
-import { scheduleUpkeep } from './upkeep.js';
+import { transact } from './pool.js';
+import { connectPostgres, endOtherConnections } from './postgres.js';
+import { prepared } from './transaction.js';
 
-const { DATE, INT8, NUMERIC } = pg.types.builtins;
-const PARSERS = { [DATE]: String, [INT8]: Number, [NUMERIC]: Number };
-const types = {
-  getTypeParser: (oid, format) =>
-    PARSERS[oid] ?? pg.types.getTypeParser(oid, format),
-};
+// In milliseconds: how long to wait for a lock, for a statement, and on a transaction that says nothing.
+const DEADLINES = { lock: 10_000, statement: 300_000, silence: 30_000 };
 
 const AUTHENTICATE = prepared('select * from authenticate($1, $2)');
-const APPLICATION = 'pharma-crm';
+const SET_TODAY = prepared(`select set_config('app.today', $1, true)`);
 const SNAPSHOT = 'begin isolation level repeatable read, read only';
 
-const ignore = () => {};
-
-function createPool(options) {
-  const pool = new pg.Pool({ ...options, types, pipeline: true });
-  // A lost connection fails its queries and is replaced; unheard, its event would end the process.
-  pool.on('error', ignore).on('connect', client => client.on('error', ignore));
-  return pool;
+// The database is told the date, so that it, the server and the phones all go by one reckoning.
+function setToday(tx, now, timeZone) {
+  const today = dateIn(now, timeZone);
+  tx.send(SET_TODAY, [today]);
+  return today;
 }
 
-const serverPool = connectionString =>
-  createPool({
-    connectionString,
-    application_name: APPLICATION,
-    max: 10,
-    connectionTimeoutMillis: 15_000,
-    keepAlive: true,
-    // Compiling costs more than it saves on queries this short.
-    options: '-c jit=off -c timezone=UTC -c work_mem=32MB',
-  });
-
-async function transact(pool, begin, work) {
-  const client = await pool.connect();
-  const tx = new Transaction(client);
-  let result;
-  try {
-    tx.send(begin);
-    result = await work(tx, client);
-  } catch (error) {
-    const earlier = await tx.failure();
-    await client.query('rollback').catch(ignore);
-    client.release();
-    throw error.code === '25P02' && earlier ? earlier : error;
-  }
-  tx.send('commit');
-  // The commit ends the transaction whatever comes of it, so one that is waiting can follow it at once.
-  const handedOn = pool.waitingCount > 0;
-  if (handedOn) client.release();
-  const failure = await tx.failure();
-  if (!handedOn) client.release();
-  if (failure) throw failure;
-  return result;
+function asUser(tx, account, now, session) {
+  if (!account) throw signInRequired();
+  const today = setToday(tx, now, account.timeZone);
+  return { ...account, ...session, now, today };
 }
+
+// The client, but refusing to go on once `signal` has aborted.
+const stoppable = (client, signal) => ({
+  async query(...statement) {
+    signal.throwIfAborted();
+    const result = await client.query(...statement);
+    signal.throwIfAborted();
+    return result;
+  },
+});
 
 // Opens PostgreSQL at `url`, else the embedded database, and migrates it unless it is wanted `asItIs`.
 // Every way in takes an identity.
@@ -65,14 +42,18 @@ export async function openDatabase({
   url,
   replicaUrl,
   dataDir,
+  backupDir,
   image,
   timeZone,
   asItIs,
   clock = Date.now,
+  deadlines: given,
 }) {
-  const embedded = url ? null : await startEmbedded({ dataDir, image });
-  const primary = embedded ? createPool(embedded.poolOptions) : serverPool(url);
-  const replica = replicaUrl ? serverPool(replicaUrl) : primary;
+  const deadlines = { ...DEADLINES, ...given };
+  const engine = url
+    ? connectPostgres({ url, replicaUrl, deadlines })
+    : await startEmbedded({ dataDir, image, deadlines });
+  const { primary, replica } = engine;
   const instant = () => new Date(clock()).toISOString();
 
   const run = ({ readOnly } = {}, work, reader = replica) =>
@@ -80,18 +61,15 @@ export async function openDatabase({
       ? transact(reader, SNAPSHOT, work)
       : transact(primary, 'begin', work);
 
-  const asUser = (account, now, session) => {
-    if (!account) throw signInRequired();
-    return { ...account, ...session, now };
-  };
-
-  const upkeep = embedded && scheduleUpkeep(primary);
-
   const database = {
-    embedded: Boolean(embedded),
-    dataDir: embedded && dataDir,
+    embedded: !url,
+    dataDir: url ? null : dataDir,
+    backupDir: url ? null : backupDir,
     clock,
     instant,
+    // Resolves to 'down', 'stuck', 'diskFull' or null, without waiting behind other work.
+    trouble: engine.trouble,
+    close: engine.close,
     analyze: () => primary.query('vacuum analyze'),
 
     asToken: (tokenHash, work) =>
@@ -101,7 +79,7 @@ export async function openDatabase({
           tokenHash,
           now,
         ]);
-        return work(tx, asUser(account, now, session));
+        return work(tx, asUser(tx, account, now, session));
       }),
 
     // With `readOnly` the work sees one snapshot, on the replica if there is one.
@@ -115,7 +93,9 @@ export async function openDatabase({
               'select act_as($1, $2) as account',
               [userId, now],
             );
-            return account && { result: await work(tx, asUser(account, now)) };
+            return (
+              account && { result: await work(tx, asUser(tx, account, now)) }
+            );
           },
           reader,
         );
@@ -126,42 +106,42 @@ export async function openDatabase({
     },
 
     asSystem: (work, options) =>
-      run(options, tx => {
-        tx.send('select act_as_system($1)', [instant()]);
+      run(options, async tx => {
+        const now = instant();
+        tx.send('select act_as_system($1)', [now]);
+        const settings = await tx.row('select time_zone from settings');
+        setToday(tx, now, settings.timeZone);
         return work(tx);
       }),
 
     // As the tables' owner, for work on the schema itself.
     asOwner: work => run({}, tx => work(tx)),
 
-    // The same with the driver's own client, which takes scripts. Never on the replica.
-    maintain: (work, options) =>
-      run(options, (tx, client) => work(client), primary),
+    // The same with the driver's own client, which takes scripts. It has no deadlines and never runs on
+    // the replica. An aborted `signal` rolls it back.
+    maintain: (work, { signal, ...options } = {}) =>
+      run(
+        options,
+        (tx, client) =>
+          engine.withoutDeadlines(client, () =>
+            work(signal ? stoppable(client, signal) : client),
+          ),
+        primary,
+      ),
+
+    migrate: () => database.maintain(client => migrate(client, timeZone)),
 
     // After the schema was rebuilt, every server's prepared statements name types that are gone.
     async reconnect() {
       const client = await primary.connect();
-      await client.query(
-        `select pg_terminate_backend(pid, 5000) from pg_stat_activity
-         where (datname, usename, application_name) = (current_database(), current_user, $1)
-           and pid <> pg_backend_pid()`,
-        [APPLICATION],
-      );
+      await endOtherConnections(client);
       await client.query('deallocate all');
       client.release(true);
-    },
-
-    async close() {
-      clearInterval(upkeep);
-      await Promise.all(
-        [...new Set([primary, replica])].map(pool => pool.end()),
-      );
-      await embedded?.stop();
     },
   };
 
   try {
-    if (!asItIs) await database.maintain(client => migrate(client, timeZone));
+    if (!asItIs) await database.migrate();
   } catch (error) {
     await database.close();
     throw error;

@@ -1,6 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import Postgrator from 'postgrator';
+import { settleTimeZone } from '../company/timeZone.js';
 import { Problem } from '../errors.js';
+import { shareRoles } from './roles.js';
 
 const PATTERN = fileURLToPath(
   new URL('./migrations/*.sql', import.meta.url),
@@ -43,12 +45,10 @@ export async function clusterOf(client) {
 // Runs in the caller's transaction, so it is all or nothing.
 export async function migrate(client, timeZone) {
   await client.query(LOCK_SCHEMA);
+  await shareRoles(client, { isNew: !(await storedSchema(client)) });
   await applyMigrations(client);
   const cluster = await clusterOf(client);
   await client.query('set local role crm_system');
-  await client.query(
-    'insert into settings (time_zone) values ($1) on conflict do nothing',
-    [timeZone],
-  );
+  await settleTimeZone(client, timeZone);
   await client.query('select adopt_cluster($1)', [cluster]);
 }

@@ -1,6 +1,7 @@
-// The embedded database has no autovacuum. Without statistics its plans go wrong, and without
-// vacuuming it only grows, so the tables that have changed enough are seen to here.
+// The embedded database has no autovacuum and no checkpointer. Without statistics its plans go wrong,
+// and without vacuums and checkpoints its tables and its write-ahead log only grow.
 const CHECK_EVERY_MS = 15_000;
+const LOG_BYTES = 32 * 1024 * 1024;
 
 const CHANGED_TABLES = `
   select relid::regclass::text as name from pg_stat_user_tables join pg_class on oid = relid
@@ -13,9 +14,23 @@ export async function tidyChangedTables(pool) {
   return rows.map(row => row.name);
 }
 
-// Returns the timer. A round that fails is made up for by the next.
-export const scheduleUpkeep = pool =>
-  setInterval(
-    () => tidyChangedTables(pool).catch(() => {}),
-    CHECK_EVERY_MS,
-  ).unref();
+// A checkpoint frees the log before it, which also shortens the recovery from a crash.
+export async function checkpointIfDue(pool) {
+  const { rowCount } = await pool.query(
+    'select from pg_control_checkpoint() where pg_current_wal_insert_lsn() - redo_lsn > $1',
+    [LOG_BYTES],
+  );
+  if (rowCount) await pool.query('checkpoint');
+}
+
+// Returns the timer. A step that fails is made up for by the next round.
+export function scheduleUpkeep(pool) {
+  let busy = false;
+  return setInterval(async () => {
+    if (busy) return;
+    busy = true;
+    for (const step of [checkpointIfDue, tidyChangedTables])
+      await step(pool).catch(() => {});
+    busy = false;
+  }, CHECK_EVERY_MS).unref();
+}

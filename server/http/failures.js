@@ -1,4 +1,4 @@
-import { conflict, invalid, Refusal, tooLarge } from '../errors.js';
+import { busy, conflict, invalid, Refusal, tooLarge } from '../errors.js';
 
 const DUPLICATES = {
   users_email_key: 'Another user already has this e-mail',
@@ -8,11 +8,14 @@ const DUPLICATES = {
   products_name: 'Another product already has this name and pack size',
 };
 
+const LOCK_DEADLINE = '55P03';
+
 function asRefusal(error, request) {
   if (error instanceof Refusal) return error;
   if (error.statusCode === 413) {
-    const megabytes = request.routeOptions.bodyLimit / 1024 / 1024;
-    return tooLarge(`This is larger than the limit of ${megabytes} MB`);
+    const kB = request.routeOptions.bodyLimit / 1024;
+    const limit = kB < 1024 ? `${kB} kB` : `${Math.round(kB / 1024)} MB`;
+    return tooLarge(`This is larger than the limit of ${limit}`);
   }
   if (error.statusCode >= 400 && error.statusCode < 500)
     return invalid(error.message);
@@ -20,6 +23,7 @@ function asRefusal(error, request) {
     return conflict(DUPLICATES[error.constraint] ?? 'This already exists');
   if (error.code === '23503')
     return invalid('This names something that does not exist');
+  if (error.code === LOCK_DEADLINE) return busy();
   return null;
 }
 

@@ -3,8 +3,11 @@ import fs from 'node:fs';
 import { describeFault, parseToFirstFault } from '../../domain/fields.js';
 import { hashToken } from '../auth/tokens.js';
 import { forbidden, invalid, signInRequired } from '../errors.js';
+import { hasLargeBody } from './admission.js';
+import { UnparsedJson } from './bodies.js';
 
 const SERVER = new URL('../', import.meta.url);
+const PUBLIC_BODY_LIMIT = 16 * 1024;
 
 // Each feature folder lists its routes in routes.js.
 export async function loadRoutes() {
@@ -25,8 +28,12 @@ function parse(schema, input) {
   return result.data;
 }
 
-export function mount(app, database, route) {
-  const { method, url, roles, bodyLimit } = route;
+const opened = body => (body instanceof UnparsedJson ? body.parse() : body);
+
+export function mount(app, { database, admission }, route) {
+  const { method, url, roles } = route;
+  const isPublic = roles === 'public';
+  const { bodyLimit = isPublic ? PUBLIC_BODY_LIMIT : undefined } = route;
 
   const asCaller = (request, work) => {
     const token = /^Bearer (\S+)$/i.exec(
@@ -37,6 +44,7 @@ export function mount(app, database, route) {
         'Sign in, and send the token as Authorization: Bearer <token>',
       );
     return database.asToken(hashToken(token), (tx, user) => {
+      request.user = user;
       if (!roles.includes(user.role)) throw forbidden();
       return work(tx, user);
     });
@@ -50,33 +58,51 @@ export function mount(app, database, route) {
       database,
       params: parse(route.params, request.params),
       query: parse(route.query, request.query),
-      body: parse(route.body, request.body),
+      body: parse(route.body, opened(request.body)),
     });
 
-  const options = { method, url, bodyLimit, config: { route } };
-  if (roles === 'public') {
-    options.handler = async (request, reply) => handle(request, reply);
-  } else if (route.manual) {
-    // Checked before the body is read, which may be large.
-    options.onRequest = async request => {
-      request.user = await asCaller(request, (tx, user) => user);
-    };
-    options.handler = async (request, reply) => {
+  function answer(request, reply) {
+    if (isPublic) return handle(request, reply);
+    if (route.manual) {
       const { user } = request;
       const transact = (work, how) => database.asUser(user.id, work, how);
-      return (await handle(request, reply, { user, transact })) ?? {};
-    };
-  } else {
-    const attempt = (request, reply, retry) =>
+      return handle(request, reply, { user, transact });
+    }
+    const attempt = retry =>
       asCaller(request, (tx, user) =>
         handle(request, reply, { tx, user, retry }),
       );
-    options.handler = async (request, reply) =>
-      (await attempt(request, reply, false).catch(error => {
-        if (!route.retryIf?.(error)) throw error;
-        return attempt(request, reply, true);
-      })) ?? {};
+    return attempt(false).catch(error => {
+      if (!route.retryIf?.(error)) throw error;
+      return attempt(true);
+    });
   }
+
+  const options = {
+    method,
+    url,
+    bodyLimit,
+    config: { route },
+    // Runs before the body is read.
+    async onRequest(request, reply) {
+      const isLarge = !route.streamed && hasLargeBody(request);
+      if (!isPublic && (isLarge || route.manual))
+        await admission.run(() => asCaller(request, () => {}));
+      if (!isLarge || reply.raw.closed) return;
+      const release = admission.reserve(request, request.user?.id);
+      // The body is held until both the caller and the handler are done with it.
+      reply.raw.once('close', () =>
+        Promise.allSettled([request.answered]).then(release),
+      );
+    },
+    async handler(request, reply) {
+      request.answered = admission.run(
+        () => answer(request, reply),
+        request.body?.size,
+      );
+      return (await request.answered) ?? {};
+    },
+  };
   if (!route.streamed) return app.route(options);
   // The body is left unread, for the handler to take from `request.raw`.
   app.register(async scope => {

@@ -1,6 +1,6 @@
 import range from 'lodash/range.js';
 import { useEffect } from 'react';
-import { companySettings } from '../../../../domain/masters.js';
+import { companySettings } from '../../../../domain/settings.js';
 import { saveSettings } from '../../../API/AdminAPI.js';
 import Button from '../../../Control/Button';
 import Card from '../../../Control/Card';

@@ -1,0 +1,33 @@
+// What a running server sees to by itself.
+import { setTimeout as sleep } from 'node:timers/promises';
+import { backUpNightly } from './backup/automatic.js';
+
+const PAUSE_MS = 5 * 60_000;
+
+// Requests delete these too, but only for someone who comes back.
+const LEFTOVERS = [
+  'delete from tokens where expires_at < app_now()',
+  `delete from sign_in_failures where since < app_now() - interval '1 day'`,
+  `delete from asset_chunks where asset_id in (
+     select id from assets where deleted and created_at < app_now() - interval '1 day')`,
+];
+
+export async function clearLeftovers(database) {
+  for (const statement of LEFTOVERS)
+    await database.asSystem(tx => tx.send(statement));
+}
+
+// Runs until `signal` aborts. A chore that fails is tried again in a later round.
+export async function doChores(database, signal) {
+  const chores = {
+    ...(database.backupDir && { 'The nightly backup': backUpNightly }),
+    'Clearing expired rows': clearLeftovers,
+  };
+  while (!signal.aborted) {
+    for (const [name, chore] of Object.entries(chores))
+      await chore(database, signal).catch(error => {
+        if (!signal.aborted) console.error(`${name} failed: ${error.message}`);
+      });
+    await sleep(PAUSE_MS, null, { signal, ref: false }).catch(() => {});
+  }
+}

@@ -1,0 +1,42 @@
+// Connections and transactions, the same for both engines.
+import pg from 'pg';
+import { Transaction } from './transaction.js';
+
+const { DATE, INT8, NUMERIC } = pg.types.builtins;
+const PARSERS = { [DATE]: String, [INT8]: Number, [NUMERIC]: Number };
+const types = {
+  getTypeParser: (oid, format) =>
+    PARSERS[oid] ?? pg.types.getTypeParser(oid, format),
+};
+
+const ignore = () => {};
+
+export function createPool(options) {
+  const pool = new pg.Pool({ ...options, types, pipeline: true });
+  // A lost connection fails its queries and is replaced; unheard, its event would end the process.
+  pool.on('error', ignore).on('connect', client => client.on('error', ignore));
+  return pool;
+}
+
+export async function transact(pool, begin, work) {
+  const client = await pool.connect();
+  const tx = new Transaction(client);
+  let result;
+  try {
+    tx.send(begin);
+    result = await work(tx, client);
+  } catch (error) {
+    const earlier = await tx.failure();
+    await client.query('rollback').catch(ignore);
+    client.release();
+    throw error.code === '25P02' && earlier ? earlier : error;
+  }
+  tx.send('commit');
+  // The commit ends the transaction whatever comes of it, so one that is waiting can follow it at once.
+  const handedOn = pool.waitingCount > 0;
+  if (handedOn) client.release();
+  const failure = await tx.failure();
+  if (!handedOn) client.release();
+  if (failure) throw failure;
+  return result;
+}
