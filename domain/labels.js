@@ -1,6 +1,7 @@
 // What products and outlets are called in lists, tables, charts and files: their name, and where
 // another has the same name, what tells them apart.
 import groupBy from 'lodash/groupBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { OUTLET_TYPE_LABELS } from './outlets.js';
 
 const isDistinct = texts => new Set(texts).size === texts.length;
@@ -37,6 +38,21 @@ export const outletLabels = outlets =>
     outlet.territoryName,
     outlet.code,
   ]);
+
+// `call` → its outlet's label among those of `calls`, under the name that it had then.
+export function callLabeller(calls, areasById = {}) {
+  const keyOf = call => `${call.outletId} ${call.outletName}`;
+  const labels = outletLabels(
+    uniqBy(calls, keyOf).map(call => ({
+      id: keyOf(call),
+      name: call.outletName ?? '',
+      areaName: call.areaName ?? areasById[call.routeAreaId]?.name,
+      type: call.outletType,
+      speciality: call.speciality,
+    })),
+  );
+  return call => labels.get(keyOf(call));
+}
 
 const catalogues = new WeakMap();
 

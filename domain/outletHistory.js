@@ -3,6 +3,7 @@ import groupBy from 'lodash/groupBy.js';
 import orderBy from 'lodash/orderBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { auditShare, countedAudits } from './audit.js';
+import { callLabeller } from './labels.js';
 import { totalOf } from './sales.js';
 
 // Per product: the quantity given over `visits`, newest first, and when it was last given.
@@ -22,14 +23,17 @@ export function samplesGiven(visits) {
 }
 
 // A doctor's share in the audits among `calls`: in all, by product and by chemist. Null with no audit.
-export function auditSummary(doctorId, calls) {
+export function auditSummary(doctorId, calls, areasById) {
   const audits = orderBy(
     countedAudits(calls).filter(audit => audit.doctorId === doctorId),
     'time',
     'desc',
   );
   if (!audits.length) return null;
-  const chemistAt = new Map(calls.map(call => [call.id, call.outletName]));
+  const counted = new Set(audits.map(audit => audit.callId));
+  const taken = calls.filter(call => counted.has(call.id));
+  const labelOf = callLabeller(taken, areasById);
+  const chemistAt = new Map(taken.map(call => [call.id, labelOf(call)]));
   const by = key =>
     Object.values(groupBy(audits, key)).map(group => ({
       id: group[0][key],

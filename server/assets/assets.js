@@ -11,6 +11,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { audit } from '../audit.js';
 import { assets } from '../db/tables.js';
 import { invalid, notFound, tooLarge } from '../errors.js';
+import { productLabeller } from '../products/products.js';
 
 const CHUNK_BYTES = 512 * 1024;
 const CHUNKS_PER_DELETE = 20;
@@ -58,9 +59,9 @@ async function dropBytes(transact, id) {
 }
 
 async function productNamed(tx, id) {
-  const product = await tx.row('select name from products where id = $1', [id]);
+  const product = await tx.row('select id from products where id = $1', [id]);
   if (!product) throw notFound('There is no such product');
-  return product.name;
+  return (await productLabeller(tx))(id);
 }
 
 export const listAssets = async (tx, productId) => ({

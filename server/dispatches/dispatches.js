@@ -3,6 +3,7 @@ import { monthEnd, monthStart } from '../../domain/dates.js';
 import { audit } from '../audit.js';
 import { dispatches } from '../db/tables.js';
 import { conflict, invalid, notFound } from '../errors.js';
+import { productLabeller } from '../products/products.js';
 import { fold } from '../uploads/reader/text.js';
 import { lockTables } from '../uploads/writing.js';
 
@@ -12,7 +13,8 @@ export async function listDispatches(tx, { month, repId, limit, offset }) {
   const chosen = `from dispatches d
     where not deleted and date between $1 and $2 and ($3::uuid is null or rep_id = $3)`;
   const values = [monthStart(month), monthEnd(month), repId];
-  const [totals, rows] = await Promise.all([
+  const [labelOf, totals, rows] = await Promise.all([
+    productLabeller(tx),
     tx.row(`select count(*), coalesce(sum(qty), 0) as qty ${chosen}`, values),
     tx.rows(
       `select id, rep_id, product_id, date, reference, qty,
@@ -22,7 +24,10 @@ export async function listDispatches(tx, { month, repId, limit, offset }) {
       [...values, limit, offset],
     ),
   ]);
-  return { ...totals, rows };
+  return {
+    ...totals,
+    rows: rows.map(row => ({ ...row, product: labelOf(row.productId) })),
+  };
 }
 
 async function withdraw(tx, id) {

@@ -22,8 +22,8 @@ export async function describeOutlet(tx, { today }, id) {
     ),
     tx.row('select calls from outlet_recalls($1, $2)', [[id], from]),
     tx.rows(
-      `select ${calls.shown} from calls
-       where rep_id = any (array(select rep_id from holdings
+      `select ${calls.shown}, (select name from route_areas a where a.id = route_area_id) as area_name
+       from calls where rep_id = any (array(select rep_id from holdings
            where territory_id in (select territory_id from listings where outlet_id = $1)))
          and date >= $2 and not deleted and rcpa @> $3`,
       [id, from, JSON.stringify([{ doctorId: id }])],

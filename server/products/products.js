@@ -1,10 +1,19 @@
 import { randomUUID } from 'node:crypto';
+import { productLabel } from '../../domain/labels.js';
 import { audit } from '../audit.js';
 import { products } from '../db/tables.js';
 import { notFound } from '../errors.js';
 
 export const listProducts = tx =>
   tx.rows(`select ${products.shown} from products order by name, pack_size`);
+
+// Resolves to `id` → the product's label.
+export async function productLabeller(tx) {
+  const catalogue = await tx.rows(
+    'select id, name, pack_size, code from products',
+  );
+  return id => productLabel(catalogue, id);
+}
 
 const findProduct = (tx, id) =>
   tx.row(`select ${products.shown} from products where id = $1`, [id]);

@@ -1,8 +1,13 @@
 // What rows can be grouped and narrowed by. `keys` are columns of a report's facts, and the first is
 // what `param` narrows. `carries` are columns that ride along. `columns` are shown, reading from `g`,
-// the grouped facts; so are `asides`, which take no part in the order.
-// `named` says what a value of `param` is called.
+// the grouped facts; so are `asides`, each made from the scope, which take no part in the order.
+// `named`, a query, or `nameOf(tx, value)` says what a value of `param` is called.
+// `labeller(tx, rows)` resolves to `row` → its label in a chart.
 import * as field from '../../domain/fields.js';
+import { outletLabels } from '../../domain/labels.js';
+import { OUTLET_TYPE_LABELS } from '../../domain/outlets.js';
+import { productLabeller } from '../products/products.js';
+import { lastListed } from './facts/listings.js';
 
 // As a filter, the rows that have no value.
 export const NONE = 'none';
@@ -18,14 +23,36 @@ const text = (key, label, sql, more) => ({
 const outletNamed = param =>
   `select name from listings where outlet_id = :${param} order by from_at desc limit 1`;
 
-// Tells namesakes apart.
-const OUTLET_AREA = text(
+const TYPE_LABEL = `case type ${Object.entries(OUTLET_TYPE_LABELS)
+  .map(([type, label]) => `when '${type}' then '${label}'`)
+  .join(' ')} end`;
+
+// What tells the outlet in the column `under` from its namesakes.
+const listed = (key, label, sql) => under => scope =>
+  text(key, label, lastListed(scope, `g.${under}_id`, sql), { under });
+const areaOf = listed(
   'area',
   'Area',
-  `(select (select name from route_areas where id = route_area_id) from listings
-      where outlet_id = g.outlet_id and from_date <= :to order by from_at desc limit 1)`,
-  { under: 'outlet' },
+  '(select name from route_areas where id = route_area_id)',
 );
+const kindOf = listed(
+  'listedAs',
+  'Listed as',
+  `coalesce(speciality, ${TYPE_LABEL})`,
+);
+const specialityOf = listed('speciality', 'Speciality', 'speciality');
+
+const outletLabeller = key => (tx, rows) => {
+  const labels = outletLabels(
+    rows.map(row => ({
+      id: row,
+      name: row[key],
+      areaName: row.area,
+      speciality: row.listedAs ?? row.speciality,
+    })),
+  );
+  return row => labels.get(row);
+};
 
 const REP_JOIN = 'left join users rep on rep.id = g.rep_id';
 const DATE = { key: 'date', label: 'Date', type: 'date', sql: 'g.date' };
@@ -68,7 +95,11 @@ export const DIMENSIONS = {
     param: 'productId',
     label: 'Product',
     schema: field.id('Product'),
-    named: 'select name from products where id = :productId',
+    async labeller(tx) {
+      const labelOf = await productLabeller(tx);
+      return row => labelOf(row.productId);
+    },
+    nameOf: async (tx, id) => (await productLabeller(tx))(id),
     join: 'left join products product on product.id = g.product_id',
     columns: [
       text('product', 'Product', 'product.name'),
@@ -83,7 +114,8 @@ export const DIMENSIONS = {
     schema: field.id('Outlet'),
     named: outletNamed('outletId'),
     columns: [text('outlet', 'Outlet', 'g.outlet_name')],
-    asides: [OUTLET_AREA],
+    asides: [areaOf('outlet'), kindOf('outlet')],
+    labeller: outletLabeller('outlet'),
   },
   doctor: {
     keys: ['doctor_id'],
@@ -93,6 +125,8 @@ export const DIMENSIONS = {
     schema: field.id('Doctor'),
     named: outletNamed('doctorId'),
     columns: [text('doctor', 'Doctor', 'g.doctor_name')],
+    asides: [areaOf('doctor'), specialityOf('doctor')],
+    labeller: outletLabeller('doctor'),
   },
   seller: {
     keys: ['seller_id'],
@@ -102,6 +136,8 @@ export const DIMENSIONS = {
     schema: idOrNone('Seller'),
     named: outletNamed('sellerId'),
     columns: [text('seller', 'Seller', `coalesce(g.seller_name, 'Not named')`)],
+    asides: [areaOf('seller'), kindOf('seller')],
+    labeller: outletLabeller('seller'),
   },
   speciality: {
     keys: ['speciality'],
@@ -134,7 +170,7 @@ export const DIMENSIONS = {
     ],
   },
   call: {
-    keys: ['call_id', 'date', 'time', 'outlet_name', 'rep_id'],
+    keys: ['call_id', 'date', 'time', 'outlet_name', 'rep_id', 'outlet_id'],
     join: REP_JOIN,
     columns: [
       text('outlet', 'Outlet', 'g.outlet_name'),
@@ -147,6 +183,8 @@ export const DIMENSIONS = {
       ),
       text('rep', 'Rep', 'rep.name'),
     ],
+    asides: [areaOf('outlet')],
+    labeller: outletLabeller('outlet'),
   },
   status: {
     keys: ['status'],

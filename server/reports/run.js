@@ -1,6 +1,6 @@
 import omit from 'lodash/omit.js';
 import { jsonList } from '../db/table.js';
-import { GROUPINGS, NONE } from './dimensions.js';
+import { DIMENSIONS, GROUPINGS, NONE } from './dimensions.js';
 import { linker } from './links.js';
 import { bind } from './scope.js';
 
@@ -30,11 +30,16 @@ export const readFigures = (tx, view) =>
 
 const nameNarrowings = (tx, { narrowings, scope }) =>
   Promise.all(
-    narrowings.map(async ({ param, label, named }) => {
+    narrowings.map(async ({ param, label, named, nameOf }) => {
       const value = scope.filters[param];
       const found =
         named && value !== NONE && (await tx.row(...bind(named, scope.values)));
-      return { param, label, value, name: found?.name };
+      return {
+        param,
+        label,
+        value,
+        name: found?.name ?? (await nameOf?.(tx, value)),
+      };
     }),
   );
 
@@ -62,6 +67,7 @@ export async function runReport(tx, view, { sort, limit, offset }) {
     ),
     nameNarrowings(tx, view),
   ]);
+  const labelOf = await DIMENSIONS[chart.axis].labeller?.(tx, points);
   const keys = [...columns.map(({ key }) => key), ...ids, 'link'];
   const mix = report.mix?.parts.every(({ key }) => has(key))
     ? report.mix
@@ -92,7 +98,12 @@ export async function runReport(tx, view, { sort, limit, offset }) {
       headline: report.headline.filter(has),
       chart: {
         ...chart,
-        points: withLinks(points, linker(view, [chart.axis])),
+        points: withLinks(points, linker(view, [chart.axis])).map(
+          (point, index) => ({
+            ...point,
+            label: labelOf?.(points[index]) ?? point[chart.labelKey],
+          }),
+        ),
       },
       mix,
     }),

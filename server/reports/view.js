@@ -1,5 +1,6 @@
 // One way of looking at a report: a grouping of its facts under some filters, and the SQL for it.
 import camelCase from 'lodash/camelCase.js';
+import differenceBy from 'lodash/differenceBy.js';
 import uniq from 'lodash/uniq.js';
 import { invalid } from '../errors.js';
 import { DIMENSIONS, GROUPINGS, NONE } from './dimensions.js';
@@ -34,14 +35,14 @@ function described(names, source, more) {
 }
 
 // The first few by the figure `key`, picked before their other figures are worked out.
-function leaders(name, source, measures, key) {
+function leaders(name, source, figures, key) {
   const { join = '', columns, keys } = DIMENSIONS[name];
-  const { sql } = measures.find(measure => measure.key === key);
+  const { sql } = figures.find(figure => figure.key === key);
   const edge = `select ${sql} from (select * from ${source} g limit ${CHART_BARS * SAMPLED_PAGES}) g
     order by 1 desc nulls last limit 1 offset ${CHART_BARS}`;
   const picked = `(select g.* from ${source} g ${join} where (${sql} >= (${edge})) is not false
     order by ${sql} desc nulls last, ${columns[0].sql}, g.${keys[0]} limit ${CHART_BARS})`;
-  return `${described([name], picked, measures)} order by "${key}" desc nulls last, 1, g.${keys[0]}`;
+  return `${described([name], picked, figures)} order by "${key}" desc nulls last, 1, g.${keys[0]}`;
 }
 
 function narrowingsOf(report, { filters }) {
@@ -117,8 +118,10 @@ export function createView(report, baseScope, by = report.groupings[0]) {
     ${isFlat ? '' : `group by ${listOf(names, 'keys')}`}
     ${report.having ? `having ${report.having(scope)}` : ''}`;
 
+  const asidesOf = dimensions =>
+    listOf(dimensions, 'asides').map(aside => aside(scope));
   const figures = [
-    ...listOf(names, 'asides'),
+    ...differenceBy(asidesOf(names), details, 'key'),
     ...details.map(detail => ({
       ...detail,
       sql: detail.shown ?? `g."${detail.key}"`,
@@ -189,7 +192,12 @@ export function createView(report, baseScope, by = report.groupings[0]) {
     const [label] = DIMENSIONS[axis].columns;
     const sql = [...TIME, 'class'].includes(axis)
       ? `${described([axis], source, measures)} order by "${label.key}"`
-      : leaders(axis, source, measures, plan.rankedBy ?? plan.value);
+      : leaders(
+          axis,
+          source,
+          [...asidesOf([axis]), ...measures],
+          plan.rankedBy ?? plan.value,
+        );
     return { ...plan, axis, labelKey: label.key, sql };
   };
 

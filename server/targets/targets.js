@@ -1,3 +1,4 @@
+import { productLabel } from '../../domain/labels.js';
 import { lineValue } from '../../domain/money.js';
 import {
   cellKey,
@@ -53,15 +54,16 @@ export async function loadNamed(tx, repIds, productIds) {
   const [reps, products] = (
     await Promise.all([
       tx.rows(`select id, name from users where role = 'rep'`),
-      tx.rows('select id, name, price, active from products'),
+      tx.rows('select id, name, pack_size, code, price, active from products'),
     ])
   ).map(rows => new Map(rows.map(row => [row.id, row])));
   const noRep = repIds.find(id => !reps.has(id));
   if (noRep) throw invalid(`No rep has the id ${noRep}`);
   const noProduct = productIds.find(id => !products.has(id));
   if (noProduct) throw invalid(`No product has the id ${noProduct}`);
+  const catalogue = [...products.values()];
   const describe = ({ repId, productId, month }) =>
-    `${reps.get(repId).name}, ${products.get(productId).name}, ${month}`;
+    `${reps.get(repId).name}, ${productLabel(catalogue, productId)}, ${month}`;
   return { products, describe };
 }
 

@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import { productLabel } from '../../domain/labels.js';
 import {
   selectById,
   selectList,
@@ -12,6 +13,12 @@ export const useList = entity => useSelector(selectList(entity));
 export const useById = entity => useSelector(selectById(entity));
 export const useRecord = (entity, id) =>
   useSelector(state => selectRecord(state, entity, id));
+
+// `id` → the label of a product on the rep's phone.
+export function useProductLabel() {
+  const products = useById('products');
+  return id => productLabel(products, id);
+}
 
 export const useUser = () => useSelector(selectUser);
 export const useToday = () => useSelector(selectToday);

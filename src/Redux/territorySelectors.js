@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy.js';
+import { outletLabels } from '../../domain/labels.js';
 import { outletKey } from '../../domain/search.js';
 import { specialitiesOf } from '../../domain/territory.js';
 import { selectById, selectList } from './selectors.js';
@@ -41,6 +42,12 @@ const selectPlacedOutlets = createSelector(
       };
     });
   },
+);
+
+// A Map from each outlet's id to its label.
+export const selectOutletLabels = createSelector(
+  [selectPlacedOutlets],
+  outletLabels,
 );
 
 // The rows that domain/territory.js works on.

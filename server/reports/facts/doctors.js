@@ -1,6 +1,7 @@
 // The doctors who were listed in a period, and how often each was met.
 import { monthEnd, monthStart } from '../../../domain/dates.js';
 import { normsFor } from '../../../domain/outlets.js';
+import { lastListed } from './listings.js';
 
 const eachMonth = (scope, write, separator = ', ') =>
   scope.months.map((_, index) => write(index)).join(separator);
@@ -61,18 +62,9 @@ function listOf(scope, perRep) {
   return `select * from listings l where ${listed} and ${held}`;
 }
 
-// A doctor who was met but is on no list in scope is looked up. A manager gets the last version that
-// the team had held by then, which a territory gained later does not change.
-const WAS_HELD = `exists (select from holdings h
-  where h.territory_id = v.territory_id and h.from_date <= :to and v.from_date < h.to_date)`;
-const known = (
-  scope,
-  column,
-) => `case when l.outlet_id is not null then l.${column} else (
-    select v.${column} from listings v
-    where v.outlet_id = m.outlet_id and v.from_date <= :to and ${scope.seesAll ? 'true' : WAS_HELD}
-    order by v.from_date desc, v.from_at desc limit 1
-  ) end as ${column}`;
+// A doctor who was met but is on no list in scope is looked up.
+const known = (scope, column) =>
+  `case when l.outlet_id is not null then l.${column} else ${lastListed(scope, 'm.outlet_id', `v.${column}`)} end as ${column}`;
 
 // A row per doctor, or with `perRep` per rep and doctor, so that a shared doctor is on both lists.
 // Each `offset 0` has its columns worked out once, not again wherever they are used.

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { productLabel } from '../../../domain/labels.js';
 import { dispatches } from '../../db/tables.js';
 import { lockDispatches } from '../../dispatches/dispatches.js';
 import {
@@ -91,7 +92,11 @@ function planner({ stored, ...references }) {
     changes.push(change);
     return {
       changes: [change],
-      show: () => ({ ...change.after, rep: rep.email, product: product.name }),
+      show: () => ({
+        ...change.after,
+        rep: rep.email,
+        product: productLabel(references.products, product.id),
+      }),
     };
   }
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { productLabel } from '../../../domain/labels.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { sumMoney } from '../../../domain/money.js';
 import { sales } from '../../db/tables.js';
@@ -150,7 +151,7 @@ function planner(stored) {
         month,
         qty,
         value,
-        product: product.name,
+        product: productLabel(stored.products, product.id),
         from: seller?.name,
         to: buyer?.name,
         rep: rep.email,

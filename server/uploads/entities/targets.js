@@ -1,3 +1,4 @@
+import { productLabel } from '../../../domain/labels.js';
 import { targets } from '../../db/tables.js';
 import { lockTargets } from '../../targets/targets.js';
 import { changeOf, Claims, distinct } from '../matching.js';
@@ -84,7 +85,7 @@ function planner({ stored, ...references }) {
       show: () => ({
         ...(values.months ?? changes[0].after),
         rep: rep.email,
-        product: product.name,
+        product: productLabel(references.products, product.id),
       }),
     };
   }

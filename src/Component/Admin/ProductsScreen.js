@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { productLabel } from '../../../domain/labels.js';
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
 import Button from '../../Control/Button';
@@ -39,7 +40,7 @@ export default function ProductsScreen({ navigation }) {
         <IconButton
           tinted
           icon="presentation-play"
-          label={`Detailing assets of ${product.name}`}
+          label={`Detailing assets of ${productLabel(directory.data.products, product.id)}`}
           onPress={() =>
             navigation.navigate('ProductAssets', { productId: product.id })
           }

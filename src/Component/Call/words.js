@@ -1,5 +1,6 @@
 // A call's contents as short texts. `products` are by id, and `format` is useFormat's.
-import { joined, kindOf, productName } from '../Territory/words';
+import { productLabel } from '../../../domain/labels.js';
+import { joined, kindOf } from '../Territory/words';
 
 export const outletDetail = (outlet, areaName) =>
   joined([
@@ -10,7 +11,7 @@ export const outletDetail = (outlet, areaName) =>
 
 export function visitSummary(call, products, format) {
   if (call.outcome !== 'met') return `Not met: ${call.reason}`;
-  const name = id => productName(products, id);
+  const name = id => productLabel(products, id);
   const listed = lines =>
     lines.map(line => `${name(line.productId)} × ${line.qty}`).join(', ');
   return (
@@ -28,8 +29,9 @@ export function visitSummary(call, products, format) {
 export function orderText(order, products, format) {
   const { outletName, date, stockistName, orders, orderValue } = order;
   const lines = orders.map(({ productId, qty, unitPrice, value }) => {
-    const pack = products[productId]?.packSize;
-    return `${productName(products, productId)}${pack ? ` (${pack})` : ''}: ${format.number(qty)} × ${format.money(unitPrice)} = ${format.money(value)}`;
+    // The supplier needs the pack even where there is only one.
+    const { name, packSize } = products[productId];
+    return `${name}${packSize ? ` (${packSize})` : ''}: ${format.number(qty)} × ${format.money(unitPrice)} = ${format.money(value)}`;
   });
   return [
     `Order from ${outletName}`,

@@ -84,6 +84,7 @@ function DayScreen({ navigation, route }) {
         <Timeline
           day={day}
           productsById={productsById}
+          areasById={areasById}
           onDelete={
             day.lock ? undefined : call => remove(call).catch(toastFailure)
           }

@@ -2,9 +2,10 @@
 import Papa from 'papaparse';
 import { timeIn } from '../../../domain/dates.js';
 import { callTotals, isMet, unitsOf } from '../../../domain/dayReport.js';
+import { callLabeller, productLabel } from '../../../domain/labels.js';
 import { sumMoney } from '../../../domain/money.js';
 import { OUTLET_TYPE_LABELS } from '../../../domain/outlets.js';
-import { namesOf, planName, STATUSES, statusName } from './words.js';
+import { planName, productsOf, STATUSES, statusName } from './words.js';
 
 const text = (key, label, width) => ({ key, label, width });
 const figure = (key, label) => ({ key, label, numeric: true });
@@ -49,9 +50,12 @@ export function dayTable(days) {
 
 export function callTable(days, { productsById, areasById, timeZone }) {
   const calls = days.flatMap(day => day.calls);
+  const labelOf = callLabeller(calls, areasById);
   const linesOf = lines =>
     lines
-      .map(line => `${productsById[line.productId]?.name} × ${line.qty}`)
+      .map(
+        line => `${productLabel(productsById, line.productId)} × ${line.qty}`,
+      )
       .join(', ');
   const { samples, orderValue } = callTotals(calls);
   return {
@@ -76,13 +80,14 @@ export function callTable(days, { productsById, areasById, timeZone }) {
     ],
     rows: calls.map(call => ({
       ...call,
+      outletName: labelOf(call),
       time: timeIn(call.time, timeZone),
       type: OUTLET_TYPE_LABELS[call.outletType],
       area: areasById[call.routeAreaId]?.name,
       outcome: isMet(call) ? 'Met' : `Not met: ${call.reason}`,
       deviation: yesOrBlank(call.deviation),
       joint: yesOrBlank(call.jointWithManager),
-      detailed: namesOf(call.productsDetailed, productsById),
+      detailed: productsOf(call.productsDetailed, productsById),
       samples: unitsOf(call.samples),
       sampleLines: linesOf(call.samples),
       orderLines: linesOf(call.orders),

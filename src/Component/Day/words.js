@@ -1,4 +1,5 @@
 // How the states of a day are named and coloured.
+import { productLabel } from '../../../domain/labels.js';
 import { SYNC_PILLS } from '../../Content/RequestState';
 import { joined } from '../Territory/words.js';
 
@@ -33,7 +34,10 @@ const WORK_TYPES = {
 
 export const planName = ({ plan }) => WORK_TYPES[plan?.workType] ?? 'No plan';
 
-export const namesOf = (ids, byId) =>
+export const productsOf = (ids, productsById) =>
+  ids.map(id => productLabel(productsById, id)).join(', ');
+
+const namesOf = (ids, byId) =>
   ids
     .map(id => byId[id]?.name)
     .filter(Boolean)

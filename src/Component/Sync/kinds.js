@@ -1,6 +1,7 @@
 // How each kind of unsent record is named, and the screen on which it is mended.
 // They are listed in this order, which puts a refused record above those that it holds up.
 import { monthOf } from '../../../domain/dates.js';
+import { productLabel } from '../../../domain/labels.js';
 import { weekdayName } from '../../Core/format.js';
 import { leaveDates } from '../Leave/describeLeave';
 
@@ -66,7 +67,7 @@ export const KINDS = {
   }),
   sales: (data, format, productsById) => ({
     icon: 'chart-line',
-    title: `Sales of ${productsById[data.productId]?.name}`,
+    title: `Sales of ${productLabel(productsById, data.productId)}`,
     detail: format.month(data.month),
     mend: ['Sales', { month: data.month }],
   }),

@@ -1,5 +1,4 @@
 // What the targets screens let an admin choose from, and how they name it.
-import countBy from 'lodash/countBy.js';
 import keyBy from 'lodash/keyBy.js';
 import memoize from 'lodash/memoize.js';
 import {
@@ -8,6 +7,7 @@ import {
   monthRange,
   yearStartOf,
 } from '../../../domain/dates.js';
+import { productLabel } from '../../../domain/labels.js';
 
 const YEARS_BACK = 5;
 const YEARS_AHEAD = 3;
@@ -21,13 +21,11 @@ export function yearLabel(first) {
 
 export const choicesOf = memoize(({ users, products, settings, today }) => {
   const userById = keyBy(users, 'id');
-  const namesakes = countBy(products, 'name');
   const productById = keyBy(
-    products.map(product =>
-      namesakes[product.name] > 1
-        ? { ...product, name: `${product.name} ${product.packSize}`.trim() }
-        : product,
-    ),
+    products.map(product => ({
+      ...product,
+      name: productLabel(products, product.id),
+    })),
     'id',
   );
   const reps = users.filter(user => user.role === 'rep');

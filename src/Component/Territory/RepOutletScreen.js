@@ -18,13 +18,14 @@ export default function RepOutletScreen({ navigation, route }) {
   const visits = useSelector(selectVisitsOf)(outletId);
   const calls = useList('calls');
   const products = useById('products');
+  const areasById = useById('routeAreas');
   const accepted = useSelector(selectAcceptedSales);
   const sales = useMemo(() => countedSales(accepted), [accepted]);
 
   if (!outlet) return <OutletGone />;
   return (
     <OutletView
-      {...{ outlet, visits, sales, products }}
+      {...{ outlet, visits, sales, products, areasById }}
       audits={calls}
       onChange={change => dispatch(changeOutlet(outletId, change))}
       onStartCall={() => navigation.navigate('Call', { outletId })}

@@ -28,6 +28,3 @@ export const visitsPill = ({ done, required, due }) => ({
   tone: !due ? 'success' : done ? 'info' : 'neutral',
   icon: due ? undefined : 'check',
 });
-
-export const productName = (products, id) =>
-  products[id]?.name ?? 'Unknown product';

@@ -9,6 +9,7 @@ import Pill from '../../../Control/Pill';
 import { confirm } from '../../../Control/questions';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat';
+import { useProductLabel } from '../../../Hooks/useRecords';
 import { makeStyles } from '../../../Themes/theme';
 import AuditDoctor from './AuditDoctor';
 import Competitors from './Competitors';
@@ -18,6 +19,7 @@ export default function Audit({ name, number, areaId, products, onRemove }) {
   const { control } = useFormContext();
   const audit = useWatch({ name });
   const format = useFormat();
+  const labelOf = useProductLabel();
   const styles = useStyles();
   // The row outlives its values by one render when it is removed.
   if (!audit) return null;
@@ -74,7 +76,7 @@ export default function Audit({ name, number, areaId, products, onRemove }) {
             .filter(item => item.active || item.id === audit.ownProductId)
             .map(item => ({
               value: item.id,
-              label: item.name,
+              label: labelOf(item.id),
               detail: item.packSize,
             }))}
         />

@@ -1,4 +1,5 @@
 import { auditShare, auditsOf } from '../../../../domain/audit';
+import { productLabel } from '../../../../domain/labels.js';
 import Facts from '../../../Content/Facts';
 import Card from '../../../Control/Card';
 import { Row } from '../../../Control/Layout';
@@ -6,7 +7,6 @@ import Pill from '../../../Control/Pill';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat';
 import { assetName, duration } from '../../Detailing/words';
-import { productName } from '../../Territory/words';
 import ShareOrder from '../Items/ShareOrder';
 import { outletDetail } from '../words';
 
@@ -31,7 +31,7 @@ function Words({ title, text }) {
 // A saved call with its `areaName` and `stockistName`, and the `products` and `assets` it names by id.
 export default function CallReport({ call, products, assets, pill, onOutlet }) {
   const format = useFormat();
-  const name = id => productName(products, id);
+  const name = id => productLabel(products, id);
   const met = call.outcome === 'met';
   const place = { ...call, type: call.outletType };
 

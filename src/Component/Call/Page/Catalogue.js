@@ -7,27 +7,28 @@ import Chip from '../../../Control/Chip';
 import { Row, Stack } from '../../../Control/Layout';
 import Search from '../../../Control/Search';
 import Text from '../../../Control/Text';
+import { useProductLabel } from '../../../Hooks/useRecords';
 import { makeStyles } from '../../../Themes/theme';
 import Quantity from '../Items/Quantity';
 
 const PAGE = 20;
 
-function ProductLine({ product, noun, qty, detail, tone, onQty }) {
+function ProductLine({ id, label, noun, qty, detail, tone, onQty }) {
   const styles = useStyles();
   return (
     <Row style={styles.line}>
       <Stack grow gap={0}>
         <Text variant="strong" lines={2}>
-          {product.name}
+          {label}
         </Text>
         <Text variant="detail" tone={tone}>
           {detail}
         </Text>
       </Stack>
       <Quantity
-        label={`${product.name} ${noun}`}
+        label={`${label} ${noun}`}
         value={qty}
-        onChange={next => onQty(product.id, next)}
+        onChange={next => onQty(id, next)}
       />
     </Row>
   );
@@ -54,6 +55,7 @@ export default function Catalogue({
 }) {
   const { getValues, setValue } = useFormContext();
   const lines = useWatch({ name });
+  const labelOf = useProductLabel();
   const styles = useStyles();
   const [query, setQuery] = useState('');
   const [count, setCount] = useState(first);
@@ -116,7 +118,9 @@ export default function Catalogue({
         return (
           <Line
             key={product.id}
-            {...{ product, noun, qty, onQty }}
+            id={product.id}
+            label={labelOf(product.id)}
+            {...{ noun, qty, onQty }}
             {...describe(product, isQuantity(qty) ? qty : 0)}
           />
         );

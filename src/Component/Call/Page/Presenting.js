@@ -8,7 +8,7 @@ import IconButton from '../../../Control/IconButton';
 import { Row } from '../../../Control/Layout';
 import PickerSheet from '../../../Control/PickerSheet';
 import Text from '../../../Control/Text';
-import { useById } from '../../../Hooks/useRecords';
+import { useById, useProductLabel } from '../../../Hooks/useRecords';
 import { selectAssetsByProduct } from '../../../Redux/callSelectors';
 import Player from '../../Detailing/Page/Player';
 import { assetName, duration } from '../../Detailing/words';
@@ -21,6 +21,7 @@ export default function Presenting({ products }) {
   const views = useWatch({ name: 'detailViews' });
   const assetsOf = useSelector(selectAssetsByProduct);
   const assets = useById('assets');
+  const labelOf = useProductLabel();
   const [productId, setProductId] = useState(null);
   const [browsing, setBrowsing] = useState(false);
   const offered = products.filter(item => item.active && assetsOf[item.id]);
@@ -49,8 +50,8 @@ export default function Presenting({ products }) {
           <Chip
             key={product.id}
             icon="play-circle-outline"
-            label={product.name}
-            aria-label={`Show ${product.name}`}
+            label={labelOf(product.id)}
+            aria-label={`Show ${labelOf(product.id)}`}
             onPress={() => setProductId(product.id)}
           />
         ))}
@@ -77,14 +78,14 @@ export default function Presenting({ products }) {
       {browsing && (
         <PickerSheet
           title="Show a product"
-          options={offered.map(({ id, name }) => ({ value: id, label: name }))}
+          options={offered.map(({ id }) => ({ value: id, label: labelOf(id) }))}
           onChange={setProductId}
           onClose={() => setBrowsing(false)}
         />
       )}
       {playing && (
         <Player
-          product={playing}
+          product={{ ...playing, name: labelOf(playing.id) }}
           assets={assetsOf[playing.id]}
           onShown={record}
           onClose={() => setProductId(null)}

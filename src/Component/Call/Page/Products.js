@@ -5,22 +5,23 @@ import Card from '../../../Control/Card';
 import ChipGroup from '../../../Control/ChipGroup';
 import PickerSheet from '../../../Control/PickerSheet';
 import Text from '../../../Control/Text';
+import { useProductLabel } from '../../../Hooks/useRecords';
 import { makeStyles } from '../../../Themes/theme';
 import { joined } from '../../Territory/words';
 
 const CHIPS = 6;
 
-const optionOf = product => ({
-  value: product.id,
-  label: product.name,
-  tag: product.isNew && 'New',
-  detail: joined([product.packSize, product.isNew && 'New']),
-});
-
 export default function Products({ products }) {
   const { field } = useController({ name: 'productsDetailed' });
   const [browsing, setBrowsing] = useState(false);
   const styles = useStyles();
+  const labelOf = useProductLabel();
+  const optionOf = product => ({
+    value: product.id,
+    label: labelOf(product.id),
+    tag: product.isNew && 'New',
+    detail: joined([product.packSize, product.isNew && 'New']),
+  });
   const chosen = product => field.value.includes(product.id);
   const offered = products.filter(product => product.active || chosen(product));
 

@@ -10,11 +10,12 @@ import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { makeStyles } from '../../../Themes/theme';
 import { joined } from '../../Territory/words';
-import { namesOf } from '../words';
+import { productsOf } from '../words';
 
 // `soFar` is the day's totals up to and including this call.
 export default function TimelineEntry({
   call,
+  title,
   soFar,
   productsById,
   onOpen,
@@ -53,10 +54,10 @@ export default function TimelineEntry({
       </Stack>
       <Stack grow>
         <ListRow
-          title={call.outletName}
+          title={title}
           detail={joined([
             call.speciality ?? OUTLET_TYPE_LABELS[call.outletType],
-            met ? namesOf(call.productsDetailed, productsById) : call.reason,
+            met ? productsOf(call.productsDetailed, productsById) : call.reason,
           ])}
           pills={pills}
           onPress={onOpen}
@@ -65,13 +66,13 @@ export default function TimelineEntry({
               <Stack gap={0} style={styles.actions}>
                 <IconButton
                   icon="pencil-outline"
-                  label={`Edit the call on ${call.outletName}`}
+                  label={`Edit the call on ${title}`}
                   onPress={onEdit}
                 />
                 <IconButton
                   icon="trash-can-outline"
                   tone="muted"
-                  label={`Delete the call on ${call.outletName}`}
+                  label={`Delete the call on ${title}`}
                   onPress={onDelete}
                 />
               </Stack>

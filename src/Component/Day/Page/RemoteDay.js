@@ -35,7 +35,11 @@ function listsOf(day, detail, areasById) {
       label: 'Calls',
       count: day.calls.length,
       content: (
-        <Timeline day={day} productsById={keyBy(detail.products, 'id')} />
+        <Timeline
+          day={day}
+          areasById={areasById}
+          productsById={keyBy(detail.products, 'id')}
+        />
       ),
     },
     {

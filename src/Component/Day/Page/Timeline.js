@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { callTotals } from '../../../../domain/dayReport.js';
+import { callLabeller } from '../../../../domain/labels.js';
 import Card from '../../../Control/Card';
 import Empty from '../../../Control/Empty';
 import TimelineEntry from '../Items/TimelineEntry';
 
 // With `onDelete(call)`, the calls can be changed.
-export default function Timeline({ day, productsById, onDelete }) {
+export default function Timeline({ day, productsById, areasById, onDelete }) {
   const navigation = useNavigation();
   const { date, calls } = day;
   if (!calls.length) {
@@ -19,12 +20,14 @@ export default function Timeline({ day, productsById, onDelete }) {
       </Card>
     );
   }
+  const labelOf = callLabeller(calls, areasById);
   const edit = ({ id: callId, outletId }) =>
     navigation.navigate('Call', { outletId, date, callId });
   return calls.map((call, index) => (
     <TimelineEntry
       key={call.id}
       call={call}
+      title={labelOf(call)}
       soFar={callTotals(calls.slice(0, index + 1))}
       productsById={productsById}
       onOpen={() => navigation.navigate('CallDetail', { callId: call.id })}

@@ -65,7 +65,7 @@ function Leaders({ report: { chart, gonePct }, points, columnsByKey, title }) {
       : chart.tone;
   }
   const bars = points.map(point => ({
-    label: point[chart.labelKey],
+    label: point.label,
     value: point[chart.value],
     target: point[chart.goal] || undefined,
     tone: toneOf(point),

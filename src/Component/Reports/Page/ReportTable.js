@@ -6,6 +6,7 @@ import Pill from '../../../Control/Pill';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useWide } from '../../../Themes/theme';
+import { joined } from '../../Territory/words';
 import { useOpenLink } from '../useOpenLink';
 import { blankText, cellFormat, goalTone, isFigure, STATES } from '../words';
 
@@ -50,13 +51,14 @@ function cellOf(column, row, { write, below, leads, gonePct }) {
         {text}
       </Text>
     );
-  if (!row[below?.key]) return text;
+  const caption = joined(below.map(({ key }) => row[key]));
+  if (!caption) return text;
   return (
     <Stack gap={0}>
       <Text bold={leads} tone={leads && row.link ? 'accent' : undefined}>
         {text}
       </Text>
-      <Text variant="caption">{row[below.key]}</Text>
+      <Text variant="caption">{caption}</Text>
     </Stack>
   );
 }
@@ -78,7 +80,7 @@ export default function ReportTable({ report, ...paging }) {
       }
       columns={shown.map((column, index) => {
         const write = cellFormat(column, format);
-        const below = columns.find(other => other.under === column.key);
+        const below = columns.filter(other => other.under === column.key);
         return {
           key: column.key,
           label: column.label,

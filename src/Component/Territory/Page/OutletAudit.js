@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { productLabel } from '../../../../domain/labels.js';
 import Section from '../../../Content/Section';
 import Card from '../../../Control/Card';
 import BarChart from '../../../Control/Chart/BarChart';
@@ -8,7 +9,7 @@ import ListRow from '../../../Control/ListRow';
 import Ring from '../../../Control/Ring';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { productName, TYPE_ICONS } from '../words';
+import { TYPE_ICONS } from '../words';
 
 export default function OutletAudit({ audit, products }) {
   const navigation = useNavigation();
@@ -47,7 +48,7 @@ export default function OutletAudit({ audit, products }) {
           max={100}
           format={format.percent}
           data={audit.products.map(({ id, sharePct }) => ({
-            label: productName(products, id),
+            label: productLabel(products, id),
             value: sharePct ?? 0,
           }))}
         />

@@ -1,4 +1,5 @@
 import { lastOrder, openObjective } from '../../../../domain/callEntry.js';
+import { productLabel } from '../../../../domain/labels.js';
 import { percent } from '../../../../domain/money.js';
 import { phoneNumbers } from '../../../../domain/outletEdits.js';
 import { samplesGiven } from '../../../../domain/outletHistory.js';
@@ -19,7 +20,6 @@ import { dial } from '../../../Core/dial';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useToday } from '../../../Hooks/useRecords.js';
 import { toastFailure } from '../../../Control/toast';
-import { productName } from '../words';
 import { OrderCard } from './VisitHistory';
 
 // Characters of a name that a small phone's header is sure to show.
@@ -146,7 +146,7 @@ function Samples({ visits, products }) {
     >
       <Facts
         rows={given.map(({ productId, qty, lastGiven }) => ({
-          label: productName(products, productId),
+          label: productLabel(products, productId),
           value: `${format.number(qty)}, last on ${format.shortDate(lastGiven)}`,
         }))}
       />

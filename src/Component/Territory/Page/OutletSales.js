@@ -1,10 +1,10 @@
+import { productLabel } from '../../../../domain/labels.js';
 import Facts from '../../../Content/Facts';
 import Card from '../../../Control/Card';
 import Empty from '../../../Control/Empty';
 import { Grid } from '../../../Control/Layout';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { productName } from '../words';
 
 export default function OutletSales({ months, products }) {
   const format = useFormat();
@@ -28,7 +28,7 @@ export default function OutletSales({ months, products }) {
         >
           <Facts
             rows={lines.map(line => ({
-              label: `${productName(products, line.productId)} × ${format.number(line.qty)}`,
+              label: `${productLabel(products, line.productId)} × ${format.number(line.qty)}`,
               value: format.exactMoney(line.value),
             }))}
           />

@@ -19,6 +19,7 @@ export default function OutletView({
   outlet,
   visits,
   audits,
+  areasById,
   sales,
   products,
   onChange,
@@ -27,7 +28,10 @@ export default function OutletView({
   const navigation = useNavigation();
   const { params } = useRoute();
   const { id, name } = outlet;
-  const audit = useMemo(() => auditSummary(id, audits), [id, audits]);
+  const audit = useMemo(
+    () => auditSummary(id, audits, areasById),
+    [id, audits, areasById],
+  );
   const months = useMemo(() => salesSummary(id, sales), [id, sales]);
   const orders = visits.filter(call => call.orders.length);
 

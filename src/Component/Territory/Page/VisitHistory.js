@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import sumBy from 'lodash/sumBy.js';
 import { auditsOf } from '../../../../domain/audit.js';
+import { productLabel } from '../../../../domain/labels.js';
 import Facts from '../../../Content/Facts';
 import { SYNC_PILLS } from '../../../Content/RequestState';
 import Card from '../../../Control/Card';
@@ -11,7 +12,7 @@ import ListRow from '../../../Control/ListRow';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useUser } from '../../../Hooks/useRecords.js';
-import { joined, productName } from '../words';
+import { joined } from '../words';
 
 // A manager sees another team's call only as far as the outlet recalls it.
 function useOpener() {
@@ -43,7 +44,7 @@ export function VisitHistory({ visits, products }) {
   return visits.map(call => {
     const met = call.outcome === 'met';
     const detailed = call.productsDetailed
-      .map(id => productName(products, id))
+      .map(id => productLabel(products, id))
       .join(', ');
     return (
       <ListRow
@@ -89,7 +90,7 @@ export function OrderCard({ title, call, products }) {
       <Facts
         rows={[
           ...call.orders.map(line => ({
-            label: `${productName(products, line.productId)} × ${format.number(line.qty)}`,
+            label: `${productLabel(products, line.productId)} × ${format.number(line.qty)}`,
             value: format.exactMoney(line.value),
           })),
           {

@@ -1,4 +1,5 @@
 import { dispatch as schema } from '../../../../domain/dispatches.js';
+import { productLabel } from '../../../../domain/labels.js';
 import { removeDispatch, saveDispatch } from '../../../API/DispatchesAPI.js';
 import FormSheet from '../../../Content/FormSheet';
 import RemoveButton from '../../../Content/RemoveButton';
@@ -40,7 +41,7 @@ export default function DispatchForm({ directory, dispatch, onDone, onClose }) {
     .filter(product => product.active || product.id === productId)
     .map(product => ({
       value: product.id,
-      label: product.name,
+      label: productLabel(directory.products, product.id),
       detail: product.packSize,
     }));
 

@@ -1,0 +1,71 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  callLabeller,
+  outletLabels,
+  productLabel,
+} from '../../domain/labels.js';
+
+test('a product’s label has its pack only where there are two', () => {
+  const products = [
+    { id: 'a', name: 'Cardiol', packSize: '10 tablets' },
+    { id: 'b', name: 'cardiol', packSize: '30 tablets' },
+    { id: 'c', name: 'Cardiol', packSize: '' },
+    { id: 'd', name: 'constructor', packSize: '100 ml' },
+  ];
+  assert.deepEqual(
+    [...'abcde'].map(id => productLabel(products, id)),
+    [
+      'Cardiol (10 tablets)',
+      'cardiol (30 tablets)',
+      'Cardiol',
+      'constructor',
+      'Unknown product',
+    ],
+  );
+});
+
+test('namesake outlets get no more than tells them apart', () => {
+  const labelsOf = (...outlets) => [
+    ...outletLabels(
+      outlets.map((outlet, id) => ({
+        id,
+        name: 'Sai',
+        type: 'chemist',
+        areaName: 'East',
+        ...outlet,
+      })),
+    ).values(),
+  ];
+  assert.deepEqual(labelsOf({}, { name: 'Om' }), ['Sai', 'Om']);
+  assert.deepEqual(labelsOf({}, { areaName: 'West', type: 'stockist' }), [
+    'Sai (East)',
+    'Sai (West)',
+  ]);
+  assert.deepEqual(labelsOf({}, { type: 'stockist' }), [
+    'Sai (Chemist)',
+    'Sai (Stockist)',
+  ]);
+  assert.deepEqual(labelsOf({}, {}), ['Sai', 'Sai']);
+});
+
+test('two calls on one outlet are no namesakes, and each keeps the name of its time', () => {
+  const call = (outletId, outletName, routeAreaId) => ({
+    outletId,
+    outletName,
+    routeAreaId,
+  });
+  const calls = [
+    call(1, 'Sai', 'e'),
+    call(1, 'Sai', 'e'),
+    call(2, 'Om', 'e'),
+    call(2, 'Om Sai', 'e'),
+    call(3, 'Om', 'w'),
+  ];
+  assert.deepEqual(
+    calls.map(
+      callLabeller(calls, { e: { name: 'East' }, w: { name: 'West' } }),
+    ),
+    ['Sai', 'Sai', 'Om (East)', 'Om Sai', 'Om (West)'],
+  );
+});
