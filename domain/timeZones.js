@@ -30,11 +30,12 @@ export const localZone = () => zoneMeantBy(resolved()) ?? 'UTC';
 // Every name that a zone has had, the present one first.
 export const namesOfZone = zone => [...new Set([zone, resolved(zone)])];
 
+// The choices for a picker, the `current` one first.
 export function zoneOptions(current) {
   const groups = new Map(
     rawTimeZones.flatMap(group => group.group.map(name => [name, group])),
   );
-  const names = LISTED.includes(current) ? LISTED : [current, ...LISTED];
+  const names = [current, ...LISTED.filter(name => name !== current)];
   return names.map(name => {
     const group = groups.get(name);
     const cities = group?.name === name ? group.mainCities : [];

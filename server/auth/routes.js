@@ -1,11 +1,7 @@
 import * as z from 'zod';
-import {
-  credentials,
-  firstAdmin,
-  passwordChange,
-  ROLES,
-} from '../../domain/accounts.js';
+import { credentials, passwordChange, ROLES } from '../../domain/accounts.js';
 import * as field from '../../domain/fields.js';
+import { companySetup } from '../../domain/settings.js';
 import { invalid, signInRequired } from '../errors.js';
 import { withPassword } from './attempts.js';
 import { hashPassword, storePassword } from './passwords.js';
@@ -94,7 +90,7 @@ export default [
     url: '/auth/setup',
     summary: 'Make the first admin with the one-time link',
     roles: 'public',
-    body: firstAdmin.extend({ token: field.name('Set-up token') }),
+    body: companySetup.extend({ token: field.name('Set-up token') }),
     handler: ({ database, body }) => completeSetup(database, body),
   },
 ];

@@ -29,10 +29,10 @@ export default [
     params: z.object({ name: z.string() }),
     async handler({ database, transact, params, reply }) {
       const backups = await backupsOf(database);
-      const { name, size, takenAt } =
+      const { name, size } =
         backups.find(backup => backup.name === params.name) ?? {};
       if (!name) throw notFound('This backup is no longer kept');
-      await transact(tx => audit(tx, 'backup.download', { name, takenAt }));
+      await transact(tx => audit(tx, 'backup.download', { name }));
       reply.type('application/gzip').headers({
         'content-length': size,
         'content-disposition': `attachment; filename="${name}"`,

@@ -15,33 +15,39 @@ export async function storableZone(tx, zone) {
   return known.name;
 }
 
-function firstZone(name) {
-  const zone = zoneNamed(name);
-  if (zone) return zone;
-  throw new Problem(
-    `TIME_ZONE must be a name such as Asia/Kolkata, not "${name}".`,
+async function store(client, zone) {
+  const { rows } = await client.query(FIRST_KNOWN_ZONE, [namesOfZone(zone)]);
+  if (!rows.length) throw new Problem(`${zoneTooNew(zone)}.`);
+  const { rowCount } = await client.query(
+    `insert into settings as s (time_zone) values ($1)
+     on conflict (id) do update set time_zone = $1 where s.time_zone <> $1`,
+    [rows[0].name],
   );
+  return rowCount ? rows[0].name : null;
 }
 
-// Stores the first zone, or repairs the stored one to what the phones have been taking it for.
-// Runs as the system.
-export async function settleTimeZone(client, initial = 'UTC') {
-  const { rows } = await client.query('select time_zone from settings');
-  const stored = rows[0]?.time_zone;
-  const zone = stored
-    ? (zoneMeantBy(stored) ?? zoneMeantBy(initial) ?? 'UTC')
-    : firstZone(initial);
-  const [known] = (await client.query(FIRST_KNOWN_ZONE, [namesOfZone(zone)]))
-    .rows;
-  if (!known) throw new Problem(`${zoneTooNew(zone)}.`);
-  if (known.name === stored) return;
-  await client.query(
-    'insert into settings (time_zone) values ($1) on conflict (id) do update set time_zone = $1',
-    [known.name],
-  );
-  if (stored)
+const storedZone = async client =>
+  (await client.query('select time_zone from settings')).rows[0]?.time_zone;
+
+// These two run as the system.
+export async function settleTimeZone(client, name = 'UTC') {
+  if (await storedZone(client)) return;
+  const zone = zoneNamed(name);
+  if (!zone)
+    throw new Problem(
+      `TIME_ZONE must be a name such as Asia/Kolkata, not "${name}".`,
+    );
+  await store(client, zone);
+}
+
+// An abbreviation or an old name becomes the zone that the phones have been taking it for.
+export async function repairStoredZone(client) {
+  const stored = await storedZone(client);
+  const timeZone =
+    stored && (await store(client, zoneMeantBy(stored) ?? 'UTC'));
+  if (timeZone)
     await client.query(
       `insert into audit_log (action, details) values ('settings.change', $1)`,
-      [{ timeZone: known.name }],
+      [{ timeZone }],
     );
 }

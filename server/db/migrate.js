@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import Postgrator from 'postgrator';
-import { settleTimeZone } from '../company/timeZone.js';
+import { repairStoredZone, settleTimeZone } from '../company/timeZone.js';
 import { Problem } from '../errors.js';
 import { shareRoles } from './roles.js';
 
@@ -31,6 +31,12 @@ export async function applyMigrations(client, target = 'max') {
     throw new Problem(
       `The database has format ${stored}, and this release reads up to ${known}. Nothing was changed. Upgrade Pharma CRM.`,
     );
+  }
+  if (stored) {
+    // First, since a migration may reckon in that zone.
+    await client.query('set local role crm_system');
+    await repairStoredZone(client);
+    await client.query('set local role none');
   }
   await migrator(client).migrate(String(target));
 }

@@ -16,3 +16,13 @@ export const removeHoliday = (api, date) =>
   api.delete(`/admin/holidays/${date}`);
 export const fetchAuditLog = (api, page) =>
   api.get('/admin/audit-log', { page });
+export const fetchBackups = api => api.get('/admin/backups');
+export const saveBackup = (api, files, name) =>
+  api.authorized(headers =>
+    files.saveDownload({
+      name,
+      type: 'application/octet-stream',
+      url: api.urlOf(`/admin/backups/${name}`),
+      headers,
+    }),
+  );

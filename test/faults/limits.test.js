@@ -7,6 +7,7 @@ import { after, test } from 'node:test';
 import { dateIn } from '../../domain/dates.js';
 import { parseToFirstFault } from '../../domain/fields.js';
 import { callRecord } from '../../domain/records.js';
+import { clientFor } from '../support/client.js';
 import { callOn, outletIn, setUpCompany } from '../support/company.js';
 import { ADMIN, TIME_ZONE } from '../support/server.js';
 import { FIRST_ADMIN, scratchFolder, serve } from './support/command.js';
@@ -184,4 +185,29 @@ test('a small body that is all list, all faults or all nesting costs no more tha
   );
   assert.equal(targets.status, 400);
   assert.equal((await server.guest.get('/health')).status, 'ok');
+});
+
+test('many full pushes at once, from a stranger or a rep, are each answered', async () => {
+  const empties = `[${Array(1_700_000).fill('{}')}]`;
+  const withinCall = JSON.stringify({ calls: [call({ samples: 0 })] }).replace(
+    '"samples":0',
+    `"samples":${empties}`,
+  );
+  for (const [client, body, expected] of [
+    [clientFor(server.url, { token: 'made-up' }), `{"calls":${empties}}`, 401],
+    [rep, `{"calls":${empties}}`, 413],
+    [rep, withinCall, 200],
+  ]) {
+    const replies = await Promise.all(
+      Array.from({ length: 8 }, () =>
+        client.request('POST', '/sync/push', body, {
+          'content-type': 'application/json',
+        }),
+      ),
+    );
+    assert.deepEqual(
+      replies.map(reply => reply.status),
+      Array(8).fill(expected),
+    );
+  }
 });

@@ -38,7 +38,11 @@ async function addExpense(page, amount) {
 test('the set-up link makes the first admin, once', async t => {
   const empty = await startServer({ admin: false });
   const token = await issueSetupToken(empty.database);
-  const page = await openPage(browser, { url: empty.url, width: 1440 });
+  const page = await openPage(browser, {
+    url: empty.url,
+    width: 1440,
+    timezoneId: 'Asia/Saigon',
+  });
   t.after(() => page.close().finally(empty.stop));
   const setUpWith = async given => {
     await page.goto(`/app/setup?token=${given}`);
@@ -52,6 +56,11 @@ test('the set-up link makes the first admin, once', async t => {
   await see(page, 'This set-up link is not valid');
   await setUpWith(token);
   await see(page, 'Set up your company');
+  assert.deepEqual(
+    await empty.sql('select time_zone from settings'),
+    [{ timeZone: 'Asia/Ho_Chi_Minh' }],
+    'The browser’s zone, by its present name',
+  );
 
   await openMenuEntry(page, 'Sign out');
   await page.getByRole('heading', { name: 'Sign in' }).waitFor();

@@ -1,7 +1,8 @@
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
-import { Grid } from '../../Control/Layout';
+import { Grid, Stack } from '../../Control/Layout';
 import { useDirectory } from '../../Hooks/useDirectory.js';
+import Backups from './Page/Backups';
 import Holidays from './Page/Holidays';
 import SettingsForm from './Page/SettingsForm';
 
@@ -13,7 +14,10 @@ export default function SettingsScreen() {
         {({ settings, holidays }) => (
           <Grid min={420}>
             <SettingsForm settings={settings} onSaved={directory.reload} />
-            <Holidays holidays={holidays} onChanged={directory.reload} />
+            <Stack gap="md">
+              <Backups />
+              <Holidays holidays={holidays} onChanged={directory.reload} />
+            </Stack>
           </Grid>
         )}
       </Loadable>

@@ -13,6 +13,8 @@ const DONE = {
   change: 'changed',
   remove: 'removed',
   commit: 'stored',
+  download: 'downloaded',
+  restore: 'restored',
   unlock: 'unlocked',
   declineUnlock: 'unlock declined',
 };

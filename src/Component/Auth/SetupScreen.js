@@ -1,6 +1,9 @@
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { firstAdmin } from '../../../domain/accounts.js';
+import { companySetup } from '../../../domain/settings.js';
+import { localZone } from '../../../domain/timeZones.js';
 import { completeSetup } from '../../API/AuthAPI.js';
+import TimeZoneField from '../../Content/TimeZoneField';
 import Button from '../../Control/Button';
 import FormField from '../../Control/FormField';
 import Notice from '../../Control/Notice';
@@ -12,15 +15,16 @@ import Welcome from './Page/Welcome';
 export default function SetupScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const services = useServices();
+  const [timeZone] = useState(localZone);
   const { control, submit, busy, failure } = useSubmit({
-    schema: firstAdmin,
-    defaultValues: { name: '', email: '', password: '' },
-    async onValid(admin) {
+    schema: companySetup,
+    defaultValues: { name: '', email: '', password: '', timeZone },
+    async onValid(values) {
       await completeSetup(services.api, {
-        ...admin,
+        ...values,
         token: route.params?.token,
       });
-      await dispatch(signIn(admin));
+      await dispatch(signIn(values));
     },
   });
 
@@ -50,6 +54,12 @@ export default function SetupScreen({ navigation, route }) {
         autoComplete="new-password"
         hint="At least 8 characters"
         onSubmit={submit}
+      />
+      <FormField
+        control={control}
+        name="timeZone"
+        as={TimeZoneField}
+        label="Company’s time zone"
       />
       {failure ? (
         <Notice

@@ -64,7 +64,7 @@ export async function pickFile({ kinds }) {
 }
 
 // iOS names the saved file after its source, hence a folder for each export.
-async function save(name, write) {
+async function save(name, write, mimeType = CSV_TYPE) {
   const fileName = safeFileName(name);
   const folder = `${CachesDirectoryPath}/export-${uuid.v4()}`;
   const path = `${folder}/${fileName}`;
@@ -74,7 +74,7 @@ async function save(name, write) {
     const [saved] = await saveDocuments({
       sourceUris: [fileUri(path)],
       fileName,
-      mimeType: CSV_TYPE,
+      mimeType,
       copy: true,
     }).catch(whenCancelled([]));
     if (saved?.error) {
@@ -89,5 +89,5 @@ async function save(name, write) {
 export const saveText = (name, text) =>
   save(name, path => writeFile(path, forExcel(text), 'utf8'));
 
-export const saveDownload = ({ name, ...request }) =>
-  save(name, path => download(request, path));
+export const saveDownload = ({ name, type, ...request }) =>
+  save(name, path => download(request, path), type);

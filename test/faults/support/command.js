@@ -19,6 +19,11 @@ export const FIRST_ADMIN = {
   ADMIN_PASSWORD: PASSWORD,
 };
 
+// The settings that make a command run as on one of ../systems.
+export const asOn = system => ({
+  NODE_OPTIONS: `--import ${new URL(`../systems/${system}.js`, import.meta.url)}`,
+});
+
 export function scratchFolder() {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'pharma-crm-faults-'));
   cleanUps.push(() =>
@@ -28,7 +33,7 @@ export function scratchFolder() {
 }
 
 // Only `settings` reach the command, so it never finds a real company's database.
-function launch(args, settings, flags = SHORT_LIVED) {
+export function launch(args, settings, flags = SHORT_LIVED) {
   const child = spawn(process.execPath, [...flags, CLI, ...args], {
     cwd: scratchFolder(),
     env: { PORT: '0', TIME_ZONE, ...settings },
@@ -71,6 +76,7 @@ export async function serve(settings, flags) {
     guest: clientFor(url),
     signIn: (email, password = PASSWORD) =>
       clientFor(url).signIn({ email, password }),
+    signal: name => run.child.kill(name),
     stop: end('SIGTERM'),
     kill: end('SIGKILL'),
   };

@@ -2,6 +2,7 @@ import range from 'lodash/range.js';
 import { useEffect } from 'react';
 import { companySettings } from '../../../../domain/settings.js';
 import { saveSettings } from '../../../API/AdminAPI.js';
+import TimeZoneField from '../../../Content/TimeZoneField';
 import Button from '../../../Control/Button';
 import Card from '../../../Control/Card';
 import ChipGroup from '../../../Control/ChipGroup';
@@ -56,16 +57,15 @@ export default function SettingsForm({ settings, onSaved }) {
         <FormField
           control={control}
           name="timeZone"
+          as={TimeZoneField}
           label="Time zone"
-          autoCapitalize="none"
-          hint="Such as Asia/Kolkata. It decides when a day begins, on every phone."
         />
         <FormField
           control={control}
           name="currency"
           label="Currency"
           autoCapitalize="characters"
-          hint="A three-letter code. Changing it converts nothing."
+          hint="A code such as INR or USD. Changing it converts nothing."
         />
         <FormField
           control={control}
