@@ -5,6 +5,8 @@ export const LIMITS = {
   uploadRows: 100_000,
   pushBytes: 5 * MB,
   pushRecords: 2_000,
+  // That a former rep's phone hands over, within the bytes of one push.
+  unsentRecords: 10_000,
   linesPerCall: 200,
   nameLength: 200,
   noteLength: 2_000,

@@ -29,7 +29,7 @@ const forgetExpired = (tx, userId) =>
 
 // Calls older than a device are not believed. Soon after a restore an unknown device may be one
 // that the backup never saw, with work to resend, so it counts as being as old as the backup.
-const noteDevice = (tx, { userId, deviceId }) =>
+export const noteDevice = (tx, { userId, deviceId }) =>
   tx.send(
     `insert into devices (rep_id, id, first_seen_at)
      select $1, $2, case when restored_at > app_now() - $3::interval then restored_to else app_now() end
@@ -37,11 +37,22 @@ const noteDevice = (tx, { userId, deviceId }) =>
     [userId, deviceId, RESEND_PERIOD],
   );
 
+// A rep who is back sends what they had handed over from this device, unless it was decided on.
+const SUPERSEDE = `
+  update unsent_work set superseded = true, state = case state when 'waiting' then 'returned' else state end
+  where rep_id = $1 and device_id = $2 and not superseded`;
+
 function beginSession(tx, user, deviceId) {
   const session = { sessionId: randomUUID(), userId: user.id, deviceId };
-  if (!user.active) return { deviceKey: noteSignIn(tx, { ...session, user }) };
+  if (!user.active) {
+    return {
+      deviceKey: noteSignIn(tx, { ...session, user }),
+      repId: user.role === 'rep' ? user.id : undefined,
+    };
+  }
   forgetExpired(tx, user.id);
   noteDevice(tx, session);
+  if (user.role === 'rep') tx.send(SUPERSEDE, [user.id, deviceId]);
   const refreshToken = issue(tx, 'refresh', session);
   return {
     token: issue(tx, 'access', session),

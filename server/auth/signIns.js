@@ -27,12 +27,33 @@ export function noteSignIn(tx, { sessionId, user, deviceId, refreshToken }) {
 
 // `revoked` is why the device may no longer open the account: deactivated, roleChanged or passwordChanged.
 // It is null for a session that goes on, or merely ended.
+// `unsentWork` is null but for a former rep: 'wanted' until the device hands it over, and then its state.
 export const findSignIn = (tx, key) =>
   tx.row(
-    `select user_id, device_id, case
-       when not active then 'deactivated'
-       when u.role <> s.role then 'roleChanged'
-       when password_replaced then 'passwordChanged' end as revoked
-     from sign_ins s join users u on u.id = user_id where $1 in (key_hash, refresh_hash)`,
+    `select user_id, s.device_id,
+       case when not active then 'deactivated'
+         when u.role <> s.role then 'roleChanged'
+         when password_replaced then 'passwordChanged' end as revoked,
+       case when u.role = 'rep' and active then null
+         when s.role = 'rep' or exists (select from holdings h where h.rep_id = u.id)
+           then coalesce(w.state, 'wanted') end as unsent_work
+     from sign_ins s join users u on u.id = user_id
+       left join unsent_work w on (w.rep_id, w.device_id) = (u.id, s.device_id) and not superseded
+     where $1 in (key_hash, refresh_hash)`,
     [hashToken(key)],
   );
+
+export async function readStanding(tx, key) {
+  const {
+    userId,
+    revoked = null,
+    unsentWork = null,
+  } = (await findSignIn(tx, key)) ?? {};
+  // A phone that will not pull again learns here of work that a restore lost.
+  const restore =
+    userId &&
+    (await tx.row(
+      'select iso(restored_at) as at, iso(restored_to) as to from installation where restored_at is not null',
+    ));
+  return { revoked, unsentWork, restore: restore ?? null };
+}

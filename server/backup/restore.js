@@ -9,6 +9,7 @@ import {
 import { shareRoles } from '../db/roles.js';
 import { Problem } from '../errors.js';
 import { dump } from './backUp.js';
+import { carryOver, readCarried } from './carryOver.js';
 import {
   dropEverything,
   listForeignKeys,
@@ -20,18 +21,20 @@ import { readBackupFile } from './file.js';
 const namesOf = tables => tables.map(table => quoted(table.name));
 
 // The tables are locked first, so that the copy holds all that was ever acknowledged.
+// Resolves to what is carried over, or null if there was nothing to replace.
 async function clearAway(client, safetyFile, now) {
   const tables = await listTables(client);
   if (!(await storedSchema(client))) {
-    if (!tables.length) return false;
+    if (!tables.length) return null;
     throw new Problem(
       'The database holds tables that are not Pharma CRM’s. Nothing was changed.',
     );
   }
   await client.query(`lock table ${namesOf(tables)}`);
   await dump(client, safetyFile, now);
+  const carried = await readCarried(client);
   await dropEverything(client);
-  return true;
+  return carried;
 }
 
 function insertInto(tables, { table, columns }) {
@@ -99,12 +102,14 @@ export async function restore(database, { file, safetyFile, signal }) {
     const outcome = await database.maintain(
       async client => {
         await client.query(LOCK_SCHEMA);
-        const replaced = await clearAway(client, safetyFile, now);
+        const carried = await clearAway(client, safetyFile, now);
+        const replaced = Boolean(carried);
         await shareRoles(client, { isNew: !replaced });
         await applyMigrations(client, schema);
         const rows = await load(client, parts);
         await applyMigrations(client);
         await beginEpoch(client, takenAt, now);
+        await carryOver(client, carried);
         await settleTimeZone(client);
         return { takenAt, rows, replaced };
       },

@@ -30,19 +30,21 @@ function parse(schema, input) {
 
 const opened = body => (body instanceof UnparsedJson ? body.parse() : body);
 
+function bearerOf({ headers }) {
+  const token = /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
+  if (token) return token;
+  throw signInRequired(
+    'Sign in, and send the token as Authorization: Bearer <token>',
+  );
+}
+
 export function mount(app, { database, admission }, route) {
   const { method, url, roles } = route;
   const isPublic = roles === 'public';
   const { bodyLimit = isPublic ? PUBLIC_BODY_LIMIT : undefined } = route;
 
   const asCaller = (request, work) => {
-    const token = /^Bearer (\S+)$/i.exec(
-      request.headers.authorization ?? '',
-    )?.[1];
-    if (!token)
-      throw signInRequired(
-        'Sign in, and send the token as Authorization: Bearer <token>',
-      );
+    const token = bearerOf(request);
     return database.asToken(hashToken(token), (tx, user) => {
       request.user = user;
       if (!roles.includes(user.role)) throw forbidden();
@@ -88,6 +90,10 @@ export function mount(app, { database, admission }, route) {
       const isLarge = !route.streamed && hasLargeBody(request);
       if (!isPublic && (isLarge || route.manual))
         await admission.run(() => asCaller(request, () => {}));
+      if (route.identify)
+        request.user = await admission.run(() =>
+          database.asSystem(tx => route.identify(tx, bearerOf(request))),
+        );
       if (!isLarge || reply.raw.closed) return;
       const release = admission.reserve(request, request.user?.id);
       // The body is held until both the caller and the handler are done with it.

@@ -25,7 +25,7 @@ function describe({ url, route: { config } }) {
       description: open
         ? 'Needs no sign-in.'
         : `Roles: ${route.roles.join(', ')}.`,
-      security: open ? [] : [{ token: [] }],
+      security: open && !route.identify ? [] : [{ token: [] }],
       ...Object.fromEntries(
         Object.entries(parts).filter(([, schema]) => schema),
       ),

@@ -62,7 +62,8 @@ const waiting = (table, more = '') =>
   `(select count(*) from ${table} where state = 'submitted' and rep_id <> my_id() ${more})`;
 const WAITING = `select
   ${waiting('tour_plans', 'and not deleted')} + ${waiting('leaves', 'and not deleted')} + ${waiting('statements')} as approvals,
-  (select count(*) from unlock_requests where state = 'requested') as unlocks`;
+  (select count(*) from unlock_requests where state = 'requested') as unlocks,
+  (select count(*) from unsent_work where state = 'waiting') as unsent_work`;
 
 export async function readToday(read, { today }) {
   const report = reportReader(read);

@@ -1,5 +1,7 @@
 import difference from 'lodash/difference.js';
+import mapValues from 'lodash/mapValues.js';
 import sumBy from 'lodash/sumBy.js';
+import * as z from 'zod';
 import { LIMITS } from '../../domain/limits.js';
 import { prepared } from '../db/transaction.js';
 import { invalid, restored, tooLarge } from '../errors.js';
@@ -33,7 +35,10 @@ export const RECORD_SCHEMAS = Object.assign(
   {},
   ...KINDS.map(kind => kind.schemas),
 );
-const ENTITIES = Object.keys(RECORD_SCHEMAS);
+export const PUSHED_LISTS = z.object(
+  mapValues(RECORD_SCHEMAS, schema => z.array(schema).optional()),
+);
+export const ENTITIES = Object.keys(RECORD_SCHEMAS);
 const UNKNOWN_LIST = `A push has no such list. Its lists are ${ENTITIES.join(', ')}`;
 
 // Plans are kept, so one made while a table was still empty must not scan it for ever after.
@@ -44,7 +49,7 @@ const LOCK = prepared(
 const listsIn = body =>
   Object.keys(body).filter(key => Array.isArray(body[key]));
 
-function checkSize(body) {
+export function checkSize(body, most) {
   if (!body || Object.getPrototypeOf(body) !== Object.prototype)
     throw invalid(
       'A push must be a JSON object of lists, sent as application/json',
@@ -53,16 +58,15 @@ function checkSize(body) {
     if (!Array.isArray(body[entity] ?? []))
       throw invalid(`${entity} must be a list`);
   }
-  if (sumBy(listsIn(body), entity => body[entity].length) > LIMITS.pushRecords)
-    throw tooLarge('A push can hold at most 2,000 records');
+  if (sumBy(listsIn(body), entity => body[entity].length) > most)
+    throw tooLarge(
+      `A push can hold at most ${most.toLocaleString('en')} records`,
+    );
 }
 
-export async function push(context) {
+// Resolves to a result for each record.
+export async function applyLists(context) {
   const { tx, user, body } = context;
-  checkSize(body);
-  // After a restore, a close must not be applied before the calls that the phone has yet to resend.
-  if (body.cursor && readCursor(String(body.cursor), user).epoch !== user.epoch)
-    throw restored();
   tx.send(LOCK);
   const device = await loadDevice(tx, user);
   const batch = new Batch({ ...context, device });
@@ -75,5 +79,14 @@ export async function push(context) {
     for (const raw of body[entity]) batch.addResult(name, raw, UNKNOWN_LIST);
   }
   device.noteResults(batch.entries);
-  return { results: batch.results };
+  return batch.results;
+}
+
+export async function push(context) {
+  const { user, body } = context;
+  checkSize(body, LIMITS.pushRecords);
+  // After a restore, a close must not be applied before the calls that the phone has yet to resend.
+  if (body.cursor && readCursor(String(body.cursor), user).epoch !== user.epoch)
+    throw restored();
+  return { results: await applyLists(context) };
 }

@@ -1,8 +1,7 @@
-import mapValues from 'lodash/mapValues.js';
 import * as z from 'zod';
 import { LIMITS } from '../../domain/limits.js';
 import { pull } from './pull.js';
-import { push, RECORD_SCHEMAS } from './push.js';
+import { push, PUSHED_LISTS } from './push.js';
 
 const POLICY_VIOLATION = '42501';
 const ID_TAKEN = '23505';
@@ -15,9 +14,7 @@ export default [
     summary: 'Store a phone’s records; each gets a result of its own',
     roles: ['rep'],
     bodyLimit: LIMITS.pushBytes,
-    describedBody: z.object(
-      mapValues(RECORD_SCHEMAS, schema => z.array(schema).optional()),
-    ),
+    describedBody: PUSHED_LISTS,
     // A record that took the id of a row the rep cannot see trips a policy or a key. The second attempt looks for it.
     retryIf: error =>
       [POLICY_VIOLATION, ID_TAKEN, DEADLOCK].includes(error.code),

@@ -16,6 +16,7 @@ import sync from '../Component/Sync/routes';
 import targets from '../Component/Targets/routes';
 import territory from '../Component/Territory/routes';
 import unlocks from '../Component/Unlocks/routes';
+import unsentWork from '../Component/UnsentWork/routes';
 import uploads from '../Component/Uploads/routes';
 
 const ROUTES = [
@@ -37,6 +38,7 @@ const ROUTES = [
   repReports,
   admin,
   unlocks,
+  unsentWork,
 ].flat();
 
 const GROUPS = [

@@ -188,6 +188,8 @@ test('after an older backup is restored, a phone resends what it holds', async (
   // The day's close is unsent, and must wait for the call that the server lost.
   const date = await server.today();
   await phone.dispatch(closeDay(date, { km: 10 }));
+  assert.equal(await phone.trySync(), false);
+  await phone.signIn(rep.user.email);
   await phone.sync();
   expected.pay.push(
     { date, kind: 'DA', amount: 200 },

@@ -106,6 +106,8 @@ test('backup and restore work beside the running server', async () => {
   );
   await admin.post('/admin/products', { name: 'After', price: 1 });
   const { output } = await command(['restore', file], settings);
+  assert.equal((await admin.request('GET', '/admin/users')).status, 401);
+  await admin.signInAgain();
   assert.deepEqual(await productNames(), ['Before']);
   const { products } = await contentsOf(/kept in (.+)/.exec(output)[1]);
   assert.equal(products.length, 2);
@@ -124,6 +126,8 @@ test('the server does that work only for a holder of its key', async () => {
   assert.deepEqual([status, fs.existsSync(task.input.file)], [403, false]);
 });
 
+let resetPassword;
+
 test('reset-password works beside it too, and ends the user’s sessions', async () => {
   await assertRefused(
     ['reset-password', 'nobody@example.com'],
@@ -135,7 +139,8 @@ test('reset-password works beside it too, and ends the user’s sessions', async
     settings,
   );
   assert.equal((await admin.request('GET', '/admin/users')).status, 401);
-  await server.signIn(ADMIN.email, /: (\S+)/.exec(output)[1]);
+  [, resetPassword] = /: (\S+)/.exec(output);
+  await server.signIn(ADMIN.email, resetPassword);
 });
 
 test('after a kill the commands open the folder themselves, and later starts make no new admin', async () => {
@@ -146,7 +151,7 @@ test('after a kill the commands open the folder themselves, and later starts mak
     ...FIRST_ADMIN,
     ADMIN_EMAIL: 'second@example.com',
   });
-  admin = clientFor(server.url, admin.session);
+  admin = await server.signIn(ADMIN.email, resetPassword);
   assert.equal((await admin.get('/admin/users')).length, 1);
   assert.deepEqual(await server.stop(), [0, null]);
   assert.doesNotMatch(server.output(), /token/);

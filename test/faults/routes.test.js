@@ -43,7 +43,10 @@ test('only sign-in is public, only reps sync, and under /admin managers have onl
   for (const route of routes) {
     const { url, roles } = route;
     if (roles === 'public')
-      assert.match(url, /^\/auth\/(login|refresh|logout|standing|setup)$/);
+      assert.match(
+        url,
+        /^\/auth\/(login|refresh|logout|standing|unsent-work|setup)$/,
+      );
     else if (url.startsWith('/sync/')) assert.deepEqual(roles, ['rep']);
     else if (/^\/(approvals|admin\/(reports|overview))/.test(url))
       assert.ok(!roles.includes('rep'), nameOf(route));

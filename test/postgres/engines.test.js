@@ -9,7 +9,6 @@ import {
   restoreTo,
 } from '../faults/support/backups.js';
 import { command } from '../faults/support/command.js';
-import { clientFor } from '../support/client.js';
 import { addRep } from '../support/company.js';
 import { startDemoServer } from '../support/demo.js';
 import { phoneOf } from '../support/phone.js';
@@ -42,7 +41,7 @@ test('a company moves from the embedded database to PostgreSQL and back, row for
   assert.equal(code, 0, output);
   const moved = await startServer({ now, admin: false, database: { url } });
   t.after(moved.stop);
-  const admin = clientFor(moved.url, embedded.admin.session);
+  const admin = await moved.signIn(embedded.admin.user.email);
   const report = '/admin/reports/rep-scorecard';
   assert.deepEqual(
     (await admin.get(report)).rows,

@@ -185,6 +185,7 @@ test('both go on after a restore beside them', async () => {
   await rep.pushOk(day);
   const { cursor } = await onTwo(rep).pull();
   assert.equal((await command(['restore', file], settings)).code, 0);
+  await rep.signInAgain();
   for (const client of [rep, onTwo(rep)]) {
     assert.equal((await client.pull({ since: cursor })).resetReason, 'restore');
     await client.pushOk(day);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
 // An HTTP client. `request` resolves to {status, body, headers}; the verbs demand a 200 and give the body.
-export function clientFor(url, session = {}) {
+export function clientFor(url, session = {}, credentials) {
   async function send(method, path, body, headers) {
     const isJson =
       body !== undefined &&
@@ -60,8 +60,12 @@ export function clientFor(url, session = {}) {
     put: verb('PUT'),
     patch: verb('PATCH'),
     delete: verb('DELETE'),
-    signIn: async credentials =>
-      clientFor(url, await client.post('/auth/login', credentials)),
+    signIn: async given =>
+      clientFor(url, await client.post('/auth/login', given), given),
+    async signInAgain() {
+      const { status, body } = await send('POST', '/auth/login', credentials);
+      if (status === 200) Object.assign(session, body);
+    },
     pull: (query = {}) =>
       client.get(`/sync/pull?${new URLSearchParams(query)}`),
     push: async lists => (await client.post('/sync/push', lists)).results,

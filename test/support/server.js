@@ -116,14 +116,24 @@ export async function startServer({
   const fail = injectFaults(app);
   const url = await app.listen({ port, host: '127.0.0.1' });
 
+  const clients = [];
   const server = {
     url,
     clock,
     database,
     fail,
     guest: clientFor(url),
-    signIn: (email, more) =>
-      clientFor(url).signIn({ email, password: PASSWORD, ...more }),
+    async signIn(email, more) {
+      const client = await clientFor(url).signIn({
+        email,
+        password: PASSWORD,
+        ...more,
+      });
+      clients.push(client);
+      return client;
+    },
+    // Gives a new session to each client that `signIn` made, as people do after a restore.
+    signInAgain: () => Promise.all(clients.map(client => client.signInAgain())),
     // Reads or writes the tables directly, as the system.
     sql: (text, values) => database.asSystem(tx => tx.rows(text, values)),
     today: async () =>

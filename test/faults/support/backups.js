@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
+import omit from 'lodash/omit.js';
 import { backUp } from '../../../server/backup/backUp.js';
 import { readBackupFile } from '../../../server/backup/file.js';
 import { restore } from '../../../server/backup/restore.js';
@@ -14,10 +15,14 @@ export async function backupOf({ database }) {
   return file;
 }
 
-export const restoreTo = ({ database }, file, safetyFile = newFile()) =>
-  restore(database, { file, safetyFile });
+// The server's HTTP clients then sign in again. Phones have to do so themselves.
+export async function restoreTo(server, file, safetyFile = newFile()) {
+  const outcome = await restore(server.database, { file, safetyFile });
+  await server.signInAgain();
+  return outcome;
+}
 
-// Each table's rows in a fixed order, but for the two that note a restore.
+// Each table's rows in a fixed order, but for those that note a restore or a sign-in.
 export async function contentsOf(file) {
   const tables = {};
   let rows;
@@ -27,9 +32,14 @@ export async function contentsOf(file) {
       rows.push(...JSON.parse(part).map(row => JSON.stringify(row)));
   }
   Object.values(tables).forEach(list => list.sort());
-  delete tables.installation;
-  delete tables.audit_log;
-  return tables;
+  return omit(
+    tables,
+    'installation',
+    'audit_log',
+    'tokens',
+    'sign_ins',
+    'devices',
+  );
 }
 
 // A PDF of several chunks, holding every byte value.

@@ -141,9 +141,9 @@ export default function UserForm({
       ) : null}
       {user.role === 'rep' && user.active && (!active || role !== 'rep') && (
         <Notice
-          tone="warning"
+          tone="info"
           title={`Last sync: ${user.lastSyncAt ? format.instant(user.lastSyncAt) : 'never'}`}
-          message="Work that is still on their phone can be sent only while they are an active rep."
+          message="When their phone next connects, it erases the company’s data and hands over what it had not sent. You will find that under Unsent work."
         />
       )}
     </FormSheet>

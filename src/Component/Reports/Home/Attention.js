@@ -9,6 +9,7 @@ import { reportLink, useOpenLink } from '../useOpenLink';
 export default function Attention({
   approvals,
   unlocks,
+  unsentWork,
   missedDays,
   missedFrom,
   unseenClassA,
@@ -35,6 +36,13 @@ export default function Attention({
       link: isAdmin
         ? { screen: 'Unlocks' }
         : reportLink('reporting-status', { from: missedFrom }),
+    },
+    unsentWork && {
+      icon: 'cellphone-arrow-down',
+      tone: 'warning',
+      title: `Unsent work from ${count(unsentWork, 'phone')}`,
+      detail: 'Of reps who have left, to accept or discard',
+      link: { screen: 'UnsentWork' },
     },
     missedDays && {
       icon: 'calendar-remove-outline',

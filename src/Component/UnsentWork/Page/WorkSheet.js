@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { LIMITS } from '../../../../domain/limits.js';
+import * as UnsentWorkAPI from '../../../API/UnsentWorkAPI.js';
+import Loadable from '../../../Content/Loadable';
+import Button from '../../../Control/Button';
+import { Row, Stack } from '../../../Control/Layout';
+import Notice from '../../../Control/Notice';
+import { prompt } from '../../../Control/questions';
+import Sheet from '../../../Control/Sheet';
+import { toast } from '../../../Control/toast';
+import { useAction } from '../../../Hooks/useAction.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useRemote } from '../../../Hooks/useRemote.js';
+import { useServices } from '../../../Hooks/useServices.js';
+import WorkView from './WorkView';
+
+const ACCEPT_LABELS = {
+  waiting: 'Accept',
+  discarded: 'Accept after all',
+  accepted: 'Try the refused ones again',
+};
+
+export default function WorkSheet({ item, onDecided, onClose }) {
+  const { api } = useServices();
+  const format = useFormat();
+  const query = useRemote(UnsentWorkAPI.fetchOne, item.id);
+  const [failure, setFailure] = useState(null);
+  const { run, busy } = useAction(error => setFailure(error.message));
+  const work = query.data;
+  const disabled = busy || query.loading;
+
+  async function decide(decision, comment) {
+    setFailure(null);
+    await run(async () => {
+      const { refused } = await UnsentWorkAPI.decide(
+        api,
+        item.id,
+        decision,
+        comment,
+      );
+      if (refused && work.state === 'accepted')
+        throw new Error(`Still refused: ${format.count(refused, 'record')}`);
+      onClose();
+      toast(`Work of ${item.repName} ${decision}`);
+    });
+    onDecided();
+    query.reload();
+  }
+
+  async function discard() {
+    const comment = await prompt({
+      title: 'Discard this work?',
+      message: 'It will not count or be paid. You can still accept it later.',
+      maxLength: LIMITS.noteLength,
+      confirmLabel: 'Discard',
+      danger: true,
+    });
+    if (comment !== null) await decide('discarded', comment);
+  }
+
+  return (
+    <Sheet
+      visible
+      width={640}
+      title={`Unsent work of ${item.repName}`}
+      subtitle={`Arrived: ${format.instant(item.receivedAt)}`}
+      onClose={onClose}
+      footer={
+        work?.canAccept && (
+          <Stack grow>
+            {failure ? <Notice tone="danger" message={failure} /> : null}
+            <Row>
+              {work.state === 'waiting' && (
+                <Button
+                  grow
+                  variant="secondary"
+                  tone="danger"
+                  title="Discard"
+                  disabled={disabled}
+                  onPress={discard}
+                />
+              )}
+              <Button
+                grow
+                title={ACCEPT_LABELS[work.state]}
+                disabled={disabled}
+                onPress={() => decide('accepted')}
+              />
+            </Row>
+          </Stack>
+        )
+      }
+    >
+      <Loadable {...query}>{data => <WorkView work={data} />}</Loadable>
+    </Sheet>
+  );
+}
