@@ -1,13 +1,17 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { memo } from 'react';
+import { lazy, memo, Suspense } from 'react';
 import { useSelector } from 'react-redux';
+import { isOff } from '../../domain/clock.js';
 import { Box } from '../Control/bare';
 import Notice from '../Control/Notice';
 import UpdateNotice from './UpdateNotice';
 
+const DateQuestion = lazy(() => import('./DateQuestion'));
+
 function StatusNotices({ role }) {
   const offline = useSelector(state => state.sync.online === false);
-  const clockOff = useSelector(state => state.sync.clockOff);
+  const clockOff = useSelector(state => isOff(state.sync.clock));
+  const dateInDoubt = useSelector(state => state.sync.dateInDoubt);
   const expired = useSelector(state => state.session.expired);
   const navigation = useNavigation();
   const route = useRoute();
@@ -36,12 +40,17 @@ function StatusNotices({ role }) {
           }}
         />
       ) : null}
-      {clockOff ? (
+      {dateInDoubt && (
+        <Suspense>
+          <DateQuestion />
+        </Suspense>
+      )}
+      {clockOff && !dateInDoubt ? (
         <Notice
           slim
           tone="warning"
           icon="clock-alert-outline"
-          message="This device's clock is wrong. Check its date and time."
+          message="This device’s clock is wrong. The app allows for that."
         />
       ) : null}
       <UpdateNotice />

@@ -102,6 +102,7 @@ export const saveCall =
       stockistId: (call.orders.length && call.stockistId) || null,
       rcpa: namedAudit(state, call.rcpa, before),
       date,
+      baseRev: given.baseRev,
     };
 
     const day = before ? [] : changesToBegin(state, date);

@@ -31,6 +31,7 @@ export const saveExpense =
     await dispatch(
       saveRecord('expenses', {
         id: line.id,
+        baseRev: line.rev,
         kind: 'other',
         date,
         month,
@@ -43,7 +44,9 @@ export const saveExpense =
 
 export const deleteExpense = line => async dispatch => {
   await dispatch(hold(line));
-  await dispatch(saveRecord('expenses', { id: line.id, deleted: true }));
+  await dispatch(
+    saveRecord('expenses', { id: line.id, baseRev: line.rev, deleted: true }),
+  );
 };
 
 // A claim that was raised too late for its statement: the rest is claimed in the next open month.

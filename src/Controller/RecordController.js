@@ -1,27 +1,37 @@
 // The one way in which a rep's work is stored. Each thunk resolves once the write has finished,
 // and rejects, having changed nothing, if it failed.
 import omit from 'lodash/omit.js';
+import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
 import { awaitsRep, withUnsent } from '../Redux/outbox.js';
 import { selectUser } from '../Redux/selectors.js';
-import { readClock } from './ClockController.js';
+import { readClock, trustedClock } from './ClockController.js';
 import { put } from './Sync/workspace.js';
 import { syncSoon } from './SyncController.js';
 
 const MARKS = ['syncState', 'syncMessage'];
+
+// The server's revision that a run of edits began from. A form names the one that it opened on.
+function originOf(row, kept, { baseRev = Infinity }) {
+  return kept
+    ? pick(kept, ['baseRev', 'resent'])
+    : { baseRev: Math.min(baseRev, row?.rev ?? 0) };
+}
 
 function entryFor({ rows, outbox }, entity, given, { now, repId }) {
   const { id } = given;
   const row = rows[entity]?.[id];
   const unsent = outbox[entity]?.[id];
   const kept = unsent && !awaitsRep(unsent) ? unsent : null;
-  const change = omit(given, MARKS);
+  const change = omit(given, MARKS, 'baseRev');
   // A day has no revisions: its close names the unlock count instead.
   if (entity !== 'dcrs') {
-    change.rev = Math.max(row?.rev ?? 0, unsent?.data.rev ?? 0) + 1;
+    const used = [row?.rev, row?.withdrawnRev, unsent?.data.rev];
+    change.rev = Math.max(...used.map(rev => rev ?? 0)) + 1;
     // Until the server has taken a change, it is judged by when it was first made.
     const unheard = !row || kept?.status === 'error';
-    change.recordedAt = (unheard && kept?.data.recordedAt) || now;
+    const first = unheard && kept?.data.recordedAt;
+    change.recordedAt = first && first < now ? first : now;
   }
   const data = { repId, ...omit(withUnsent(row, unsent), MARKS), ...change };
   if (entity === 'dcrs') data.state ??= 'open';
@@ -31,6 +41,7 @@ function entryFor({ rows, outbox }, entity, given, { now, repId }) {
     data,
     fields: union(kept?.fields, Object.keys(change)),
     status: 'pending',
+    ...(entity !== 'dcrs' && originOf(row, kept, given)),
   };
 }
 
@@ -52,7 +63,8 @@ export const saveRecords =
     };
     return dispatch(
       commitAndSync(records => {
-        const change = dropDraft ? { drafts: { [dropDraft]: null } } : {};
+        const change = { progress: { clock: dispatch(trustedClock()) } };
+        if (dropDraft) change.drafts = { [dropDraft]: null };
         for (const [entity, given] of changes)
           put(
             change,
@@ -71,7 +83,15 @@ export const saveRecord = (entity, change, options) =>
 
 // Gives up unsent work, or dismisses a conflict. The server's copy, if there is one, remains.
 export const withdrawRecord = (entity, id) =>
-  commitAndSync(() => ({ outbox: { [entity]: { [id]: null } } }));
+  commitAndSync(({ rows, outbox }) => {
+    const change = { outbox: { [entity]: { [id]: null } } };
+    const row = rows[entity]?.[id];
+    const withdrawnRev = outbox[entity]?.[id]?.data.rev;
+    // It may have arrived after all, unanswered, so the next edit must not use its revision again.
+    if (withdrawnRev > row?.rev)
+      put(change, 'rows', entity, id, { ...row, withdrawnRev });
+    return change;
+  });
 
 // Sends the rep's version of a record that lost a conflict again, over the server's.
 export const resendRecord = (entity, id) => (dispatch, getState) => {

@@ -10,6 +10,7 @@ export default {
   openStorage,
   claimStorage,
   now: () => Date.now(),
+  uptime: () => global.performance.now(),
   newId: () => uuid.v4(),
   defaultServer,
   watchNetwork,

@@ -9,11 +9,14 @@ const initialState = {
   error: null,
   // The company's date. Screens follow it across midnight.
   today: null,
+  // The device's clock may have been changed since it was last right.
+  dateInDoubt: false,
   // These are stored with the records.
   cursor: null,
   lastSyncAt: null,
   serverTime: null,
-  clockOff: false,
+  // {offset, wall, uptime}; see domain/clock.js.
+  clock: null,
 };
 
 const cleared = ({ online, wifi, today }) => ({

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { closeDay } from '../../src/Controller/DayController.js';
+import { confirmDate } from '../../src/Controller/ClockController.js';
 import {
   deleteExpense,
   saveExpense,
@@ -142,9 +143,8 @@ test('a closed day whose rate is missing is named, and has no lines', async () =
 test('a refused claim holds its month back until it is mended', async () => {
   const { phone, statement, claim } = await newRep();
   await assert.rejects(claim('2027-03-11', 5), /future/);
-  phone.clockError = 86_400_000;
+  await phone.dispatch(confirmDate('2027-03-11', '12:00'));
   await claim('2027-03-11', 5);
-  phone.clockError = 0;
   await phone.sync();
   await assert.rejects(phone.dispatch(submitStatement(MONTH)), /refused/);
 

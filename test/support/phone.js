@@ -64,6 +64,7 @@ export async function startPhone(
       openStorage: disk.open,
       claimStorage: async () => true,
       now: () => server.clock.now() + phone.clockError,
+      uptime: () => server.clock.now(),
       newId: randomUUID,
       defaultServer: server.url,
       watchNetwork: () => () => {},

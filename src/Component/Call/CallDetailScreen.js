@@ -15,6 +15,7 @@ import {
   selectIsDeleted,
 } from '../../Redux/callSelectors';
 import { SYNC_STATES } from '../Day/words';
+import MoveCall from './Items/MoveCall';
 import CallReport from './Page/CallReport';
 import RemoteCallScreen from './RemoteCallScreen';
 
@@ -91,6 +92,7 @@ function HeldCall({ call, navigation, onLeaving }) {
           message={call.syncMessage}
         />
       )}
+      {refused && <MoveCall callId={call.id} />}
       <CallReport
         call={shown}
         {...{ products, assets }}

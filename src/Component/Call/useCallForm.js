@@ -63,6 +63,7 @@ function startingValues(state, { outletId, call, id, clock }) {
   if (call) {
     return {
       ...pick(call, ['id', 'outletId', ...Object.keys(BLANK)]),
+      baseRev: call.rev,
       time: timeIn(call.time, clock.timeZone),
       audits: auditsOf(call.rcpa),
     };

@@ -25,12 +25,12 @@ const DAY_BYTES = 300_000;
 const groupOf = ({ entity, id, data }) =>
   `${STAGES[entity]} ${STAGES[entity] === STAGES.dcrs ? data.date : id}`;
 
-export function recordToSend({ entity, data, fields }) {
-  // An edit of an outlet must not undo an admin's correction of another field.
-  if (entity === 'outlets') return pick(data, fields);
+export function recordToSend({ entity, data, fields, baseRev, resent }) {
   if (entity === 'dcrs' && data.state !== 'closed')
     return { ...pick(data, ['id', 'date', ...fields]), state: 'open' };
-  return data;
+  // An edit of an outlet must not undo an admin's correction of another field.
+  const content = entity === 'outlets' ? pick(data, fields) : data;
+  return { ...content, baseRev, resent };
 }
 
 export function intoBatches(entries) {

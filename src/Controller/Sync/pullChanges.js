@@ -1,12 +1,13 @@
 import chunk from 'lodash/chunk.js';
+import { setClock } from '../../../domain/clock.js';
 import { heldFrom } from '../../../domain/days.js';
 import * as SyncAPI from '../../API/SyncAPI.js';
 import { selectOutbox } from '../../Redux/selectors.js';
+import { readingOf } from '../ClockController.js';
 import { PUSHED_ENTITIES } from './batches.js';
 import { isAgedOut } from './isAgedOut.js';
 import { put } from './workspace.js';
 
-const CLOCK_TOLERANCE_MS = 10 * 60_000;
 // Storage takes only so many keys in one write.
 const ENTRIES_PER_WRITE = 500;
 
@@ -58,7 +59,11 @@ async function queueLostWork(workspace, { rows }, pulled) {
         const entry = outranks ? lost : (unsent ?? lost);
         // An unsent edit of an outlet that the server lost must now carry every field.
         const fields = Object.keys(entry.data);
-        put(change, 'outbox', entry.entity, entry.id, { ...entry, fields });
+        put(change, 'outbox', entry.entity, entry.id, {
+          ...entry,
+          fields,
+          resent: true,
+        });
       }
       return change;
     });
@@ -104,12 +109,11 @@ function changeFor(records, { rows, reset, today }) {
 // Unsent work is never touched. Resolves to {user, reset}.
 export async function pullChanges({ api, workspace, device, getState }) {
   const pulled = await fetchPages(api, getState);
+  const { cursor, serverTime } = pulled;
+  const clock = setClock(readingOf(device), Date.parse(serverTime));
   if (pulled.reset === 'restore')
     await queueLostWork(workspace, getState().records, pulled);
-  const { cursor, serverTime } = pulled;
-  const clockOff =
-    Math.abs(device.now() - Date.parse(serverTime)) > CLOCK_TOLERANCE_MS;
-  const progress = { cursor, serverTime, lastSyncAt: serverTime, clockOff };
+  const progress = { cursor, serverTime, lastSyncAt: serverTime, clock };
   await workspace.commit(records => ({
     ...changeFor(records, pulled),
     progress,

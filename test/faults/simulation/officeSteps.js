@@ -1,6 +1,8 @@
 // What admins do, and what happens to everyone.
-import { addDays } from '../../../domain/dates.js';
+import { addDays, dateIn, timeIn } from '../../../domain/dates.js';
+import { confirmDate } from '../../../src/Controller/ClockController.js';
 import { signOut } from '../../../src/Controller/SessionController.js';
+import { TIME_ZONE } from '../../support/server.js';
 import { backupOf, restoreTo } from '../support/backups.js';
 import { deliverDelayed } from './network.js';
 import { choose } from './repSteps.js';
@@ -47,9 +49,17 @@ export const OFFICE_STEPS = {
       shake(world.phones);
     return deliverDelayed(world.delayed);
   },
-  drift({ phones }, { phone, hours }) {
-    phones[phone].clockError = hours * HOUR;
-    shake([phones[phone]]);
+  // Asked for the date, the rep reads it off the wrong clock.
+  async drift({ phones }, { phone: index, hours }) {
+    const phone = phones[index];
+    phone.clockError = hours * HOUR;
+    shake([phone]);
+    const { dateInDoubt, serverTime } = phone.select(state => state.sync);
+    const shown = Math.max(phone.device.now(), Date.parse(serverTime));
+    if (dateInDoubt)
+      await phone.dispatch(
+        confirmDate(dateIn(shown, TIME_ZONE), timeIn(shown, TIME_ZONE)),
+      );
   },
   endSessions: ({ server, reps }, { rep }) =>
     server.sql('delete from tokens where user_id = $1', [reps[rep].id]),

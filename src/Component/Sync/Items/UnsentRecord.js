@@ -4,8 +4,10 @@ import ListRow from '../../../Control/ListRow';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useById } from '../../../Hooks/useRecords.js';
+import MoveCall from '../../Call/Items/MoveCall';
 import { KINDS } from '../kinds';
 import { useRemedies } from '../useRemedies';
+import BothVersions from './BothVersions';
 
 const STATES = {
   pending: { label: 'Pending', tone: 'info' },
@@ -24,6 +26,7 @@ function Remedies({ entry, kind }) {
           {...remedy}
         />
       ))}
+      {entry.entity === 'calls' && <MoveCall callId={entry.id} />}
     </Row>
   );
 }
@@ -43,6 +46,7 @@ export default function UnsentRecord({ entry }) {
       {status === 'pending' ? null : (
         <Stack gap="sm">
           <Text tone={state.tone}>{message}</Text>
+          {status === 'conflict' && <BothVersions entry={entry} />}
           <Remedies key={entry.id} entry={entry} kind={kind} />
         </Stack>
       )}

@@ -1,0 +1,102 @@
+// What a rep entered in each kind of record, as {label: words}, so that two versions can be compared.
+import pick from 'lodash/pick.js';
+import union from 'lodash/union.js';
+import { productLabel } from '../../../domain/labels.js';
+import { OUTLET_TYPE_LABELS } from '../../../domain/outlets.js';
+import { duration } from '../Detailing/words';
+import { planName } from '../Day/words';
+import { leaveDates } from '../Leave/describeLeave';
+
+const linesOf = (list, describe) => list?.map(describe).join('\n');
+const nameIn = (byId, id) => id && (byId[id]?.name ?? 'No longer listed');
+const areaNames = (ids, { areas }) =>
+  ids.map(id => nameIn(areas, id)).join(', ');
+
+function describeCall(call, { format, products, outlets }) {
+  const product = id => productLabel(products, id);
+  const quantity = line =>
+    `${product(line.productId)} × ${format.number(line.qty)}`;
+  const audited = line =>
+    `${line.doctorName}: ${product(line.ownProductId)} ${line.ownQty}` +
+    (line.competitorName && `, ${line.competitorName} ${line.competitorQty}`);
+  const seconds = call.detailViews.reduce((sum, view) => sum + view.seconds, 0);
+  return {
+    Outlet: call.outletName,
+    Time: format.time(call.time),
+    Outcome: call.outcome === 'met' ? 'Met' : `Not met: ${call.reason}`,
+    'Joint with manager': call.jointWithManager ? 'Yes' : 'No',
+    'Products detailed': linesOf(call.productsDetailed, product),
+    'E-detailing': seconds && duration(seconds),
+    Samples: linesOf(call.samples, quantity),
+    Order: linesOf(call.orders, quantity),
+    'Supplied by': nameIn(outlets, call.stockistId),
+    Audit: linesOf(call.rcpa, audited),
+    Notes: call.notes,
+    'Next objective': call.nextObjective,
+  };
+}
+
+const DESCRIBERS = {
+  calls: describeCall,
+  outlets: (outlet, { areas }) => ({
+    Name: outlet.name,
+    Type: OUTLET_TYPE_LABELS[outlet.type],
+    Area: nameIn(areas, outlet.routeAreaId),
+    Speciality: outlet.speciality,
+    'Visit class': outlet.visitClass,
+    Phone: outlet.phone,
+    Notes: outlet.notes,
+    Retired: outlet.retired ? outlet.retiredReason || 'Yes' : 'No',
+  }),
+  dcrs: (day, { format }) => ({
+    Kilometres: format.number(day.km),
+    Remarks: day.remarks,
+  }),
+  tourPlans: (plan, known) => ({
+    'Sent for approval': plan.state === 'draft' ? 'No' : 'Yes',
+    ...Object.fromEntries(
+      plan.days.map(day => [
+        known.format.day(day.date),
+        [planName({ plan: day }), areaNames(day.routeAreaIds, known)]
+          .filter(Boolean)
+          .join(': '),
+      ]),
+    ),
+  }),
+  dayTemplates: (template, known) => ({
+    Areas: areaNames(template.routeAreaIds, known),
+  }),
+  leaves: (leave, { format }) => ({
+    Dates: leaveDates(leave, format),
+    Reason: leave.reason,
+  }),
+  expenses: (line, { format }) => ({
+    Date: format.date(line.date),
+    Amount: format.money(line.amount),
+    Note: line.note,
+  }),
+  sales: (sale, { format }) => ({
+    Units: format.number(sale.qty),
+    Value: format.money(sale.value),
+  }),
+  statements: ({ total }, { format }) => ({ Total: format.money(total) }),
+  unlockRequests: ({ reason }) => ({ Reason: reason }),
+};
+
+// [{label, mine, theirs}] where the entry that lost a conflict differs from the server's `row`.
+export function differences({ entity, data, fields }, row, known) {
+  // An outlet's edit changes only its own fields.
+  const own = entity === 'outlets' ? { ...row, ...pick(data, fields) } : data;
+  const [mine, theirs] = [own, row].map(record =>
+    !record || record.deleted
+      ? { Status: 'Deleted' }
+      : { Status: 'Kept', ...DESCRIBERS[entity](record, known) },
+  );
+  return union(Object.keys(mine), Object.keys(theirs))
+    .map(label => ({
+      label,
+      mine: mine[label] || '–',
+      theirs: theirs[label] || '–',
+    }))
+    .filter(line => line.mine !== line.theirs);
+}
