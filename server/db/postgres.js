@@ -16,6 +16,8 @@ const SETTINGS = [
   'tcp_keepalives_idle=30',
   'tcp_keepalives_interval=10',
   'tcp_keepalives_count=3',
+  // And of one that has stopped reading a long answer.
+  'tcp_user_timeout=60000',
 ];
 
 // The driver reads these as verify-full, unless it is asked for PostgreSQL's own meaning.
