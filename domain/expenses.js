@@ -1,18 +1,11 @@
-import { addMonths, monthOf } from './dates.js';
+import { addDays, addMonths, monthOf } from './dates.js';
 import { sumMoney, travelAmount } from './money.js';
-import { dayWithoutCalls } from './plans.js';
 
 // From the lowest to the highest.
 export const CATEGORIES = ['HQ', 'EX', 'OUT'];
 
-// The category that a day is paid at (null: it earns nothing) and the kilometres to suggest.
-export function dayBasis(date, { calls, plans, leaves, areasById }) {
-  let places = calls;
-  if (!calls.length) {
-    const day = dayWithoutCalls(date, { plans, leaves });
-    if (day?.workType !== 'meeting') return { category: null, suggestedKm: 0 };
-    places = day.routeAreaIds.map(id => areasById[id]).filter(Boolean);
-  }
+// The category that a day's calls or areas are paid at, and the kilometres to suggest.
+export function payBasis(places) {
   const highest = value => Math.max(0, ...places.map(value));
   return {
     category: CATEGORIES[highest(place => CATEGORIES.indexOf(place.category))],
@@ -20,12 +13,24 @@ export function dayBasis(date, { calls, plans, leaves, areasById }) {
   };
 }
 
-// The rate in force on a date. The first rate of a category covers all earlier days.
-export function rateOn(allowances, category, date) {
-  const rates = allowances
+const ratesOf = (allowances, category) =>
+  allowances
     .filter(rate => rate.category === category)
     .sort((a, b) => (a.from < b.from ? -1 : 1));
+
+// The rate in force on a date. The first rate of a category covers all earlier days.
+export function rateOn(allowances, category, date) {
+  const rates = ratesOf(allowances, category);
   return rates.filter(rate => rate.from <= date).pop() ?? rates[0] ?? null;
+}
+
+// A category's rates in order, each with the `first` and `last` date that it covers; null for no limit.
+export function ratePeriods(allowances, category) {
+  return ratesOf(allowances, category).map((rate, index, rates) => ({
+    ...rate,
+    first: index ? rate.from : null,
+    last: rates[index + 1] ? addDays(rates[index + 1].from, -1) : null,
+  }));
 }
 
 // The DA and travel lines that a closed day earns. None while its rate is missing.

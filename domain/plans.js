@@ -1,6 +1,10 @@
-import { datesOfMonth, monthOf } from './dates.js';
+import { dateRange, datesOfMonth, monthOf, weekdayOf } from './dates.js';
 
 export const WORK_TYPES = ['field', 'meeting', 'leave', 'holiday'];
+
+// The kinds of day that have areas and earn an allowance.
+export const isWork = workType =>
+  workType === 'field' || workType === 'meeting';
 
 const rank = plan => `${plan.decidedAt ?? '0'} ${plan.editedAt} ${plan.id}`;
 const latest = plans =>
@@ -25,29 +29,50 @@ export const leaveOn = (leaves, date, state) =>
 export const planInForce = (plans, month) =>
   latest(versionsOf(plans, month).filter(plan => plan.state !== 'rejected'));
 
-// {workType, routeAreaIds} for a date, or null with no plan. Approved leave overrides its day.
-export function plannedDay(date, { plans, leaves }) {
-  return leaveOn(leaves, date, 'approved')
-    ? { date, workType: 'leave', routeAreaIds: [] }
-    : dayOf(planInForce(plans, monthOf(date)), date);
+// 'holiday' or 'off' when the company does not work on a date, else null.
+export function companyRestOn(date, { holidays = [], weeklyOff = [] }) {
+  if (holidays.some(holiday => holiday.date === date)) return 'holiday';
+  return weeklyOff.includes(weekdayOf(date)) ? 'off' : null;
 }
 
-// The meeting, leave or holiday that lets a day close without calls, or null.
-// Leave or a revision that still awaits approval is enough.
-export function dayWithoutCalls(date, { plans, leaves }) {
+// Off days and holidays are no leave.
+export const leaveDayCount = ({ from, to }, calendar) =>
+  dateRange(from, to).filter(date => !companyRestOn(date, calendar)).length;
+
+// The day that approved leave makes of a date, or null.
+export function dayOnLeave(date, calendar) {
+  if (!leaveOn(calendar.leaves, date, 'approved')) return null;
+  const workType = companyRestOn(date, calendar) ? 'holiday' : 'leave';
+  return { date, workType, routeAreaIds: [] };
+}
+
+// {workType, routeAreaIds} for a date, or null with no plan. Approved leave overrides its day.
+export const plannedDay = (date, calendar) =>
+  dayOnLeave(date, calendar) ??
+  dayOf(planInForce(calendar.plans, monthOf(date)), date);
+
+// 'holiday', 'off' or 'leave' when the company or an approver has freed the rep of a date, else null.
+export function restOn(date, calendar) {
+  const plans = calendar.plans.filter(plan => plan.state === 'approved');
+  const { workType = 'field' } = plannedDay(date, { ...calendar, plans }) ?? {};
+  return companyRestOn(date, calendar) ?? (isWork(workType) ? null : workType);
+}
+
+// The meetings, leave and holidays that let a day close without calls, the rep's latest word first.
+// Leave or a revision that still awaits approval is enough. Approved leave rules out the rest.
+export function daysWithoutCalls(date, { plans, leaves }) {
+  const leave = { date, workType: 'leave', routeAreaIds: [] };
+  if (leaveOn(leaves, date, 'approved')) return [leave];
   const awaiting = versionsOf(plans, monthOf(date)).filter(
     plan => plan.state === 'submitted',
   );
-  const candidates = [
-    leaveOn(leaves, date, 'submitted') && {
-      date,
-      workType: 'leave',
-      routeAreaIds: [],
-    },
-    plannedDay(date, { plans, leaves }),
-    dayOf(latest(awaiting), date),
-  ];
-  return candidates.find(day => day && day.workType !== 'field') ?? null;
+  const planned = plannedDay(date, { plans, leaves });
+  const revised = dayOf(latest(awaiting), date);
+  return [
+    leaveOn(leaves, date, 'submitted') && leave,
+    revised?.workType !== planned?.workType && revised,
+    planned,
+  ].filter(day => day && day.workType !== 'field');
 }
 
 export const isDeviation = (planned, routeAreaId) =>

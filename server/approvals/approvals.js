@@ -1,10 +1,12 @@
 import orderBy from 'lodash/orderBy.js';
 import pick from 'lodash/pick.js';
 import { audit } from '../audit.js';
+import { datesOf, reviewDays } from '../days/review.js';
 import { leaves, statements, tourPlans } from '../db/tables.js';
-import { conflict, forbidden, notFound } from '../errors.js';
+import { conflict, forbidden, invalid, notFound } from '../errors.js';
 import { settleFrom } from '../expenses/pay.js';
 import { readMonth } from '../history/months.js';
+import { decisionsOn, lastRejection } from './decisions.js';
 
 // A decided statement lets the pay of its days, and of those that it or a later one adjusts, be worked out afresh.
 const settleStatement = (tx, { repId, month }) =>
@@ -22,12 +24,29 @@ const readWorkedDays = (tx, { repId, from, to }) =>
     [repId, from, to],
   );
 
+const reviewItsDays = (tx, request) =>
+  reviewDays(tx, [request.repId], datesOf(request));
+
+const SAME_MONTH = 'earlier.month = request.month';
+
 // `shownWith` names the lists of the rep's month that an approver needs to judge the request.
 export const KINDS = {
-  tourPlan: { table: tourPlans, shownWith: ['tourPlans', 'areas', 'leaves'] },
-  leave: { table: leaves, readFacts: readWorkedDays },
+  tourPlan: {
+    table: tourPlans,
+    samePeriod: SAME_MONTH,
+    shownWith: ['tourPlans', 'areas', 'leaves'],
+    afterDecision: reviewItsDays,
+  },
+  leave: {
+    table: leaves,
+    samePeriod:
+      'earlier.from_date <= request.to_date and request.from_date <= earlier.to_date',
+    readFacts: readWorkedDays,
+    afterDecision: reviewItsDays,
+  },
   statement: {
     table: statements,
+    samePeriod: SAME_MONTH,
     shownWith: ['expenses', 'days'],
     afterDecision: settleStatement,
   },
@@ -35,27 +54,35 @@ export const KINDS = {
 
 const MOST_DECIDED = 100;
 
-async function listWhere(tx, choice) {
+// `choose(kind)` gives a further column, and the rest of the query from its `from` on.
+async function listAll(tx, choose) {
   const lists = await Promise.all(
-    Object.entries(KINDS).map(([kind, { table }]) =>
+    Object.entries(KINDS).map(([name, kind]) =>
       tx.rows(
-        `select $1::text as kind, ${table.shown}, (select name from users where id = rep_id) as rep_name,
-           (select m.name from users u join users m on m.id = u.manager_id and m.active where u.id = rep_id) as manager_name
-         from ${table.name} where rep_id <> my_id() and ${choice}`,
-        [kind],
+        `select $1::text as kind, ${kind.table.shown}, (select name from users where id = rep_id) as rep_name,
+           (select m.name from users u join users m on m.id = u.manager_id and m.active where u.id = rep_id) as manager_name,
+           ${choose(kind)}`,
+        [name],
       ),
     ),
   );
-  return lists.flat().filter(item => !item.deleted);
+  return lists.flat();
 }
 
-export const listWaiting = tx =>
-  listWhere(tx, `state = 'submitted' order by updated_at`);
+export async function listWaiting(tx) {
+  const items = await listAll(
+    tx,
+    kind => `${lastRejection(kind)} as last_rejection from ${kind.table.name} request
+      where rep_id <> my_id() and state = 'submitted' order by updated_at`,
+  );
+  return items.filter(item => !item.deleted);
+}
 
 export async function listDecided(tx) {
-  const latest = await listWhere(
+  const latest = await listAll(
     tx,
-    `state in ('approved', 'rejected') order by decided_at desc nulls last limit ${MOST_DECIDED}`,
+    ({ table }) => `replaced from ${decisionsOn(table)} request
+      where rep_id <> my_id() order by decided_at desc nulls last limit ${MOST_DECIDED}`,
   );
   return orderBy(latest, item => item.decidedAt ?? '', 'desc').slice(
     0,
@@ -63,18 +90,28 @@ export async function listDecided(tx) {
   );
 }
 
-async function findRequest(tx, table, id) {
+async function findRequest(tx, kind, id) {
   const item = await tx.row(
-    `select ${table.shown} from ${table.name} where id = $1`,
+    `select ${kind.table.shown}, ${lastRejection(kind)} as last_rejection from ${kind.table.name} request where id = $1`,
     [id],
   );
   if (!item) throw notFound('There is no such request in your team');
   return item;
 }
 
+async function takeRequest(tx, user, kind, id) {
+  tx.send(`select lock_rep(rep_id) from ${kind.table.name} where id = $1`, [
+    id,
+  ]);
+  const item = await findRequest(tx, kind, id);
+  if (item.repId === user.id)
+    throw forbidden('Nobody approves their own request');
+  return item;
+}
+
 export async function readRequest(tx, { kind, id }) {
-  const { table, shownWith, readFacts } = KINDS[kind];
-  const item = await findRequest(tx, table, id);
+  const { shownWith, readFacts } = KINDS[kind];
+  const item = await findRequest(tx, KINDS[kind], id);
   return {
     kind,
     ...item,
@@ -90,10 +127,7 @@ export async function decide(
   { kind, id, decision, comment = null, rev },
 ) {
   const { table, afterDecision } = KINDS[kind];
-  tx.send(`select lock_rep(rep_id) from ${table.name} where id = $1`, [id]);
-  const item = await findRequest(tx, table, id);
-  if (item.repId === user.id)
-    throw forbidden('Nobody approves their own request');
+  const item = await takeRequest(tx, user, KINDS[kind], id);
   if (item.deleted || item.state === 'draft')
     throw conflict('The rep has withdrawn this request');
   if (item.state !== 'submitted')
@@ -108,11 +142,34 @@ export async function decide(
      where id = $1 returning ${table.shown}`,
     [id, decision, comment],
   );
-  await afterDecision?.(tx, decided);
+  await afterDecision(tx, decided);
   audit(tx, `${kind}.${decision}`, {
     id,
     ...pick(item, ['repId', 'month', 'from', 'to', 'total']),
     comment,
   });
   return decided;
+}
+
+// Ends approved leave on an earlier last day, or with no `to` cancels it.
+export async function amendLeave(tx, user, { id, to, comment = null }) {
+  const leave = await takeRequest(tx, user, KINDS.leave, id);
+  if (leave.state !== 'approved')
+    throw conflict('Only approved leave can be shortened or cancelled');
+  if (to < leave.from) throw invalid('The last day is before the first');
+  if (to >= leave.to)
+    throw invalid('Leave can only be shortened: pick an earlier last day');
+
+  const amended = await tx.row(
+    `update leaves set state = $2, to_date = $3, comment = $4, approved_to = coalesce(approved_to, to_date),
+       decided_at = app_now(), decided_by = my_id()
+     where id = $1 returning ${leaves.shown}`,
+    [id, to ? 'approved' : 'rejected', to ?? leave.to, comment],
+  );
+  await reviewItsDays(tx, leave);
+  audit(tx, to ? 'leave.shortened' : 'leave.cancelled', {
+    ...pick(amended, ['id', 'repId', 'from', 'to']),
+    comment,
+  });
+  return amended;
 }

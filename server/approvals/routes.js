@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import * as field from '../../domain/fields.js';
 import {
+  amendLeave,
   decide,
   KINDS,
   listDecided,
@@ -9,6 +10,7 @@ import {
 } from './approvals.js';
 
 const APPROVERS = ['manager', 'admin'];
+const COMMENT = z.object({ comment: field.optional(field.text('Comment')) });
 const REQUEST = z.object({
   kind: field.oneOf('Kind', Object.keys(KINDS)),
   id: field.id(),
@@ -19,7 +21,7 @@ export default [
     method: 'GET',
     url: '/approvals',
     summary:
-      'The tour plans, leave and expense statements that await a decision, or the last 100 decided',
+      'The tour plans, leave and expense statements that await a decision, or the last 100 decisions',
     roles: APPROVERS,
     query: z.object({
       show: field.oneOf('Show', ['waiting', 'decided']).default('waiting'),
@@ -42,12 +44,31 @@ export default [
     summary: 'Approve or reject; with rev, only if the request is unchanged',
     roles: APPROVERS,
     params: REQUEST,
-    body: z.object({
+    body: COMMENT.extend({
       decision: field.oneOf('Decision', ['approved', 'rejected']),
-      comment: field.optional(field.text('Comment')),
       rev: field.whole('Revision', 1, 1_000_000).optional(),
     }),
     handler: ({ tx, user, params, body }) =>
       decide(tx, user, { ...params, ...body }),
+  },
+  {
+    method: 'POST',
+    url: '/approvals/leave/:id/shorten',
+    summary: 'End approved leave on an earlier last day',
+    roles: APPROVERS,
+    params: REQUEST.pick({ id: true }),
+    body: COMMENT.extend({ to: field.date('Last day') }),
+    handler: ({ tx, user, params, body }) =>
+      amendLeave(tx, user, { ...params, ...body }),
+  },
+  {
+    method: 'POST',
+    url: '/approvals/leave/:id/cancel',
+    summary: 'Cancel approved leave',
+    roles: APPROVERS,
+    params: REQUEST.pick({ id: true }),
+    body: COMMENT,
+    handler: ({ tx, user, params, body }) =>
+      amendLeave(tx, user, { ...params, ...body }),
   },
 ];

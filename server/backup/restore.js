@@ -1,5 +1,6 @@
 // Rebuilds the schema as the backup knew it, loads the rows and migrates on, all in one transaction.
 import { settleTimeZone } from '../company/timeZone.js';
+import { correctOldDays } from '../days/review.js';
 import {
   applyMigrations,
   clusterOf,
@@ -116,6 +117,7 @@ export async function restore(database, { file, safetyFile, signal }) {
       { signal },
     );
     await database.reconnect();
+    await database.asSystem(correctOldDays);
     return outcome;
   } finally {
     await parts.return();

@@ -1,4 +1,5 @@
 import { dateIn } from '../../domain/dates.js';
+import { correctOldDays } from '../days/review.js';
 import { signInRequired } from '../errors.js';
 import { startEmbedded } from './embedded.js';
 import { migrate } from './migrate.js';
@@ -129,7 +130,10 @@ export async function openDatabase({
         primary,
       ),
 
-    migrate: () => database.maintain(client => migrate(client, timeZone)),
+    async migrate() {
+      await database.maintain(client => migrate(client, timeZone));
+      await database.asSystem(correctOldDays);
+    },
 
     // After the schema was rebuilt, every server's prepared statements name types that are gone.
     async reconnect() {

@@ -31,6 +31,7 @@ export const allowances = describeTable(
     from: 'date',
     dailyAmount: 'numeric',
     ratePerKm: 'numeric',
+    deleted: 'boolean',
   },
   {
     key: 'category, from_date',
@@ -131,22 +132,28 @@ export const assets = describeTable(
   { derived: { url: `'/assets/' || id` } },
 );
 
-export const dcrs = describeTable('dcrs', {
-  ...OWN,
-  date: 'date',
-  state: 'text',
-  areaIds: 'uuid[]',
-  plannedOutletIds: 'uuid[]',
-  callCount: 'int',
-  unlockCount: 'int',
-  late: 'boolean',
-  closedAt: 'timestamptz',
-  km: 'numeric',
-  suggestedKm: 'numeric',
-  category: 'text',
-  remarks: 'text',
-  digests: 'text[]',
-});
+export const dcrs = describeTable(
+  'dcrs',
+  {
+    ...OWN,
+    date: 'date',
+    state: 'text',
+    areaIds: 'uuid[]',
+    plannedOutletIds: 'uuid[]',
+    callCount: 'int',
+    unlockCount: 'int',
+    late: 'boolean',
+    closedAt: 'timestamptz',
+    km: 'numeric',
+    suggestedKm: 'numeric',
+    closedAs: 'text',
+    paidAreaIds: 'uuid[]',
+    category: 'text',
+    remarks: 'text',
+    digests: 'text[]',
+  },
+  { derived: { unlockedAt: 'iso(unlocked_at)' } },
+);
 
 export const calls = describeTable('calls', {
   ...OWN,
@@ -180,14 +187,18 @@ export const calls = describeTable('calls', {
   ...REVISION,
 });
 
-export const unlockRequests = describeTable('unlock_requests', {
-  ...OWN,
-  date: 'date',
-  reason: 'text',
-  state: 'text',
-  comment: 'text',
-  ...REVISION,
-});
+export const unlockRequests = describeTable(
+  'unlock_requests',
+  {
+    ...OWN,
+    date: 'date',
+    reason: 'text',
+    state: 'text',
+    comment: 'text',
+    ...REVISION,
+  },
+  { derived: { decidedAt: 'iso(decided_at)' } },
+);
 
 export const tourPlans = describeTable('tour_plans', {
   ...OWN,
@@ -207,16 +218,20 @@ export const dayTemplates = describeTable('day_templates', {
   ...REVISION,
 });
 
-export const leaves = describeTable('leaves', {
-  ...OWN,
-  from: 'date',
-  to: 'date',
-  reason: 'text',
-  state: 'text',
-  deleted: 'boolean',
-  ...DECISION,
-  ...REVISION,
-});
+export const leaves = describeTable(
+  'leaves',
+  {
+    ...OWN,
+    from: 'date',
+    to: 'date',
+    reason: 'text',
+    state: 'text',
+    deleted: 'boolean',
+    ...DECISION,
+    ...REVISION,
+  },
+  { derived: { approvedTo: 'approved_to' } },
+);
 
 export const statements = describeTable('statements', {
   ...OWN,

@@ -1,21 +1,35 @@
 import uniqBy from 'lodash/uniqBy.js';
 import { audit } from '../audit.js';
 import { allowances } from '../db/tables.js';
-import { invalid } from '../errors.js';
+import { conflict, invalid, notFound } from '../errors.js';
 import { settleFrom } from './pay.js';
 
 // `unpaid` counts the closed days that wait for their category's first rate.
 export async function readAllowances(tx) {
   const [rates, unpaid] = await Promise.all([
     tx.rows(
-      `select ${allowances.shown} from allowances order by from_date desc, category`,
+      `select ${allowances.shown} from allowances where not deleted order by from_date desc, category`,
     ),
     tx.rows(`
       select category, count(*) as days
-      from (select unnest('{HQ,EX,OUT}'::text[]) except select category from allowances) missing (category)
+      from (select unnest('{HQ,EX,OUT}'::text[]) except select category from allowances where not deleted) missing (category)
       join dcrs using (category) group by category`),
   ]);
   return { rates, unpaid };
+}
+
+// For the days that these rates cover or covered. A category's first rate reaches back to the beginning.
+async function payAfresh(tx, rates) {
+  const { since, reps } = await tx.row(
+    `select array(select id from users) as reps, (
+       select min(case when exists (
+           select from allowances a where a.category = r.category and a.from_date < r."from" and not a.deleted)
+         then r."from" else '-infinity' end)
+       from json_to_recordset($1) as r (category text, "from" date)) as since`,
+    [JSON.stringify(rates)],
+  );
+  await settleFrom(tx, reps, since);
+  return readAllowances(tx);
 }
 
 export async function saveAllowances(tx, given, today) {
@@ -24,17 +38,29 @@ export async function saveAllowances(tx, given, today) {
     throw invalid('A category is given twice for the same date');
   }
   tx.send('select lock_all_reps()');
-  allowances.save(tx, rates);
-  audit(tx, 'allowances.save', { rates });
-
-  // A category's first rate reaches back to the beginning.
-  const { since, reps } = await tx.row(
-    `select array(select id from users) as reps, (
-       select min(case when exists (select from allowances a where a.category = r.category and a.from_date < r."from")
-         then r."from" else '-infinity' end)
-       from json_to_recordset($1) as r (category text, "from" date)) as since`,
-    [JSON.stringify(rates)],
+  allowances.save(
+    tx,
+    rates.map(rate => ({ ...rate, deleted: false })),
   );
-  await settleFrom(tx, reps, since);
-  return readAllowances(tx);
+  audit(tx, 'allowances.save', { rates });
+  return payAfresh(tx, rates);
+}
+
+// Its dates go to the rate before it, or for a first rate to the next.
+export async function removeAllowance(tx, { category, from }) {
+  tx.send('select lock_all_reps()');
+  const rates = await tx.rows(
+    `select ${allowances.shown} from allowances where category = $1 and not deleted`,
+    [category],
+  );
+  const rate = rates.find(each => each.from === from);
+  if (!rate) throw notFound('There is no such rate');
+  if (rates.length === 1)
+    throw conflict(
+      `This is the only ${category} rate, and without it no ${category} day would be paid. Change it instead.`,
+    );
+  allowances.save(tx, [{ ...rate, deleted: true }]);
+  const { dailyAmount, ratePerKm } = rate;
+  audit(tx, 'allowances.remove', { category, from, dailyAmount, ratePerKm });
+  return payAfresh(tx, [rate]);
 }

@@ -7,7 +7,7 @@ import { jsonList } from '../db/table.js';
 import { allowances, expenses } from '../db/tables.js';
 
 export const ALLOWANCES = jsonList(
-  `select ${allowances.shown} from allowances`,
+  `select ${allowances.shown} from allowances where not deleted`,
 );
 
 const sameLine = (a, b) => a.kind === b.kind && a.month === b.month;

@@ -1,6 +1,10 @@
 import * as field from '../../domain/fields.js';
 import { allowance } from '../../domain/masters.js';
-import { readAllowances, saveAllowances } from './allowances.js';
+import {
+  readAllowances,
+  removeAllowance,
+  saveAllowances,
+} from './allowances.js';
 
 export default [
   {
@@ -17,5 +21,15 @@ export default [
     roles: ['admin'],
     body: field.list('Allowances', allowance, 300),
     handler: ({ tx, user, body }) => saveAllowances(tx, body, user.today),
+  },
+  {
+    method: 'DELETE',
+    url: '/admin/allowances/:category/:from',
+    summary: 'Remove a rate, unless it is its category’s only one',
+    roles: ['admin'],
+    params: allowance
+      .pick({ category: true })
+      .extend({ from: field.date('From') }),
+    handler: ({ tx, params }) => removeAllowance(tx, params),
   },
 ];

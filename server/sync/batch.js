@@ -188,6 +188,6 @@ export const simpleKind = ({
       remove: (before, record) => remove(before, record, facts),
     });
     table.save(tx, changed);
-    after?.(changed, facts);
+    await after?.(changed, facts);
   },
 });

@@ -47,7 +47,7 @@ const OPENING_BALANCES = `
 export const PULLED_LISTS = {
   settings: list(tables.settings),
   holidays: list(tables.holidays, { held: LIVE }),
-  allowances: list(tables.allowances),
+  allowances: list(tables.allowances, { held: LIVE }),
   visitNorms: list(tables.visitNorms, { held: LIVE }),
   territories: list(tables.territories, { scope: inMyTerritories('id') }),
   routeAreas: list(tables.routeAreas, {

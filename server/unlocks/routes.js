@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { unlockRun } from '../../domain/dayRanges.js';
 import * as field from '../../domain/fields.js';
 import { decideRequest, listRequests } from './requests.js';
-import { readLog, unlockDay, unlockDays } from './unlocks.js';
+import { lockDay, readLog, unlockDay, unlockDays } from './unlocks.js';
 
 const roles = ['admin'];
 
@@ -28,9 +28,17 @@ export default [
     handler: ({ tx, user, body }) => unlockDays(tx, body, user.today),
   },
   {
+    method: 'POST',
+    url: '/admin/dcr-locks',
+    summary: 'Lock an unlocked day again',
+    roles,
+    body: z.object({ repId: field.id('Rep'), date: field.date() }),
+    handler: ({ tx, body }) => lockDay(tx, body),
+  },
+  {
     method: 'GET',
     url: '/admin/dcr-unlocks',
-    summary: 'The log of unlocks and declined requests, newest first',
+    summary: 'The log of unlocks, locks and declined requests, newest first',
     roles,
     query: z.object({
       repId: field.optional(field.id('Rep')),

@@ -1,15 +1,16 @@
 import keyBy from 'lodash/keyBy.js';
 import { dateRange } from '../../domain/dates.js';
 import { NOT_YET } from '../../domain/dayRanges.js';
-import { callLock, dayStatus } from '../../domain/days.js';
+import { callLock, dayStatus, relockedDay } from '../../domain/days.js';
 import { dayId } from '../../domain/ids.js';
 import { audit } from '../audit.js';
 import { readCalendar } from '../days/days.js';
+import { readWithFacts, saveWithPay } from '../days/review.js';
 import { dcrs } from '../db/tables.js';
 import { invalid } from '../errors.js';
 import { requireRep } from '../users/users.js';
 
-const DAYS_OF_REST = ['off', 'holiday', 'leave'];
+const NOTHING_OWED = ['off', 'holiday', 'leave', 'none'];
 
 async function lockRep(tx, repId, lastDate, today) {
   if (lastDate > today) throw invalid(NOT_YET);
@@ -30,9 +31,9 @@ function unlockDates(tx, repId, dates, reason) {
   );
   dates.forEach(date => audit(tx, 'day.unlock', { repId, date, reason }));
   return tx.rows(
-    `insert into dcrs (id, rep_id, date, state, unlock_count)
-     select id, $1, date, 'unlocked', 1 from unnest($2::uuid[], $3::date[]) as day (id, date)
-     on conflict (id) do update set state = 'unlocked', unlock_count = dcrs.unlock_count + 1
+    `insert into dcrs (id, rep_id, date, state, unlock_count, unlocked_at)
+     select id, $1, date, 'unlocked', 1, app_now() from unnest($2::uuid[], $3::date[]) as day (id, date)
+     on conflict (id) do update set state = 'unlocked', unlock_count = dcrs.unlock_count + 1, unlocked_at = app_now()
      returning ${dcrs.shown}`,
     [repId, dates.map(date => dayId(repId, date)), dates],
   );
@@ -43,8 +44,8 @@ export async function unlockDay(tx, { repId, date, reason }, today) {
   return (await unlockDates(tx, repId, [date], reason))[0];
 }
 
-// Leaves out days that the rep can already change. A run of several also leaves out days of rest:
-// with no call to add, they could never be closed again.
+// Leaves out days that the rep can already change. A run of several also leaves out days of rest,
+// and those before the rep joined.
 export async function unlockDays(tx, { repId, from, to, reason }, today) {
   await lockRep(tx, repId, to, today);
   const facts = await readCalendar(tx, repId, { from, to });
@@ -53,24 +54,46 @@ export async function unlockDays(tx, { repId, from, to, reason }, today) {
   const unlocked = dates.filter(date => {
     const dcr = stored[date];
     const day = { ...facts.calendar, dcr, callCount: dcr?.callCount };
-    const rests = DAYS_OF_REST.includes(dayStatus(date, day, today));
-    return callLock(date, dcr, today) && (from === to || !rests);
+    const free = NOTHING_OWED.includes(dayStatus(date, day, today));
+    return callLock(date, dcr, today) && (from === to || !free);
   });
   if (!unlocked.length) {
     throw invalid(
       from === to
         ? 'This day is not locked: the rep can already change it'
-        : 'Each of these days is open to the rep already, or is an off day, holiday or leave',
+        : 'Each of these days is open to the rep already, is an off day, holiday or leave, or comes before the rep joined',
     );
   }
   await unlockDates(tx, repId, unlocked, reason);
   return { unlocked, skipped: dates.filter(date => !unlocked.includes(date)) };
 }
 
-// Unlocks and declined requests, newest first.
+// Takes back an unlock. Doing it twice changes nothing.
+export async function lockDay(tx, { repId, date }) {
+  await requireRep(tx, repId);
+  tx.send('select lock_rep($1)', [repId]);
+  const [{ dcr, facts } = {}] = await readWithFacts(
+    tx,
+    'rep_id = $1 and date = $2',
+    [repId, date],
+  );
+  if (!dcr?.unlockCount) throw invalid('This day has not been unlocked');
+  if (dcr.state === 'unlocked') {
+    await saveWithPay(tx, [relockedDay(dcr, facts)]);
+    tx.send(
+      `insert into unlocks (rep_id, date, reason, locked) values ($1, $2, '', true)`,
+      [repId, date],
+    );
+    audit(tx, 'day.lock', { repId, date });
+  }
+  return tx.row(`select ${dcrs.shown} from dcrs where id = $1`, [dcr.id]);
+}
+
+// Unlocks, locks and declined requests, newest first.
 export async function readLog(tx, { repId, limit, offset }) {
   const log = `(
-    select id, rep_id, date, reason, null as comment, admin_id, at, 'unlocked' as decision from unlocks
+    select id, rep_id, date, reason, null as comment, admin_id, at,
+      case when locked then 'locked' else 'unlocked' end as decision from unlocks
     union all
     select id, rep_id, date, reason, comment, decided_by, decided_at, 'declined' from unlock_requests
     where state = 'declined'

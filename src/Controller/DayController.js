@@ -1,12 +1,16 @@
 import * as z from 'zod';
-import { windowPassed } from '../../domain/days.js';
-import { dayBasis } from '../../domain/expenses.js';
+import { closingOf, isLate } from '../../domain/days.js';
 import { dayId } from '../../domain/ids.js';
 import { NOT_YET } from '../../domain/dayRanges.js';
 import { closeFields, unlockRequestRecord } from '../../domain/records.js';
 import { plannedIdsOf } from '../../domain/worklist.js';
 import { selectDayOf } from '../Redux/daySelectors.js';
-import { selectById, selectCalendar, selectUser } from '../Redux/selectors.js';
+import {
+  selectById,
+  selectCalendar,
+  selectRecord,
+  selectUser,
+} from '../Redux/selectors.js';
 import { selectWorklist } from '../Redux/worklistSelectors.js';
 import { checked } from './checked.js';
 import { followDate, readClock } from './ClockController.js';
@@ -21,9 +25,23 @@ const readDay = date => (dispatch, getState) => {
   return selectDayOf(getState())(date);
 };
 
+// A day that an unsent change to its plan or leave has reopened must not be sent as closed.
+function reopening(state, date) {
+  const { dcr } = selectDayOf(state)(date);
+  const stored = selectRecord(state, 'dcrs', dcr?.id);
+  return stored?.state === 'closed' && dcr.state === 'open'
+    ? { state: 'open' }
+    : undefined;
+}
+
 const dayChange = (state, date, change) => [
   'dcrs',
-  { id: dayId(selectUser(state).id, date), date, ...change },
+  {
+    id: dayId(selectUser(state).id, date),
+    date,
+    ...reopening(state, date),
+    ...change,
+  },
 ];
 
 const saveDay = (date, change) => (dispatch, getState) =>
@@ -37,28 +55,30 @@ const plannedIdsIn = (state, day) =>
 // What to save with a new call, so that its day exists and has its planned calls fixed.
 export function changesToBegin(state, date) {
   const day = selectDayOf(state)(date);
-  if (day.lock || day.dcr?.plannedOutletIds?.length) return [];
-  const plannedOutletIds = plannedIdsIn(state, day);
+  if (day.lock) return [];
+  const plannedOutletIds = day.dcr?.plannedOutletIds?.length
+    ? []
+    : plannedIdsIn(state, day);
   if (plannedOutletIds.length)
     return [dayChange(state, date, { plannedOutletIds })];
-  return day.dcr ? [] : [dayChange(state, date)];
+  return day.dcr && !reopening(state, date) ? [] : [dayChange(state, date)];
 }
 
-// For a day with no plan. Its planned calls become those of the picked areas.
+// For a day with no plan. Until its first call, its planned calls become those of the picked areas.
 export const pickAreas = (date, areaIds) => async (dispatch, getState) => {
   const day = dispatch(readDay(date));
   if (day.lock) throw new Error(day.lock);
   const plannedOutletIds = plannedIdsIn(getState(), {
     ...day,
     areaIds,
-    dcr: undefined,
+    dcr: day.calls.length ? day.dcr : undefined,
   });
   await dispatch(saveDay(date, { areaIds, plannedOutletIds }));
 };
 
-// {category, suggestedKm} as the server will work them out.
-export const selectBasis = (state, { date, calls }) =>
-  dayBasis(date, {
+// What closing the day makes of it, as the server will work it out.
+export const selectClosing = (state, { date, calls }) =>
+  closingOf(date, {
     ...selectCalendar(state),
     calls,
     areasById: selectById('routeAreas')(state),
@@ -69,21 +89,27 @@ export const closeDay = (date, form) => async (dispatch, getState) => {
   if (day.closeLock) throw new Error(day.closeLock);
   const { km, remarks } = checked(closeForm, form);
   const { now, today } = dispatch(readClock());
-  const { late, closedAt, unlockCount = 0 } = day.dcr ?? {};
   await dispatch(
     saveDay(date, {
-      ...selectBasis(getState(), day),
+      ...selectClosing(getState(), day),
       state: 'closed',
       km,
       remarks: remarks ?? '',
       closedAt: now,
-      unlockCount,
+      unlockCount: day.dcr?.unlockCount ?? 0,
       plannedOutletIds: plannedIdsIn(getState(), day),
-      late: Boolean(late) || (!closedAt && windowPassed(date, today)),
+      late: isLate(date, day.dcr, today),
     }),
   );
   // The phone is put away next, and a close that waits until Monday arrives late.
   dispatch(syncSoon(0));
+};
+
+// For a day that was emptied after an unlock.
+export const settleAsNotWorked = date => async dispatch => {
+  if (!dispatch(readDay(date)).emptied)
+    throw new Error('This day has something to report. Close it instead.');
+  await dispatch(closeDay(date, { km: 0 }));
 };
 
 export const requestUnlock =

@@ -2,10 +2,16 @@ import { createSelector } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import memoize from 'lodash/memoize.js';
-import { addDays } from '../../domain/dates.js';
+import { addDays, daysBetween } from '../../domain/dates.js';
 import { describeDay } from '../../domain/dayReport.js';
-import { closeLock } from '../../domain/days.js';
 import {
+  closeLock,
+  heldFrom,
+  isEmptied,
+  reviewedDay,
+} from '../../domain/days.js';
+import {
+  selectById,
   selectCalendar,
   selectList,
   selectOutbox,
@@ -13,10 +19,43 @@ import {
 } from './selectors.js';
 import { selectCallsByDate } from './visitSelectors.js';
 
+// How long news that needs no answer stays on show.
+export const NEWS_DAYS = 7;
+export const isNews = (instant, today) =>
+  Boolean(instant) && daysBetween(instant.slice(0, 10), today) <= NEWS_DAYS;
+
 const CALL_REFUSED =
   'A call of this day was refused. Mend or withdraw it on the Sync screen first.';
 
-export const selectDcrsByDate = createSelector([selectList('dcrs')], dcrs =>
+// Each report as the server will have it after the next sync. The phone lacks the plans of older days.
+export const selectDcrs = createSelector(
+  [
+    selectList('dcrs'),
+    selectCallsByDate,
+    selectCalendar,
+    selectById('routeAreas'),
+    state => state.records.rows,
+    selectToday,
+  ],
+  (dcrs, callsByDate, calendar, areasById, rows, today) => {
+    // Where the server refused a change, its own copy is what counts.
+    const accepted = (entity, records = []) =>
+      records
+        .map(each =>
+          each.syncState === 'error' ? rows[entity]?.[each.id] : each,
+        )
+        .filter(each => each && !each.deleted);
+    const plans = accepted('tourPlans', calendar.plans);
+    const since = heldFrom(today);
+    return dcrs.map(dcr => {
+      if (dcr.date < since && dcr.syncState !== 'pending') return dcr;
+      const calls = accepted('calls', callsByDate.get(dcr.date));
+      return reviewedDay(dcr, { ...calendar, plans, calls, areasById });
+    });
+  },
+);
+
+export const selectDcrsByDate = createSelector([selectDcrs], dcrs =>
   keyBy(dcrs, 'date'),
 );
 
@@ -62,13 +101,14 @@ export const selectDayOf = createSelector(
           ({ entity, status }) => entity === 'dcrs' && status !== 'pending',
         ),
         callRefused,
+        emptied: isEmptied(date, facts),
         closeLock:
           closeLock(date, facts, today) ?? (callRefused ? CALL_REFUSED : null),
       };
     }),
 );
 
-// Earlier days that wait for the rep, newest first.
+// Earlier days that wait for the rep, newest first. An unlock that the rep leaves unused is only news.
 export const selectUnfinishedDays = createSelector(
   [selectDayOf, selectDcrsByDate, selectCallsByDate, selectToday],
   (dayOf, dcrs, calls, today) =>
@@ -83,5 +123,13 @@ export const selectUnfinishedDays = createSelector(
       .sort()
       .reverse()
       .map(date => dayOf(date))
-      .filter(({ status }) => status === 'open' || status === 'unlocked'),
+      .filter(
+        ({ status, dcr }) =>
+          status === 'open' ||
+          status === 'unlocked' ||
+          (dcr?.state === 'unlocked' && isNews(dcr.unlockedAt, today)),
+      )
+      .map(day =>
+        day.dcr?.state === 'unlocked' ? { ...day, status: 'unlocked' } : day,
+      ),
 );

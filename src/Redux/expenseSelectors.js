@@ -1,19 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { monthOf } from '../../domain/dates.js';
 import { heldFrom } from '../../domain/days.js';
-import { dayBasis } from '../../domain/expenses.js';
 import {
   daysWithoutRate,
   expectedLines,
   totalOfLines,
 } from '../../domain/statements.js';
-import {
-  selectById,
-  selectCalendar,
-  selectList,
-  selectOutbox,
-  selectToday,
-} from './selectors.js';
+import { selectDcrs } from './daySelectors.js';
+import { selectList, selectOutbox, selectToday } from './selectors.js';
 
 const PAID_FOR = ['dcrs', 'calls', 'expenses'];
 
@@ -24,31 +18,10 @@ export const selectServerStatements = createSelector(
 
 // Days before the phone's window are left to the server, which alone knows what they were paid.
 const selectClosedDays = createSelector(
-  [
-    selectList('dcrs'),
-    selectList('calls'),
-    selectById('routeAreas'),
-    selectCalendar,
-    selectToday,
-  ],
-  (dcrs, calls, areasById, calendar, today) => {
+  [selectDcrs, selectToday],
+  (dcrs, today) => {
     const since = heldFrom(today);
-    const withBasis = day => ({
-      ...day,
-      ...dayBasis(day.date, {
-        ...calendar,
-        areasById,
-        calls: calls.filter(call => call.dcrId === day.id),
-      }),
-    });
-    return dcrs
-      .filter(day => day.date >= since)
-      .filter(day => day.state === 'closed' || day.closedAt)
-      .map(day =>
-        day.state === 'closed' && day.syncState === 'pending'
-          ? withBasis(day)
-          : day,
-      );
+    return dcrs.filter(day => day.date >= since && day.closedAt);
   },
 );
 
@@ -69,7 +42,7 @@ export const selectStatement = createSelector(
     selectLines,
     state => state.records.rows.expenses,
     selectList('statements'),
-    selectList('dcrs'),
+    selectDcrs,
     selectList('calls'),
     selectClosedDays,
     selectList('allowances'),

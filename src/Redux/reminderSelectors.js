@@ -1,39 +1,50 @@
 // What waits for the rep besides open days. Each reminder has a `kind`, and a `month` or a `date`.
 import { createSelector } from '@reduxjs/toolkit';
+import groupBy from 'lodash/groupBy.js';
 import uniq from 'lodash/uniq.js';
 import {
   addDays,
   addMonths,
-  dateIn,
   dateRange,
   daysBetween,
   monthEnd,
   monthOf,
 } from '../../domain/dates.js';
+import { standingDecline } from '../../domain/days.js';
 import { statementState } from '../../domain/expenses.js';
 import { planVersions } from '../../domain/planning.js';
 import { overlappingLeave } from '../../domain/plans.js';
-import { selectDayOf } from './daySelectors.js';
-import { selectList, selectSettings, selectToday } from './selectors.js';
+import { isNews, NEWS_DAYS, selectDayOf } from './daySelectors.js';
+import { selectList, selectToday } from './selectors.js';
 import { selectCallsByDate } from './visitSelectors.js';
 
-// How long bad news that needs no answer stays on show.
-const NEWS_DAYS = 7;
 const PLAN_AHEAD_DAYS = 5;
 
-const selectMissedDays = createSelector(
+// The latest locked day whose unlock was just declined, and the latest missed one that the rep has not asked about.
+const selectLockedDays = createSelector(
   [selectDayOf, selectCallsByDate, selectList('unlockRequests'), selectToday],
-  (dayOf, calls, requests, today) =>
-    dateRange(addDays(today, -NEWS_DAYS), today)
+  (dayOf, calls, requests, today) => {
+    const byDate = groupBy(requests, 'date');
+    const isAsked = date =>
+      byDate[date]?.some(({ state }) => state === 'requested');
+    const declineOf = date => standingDecline(byDate[date], dayOf(date).dcr);
+    const waits = date => dayOf(date).lock && !isAsked(date);
+    const declined = Object.keys(byDate)
+      .sort()
+      .filter(date => waits(date) && isNews(declineOf(date)?.decidedAt, today))
+      .map(date => ({
+        kind: 'unlockDeclined',
+        date,
+        comment: declineOf(date).comment,
+      }));
+    const missed = dateRange(addDays(today, -NEWS_DAYS), today)
       .filter(
         date => !calls.get(date)?.length && dayOf(date).status === 'missed',
       )
-      .flatMap(date => {
-        const asked = requests.filter(request => request.date === date);
-        if (asked.some(({ state }) => state === 'requested')) return [];
-        return { kind: asked.length ? 'unlockDeclined' : 'dayMissed', date };
-      })
-      .slice(-1),
+      .filter(date => waits(date) && !declineOf(date))
+      .map(date => ({ kind: 'dayMissed', date }));
+    return [...declined.slice(-1), ...missed.slice(-1)];
+  },
 );
 
 function planReminder(plans, month, due) {
@@ -74,25 +85,31 @@ const selectStatementsDue = createSelector(
   ],
 );
 
-const selectRejectedLeave = createSelector(
-  [selectList('leaves'), selectSettings, selectToday],
-  (leaves, { timeZone }, today) =>
+function leaveNews({ state, approvedTo }) {
+  if (state === 'rejected')
+    return approvedTo ? 'leaveCancelled' : 'leaveRejected';
+  return approvedTo && 'leaveShortened';
+}
+
+const selectLeaveNews = createSelector(
+  [selectList('leaves'), selectToday],
+  (leaves, today) =>
     leaves
       .filter(
         leave =>
-          leave.state === 'rejected' &&
-          leave.to >= today &&
-          daysBetween(dateIn(leave.decidedAt, timeZone), today) <= NEWS_DAYS &&
+          leaveNews(leave) &&
+          (leave.approvedTo ?? leave.to) >= today &&
+          isNews(leave.decidedAt, today) &&
           !overlappingLeave(leave, leaves),
       )
-      .map(({ from, comment }) => ({
-        kind: 'leaveRejected',
-        date: from,
-        comment,
+      .map(leave => ({
+        kind: leaveNews(leave),
+        date: leave.from,
+        comment: leave.comment,
       })),
 );
 
 export const selectReminders = createSelector(
-  [selectRejectedLeave, selectPlansDue, selectStatementsDue, selectMissedDays],
+  [selectLeaveNews, selectPlansDue, selectStatementsDue, selectLockedDays],
   (...lists) => lists.flat(),
 );

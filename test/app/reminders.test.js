@@ -106,5 +106,5 @@ test('a missed day is shown until an unlock is requested, and again if that is d
     comment: 'No',
   });
   await phone.sync();
-  assert.deepEqual(shown(), ['unlockDeclined 2027-03-08']);
+  assert.deepEqual(shown(), ['unlockDeclined 2027-03-08 No']);
 });

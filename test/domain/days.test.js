@@ -1,8 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { callTotals } from '../../domain/dayReport.js';
-import { callLock, closeLock, dayStatus } from '../../domain/days.js';
-import { dayBasis, dueLines } from '../../domain/expenses.js';
+import {
+  callLock,
+  closeLock,
+  closingOf,
+  dayStatus,
+} from '../../domain/days.js';
+import { dueLines } from '../../domain/expenses.js';
 import { dayId } from '../../domain/ids.js';
 
 // A Wednesday.
@@ -70,7 +75,16 @@ test('a day is missed only once its window has passed with nothing to excuse it'
     ['open', OLD, { callCount: 1 }],
     ['none', '2027-03-01'],
     ['none', '2027-03-11'],
-    ['unlocked', OLD, { dcr: { state: 'unlocked' } }],
+    ['missed', OLD, { dcr: { state: 'unlocked' } }],
+    ['unlocked', OLD, { callCount: 1, dcr: { state: 'unlocked' } }],
+    ['leave', OLD, planned(OLD, 'leave')],
+    ['holiday', OLD, planned(OLD, 'holiday')],
+    ['missed', OLD, planned(OLD, 'meeting')],
+    [
+      'off',
+      '2027-03-07',
+      { leaves: [{ from: OLD, to: TODAY, state: 'approved' }] },
+    ],
     ['closed', OLD, { callCount: 1, dcr: { state: 'closed' } }],
     ['late', OLD, { callCount: 1, dcr: { state: 'closed', late: true } }],
   ];
@@ -87,10 +101,15 @@ test('a day is paid at its highest category, and a meeting at its planned areas'
     ex: { category: 'EX', distanceKm: 45 },
     out: { category: 'OUT', distanceKm: 30 },
   };
-  const basis = facts =>
-    Object.values(
-      dayBasis(TODAY, { ...EMPTY, calls: [], areasById, ...facts }),
-    );
+  const basis = facts => {
+    const { category, suggestedKm } = closingOf(TODAY, {
+      ...EMPTY,
+      calls: [],
+      areasById,
+      ...facts,
+    });
+    return [category, suggestedKm];
+  };
   assert.deepEqual(basis({ calls: Object.values(areasById) }), ['OUT', 90]);
   assert.deepEqual(basis(planned(TODAY, 'meeting', ['ex'])), ['EX', 90]);
   assert.deepEqual(basis(planned(TODAY, 'meeting')), ['HQ', 0]);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
-  dayWithoutCalls,
+  daysWithoutCalls,
   emptyDates,
   isDeviation,
   planInForce,
@@ -52,7 +52,7 @@ test('only approved leave overrides a planned day', () => {
 test('leave or a revision that awaits approval excuses a day from calls', () => {
   const approved = version('a', 'approved', 1);
   const excuse = (plans, leaves = []) =>
-    dayWithoutCalls(DATE, { plans, leaves })?.workType;
+    daysWithoutCalls(DATE, { plans, leaves })[0]?.workType;
   assert.equal(excuse([approved]), undefined);
   assert.equal(excuse([approved], [leave('submitted')]), 'leave');
   assert.equal(excuse([approved], [leave('rejected')]), undefined);

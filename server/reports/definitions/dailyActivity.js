@@ -14,7 +14,7 @@ export default {
   facts: scope => `
     select *, to_char(date::timestamp, 'YYYY-MM') as month, (doctor_calls is not null)::int as field_days
     from (
-      select rep_id, date, state, late, km from dcrs
+      select rep_id, date, state, late, case when state = 'closed' or category is not null then km end as km from dcrs
       where date between :from and :to and ${scope.ofReps('rep_id')}
     ) days left join (${callDays(scope)}) calls using (rep_id, date)
     where doctor_calls is not null or ${scope.ofHolders('rep_id', 'date')}`,

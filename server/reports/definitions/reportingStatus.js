@@ -1,22 +1,17 @@
 import { daysBetween } from '../../../domain/dates.js';
-import { leaveDays } from '../facts/days.js';
+import { leaveDays, plannedRest } from '../facts/days.js';
 import { count, progress, quietIn } from '../measures.js';
 
 const GRID_DAYS = 62;
 
-const PLANNED = `(
-  select day ->> 'workType' from plans_in_force p, jsonb_array_elements(p.days) day
-  where p.rep_id = r.rep_id and p.month = to_char(calendar.date, 'YYYY-MM') and day ->> 'date' = calendar.date::text)`;
-const CLOSED = `case when d.late then 'late' else 'closed' end`;
-
 // The same rule as dayStatus in domain/days.js. A deactivated rep owes no day after their last report.
 const STATUS = `case
-  when d.state = 'unlocked' then 'unlocked'
-  when d.state = 'closed' and d.call_count > 0 then ${CLOSED}
-  when d.call_count > 0 then 'open'
-  when l.rep_id is not null then 'leave'
-  when d.state = 'closed' then coalesce(nullif(nullif(${PLANNED}, 'field'), 'meeting'), ${CLOSED})
+  when d.call_count > 0 or d.category is not null then
+    case when d.state = 'closed' and d.late then 'late' else d.state end
   when calendar.rest is not null then calendar.rest
+  when l.rep_id is not null then 'leave'
+  when p.work_type is not null then p.work_type
+  when d.state = 'closed' then coalesce(d.closed_as, 'closed')
   when calendar.date > :today or calendar.date not between r.joined_on and r.left_on then 'none'
   when calendar.date < :today::date - 1 then 'missed'
   else 'open' end`;
@@ -45,6 +40,7 @@ const facts = scope => `
     cross join lateral (select ${scope.ofHolders('r.rep_id', 'calendar.date')} as held) holding
     left join dcrs d on (d.rep_id, d.date) = (r.rep_id, calendar.date) and d.date between :from and :to
     left join (${leaveDays(scope)}) l on (l.rep_id, l.date) = (r.rep_id, calendar.date)
+    left join (${plannedRest(scope)}) p on (p.rep_id, p.date) = (r.rep_id, calendar.date)
     offset 0
   ) days
   ${scope.by === 'repDay' ? `where status <> 'none'` : ''}`;
@@ -57,7 +53,7 @@ export default {
   section: 'Field work',
   summary: 'Who closed each day, who was late and who missed it',
   definition:
-    'A day is missed when it and the next have passed with no call and no close, unless it is an off day, a holiday or approved leave. It is late when it was closed or arrived after that. On time is closed days ÷ closed, late and missed days.',
+    'A day is missed when it and the next have passed with no call and no close, unless it is an off day, a holiday, approved leave, or leave or a holiday in an approved plan. It is late when it was closed or arrived after that. On time is closed days ÷ closed, late and missed days.',
   whenEmpty: 'No rep has a day like this in the period.',
   groupings: ['rep', 'repDay', 'day', 'team'],
   narrowedBy: ['status'],

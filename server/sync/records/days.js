@@ -1,14 +1,16 @@
-// Days, then their calls, then each close, then the pay that the closes earn.
+// Days, then their calls, then each close, then what each of those days now earns.
 import groupBy from 'lodash/groupBy.js';
+import isEqual from 'lodash/isEqual.js';
 import memoize from 'lodash/memoize.js';
 import { monthOf } from '../../../domain/dates.js';
 import {
   callLock,
   CHANGED_BY_ADMIN,
   closeLock,
-  windowPassed,
+  closingOf,
+  isLate,
+  reviewedDay,
 } from '../../../domain/days.js';
-import { dayBasis } from '../../../domain/expenses.js';
 import { dayId } from '../../../domain/ids.js';
 import { callRecord, dcrRecord } from '../../../domain/records.js';
 import { calls, dcrs, expenses } from '../../db/tables.js';
@@ -50,11 +52,6 @@ async function datesTouched(batch, dayEntries, callEntries) {
   return [...dates];
 }
 
-// Work that arrives after the window marks the day late, unless it had been closed before.
-function noteArrival(day, today) {
-  day.late ||= !day.closedAt && windowPassed(day.date, today);
-}
-
 function openDay({ record }, { batch, dayOn, touched, areasById }) {
   const day = dayOn(record.date);
   if (record.id !== day.id)
@@ -65,13 +62,19 @@ function openDay({ record }, { batch, dayOn, touched, areasById }) {
     throw invalid(callLock(record.date, day, batch.user.today));
   if (day.state === 'closed') return;
   day.areaIds = record.areaIds?.filter(id => areasById[id]) ?? day.areaIds;
-  day.plannedOutletIds = record.plannedOutletIds ?? day.plannedOutletIds;
+  // The planned calls are what the day is measured against, so its first call fixes them.
+  if (!day.callCount || !day.plannedOutletIds.length)
+    day.plannedOutletIds = record.plannedOutletIds ?? day.plannedOutletIds;
   touched.add(day);
 }
 
-// Returns whether the day was closed by this record.
+const factsOf = ({ date }, facts) => ({
+  ...facts,
+  calls: facts.callsOn[date] ?? [],
+});
+
 function closeDay({ record, result }, facts) {
-  const { batch, dayOn, callsOn, faultyDays } = facts;
+  const { batch, dayOn, faultyDays } = facts;
   const day = dayOn(record.date);
   const { km, remarks, closedAt, unlockCount } = record;
   // Stored digests have these four. A further field may follow them only when it is given.
@@ -87,7 +90,7 @@ function closeDay({ record, result }, facts) {
       : day.digests.includes(digest)
   )
     result.record = forPhone(day);
-  if (record.state === 'open' || result.record) return false;
+  if (record.state === 'open' || result.record) return;
 
   if (day.state === 'closed' || (day.closedAt && unlockCount < day.unlockCount))
     throw outdated(day, CHANGED_BY_ADMIN);
@@ -103,19 +106,14 @@ function closeDay({ record, result }, facts) {
   );
   if (lock) throw invalid(lock);
 
-  noteArrival(day, batch.user.today);
-  Object.assign(
-    day,
-    dayBasis(day.date, { ...facts, calls: callsOn[day.date] ?? [] }),
-    {
-      state: 'closed',
-      km: km ?? 0,
-      remarks: remarks ?? '',
-      closedAt: record.recordedAt,
-      digests: withDigest(day.digests, digest),
-    },
-  );
-  return true;
+  day.late = isLate(day.date, day, batch.user.today);
+  Object.assign(day, closingOf(day.date, factsOf(day, facts)), {
+    state: 'closed',
+    km: km ?? 0,
+    remarks: remarks ?? '',
+    closedAt: record.recordedAt,
+    digests: withDigest(day.digests, digest),
+  });
 }
 
 export default {
@@ -155,7 +153,7 @@ export default {
     for (const call of changedCalls) {
       const day = dayOn(call.date);
       day.callCount = facts.callsOn[call.date]?.length ?? 0;
-      if (!call.deleted) noteArrival(day, user.today);
+      if (!call.deleted) day.late = isLate(day.date, day, user.today);
       touched.add(day);
     }
 
@@ -169,10 +167,9 @@ export default {
           String(raw?.dcrId).toLowerCase(),
       ),
     );
-    const closed = [];
     batch.each(
       dayEntries.filter(({ result }) => result.status === 'ok'),
-      entry => closeDay(entry, facts) && closed.push(dayOn(entry.record.date)),
+      entry => closeDay(entry, facts),
     );
     for (const { record, result } of refused(dayEntries)) {
       if (record && result.status === 'error')
@@ -182,19 +179,26 @@ export default {
     for (const call of wholeRecords(refused(callEntries)))
       batch.faultyMonths.add(monthOf(batch.dateOf(call.time)));
 
+    for (const day of dates.map(date => dayOn(date))) {
+      const reviewed = reviewedDay(day, factsOf(day, facts));
+      if (!isEqual(day, reviewed)) touched.add(Object.assign(day, reviewed));
+    }
+
     dcrs.save(tx, [...touched], facts.dcrs);
     calls.save(tx, changedCalls, facts.calls);
     const { allowances, statements } = facts;
     const linesOn = groupBy(facts.lines, 'date');
     expenses.save(
       tx,
-      closed.flatMap(day =>
-        payChanges(day, {
-          allowances,
-          statements,
-          lines: linesOn[day.date] ?? [],
-        }),
-      ),
+      [...touched]
+        .filter(day => day.closedAt)
+        .flatMap(day =>
+          payChanges(day, {
+            allowances,
+            statements,
+            lines: linesOn[day.date] ?? [],
+          }),
+        ),
       facts.lines,
     );
   },

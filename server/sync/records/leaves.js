@@ -4,6 +4,7 @@ import { leaveRecord } from '../../../domain/records.js';
 import { leaves } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
 import { outdated, simpleKind } from '../batch.js';
+import { reviewDaysOf } from './review.js';
 
 function requireUndecided(leave) {
   if (leave && leave.state !== 'submitted')
@@ -29,10 +30,12 @@ export default simpleKind({
       `select ${leaves.stored} from leaves where to_date >= any ($1)`,
       [records.map(leave => leave.from)],
     ),
+    earlier: [],
   }),
 
-  build(record, before, { stored, entries }) {
+  build(record, before, { stored, entries, earlier }) {
     requireUndecided(before);
+    if (before) earlier.push(before);
     const inTheWay = [...stored.values()].filter(
       other =>
         overlappingLeave(record, [other]) && !isWithdrawn(other, entries),
@@ -41,4 +44,7 @@ export default simpleKind({
       throw invalid(leaveClash(record, inTheWay));
     return { ...record, state: 'submitted' };
   },
+
+  after: (changed, { batch, earlier }) =>
+    reviewDaysOf([...changed, ...earlier], batch),
 });

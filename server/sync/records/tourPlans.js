@@ -2,6 +2,7 @@ import { tourPlanRecord } from '../../../domain/records.js';
 import { tourPlans } from '../../db/tables.js';
 import { outdated, simpleKind } from '../batch.js';
 import { loadAreaIds, requireAreas } from '../reach.js';
+import { reviewDaysOf } from './review.js';
 
 function requireUnapproved(plan) {
   if (plan?.state === 'approved')
@@ -36,7 +37,7 @@ export default simpleKind({
   },
 
   // A month has one plan awaiting approval: the one submitted last.
-  after(changed, { batch, user }) {
+  async after(changed, { batch, user }) {
     const submitted = changed.filter(
       plan => plan.state === 'submitted' && !plan.deleted,
     );
@@ -49,5 +50,6 @@ export default simpleKind({
         [user.id, plan.month, plan.id],
       );
     }
+    await reviewDaysOf(changed, batch);
   },
 });

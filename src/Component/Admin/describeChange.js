@@ -16,6 +16,8 @@ const DONE = {
   download: 'downloaded',
   restore: 'restored',
   unlock: 'unlocked',
+  lock: 'locked again',
+  correct: 'corrected at the upgrade',
   declineUnlock: 'unlock declined',
 };
 const LABELS = {

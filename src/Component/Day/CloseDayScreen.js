@@ -1,4 +1,5 @@
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import isEqual from 'lodash/isEqual.js';
+import { useDispatch, useSelector } from 'react-redux';
 import { isDate, monthOf } from '../../../domain/dates.js';
 import { isFrozen } from '../../../domain/expenses.js';
 import Screen from '../../Content/Screen';
@@ -12,7 +13,7 @@ import { toast } from '../../Control/toast';
 import {
   closeDay,
   closeForm,
-  selectBasis,
+  selectClosing,
 } from '../../Controller/DayController.js';
 import { useDay } from '../../Hooks/useDay.js';
 import { useFormat } from '../../Hooks/useFormat.js';
@@ -21,7 +22,7 @@ import { useSubmit } from '../../Hooks/useSubmit.js';
 import useGoBack from '../../Navigation/useGoBack';
 import useLeaveGuard from '../../Content/useLeaveGuard';
 import DraftNotices from '../Call/Items/DraftNotices';
-import { RefusedCall } from './Page/DayNotices';
+import { Emptied, RefusedCall } from './Page/DayNotices';
 import DayPay from './Page/DayPay';
 import DaySummary from './Page/DaySummary';
 import { afterFirstSync } from './Page/FirstSync';
@@ -38,8 +39,8 @@ function CloseDayScreen({ route: { params } }) {
   const date = isDate(params.date) ? params.date : today;
   const day = useDay(date);
   const { category, suggestedKm } = useSelector(
-    state => selectBasis(state, day),
-    shallowEqual,
+    state => selectClosing(state, day),
+    isEqual,
   );
 
   // A day that was closed before starts from what was claimed then.
@@ -67,7 +68,7 @@ function CloseDayScreen({ route: { params } }) {
   });
   const release = useLeaveGuard(form.dirty);
   const km = closeForm.shape.km.safeParse(form.watch('km')).data;
-  const blocked = day.closeLock && !form.busy;
+  const blocked = (day.closeLock || day.emptied) && !form.busy;
 
   return (
     <Screen
@@ -89,6 +90,8 @@ function CloseDayScreen({ route: { params } }) {
     >
       {day.callRefused ? (
         <RefusedCall />
+      ) : day.emptied ? (
+        <Emptied day={day} onSettled={goBack} />
       ) : (
         (blocked || form.failure) && (
           <Notice tone="danger" message={day.closeLock ?? form.failure} />

@@ -6,6 +6,7 @@ import Notice from '../../Control/Notice';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useToday, useUser } from '../../Hooks/useRecords.js';
+import LockAgain from '../Unlocks/Items/LockAgain';
 import UnlockSheet from '../Unlocks/Page/UnlockSheet';
 import RemoteDay from './Page/RemoteDay';
 
@@ -17,12 +18,12 @@ function Unlocking({ repId, day, detail, reload }) {
   const { date } = day;
   return (
     <>
-      {detail.unlocks.map(({ id, at, reason }) => (
+      {detail.unlocks.map(({ id, at, reason, locked }) => (
         <Notice
           key={id}
           tone="neutral"
-          icon="lock-open-variant-outline"
-          title={`Unlocked: ${format.instant(at)}`}
+          icon={locked ? 'lock-outline' : 'lock-open-variant-outline'}
+          title={`${locked ? 'Locked again' : 'Unlocked'}: ${format.instant(at)}`}
           message={reason}
         />
       ))}
@@ -41,6 +42,9 @@ function Unlocking({ repId, day, detail, reload }) {
           title="Unlock this day"
           onPress={() => setUnlocking(true)}
         />
+      )}
+      {isAdmin && day.dcr?.state === 'unlocked' && (
+        <LockAgain {...{ repId, day }} onLocked={reload} />
       )}
       {unlocking && (
         <UnlockSheet

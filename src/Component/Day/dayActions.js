@@ -9,3 +9,4 @@ const onDemand =
 
 export const pickAreas = onDemand('pickAreas');
 export const requestUnlock = onDemand('requestUnlock');
+export const settleAsNotWorked = onDemand('settleAsNotWorked');

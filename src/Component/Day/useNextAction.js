@@ -27,10 +27,10 @@ export function useNextAction(day) {
   );
   const add = !day.lock && actions.add;
   // An open day always offers its close, which says why if it cannot be done yet.
-  const close = (add || !day.closeLock) && actions.close;
+  const close = !day.emptied && (add || !day.closeLock) && actions.close;
   const through =
     !day.closeLock &&
-    ((!calls.length && day.status !== 'unlocked') ||
+    ((!calls.length && day.dcr?.state !== 'unlocked') ||
       (progress.planned > 0 && !progress.untried) ||
       (date === today && timeIn(now, timeZone) >= EVENING));
   const [pill, other] = (through ? [close, add] : [add, close]).filter(Boolean);

@@ -19,6 +19,7 @@ const PAGE_SIZE = 25;
 const EVERYONE = { value: '', label: 'All reps' };
 const DECISIONS = {
   unlocked: { label: 'Unlocked', tone: 'success' },
+  locked: { label: 'Locked again', tone: 'neutral' },
   declined: { label: 'Declined', tone: 'danger' },
 };
 

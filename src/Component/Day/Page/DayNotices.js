@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
-import { prompt } from '../../../Control/questions';
+import { standingDecline } from '../../../../domain/days.js';
+import { confirm, prompt } from '../../../Control/questions';
 import Notice from '../../../Control/Notice';
 import { toast, toastFailure } from '../../../Control/toast';
-import { requestUnlock } from '../dayActions';
+import { requestUnlock, settleAsNotWorked } from '../dayActions';
 import { withdrawRecord } from '../../../Controller/RecordController.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useList, useToday } from '../../../Hooks/useRecords.js';
 
-export function Lock({ day: { date, lock, status } }) {
+export function Lock({ day: { date, dcr, lock, status } }) {
   const dispatch = useDispatch();
   const format = useFormat();
   const requests = useList('unlockRequests').filter(one => one.date === date);
-  const [waiting, granted, declined] = ['requested', 'granted', 'declined'].map(
-    state => requests.find(one => one.state === state),
-  );
+  const waiting = requests.find(one => one.state === 'requested');
 
   async function ask() {
     const reason = await prompt({
@@ -40,8 +39,7 @@ export function Lock({ day: { date, lock, status } }) {
       />
     );
   }
-  // After a grant, an earlier refusal is no longer news.
-  const refusal = !granted && declined;
+  const refusal = standingDecline(requests, dcr);
   const missed = status === 'missed' && 'This day was missed';
   return (
     <Notice
@@ -69,6 +67,52 @@ export function RefusedCall() {
   );
 }
 
+export function Emptied({ day: { date }, onSettled }) {
+  const dispatch = useDispatch();
+  const format = useFormat();
+  async function settle() {
+    const sure = await confirm({
+      title: `Settle ${format.day(date)} as not worked?`,
+      message: 'It earns nothing, and its unlock ends.',
+      confirmLabel: 'Not worked',
+    });
+    if (!sure) return;
+    await dispatch(settleAsNotWorked(date));
+    toast('Day settled as not worked');
+    onSettled?.();
+  }
+  return (
+    <Notice
+      tone="warning"
+      title="This day has no calls and earns nothing"
+      message="Add a call and close it again, or settle it as not worked."
+      action={{
+        label: 'Settle it',
+        onPress: () => settle().catch(toastFailure),
+      }}
+    />
+  );
+}
+
+const LAPSED = {
+  meeting:
+    'It was closed as a meeting that is no longer in your plan, so it earns nothing.',
+  leave: 'It was closed as leave that no longer stands.',
+  holiday: 'It was closed as a holiday that is no longer in your plan.',
+};
+
+function Lapsed({ day: { dcr, calls, status } }) {
+  const owed = !calls.length && (status === 'open' || status === 'missed');
+  const message = dcr?.state === 'open' && owed && LAPSED[dcr.closedAs];
+  return message ? (
+    <Notice
+      tone="warning"
+      title="This day is no longer closed"
+      message={message}
+    />
+  ) : null;
+}
+
 export default function DayNotices({ day }) {
   const dispatch = useDispatch();
   const today = useToday();
@@ -87,6 +131,8 @@ export default function DayNotices({ day }) {
         />
       )}
       {day.callRefused && <RefusedCall />}
+      {day.emptied && <Emptied day={day} />}
+      <Lapsed day={day} />
       {day.lock && day.date <= today && <Lock day={day} />}
     </>
   );

@@ -20,6 +20,7 @@ export default function DaySummary({ day, areasById, action, children }) {
       label: statusName(status),
       tone: STATUSES[status].tone,
     },
+    day.dcr?.state === 'unlocked' && status !== 'unlocked' && STATUSES.unlocked,
     SYNC_STATES[syncState],
     totals.notMet > 0 && { label: `${totals.notMet} not met` },
     totals.deviations > 0 && {

@@ -6,6 +6,13 @@ import { useToday } from '../../../Hooks/useRecords.js';
 
 const REFUSAL = { tone: 'danger', icon: 'comment-text-outline' };
 
+const leaveWas = what => when => ({
+  ...REFUSAL,
+  title: `Your leave from ${when} was ${what}`,
+  label: 'View',
+  screen: 'Leave',
+});
+
 // `when` is the reminder's month or date in words.
 const KINDS = {
   planMissing: (when, thisMonth) => ({
@@ -40,12 +47,9 @@ const KINDS = {
     label: 'Mend',
     screen: 'Expenses',
   }),
-  leaveRejected: when => ({
-    ...REFUSAL,
-    title: `Your leave from ${when} was rejected`,
-    label: 'View',
-    screen: 'Leave',
-  }),
+  leaveRejected: leaveWas('rejected'),
+  leaveCancelled: leaveWas('cancelled'),
+  leaveShortened: leaveWas('shortened'),
   dayMissed: when => ({
     tone: 'warning',
     icon: 'lock-outline',
@@ -56,7 +60,7 @@ const KINDS = {
   }),
   unlockDeclined: when => ({
     ...REFUSAL,
-    message: `The unlock of ${when} was declined`,
+    title: `The unlock of ${when} was declined`,
     label: 'View',
     screen: 'Day',
   }),

@@ -80,7 +80,7 @@ export default function UnlockSheet({ initial = {}, onUnlocked, onClose }) {
       <FormField control={control} name="reason" label="Reason" multiline />
       <Text variant="detail">
         The rep can change these days until closing them again. A run of dates
-        leaves out off days, holidays and leave.
+        leaves out off days, holidays, leave and days before the rep joined.
       </Text>
     </FormSheet>
   );
