@@ -7,7 +7,7 @@ import { withPassword } from './attempts.js';
 import { hashPassword, storePassword } from './passwords.js';
 import { refresh, signIn, signOut } from './sessions.js';
 import { completeSetup, needsSetup } from './setup.js';
-import { findSignIn } from './signIns.js';
+import { readStanding } from './signIns.js';
 
 const withRefreshToken = z.object({
   refreshToken: field.name('Refresh token'),
@@ -47,15 +47,12 @@ export default [
   {
     method: 'POST',
     url: '/auth/standing',
-    summary: 'Whether a device’s sign-in was revoked, and why',
+    summary:
+      'Whether a device’s sign-in was revoked, and what became of its unsent work',
     roles: 'public',
     body: z.object({ deviceKey: field.name('Device key') }),
-    async handler({ database, body }) {
-      const found = await database.asSystem(tx =>
-        findSignIn(tx, body.deviceKey),
-      );
-      return { revoked: found?.revoked ?? null };
-    },
+    handler: ({ database, body }) =>
+      database.asSystem(tx => readStanding(tx, body.deviceKey)),
   },
   {
     method: 'POST',

@@ -27,16 +27,15 @@ export function noteSignIn(tx, { sessionId, user, deviceId, refreshToken }) {
 
 // `revoked` is why the device may no longer open the account: deactivated, roleChanged or passwordChanged.
 // It is null for a session that goes on, or merely ended.
-// `unsentWork` is null but for a former rep: 'wanted' until the device hands it over, and then its state.
+// `unsentWork` is the state of what the device handed over. Until then it is 'wanted' of a former rep, else null.
 export const findSignIn = (tx, key) =>
   tx.row(
     `select user_id, s.device_id,
        case when not active then 'deactivated'
          when u.role <> s.role then 'roleChanged'
          when password_replaced then 'passwordChanged' end as revoked,
-       case when u.role = 'rep' and active then null
-         when s.role = 'rep' or exists (select from holdings h where h.rep_id = u.id)
-           then coalesce(w.state, 'wanted') end as unsent_work
+       coalesce(w.state, case when u.role = 'rep' and active then null
+         when s.role = 'rep' or exists (select from holdings h where h.rep_id = u.id) then 'wanted' end) as unsent_work
      from sign_ins s join users u on u.id = user_id
        left join unsent_work w on (w.rep_id, w.device_id) = (u.id, s.device_id) and not superseded
      where $1 in (key_hash, refresh_hash)`,

@@ -1,5 +1,8 @@
 import { notOurServer } from './client.js';
 
+// It all goes in one request, which may hold months of work.
+const HAND_OVER_DEADLINE_MS = 3 * 60_000;
+
 async function withToken(reply) {
   if (typeof (await reply).token !== 'string') throw notOurServer();
   return reply;
@@ -11,6 +14,23 @@ export const refresh = (api, refreshToken) =>
   withToken(api.open('post', '/auth/refresh', { refreshToken }));
 export const logOut = (api, refreshToken) =>
   api.open('post', '/auth/logout', { refreshToken });
+
+export async function fetchStanding(api, deviceKey) {
+  const standing = await api.open('post', '/auth/standing', { deviceKey });
+  if (standing.revoked === undefined) throw notOurServer();
+  return standing;
+}
+
+// Resolves to the state of the work on the server.
+export async function handOver(api, deviceKey, lists) {
+  const { unsentWork } = await api.open('post', '/auth/unsent-work', lists, {
+    headers: { Authorization: `Bearer ${deviceKey}` },
+    deadlineMs: HAND_OVER_DEADLINE_MS,
+  });
+  if (!unsentWork) throw notOurServer();
+  return unsentWork;
+}
+
 export const fetchSetup = api => api.open('get', '/auth/setup');
 export const completeSetup = (api, admin) =>
   api.open('post', '/auth/setup', admin);

@@ -47,7 +47,7 @@ function bodyOf({ status, data }) {
 }
 
 // `device.adapter` and `device.deadlineMs` let a test stand in for the network.
-// `renew(api)` resolves to a fresh token, and `onExpired` hears when it is refused.
+// `renew(api)` resolves to a fresh token, and `onExpired(error)` hears when it is refused.
 export function createClient({
   server,
   device,
@@ -86,7 +86,7 @@ export function createClient({
     try {
       token = await renew(api);
     } catch (error) {
-      if (error.status === 401) onExpired();
+      if (error.status === 401) await onExpired(error);
       throw error;
     } finally {
       renewing = null;
@@ -104,8 +104,8 @@ export function createClient({
       }
     }
     await (renewing ??= Promise.resolve().then(renewToken));
-    return attempt().catch(error => {
-      if (error.status === 401) onExpired();
+    return attempt().catch(async error => {
+      if (error.status === 401) await onExpired(error);
       throw error;
     });
   }
@@ -123,7 +123,8 @@ export function createClient({
     authorized,
     urlOf: (url, params) => http.getUri({ url, params }),
     // For the routes that need no sign-in.
-    open: (method, url, data) => send({ method, url, data }),
+    open: (method, url, data, options) =>
+      send({ ...options, method, url, data }),
     get: (url, params) => request({ url, params }),
     post: withBody('post'),
     put: withBody('put'),

@@ -1,25 +1,34 @@
 import { syncChanged } from '../Redux/syncSlice.js';
 import { followDate } from './ClockController.js';
+import { showSignIn } from './Session/leave.js';
 import { openVault } from './Session/vault.js';
-import { enterSession, showSignIn, unreadable } from './SessionController.js';
+import { enterSession, unreadable } from './SessionController.js';
+import { followStanding } from './StandingController.js';
 import { syncSoon } from './SyncController.js';
 
 const DATE_CHECK_MS = 20_000;
 // A weak signal fails a sync without ever counting as offline.
 const RETRY_MS = 5 * 60_000;
 
+const catchUp =
+  () =>
+  (dispatch, getState, { device }) => {
+    dispatch(syncSoon(0));
+    if (!device.manualSync) dispatch(followStanding());
+  };
+
 function watchDevice(dispatch, device) {
   const dateTimer = setInterval(() => dispatch(followDate()), DATE_CHECK_MS);
-  const retryTimer = setInterval(() => dispatch(syncSoon(0)), RETRY_MS);
+  const retryTimer = setInterval(() => dispatch(catchUp()), RETRY_MS);
   const stops = [
     () => [dateTimer, retryTimer].forEach(timer => clearInterval(timer)),
     device.watchNetwork(({ online, wifi }) => {
       dispatch(syncChanged({ online, wifi }));
-      if (online) dispatch(syncSoon(0));
+      if (online) dispatch(catchUp());
     }),
     device.watchForeground(() => {
       dispatch(followDate());
-      dispatch(syncSoon(0));
+      dispatch(catchUp());
     }),
   ];
   return () => stops.forEach(stop => stop());
@@ -33,9 +42,10 @@ export const startApp = () => async (dispatch, getState, services) => {
   } catch (error) {
     return dispatch(unreadable(error));
   }
-  return dispatch(
+  await dispatch(
     services.vault.read().signedIn ? enterSession() : showSignIn(),
   );
+  dispatch(catchUp());
 };
 
 // Resolves once storage has every change made so far.

@@ -1,15 +1,14 @@
 import { WRONG_CREDENTIALS } from '../../domain/accountMessages.js';
 import * as AuthAPI from '../API/AuthAPI.js';
 import { ApiError, createClient } from '../API/client.js';
-import {
-  blocked,
-  sessionChanged,
-  signedIn,
-  signedOut,
-} from '../Redux/sessionSlice.js';
+import { blocked, sessionChanged, signedIn } from '../Redux/sessionSlice.js';
 import { followDate } from './ClockController.js';
 import { refreshDirectory } from './DirectoryController.js';
+import { withoutRep, withRep } from './Session/formerReps.js';
+import { closeWorkspace, showSignIn } from './Session/leave.js';
+import { keyOf } from './Session/vault.js';
 import { makeVerifier, matchesVerifier } from './Session/verifier.js';
+import { askStanding, hearRefusal, tidyUp } from './StandingController.js';
 import { openWorkspace } from './Sync/workspace.js';
 import { syncSoon } from './SyncController.js';
 
@@ -38,24 +37,31 @@ function connect(dispatch, services, { token, password }) {
       });
     ({ refreshToken } = session);
     password = null;
-    if (services.api === api) await vault.update({ refreshToken });
+    if (services.api === api)
+      await vault.update({
+        refreshToken,
+        deviceKey: session.deviceKey,
+        signInId: device.newId(),
+      });
     return session.token;
   }
 
-  function onExpired() {
+  async function onExpired(error) {
+    const refused = password &&
+      error.code === 'wrongCredentials' && {
+        server,
+        email: user.email,
+        password,
+      };
     password = null;
+    if (services.api !== api) return;
+    await dispatch(refused ? hearRefusal(refused, error) : askStanding());
+    if (refused) await services.checking;
     if (services.api === api) dispatch(sessionChanged({ expired: true }));
   }
 
   const api = createClient({ server, device, token, renew, onExpired });
   services.api = api;
-}
-
-async function closeWorkspace(services) {
-  const { workspace } = services;
-  clearTimeout(services.syncTimer);
-  services.workspace = null;
-  await workspace?.close();
 }
 
 // Opens the session that the vault holds.
@@ -86,24 +92,17 @@ export const enterSession =
         return dispatch(unreadable(error));
       }
     }
+    // The sign-in was revoked while the storage was read.
+    if (!vault.read().signedIn) {
+      await closeWorkspace(services);
+      return dispatch(showSignIn());
+    }
     dispatch(followDate());
     dispatch(signedIn({ user, server }));
     if (user.role === 'rep') dispatch(syncSoon(0));
     // A screen that needs the directory asks again, and shows the failure.
     else dispatch(refreshDirectory()).catch(ignore);
   };
-
-export const showSignIn = () => (dispatch, getState, services) => {
-  const { device, vault } = services;
-  const { server, user } = vault.read();
-  services.api = createClient({ server: device.defaultServer, device });
-  dispatch(
-    signedOut({
-      server: device.defaultServer ?? server ?? '',
-      lastEmail: user?.email ?? '',
-    }),
-  );
-};
 
 // Hashing is slow on a phone, so it runs beside the session rather than before it.
 const rememberPassword = password => (dispatch, getState, services) => {
@@ -122,17 +121,43 @@ async function signInOffline(
   { server, email, password },
   failure,
 ) {
-  await services.hashing;
-  const last = services.vault.read();
-  if (last.server !== server || last.user?.email !== email || !last.verifier) {
-    throw new Error(
-      `${failure.message} Without a connection, only the last user of this device can sign in.`,
+  const { vault } = services;
+  await Promise.all([services.hashing, services.checking]);
+  const last = vault.read();
+  const isLast = last.server === server && last.user?.email === email;
+  const needsNetwork = () =>
+    new Error(
+      isLast
+        ? `${failure.message} This sign-in needs a connection.`
+        : `${failure.message} Without a connection, only the last user of this device can sign in.`,
     );
-  }
+  if (!isLast || !last.verifier) throw needsNetwork();
   if (!(await matchesVerifier(password, last.verifier)))
     throw new Error(WRONG_CREDENTIALS);
-  await services.vault.update({ signedIn: true });
+  await vault.update(({ verifier }) => {
+    // It may have been revoked while the hash was worked out.
+    if (!verifier) throw needsNetwork();
+    return { signedIn: true };
+  });
   await dispatch(enterSession({ password }));
+}
+
+// The device's last rep becomes a former one, unless it is they who sign in, and still as a rep.
+function formerRepsAfter(last, server, { user, deviceKey }) {
+  let { formerReps } = last;
+  if (last.user?.role === 'rep') {
+    const { id, email } = last.user;
+    formerReps = withRep(formerReps, {
+      server: last.server,
+      id,
+      email,
+      deviceKey: keyOf(last),
+    });
+  }
+  const self = { server, id: user.id, deviceKey };
+  const others = withoutRep(formerReps, self);
+  const wasRep = others.length < formerReps.length;
+  return wasRep && user.role !== 'rep' ? withRep(formerReps, self) : others;
 }
 
 // `server` is an origin such as https://crm.example.com. Rejects with a message for the form.
@@ -143,7 +168,11 @@ export const signIn =
     const { device, vault } = services;
     const server = address ?? device.defaultServer;
     const email = typedEmail.trim().toLowerCase();
-    const { deviceId } = vault.read();
+    const attempt = { server, email, password };
+    const { deviceId, formerReps } = vault.read();
+    // A rep who is back must not send again what an admin has discarded.
+    if (formerReps.some(rep => rep.email === email && rep.unsent))
+      await dispatch(tidyUp());
     let session;
     try {
       session = await AuthAPI.logIn(createClient({ server, device }), {
@@ -152,25 +181,27 @@ export const signIn =
         deviceId,
       });
     } catch (error) {
+      if (error.code === 'wrongCredentials')
+        await dispatch(hearRefusal(attempt, error));
       if (error.status < 500 || getState().session.expired) throw error;
-      return signInOffline(
-        dispatch,
-        services,
-        { server, email, password },
-        error,
-      );
+      return signInOffline(dispatch, services, attempt, error);
     }
-    const { token, refreshToken, user } = session;
+    const { token, refreshToken, deviceKey, user } = session;
     services.hashing = null;
-    await vault.update({
+    await vault.update(last => ({
       server,
       user,
+      signInId: device.newId(),
       refreshToken,
+      deviceKey,
       verifier: null,
       signedIn: true,
-    });
+      revoked: null,
+      formerReps: formerRepsAfter(last, server, session),
+    }));
     await dispatch(enterSession({ token }));
     dispatch(rememberPassword(password));
+    dispatch(tidyUp());
   };
 
 // Unsent work stays in storage, and goes when its user next signs in.
@@ -184,8 +215,9 @@ export const signOut = () => async (dispatch, getState, services) => {
 };
 
 export const changePassword =
-  passwords =>
-  async (dispatch, getState, { api }) => {
-    await AuthAPI.changePassword(api, passwords);
+  passwords => async (dispatch, getState, services) => {
+    await AuthAPI.changePassword(services.api, passwords);
+    services.hashing = null;
+    await services.vault.update({ verifier: null });
     dispatch(rememberPassword(passwords.password));
   };

@@ -7,6 +7,9 @@ const initialState = {
   user: null,
   server: null,
   lastEmail: '',
+  // Why the last user was signed out, and {count, handedOver} of the unsent work that they left.
+  revoked: null,
+  unsent: null,
   expired: false,
   // For managers and admins: the settings, people, territories and products that they may see.
   directory: null,

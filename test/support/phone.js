@@ -69,6 +69,7 @@ export async function startPhone(
       defaultServer: server.url,
       watchNetwork: () => () => {},
       watchForeground: () => () => {},
+      files: { removeAssetsExcept: async () => {} },
       manualSync: true,
       hashCost: { N: 2, r: 1, p: 1, dkLen: 32 },
       ...overrides,

@@ -9,6 +9,7 @@ import { useRemote } from '../../Hooks/useRemote.js';
 import { useServices } from '../../Hooks/useServices.js';
 import { useSubmit } from '../../Hooks/useSubmit.js';
 import Credentials from './Page/Credentials';
+import Revoked from './Page/Revoked';
 import Welcome from './Page/Welcome';
 
 const schema = credentials.extend({ server: serverAddress });
@@ -33,6 +34,7 @@ export default function SignInScreen() {
           message="Open the one-time set-up link that it printed when it started."
         />
       ) : null}
+      <Revoked />
       {knowsServer ? null : (
         <FormField
           control={form.control}

@@ -1,28 +1,45 @@
-// What the device remembers across users: its own id, and the last user's session.
-//   {format, deviceId, server, user, refreshToken, verifier, signedIn}
+// What the device remembers across users: its own id, the last user's session, and earlier reps.
+//   {format, deviceId, server, user, signInId, refreshToken, deviceKey, verifier, signedIn, revoked, formerReps}
+// `signInId` is new with each session, so that late news of an earlier one is not taken for its own.
 const FORMAT = 1;
 const KEY = 'session';
 
+// Sessions that began before there were keys answer to their refresh token.
+export const keyOf = ({ deviceKey, refreshToken }) => deviceKey ?? refreshToken;
+
 export async function openVault(device) {
   const storage = device.openStorage('session');
-  const { [KEY]: text } = await storage.getMany([KEY]);
-  let contents = text
-    ? JSON.parse(text)
-    : { format: FORMAT, deviceId: device.newId() };
+  const load = async () => (await storage.getMany([KEY]))[KEY];
+  let text = await load();
+  let contents = {
+    formerReps: [],
+    ...(text ? JSON.parse(text) : { format: FORMAT, deviceId: device.newId() }),
+  };
   if (contents.format > FORMAT)
     throw new Error(
       'It was saved by a newer version of the app. Update the app to open it',
     );
   let queue = Promise.resolve();
 
+  async function write(change, { background }) {
+    const fields = await (typeof change === 'function'
+      ? change(contents)
+      : change);
+    if (!fields) return;
+    const next = { ...contents, ...fields };
+    if (background) contents = next;
+    if (background && (await load()) !== text) return;
+    const written = JSON.stringify(next);
+    await storage.setMany({ [KEY]: written });
+    [contents, text] = [next, written];
+  }
+
   return {
     read: () => contents,
-    update(change) {
-      const done = queue.then(async () => {
-        const next = { ...contents, ...change };
-        await storage.setMany({ [KEY]: JSON.stringify(next) });
-        contents = next;
-      });
+    // `change` is the new fields, or a function that resolves to them, or to nothing, while other changes wait.
+    // One made in the `background` holds even if it cannot be stored, and never overwrites another tab's sign-in.
+    update(change, options = {}) {
+      const done = queue.then(() => write(change, options));
       queue = done.catch(() => {});
       return done;
     },

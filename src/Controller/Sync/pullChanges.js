@@ -46,7 +46,7 @@ async function fetchPages(api, getState) {
 }
 
 // Queued before the rows are replaced, so that a crash in between only means doing it again.
-async function queueLostWork(workspace, { rows }, pulled) {
+export async function queueLostWork(workspace, { rows }, pulled) {
   // Loaded when needed, since building its schemas would slow every start.
   const { lostWork } = await import('./lostWork.js');
   for (const part of chunk(lostWork(rows, pulled), ENTRIES_PER_WRITE)) {

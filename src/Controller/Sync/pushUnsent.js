@@ -60,13 +60,17 @@ function applyResults(records, batch, results) {
   return change;
 }
 
+export const intoLists = entries =>
+  mapValues(groupBy(entries, 'entity'), list => list.map(recordToSend));
+
 // Resolves to each entry's result, by key.
 async function send(api, entries, cursor) {
   if (!entries.length) return new Map();
-  const lists = mapValues(groupBy(entries, 'entity'), list =>
-    list.map(recordToSend),
+  const answered = await SyncAPI.push(
+    api,
+    intoLists(entries),
+    cursor ?? undefined,
   );
-  const answered = await SyncAPI.push(api, lists, cursor ?? undefined);
   const results = new Map(answered.map(result => [keyOf(result), result]));
   const isAnswered = entry =>
     ['ok', 'error', 'conflict'].includes(results.get(keyOf(entry))?.status);

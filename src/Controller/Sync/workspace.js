@@ -118,6 +118,7 @@ export async function openWorkspace({ device, server, userId, dispatch }) {
   dispatch(recordsLoaded({ records, progress }));
   return {
     scope,
+    read: () => ({ records, progress }),
     // `makeChange(records)` runs when the earlier changes are done, and returns
     // {rows?, outbox?, drafts?, progress?}, in which a null removes.
     // `onStored` runs just before the store changes, so that a screen draws what both do in one pass.
