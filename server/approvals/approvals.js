@@ -5,6 +5,7 @@ import { datesOf, reviewDays } from '../days/review.js';
 import { leaves, statements, tourPlans } from '../db/tables.js';
 import { conflict, forbidden, invalid, notFound } from '../errors.js';
 import { settleFrom } from '../expenses/pay.js';
+import { readRestoreOf } from '../expenses/returned.js';
 import { readMonth } from '../history/months.js';
 import { decisionsOn, lastRejection } from './decisions.js';
 
@@ -48,6 +49,7 @@ export const KINDS = {
     table: statements,
     samePeriod: SAME_MONTH,
     shownWith: ['expenses', 'days'],
+    readFacts: readRestoreOf,
     afterDecision: settleStatement,
   },
 };
@@ -109,14 +111,14 @@ async function takeRequest(tx, user, kind, id) {
   return item;
 }
 
-export async function readRequest(tx, { kind, id }) {
+export async function readRequest(tx, user, { kind, id }) {
   const { shownWith, readFacts } = KINDS[kind];
   const item = await findRequest(tx, KINDS[kind], id);
   return {
     kind,
     ...item,
     ...(shownWith && (await readMonth(tx, item, shownWith))),
-    ...(await readFacts?.(tx, item)),
+    ...(await readFacts?.(tx, item, user)),
   };
 }
 

@@ -36,7 +36,7 @@ export default [
       'A request, with a plan’s areas and earlier versions or a statement’s lines and kilometres',
     roles: APPROVERS,
     params: REQUEST,
-    handler: ({ tx, params }) => readRequest(tx, params),
+    handler: ({ tx, user, params }) => readRequest(tx, user, params),
   },
   {
     method: 'POST',

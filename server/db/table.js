@@ -2,6 +2,7 @@ import snakeCase from 'lodash/snakeCase.js';
 import { prepared } from './transaction.js';
 
 const COLUMNS = { from: 'from_date', to: 'to_date' };
+const SERVER_ONLY = ['digests', 'editKey'];
 const column = field => COLUMNS[field] ?? snakeCase(field);
 
 // Describes a table by its JSON fields and their SQL types, and derives its statements.
@@ -26,7 +27,7 @@ export function describeTable(name, fields, { key = 'id', derived = {} } = {}) {
   return {
     name,
     // What clients get, and what the server itself works with.
-    shown: select(names.filter(field => field !== 'digests')),
+    shown: select(names.filter(field => !SERVER_ONLY.includes(field))),
     stored: select(names),
     // A caller that has read the rows as they were passes them, which spares new ones the search for a conflict.
     save(tx, rows, earlier) {

@@ -1,7 +1,7 @@
 // The tables that phones pull or push, by the names and fields that they have in the API.
 import { describeTable } from './table.js';
 
-const REVISION = { rev: 'int', digests: 'text[]' };
+const REVISION = { rev: 'int', digests: 'text[]', editKey: 'text' };
 const DECISION = {
   comment: 'text',
   decidedAt: 'timestamptz',
@@ -238,6 +238,7 @@ export const statements = describeTable('statements', {
   month: 'text',
   state: 'text',
   total: 'numeric',
+  beforeRestore: 'jsonb',
   ...DECISION,
   ...REVISION,
 });

@@ -6,10 +6,12 @@ import { describeFault, parseToFirstFault } from '../../domain/fields.js';
 import { deletion } from '../../domain/records.js';
 import { conflict, invalid, Refusal } from '../errors.js';
 import { recordDigester, withDigest } from './digests.js';
+import { editRuns } from './revisions.js';
 
 export function forPhone(row) {
   const record = { ...row };
   delete record.digests;
+  delete record.editKey;
   return record;
 }
 
@@ -44,7 +46,6 @@ export class Batch {
     Object.assign(this, { tx, user, body, device, checkOwners });
   }
 
-  recordedAt = believed => believed;
   dateOf = instant => dateIn(instant, this.user.timeZone);
 
   addResult(entity, raw, fault) {
@@ -103,6 +104,7 @@ export class Batch {
   async revise(entries, { table, stored, build, remove }) {
     const taken = await this.#takenIds(table, entries, stored);
     const changed = new Map();
+    const runs = editRuns(this.user);
 
     // A deletion that overtook its record is stored too, so that the record cannot arrive later.
     const tombstone = ({ whole }) => {
@@ -120,14 +122,15 @@ export class Batch {
       const before = stored.get(id);
       const digest = recordDigester(schema, result.entity)(record);
       if (taken.has(id)) throw invalid('Another record already has this id');
+      const overtaken = before && runs.isOvertaken(record, before);
       if (
         before?.digests.includes(digest) ||
-        (record.deleted && before?.deleted && rev <= before.rev)
+        (overtaken && record.deleted && before.deleted)
       ) {
         result.record = forPhone(before);
         return;
       }
-      if (before && rev <= before.rev) throw outdated(before);
+      if (overtaken) throw outdated(before);
 
       if (record.deleted && before) remove(before, record);
       const content = record.deleted
@@ -143,6 +146,7 @@ export class Batch {
         repId: this.user.id,
         rev,
         digests,
+        editKey: runs.keyOf(record),
         deleted: record.deleted,
       });
       stored.set(id, row);

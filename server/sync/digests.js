@@ -27,7 +27,7 @@ const FIRST_FIELDS = {
   statements: 'id rev month state',
 };
 // When and from what an edit was made is no part of its content.
-const NOT_CONTENT = ['recordedAt', 'baseRev'];
+const NOT_CONTENT = ['recordedAt', 'baseRev', 'resent'];
 
 export const digestOf = content =>
   crypto.hash('sha1', JSON.stringify(content), 'base64url').slice(0, 12);

@@ -179,7 +179,7 @@ test('a call or a claim that arrived before its date is not accepted by waiting'
     await assertRefused(
       rep,
       { calls: [call], expenses: [claim] },
-      /not come yet/,
+      /had not come yet/,
     );
   }
   await rep.pushOk({

@@ -3,6 +3,10 @@ import { money, quietIn } from '../measures.js';
 const amountOf = (kind, name) =>
   `case when kind = '${kind}' then amount end as ${name}`;
 
+// Payroll must see that a statement which came back after a restore may have been paid already.
+const STATE = `case when s.before_restore ->> 'approvedAt' is null or s.state = 'rejected' then coalesce(s.state, 'draft')
+  when s.state = 'approved' then 'approvedBeforeRestore' else 'awaitsConfirmation' end`;
+
 export default {
   name: 'expenses',
   title: 'Expenses',
@@ -14,7 +18,7 @@ export default {
   groupings: ['repMonth', 'rep', 'month', 'team', 'repDay'],
   drill: ['repDay'],
   facts: scope => `
-    select rep_id, month, date, coalesce(s.state, 'draft') as state, amount as total,
+    select rep_id, month, date, ${STATE} as state, amount as total,
       ${amountOf('DA', 'allowance')}, ${amountOf('travel', 'travel')},
       ${amountOf('other', 'other')}, ${amountOf('adjustment', 'adjustments')},
       case when s.state = 'approved' then amount end as approved

@@ -5,6 +5,7 @@ import { callLock } from '../../../domain/days.js';
 import { isStockist } from '../../../domain/outlets.js';
 import { isDeviation, plannedDay } from '../../../domain/plans.js';
 import { invalid } from '../../errors.js';
+import { datedAhead } from '../devices.js';
 
 export const outletIdsOf = call =>
   [
@@ -21,14 +22,10 @@ export const productIdsOf = call => [
 ];
 
 // The window is judged when the change was made, so days without signal lose nothing.
-export function requireUnlocked(
-  date,
-  recordedAt,
-  isNew,
-  { batch, dayOn, believedDate },
-) {
-  const judgedOn = isNew ? believedDate(recordedAt) : batch.dateOf(recordedAt);
-  const lock = callLock(date, dayOn(date), judgedOn);
+export function requireUnlocked(date, recordedAt, { batch, dayOn }) {
+  const enteredOn = batch.dateOf(recordedAt);
+  if (date > enteredOn) throw invalid(datedAhead('call'));
+  const lock = callLock(date, dayOn(date), enteredOn);
   if (lock) throw invalid(lock);
 }
 
@@ -52,8 +49,8 @@ export function buildCall(record, before, facts) {
     );
   if (before && before.date !== date)
     throw invalid('A call cannot move to another day');
-  const recordedAt = batch.recordedAt(record.recordedAt);
-  requireUnlocked(date, recordedAt, !before, facts);
+  const { recordedAt } = record;
+  requireUnlocked(date, recordedAt, facts);
 
   if (!productIdsOf(record).every(id => productsById[id]))
     throw invalid('A product on this call does not exist');
@@ -84,6 +81,5 @@ export function buildCall(record, before, facts) {
   return Object.assign({}, place, record, priceOrders(record, productsById), {
     rcpa: auditLines(record, before, when, facts),
     date,
-    recordedAt,
   });
 }

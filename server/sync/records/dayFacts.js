@@ -34,10 +34,7 @@ const LOAD = prepared(`select
 // The ids were checked, so they need none of the escaping that the driver would spend time on.
 const uuidArray = ids => `{${ids}}`;
 
-export async function loadDayFacts(
-  { tx, user, dateOf },
-  { dates, callIds, records },
-) {
+export async function loadDayFacts({ tx, user }, { dates, callIds, records }) {
   const distinct = read => {
     const ids = new Set();
     records.forEach(record => read(record).forEach(id => ids.add(id)));
@@ -57,6 +54,5 @@ export async function loadDayFacts(
     productsById: keyBy(facts.products, 'id'),
     areasById: keyBy(facts.areas, 'id'),
     findOutlet: outletFinder(facts),
-    believedDate: dateOf,
   };
 }

@@ -144,7 +144,7 @@ export default {
       stored,
       build: (record, before) => buildCall(record, before, facts),
       remove: (before, record) =>
-        requireUnlocked(before.date, record.recordedAt, false, facts),
+        requireUnlocked(before.date, record.recordedAt, facts),
     });
     facts.callsOn = groupBy(
       [...stored.values()].filter(call => !call.deleted),

@@ -1,9 +1,21 @@
+import sortBy from 'lodash/sortBy.js';
 import { monthOf } from '../../../domain/dates.js';
 import { statementId } from '../../../domain/ids.js';
 import { statementRecord } from '../../../domain/records.js';
 import { statements } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
+import { lastRestore, putLinesBack } from '../../expenses/returned.js';
 import { outdated, simpleKind } from '../batch.js';
+
+// The phone's account of the statement counts only if a restore can have lost it.
+function returnOf({ month, returned }, { batch, restore }) {
+  const isCredible =
+    returned &&
+    restore &&
+    month <= monthOf(batch.dateOf(restore.at)) &&
+    !(returned.approvedAt > restore.at);
+  return isCredible ? returned : null;
+}
 
 export default simpleKind({
   entity: 'statements',
@@ -15,17 +27,22 @@ export default simpleKind({
       'select month, sum(amount) as total from expenses where month = any ($1) and not deleted group by month',
       [records.map(statement => statement.month)],
     ),
+    restore: records.some(each => each.returned) && (await lastRestore(tx)),
   }),
 
-  build(record, before, { batch, user, totals }) {
+  build(record, before, facts) {
+    const { batch, user, totals } = facts;
     const { month } = record;
+    const returned = returnOf(record, facts);
     if (record.id !== statementId(user.id, month))
       throw invalid('The id is not that of this month’s statement');
-    if (before && before.state !== 'rejected')
+    // The backup may have it as still waiting.
+    const replaceable = returned ? ['rejected', 'submitted'] : ['rejected'];
+    if (before && !replaceable.includes(before.state))
       throw outdated(before, `This month was already ${before.state}`);
     if (month > monthOf(user.today))
       throw invalid('A month that has not begun cannot be submitted');
-    if (batch.faultyMonths.has(month)) {
+    if (!returned && batch.faultyMonths.has(month)) {
       throw invalid(
         'A day or an expense of this month was refused. Mend or withdraw it, then submit again.',
       );
@@ -33,6 +50,35 @@ export default simpleKind({
     return {
       ...record,
       total: totals.find(row => row.month === month)?.total ?? 0,
+      beforeRestore: returned && {
+        approvedAt: returned.approvedAt,
+        total: returned.total,
+      },
     };
+  },
+
+  // The earliest first, so that it lets go of a late claim before a later month asks for it.
+  async after(changed, { batch: { tx }, user }) {
+    for (const { id, month, returned, beforeRestore } of sortBy(
+      changed,
+      'month',
+    )) {
+      if (!beforeRestore || !returned.lines) continue;
+      await tx.asSystem(async () => {
+        const all = await tx.rows(
+          'select month, state from statements where rep_id = $1',
+          [user.id],
+        );
+        const { total, ...pay } = await putLinesBack(
+          tx,
+          { repId: user.id, month, lines: returned.lines },
+          all,
+        );
+        tx.send(
+          'update statements set total = $2, before_restore = before_restore || $3 where id = $1',
+          [id, total, pay],
+        );
+      });
+    }
   },
 });

@@ -37,6 +37,8 @@ export const STATES = {
   draft: { label: 'Not submitted' },
   submitted: { label: 'Submitted', tone: 'warning' },
   approved: { label: 'Approved', tone: 'success' },
+  awaitsConfirmation: { label: 'Confirm after restore', tone: 'warning' },
+  approvedBeforeRestore: { label: 'Approved before restore', tone: 'info' },
   rejected: { label: 'Rejected', tone: 'danger' },
   recent: { label: 'In touch', tone: 'success' },
   silent: { label: 'Silent', tone: 'danger' },

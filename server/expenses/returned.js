@@ -1,0 +1,91 @@
+// A statement that a phone sends again after a restore. It comes back with the lines that it had, and
+// with the phone's word on whether it was approved. That word decides nothing: it waits for an approver.
+import { randomUUID } from 'node:crypto';
+import { addMonths, dateIn, monthOf } from '../../domain/dates.js';
+import { isFrozen, openMonthFrom } from '../../domain/expenses.js';
+import { totalOfLines } from '../../domain/statements.js';
+import { jsonList } from '../db/table.js';
+import { expenses } from '../db/tables.js';
+
+// {at, to}: when the server was last restored, and to when; nothing if it never was.
+export const lastRestore = tx =>
+  tx.asSystem(() =>
+    tx.row(
+      'select iso(restored_at) as at, iso(restored_to) as "to" from installation where restored_at is not null',
+    ),
+  );
+
+const isClaim = line => line.kind === 'other';
+const dayPayOf = lines =>
+  totalOfLines(lines.filter(line => ['DA', 'travel'].includes(line.kind)));
+
+// The stored row that a line stands for, a new one, or nothing where the server knows no ground for it.
+function rowFor(line, month, { stored, statements, dates }) {
+  if (monthOf(line.date) > month) return null;
+  if (isClaim(line)) {
+    return stored.find(
+      row =>
+        row.id === line.id &&
+        isClaim(row) &&
+        (row.month === month || !isFrozen(statements, row.month)),
+    );
+  }
+  const isEarlier = monthOf(line.date) < month;
+  if (isEarlier !== (line.kind === 'adjustment') || !dates.includes(line.date))
+    return null;
+  return (
+    stored.find(
+      row =>
+        row.month === month && row.date === line.date && row.kind === line.kind,
+    ) ?? { id: randomUUID(), rev: 1, digests: [] }
+  );
+}
+
+// Makes `lines` the month's own, as the system. Other claims in it move on to the next open month.
+// `statements` are the rep's. Resolves to the total, with its DA and travel beside the server's own.
+export async function putLinesBack(tx, { repId, month, lines }, statements) {
+  const facts = await tx.row(
+    `select ${jsonList(`select ${expenses.stored} from expenses where rep_id = $1 and (month = $2 or id = any ($3))`)} as stored,
+       array(select date::text from dcrs where rep_id = $1 and date = any ($4)) as dates`,
+    [repId, month, lines.map(line => line.id), lines.map(line => line.date)],
+  );
+  const own = new Map();
+  for (const line of lines) {
+    const row = rowFor(line, month, { ...facts, statements });
+    const key = isClaim(line) ? line.id : line.date + line.kind;
+    if (row)
+      own.set(key, {
+        ...row,
+        ...line,
+        id: row.id,
+        repId,
+        month,
+        deleted: false,
+      });
+  }
+
+  const kept = [...own.values()];
+  const present = facts.stored.filter(
+    row => row.month === month && !row.deleted,
+  );
+  const later = openMonthFrom(statements, addMonths(month, 1));
+  const others = present
+    .filter(row => !kept.some(({ id }) => id === row.id))
+    .map(row =>
+      isClaim(row) ? { ...row, month: later } : { ...row, deleted: true },
+    );
+  expenses.save(tx, [...kept, ...others]);
+  return {
+    total: totalOfLines(kept),
+    dayPay: dayPayOf(kept),
+    serverDayPay: dayPayOf(present),
+  };
+}
+
+// For the approver: the restore that may have lost this month's approval, whatever its phone said.
+export async function readRestoreOf(tx, { month, state, beforeRestore }, user) {
+  const restore = state === 'submitted' && (await lastRestore(tx));
+  const hadEnded =
+    restore && month < monthOf(dateIn(restore.at, user.timeZone));
+  return restore && (hadEnded || beforeRestore) ? { restore } : {};
+}
