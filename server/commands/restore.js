@@ -17,5 +17,7 @@ export default async function restore(config, name) {
   );
   console.log(`Restored ${rows} rows, as they were at ${takenAt}.`);
   if (replaced) console.log(`What the database held is kept in ${safetyFile}`);
-  console.log('Phones resend their later work when they next sync.');
+  console.log(
+    'Everyone must sign in again. Phones then resend their later work.',
+  );
 }

@@ -1,36 +1,42 @@
 // Applies handed-over work by the rules of a push, as its rep, and as of when it arrived.
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
-import pick from 'lodash/pick.js';
 import { dateIn } from '../../domain/dates.js';
 import { sumMoney } from '../../domain/money.js';
-import { applyLists } from '../sync/push.js';
+import { applyLists, RECORD_SCHEMAS } from '../sync/push.js';
 
 // These are refused for as long as a record that they cover is.
 const COVERING = ['dcrs', 'statements'];
 
-// Resolves to each list's results, in its order.
-async function pushAll(tx, user, lists) {
-  const push = async body =>
-    groupBy(await applyLists({ tx, user, body, checkOwners: true }), 'entity');
-  const results = await push(lists);
+// The records of all lists in one, each with its `date` if it has one. A malformed one has no `data`.
+export const recordsIn = (lists, timeZone) =>
+  Object.entries(lists).flatMap(([entity, list]) =>
+    list.map(raw => {
+      const { data } = RECORD_SCHEMAS[entity].safeParse(raw);
+      const date = data?.time ? dateIn(data.time, timeZone) : data?.date;
+      return { entity, raw, data, date };
+    }),
+  );
 
+// Resolves to a result for each record.
+async function pushAll(tx, user, records, until) {
+  const results = new Map();
+  async function push(isSent) {
+    const sent = groupBy(records.filter(isSent), 'entity');
+    const body = mapValues(sent, list => list.map(record => record.raw));
+    const answered = await applyLists({ tx, user, body, checkOwners: true });
+    for (const { entity, status, message } of answered)
+      results.set(sent[entity].shift(), { status, message });
+  }
+
+  await push(({ date }) => !(until && date > until));
   // Nobody is left to withdraw a refused call and close its day again, so that is done here.
-  const isRefused = entity => (_, index) =>
-    results[entity][index].status === 'error';
-  const again = await push(
-    mapValues(pick(lists, COVERING), (list, entity) =>
-      list.filter(isRefused(entity)),
-    ),
+  await push(
+    record =>
+      COVERING.includes(record.entity) &&
+      results.get(record)?.status === 'error',
   );
-  return mapValues(results, (list, entity) =>
-    list
-      .map(
-        result =>
-          (result.status === 'error' && again[entity]?.shift()) || result,
-      )
-      .map(({ status, message }) => ({ status, message })),
-  );
+  return records.map(record => results.get(record) ?? { status: 'leftOut' });
 }
 
 const payByDate = (tx, repId) =>
@@ -47,9 +53,10 @@ const sumByDate = lines =>
     }))
     .filter(line => line.amount);
 
-// Resolves to {results, pay}. `pay` is what the work adds on each date, with what an earlier try added.
-export async function applyWork(tx, admin, work) {
-  const { repId, deviceId, receivedAt, lists, outcome } = work;
+// Leaves out the records dated after `until`. Resolves to {results, until, pay}, where `pay` is what
+// the work adds on each date, with what an earlier try added.
+export async function applyWork(tx, admin, work, until) {
+  const { repId, deviceId, receivedAt, records, outcome } = work;
   const { territoryIds, joinedOn } = await tx.row(
     'select territory_ids, joined_on from users where id = $1',
     [repId],
@@ -68,12 +75,12 @@ export async function applyWork(tx, admin, work) {
   tx.send('select lock_rep($1)', [repId]);
   const before = await payByDate(tx, repId);
   tx.send('select act_as_former_rep($1)', [repId]);
-  const results = await pushAll(tx, rep, lists);
+  const results = await pushAll(tx, rep, records, until);
   tx.send('select act_as($1, app_now())', [admin.id]);
   const pay = sumByDate([
     ...(outcome?.pay ?? []),
     ...(await payByDate(tx, repId)),
     ...before.map(({ date, amount }) => ({ date, amount: -amount })),
   ]);
-  return { results, pay };
+  return { results, until, pay };
 }

@@ -7,6 +7,7 @@ import { decideWork, listWork, readWork } from './review.js';
 
 const roles = ['admin'];
 const params = z.object({ id: field.id() });
+const until = field.optional(field.date('Last day'));
 
 export default [
   {
@@ -38,17 +39,21 @@ export default [
     summary: 'Its records, with what accepting them does and pays',
     roles,
     params,
-    handler: ({ tx, user, params: { id } }) => readWork(tx, user, id),
+    query: z.object({ until }),
+    handler: ({ tx, user, params: { id }, query }) =>
+      readWork(tx, user, { id, ...query }),
   },
   {
     method: 'POST',
     url: '/admin/unsent-work/:id',
-    summary: 'Accept or discard handed-over work',
+    summary:
+      'Discard handed-over work, or accept it, with until only up to that date',
     roles,
     params,
     body: z.object({
       decision: field.oneOf('Decision', ['accepted', 'discarded']),
       comment: field.optional(field.text('Comment')),
+      until,
     }),
     handler: ({ tx, user, params: { id }, body }) =>
       decideWork(tx, user, { id, ...body }),

@@ -126,6 +126,28 @@ test('discarded work pays nothing, and can still be accepted', async () => {
   assert.equal((await decide(path, 'accepted')).body.total, 260);
 });
 
+test('the days after a date can be left out, and stay out', async () => {
+  const rep = await addRep(server);
+  const until = await server.today();
+  const [first, second] = [until, addDays(until, 1)].map(date =>
+    dayOf(rep, date, [rep.outlets.doctor]),
+  );
+  server.clock.advance({ days: 1 });
+  const path = await handOver(rep, {
+    calls: [...first.calls, ...second.calls, {}],
+    dcrs: [...first.dcrs, ...second.dcrs],
+  });
+  assert.equal((await admin.get(path)).pay.length, 2);
+  const { records } = await admin.get(`${path}?until=${until}`);
+  assert.deepEqual(
+    records.map(record => record.status),
+    ['ok', 'leftOut', 'ok', 'leftOut', 'error'],
+  );
+  await admin.post(path, { decision: 'accepted', until });
+  assert.equal((await decide(path, 'accepted')).body.total, 260);
+  assert.equal((await linesOf(rep)).length, 2);
+});
+
 test('the rules of a push hold, a bad record does not cost its day’s pay, and a refused one can be tried again', async () => {
   const [rep, other] = [await addRep(server), await addRep(server)];
   const today = await server.today();

@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { dateIn } from '../../../../domain/dates.js';
 import { LIMITS } from '../../../../domain/limits.js';
 import * as UnsentWorkAPI from '../../../API/UnsentWorkAPI.js';
 import Loadable from '../../../Content/Loadable';
@@ -7,11 +9,13 @@ import { Row, Stack } from '../../../Control/Layout';
 import Notice from '../../../Control/Notice';
 import { prompt } from '../../../Control/questions';
 import Sheet from '../../../Control/Sheet';
+import SwitchRow from '../../../Control/SwitchRow';
 import { toast } from '../../../Control/toast';
 import { useAction } from '../../../Hooks/useAction.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRemote } from '../../../Hooks/useRemote.js';
 import { useServices } from '../../../Hooks/useServices.js';
+import { selectSettings } from '../../../Redux/selectors.js';
 import WorkView from './WorkView';
 
 const ACCEPT_LABELS = {
@@ -23,21 +27,26 @@ const ACCEPT_LABELS = {
 export default function WorkSheet({ item, onDecided, onClose }) {
   const { api } = useServices();
   const format = useFormat();
-  const query = useRemote(UnsentWorkAPI.fetchOne, item.id);
+  const { timeZone } = useSelector(selectSettings);
+  const leftOn = item.leftAt && dateIn(item.leftAt, timeZone);
+  const [until, setUntil] = useState(undefined);
+  const query = useRemote(UnsentWorkAPI.fetchOne, item.id, until);
   const [failure, setFailure] = useState(null);
   const { run, busy } = useAction(error => setFailure(error.message));
-  const work = query.data;
-  const disabled = busy || query.loading;
+  const work = query.data ?? query.previous;
+  const disabled = busy || query.loading || !query.data;
+  const canCut =
+    work?.state !== 'accepted' &&
+    work?.records.some(({ data }) => data?.date > leftOn);
 
   async function decide(decision, comment) {
     setFailure(null);
     await run(async () => {
-      const { refused } = await UnsentWorkAPI.decide(
-        api,
-        item.id,
+      const { refused } = await UnsentWorkAPI.decide(api, item.id, {
         decision,
         comment,
-      );
+        until,
+      });
       if (refused && work.state === 'accepted')
         throw new Error(`Still refused: ${format.count(refused, 'record')}`);
       onClose();
@@ -69,6 +78,13 @@ export default function WorkSheet({ item, onDecided, onClose }) {
         work?.canAccept && (
           <Stack grow>
             {failure ? <Notice tone="danger" message={failure} /> : null}
+            {canCut && (
+              <SwitchRow
+                label={`Leave out the days after ${format.shortDate(leftOn)}`}
+                value={Boolean(until)}
+                onChange={on => setUntil(on ? leftOn : undefined)}
+              />
+            )}
             <Row>
               {work.state === 'waiting' && (
                 <Button
@@ -91,7 +107,9 @@ export default function WorkSheet({ item, onDecided, onClose }) {
         )
       }
     >
-      <Loadable {...query}>{data => <WorkView work={data} />}</Loadable>
+      <Loadable {...query} data={work}>
+        {data => <WorkView work={data} />}
+      </Loadable>
     </Sheet>
   );
 }

@@ -19,7 +19,7 @@ const UNREADABLE = {
   title: 'A record that cannot be read',
 };
 
-const isRefused = ({ status }) => Boolean(status) && status !== 'ok';
+const isRefused = ({ status }) => ['error', 'conflict'].includes(status);
 const isOfDay = ({ entity, data, deleted }) =>
   ['calls', 'dcrs'].includes(entity) && data && !deleted;
 
@@ -113,7 +113,8 @@ function Decision({ work }) {
 export default function WorkView({ work }) {
   const format = useFormat();
   const { state, leftAt, pay, canAccept } = work;
-  const [refused, taken] = partition(work.records, isRefused);
+  const [leftOut, sent] = partition(work.records, { status: 'leftOut' });
+  const [refused, taken] = partition(sent, isRefused);
   const [ofDays, others] = partition(taken, isOfDay);
   const days = sortBy(Object.entries(groupBy(ofDays, 'data.date')), 0);
   const payOn = keyBy(pay, 'date');
@@ -127,6 +128,10 @@ export default function WorkView({ work }) {
           leftAt && {
             label: 'Stopped being a rep',
             value: format.instant(leftAt),
+          },
+          leftOut.length > 0 && {
+            label: 'Left out',
+            value: format.count(leftOut.length, 'record'),
           },
           (isAccepted || canAccept) && {
             label: isAccepted
