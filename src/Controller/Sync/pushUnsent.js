@@ -17,8 +17,10 @@ const HELD_BACK = {
 const keyOf = ({ entity, id }) => `${entity} ${id}`;
 
 // The server holds a statement back only for refusals in its own batch. The phone knows the others.
+// One that returns after a restore brings its own lines.
 const mustWait = ({ entity, data }, batch, outbox) =>
   entity === 'statements' &&
+  !data.returned &&
   entriesOf(outbox).some(
     other =>
       other.status === 'error' &&
