@@ -1,5 +1,4 @@
 // Rebuilds the schema as the backup knew it, loads the rows and migrates on, all in one transaction.
-import { settleTimeZone } from '../company/timeZone.js';
 import { correctOldDays } from '../days/review.js';
 import {
   applyMigrations,
@@ -111,7 +110,6 @@ export async function restore(database, { file, safetyFile, signal }) {
         await applyMigrations(client);
         await beginEpoch(client, takenAt, now);
         await carryOver(client, carried);
-        await settleTimeZone(client);
         return { takenAt, rows, replaced };
       },
       { signal },

@@ -30,7 +30,7 @@ const storedZone = async client =>
   (await client.query('select time_zone from settings')).rows[0]?.time_zone;
 
 // These two run as the system.
-export async function settleTimeZone(client, name = 'UTC') {
+export async function storeFirstZone(client, name = 'UTC') {
   if (await storedZone(client)) return;
   const zone = zoneNamed(name);
   if (!zone)

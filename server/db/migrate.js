@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import Postgrator from 'postgrator';
-import { repairStoredZone, settleTimeZone } from '../company/timeZone.js';
+import { repairStoredZone, storeFirstZone } from '../company/timeZone.js';
 import { Problem } from '../errors.js';
 import { shareRoles } from './roles.js';
 
@@ -55,6 +55,6 @@ export async function migrate(client, timeZone) {
   await applyMigrations(client);
   const cluster = await clusterOf(client);
   await client.query('set local role crm_system');
-  await settleTimeZone(client, timeZone);
+  await storeFirstZone(client, timeZone);
   await client.query('select adopt_cluster($1)', [cluster]);
 }

@@ -69,8 +69,8 @@ test('the upgrade takes territories from managers, and drops a token that outliv
         select role, role, role, array[id] from territories, unnest('{manager,rep}'::text[]) role;
       insert into tokens select role, case role when 'rep' then 'refresh' else 'access' end, id, id, 'phone', now() from users;
       set local role none`);
-    await applyMigrations(client);
   });
+  await server.database.migrate();
   assert.deepEqual(
     await server.sql(`select role, cardinality(territory_ids) as held,
         (select count(*) from holdings where rep_id = u.id and ended_at is null) as holdings,
