@@ -1,4 +1,5 @@
 // The building blocks of every input's rules, with the messages that forms and the API show.
+import mapValues from 'lodash/mapValues.js';
 import * as z from 'zod';
 import { isDate, isMonth } from './dates.js';
 import { latinDigits } from './digits.js';
@@ -49,6 +50,14 @@ export const orElse = (schema, fallback) =>
     .nullable()
     .default(fallback)
     .overwrite(value => value ?? (Array.isArray(fallback) ? [] : fallback));
+
+// An edit of what `schema` describes: a field that is left out stays as it is, and gets no default.
+export const changeOf = schema =>
+  z.object(
+    mapValues(schema.shape, rule =>
+      (rule instanceof z.ZodDefault ? rule.unwrap() : rule).optional(),
+    ),
+  );
 
 export const id = (label = 'Id') =>
   z

@@ -42,9 +42,10 @@ async function withdraw(tx, id) {
 
 // A correction withdraws the dispatch and enters it anew, so that the phone of a rep who
 // loses it hears of that. Its id stays unless its rep, product, date or reference changes.
-export async function saveDispatch(tx, id, given) {
+export async function saveDispatch(tx, id, change) {
   lockDispatches(tx);
   const before = id && (await withdraw(tx, id));
+  const given = { ...before, ...change };
   const { repId, productId, date, reference } = given;
   if (
     !(await tx.row(`select from users where id = $1 and role = 'rep'`, [repId]))

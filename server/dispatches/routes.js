@@ -38,6 +38,16 @@ export default [
     handler: ({ tx, params: { id }, body }) => saveDispatch(tx, id, body),
   },
   {
+    method: 'PATCH',
+    url: '/admin/dispatches/:id',
+    summary:
+      'Correct some fields of a dispatch; the reply has its id, which may be new',
+    roles,
+    params,
+    body: field.changeOf(dispatch),
+    handler: ({ tx, params: { id }, body }) => saveDispatch(tx, id, body),
+  },
+  {
     method: 'DELETE',
     url: '/admin/dispatches/:id',
     summary: 'Remove a dispatch',

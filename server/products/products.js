@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { productLabel } from '../../domain/labels.js';
+import { product as productRules } from '../../domain/masters.js';
 import { audit } from '../audit.js';
 import { products } from '../db/tables.js';
 import { notFound } from '../errors.js';
@@ -29,4 +30,14 @@ export async function saveProduct(tx, id, given) {
       before.price !== product.price && { earlierPrice: before.price }),
   });
   return findProduct(tx, product.id);
+}
+
+export async function changeProduct(tx, id, change) {
+  tx.send('select from products where id = $1 for no key update', [id]);
+  const before = await findProduct(tx, id);
+  return saveProduct(
+    tx,
+    id,
+    before && productRules.parse({ ...before, ...change }),
+  );
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import * as field from '../../domain/fields.js';
 import { product } from '../../domain/masters.js';
-import { listProducts, saveProduct } from './products.js';
+import { changeProduct, listProducts, saveProduct } from './products.js';
 
 export default [
   {
@@ -27,5 +27,14 @@ export default [
     params: z.object({ id: field.id() }),
     body: product,
     handler: ({ tx, params, body }) => saveProduct(tx, params.id, body),
+  },
+  {
+    method: 'PATCH',
+    url: '/admin/products/:id',
+    summary: 'Change some fields of a product',
+    roles: ['admin'],
+    params: z.object({ id: field.id() }),
+    body: field.changeOf(product),
+    handler: ({ tx, params, body }) => changeProduct(tx, params.id, body),
   },
 ];

@@ -1,5 +1,7 @@
+import { visitNorms as normsRules } from '../../domain/targets.js';
 import { audit } from '../audit.js';
 import { visitNorms } from '../db/tables.js';
+import { notFound } from '../errors.js';
 
 export const listNorms = tx =>
   tx.rows(
@@ -9,6 +11,15 @@ export const listNorms = tx =>
 export function saveNorms(tx, norms) {
   visitNorms.save(tx, [{ ...norms, deleted: false }]);
   audit(tx, 'norms.save', norms);
+}
+
+export async function changeNorms(tx, fromMonth, change) {
+  const before = await tx.row(
+    `select ${visitNorms.shown} from visit_norms where from_month = $1 and not deleted for update`,
+    [fromMonth],
+  );
+  if (!before) throw notFound('No norms start in that month');
+  saveNorms(tx, normsRules.parse({ ...before, ...change }));
 }
 
 export function removeNorms(tx, fromMonth) {

@@ -11,7 +11,7 @@ import {
 import { sendCsv } from '../csv.js';
 import { EXPORT_LAYOUTS, exportTargets } from './export.js';
 import { readHistory } from './history.js';
-import { listNorms, removeNorms, saveNorms } from './norms.js';
+import { changeNorms, listNorms, removeNorms, saveNorms } from './norms.js';
 import { previewTool } from './preview.js';
 import { findTargets, saveTargets } from './targets.js';
 
@@ -115,6 +115,15 @@ export default [
     params: byFirstMonth,
     body: visitNorms.omit({ fromMonth: true }),
     handler: ({ tx, params, body }) => saveNorms(tx, { ...params, ...body }),
+  },
+  {
+    method: 'PATCH',
+    url: '/admin/norms/:fromMonth',
+    summary: 'Change some of the norms that start in a month',
+    roles: ['admin'],
+    params: byFirstMonth,
+    body: field.changeOf(visitNorms.omit({ fromMonth: true })),
+    handler: ({ tx, params, body }) => changeNorms(tx, params.fromMonth, body),
   },
   {
     method: 'DELETE',

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import * as field from '../../domain/fields.js';
-import { territory } from '../../domain/masters.js';
+import { routeArea, territory } from '../../domain/masters.js';
 import {
+  changeTerritory,
   listTerritories,
   listUnusedAreaIds,
   removeTerritory,
@@ -13,6 +14,14 @@ const given = territory.extend({
   removedAreaIds: field
     .list('Removed areas', field.id('Area'), 1_000)
     .default([]),
+});
+const areaChange = field
+  .changeOf(routeArea)
+  .refine(area => area.id || area.name, 'A new area needs a name');
+const change = field.changeOf(territory).extend({
+  routeAreas: field.list('Areas', areaChange, 1_000).default([]),
+  reorder: field.flag('Reorder').default(false),
+  removedAreaIds: given.shape.removedAreaIds,
 });
 
 export default [
@@ -47,6 +56,16 @@ export default [
     params,
     body: given,
     handler: ({ tx, params: { id }, body }) => saveTerritory(tx, id, body),
+  },
+  {
+    method: 'PATCH',
+    url: '/admin/territories/:id',
+    summary:
+      'Change some fields of a territory and its areas; with reorder, the areas take the order given',
+    roles: ['admin'],
+    params,
+    body: change,
+    handler: ({ tx, params: { id }, body }) => changeTerritory(tx, id, body),
   },
   {
     method: 'DELETE',

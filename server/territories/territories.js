@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import keyBy from 'lodash/keyBy.js';
 import partition from 'lodash/partition.js';
+import sortBy from 'lodash/sortBy.js';
+import unionBy from 'lodash/unionBy.js';
+import { routeArea } from '../../domain/masters.js';
 import { audit } from '../audit.js';
 import { jsonList } from '../db/table.js';
 import { routeAreas, territories } from '../db/tables.js';
@@ -88,6 +92,30 @@ export async function saveTerritory(tx, id, given) {
     ...(removed.length && { removedAreas: removed.map(area => area.name) }),
   });
   return (await listTerritories(tx, territory.id))[0];
+}
+
+// Whatever `change` leaves out, of the territory or of an area, stays. So does the order, unless `reorder` is set.
+export async function changeTerritory(tx, id, { reorder, ...change }) {
+  tx.send('select from territories where id = $1 for no key update', [id]);
+  const [before] = await listTerritories(tx, id);
+  if (!before) throw notFound('There is no such territory');
+  const stored = keyBy(before.routeAreas, 'id');
+  const changed = change.routeAreas.map(area =>
+    area.id ? { ...stored[area.id], ...area } : routeArea.parse(area),
+  );
+  const kept = before.routeAreas.filter(
+    area => !change.removedAreaIds.includes(area.id),
+  );
+  return saveTerritory(tx, id, {
+    ...before,
+    ...change,
+    routeAreas: reorder
+      ? changed
+      : sortBy(
+          unionBy(changed, kept, area => area.id ?? area),
+          'sequence',
+        ),
+  });
 }
 
 // Only one that no rep ever held can go, since a phone may hold unsent work in any other.

@@ -3,7 +3,7 @@ export const saveUser = (api, id, user) =>
   id ? api.patch(`/admin/users/${id}`, user) : api.post('/admin/users', user);
 export const saveProduct = (api, id, product) =>
   id
-    ? api.put(`/admin/products/${id}`, product)
+    ? api.patch(`/admin/products/${id}`, product)
     : api.post('/admin/products', product);
 export const fetchAllowances = api => api.get('/admin/allowances');
 export const saveAllowances = (api, rates) =>

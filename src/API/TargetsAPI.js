@@ -14,5 +14,7 @@ export const exportUrl = (api, scope) =>
 export const fetchNorms = api => api.get('/admin/norms');
 export const saveNorms = (api, { fromMonth, ...norms }) =>
   api.put(`/admin/norms/${fromMonth}`, norms);
+export const changeNorms = (api, fromMonth, change) =>
+  api.patch(`/admin/norms/${fromMonth}`, change);
 export const removeNorms = (api, fromMonth) =>
   api.delete(`/admin/norms/${fromMonth}`);

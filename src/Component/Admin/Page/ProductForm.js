@@ -30,8 +30,8 @@ export default function ProductForm({ product, onSaved, onClose }) {
       isNew,
       active,
     },
-    async onValid(values) {
-      await saveProduct(api, id, values);
+    async onValid(values, { touched }) {
+      await saveProduct(api, id, id ? touched : values);
       toast(`${values.name} saved`);
       onSaved();
     },

@@ -37,7 +37,7 @@ export default function SettingsForm({ settings, onSaved }) {
     schema: companySettings,
     defaultValues: toFields(settings),
     async onValid(values, form) {
-      form.reset(toFields(await saveSettings(api, values)));
+      form.reset(toFields(await saveSettings(api, form.touched)));
       toast('Settings saved');
       onSaved();
     },

@@ -1,4 +1,3 @@
-import pick from 'lodash/pick.js';
 import { useWatch } from 'react-hook-form';
 import { newUser, password, ROLES } from '../../../../domain/accounts.js';
 import { flag, optional } from '../../../../domain/fields.js';
@@ -41,10 +40,8 @@ export default function UserForm({
   const form = useSubmit({
     schema: user.id ? existingUser : newUser,
     defaultValues: { ...BLANK, ...user, managerId: user.managerId ?? '' },
-    async onValid(values, { dirtyFields }) {
-      // Only what was touched, so that another admin's change to the rest stays.
-      const sent = user.id ? pick(values, Object.keys(dirtyFields)) : values;
-      await saveUser(api, user.id, sent);
+    async onValid(values, { touched }) {
+      await saveUser(api, user.id, user.id ? touched : values);
       toast(`${values.name} saved`);
       onSaved();
     },

@@ -1,5 +1,5 @@
 import { visitNorms } from '../../../../domain/targets.js';
-import { saveNorms } from '../../../API/TargetsAPI.js';
+import { changeNorms, saveNorms } from '../../../API/TargetsAPI.js';
 import FormSheet from '../../../Content/FormSheet';
 import FormField from '../../../Control/FormField';
 import { Grid } from '../../../Control/Layout';
@@ -33,8 +33,10 @@ export default function NormsSheet({
   const form = useSubmit({
     schema: visitNorms,
     defaultValues: norms,
-    async onValid(values) {
-      await saveNorms(api, values);
+    async onValid(values, { touched }) {
+      await (isNew
+        ? saveNorms(api, values)
+        : changeNorms(api, norms.fromMonth, touched));
       toast('Norms saved');
       onSaved();
       onClose();

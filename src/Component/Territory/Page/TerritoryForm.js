@@ -1,4 +1,3 @@
-import differenceBy from 'lodash/differenceBy.js';
 import { useFieldArray } from 'react-hook-form';
 import { CATEGORIES } from '../../../../domain/expenses.js';
 import { territory as territoryRules } from '../../../../domain/masters.js';
@@ -20,6 +19,7 @@ import { toast } from '../../../Control/toast';
 import { useRemote } from '../../../Hooks/useRemote.js';
 import { useServices } from '../../../Hooks/useServices.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
+import { areaChanges } from '../areaChanges';
 
 const CATEGORY_WORDS = { HQ: 'in town', EX: 'day trip', OUT: 'overnight' };
 const CATEGORY_OPTIONS = CATEGORIES.map(value => ({
@@ -117,13 +117,14 @@ export default function TerritoryForm({ territory, onSaved, onClose }) {
         distanceKm: String(area.distanceKm),
       })),
     },
-    async onValid(values) {
-      const removedAreaIds = differenceBy(
-        routeAreas,
-        values.routeAreas,
-        'id',
-      ).map(area => area.id);
-      await saveTerritory(api, id, { ...values, removedAreaIds });
+    async onValid(values, { touched }) {
+      await saveTerritory(
+        api,
+        id,
+        id
+          ? { ...touched, ...areaChanges(routeAreas, values.routeAreas) }
+          : values,
+      );
       toast(`Saved ${values.name}`);
       onSaved();
     },

@@ -28,8 +28,8 @@ export default function DispatchForm({ directory, dispatch, onDone, onClose }) {
   const form = useSubmit({
     schema,
     defaultValues: { repId, productId, date, qty: String(qty), reference },
-    async onValid(values) {
-      const saved = await saveDispatch(api, id, values);
+    async onValid(values, { touched }) {
+      const saved = await saveDispatch(api, id, id ? touched : values);
       toast('Dispatch saved');
       onDone(saved);
     },
