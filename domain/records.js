@@ -210,5 +210,6 @@ export const saleRecord = z.object({
   toOutletId: optional(field.id('Buyer')),
   qty: field.whole('Quantity', -LIMITS.bulkQty, LIMITS.bulkQty),
   value: field.decimal('Value', -LIMITS.bulkValue, LIMITS.bulkValue).nullish(),
+  valueTyped: orElse(field.flag('Value typed'), false),
   deleted,
 });

@@ -1,6 +1,14 @@
 // Which sales count, and how they stand against targets. The view counted_sales is the same rule in SQL.
-import { addMonths, daysBetween, monthEnd, monthStart } from './dates.js';
-import { fromMinor, percent, sumMoney, toMinor } from './money.js';
+import { priceAt } from './calls.js';
+import {
+  addMonths,
+  daysBetween,
+  instantAt,
+  millis,
+  monthEnd,
+  monthStart,
+} from './dates.js';
+import { fromMinor, lineValue, percent, sumMoney, toMinor } from './money.js';
 
 const coverKey = ({ repId, kind, productId, month }) =>
   `${repId}:${kind}:${productId}:${month}`;
@@ -15,6 +23,18 @@ export function countedSales(sales) {
     sale => sale.source === 'upload' || !covered.has(coverKey(sale)),
   );
 }
+
+// `product` → the price that values the sales of `month`: the one with which the month ended, or is ending.
+export function pricesOfMonth(month, timeZone) {
+  const end =
+    millis(instantAt(monthStart(addMonths(month, 1)), '00:00', timeZone)) - 1;
+  return product => priceAt(product, end);
+}
+
+// Entries from older apps do not say whether their value was typed. One that no price explains was.
+export const hasTypedValue = ({ qty, value, valueTyped }, product) =>
+  valueTyped ||
+  !product.prices.some(({ price }) => lineValue(qty, price) === value);
 
 export const totalOf = lines => ({
   qty: lines.reduce((sum, line) => sum + line.qty, 0),

@@ -54,7 +54,7 @@ export const readDayDetail = (tx, repId, date) =>
       `id in (select unnest(planned_outlet_ids) from dcrs where rep_id = $1 and date = $2) order by name`,
     )} as planned_outlets,
     ${rowsOf(tables.routeAreas, 'territory_id in (select territory_id from holdings where rep_id = $1)')} as areas,
-    ${jsonList('select id, name from products')} as products,
+    ${jsonList('select id, name, pack_size as "packSize", code from products')} as products,
     ${ALLOWANCES} as allowances,
     ${jsonList('select id, reason, locked, iso(at) as at from unlocks where rep_id = $1 and date = $2 order by unlocks.at')} as unlocks,
     ${rowsOf(tables.unlockRequests, `rep_id = $1 and date = $2 and state = 'requested'`)} as requests`,

@@ -54,6 +54,11 @@ export const PULLED_LISTS = {
     scope: inMyTerritories('territory_id'),
     held: LIVE,
   }),
+  // Calls made before a transfer still name these.
+  pastAreas: list(tables.routeAreas, {
+    scope: `not ${inMyTerritories('territory_id')}`,
+    held: LIVE,
+  }),
   outlets: list(tables.outlets),
   products: list(tables.products),
   assets: list(tables.assets, { held: LIVE }),

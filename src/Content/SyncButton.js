@@ -21,7 +21,7 @@ export default function SyncButton() {
       icon={running ? 'cloud-sync-outline' : resting}
       tone="onBrand"
       label={label}
-      badge={pending || errors}
+      badge={pending + errors}
       onPress={() => navigation.navigate('Sync')}
     />
   );

@@ -8,6 +8,7 @@ import { isDeviation, plannedDay } from '../../domain/plans.js';
 import { callRecord } from '../../domain/records.js';
 import { withUnsent } from '../Redux/outbox.js';
 import { selectCallLock } from '../Redux/callSelectors.js';
+import { callDraftKey } from '../Redux/draftSelectors.js';
 import {
   selectById,
   selectCalendar,
@@ -122,7 +123,11 @@ export const deleteCall = id => async (dispatch, getState) => {
   await dispatch(
     stays
       ? withdrawRecord('calls', id)
-      : saveRecord('calls', { id, deleted: true }),
+      : saveRecord(
+          'calls',
+          { id, deleted: true },
+          { dropDraft: callDraftKey({ callId: id }) },
+        ),
   );
   return !stays;
 };

@@ -3,6 +3,7 @@
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
+import { callDraftKey } from '../Redux/draftSelectors.js';
 import { awaitsRep, withUnsent } from '../Redux/outbox.js';
 import { selectUser } from '../Redux/selectors.js';
 import { readClock, trustedClock } from './ClockController.js';
@@ -81,10 +82,12 @@ export const saveRecords =
 export const saveRecord = (entity, change, options) =>
   saveRecords([[entity, change]], options);
 
-// Gives up unsent work, or dismisses a conflict. The server's copy, if there is one, remains.
+// Gives up unsent work with its draft, or dismisses a conflict. The server's copy, if there is one, remains.
 export const withdrawRecord = (entity, id) =>
   commitAndSync(({ rows, outbox }) => {
     const change = { outbox: { [entity]: { [id]: null } } };
+    if (entity === 'calls' && outbox.calls?.[id]?.status !== 'conflict')
+      change.drafts = { [callDraftKey({ callId: id })]: null };
     const row = rows[entity]?.[id];
     const withdrawnRev = outbox[entity]?.[id]?.data.rev;
     // It may have arrived after all, unanswered, so the next edit must not use its revision again.

@@ -1,18 +1,22 @@
-import { describeFault, readNumber } from '../../domain/fields.js';
+import { describeFault, readNumber, typedWhole } from '../../domain/fields.js';
 import { saleId } from '../../domain/ids.js';
+import { productLabel } from '../../domain/labels.js';
+import { LIMITS } from '../../domain/limits.js';
 import { lineValue } from '../../domain/money.js';
 import { saleRecord } from '../../domain/records.js';
 import { saleFault } from '../../domain/saleParties.js';
-import { selectById, selectUser } from '../Redux/selectors.js';
+import { pricesOfMonth } from '../../domain/sales.js';
+import { selectById, selectSettings, selectUser } from '../Redux/selectors.js';
 import { readClock } from './ClockController.js';
 import { saveRecords } from './RecordController.js';
 
-const { qty: QTY, value: VALUE } = saleRecord.shape;
+const QTY = typedWhole('Quantity', -LIMITS.bulkQty, LIMITS.bulkQty);
+const VALUE = saleRecord.shape.value;
 
-// A form's line, {qty, value, returned} as typed: gives {qty, value}, {error}, or null when it is blank.
+// A form's line, {qty, value, returned} as typed: gives {qty, value, valueTyped}, {error}, or null when it is blank.
 export function readSaleLine({ qty = '', value = '', returned }, price) {
   if (!qty.trim() && !value.trim()) return null;
-  const units = QTY.safeParse(readNumber(qty));
+  const units = QTY.safeParse(qty);
   if (units.error) return { error: describeFault(units.error) };
   const worth = VALUE.safeParse(
     readNumber(value) ?? lineValue(units.data, price),
@@ -22,7 +26,11 @@ export function readSaleLine({ qty = '', value = '', returned }, price) {
   if (units.data && worth.data < 0 && sign > 0)
     return { error: 'Only returns have a negative value' };
   const signed = figure => (sign < 0 ? 0 - Math.abs(figure) : figure);
-  return { qty: signed(units.data), value: signed(worth.data) };
+  return {
+    qty: signed(units.data),
+    value: signed(worth.data),
+    valueTyped: Boolean(value.trim()),
+  };
 }
 
 // Saves a month's sales of one seller and buyer. `lines` maps a product's id to what was typed; a blank
@@ -35,15 +43,15 @@ export const saveSales = (sheet, lines) => async (dispatch, getState) => {
   const { kind, month, fromOutletId = null, toOutletId = null } = sheet;
   const [seller, buyer] = [outlets[fromOutletId], outlets[toOutletId]];
   const repId = selectUser(state).id;
+  const priceOf = pricesOfMonth(month, selectSettings(state).timeZone);
 
   const changes = Object.entries(lines).flatMap(([productId, typed]) => {
     const sale = { kind, month, productId, fromOutletId, toOutletId };
     const id = saleId(repId, sale);
-    const { name, price } = products[productId];
-    const line = readSaleLine(typed, price);
+    const line = readSaleLine(typed, priceOf(products[productId]));
     if (!line) return sales[id] ? [{ ...sale, id, deleted: true }] : [];
     const fault =
-      (line.error && `${name}: ${line.error}`) ||
+      (line.error && `${productLabel(products, productId)}: ${line.error}`) ||
       (month > dispatch(readClock()).today &&
         'Sales cannot be entered for a month that has not begun') ||
       (!(kind === 'primary' ? buyer : seller) && 'Choose the stockist') ||

@@ -2,6 +2,7 @@ import { useSelector } from 'react-redux';
 import { productLabel } from '../../domain/labels.js';
 import {
   selectById,
+  selectKnownAreas,
   selectList,
   selectRecord,
   selectSettings,
@@ -13,6 +14,8 @@ export const useList = entity => useSelector(selectList(entity));
 export const useById = entity => useSelector(selectById(entity));
 export const useRecord = (entity, id) =>
   useSelector(state => selectRecord(state, entity, id));
+
+export const useKnownAreas = () => useSelector(selectKnownAreas);
 
 // `id` → the label of a product on the rep's phone.
 export function useProductLabel() {

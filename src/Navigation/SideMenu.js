@@ -22,7 +22,7 @@ import Text from '../Control/Text';
 import { toastFailure } from '../Control/toast';
 import Touch from '../Control/Touch';
 import { signOut } from '../Controller/SessionController.js';
-import { selectPendingCount } from '../Redux/selectors.js';
+import { selectUnsentCount } from '../Redux/selectors.js';
 import { makeStyles, useWide } from '../Themes/theme';
 import { entryOf } from './routes';
 
@@ -72,7 +72,7 @@ function useActiveEntry() {
 
 function Menu({ shown, covering }) {
   const user = useSelector(state => state.session.user);
-  const pending = useSelector(selectPendingCount);
+  const unsent = useSelector(selectUnsentCount);
   const { menu, openEntry } = useContext(Shell);
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
@@ -87,10 +87,10 @@ function Menu({ shown, covering }) {
   const leave = async () => {
     const question = {
       title: 'Sign out with unsent work?',
-      message: `${pending} not yet sent to the server. It stays on this device and is sent when you next sign in here.`,
+      message: `${unsent} not yet sent to the server. It stays on this device and is sent when you next sign in here.`,
       confirmLabel: 'Sign out',
     };
-    if (pending && !(await confirm(question))) {
+    if (unsent && !(await confirm(question))) {
       return;
     }
     await dispatch(signOut()).catch(toastFailure);

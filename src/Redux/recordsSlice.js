@@ -1,7 +1,7 @@
 // A rep's data, always equal to what is in storage.
 //   rows[entity][id]    the server's copy
 //   outbox[entity][id]  unsent work: {entity, id, data, fields, status: pending | error | conflict, message}
-//   drafts[key]         forms in progress
+//   drafts[key]         forms in progress, and notices that wait to be read
 // A plain reducer, since Immer would walk and freeze thousands of rows at every start.
 import { createAction } from '@reduxjs/toolkit';
 import { signedOut } from './sessionSlice.js';

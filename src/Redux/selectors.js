@@ -3,6 +3,7 @@ import concat from 'lodash/concat.js';
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import memoize from 'lodash/memoize.js';
+import pickBy from 'lodash/pickBy.js';
 import without from 'lodash/without.js';
 import { entriesOf, withUnsent } from './outbox.js';
 
@@ -25,11 +26,11 @@ export function selectRecord({ records: { rows, outbox } }, entity, id) {
 }
 
 // A save changes only the outbox, so the rows are listed once, and no large object is copied.
-export const selectList = memoize(entity =>
+const listWith = (entity, selectEntries) =>
   createSelector(
     [
       createSelector([selectRows(entity)], rows => Object.values(rows ?? {})),
-      selectUnsent(entity),
+      selectEntries,
     ],
     (rows, unsent) => {
       const waiting = new Map(Object.entries(unsent ?? {}));
@@ -40,11 +41,30 @@ export const selectList = memoize(entity =>
       waiting.forEach(entry => records.push(shownAs(undefined, entry)));
       return records.filter(isLive);
     },
+  );
+
+export const selectList = memoize(entity =>
+  listWith(entity, selectUnsent(entity)),
+);
+
+// The records that count, as in the server's reports: after a refused change, its own copy or nothing.
+export const selectAccepted = memoize(entity =>
+  listWith(
+    entity,
+    createSelector([selectUnsent(entity)], unsent =>
+      pickBy(unsent, { status: 'pending' }),
+    ),
   ),
 );
 
 export const selectById = memoize(entity =>
   createSelector([selectList(entity)], records => keyBy(records, 'id')),
+);
+
+// By id, for naming: the rep's areas, and those of the territories that they once held.
+export const selectKnownAreas = createSelector(
+  [selectById('pastAreas'), selectById('routeAreas')],
+  (past, present) => ({ ...past, ...present }),
 );
 
 // A Map from each value of `field` to its records. A save regroups only the unsent ones.
@@ -77,10 +97,17 @@ export const selectOutbox = createSelector(
   entriesOf,
 );
 
+export const selectRefused = memoize(entity =>
+  createSelector([selectUnsent(entity)], unsent =>
+    Object.values(unsent ?? {}).filter(entry => entry.status === 'error'),
+  ),
+);
+
 const countOf = matches =>
   createSelector([selectOutbox], entries => entries.filter(matches).length);
-// Everything that has not reached the server, and the part of it that was refused.
-export const selectPendingCount = countOf(() => true);
+// Everything that has not reached the server, the part that waits for a sync, and the part that was refused.
+export const selectUnsentCount = countOf(() => true);
+export const selectPendingCount = countOf(entry => entry.status === 'pending');
 export const selectErrorCount = countOf(entry => entry.status !== 'pending');
 
 // Until the first answer from the server.

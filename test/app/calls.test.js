@@ -9,9 +9,20 @@ import {
   saveCall,
 } from '../../src/Controller/CallController.js';
 import { closeDay } from '../../src/Controller/DayController.js';
-import { saveDraft } from '../../src/Controller/RecordController.js';
+import {
+  saveDraft,
+  withdrawRecord,
+} from '../../src/Controller/RecordController.js';
 import { selectSampleBalances } from '../../src/Redux/callSelectors.js';
-import { selectCallDrafts } from '../../src/Redux/draftSelectors.js';
+import {
+  callDraftKey,
+  selectCallDrafts,
+} from '../../src/Redux/draftSelectors.js';
+import { selectCountedDayOf } from '../../src/Redux/reportSelectors.js';
+import {
+  selectErrorCount,
+  selectPendingCount,
+} from '../../src/Redux/selectors.js';
 import { addRep, planFor, setUpCompany } from '../support/company.js';
 import { phoneOf } from '../support/phone.js';
 import { startServer } from '../support/server.js';
@@ -181,4 +192,36 @@ test('the sample balance holds as old months leave the phone', async () => {
   assert.equal(balance(), 115);
   await phone.sync();
   assert.equal(balance(), 115);
+});
+
+test('deleting or withdrawing a call discards its draft', async () => {
+  const one = await newRep();
+  const { phone, save, doctor } = one;
+  for (const [callId, remove] of [
+    [await save(doctor), deleteCall],
+    [await refusedCall(one), id => withdrawRecord('calls', id)],
+  ]) {
+    await phone.dispatch(saveDraft(callDraftKey({ callId }), { values: {} }));
+    await phone.dispatch(remove(callId));
+    assert.deepEqual(phone.select(selectCallDrafts), []);
+  }
+});
+
+test('a refused call is not pending and does not count, and after a refused change the server’s copy counts', async () => {
+  const one = await newRep();
+  const { phone, save, chemist, doctor } = one;
+  const id = await save(chemist, { orders: [{ productId: cardiol, qty: 10 }] });
+  await phone.sync();
+  await refusedCall(one, id);
+  await refusedCall(one);
+  await save(doctor);
+  assert.deepEqual(
+    [selectPendingCount, selectErrorCount].map(count => phone.select(count)),
+    [1, 2],
+  );
+  const { calls, totals, refusals } = phone.select(selectCountedDayOf)(today);
+  assert.deepEqual(
+    [calls.length, totals.orderValue, refusals.length],
+    [2, 50, 2],
+  );
 });

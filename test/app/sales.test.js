@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { saveRecord } from '../../src/Controller/RecordController.js';
 import { saveSales } from '../../src/Controller/SalesController.js';
 import { selectAchievement } from '../../src/Redux/salesSelectors.js';
 import { setUpCompany } from '../support/company.js';
@@ -103,4 +104,15 @@ test('an upload counts in place of the rep’s entries for its product', async (
   );
   await phone.sync();
   await expectEverywhere(150, 10);
+});
+
+test('a refused correction leaves the server’s figure counted', async () => {
+  const sale = phone.list('sales').find(one => one.productId === tussin.id);
+  const buyer = rep.outlets.doctor.id;
+  await phone.dispatch(
+    saveRecord('sales', { id: sale.id, toOutletId: buyer, value: 9000 }),
+  );
+  await phone.sync();
+  assert.equal(phone.find('sales', sale.id).syncState, 'error');
+  assert.equal(standing().achievedValue, 150);
 });

@@ -4,6 +4,7 @@ import { LIMITS } from '../../../domain/limits.js';
 import { lineValue } from '../../../domain/money.js';
 import { saleRecord } from '../../../domain/records.js';
 import { saleFault } from '../../../domain/saleParties.js';
+import { pricesOfMonth } from '../../../domain/sales.js';
 import { jsonList } from '../../db/table.js';
 import { sales } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
@@ -24,7 +25,7 @@ export default simpleKind({
   async load(records, { tx }) {
     const facts = await tx.row(
       `select ${HOLDINGS} as holdings, ${listingsOf('$1')} as listings,
-         ${jsonList('select id, price from products where id = any ($2)')} as products`,
+         ${jsonList('select id, prices from products where id = any ($2)')} as products`,
       [
         records.flatMap(sale => [sale.fromOutletId, sale.toOutletId]),
         records.map(sale => sale.productId),
@@ -32,18 +33,18 @@ export default simpleKind({
     );
     return {
       findOutlet: outletFinder(facts),
-      prices: new Map(facts.products.map(({ id, price }) => [id, price])),
+      products: new Map(facts.products.map(product => [product.id, product])),
     };
   },
 
-  build(record, before, { user, findOutlet, prices }) {
+  build(record, before, { user, findOutlet, products }) {
     requireOwnEntry(before);
     if (record.id !== saleId(user.id, record))
       throw invalid('The id is not that of this sale');
     if (record.month > monthOf(user.today))
       throw invalid('Sales cannot be entered for a month that has not begun');
-    if (!prices.has(record.productId))
-      throw invalid('The product does not exist');
+    const product = products.get(record.productId);
+    if (!product) throw invalid('The product does not exist');
 
     const when = { recordedAt: record.recordedAt };
     const seller =
@@ -57,7 +58,11 @@ export default simpleKind({
         : 'Choose the stockist';
     if (fault) throw invalid(fault);
     const value =
-      record.value ?? lineValue(record.qty, prices.get(record.productId));
+      record.value ??
+      lineValue(
+        record.qty,
+        pricesOfMonth(record.month, user.timeZone)(product),
+      );
     if (Math.abs(value) > LIMITS.bulkValue)
       throw invalid('The value is too large');
 

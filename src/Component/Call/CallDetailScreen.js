@@ -7,7 +7,7 @@ import Notice from '../../Control/Notice';
 import { toast, toastFailure } from '../../Control/toast';
 import { deleteCall, restoreCall } from '../../Controller/CallController';
 import { useFormat } from '../../Hooks/useFormat';
-import { useById, useRecord } from '../../Hooks/useRecords';
+import { useById, useKnownAreas, useRecord } from '../../Hooks/useRecords';
 import useGoBack from '../../Navigation/useGoBack';
 import {
   selectCall,
@@ -16,6 +16,7 @@ import {
 } from '../../Redux/callSelectors';
 import { SYNC_STATES } from '../Day/words';
 import MoveCall from './Items/MoveCall';
+import Repricings from './Items/Repricings';
 import CallReport from './Page/CallReport';
 import RemoteCallScreen from './RemoteCallScreen';
 
@@ -25,7 +26,7 @@ function HeldCall({ call, navigation, onLeaving }) {
   const format = useFormat();
   const outlet = useRecord('outlets', call.outletId);
   const stockist = useRecord('outlets', call.stockistId);
-  const area = useRecord('routeAreas', call.routeAreaId ?? outlet?.routeAreaId);
+  const area = useKnownAreas()[call.routeAreaId ?? outlet?.routeAreaId];
   const products = useById('products');
   const assets = useById('assets');
   const lock = useSelector(state => selectCallLock(state, call.date, call));
@@ -93,6 +94,7 @@ function HeldCall({ call, navigation, onLeaving }) {
         />
       )}
       {refused && <MoveCall callId={call.id} />}
+      <Repricings callId={call.id} />
       <CallReport
         call={shown}
         {...{ products, assets }}

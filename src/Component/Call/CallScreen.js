@@ -11,6 +11,7 @@ import { selectDraft } from '../../Redux/selectors';
 import { selectCallsByDate } from '../../Redux/visitSelectors';
 import { isDate } from '../../../domain/dates';
 import CallForm from './Page/CallForm';
+import StoppedDraft from './Page/StoppedDraft';
 
 // The call already made on this outlet that day, unless a second one has been started.
 function earlierCall(state, { callId, date, outletId }) {
@@ -39,15 +40,23 @@ function Gate({ navigation, outletId, date: givenDate, callId }) {
   const missing = !isDate(date) || !(callId ? call : outlet);
   const clear = !missing && !lock && !earlier;
   const [opened, setOpened] = useState(clear);
+  const draft = useSelector(
+    state => !opened && selectDraft(state, callDraftKey(params)),
+  );
   if (clear && !opened) setOpened(true);
 
   if (opened || clear) return <CallForm params={params} call={call} />;
+  const absence = callId ? 'This call is gone' : 'This outlet was not found';
+  if (draft && (lock || missing))
+    return (
+      <StoppedDraft draft={draft} reason={missing ? `${absence}.` : lock} />
+    );
   if (missing) {
     return (
       <Screen title="Call">
         <Empty
           icon="magnify-close"
-          title={callId ? 'This call is gone' : 'This outlet was not found'}
+          title={absence}
           message="It may have been removed, or moved to another territory."
           action={{
             label: 'Open the day',

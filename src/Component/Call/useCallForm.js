@@ -1,5 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
+import {
+  useNavigation,
+  usePreventRemoveContext,
+} from '@react-navigation/native';
 import isEqual from 'lodash/isEqual.js';
 import noop from 'lodash/noop.js';
 import pick from 'lodash/pick.js';
@@ -38,7 +41,7 @@ const BLANK = {
   nextObjective: '',
 };
 const SAVED = 'Call saved';
-const WORKLISTS = ['Home', 'Day'];
+const RETURN_TO = ['Home', 'Day', 'CloseDay'];
 
 // The rest is checked as the call is saved. Quantities count only on a call that was met.
 const schema = z.preprocess(
@@ -84,6 +87,7 @@ function startingValues(state, { outletId, call, id, clock }) {
 export default function useCallForm(params, call) {
   const navigation = useNavigation();
   const goBack = useGoBack();
+  const { preventedRoutes } = usePreventRemoveContext();
   const dispatch = useDispatch();
   const store = useStore();
   const { device } = useServices();
@@ -111,9 +115,15 @@ export default function useCallForm(params, call) {
   const outletOf = values =>
     selectRecord(store.getState(), 'outlets', values.outletId) ?? unlisted;
 
+  // Back to the day's work, but never past a form that has unsaved changes.
   const leave = () => {
     const below = navigation.getState().routes.slice(0, -1).reverse();
-    const steps = below.findIndex(route => WORKLISTS.includes(route.name)) + 1;
+    const steps =
+      below.findIndex(
+        route =>
+          RETURN_TO.includes(route.name) ||
+          preventedRoutes[route.key]?.preventRemove,
+      ) + 1;
     if (params.callId || !steps) goBack();
     else navigation.pop(steps);
   };

@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual.js';
+import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { isDate, monthOf } from '../../../domain/dates.js';
 import { isFrozen } from '../../../domain/expenses.js';
@@ -20,6 +21,7 @@ import { useFormat } from '../../Hooks/useFormat.js';
 import { useById, useList, useToday } from '../../Hooks/useRecords.js';
 import { useSubmit } from '../../Hooks/useSubmit.js';
 import useGoBack from '../../Navigation/useGoBack';
+import { selectCallDrafts } from '../../Redux/draftSelectors.js';
 import useLeaveGuard from '../../Content/useLeaveGuard';
 import DraftNotices from '../Call/Items/DraftNotices';
 import { Emptied, RefusedCall } from './Page/DayNotices';
@@ -27,6 +29,10 @@ import DayPay from './Page/DayPay';
 import DaySummary from './Page/DaySummary';
 import { afterFirstSync } from './Page/FirstSync';
 import Unvisited from './Page/Unvisited';
+
+const draftWarning = drafts =>
+  drafts.length > 0 &&
+  `Not saved, and so not in the report: your draft for ${drafts.map(draft => draft.outletName).join(' and for ')}.`;
 
 function CloseDayScreen({ route: { params } }) {
   const dispatch = useDispatch();
@@ -38,6 +44,9 @@ function CloseDayScreen({ route: { params } }) {
   const statements = useList('statements');
   const date = isDate(params.date) ? params.date : today;
   const day = useDay(date);
+  const drafts = useSelector(selectCallDrafts).filter(
+    draft => draft.params.date === date,
+  );
   const { category, suggestedKm } = useSelector(
     state => selectClosing(state, day),
     isEqual,
@@ -46,16 +55,23 @@ function CloseDayScreen({ route: { params } }) {
   // A day that was closed before starts from what was claimed then.
   const claimed =
     day.refusal?.data.km === undefined ? day.dcr : day.refusal.data;
+  const startKm = String(claimed?.km ?? suggestedKm);
   const form = useSubmit({
     schema: closeForm,
     defaultValues: {
-      km: String(claimed?.km ?? suggestedKm),
+      km: startKm,
       remarks: claimed?.remarks ?? '',
     },
     async onValid(values) {
       const sure = await confirm({
         title: `Close ${format.day(date)}?`,
-        message: `${format.count(day.calls.length, 'call')} and ${format.number(values.km)} km. After this only an admin can unlock the day.`,
+        message: [
+          `${format.count(day.calls.length, 'call')} and ${format.number(values.km)} km.`,
+          draftWarning(drafts),
+          'After this only an admin can unlock the day.',
+        ]
+          .filter(Boolean)
+          .join(' '),
         confirmLabel: 'Yes, close it',
         cancelLabel: 'Not yet',
       });
@@ -66,6 +82,12 @@ function CloseDayScreen({ route: { params } }) {
       goBack();
     },
   });
+  const { getFieldState, resetField } = form;
+  // A call that is saved from here may lie farther out. Kilometres that were typed stay.
+  useEffect(() => {
+    if (!getFieldState('km').isDirty)
+      resetField('km', { defaultValue: startKm });
+  }, [getFieldState, resetField, startKm]);
   const release = useLeaveGuard(form.dirty);
   const km = closeForm.shape.km.safeParse(form.watch('km')).data;
   const blocked = (day.closeLock || day.emptied) && !form.busy;
@@ -97,7 +119,7 @@ function CloseDayScreen({ route: { params } }) {
           <Notice tone="danger" message={day.closeLock ?? form.failure} />
         )
       )}
-      <DraftNotices />
+      <DraftNotices date={date} />
       <DaySummary day={day} areasById={areasById}>
         <Unvisited day={day} />
       </DaySummary>

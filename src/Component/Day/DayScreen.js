@@ -7,7 +7,13 @@ import Button from '../../Control/Button';
 import { toast, toastFailure } from '../../Control/toast';
 import { deleteCall, restoreCall } from '../../Controller/CallController.js';
 import { useDay } from '../../Hooks/useDay.js';
-import { useById, useList, useToday, useUser } from '../../Hooks/useRecords.js';
+import {
+  useById,
+  useKnownAreas,
+  useList,
+  useToday,
+  useUser,
+} from '../../Hooks/useRecords.js';
 import { selectDayOf } from '../../Redux/daySelectors.js';
 import DraftNotices from '../Call/Items/DraftNotices';
 import Closing from './Page/Closing';
@@ -28,7 +34,7 @@ function DayScreen({ navigation, route }) {
   const today = useToday();
   const user = useUser();
   const dayOf = useSelector(selectDayOf);
-  const areasById = useById('routeAreas');
+  const areasById = useKnownAreas();
   const productsById = useById('products');
   const allowances = useList('allowances');
   const date = isDate(route.params?.date) ? route.params.date : today;
@@ -98,7 +104,7 @@ function DayScreen({ navigation, route }) {
     <Screen title="Daily report" floating={pill}>
       <DayLayout lists={lists} firstList={looksBack ? 'calls' : 'worklist'}>
         <DayPicker date={date} dayOf={heldDay} onSelect={select} />
-        <DraftNotices />
+        <DraftNotices date={date} />
         <DaySummary
           day={day}
           areasById={areasById}

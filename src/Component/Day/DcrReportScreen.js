@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { monthOf, monthStart } from '../../../domain/dates.js';
 import { dayRange } from '../../../domain/dayRanges.js';
+import LeftOut from '../../Content/LeftOut';
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
 import StatTile from '../../Content/StatTile';
@@ -11,7 +12,12 @@ import { Grid, Row, Stack } from '../../Control/Layout';
 import Segmented from '../../Control/Segmented';
 import { toastFailure } from '../../Control/toast';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useById, useSettings, useToday } from '../../Hooks/useRecords.js';
+import {
+  useById,
+  useKnownAreas,
+  useSettings,
+  useToday,
+} from '../../Hooks/useRecords.js';
 import { useServices } from '../../Hooks/useServices.js';
 import { useWide } from '../../Themes/theme';
 import { afterFirstSync } from './Page/FirstSync';
@@ -42,7 +48,7 @@ function Report({ days, kind, fileName, onKind }) {
   const { device } = useServices();
   const { timeZone } = useSettings();
   const productsById = useById('products');
-  const areasById = useById('routeAreas');
+  const areasById = useKnownAreas();
   const byDay = useMemo(() => dayTable(days), [days]);
   const table = useMemo(
     () =>
@@ -70,6 +76,7 @@ function Report({ days, kind, fileName, onKind }) {
 
   return (
     <>
+      <LeftOut count={totals.refused} noun="call" />
       <Groups gap="sm" align="stretch">
         <Tiles figures={tiles} min={100} />
         <Tiles figures={wideTiles} min={140} />

@@ -1,4 +1,6 @@
 // The two tables of the rep's DCR report. The screen and its CSV file share the columns.
+import keyBy from 'lodash/keyBy.js';
+import sortBy from 'lodash/sortBy.js';
 import Papa from 'papaparse';
 import { timeIn } from '../../../domain/dates.js';
 import { callTotals, isMet, unitsOf } from '../../../domain/dayReport.js';
@@ -10,12 +12,14 @@ import { planName, productsOf, STATUSES, statusName } from './words.js';
 const text = (key, label, width) => ({ key, label, width });
 const figure = (key, label) => ({ key, label, numeric: true });
 const inFileOnly = column => ({ ...column, fileOnly: true });
+const onlyIf = (shown, column) => (shown ? column : inFileOnly(column));
+const refusalsIn = days => days.flatMap(day => day.refusals ?? []);
 const yesOrBlank = flag => (flag ? 'Yes' : '');
 
 export function dayTable(days) {
   const rows = days
     .filter(day => day.status !== 'none')
-    .map(({ date, status, totals, closed, dcr, plan }) => ({
+    .map(({ date, status, totals, closed, dcr, plan, refusals }) => ({
       ...totals,
       id: date,
       date,
@@ -24,7 +28,9 @@ export function dayTable(days) {
       tone: STATUSES[status].tone,
       km: closed ? dcr.km : null,
       remarks: closed ? dcr.remarks : '',
+      refused: refusals?.length ?? 0,
     }));
+  const refused = refusalsIn(days).length;
   return {
     columns: [
       text('date', 'Date', 120),
@@ -39,17 +45,34 @@ export function dayTable(days) {
       figure('orderValue', 'Order value'),
       figure('km', 'Km'),
       inFileOnly(text('remarks', 'Remarks')),
+      onlyIf(refused, figure('refused', 'Refused')),
     ],
     rows,
     totals: {
       ...callTotals(days.flatMap(day => day.calls)),
       km: sumMoney(rows.map(row => row.km ?? 0)),
+      refused,
     },
   };
 }
 
+// A refused call is listed without its figures. After a refused change, the server's copy is listed.
 export function callTable(days, { productsById, areasById, timeZone }) {
-  const calls = days.flatMap(day => day.calls);
+  const counted = days.flatMap(day => day.calls);
+  const countedById = keyBy(counted, 'id');
+  const refusals = keyBy(refusalsIn(days), 'id');
+  const calls = sortBy(
+    [
+      ...counted,
+      ...Object.values(refusals)
+        .filter(({ id, data }) => !countedById[id] && !data.deleted)
+        .map(({ data }) => data),
+    ],
+    'time',
+  );
+  const refusalOf = ({ id }) =>
+    refusals[id] &&
+    `${countedById[id] ? 'Change refused' : 'Not counted'}: ${refusals[id].message}`;
   const labelOf = callLabeller(calls, areasById);
   const linesOf = lines =>
     lines
@@ -57,7 +80,7 @@ export function callTable(days, { productsById, areasById, timeZone }) {
         line => `${productLabel(productsById, line.productId)} × ${line.qty}`,
       )
       .join(', ');
-  const { samples, orderValue } = callTotals(calls);
+  const { samples, orderValue } = callTotals(counted);
   return {
     columns: [
       text('date', 'Date', 110),
@@ -77,6 +100,7 @@ export function callTable(days, { productsById, areasById, timeZone }) {
       inFileOnly(text('orderLines', 'Order')),
       inFileOnly(text('notes', 'Notes')),
       inFileOnly(text('nextObjective', 'Next objective')),
+      onlyIf(calls.some(refusalOf), text('refused', 'Refused', 200)),
     ],
     rows: calls.map(call => ({
       ...call,
@@ -88,7 +112,9 @@ export function callTable(days, { productsById, areasById, timeZone }) {
       deviation: yesOrBlank(call.deviation),
       joint: yesOrBlank(call.jointWithManager),
       detailed: productsOf(call.productsDetailed, productsById),
-      samples: unitsOf(call.samples),
+      samples: countedById[call.id] ? unitsOf(call.samples) : null,
+      orderValue: countedById[call.id] ? call.orderValue : null,
+      refused: refusalOf(call),
       sampleLines: linesOf(call.samples),
       orderLines: linesOf(call.orders),
     })),

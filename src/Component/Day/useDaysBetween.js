@@ -6,13 +6,13 @@ import { heldFrom } from '../../../domain/days.js';
 import * as DayAPI from '../../API/DayAPI.js';
 import { useToday, useUser } from '../../Hooks/useRecords.js';
 import { useRemote } from '../../Hooks/useRemote.js';
-import { selectDayOf } from '../../Redux/daySelectors.js';
+import { selectCountedDayOf } from '../../Redux/reportSelectors.js';
 
 // The rep's days, as useRemote gives them. Only those older than the phone holds need the server.
 export function useDaysBetween(from, to) {
   const today = useToday();
   const user = useUser();
-  const dayOf = useSelector(selectDayOf);
+  const dayOf = useSelector(selectCountedDayOf);
   const lastOlder = addDays(heldFrom(today), -1);
   const reachesBack = from <= lastOlder;
   const older = useRemote(

@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 import { monthEnd, monthStart } from '../../../domain/dates.js';
 import { countedSales } from '../../../domain/sales.js';
+import LeftOut from '../../Content/LeftOut';
 import Loadable from '../../Content/Loadable';
 import { statePills } from '../../Content/RequestState';
 import Screen from '../../Content/Screen';
@@ -9,18 +10,21 @@ import ListRow from '../../Control/ListRow';
 import MonthStepper from '../../Control/MonthStepper';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useMonth } from '../../Hooks/useMonth.js';
-import { useList, useToday } from '../../Hooks/useRecords.js';
+import { useToday } from '../../Hooks/useRecords.js';
 import { selectStatement } from '../../Redux/expenseSelectors.js';
 import { selectPlanVersions } from '../../Redux/planSelectors.js';
+import { selectAcceptedSales } from '../../Redux/salesSelectors.js';
+import { selectRefused } from '../../Redux/selectors.js';
 import SalesTable from './Page/SalesTable';
 
 export default function RepReportsScreen({ navigation }) {
-  const { month, thisMonth, setMonth, older, query } = useMonth();
+  const { month, thisMonth, setMonth, isOlder, older, query } = useMonth();
   const statement = useSelector(state => selectStatement(state, month, older));
   const plan = useSelector(
     state => selectPlanVersions(state, month, older).current,
   );
-  const heldSales = useList('sales');
+  const heldSales = useSelector(selectAcceptedSales);
+  const refused = useSelector(selectRefused('sales'));
   const today = useToday();
   const format = useFormat();
 
@@ -48,7 +52,11 @@ export default function RepReportsScreen({ navigation }) {
           <ListRow
             icon="chart-line"
             title="Sales"
-            detail="Enter or correct the month’s figures"
+            detail={
+              isOlder
+                ? 'The month’s entries'
+                : 'Enter or correct the month’s figures'
+            }
             onPress={open('Sales')}
           />
           <ListRow
@@ -65,6 +73,10 @@ export default function RepReportsScreen({ navigation }) {
             onPress={open('Expenses')}
           />
         </Grid>
+        <LeftOut
+          count={refused.filter(({ data }) => data.month === month).length}
+          noun="sale"
+        />
         <Grid min={400}>
           <SalesTable title="Primary sales" sales={ofKind('primary')} />
           <SalesTable title="Secondary sales" sales={ofKind('secondary')} />

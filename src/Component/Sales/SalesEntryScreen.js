@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { isMonth } from '../../../domain/dates.js';
 import { totalOf } from '../../../domain/sales.js';
 import Screen from '../../Content/Screen';
 import Button from '../../Control/Button';
@@ -21,23 +22,23 @@ import useLeaveGuard from '../../Content/useLeaveGuard';
 import SaleLine from './Items/SaleLine';
 import Parties, { stockistsOf } from './Page/Parties';
 import useHeldMonth from './useHeldMonth';
+import usePartiesLabel from './usePartiesLabel';
 import useSalesLines from './useSalesLines';
+import useTypedSales from './useTypedSales';
 
-export default function SalesEntryScreen({ navigation, route }) {
+function SalesEntry({ navigation, route, month }) {
   const { fromOutletId, toOutletId, ...params } = route.params ?? {};
   const dispatch = useDispatch();
   const format = useFormat();
   const goBack = useGoBack();
   const outlets = useList('outlets');
   const areas = useById('routeAreas');
-  const { month } = useHeldMonth(params.month);
   const kind = params.kind === 'primary' ? 'primary' : 'secondary';
   const side = kind === 'primary' ? 'toOutletId' : 'fromOutletId';
   const isEdit = Boolean(fromOutletId || toOutletId);
   const stockists = stockistsOf(outlets);
 
   const [chosen, setChosen] = useState({ fromOutletId, toOutletId });
-  const [typed, setTyped] = useState({});
   const [search, setSearch] = useState('');
   const [onlyEntered, setOnlyEntered] = useState(false);
   const [{ busy, failure }, setOutcome] = useState({});
@@ -45,9 +46,11 @@ export default function SalesEntryScreen({ navigation, route }) {
     !isEdit && stockists.length === 1 ? stockists[0].id : undefined;
   const parties = { ...chosen, [side]: chosen[side] ?? onlyStockist };
   const lacksStockist = !isEdit && !parties[side];
-  const sheet = { kind, month, ...parties };
-  const rows = useSalesLines(sheet, typed);
-  const dirty = Object.keys(typed).length > 0;
+  const { sheets, others, typed, type, forget, handOver } =
+    useTypedSales(parties);
+  const rows = useSalesLines({ kind, month, ...parties }, typed);
+  const partiesLabel = usePartiesLabel();
+  const dirty = sheets.length > 0;
   const release = useLeaveGuard(
     dirty,
     'The sales that you typed have not been saved.',
@@ -61,22 +64,30 @@ export default function SalesEntryScreen({ navigation, route }) {
   const words = search.trim().toLowerCase();
   const shown = rows.filter(
     row =>
-      row.product.name.toLowerCase().includes(words) &&
+      row.label.toLowerCase().includes(words) &&
       (!onlyEntered || row.read || typed[row.id]),
   );
 
   function choose(next) {
+    if (lacksStockist) handOver(next);
     setChosen(next);
     setOutcome({});
   }
 
-  async function save(lines, done) {
+  // Stops at the first sheet with a fault, and shows it.
+  async function save(unsaved, done) {
     setOutcome({ busy: true });
-    try {
-      await dispatch(saveSales(sheet, lines));
-    } catch (error) {
-      setOutcome({ failure: error.message });
-      return;
+    for (const sheet of unsaved) {
+      try {
+        await dispatch(
+          saveSales({ kind, month, ...sheet.parties }, sheet.lines),
+        );
+      } catch (error) {
+        setChosen(sheet.parties);
+        setOutcome({ failure: error.message });
+        return;
+      }
+      forget(sheet);
     }
     toast(done);
     release();
@@ -92,7 +103,7 @@ export default function SalesEntryScreen({ navigation, route }) {
     };
     if (await confirm(question))
       await save(
-        Object.fromEntries(rows.map(row => [row.id, {}])),
+        [{ parties, lines: Object.fromEntries(rows.map(row => [row.id, {}])) }],
         'Entry removed',
       );
   }
@@ -138,7 +149,7 @@ export default function SalesEntryScreen({ navigation, route }) {
             title="Save sales"
             busy={busy}
             disabled={!dirty}
-            onPress={() => save(typed, 'Sales saved')}
+            onPress={() => save(sheets, 'Sales saved')}
           />
         </>
       }
@@ -158,12 +169,15 @@ export default function SalesEntryScreen({ navigation, route }) {
         header={
           <>
             {isEdit && (
-              <Text variant="title">
-                {[firstSale?.fromName, firstSale?.toName]
-                  .filter(Boolean)
-                  .join(' → ')}
-              </Text>
+              <Text variant="title">{partiesLabel(firstSale ?? parties)}</Text>
             )}
+            {others.map(sheet => (
+              <Notice
+                key={partiesLabel(sheet.parties)}
+                message={`What you typed for ${partiesLabel(sheet.parties)} is kept, and is saved too.`}
+                action={{ label: 'Show', onPress: () => choose(sheet.parties) }}
+              />
+            ))}
             {!isEdit && firstSale && (
               <Notice message="These are the figures entered so far. What you type replaces them." />
             )}
@@ -184,10 +198,7 @@ export default function SalesEntryScreen({ navigation, route }) {
           </>
         }
         renderItem={({ id, ...row }) => (
-          <SaleLine
-            {...row}
-            onChange={line => setTyped(lines => ({ ...lines, [id]: line }))}
-          />
+          <SaleLine {...row} onChange={line => type(id, line)} />
         )}
         empty={
           rows.length ? (
@@ -206,6 +217,27 @@ export default function SalesEntryScreen({ navigation, route }) {
         }
       />
     </Screen>
+  );
+}
+
+export default function SalesEntryScreen({ navigation, route }) {
+  const asked = route.params?.month;
+  const { month, min } = useHeldMonth(asked);
+  const format = useFormat();
+  return isMonth(asked) && asked !== month ? (
+    <Screen title="Enter sales" width="form">
+      <Empty
+        icon="lock-outline"
+        title={`Sales cannot be entered for ${format.month(asked)}`}
+        message={`Choose a month from ${format.month(min)} to this one.`}
+        action={{
+          label: 'Open Sales',
+          onPress: () => navigation.popTo('Sales'),
+        }}
+      />
+    </Screen>
+  ) : (
+    <SalesEntry {...{ navigation, route, month }} />
   );
 }
 

@@ -1,11 +1,15 @@
+import unionBy from 'lodash/unionBy.js';
 import { useSelector } from 'react-redux';
 import { monthRange } from '../../../domain/dates.js';
 import { countedSales } from '../../../domain/sales.js';
+import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
 import Empty from '../../Control/Empty';
 import MonthStepper from '../../Control/MonthStepper';
+import Notice from '../../Control/Notice';
 import Tabs from '../../Control/Tabs';
 import { useFormat } from '../../Hooks/useFormat.js';
+import { useMonth } from '../../Hooks/useMonth.js';
 import { useList } from '../../Hooks/useRecords.js';
 import { selectAcceptedSales } from '../../Redux/salesSelectors.js';
 import Entries from './Page/Entries';
@@ -24,15 +28,20 @@ const MEANINGS = {
 
 export default function SalesScreen({ navigation, route }) {
   const format = useFormat();
-  const { month, min, max } = useHeldMonth(route.params?.month);
+  const { month, setMonth, isOlder, older, query } = useMonth();
+  const { min, max } = useHeldMonth();
   const kind = route.params?.kind === 'primary' ? 'primary' : 'secondary';
   const isShown = sale => sale.month === month && sale.kind === kind;
-  const entered = useList('sales').filter(isShown);
-  const counted = countedSales(useSelector(selectAcceptedSales));
+  const held = useList('sales');
+  const heldAccepted = useSelector(selectAcceptedSales);
+  const accepted = (older?.sales ?? heldAccepted).filter(isShown);
+  const entered = isOlder
+    ? accepted
+    : unionBy(held.filter(isShown), accepted, 'id');
+  const changeable = !isOlder && month <= max;
 
   const openEntry = parties =>
     navigation.navigate('SalesEntry', { month, kind, ...parties });
-  const showMonth = next => navigation.setParams({ month: next });
 
   return (
     <Screen
@@ -46,29 +55,44 @@ export default function SalesScreen({ navigation, route }) {
           onChange={next => navigation.setParams({ kind: next })}
         />
       }
-      floating={{
-        label: 'Add sales',
-        icon: 'plus',
-        onPress: () => openEntry(),
-      }}
+      floating={
+        changeable && {
+          label: 'Add sales',
+          icon: 'plus',
+          onPress: () => openEntry(),
+        }
+      }
     >
-      <MonthStepper value={month} {...{ min, max }} onChange={showMonth} />
-      {entered.length ? (
-        <>
-          <Entries sales={entered} counted={counted} onOpen={openEntry} />
-          <ByProduct sales={counted.filter(isShown)} />
-        </>
-      ) : (
-        <Empty
-          icon="cart-outline"
-          title={`No ${kind} sales entered for ${format.month(month)}`}
-          message={MEANINGS[kind]}
+      <MonthStepper value={month} max={max} onChange={setMonth} />
+      {isOlder && (
+        <Notice
+          tone="neutral"
+          icon="lock-outline"
+          message={`Months before ${format.month(min)} can only be read. The office corrects them with an upload.`}
         />
       )}
+      <Loadable {...query}>
+        {entered.length ? (
+          <>
+            <Entries
+              sales={entered}
+              accepted={accepted}
+              onOpen={changeable && openEntry}
+            />
+            <ByProduct sales={countedSales(accepted)} />
+          </>
+        ) : (
+          <Empty
+            icon="cart-outline"
+            title={`No ${kind} sales entered for ${format.month(month)}`}
+            message={changeable && MEANINGS[kind]}
+          />
+        )}
+      </Loadable>
       <ByMonth
-        sales={counted}
+        sales={countedSales(heldAccepted)}
         months={monthRange(min, max).reverse()}
-        onMonth={showMonth}
+        onMonth={setMonth}
       />
     </Screen>
   );

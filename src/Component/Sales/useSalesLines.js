@@ -1,15 +1,16 @@
 import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { useMemo } from 'react';
-import { lineValue } from '../../../domain/money.js';
+import { productLabel } from '../../../domain/labels.js';
+import { hasTypedValue, pricesOfMonth } from '../../../domain/sales.js';
 import { readSaleLine } from '../../Controller/SalesController.js';
-import { useList } from '../../Hooks/useRecords.js';
+import { useList, useSettings } from '../../Hooks/useRecords.js';
 
-// A value that is just the price times the units is left blank, so that it follows the units.
-const asTyped = ({ qty, value }, price) => ({
-  qty: String(Math.abs(qty)),
-  value: value === lineValue(qty, price) ? '' : String(Math.abs(value)),
-  returned: qty < 0 || value < 0,
+// A value that was not typed is left blank, so that it follows the units.
+const asTyped = (sale, product) => ({
+  qty: String(Math.abs(sale.qty)),
+  value: hasTypedValue(sale, product) ? String(Math.abs(sale.value)) : '',
+  returned: sale.qty < 0 || sale.value < 0,
 });
 
 // The catalogue, each product with what is saved for these parties and month, and `typed` over it.
@@ -19,7 +20,9 @@ export default function useSalesLines(
 ) {
   const sales = useList('sales');
   const products = useList('products');
+  const { timeZone } = useSettings();
   const saved = useMemo(() => {
+    const priceOf = pricesOfMonth(month, timeZone);
     const inMonth = sales.filter(
       sale => sale.kind === kind && sale.month === month,
     );
@@ -40,21 +43,21 @@ export default function useSalesLines(
       .filter(product => product.active || own[product.id])
       .map(product => ({
         product,
+        label: productLabel(products, product.id),
+        price: priceOf(product),
         sale: own[product.id],
         uploaded: product.id in uploaded,
       }));
-  }, [sales, products, kind, month, fromOutletId, toOutletId]);
+  }, [sales, products, kind, month, fromOutletId, toOutletId, timeZone]);
 
-  return saved.map(({ product, sale, uploaded }) => {
-    const line =
-      typed[product.id] ?? (sale ? asTyped(sale, product.price) : {});
+  return saved.map(row => {
+    const { product, sale, price } = row;
+    const line = typed[product.id];
     return {
+      ...row,
       id: product.id,
-      product,
-      sale,
-      uploaded,
-      line,
-      read: readSaleLine(line, product.price),
+      line: line ?? (sale ? asTyped(sale, product) : {}),
+      read: line ? readSaleLine(line, price) : sale,
     };
   });
 }

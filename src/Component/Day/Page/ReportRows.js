@@ -30,12 +30,17 @@ const PHONE_ROW = {
       { label: row.status, tone: row.tone },
       ...figurePills(row, format),
       row.km > 0 && { label: `${format.number(row.km)} km` },
+      row.refused > 0 && { label: `${row.refused} refused`, tone: 'danger' },
     ],
   }),
   calls: (row, format) => ({
     title: row.outletName,
     detail: joined([`${format.day(row.date)}, ${row.time}`, row.detailed]),
     pills: [
+      row.refused && {
+        label: row.samples === null ? 'Refused' : 'Change refused',
+        tone: 'danger',
+      },
       row.reason && { label: row.outcome, tone: 'warning' },
       ...figurePills(row, format),
       row.deviation && { label: 'Deviation', tone: 'warning' },

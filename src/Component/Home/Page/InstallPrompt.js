@@ -9,7 +9,7 @@ import Sheet from '../../../Control/Sheet';
 import Text from '../../../Control/Text';
 import { installsTo } from '../../../Core/installation';
 import { selectCallDrafts } from '../../../Redux/draftSelectors.js';
-import { selectPendingCount } from '../../../Redux/selectors.js';
+import { selectUnsentCount } from '../../../Redux/selectors.js';
 
 const PLACES = {
   homeScreen: {
@@ -35,7 +35,7 @@ const SIGN_IN = [
 // The installed app has storage of its own, so work that is only here would stay behind.
 function InstallSheet({ place, onClose }) {
   const navigation = useNavigation();
-  const unsent = useSelector(selectPendingCount) > 0;
+  const unsent = useSelector(selectUnsentCount) > 0;
   const drafted = useSelector(selectCallDrafts).length > 0;
   const openSync = () => {
     onClose();

@@ -4,6 +4,7 @@ import Notice from '../../../Control/Notice';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { selectUnfinishedDays } from '../../../Redux/daySelectors.js';
 import { selectReminders } from '../../../Redux/reminderSelectors.js';
+import Repricings from '../../Call/Items/Repricings';
 import Capped from '../../Day/Page/Capped';
 import InstallPrompt from './InstallPrompt';
 import Reminder from './Reminder';
@@ -50,6 +51,7 @@ export default function Prompts() {
           more={index === SHOWN - 1 ? unfinished.length - SHOWN : 0}
         />
       ))}
+      <Repricings />
       <Capped items={reminders} first={REMINDERS_SHOWN}>
         {reminder => (
           <Reminder key={Object.values(reminder).join()} {...reminder} />

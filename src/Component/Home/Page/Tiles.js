@@ -11,6 +11,7 @@ import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useList, useToday } from '../../../Hooks/useRecords.js';
 import {
+  selectAccepted,
   selectErrorCount,
   selectPendingCount,
 } from '../../../Redux/selectors.js';
@@ -50,7 +51,8 @@ const MonthTile = memo(() => {
   const from = monthStart(monthOf(today));
   const { callsPerDay } = normsFor(useList('visitNorms'), monthOf(today));
   const norm = callsPerDay ? `, norm ${format.number(callsPerDay)}` : '';
-  const totals = callTotals(useList('calls').filter(call => call.date >= from));
+  const calls = useSelector(selectAccepted('calls'));
+  const totals = callTotals(calls.filter(call => call.date >= from));
   return (
     <SummaryCard
       title="This month’s calls"

@@ -4,13 +4,13 @@ import DataTable from '../../../Content/DataTable';
 import Section from '../../../Content/Section';
 import Empty from '../../../Control/Empty';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useById } from '../../../Hooks/useRecords.js';
+import { useProductLabel } from '../../../Hooks/useRecords.js';
 
 export default function SalesTable({ title, sales }) {
   const format = useFormat();
-  const products = useById('products');
+  const labelOf = useProductLabel();
   const rows = Object.entries(groupBy(sales, 'productId')).map(
-    ([id, lines]) => ({ id, product: products[id]?.name, ...totalOf(lines) }),
+    ([id, lines]) => ({ id, product: labelOf(id), ...totalOf(lines) }),
   );
   const columns = [
     { key: 'product', label: 'Product', width: 120 },

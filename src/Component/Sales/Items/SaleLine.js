@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { lineValue } from '../../../../domain/money.js';
 import Card from '../../../Control/Card';
 import Chip from '../../../Control/Chip';
 import { Row, Stack } from '../../../Control/Layout';
@@ -8,22 +7,31 @@ import TextField from '../../../Control/TextField';
 import { useFormat } from '../../../Hooks/useFormat.js';
 
 // `line` is what is typed, and `read` what it comes to. A number pad has no minus, hence the chip.
-export default function SaleLine({ product, line, read, uploaded, onChange }) {
+export default function SaleLine({
+  product,
+  label,
+  price,
+  line,
+  read,
+  uploaded,
+  onChange,
+}) {
   const format = useFormat();
-  const { name, packSize, price } = product;
   return (
     <Card style={styles.card}>
       <Row>
         <Stack grow gap={0}>
-          <Text variant="strong">{name}</Text>
+          <Text variant="strong">{label}</Text>
           <Text variant="detail">
-            {[packSize, format.money(price)].filter(Boolean).join(' · ')}
+            {[product.packSize, format.money(price)]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </Stack>
         <TextField
           hideLabel
           selectTextOnFocus
-          label={`Units of ${name}`}
+          label={`Units of ${label}`}
           placeholder="Units"
           keypad="number"
           value={line.qty}
@@ -35,7 +43,7 @@ export default function SaleLine({ product, line, read, uploaded, onChange }) {
         <Row>
           <Chip
             label="Returns"
-            aria-label={`Returns of ${name}`}
+            aria-label={`Returns of ${label}`}
             selected={Boolean(line.returned)}
             onPress={() => onChange({ ...line, returned: !line.returned })}
           />
@@ -44,12 +52,8 @@ export default function SaleLine({ product, line, read, uploaded, onChange }) {
           </Text>
           <TextField
             hideLabel
-            label={`Value of ${name}`}
-            placeholder={
-              read.error
-                ? ''
-                : format.number(lineValue(Math.abs(read.qty), price))
-            }
+            label={`Value of ${label}`}
+            placeholder={read.error ? '' : format.number(Math.abs(read.value))}
             keypad="decimal"
             value={line.value}
             onChange={value => onChange({ ...line, value })}

@@ -1,18 +1,22 @@
 import groupBy from 'lodash/groupBy.js';
+import intersectionBy from 'lodash/intersectionBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { totalOf } from '../../../../domain/sales.js';
+import { countedSales, totalOf } from '../../../../domain/sales.js';
 import { SYNC_PILLS } from '../../../Content/RequestState';
 import Section from '../../../Content/Section';
 import ListRow from '../../../Control/ListRow';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import usePartiesLabel from '../usePartiesLabel';
 
 // A row for each seller and buyer that the rep entered, and one for all that the office uploaded.
-export default function Entries({ sales, counted, onOpen }) {
+// Their figures are those of the `accepted` sales.
+export default function Entries({ sales, accepted, onOpen }) {
   const format = useFormat();
+  const partiesLabel = usePartiesLabel();
   const { rep: own = [], upload } = groupBy(sales, 'source');
-  const countedIds = new Set(counted.map(sale => sale.id));
+  const countedIds = new Set(countedSales(accepted).map(sale => sale.id));
   const sheets = Object.values(
     groupBy(
       sortBy(own, 'fromName', 'toName'),
@@ -34,17 +38,16 @@ export default function Entries({ sales, counted, onOpen }) {
         />
       )}
       {sheets.map(lines => {
-        const { id, fromOutletId, toOutletId, fromName, toName } = lines[0];
+        const { id, fromOutletId, toOutletId } = lines[0];
         const refused = lines.find(sale => sale.syncState === 'error');
-        const replaced = lines.filter(
-          sale => sale.syncState !== 'error' && !countedIds.has(sale.id),
-        );
+        const standing = intersectionBy(accepted, lines, 'id');
+        const replaced = standing.filter(sale => !countedIds.has(sale.id));
         return (
           <ListRow
             key={id}
             icon="warehouse"
-            title={[fromName, toName].filter(Boolean).join(' → ')}
-            {...summary(lines)}
+            title={partiesLabel(lines[0])}
+            {...summary(standing)}
             pills={[
               lines.some(sale => sale.syncState === 'pending') &&
                 SYNC_PILLS.pending,
@@ -54,16 +57,19 @@ export default function Entries({ sales, counted, onOpen }) {
                 tone: 'warning',
               },
             ]}
-            onPress={() =>
-              onOpen({
-                fromOutletId: fromOutletId ?? undefined,
-                toOutletId: toOutletId ?? undefined,
-              })
+            onPress={
+              onOpen
+                ? () =>
+                    onOpen({
+                      fromOutletId: fromOutletId ?? undefined,
+                      toOutletId: toOutletId ?? undefined,
+                    })
+                : undefined
             }
           >
             {refused && (
               <Text variant="detail" tone="danger">
-                {refused.syncMessage}
+                Not counted: {refused.syncMessage}
               </Text>
             )}
           </ListRow>

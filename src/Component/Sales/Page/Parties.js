@@ -1,7 +1,9 @@
 import sortBy from 'lodash/sortBy.js';
+import { useSelector } from 'react-redux';
 import { isStockist, OUTLET_TYPE_LABELS } from '../../../../domain/outlets.js';
 import { Row } from '../../../Control/Layout';
 import PickerField from '../../../Control/PickerField';
+import { selectOutletLabels } from '../../../Redux/territorySelectors.js';
 
 export const stockistsOf = outlets =>
   outlets.filter(outlet => isStockist(outlet.type) && !outlet.retired);
@@ -15,10 +17,11 @@ export default function Parties({
   error,
   onChange,
 }) {
+  const labels = useSelector(selectOutletLabels);
   const optionsOf = list =>
-    sortBy(list, 'name').map(({ id, name, type, routeAreaId }) => ({
+    sortBy(list, 'name').map(({ id, type, routeAreaId }) => ({
       value: id,
-      label: name,
+      label: labels.get(id),
       detail: [OUTLET_TYPE_LABELS[type], areas[routeAreaId]?.name]
         .filter(Boolean)
         .join(' · '),

@@ -3,14 +3,14 @@ import { totalOf } from '../../../../domain/sales.js';
 import DataTable from '../../../Content/DataTable';
 import Section from '../../../Content/Section';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useById } from '../../../Hooks/useRecords.js';
+import { useProductLabel } from '../../../Hooks/useRecords.js';
 
 export function ByProduct({ sales }) {
   const format = useFormat();
-  const products = useById('products');
+  const labelOf = useProductLabel();
   const rows = Object.entries(groupBy(sales, 'productId')).map(
     ([id, lines]) => ({
-      product: products[id]?.name,
+      product: labelOf(id),
       ...totalOf(lines),
     }),
   );

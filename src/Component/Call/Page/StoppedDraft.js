@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
+import { auditLines } from '../../../../domain/audit';
+import {
+  clockTime,
+  isQuantity,
+  readableLines,
+} from '../../../../domain/callEntry';
+import { priceOrders } from '../../../../domain/calls';
+import { instantAt } from '../../../../domain/dates';
+import Screen from '../../../Content/Screen';
+import Button from '../../../Control/Button';
+import Notice from '../../../Control/Notice';
+import { useFormat } from '../../../Hooks/useFormat';
+import { useById, useSettings } from '../../../Hooks/useRecords';
+import useGoBack from '../../../Navigation/useGoBack';
+import { callDraftKey } from '../../../Redux/draftSelectors';
+import discardDraft from '../discardDraft';
+import CallReport from './CallReport';
+
+// The draft as the call that it would have become.
+function useDraftedCall({ params: { date }, outletName, values }) {
+  const outlets = useById('outlets');
+  const areas = useById('routeAreas');
+  const products = useById('products');
+  const { timeZone } = useSettings();
+  const outlet = outlets[values.outletId];
+  const time = instantAt(
+    date,
+    clockTime.safeParse(values.time).data ?? '00:00',
+    timeZone,
+  );
+  const count = qty => (isQuantity(qty) ? qty : 0);
+  return {
+    ...outlet,
+    ...values,
+    ...priceOrders({ orders: readableLines(values.orders), time }, products),
+    date,
+    time,
+    outletName,
+    outletType: outlet?.type,
+    areaName: areas[outlet?.routeAreaId]?.name,
+    stockistName: outlets[values.stockistId]?.name,
+    samples: readableLines(values.samples),
+    rcpa: auditLines(values.audits).map(line => ({
+      ...line,
+      doctorName: outlets[line.doctorId]?.name,
+      ownQty: count(line.ownQty),
+      competitorQty: count(line.competitorQty),
+    })),
+  };
+}
+
+// A draft that cannot be saved, for `reason`, and can still be read.
+export default function StoppedDraft({ draft, reason }) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const goBack = useGoBack();
+  const format = useFormat();
+  const call = useDraftedCall(draft);
+  const products = useById('products');
+  const assets = useById('assets');
+  const { params, outletName } = draft;
+  const discard = async () =>
+    (await discardDraft(dispatch, callDraftKey(params), outletName)) &&
+    goBack();
+  return (
+    <Screen
+      width="form"
+      title={outletName}
+      subtitle={format.longDay(params.date)}
+      footer={
+        <>
+          <Button
+            grow
+            variant="secondary"
+            tone="danger"
+            icon="trash-can-outline"
+            title="Discard"
+            onPress={discard}
+          />
+          <Button
+            grow
+            title="Open the day"
+            onPress={() => navigation.popTo('Day', { date: params.date })}
+          />
+        </>
+      }
+    >
+      <Notice
+        tone="warning"
+        icon="lock-outline"
+        title="This draft is not in your report"
+        message={reason}
+      />
+      <CallReport
+        {...{ call, products, assets }}
+        pill={{ label: 'Draft', tone: 'warning' }}
+      />
+    </Screen>
+  );
+}
