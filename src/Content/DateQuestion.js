@@ -89,7 +89,7 @@ export default function DateQuestion() {
         slim
         tone="warning"
         icon="clock-alert-outline"
-        message="Confirm today’s date before you go on."
+        message="Confirm today’s date."
         action={{ label: 'Set the date', onPress: () => setClosed(false) }}
       />
       {focused && !closed && <Question onClose={() => setClosed(true)} />}

@@ -1,9 +1,11 @@
 import Button from '../../../Control/Button';
+import Card from '../../../Control/Card';
 import { Row, Stack } from '../../../Control/Layout';
 import ListRow from '../../../Control/ListRow';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useById } from '../../../Hooks/useRecords.js';
+import { makeStyles } from '../../../Themes/theme';
 import MoveCall from '../../Call/Items/MoveCall';
 import { KINDS } from '../kinds';
 import { useRemedies } from '../useRemedies';
@@ -18,6 +20,7 @@ const STATES = {
 function Remedies({ entry, kind }) {
   return (
     <Row wrap gap="sm">
+      {entry.entity === 'calls' && <MoveCall callId={entry.id} />}
       {useRemedies(entry, kind).map(remedy => (
         <Button
           key={remedy.title}
@@ -26,7 +29,6 @@ function Remedies({ entry, kind }) {
           {...remedy}
         />
       ))}
-      {entry.entity === 'calls' && <MoveCall callId={entry.id} />}
     </Row>
   );
 }
@@ -34,22 +36,29 @@ function Remedies({ entry, kind }) {
 export default function UnsentRecord({ entry }) {
   const { entity, data, status, message } = entry;
   const kind = KINDS[entity](data, useFormat(), useById('products'));
+  const styles = useStyles();
   const state = STATES[status];
   return (
-    <ListRow
-      icon={kind.icon}
-      tone={state.tone}
-      title={kind.title}
-      detail={kind.detail}
-      pills={[state, data.deleted && { label: 'Deleted' }]}
-    >
+    <Card flush>
+      <ListRow
+        plain
+        icon={kind.icon}
+        tone={state.tone}
+        title={kind.title}
+        detail={kind.detail}
+        pills={[state, data.deleted && { label: 'Deleted' }]}
+      />
       {status === 'pending' ? null : (
-        <Stack gap="sm">
+        <Stack gap="sm" style={styles.trouble}>
           <Text tone={state.tone}>{message}</Text>
           {status === 'conflict' && <BothVersions entry={entry} />}
           <Remedies key={entry.id} entry={entry} kind={kind} />
         </Stack>
       )}
-    </ListRow>
+    </Card>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({
+  trouble: { padding: space.md, paddingTop: 0 },
+}));
