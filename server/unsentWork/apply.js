@@ -4,6 +4,7 @@ import mapValues from 'lodash/mapValues.js';
 import { dateIn } from '../../domain/dates.js';
 import { sumMoney } from '../../domain/money.js';
 import { applyLists, RECORD_SCHEMAS } from '../sync/push.js';
+import { USER_FIELDS } from '../users/users.js';
 
 // These are refused for as long as a record that they cover is.
 const COVERING = ['dcrs', 'statements'];
@@ -57,17 +58,14 @@ const sumByDate = lines =>
 // the work adds on each date, with what an earlier try added.
 export async function applyWork(tx, admin, work, until) {
   const { repId, deviceId, receivedAt, records, outcome } = work;
-  const { territoryIds, joinedOn } = await tx.row(
-    'select territory_ids, joined_on from users where id = $1',
-    [repId],
-  );
   const rep = {
-    id: repId,
+    // A caller also carries facts of the company, such as its time zone and epoch.
+    ...admin,
+    ...(await tx.row(`select ${USER_FIELDS} from users where id = $1`, [
+      repId,
+    ])),
     role: 'rep',
     deviceId,
-    territoryIds,
-    joinedOn,
-    timeZone: admin.timeZone,
     now: receivedAt,
     today: dateIn(receivedAt, admin.timeZone),
   };
