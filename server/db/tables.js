@@ -283,6 +283,7 @@ export const sales = describeTable('sales', {
   territoryId: 'uuid',
   qty: 'int',
   value: 'numeric',
+  valueTyped: 'boolean',
   deleted: 'boolean',
   ...REVISION,
 });

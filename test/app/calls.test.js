@@ -17,6 +17,7 @@ import { selectSampleBalances } from '../../src/Redux/callSelectors.js';
 import {
   callDraftKey,
   selectCallDrafts,
+  selectRepricings,
 } from '../../src/Redux/draftSelectors.js';
 import { selectCountedDayOf } from '../../src/Redux/reportSelectors.js';
 import {
@@ -223,5 +224,30 @@ test('a refused call is not pending and does not count, and after a refused chan
   assert.deepEqual(
     [calls.length, totals.orderValue, refusals.length],
     [2, 50, 2],
+  );
+});
+
+test('an order that is repriced at the sync leaves a notice, and no other does', async () => {
+  const { phone, save, chemist, stockist } = await newRep();
+  const orders = [{ productId: tussin, qty: 10 }];
+  await save(stockist, { orders, time: '09:00' });
+  server.clock.advance({ minutes: 5 });
+  await admin.patch(`/admin/products/${tussin}`, { price: 15 });
+  server.clock.advance({ minutes: 5 });
+  const callId = await save(chemist, { orders });
+  await phone.sync();
+  await phone.restart();
+  assert.deepEqual(
+    phone
+      .select(selectRepricings)
+      .map(notice => pick(notice, 'callId', 'was', 'now', 'lines')),
+    [
+      {
+        callId,
+        was: 125,
+        now: 150,
+        lines: [{ productId: tussin, was: 12.5, now: 15 }],
+      },
+    ],
   );
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { hasTypedValue } from '../../domain/sales.js';
 import { saveRecord } from '../../src/Controller/RecordController.js';
 import { saveSales } from '../../src/Controller/SalesController.js';
 import { selectAchievement } from '../../src/Redux/salesSelectors.js';
@@ -70,6 +71,23 @@ test('entering again replaces, a blank removes, and returns count against', asyn
     saveSales(sheet, { [tussin.id]: { qty: '4', returned: true } }),
   );
   await expectEverywhere(950, 63.3);
+});
+
+test('a typed value is known for one, even where a price would explain it', async () => {
+  for (const [value, typed] of [
+    ['1000', true],
+    ['', false],
+  ]) {
+    await phone.dispatch(
+      saveSales(sheet, { [cardiol.id]: { qty: '200', value } }),
+    );
+    await phone.sync();
+    const sale = (await rep.pull()).changes.sales.find(one => one.qty === 200);
+    assert.equal(
+      hasTypedValue(sale, phone.find('products', cardiol.id)),
+      typed,
+    );
+  }
 });
 
 test('a fault names its cause and saves none of the form', async () => {

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import { test } from 'node:test';
 import Papa from 'papaparse';
-import { goOffline } from '../support/browser.js';
+import { goOffline, goOnline } from '../support/browser.js';
 import {
   button,
   repAtHome,
@@ -195,4 +195,21 @@ test('the DCR file keeps its areas after a transfer', async t => {
   await syncNow(page);
   const [row] = await exportedCalls(page);
   assert.deepEqual([row.Outlet, row.Area], ['Dr. Bina Rao', 'Riverside']);
+});
+
+test('Home tells of an order that was repriced at the sync, until it is read', async t => {
+  const { page, chemist } = await start(t);
+  await goOffline(page);
+  await admin.patch(`/admin/products/${cardiol}`, { price: 6 });
+  server.clock.advance({ minutes: 2 });
+  await page.clock.setSystemTime(server.clock.now());
+  await page.goto(`/app/call/${chemist.id}`);
+  await type(page, 'Cardiol 10 order', '10');
+  await see(page, 'Total ₹50');
+  await press(page, 'Save call');
+  await see(page, 'Call saved');
+  await goOnline(page);
+  await see(page, 'The order of City Chemist is ₹60, not ₹50');
+  await press(page, 'Got it');
+  await page.getByText('The order of').waitFor({ state: 'hidden' });
 });

@@ -6,6 +6,7 @@ import { selectOutbox } from '../../Redux/selectors.js';
 import { readingOf } from '../ClockController.js';
 import { PUSHED_ENTITIES } from './batches.js';
 import { isAgedOut } from './isAgedOut.js';
+import { repricings } from './repricings.js';
 import { put } from './workspace.js';
 
 // Storage takes only so many keys in one write.
@@ -91,7 +92,7 @@ function repeatDeletions(change, records) {
 }
 
 function changeFor(records, { rows, reset, today }) {
-  const change = { rows };
+  const change = { rows, drafts: repricings(records.rows.calls, rows.calls) };
   const firstDate = heldFrom(today);
   repeatDeletions(change, records);
   for (const entity in reset ? records.rows : {}) {
