@@ -9,6 +9,7 @@ import { parseArgs } from 'node:util';
 import { CommandError, installed, main, node, ROOT } from './lib/run.js';
 import {
   ensureChromium,
+  ensureOtherBrowsers,
   ensurePackages,
   ensurePostgres,
   ensureWebApp,
@@ -43,6 +44,12 @@ const SUITES = {
   journeys: {
     start: nodeTest(Math.max(2, Math.floor(CORES / 2))),
     needs: [ensureChromium, ensureWebApp],
+  },
+  // WebKit's driver exists only for Linux.
+  browsers: {
+    start: nodeTest(1),
+    needs: [ensureOtherBrowsers, ensureWebApp],
+    byName: process.platform !== 'linux',
   },
   postgres: { start: nodeTest(CORES), needs: [ensurePostgres], byName: true },
 };

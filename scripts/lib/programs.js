@@ -18,6 +18,8 @@ export const findChromium = () =>
     'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
   ].find(path => existsSync(path));
 
+export const findFirefox = () => findProgram(['firefox-esr', 'firefox']);
+
 // Of Debian's versions, the oldest supported one: it accepts the least SQL.
 export function findPostgresProgram(name) {
   const debian = existsSync(DEBIAN_POSTGRES)

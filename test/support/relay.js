@@ -1,11 +1,11 @@
 // Stands between a browser and the server. `relay.cut` drops every connection, as a lost signal
-// does, and `relay.rewrite[path]` changes the text that is served at a path.
+// does, and `relay.rewrite[path]` changes the text that is served at a path. `relay.answered` lists the addresses.
 import { once } from 'node:events';
 import { createServer, request as forward } from 'node:http';
 import { text } from 'node:stream/consumers';
 
 export async function startRelay(target) {
-  const relay = { cut: false, rewrite: {} };
+  const relay = { cut: false, rewrite: {}, answered: [] };
 
   async function answer(reply, upstream, rewrite) {
     const { statusCode, headers } = upstream;
@@ -18,6 +18,7 @@ export async function startRelay(target) {
   const server = createServer((request, reply) => {
     const drop = () => request.socket.destroy();
     if (relay.cut) return drop();
+    reply.on('finish', () => relay.answered.push(request.url));
     const url = new URL(request.url, target);
     const rewrite = relay.rewrite[url.pathname];
     // With no other header, the reply is neither compressed nor a 304.
