@@ -2,7 +2,12 @@
 import sortBy from 'lodash/sortBy.js';
 import xor from 'lodash/xor.js';
 import { weekdayOf } from './dates.js';
-import { emptyDates, leaveOn, overlappingLeave, planInForce } from './plans.js';
+import {
+  companyRestOn,
+  emptyDates,
+  overlappingLeave,
+  planInForce,
+} from './plans.js';
 
 // `approved` is the month's last approved version. `current` is the one to show: the version that
 // awaits approval, else the one last worked on, else the approved one. Either may be null.
@@ -22,25 +27,21 @@ export function planVersions(plans, month) {
   return { approved, current: unapproved.pop() ?? approved };
 }
 
-// What the company's calendar, approved leave and the standard plan make of a date, or null.
-export function standardDay(date, { templates, holidays, weeklyOff, leaves }) {
-  const weekday = weekdayOf(date);
-  if (weeklyOff.includes(weekday) || holidays.some(day => day.date === date))
+// What the company's calendar and the standard plan make of a date, or null. Approved leave is not
+// written into a plan: it overrides the day, which comes back if the leave is cancelled.
+export function standardDay(date, { templates, ...calendar }) {
+  if (companyRestOn(date, calendar))
     return { date, workType: 'holiday', routeAreaIds: [] };
-  if (leaveOn(leaves, date, 'approved'))
-    return { date, workType: 'leave', routeAreaIds: [] };
+  const weekday = weekdayOf(date);
   const template = templates.find(each => each.weekday === weekday);
   return template?.routeAreaIds.length
     ? { date, workType: 'field', routeAreaIds: template.routeAreaIds }
     : null;
 }
 
-export const takesAreas = workType =>
-  workType === 'field' || workType === 'meeting';
-
 // The first empty day after `date`, going round to the month's start; undefined when none is left.
-export function nextEmptyDate(plan, date) {
-  const empty = emptyDates(plan).filter(other => other !== date);
+export function nextEmptyDate(plan, date, leaves) {
+  const empty = emptyDates(plan, leaves).filter(other => other !== date);
   return empty.find(other => other > date) ?? empty[0];
 }
 

@@ -78,9 +78,12 @@ export function daysWithoutCalls(date, { plans, leaves }) {
 export const isDeviation = (planned, routeAreaId) =>
   Boolean(planned) && !planned.routeAreaIds.includes(routeAreaId);
 
-export function emptyDates({ month, days }) {
+// The dates that a plan still lacks. Approved leave stands in for the days that it covers.
+export function emptyDates({ month, days }, leaves = []) {
   const filled = new Set(days.map(day => day.date));
-  return datesOfMonth(month).filter(date => !filled.has(date));
+  return datesOfMonth(month).filter(
+    date => !filled.has(date) && !leaveOn(leaves, date, 'approved'),
+  );
 }
 
 export const overlappingLeave = (leave, leaves) =>

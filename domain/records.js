@@ -4,7 +4,7 @@ import { daysBetween, monthOf } from './dates.js';
 import * as field from './fields.js';
 import { LIMITS } from './limits.js';
 import { OUTLET_TYPES, VISIT_CLASSES } from './outlets.js';
-import { emptyDates, WORK_TYPES } from './plans.js';
+import { WORK_TYPES } from './plans.js';
 
 const { optional, orElse, typed } = field;
 
@@ -149,13 +149,6 @@ export const tourPlanRecord = z
   .refine(
     plan => new Set(plan.days.map(day => day.date)).size === plan.days.length,
     whenValid('A day is planned twice'),
-  )
-  .refine(
-    plan => plan.state === 'draft' || !emptyDates(plan).length,
-    whenValid(
-      ({ input }) =>
-        `Every day needs a work type. Still empty: ${emptyDates(input).join(', ')}`,
-    ),
   );
 
 export const dayTemplateRecord = z.object({

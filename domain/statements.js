@@ -9,8 +9,8 @@ export const LINE_KINDS = ['DA', 'travel', 'other', 'adjustment'];
 export const totalOfLines = lines => sumMoney(lines.map(line => line.amount));
 
 // The lines as the server will have them once it has these closed days and the unsent claims.
-// `statements` are the server's own: it applies a submission after everything else in a sync.
-export function expectedLines({ lines, days, statements, allowances }) {
+// `statementsFor(dayOrLine)` gives the statements that it will have by then.
+export function expectedLines({ lines, days, statementsFor, allowances }) {
   const dates = new Set(days.map(day => day.date));
   const written = groupBy(
     lines.filter(line => line.kind !== 'other'),
@@ -20,16 +20,19 @@ export function expectedLines({ lines, days, statements, allowances }) {
     line =>
       line.kind === 'other' ||
       !dates.has(line.date) ||
-      isFrozen(statements, line.month),
+      isFrozen(statementsFor(line), line.month),
   );
   const placed = line =>
     line.syncState === 'synced'
       ? line
-      : { ...line, month: openMonthFrom(statements, monthOf(line.date)) };
+      : {
+          ...line,
+          month: openMonthFrom(statementsFor(line), monthOf(line.date)),
+        };
   const earned = day =>
     payLines(day, {
       allowances,
-      statements,
+      statements: statementsFor(day),
       written: written[day.date] ?? [],
     }).map(line => ({
       ...line,

@@ -6,3 +6,7 @@ export const readRequest = (api, kind, id) =>
 // `rev` makes the server refuse a decision on something that changed after it was looked at.
 export const decide = (api, { kind, id, rev }, decision, comment) =>
   api.post(`/approvals/${kind}/${id}`, { decision, comment, rev });
+
+// `change` is 'shorten' or 'cancel'.
+export const amendLeave = (api, id, change, body) =>
+  api.post(`/approvals/leave/${id}/${change}`, body);

@@ -1,11 +1,8 @@
 import { monthOf } from '../../domain/dates.js';
 import { openMonthFrom } from '../../domain/expenses.js';
 import { statementId } from '../../domain/ids.js';
-import {
-  selectServerStatements,
-  selectStatement,
-} from '../Redux/expenseSelectors.js';
-import { selectToday, selectUser } from '../Redux/selectors.js';
+import { selectStatement } from '../Redux/expenseSelectors.js';
+import { selectList, selectToday, selectUser } from '../Redux/selectors.js';
 import { saveRecord, withdrawRecord } from './RecordController.js';
 
 // A line of a month older than the phone holds came from the server, and is stored so that its revisions go on.
@@ -25,7 +22,7 @@ export const saveExpense =
   async (dispatch, getState) => {
     if (date > selectToday(getState()))
       throw new Error('An expense cannot be dated in the future');
-    const statements = selectServerStatements(getState());
+    const statements = selectList('statements')(getState());
     const month = openMonthFrom(statements, monthOf(date));
     await dispatch(hold(line));
     await dispatch(

@@ -2,13 +2,13 @@ import sortBy from 'lodash/sortBy.js';
 import unionBy from 'lodash/unionBy.js';
 import xor from 'lodash/xor.js';
 import { templateId } from '../../domain/ids.js';
-import { standardDay, takesAreas } from '../../domain/planning.js';
-import { emptyDates } from '../../domain/plans.js';
+import { standardDay } from '../../domain/planning.js';
+import { emptyDates, isWork } from '../../domain/plans.js';
 import {
   selectPlanVersions,
   selectStandardWeek,
 } from '../Redux/planSelectors.js';
-import { selectUser } from '../Redux/selectors.js';
+import { selectCalendar, selectUser } from '../Redux/selectors.js';
 import { readClock } from './ClockController.js';
 import { saveRecord, saveRecords, withdrawRecord } from './RecordController.js';
 
@@ -29,7 +29,7 @@ const writePlan =
         state: 'draft',
         editedAt: dispatch(readClock()).now,
         decidedAt: null,
-        ...changeFor(plan),
+        ...changeFor(plan, selectCalendar(getState())),
       }),
     );
   };
@@ -41,7 +41,7 @@ const putDays = (month, days) =>
 
 export const planDay = (month, { date, workType, routeAreaIds }) =>
   putDays(month, [
-    { date, workType, routeAreaIds: takesAreas(workType) ? routeAreaIds : [] },
+    { date, workType, routeAreaIds: isWork(workType) ? routeAreaIds : [] },
   ]);
 
 // Fills the empty days only, and resolves to how many it filled.
@@ -67,8 +67,9 @@ export const reopenPlan = month => async (dispatch, getState) => {
 };
 
 export const submitPlan = month =>
-  writePlan(month, plan => {
-    if (emptyDates(plan).length) throw new Error('Every day needs a work type');
+  writePlan(month, (plan, { leaves }) => {
+    if (emptyDates(plan, leaves).length)
+      throw new Error('Every day needs a work type');
     return { state: 'submitted', comment: null };
   });
 

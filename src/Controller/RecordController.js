@@ -4,7 +4,8 @@ import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
 import { callDraftKey } from '../Redux/draftSelectors.js';
-import { awaitsRep, withUnsent } from '../Redux/outbox.js';
+import { awaitsRep, entriesOf, withUnsent } from '../Redux/outbox.js';
+import { currentRound } from '../Redux/rounds.js';
 import { selectUser } from '../Redux/selectors.js';
 import { readClock, trustedClock } from './ClockController.js';
 import { put } from './Sync/workspace.js';
@@ -19,7 +20,7 @@ function originOf(row, kept, { baseRev = Infinity }) {
     : { baseRev: Math.min(baseRev, row?.rev ?? 0) };
 }
 
-function entryFor({ rows, outbox }, entity, given, { now, repId }) {
+function entryFor({ rows, outbox }, entity, given, { now, repId, round }) {
   const { id } = given;
   const row = rows[entity]?.[id];
   const unsent = outbox[entity]?.[id];
@@ -42,6 +43,7 @@ function entryFor({ rows, outbox }, entity, given, { now, repId }) {
     data,
     fields: union(kept?.fields, Object.keys(change)),
     status: 'pending',
+    round,
     ...(entity !== 'dcrs' && originOf(row, kept, given)),
   };
 }
@@ -66,13 +68,14 @@ export const saveRecords =
       commitAndSync(records => {
         const change = { progress: { clock: dispatch(trustedClock()) } };
         if (dropDraft) change.drafts = { [dropDraft]: null };
+        const round = currentRound(entriesOf(records.outbox));
         for (const [entity, given] of changes)
           put(
             change,
             'outbox',
             entity,
             given.id,
-            entryFor(records, entity, given, maker),
+            entryFor(records, entity, given, { ...maker, round }),
           );
         return change;
       }, onStored),

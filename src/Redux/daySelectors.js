@@ -128,8 +128,5 @@ export const selectUnfinishedDays = createSelector(
           status === 'open' ||
           status === 'unlocked' ||
           (dcr?.state === 'unlocked' && isNews(dcr.unlockedAt, today)),
-      )
-      .map(day =>
-        day.dcr?.state === 'unlocked' ? { ...day, status: 'unlocked' } : day,
       ),
 );

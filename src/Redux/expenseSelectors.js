@@ -7,6 +7,7 @@ import {
   totalOfLines,
 } from '../../domain/statements.js';
 import { selectDcrs } from './daySelectors.js';
+import { isSubmission, roundsIn } from './rounds.js';
 import { selectList, selectOutbox, selectToday } from './selectors.js';
 
 const PAID_FOR = ['dcrs', 'calls', 'expenses'];
@@ -25,15 +26,34 @@ const selectClosedDays = createSelector(
   },
 );
 
+// A day or a line → the statements that the server will have when it gets that one's unsent changes.
+const selectStatementsFor = createSelector(
+  [selectServerStatements, selectOutbox],
+  (stored, outbox) => {
+    const submissions = outbox.filter(isSubmission);
+    if (!submissions.length) return () => stored;
+    const roundOf = roundsIn(outbox);
+    return ({ kind, id, date }) => {
+      const round = roundOf(
+        kind === 'other'
+          ? { entity: 'expenses', id }
+          : { entity: 'dcrs', data: { date } },
+      );
+      const before = submissions.filter(entry => roundOf(entry) < round);
+      return [...before.map(entry => entry.data), ...stored];
+    };
+  },
+);
+
 const selectLines = createSelector(
   [
     selectList('expenses'),
     selectClosedDays,
-    selectServerStatements,
+    selectStatementsFor,
     selectList('allowances'),
   ],
-  (lines, days, statements, allowances) =>
-    expectedLines({ lines, days, statements, allowances }),
+  (lines, days, statementsFor, allowances) =>
+    expectedLines({ lines, days, statementsFor, allowances }),
 );
 
 // `selectStatement(state, month, older)`. `older` is the server's answer for a month that the phone no longer holds.
@@ -56,10 +76,13 @@ export const selectStatement = createSelector(
       ...all.filter(line => line.month === month),
       ...(older?.expenses ?? []).filter(line => !held?.[line.id]),
     ];
-    const closedDates = new Set(
-      dcrs.filter(day => day.state === 'closed').map(day => day.date),
+    const paid = dcrs.filter(day => inMonth(day) && day.category);
+    const settled = new Set(
+      [...paid, ...dcrs.filter(day => day.state === 'closed')].map(
+        day => day.date,
+      ),
     );
-    const worked = [...calls, ...dcrs.filter(day => day.state === 'unlocked')];
+    const datesOf = list => [...new Set(list.map(({ date }) => date))].sort();
     return {
       state: 'draft',
       ...statements.find(statement => statement.month === month),
@@ -67,9 +90,11 @@ export const selectStatement = createSelector(
       lines,
       total: totalOfLines(lines),
       unpaidDays: daysWithoutRate(closed.filter(inMonth), rates),
-      openDates: [...new Set(worked.filter(inMonth).map(({ date }) => date))]
-        .filter(date => !closedDates.has(date))
-        .sort(),
+      // The days that earn nothing until they are closed, and those that are paid but may yet change.
+      openDates: datesOf(
+        calls.filter(call => inMonth(call) && !settled.has(call.date)),
+      ),
+      unlockedDates: datesOf(paid.filter(day => day.state === 'unlocked')),
       refused: outbox.filter(
         ({ entity, status, data }) =>
           status === 'error' && PAID_FOR.includes(entity) && inMonth(data),

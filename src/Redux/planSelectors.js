@@ -1,7 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy.js';
 import { planVersions } from '../../domain/planning.js';
-import { selectById, selectCalendar, selectList } from './selectors.js';
+import {
+  selectById,
+  selectCalendar,
+  selectDirectory,
+  selectList,
+} from './selectors.js';
 
 // A submission that the server refused is a draft again, for the rep to mend.
 const asItStands = plan =>
@@ -26,6 +31,15 @@ export const selectAreaOptions = createSelector(
       label: area.name,
       tag: area.category,
     })),
+);
+
+// The company's holidays and weekly off days, for any role.
+export const selectCompanyCalendar = createSelector(
+  [selectCalendar, selectDirectory],
+  ({ holidays, weeklyOff }, directory) => ({
+    holidays: directory?.holidays ?? holidays,
+    weeklyOff,
+  }),
 );
 
 // The facts that standardDay takes. Areas that are no longer the rep's are left out of the templates.

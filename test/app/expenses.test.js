@@ -113,18 +113,18 @@ test('a day of an approved month closed again offline shows its adjustment, besi
   ]);
 });
 
-test('a claim made before a submission has reached the server still goes with it', async () => {
+test('a claim made after a submission goes to the next month, even before either is sent', async () => {
   const { phone, statement, claim, expectLines } = await newRep();
   await claim(TODAY, 10);
   await phone.dispatch(submitStatement(MONTH));
   await claim(TODAY, 20);
   await expectLines([
     '2027-03 2027-03-10 other 10',
-    '2027-03 2027-03-10 other 20',
+    '2027-04 2027-03-10 other 20',
   ]);
   assert.deepEqual(
     [statement(MONTH).state, statement(MONTH).total],
-    ['submitted', 30],
+    ['submitted', 10],
   );
   assert.equal(await claim(TODAY, 5), '2027-04');
 });

@@ -1,5 +1,8 @@
+import { monthStart } from '../../../domain/dates.js';
+import { emptyDates } from '../../../domain/plans.js';
 import { tourPlanRecord } from '../../../domain/records.js';
 import { tourPlans } from '../../db/tables.js';
+import { invalid } from '../../errors.js';
 import { outdated, simpleKind } from '../batch.js';
 import { loadAreaIds, requireAreas } from '../reach.js';
 import { reviewDaysOf } from './review.js';
@@ -12,17 +15,38 @@ function requireUnapproved(plan) {
     );
 }
 
+function requireComplete(plan, leaves) {
+  const empty = plan.state === 'submitted' ? emptyDates(plan, leaves) : [];
+  if (empty.length)
+    throw invalid(
+      `Every day needs a work type. Still empty: ${empty.join(', ')}`,
+    );
+}
+
+async function load(records, { tx }) {
+  const [areas, leaves] = await Promise.all([
+    loadAreaIds(tx),
+    tx.rows(
+      `select from_date as "from", to_date as "to", state from leaves
+       where rep_id = (select my_id()) and state = 'approved' and not deleted and to_date >= any ($1)`,
+      [records.map(plan => monthStart(plan.month))],
+    ),
+  ]);
+  return { ...areas, leaves };
+}
+
 export default simpleKind({
   entity: 'tourPlans',
   schema: tourPlanRecord,
   table: tourPlans,
-  load: (records, { tx }) => loadAreaIds(tx),
+  load,
   remove: requireUnapproved,
 
-  build(record, before, { areaIds }) {
+  build(record, before, { areaIds, leaves }) {
     requireUnapproved(before);
     if (before && before.month !== record.month)
       throw outdated(before, 'A plan cannot move to another month');
+    requireComplete(record, leaves);
     requireAreas(
       record.days.flatMap(day => day.routeAreaIds),
       areaIds,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { CATEGORIES, rateOn } from '../../../domain/expenses.js';
+import { CATEGORIES, rateOn, ratePeriods } from '../../../domain/expenses.js';
 import { fetchAllowances } from '../../API/AdminAPI.js';
 import DataTable from '../../Content/DataTable';
 import Facts from '../../Content/Facts';
@@ -16,6 +16,7 @@ import { useFormat } from '../../Hooks/useFormat.js';
 import { useToday } from '../../Hooks/useRecords.js';
 import { useRemote } from '../../Hooks/useRemote.js';
 import RateForm from './Page/RateForm';
+import { periodName } from './Page/RatePeriods';
 
 const TITLES = {
   HQ: 'HQ: headquarters',
@@ -35,8 +36,14 @@ export default function AllowancesScreen({ navigation }) {
   };
 
   const columns = [
-    { key: 'from', label: 'From', format: format.date },
     { key: 'category', label: 'Category', width: 80 },
+    {
+      key: 'from',
+      label: 'Applies to',
+      width: 220,
+      long: true,
+      format: (from, rate) => periodName(rate, format),
+    },
     {
       key: 'dailyAmount',
       label: 'Daily amount',
@@ -82,7 +89,7 @@ export default function AllowancesScreen({ navigation }) {
       <Button
         variant="secondary"
         title={`Set ${category} rates`}
-        onPress={() => setEditing({ category, rate, title: TITLES[category] })}
+        onPress={() => setEditing({ category, rate })}
       />
     </Card>
   );
@@ -112,8 +119,20 @@ export default function AllowancesScreen({ navigation }) {
               onPress={() => navigation.navigate('Territories')}
             />
             {rates.length > 0 && (
-              <Section title="All rates">
-                <DataTable label="All rates" columns={columns} rows={rates} />
+              <Section
+                title="All rates"
+                detail="Open one to change or remove it"
+              >
+                <DataTable
+                  label="All rates"
+                  columns={columns}
+                  rows={CATEGORIES.flatMap(category =>
+                    ratePeriods(rates, category).reverse(),
+                  )}
+                  onRowPress={rate =>
+                    setEditing({ category: rate.category, rate, stored: true })
+                  }
+                />
               </Section>
             )}
           </>
@@ -122,6 +141,8 @@ export default function AllowancesScreen({ navigation }) {
       {editing && (
         <RateForm
           {...editing}
+          title={TITLES[editing.category]}
+          rates={allowances.data.rates}
           onSaved={saved}
           onClose={() => setEditing(null)}
         />

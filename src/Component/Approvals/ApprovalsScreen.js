@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import * as ApprovalAPI from '../../API/ApprovalAPI.js';
 import Avatar from '../../Content/Avatar';
 import Loadable from '../../Content/Loadable';
@@ -15,6 +16,7 @@ import Tabs from '../../Control/Tabs';
 import Text from '../../Control/Text';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useRemote } from '../../Hooks/useRemote.js';
+import { selectCompanyCalendar } from '../../Redux/planSelectors.js';
 import { KINDS } from './kinds';
 import Decided from './Page/Decided';
 import RequestSheet from './Page/RequestSheet';
@@ -27,6 +29,7 @@ const TABS = [
 
 function Person({ items, onOpen }) {
   const format = useFormat();
+  const calendar = useSelector(selectCompanyCalendar);
   const [{ repName, managerName }] = items;
   return (
     <Card flush fill role="group" aria-label={repName}>
@@ -50,7 +53,10 @@ function Person({ items, onOpen }) {
             key={item.id}
             icon={icon}
             title={name}
-            detail={`${period(item, format)} · ${size(item, format)}`}
+            detail={`${period(item, format)} · ${size(item, format, calendar)}`}
+            pills={[
+              item.lastRejection && { label: 'Resubmitted', tone: 'info' },
+            ]}
             onPress={() => onOpen(item)}
           />
         );

@@ -1,11 +1,14 @@
 import { useState } from 'react';
 import { isDate } from '../../../domain/dates.js';
+import { leaveOn } from '../../../domain/plans.js';
 import Screen from '../../Content/Screen';
 import Button from '../../Control/Button';
 import Notice from '../../Control/Notice';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useToday, useUser } from '../../Hooks/useRecords.js';
+import { leaveDates } from '../Leave/describeLeave';
+import AmendLeaveSheet from '../Leave/Page/AmendLeaveSheet';
 import LockAgain from '../Unlocks/Items/LockAgain';
 import UnlockSheet from '../Unlocks/Page/UnlockSheet';
 import RemoteDay from './Page/RemoteDay';
@@ -57,6 +60,34 @@ function Unlocking({ repId, day, detail, reload }) {
   );
 }
 
+function ApprovedLeave({ day, leaves, reload }) {
+  const [amending, setAmending] = useState(false);
+  const format = useFormat();
+  const leave = leaveOn(leaves, day.date, 'approved');
+  if (!leave) return null;
+  return (
+    <>
+      <Notice
+        tone="neutral"
+        icon="beach"
+        title={`On leave: ${leaveDates(leave, format)}`}
+        message={leave.reason}
+        action={{ label: 'Change', onPress: () => setAmending(true) }}
+      />
+      {amending && (
+        <AmendLeaveSheet
+          leave={leave}
+          onAmended={() => {
+            setAmending(false);
+            reload();
+          }}
+          onClose={() => setAmending(false)}
+        />
+      )}
+    </>
+  );
+}
+
 export default function RepDayScreen({ navigation, route: { params } }) {
   const today = useToday();
   const { repId } = params;
@@ -71,7 +102,12 @@ export default function RepDayScreen({ navigation, route: { params } }) {
         date={isDate(params.date) ? params.date : today}
         onSelect={date => navigation.setParams({ date })}
       >
-        {remote => <Unlocking repId={repId} {...remote} />}
+        {remote => (
+          <>
+            <ApprovedLeave {...remote} />
+            <Unlocking repId={repId} {...remote} />
+          </>
+        )}
       </RemoteDay>
     </Screen>
   );

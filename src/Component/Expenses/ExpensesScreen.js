@@ -83,7 +83,10 @@ export default function ExpensesScreen({ route }) {
                 grow
                 title="Submit month"
                 busy={busy}
-                disabled={!lines.length || refused.length > 0}
+                disabled={
+                  (!lines.length && statement.state !== 'rejected') ||
+                  refused.length > 0
+                }
                 onPress={submit}
               />
             )}

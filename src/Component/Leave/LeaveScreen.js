@@ -1,10 +1,10 @@
 import orderBy from 'lodash/orderBy.js';
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import { addDays } from '../../../domain/dates.js';
 import {
   ConflictNotices,
   REQUEST_STATES,
-  statePills,
   SYNC_PILLS,
 } from '../../Content/RequestState';
 import Screen from '../../Content/Screen';
@@ -14,13 +14,15 @@ import Text from '../../Control/Text';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useList, useToday } from '../../Hooks/useRecords.js';
 import { useServices } from '../../Hooks/useServices.js';
-import { leaveDates, leaveLength } from './describeLeave';
+import { selectCompanyCalendar } from '../../Redux/planSelectors.js';
+import { decisionOf, leaveDates, leaveLength } from './describeLeave';
 import LeaveSheet from './Page/LeaveSheet';
 
 export default function LeaveScreen({ route }) {
   const leaves = orderBy(useList('leaves'), 'from', 'desc');
   const tomorrow = addDays(useToday(), 1);
   const format = useFormat();
+  const calendar = useSelector(selectCompanyCalendar);
   const { device } = useServices();
   const [editing, setEditing] = useState(() =>
     leaves.find(
@@ -52,10 +54,11 @@ export default function LeaveScreen({ route }) {
           icon="beach"
           tone={REQUEST_STATES[leave.state].tone}
           title={leaveDates(leave, format)}
-          detail={`${leaveLength(leave, format)} · ${leave.reason}`}
-          pills={
-            leave.syncState === 'error' ? [SYNC_PILLS.error] : statePills(leave)
-          }
+          detail={`${leaveLength(leave, format, calendar)} · ${leave.reason}`}
+          pills={[
+            leave.syncState !== 'error' && decisionOf(leave),
+            SYNC_PILLS[leave.syncState],
+          ]}
           onPress={
             leave.state === 'submitted' ? () => setEditing(leave) : undefined
           }

@@ -1,9 +1,17 @@
-import { daysBetween } from '../../../domain/dates.js';
+import { leaveDayCount } from '../../../domain/plans.js';
+import { REQUEST_STATES } from '../../Content/RequestState';
 
 export const leaveDates = ({ from, to }, format) =>
   from === to
     ? format.date(from)
     : `${format.shortDate(from)} to ${format.date(to)}`;
 
-export const leaveLength = ({ from, to }, format) =>
-  format.count(daysBetween(from, to) + 1, 'day');
+export const leaveLength = (leave, format, calendar) =>
+  format.count(leaveDayCount(leave, calendar), 'day');
+
+// A request's state as a pill. Only leave can be shortened or cancelled after its approval.
+export function decisionOf({ state, approvedTo }) {
+  if (!approvedTo) return REQUEST_STATES[state];
+  const label = state === 'approved' ? 'Shortened' : 'Cancelled';
+  return { ...REQUEST_STATES[state], label };
+}

@@ -69,9 +69,11 @@ export default function TourPlanScreen() {
   const reopening = REOPENING[plan.state];
   const editable = !isOlder && !reopening;
   const isRevision = Boolean(approved) && plan !== approved;
-  const incomplete = emptyDates(plan).length > 0;
+  const { leaves } = older ?? calendar;
+  const empty = emptyDates(plan, leaves);
+  const incomplete = empty.length > 0;
   const blocked = incomplete && triedMonth === month;
-  const shown = { plan, areasById, leaves: (older ?? calendar).leaves };
+  const shown = { plan, areasById, leaves };
 
   async function submit() {
     setTriedMonth(month);
@@ -125,7 +127,8 @@ export default function TourPlanScreen() {
         )}
         <PlanNotices
           plan={plan}
-          blocked={blocked}
+          revises={isRevision && approved}
+          empty={blocked ? empty : []}
           onStandardPlan={() => setEditingWeek(true)}
         />
         {!current && isOlder ? (

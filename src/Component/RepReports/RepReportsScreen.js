@@ -17,12 +17,18 @@ import { selectAcceptedSales } from '../../Redux/salesSelectors.js';
 import { selectRefused } from '../../Redux/selectors.js';
 import SalesTable from './Page/SalesTable';
 
+function planPills({ current, approved }) {
+  if (!current) return [{ label: 'No plan' }];
+  if (!approved || approved === current) return statePills(current);
+  const [revision, ...rest] = statePills(current);
+  const label = `Revision: ${revision.label.toLowerCase()}`;
+  return [...statePills(approved), { ...revision, label }, ...rest];
+}
+
 export default function RepReportsScreen({ navigation }) {
   const { month, thisMonth, setMonth, isOlder, older, query } = useMonth();
   const statement = useSelector(state => selectStatement(state, month, older));
-  const plan = useSelector(
-    state => selectPlanVersions(state, month, older).current,
-  );
+  const plans = useSelector(state => selectPlanVersions(state, month, older));
   const heldSales = useSelector(selectAcceptedSales);
   const refused = useSelector(selectRefused('sales'));
   const today = useToday();
@@ -62,7 +68,7 @@ export default function RepReportsScreen({ navigation }) {
           <ListRow
             icon="calendar-month-outline"
             title="Tour plan"
-            pills={plan ? statePills(plan) : [{ label: 'No plan' }]}
+            pills={planPills(plans)}
             onPress={open('TourPlan')}
           />
           <ListRow

@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
+import { roundsIn } from '../../Redux/rounds.js';
 
 // Each kind may depend on those before it. A day's calls travel with their day.
 const STAGES = {
@@ -33,7 +34,7 @@ export function recordToSend({ entity, data, fields, baseRev, resent }) {
   return { ...content, baseRev, resent };
 }
 
-export function intoBatches(entries) {
+function roundIntoBatches(entries) {
   const groups = groupBy(
     sortBy(entries, groupOf, entry => entry.entity === 'dcrs'),
     groupOf,
@@ -53,3 +54,7 @@ export function intoBatches(entries) {
   }
   return batches;
 }
+
+// Whole-number keys come out in ascending order.
+export const intoBatches = entries =>
+  Object.values(groupBy(entries, roundsIn(entries))).flatMap(roundIntoBatches);

@@ -37,9 +37,9 @@ const RESENT = {
   dayTemplates: (row, restored) =>
     isLost(schemas.dayTemplateRecord, row, restored) && row,
   calls: (row, restored) => isLost(schemas.callRecord, row, restored) && row,
-  // A day that was unlocked keeps its last close, which is what it is paid by.
+  // A day that was unlocked keeps its last close, which is what it is paid by, unless that no longer counts.
   dcrs: (row, restored) =>
-    row.closedAt
+    row.state === 'closed' || row.category
       ? restored?.closedAt !== row.closedAt && { ...row, state: 'closed' }
       : !restored && { ...row, state: 'open' },
   // The server deletes a plan that a later one replaces, and keeps its revision.

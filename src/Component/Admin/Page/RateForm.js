@@ -1,26 +1,40 @@
 import { date } from '../../../../domain/fields.js';
 import { allowance } from '../../../../domain/masters.js';
-import { saveAllowances } from '../../../API/AdminAPI.js';
+import { removeAllowance, saveAllowances } from '../../../API/AdminAPI.js';
 import FormSheet from '../../../Content/FormSheet';
+import RemoveButton from '../../../Content/RemoveButton';
 import DateField from '../../../Control/DateField';
 import FormField from '../../../Control/FormField';
 import { toast } from '../../../Control/toast';
+import { useFormat } from '../../../Hooks/useFormat.js';
 import { useSettings, useToday } from '../../../Hooks/useRecords.js';
 import { useServices } from '../../../Hooks/useServices.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
+import RatePeriods from './RatePeriods';
 
 const schema = allowance.extend({ from: date('From') });
 
-export default function RateForm({ category, title, rate, onSaved, onClose }) {
+// Adds a rate, starting from the figures of `rate`, or changes that very one if it is `stored`.
+export default function RateForm({
+  category,
+  title,
+  rate,
+  stored,
+  rates,
+  onSaved,
+  onClose,
+}) {
   const { api } = useServices();
   const { currency } = useSettings();
+  const format = useFormat();
+  const today = useToday();
   const form = useSubmit({
     schema,
     defaultValues: {
       category,
       dailyAmount: String(rate?.dailyAmount ?? ''),
       ratePerKm: String(rate?.ratePerKm ?? ''),
-      from: useToday(),
+      from: stored ? rate.from : today,
     },
     async onValid(values) {
       await saveAllowances(api, [values]);
@@ -29,9 +43,23 @@ export default function RateForm({ category, title, rate, onSaved, onClose }) {
     },
   });
   const { control } = form;
+  const typed = schema.safeParse(form.watch()).data;
+  const removable =
+    stored && rates.filter(each => each.category === category).length > 1;
+
+  async function remove() {
+    await removeAllowance(api, rate);
+    toast(`${category} rate removed`);
+    onSaved();
+  }
 
   return (
-    <FormSheet form={form} title={title} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={title}
+      subtitle={stored ? `The rate from ${format.date(rate.from)}` : undefined}
+      onClose={onClose}
+    >
       <FormField
         control={control}
         name="dailyAmount"
@@ -49,17 +77,28 @@ export default function RateForm({ category, title, rate, onSaved, onClose }) {
         keypad="decimal"
         suffix={currency}
       />
-      <FormField
-        control={control}
-        name="from"
-        as={DateField}
-        label="From"
-        hint={
-          rate
-            ? 'Closed days from this date on are paid afresh; approved months get an adjustment'
-            : 'The first rates also cover all earlier days'
-        }
-      />
+      {!stored && (
+        <FormField
+          control={control}
+          name="from"
+          as={DateField}
+          label="From"
+          hint={
+            rate
+              ? 'Closed days from this date on are paid afresh; approved months get an adjustment'
+              : 'The first rates also cover all earlier days'
+          }
+        />
+      )}
+      {typed ? <RatePeriods {...{ typed, rates }} warns={!stored} /> : null}
+      {removable ? (
+        <RemoveButton
+          form={form}
+          noun="rate"
+          message={`Its days are paid afresh at the rate ${rate.first ? 'before' : 'after'} it. Approved months get an adjustment.`}
+          onRemove={remove}
+        />
+      ) : null}
     </FormSheet>
   );
 }

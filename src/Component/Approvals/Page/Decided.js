@@ -1,15 +1,18 @@
+import { useSelector } from 'react-redux';
 import DataTable from '../../../Content/DataTable';
-import { REQUEST_STATES } from '../../../Content/RequestState';
 import Empty from '../../../Control/Empty';
 import Pill from '../../../Control/Pill';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { selectCompanyCalendar } from '../../../Redux/planSelectors.js';
+import { decisionOf } from '../../Leave/describeLeave';
 import { KINDS } from '../kinds';
 
 export default function Decided({ items, onOpen }) {
   const format = useFormat();
+  const calendar = useSelector(selectCompanyCalendar);
   const describe = (kind, item) => {
     const { name, period, size } = KINDS[kind];
-    return `${name} · ${period(item, format)} · ${size(item, format)}`;
+    return `${name} · ${period(item, format)} · ${size(item, format, calendar)}`;
   };
   return (
     <DataTable
@@ -26,12 +29,13 @@ export default function Decided({ items, onOpen }) {
         {
           key: 'state',
           label: 'Decision',
-          render: ({ state }) => <Pill {...REQUEST_STATES[state]} />,
+          render: item => <Pill {...decisionOf(item)} />,
         },
+        { key: 'comment', label: 'Comment', width: 240, long: true },
         { key: 'decidedAt', label: 'When', format: format.instant },
       ]}
       rows={items}
-      keyOf={item => item.id}
+      keyOf={item => `${item.id} ${item.decidedAt}`}
       pageSize={25}
       onRowPress={onOpen}
       empty={

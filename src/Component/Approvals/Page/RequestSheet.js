@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { LIMITS } from '../../../../domain/limits.js';
 import * as ApprovalAPI from '../../../API/ApprovalAPI.js';
 import Loadable from '../../../Content/Loadable';
-import { REQUEST_STATES } from '../../../Content/RequestState';
 import Button from '../../../Control/Button';
 import { Row, Stack } from '../../../Control/Layout';
 import Notice from '../../../Control/Notice';
@@ -15,7 +14,9 @@ import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRemote } from '../../../Hooks/useRemote.js';
 import { useServices } from '../../../Hooks/useServices.js';
 import useLeaveGuard from '../../../Content/useLeaveGuard';
+import AmendLeaveSheet from '../../Leave/Page/AmendLeaveSheet';
 import { KINDS } from '../kinds';
+import DecisionNotices from './DecisionNotices';
 
 const DISCARDING = {
   title: 'Discard your comment?',
@@ -29,6 +30,7 @@ export default function RequestSheet({ item, onClose }) {
   const format = useFormat();
   const query = useRemote(ApprovalAPI.readRequest, item.kind, item.id);
   const [comment, setComment] = useState('');
+  const [amending, setAmending] = useState(false);
   const [failure, setFailure] = useState(null);
   const { run, busy } = useAction(error => {
     setFailure(error);
@@ -67,6 +69,16 @@ export default function RequestSheet({ item, onClose }) {
     if (!comment.trim() || (await confirm(DISCARDING))) onClose();
   }
 
+  if (amending) {
+    return (
+      <AmendLeaveSheet
+        leave={request}
+        onAmended={onClose}
+        onClose={() => setAmending(false)}
+      />
+    );
+  }
+
   return (
     <Sheet
       visible
@@ -75,7 +87,7 @@ export default function RequestSheet({ item, onClose }) {
       subtitle={period(request ?? item, format)}
       onClose={close}
       footer={
-        item.state === 'submitted' && (
+        item.state === 'submitted' ? (
           <Stack grow>
             {failure ? (
               <Notice tone="danger" message={failure.message} />
@@ -108,20 +120,23 @@ export default function RequestSheet({ item, onClose }) {
               />
             </Row>
           </Stack>
+        ) : (
+          item.kind === 'leave' &&
+          request?.state === 'approved' && (
+            <Button
+              grow
+              variant="secondary"
+              title="Shorten or cancel"
+              onPress={() => setAmending(true)}
+            />
+          )
         )
       }
     >
       <Loadable {...query}>
         {data => (
           <>
-            {item.state !== 'submitted' && (
-              <Notice
-                tone={REQUEST_STATES[data.state].tone}
-                icon={REQUEST_STATES[data.state].icon}
-                title={REQUEST_STATES[data.state].label}
-                message={data.comment}
-              />
-            )}
+            <DecisionNotices item={item} request={data} />
             <View request={data} />
           </>
         )}

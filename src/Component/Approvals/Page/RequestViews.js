@@ -1,11 +1,13 @@
 // What each kind of request looks like to its approver.
 import keyBy from 'lodash/keyBy.js';
+import { useSelector } from 'react-redux';
 import { planVersions } from '../../../../domain/planning.js';
 import Facts from '../../../Content/Facts';
 import Card from '../../../Control/Card';
 import Notice from '../../../Control/Notice';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { selectCompanyCalendar } from '../../../Redux/planSelectors.js';
 import StatementLines from '../../Expenses/Page/StatementLines';
 import StatementTotals from '../../Expenses/Page/StatementTotals';
 import { leaveLength } from '../../Leave/describeLeave';
@@ -32,6 +34,7 @@ export function PlanView({ request }) {
 
 export function LeaveView({ request }) {
   const format = useFormat();
+  const calendar = useSelector(selectCompanyCalendar);
   const day = date => `${format.weekday(date)}, ${format.date(date)}`;
   return (
     <>
@@ -45,7 +48,10 @@ export function LeaveView({ request }) {
         rows={[
           { label: 'First day', value: day(request.from) },
           { label: 'Last day', value: day(request.to) },
-          { label: 'Length', value: leaveLength(request, format) },
+          {
+            label: 'Working days',
+            value: leaveLength(request, format, calendar),
+          },
         ]}
       />
       <Card title="Reason">

@@ -69,7 +69,7 @@ function listsOf(day, detail, areasById) {
   ];
 }
 
-// A rep's day as the server has it. `children({day, detail, reload})` goes under the summary.
+// A rep's day as the server has it. `children({day, detail, leaves, reload})` goes under the summary.
 export default function RemoteDay({ repId, date, onSelect, children }) {
   const today = useToday();
   const month = monthOf(date);
@@ -102,7 +102,12 @@ export default function RemoteDay({ repId, date, onSelect, children }) {
         {() => (
           <>
             <DaySummary day={day} areasById={areasById} />
-            {children({ day, detail, reload })}
+            {children({
+              day,
+              detail,
+              leaves: days.data.calendar.leaves,
+              reload,
+            })}
             {day.closed && (
               <Closing dcr={day.dcr} allowances={detail.allowances} />
             )}

@@ -14,8 +14,9 @@ const KINDS = {
   adjustment: { name: 'Adjustment', icon: 'plus-minus-variant' },
 };
 
-function detailOf({ kind, note, date, month }) {
-  if (kind === 'adjustment') return 'The day changed after its month was sent';
+function detailOf({ kind, note, date, month }, format) {
+  if (kind === 'adjustment')
+    return `Corrects this day’s pay in the statement of ${format.month(monthOf(date))}`;
   const late = monthOf(date) !== month && 'Late claim';
   return [late, note].filter(Boolean).join(' · ');
 }
@@ -26,7 +27,7 @@ export default function ExpenseLine({ line, day, onPress }) {
   const styles = useStyles();
   const { name, icon } = KINDS[line.kind];
   const Frame = onPress ? Touch : View;
-  const detail = detailOf(line);
+  const detail = detailOf(line, format);
   const showsKm = day && ['travel', 'adjustment'].includes(line.kind);
   return (
     <View role="listitem">

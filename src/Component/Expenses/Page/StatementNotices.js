@@ -7,7 +7,7 @@ import { useFormat } from '../../../Hooks/useFormat.js';
 export default function StatementNotices({ statement, frozen }) {
   const navigation = useNavigation();
   const format = useFormat();
-  const { month, refused, unpaidDays, openDates } = statement;
+  const { month, refused, unpaidDays, openDates, unlockedDates } = statement;
   const categories = uniq(unpaidDays.map(day => day.category)).join(' and ');
   return (
     <>
@@ -39,6 +39,18 @@ export default function StatementNotices({ statement, frozen }) {
           action={{
             label: 'Open',
             onPress: () => navigation.navigate('Day', { date: openDates[0] }),
+          }}
+        />
+      )}
+      {!frozen && unlockedDates.length > 0 && (
+        <Notice
+          icon="lock-open-variant-outline"
+          title={`${format.count(unlockedDates.length, 'day')} unlocked`}
+          message={`${unlockedDates.map(format.shortDate).join(', ')}: paid with the kilometres of the last close until closed again.`}
+          action={{
+            label: 'Open',
+            onPress: () =>
+              navigation.navigate('Day', { date: unlockedDates[0] }),
           }}
         />
       )}

@@ -12,10 +12,10 @@ import Reminder from './Reminder';
 const SHOWN = 2;
 const REMINDERS_SHOWN = 3;
 
-function UnfinishedDay({ day: { date, status, calls, closeLock }, more }) {
+function UnfinishedDay({ day: { date, dcr, calls, closeLock }, more }) {
   const navigation = useNavigation();
   const format = useFormat();
-  const unlocked = status === 'unlocked';
+  const unlocked = dcr?.state === 'unlocked';
   const closes = !unlocked && !closeLock;
   const advice = unlocked
     ? 'Make your changes, then close it.'

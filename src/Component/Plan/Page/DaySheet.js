@@ -1,11 +1,7 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import {
-  nextEmptyDate,
-  standardDay,
-  takesAreas,
-} from '../../../../domain/planning.js';
-import { emptyDates, leaveOn } from '../../../../domain/plans.js';
+import { nextEmptyDate, standardDay } from '../../../../domain/planning.js';
+import { emptyDates, isWork, leaveOn } from '../../../../domain/plans.js';
 import Button from '../../../Control/Button';
 import ChipGroup from '../../../Control/ChipGroup';
 import Notice from '../../../Control/Notice';
@@ -36,13 +32,13 @@ export default function DaySheet({ plan, date, onDate }) {
     areas.some(area => area.value === id),
   );
   const holiday = week.holidays.find(each => each.date === date);
-  const left = emptyDates(plan).length;
+  const left = emptyDates(plan, week.leaves).length;
   const close = () => onDate(undefined);
 
   async function save() {
     setFailure(null);
     if (await run(planDay(plan.month, { ...day, routeAreaIds })))
-      onDate(nextEmptyDate(plan, date));
+      onDate(nextEmptyDate(plan, date, week.leaves));
   }
 
   return (
@@ -73,8 +69,8 @@ export default function DaySheet({ plan, date, onDate }) {
         multiple
         label="Route areas"
         options={areas}
-        disabled={!takesAreas(day.workType)}
-        value={takesAreas(day.workType) ? routeAreaIds : []}
+        disabled={!isWork(day.workType)}
+        value={isWork(day.workType) ? routeAreaIds : []}
         onChange={ids => setEdit({ ...day, routeAreaIds: ids })}
         hint={
           day.workType === 'field' && !routeAreaIds.length

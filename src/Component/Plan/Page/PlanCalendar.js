@@ -1,12 +1,12 @@
 import countBy from 'lodash/countBy.js';
 import keyBy from 'lodash/keyBy.js';
 import { datesOfMonth } from '../../../../domain/dates.js';
-import { takesAreas } from '../../../../domain/planning.js';
-import { emptyDates, leaveOn } from '../../../../domain/plans.js';
+import { emptyDates, isWork } from '../../../../domain/plans.js';
 import { REQUEST_STATES } from '../../../Content/RequestState';
 import Calendar from '../../../Control/Calendar';
 import { Row, Stack } from '../../../Control/Layout';
 import Text from '../../../Control/Text';
+import { usePlanDays } from '../usePlanDays';
 import {
   areaNamesOf,
   describeDay,
@@ -29,7 +29,7 @@ function marksOf(day, state, areasById) {
   const { tone } = REQUEST_STATES[state === 'rejected' ? 'draft' : state];
   const [label, ...rest] = (area ?? WORK_TYPE_NAMES[day.workType]).split(' ');
   return {
-    tone: takesAreas(day.workType) ? tone : 'neutral',
+    tone: isWork(day.workType) ? tone : 'neutral',
     label,
     subLabel: more.length ? `+${more.length} more` : rest.join(' '),
     description: describeDay(day, areasById),
@@ -55,16 +55,14 @@ export default function PlanCalendar({
   flagEmpty,
   ...calendar
 }) {
-  const byDate = keyBy(plan.days, 'date');
-  const counts = countBy(plan.days, day =>
-    leaveOn(leaves, day.date, 'approved') ? 'leave' : day.workType,
-  );
-  const empty = emptyDates(plan).length;
+  const days = usePlanDays(plan, leaves);
+  const byDate = keyBy(days, 'date');
+  const counts = countBy(days, 'workType');
+  const empty = emptyDates(plan, leaves).length;
   const markFor = date => {
-    if (!byDate[date]) return flagEmpty ? FLAGGED : EMPTY;
-    return leaveOn(leaves, date, 'approved')
-      ? ON_LEAVE
-      : marksOf(byDate[date], plan.state, areasById);
+    const day = byDate[date];
+    if (!day) return flagEmpty ? FLAGGED : EMPTY;
+    return day.onLeave ? ON_LEAVE : marksOf(day, plan.state, areasById);
   };
   return (
     <>

@@ -1,11 +1,11 @@
 import sortBy from 'lodash/sortBy.js';
 import { isSameDay } from '../../../../domain/planning.js';
-import { leaveOn } from '../../../../domain/plans.js';
 import Facts from '../../../Content/Facts';
 import Card from '../../../Control/Card';
 import { Stack } from '../../../Control/Layout';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { usePlanDays } from '../usePlanDays';
 import { describeDay } from '../workTypes';
 
 // The days of a revision that differ from the approved plan.
@@ -22,7 +22,7 @@ export function PlanChanges({ plan, approved, areasById }) {
             {describeDay(day, areasById)}
           </Text>
           <Text variant="detail" align="right">
-            {`was ${describeDay(before, areasById)}`}
+            {`was ${before ? describeDay(before, areasById) : 'not planned'}`}
           </Text>
         </Stack>
       ),
@@ -40,14 +40,13 @@ export function PlanChanges({ plan, approved, areasById }) {
 
 export function PlanDays({ plan, areasById, leaves }) {
   const format = useFormat();
+  const days = usePlanDays(plan, leaves);
   return (
     <Card title="Day by day">
       <Facts
-        rows={sortBy(plan.days, 'date').map(day => ({
+        rows={days.map(day => ({
           label: format.day(day.date),
-          value: leaveOn(leaves, day.date, 'approved')
-            ? 'Approved leave'
-            : describeDay(day, areasById),
+          value: day.onLeave ? 'Approved leave' : describeDay(day, areasById),
         }))}
       />
     </Card>

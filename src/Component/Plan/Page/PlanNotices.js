@@ -1,4 +1,3 @@
-import { emptyDates } from '../../../../domain/plans.js';
 import { ConflictNotices, RequestNotices } from '../../../Content/RequestState';
 import Notice from '../../../Control/Notice';
 import { useFormat } from '../../../Hooks/useFormat.js';
@@ -6,14 +5,26 @@ import { useList } from '../../../Hooks/useRecords.js';
 
 const DATES_NAMED = 5;
 
-export default function PlanNotices({ plan, blocked, onStandardPlan }) {
+// `empty` are the dates that blocked a submission, and `revises` the approved plan under a revision.
+export default function PlanNotices({ plan, revises, empty, onStandardPlan }) {
   const format = useFormat();
   const refused = useList('dayTemplates').find(
     template => template.syncState === 'error',
   );
-  const empty = emptyDates(plan);
   return (
     <>
+      {revises ? (
+        <Notice
+          tone="success"
+          title="Your approved plan is in force"
+          message={[
+            'It stays so until this revision is approved.',
+            revises.comment && `Approver’s comment: ${revises.comment}`,
+          ]
+            .filter(Boolean)
+            .join(' ')}
+        />
+      ) : null}
       <RequestNotices request={plan} />
       <ConflictNotices
         entities={['tourPlans', 'dayTemplates']}
@@ -27,7 +38,7 @@ export default function PlanNotices({ plan, blocked, onStandardPlan }) {
           action={{ label: 'Mend', onPress: onStandardPlan }}
         />
       ) : null}
-      {blocked ? (
+      {empty.length ? (
         <Notice
           tone="danger"
           title="Every day needs a work type"
