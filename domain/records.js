@@ -5,6 +5,7 @@ import * as field from './fields.js';
 import { LIMITS } from './limits.js';
 import { OUTLET_TYPES, VISIT_CLASSES } from './outlets.js';
 import { WORK_TYPES } from './plans.js';
+import { LINE_KINDS } from './statements.js';
 
 const { optional, orElse, typed } = field;
 
@@ -12,6 +13,10 @@ const identity = {
   id: field.id(),
   rev: orElse(field.whole('Revision', 1, 1_000_000), 1),
   recordedAt: field.instant('Recording time').nullish(),
+  // The server's revision that the edit began from, 0 for a new record.
+  baseRev: field.whole('Base revision', 0, 1_000_000).nullish(),
+  // Sent again after a restore.
+  resent: field.flag('Resent').nullish(),
 };
 const deleted = orElse(field.flag('Deleted'), false);
 // Null and left out are the same content, so either is a repeat of the other.
@@ -188,10 +193,34 @@ export const expenseRecord = expenseForm.extend({
   deleted,
 });
 
+// What a statement was when a restore lost it.
+const returnedStatement = z.object({
+  approvedAt: field.instant('Approval time').nullish(),
+  total: field.decimal('Total', -LIMITS.bulkValue, LIMITS.bulkValue),
+  lines: field
+    .list(
+      'Lines',
+      z
+        .object({
+          id: field.id(),
+          date: field.date(),
+          kind: field.oneOf('Kind', LINE_KINDS),
+          amount: field.decimal('Amount', -LIMITS.amount),
+          note: orElse(field.text('Note'), ''),
+        })
+        .refine(
+          line => line.amount >= 0 || line.kind === 'adjustment',
+          'Only an adjustment can be negative',
+        ),
+      LIMITS.pushRecords,
+    )
+    .nullish(),
+});
 export const statementRecord = z.object({
   ...identity,
   month: field.month(),
   state: field.oneOf('State', ['submitted']),
+  returned: orNull(returnedStatement),
 });
 
 export const saleRecord = z.object({

@@ -1,7 +1,6 @@
 // The one way in which a rep's work is stored. Each thunk resolves once the write has finished,
 // and rejects, having changed nothing, if it failed.
 import omit from 'lodash/omit.js';
-import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
 import { callDraftKey } from '../Redux/draftSelectors.js';
 import { awaitsRep, entriesOf, withUnsent } from '../Redux/outbox.js';
@@ -16,7 +15,7 @@ const MARKS = ['syncState', 'syncMessage'];
 // The server's revision that a run of edits began from. A form names the one that it opened on.
 function originOf(row, kept, { baseRev = Infinity }) {
   return kept
-    ? pick(kept, ['baseRev', 'resent'])
+    ? { baseRev: kept.baseRev ?? kept.data.rev, resent: kept.resent }
     : { baseRev: Math.min(baseRev, row?.rev ?? 0) };
 }
 

@@ -75,6 +75,42 @@ test('a close that lost to an unlock says "Report was changed by admin"', async 
   assert.deepEqual([state, km], ['unlocked', 40]);
 });
 
+test('a call edited on two phones shows both versions, and the rep chooses', async t => {
+  const rep = await addRep(server);
+  const { doctor } = rep.outlets;
+  const call = callOn(rep, TODAY, doctor, { notes: 'Asked for a study' });
+  await rep.pushOk({ calls: [call] });
+  const page = await open(t, rep);
+  await goOffline(page);
+  await page.goto(`/app/calls/${call.id}`);
+  for (const outcome of [['Not met', 'Too busy'], ['Closed']]) {
+    await press(page, 'Edit');
+    for (const choice of outcome) await press(page, choice, 'radio');
+    await press(page, 'Save call');
+    await page
+      .getByRole('button', { name: 'Save call' })
+      .waitFor({ state: 'hidden' });
+  }
+  await rep.pushOk({ calls: [{ ...call, rev: 2, notes: 'Wants samples' }] });
+
+  await reconnect(page, 'This was changed on another device');
+  const rows = page
+    .getByRole('table', { name: 'Both versions' })
+    .getByRole('row');
+  assert.deepEqual(
+    (await rows.allInnerTexts()).map(text => text.split('\n')),
+    [
+      ['Differs in', 'Mine', 'The server’s'],
+      ['Outcome', 'Not met: Closed', 'Met'],
+      ['Notes', 'Asked for a study', 'Wants samples'],
+    ],
+  );
+  assert.deepEqual(await seriousFaults(page), []);
+  await press(page, `Send mine again: Call on ${doctor.name}`);
+  await see(page, 'Nothing is waiting');
+  assert.equal((await held(rep, 'calls'))[0].reason, 'Closed');
+});
+
 test('changes that came too late become a revision and a late claim', async t => {
   const rep = await addRep(server, { managerId: manager.id });
   const plan = planFor(rep, MONTH);

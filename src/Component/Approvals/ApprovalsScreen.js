@@ -55,6 +55,10 @@ function Person({ items, onOpen }) {
             title={name}
             detail={`${period(item, format)} · ${size(item, format, calendar)}`}
             pills={[
+              item.beforeRestore?.approvedAt && {
+                label: 'Approved before restore',
+                tone: 'warning',
+              },
               item.lastRejection && { label: 'Resubmitted', tone: 'info' },
             ]}
             onPress={() => onOpen(item)}

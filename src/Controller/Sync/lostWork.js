@@ -5,6 +5,7 @@ import omitBy from 'lodash/omitBy.js';
 import { heldFrom } from '../../../domain/days.js';
 import * as schemas from '../../../domain/records.js';
 import { isAgedOut } from './isAgedOut.js';
+import { returnedStatement } from './returnedStatement.js';
 
 const submittedAgain = row => ({
   ...row,
@@ -49,8 +50,8 @@ const RESENT = {
       : isLost(schemas.tourPlanRecord, row, restored)) && submittedAgain(row),
   leaves: (row, restored) =>
     row.state !== 'rejected' && isNewer(row, restored) && submittedAgain(row),
-  statements: (row, restored) =>
-    row.state !== 'rejected' && isNewer(row, restored) && submittedAgain(row),
+  statements: (row, restored, repId, held) =>
+    returnedStatement(row, restored, held.expenses),
   unlockRequests: (row, restored) =>
     row.state !== 'declined' &&
     isNewer(row, restored) && { ...row, state: 'requested' },
@@ -68,7 +69,7 @@ export function lostWork(heldRows, { rows, user, today }) {
       const restored = rows[entity]?.[row.id];
       const data =
         (restored || !isAgedOut(row, firstDate)) &&
-        RESENT[entity](row, restored, user.id);
+        RESENT[entity](row, restored, user.id, heldRows);
       return data ? { entity, id: row.id, data, status: 'pending' } : [];
     }),
   );

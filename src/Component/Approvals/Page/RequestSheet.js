@@ -114,7 +114,11 @@ export default function RequestSheet({ item, onClose }) {
               />
               <Button
                 grow
-                title="Approve"
+                title={
+                  request?.beforeRestore?.approvedAt
+                    ? 'Confirm approval'
+                    : 'Approve'
+                }
                 disabled={disabled}
                 onPress={() => decide('approved', comment)}
               />

@@ -13,6 +13,7 @@ import StatementTotals from '../../Expenses/Page/StatementTotals';
 import { leaveLength } from '../../Leave/describeLeave';
 import PlanCalendar from '../../Plan/Page/PlanCalendar';
 import { PlanChanges, PlanDays } from '../../Plan/Page/PlanDays';
+import RestoreNotices from './RestoreNotices';
 
 export function PlanView({ request }) {
   const { approved } = planVersions(request.tourPlans, request.month);
@@ -61,12 +62,14 @@ export function LeaveView({ request }) {
   );
 }
 
-export function StatementView({ request: { expenses, days } }) {
+export function StatementView({ request }) {
+  const { expenses, days } = request;
   const format = useFormat();
   const over = days.filter(day => day.km > day.suggestedKm);
   const extraKm = over.reduce((sum, day) => sum + day.km - day.suggestedKm, 0);
   return (
     <>
+      <RestoreNotices statement={request} />
       <StatementTotals lines={expenses} />
       {over.length > 0 && (
         <Notice

@@ -12,6 +12,13 @@ export default function StatementNotices({ statement, frozen }) {
   return (
     <>
       <RequestNotices request={statement} />
+      {statement.state === 'submitted' &&
+      statement.beforeRestore?.approvedAt ? (
+        <Notice
+          title="Approved before the server was restored"
+          message="The office has to confirm that. There is nothing for you to do."
+        />
+      ) : null}
       <ConflictNotices entities={['expenses', 'statements']} month={month} />
       {refused.length > 0 && (
         <Notice
