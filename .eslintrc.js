@@ -53,6 +53,11 @@ const colourLiteral = {
   message: 'Take colours from src/Themes.',
 };
 
+const hitSlop = {
+  selector: 'JSXAttribute[name.name="hitSlop"]',
+  message: 'Browsers ignore hitSlop. Make the target itself larger.',
+};
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -98,7 +103,12 @@ module.exports = {
       files: ['src/**/*.js', 'App.js'],
       excludedFiles: 'src/Themes/**',
       rules: {
-        'no-restricted-syntax': ['error', iteratorHelper, colourLiteral],
+        'no-restricted-syntax': [
+          'error',
+          iteratorHelper,
+          colourLiteral,
+          hitSlop,
+        ],
       },
     },
     {

@@ -96,14 +96,6 @@ body,
   }
 }
 
-.toasts {
-  position: absolute;
-  inset-inline: 0;
-  display: flex;
-  justify-content: center;
-  pointer-events: none;
-}
-
 [data-surface='brand'] {
   --focus: #fff;
 }

@@ -2,7 +2,6 @@ import { AppRegistry } from 'react-native';
 import { name } from '../app.json';
 import '../index';
 import { keepForOffline } from '../src/Core/installation';
-import './doubleTap';
 
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
 

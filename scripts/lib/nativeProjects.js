@@ -62,7 +62,20 @@ function checkPdfViewer() {
   );
 }
 
+function checkKeyboard() {
+  assert.match(
+    read('android/gradle.properties'),
+    /^edgeToEdgeEnabled=true$/m,
+    'Otherwise Android 14 and older shrink the window for the keyboard, and a sheet subtracts it again.',
+  );
+  assert.match(
+    read('android/app/src/main/AndroidManifest.xml'),
+    /windowSoftInputMode="adjustResize"/,
+    'Otherwise Android pans the window for the keyboard, on top of the room that a screen makes.',
+  );
+}
+
 export const PROJECT_CHECKS = {
   ios: [checkScene, checkSwiftIsCompiled, checkPodTargets],
-  android: [checkPdfViewer],
+  android: [checkKeyboard, checkPdfViewer],
 };

@@ -1,10 +1,11 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Button from '../Control/Button';
 import EnterKey from '../Control/EnterKey';
 import { Row, Stack } from '../Control/Layout';
 import Notice from '../Control/Notice';
 import { confirm } from '../Control/questions';
 import Sheet from '../Control/Sheet';
+import { Submits } from '../Control/useFault';
 import { useWide } from '../Themes/theme';
 import useLeaveGuard from './useLeaveGuard';
 
@@ -24,8 +25,6 @@ export default function FormSheet({
   const onEnter = useWide() ? form.submit : undefined;
 
   const navigation = useNavigation();
-  // The sheet steps aside for the sign-in, and comes back with what was typed.
-  const inView = useIsFocused();
   const signInAgain = form.failureStatus === 401 && {
     label: 'Sign in again',
     onPress() {
@@ -46,7 +45,6 @@ export default function FormSheet({
 
   return (
     <Sheet
-      visible={inView}
       title={title}
       subtitle={subtitle}
       onClose={close}
@@ -71,7 +69,9 @@ export default function FormSheet({
         </Stack>
       }
     >
-      <EnterKey value={onEnter}>{children}</EnterKey>
+      <Submits value={form.formState.submitCount}>
+        <EnterKey value={onEnter}>{children}</EnterKey>
+      </Submits>
     </Sheet>
   );
 }

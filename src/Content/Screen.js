@@ -6,12 +6,13 @@ import {
   useEffect,
   useRef,
 } from 'react';
-import { RefreshControl, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AboveKeyboard, Box } from '../Control/bare';
+import { Box } from '../Control/bare';
 import Clearance from '../Control/Clearance';
 import FloatingPill from '../Control/FloatingPill';
 import { Row } from '../Control/Layout';
+import Scroller from '../Control/Scroller';
 import { takeFocus } from '../Control/focus';
 import { makeStyles, useTheme, useWide } from '../Themes/theme';
 import Header from './Header';
@@ -63,7 +64,12 @@ export default function Screen({
     (padded ? gutter : 0) + homeBar + (floating ? PILL_ROOM : 0);
 
   return (
-    <AboveKeyboard style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, for which the footer already leaves room.
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
       {header && <Header {...{ title, subtitle, action, onBack }} />}
       {header && role !== 'guest' && <StatusNotices role={role} />}
       {top}
@@ -88,11 +94,9 @@ export default function Screen({
           </Box>
         ) : null}
         {scroll ? (
-          <ScrollView
+          <Scroller
             ref={scrollRef}
             dataSet={SCROLLER}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
             refreshControl={
               onRefresh && (
@@ -112,7 +116,7 @@ export default function Screen({
             >
               {children}
             </Box>
-          </ScrollView>
+          </Scroller>
         ) : (
           <Box
             dataSet={PRINT_PAGE}
@@ -134,13 +138,13 @@ export default function Screen({
           </Box>
         </Box>
       ) : null}
-    </AboveKeyboard>
+    </KeyboardAvoidingView>
   );
 }
 
 const useStyles = makeStyles(({ colors, space, hairline }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  fill: { flex: 1, position: 'relative' },
+  fill: { flex: 1 },
   content: { flexGrow: 1 },
   column: { width: '100%', alignSelf: 'center' },
   body: { flexGrow: 1, gap: space.md },

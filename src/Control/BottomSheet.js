@@ -1,8 +1,15 @@
 import { useEffect, useRef } from 'react';
-import ActionSheet from 'react-native-actions-sheet';
+import { Platform } from 'react-native';
+import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { makeStyles } from '../Themes/theme';
+import Overlay from './Overlay';
+import { ScrollBase } from './Scroller';
+import tapHandlers from './tapHandlers';
 
-export default function BottomSheet({ onClose, children }) {
+// On Android the library's own Modal also brings the back button and a root for gestures.
+const OWN_MODAL = Platform.OS === 'android';
+
+export default function BottomSheet({ onClose, above, children }) {
   const styles = useStyles();
   const sheet = useRef(null);
   useEffect(() => {
@@ -13,21 +20,25 @@ export default function BottomSheet({ onClose, children }) {
     onClose();
     return false;
   };
-  return (
+  const drawn = (
     <ActionSheet
       ref={sheet}
+      isModal={OWN_MODAL}
       onRequestClose={requestClose}
+      backdropProps={{ ...tapHandlers(onClose), 'aria-hidden': true }}
+      ExtraOverlayComponent={above}
       defaultOverlayOpacity={0.5}
       containerStyle={styles.sheet}
     >
-      {children}
+      {/* Even when switched off, the sheet's pan gesture cancels any other scroll view on Android. */}
+      <ScrollBase value={ScrollView}>{children}</ScrollBase>
     </ActionSheet>
   );
+  return OWN_MODAL ? drawn : <Overlay onClose={onClose}>{drawn}</Overlay>;
 }
 
 const useStyles = makeStyles(({ colors, radius }) => ({
   sheet: {
-    maxHeight: '92%',
     borderTopLeftRadius: radius.pill,
     borderTopRightRadius: radius.pill,
     backgroundColor: colors.card,

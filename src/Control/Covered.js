@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-// Whether another screen lies over this one, on the web.
+// Whether another screen lies over this one.
 export default createContext(false);

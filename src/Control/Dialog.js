@@ -1,19 +1,21 @@
 import { useEffect, useRef, useState } from 'react';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   StyleSheet,
   View,
 } from 'react-native';
 import { makeStyles } from '../Themes/theme';
 import { focusFirstControl } from './focus';
+import Overlay from './Overlay';
+import tapHandlers from './tapHandlers';
 
 export default function Dialog({
   title,
   onClose,
   docked,
   width = 520,
+  above,
   children,
 }) {
   const styles = useStyles();
@@ -23,16 +25,11 @@ export default function Dialog({
     if (shown && !docked) focusFirstControl(panel.current);
   }, [shown, docked]);
   return (
-    <Modal
-      transparent
-      visible
-      aria-label={title}
-      // On the web a covered modal loses its `role`, and falls back on this.
-      accessibilityRole="dialog"
+    <Overlay
+      label={title}
       // Not sooner: the modal first notes where to give the focus back.
       onShow={() => setShown(true)}
-      onRequestClose={onClose}
-      supportedOrientations={['portrait', 'landscape']}
+      onClose={onClose}
     >
       <KeyboardAvoidingView
         behavior="height"
@@ -47,11 +44,12 @@ export default function Dialog({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          {...tapHandlers(onClose)}
           style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
       </KeyboardAvoidingView>
-    </Modal>
+      {above}
+    </Overlay>
   );
 }
 

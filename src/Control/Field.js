@@ -1,6 +1,7 @@
 import { makeStyles } from '../Themes/theme';
 import { Box } from './bare';
 import Text from './Text';
+import useFault from './useFault';
 
 export default function Field({
   label,
@@ -9,11 +10,13 @@ export default function Field({
   hint,
   grow,
   style,
+  input,
   children,
 }) {
   const styles = useFieldStyles();
+  const view = useFault(error, input);
   return (
-    <Box style={[styles.field, grow && styles.grow, style]}>
+    <Box ref={view} style={[styles.field, grow && styles.grow, style]}>
       {label && !hideLabel ? (
         <Text variant="label" tone="muted">
           {label}
@@ -58,7 +61,6 @@ export const useFieldStyles = makeStyles(
     field: { gap: space.xs },
     grow: { flex: 1, minWidth: 0 },
     frame: {
-      position: 'relative',
       minHeight: touch + 2,
       flexDirection: 'row',
       alignItems: 'center',

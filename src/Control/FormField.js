@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 import TextField from './TextField';
+import { Submits } from './useFault';
 
 export default function FormField({
   as: Input = TextField,
@@ -9,18 +10,24 @@ export default function FormField({
   onChange,
   ...props
 }) {
-  const { field, fieldState } = useController({ control, name, rules });
+  const { field, fieldState, formState } = useController({
+    control,
+    name,
+    rules,
+  });
   const change = value => {
     field.onChange(value);
     onChange?.(value);
   };
   return (
-    <Input
-      value={field.value}
-      onChange={change}
-      error={fieldState.error?.message}
-      {...(Input === TextField && { ref: field.ref, onBlur: field.onBlur })}
-      {...props}
-    />
+    <Submits value={formState.submitCount}>
+      <Input
+        value={field.value}
+        onChange={change}
+        error={fieldState.error?.message}
+        {...(Input === TextField && { onBlur: field.onBlur })}
+        {...props}
+      />
+    </Submits>
   );
 }

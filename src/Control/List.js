@@ -3,6 +3,7 @@ import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../Themes/theme';
 import Clearance from './Clearance';
+import { ScrollBase } from './Scroller';
 
 const Gap = createContext(0);
 
@@ -22,6 +23,7 @@ export default function List({
 }) {
   const styles = useStyles();
   const clearance = useContext(Clearance);
+  const Base = useContext(ScrollBase);
   return (
     <Gap value={gap}>
       <View style={styles.fill}>
@@ -38,6 +40,7 @@ export default function List({
           }
           ListEmptyComponent={empty}
           contentContainerStyle={{ paddingBottom: clearance }}
+          renderScrollComponent={Base}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           {...list}

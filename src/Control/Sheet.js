@@ -4,7 +4,7 @@ import { QuestionHost } from './questions';
 import SheetFrame from './SheetFrame';
 
 export default function Sheet({ visible = true, ...frame }) {
-  // The browser's Forward can cover a screen while its sheet is open.
+  // It steps aside for a screen that opens over its own, such as the sign-in, and comes back after.
   const covered = useContext(Covered);
   return visible && !covered ? (
     <SheetFrame {...frame} overlay={<QuestionHost />} />

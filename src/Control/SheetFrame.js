@@ -1,12 +1,16 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { makeStyles, useWide } from '../Themes/theme';
 import BottomSheet from './BottomSheet';
 import Dialog from './Dialog';
 import IconButton from './IconButton';
 import { Row, Stack } from './Layout';
+import Scroller from './Scroller';
 import Text from './Text';
+import { ToastHost } from './toast';
 
 const BODY = { body: true };
+// The screen behind would take this field for its own, and scroll to it.
+const keepToSheet = event => event.stopPropagation();
 
 export default function SheetFrame({
   title,
@@ -22,7 +26,13 @@ export default function SheetFrame({
   const wide = useWide();
   const Frame = wide ? Dialog : BottomSheet;
   return (
-    <Frame title={title} onClose={onClose} width={width} docked={!wide}>
+    <Frame
+      title={title}
+      onClose={onClose}
+      width={width}
+      docked={!wide}
+      above={<ToastHost position="top" />}
+    >
       <Row style={styles.head}>
         <Stack grow gap={2}>
           <Text heading variant="title">
@@ -33,17 +43,19 @@ export default function SheetFrame({
         <IconButton icon="close" label="Close" tone="muted" onPress={onClose} />
       </Row>
       {scroll ? (
-        <ScrollView
-          tabIndex={0}
+        <Scroller
           dataSet={BODY}
-          keyboardShouldPersistTaps="handled"
           style={styles.shrink}
           contentContainerStyle={styles.body}
         >
           {children}
-        </ScrollView>
+        </Scroller>
       ) : (
-        <View dataSet={BODY} style={[styles.shrink, styles.body, styles.tall]}>
+        <View
+          dataSet={BODY}
+          onFocus={keepToSheet}
+          style={[styles.shrink, styles.body, styles.tall]}
+        >
           {children}
         </View>
       )}

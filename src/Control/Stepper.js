@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { TextInput } from 'react-native';
 import { makeStyles, useTheme } from '../Themes/theme';
 import IconButton from './IconButton';
 import { Row, Stack } from './Layout';
 import Text from './Text';
+import useFault from './useFault';
 
 // `read(text)` gives the number that was typed, or else the text, which then stays as the value.
 export default function Stepper({
@@ -17,6 +18,8 @@ export default function Stepper({
 }) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const input = useRef(null);
+  const view = useFault(error, input);
   // Shown for as long as it stands for the value, so that no character changes under the finger.
   const [typed, setTyped] = useState(null);
   const shown =
@@ -26,7 +29,7 @@ export default function Stepper({
     onChange(read(text));
   };
   return (
-    <Stack gap={0}>
+    <Stack ref={view} gap={0}>
       <Row
         gap={0}
         dataSet={{ frame: true }}
@@ -43,6 +46,7 @@ export default function Stepper({
           onPress={() => onChange(error ? 0 : value - 1)}
         />
         <TextInput
+          ref={input}
           aria-label={label}
           aria-invalid={Boolean(error)}
           inputMode="numeric"

@@ -1,4 +1,4 @@
-import { useContext, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { TextInput } from 'react-native';
 import { makeStyles, useTheme } from '../Themes/theme';
 import EnterKey from './EnterKey';
@@ -31,12 +31,13 @@ export default function TextField({
   suffix,
   disabled,
   maxLength,
-  ...input
+  ...rest
 }) {
   const { colors } = useTheme();
   const shared = useFieldStyles();
   const styles = useStyles();
   const [revealed, setRevealed] = useState(false);
+  const input = useRef(null);
   const onEnter = useContext(EnterKey);
   const text = String(value ?? '');
   // The platform's own limit would cut a long paste short without a word.
@@ -44,9 +45,10 @@ export default function TextField({
   const error =
     excess > 0 ? `${label} is too long. Shorten it by ${excess}.` : givenError;
   return (
-    <Field {...{ label, hideLabel, error, hint, grow, style }}>
+    <Field {...{ label, hideLabel, error, hint, grow, style, input }}>
       <FieldFrame error={error} disabled={disabled}>
         <TextInput
+          ref={input}
           aria-label={label}
           aria-invalid={Boolean(error)}
           value={text}
@@ -59,7 +61,7 @@ export default function TextField({
           placeholderTextColor={colors.muted}
           style={[shared.input, multiline && styles.multiline]}
           {...(password ? VERBATIM : KEYPADS[keypad])}
-          {...input}
+          {...rest}
         />
         {suffix ? (
           <Text tone="muted" style={shared.adornment}>

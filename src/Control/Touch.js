@@ -1,30 +1,26 @@
-import { Pressable } from 'react-native';
 import { makeStyles } from '../Themes/theme';
+import { BarePressable } from './bare';
+import tapHandlers from './tapHandlers';
 
 export default function Touch({
   label,
   role = 'button',
   disabled,
+  onPress,
   style,
   ...rest
 }) {
   const styles = useStyles();
   return (
-    <Pressable
+    <BarePressable
       role={role}
       aria-label={label}
       disabled={disabled}
-      style={({ pressed }) => [
-        style,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
-      ]}
+      style={[style, disabled && styles.disabled]}
+      {...tapHandlers(onPress)}
       {...rest}
     />
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  pressed: { boxShadow: `inset 0 0 0 400px ${colors.pressed}` },
-  disabled: { opacity: 0.45 },
-}));
+const useStyles = makeStyles(() => ({ disabled: { opacity: 0.45 } }));

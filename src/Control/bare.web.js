@@ -1,18 +1,15 @@
 // react-native-web gives every View and Text a dozen hooks and a paint layer, which was most of the cost
 // of a screen. These are plain elements, unless a prop needs the library.
-// A plain Box is not positioned, so an absolute child needs `position: 'relative'` on it, or a View.
-import { StyleSheet, Text, View } from 'react-native';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { makeStyles } from '../Themes/theme';
 import stylesBy from './stylesBy';
 
-const ATTRIBUTE = /^(aria-|(role|tabIndex|ref|children|dataSet)$)/;
+const ATTRIBUTE = /^(aria-|(role|tabIndex|ref|children|dataSet|onTouchStart)$)/;
+const PRESS_KEYS = ['Enter', ' '];
 const arePlain = props =>
   Object.keys(props).every(name => ATTRIBUTE.test(name));
 
-// Leaves out the props that only a phone knows.
-export function attributesOf({ dataSet, ...props }) {
-  const attributes = {};
-  for (const name in props)
-    if (ATTRIBUTE.test(name)) attributes[name] = props[name];
+function attributesOf({ dataSet, ...attributes }) {
   for (const name in dataSet) attributes[`data-${name}`] = dataSet[name];
   return attributes;
 }
@@ -24,14 +21,45 @@ export function element(styleList, props, Tag = 'div') {
 
 export function Box({ style, ...rest }) {
   return arePlain(rest) ? (
-    element([BOX, style], attributesOf(rest))
+    element([styles.box$raw, style], attributesOf(rest))
   ) : (
     <View style={style} {...rest} />
   );
 }
 
-// A browser makes room for the keyboard by itself.
-export const AboveKeyboard = Box;
+// The browser tracks hovering and pressing by itself, and app.css draws both.
+export function BarePressable({ disabled, onPress, style, ...props }) {
+  const { pressable$raw, shades } = usePressStyles();
+  const rest = { ...props, dataSet: { ...props.dataSet, touch: !disabled } };
+  if (!arePlain(rest))
+    return (
+      <Pressable {...{ disabled, onPress }} style={[shades, style]} {...rest} />
+    );
+
+  const isButton = rest.role === 'button';
+  const press = event => {
+    event.stopPropagation();
+    if (!disabled) onPress(event);
+  };
+  const pressOnKey = event => {
+    if (event.target !== event.currentTarget || !PRESS_KEYS.includes(event.key))
+      return;
+    event.preventDefault();
+    if (!event.repeat) press(event);
+  };
+  return element(
+    [styles.box$raw, pressable$raw, shades, style],
+    {
+      // The `disabled` attribute would take the keyboard's focus away from a button that is busy or spent.
+      'aria-disabled': disabled || undefined,
+      tabIndex: disabled ? -1 : 0,
+      onClick: press,
+      ...(isButton ? { type: 'button' } : { onKeyDown: pressOnKey }),
+      ...attributesOf(rest),
+    },
+    isButton ? 'button' : 'div',
+  );
+}
 
 export function BareText({ style, numberOfLines, ...rest }) {
   return arePlain(rest) ? (
@@ -60,6 +88,7 @@ const clamp = stylesBy(lines => ({
 // The library makes one class of a $raw style, which any other style overrides.
 const styles = StyleSheet.create({
   box$raw: {
+    position: 'relative',
     display: 'flex',
     flexDirection: 'column',
     flexShrink: 0,
@@ -80,4 +109,13 @@ const styles = StyleSheet.create({
     wordWrap: 'break-word',
   },
 });
-export const BOX = styles.box$raw;
+
+const usePressStyles = makeStyles(({ colors }) => ({
+  pressable$raw: {
+    padding: 0,
+    margin: 0,
+    backgroundColor: 'transparent',
+    touchAction: 'manipulation',
+  },
+  shades: { '--hovered': colors.hover, '--pressed': colors.pressed },
+}));

@@ -1,3 +1,9 @@
+const CONTROLS = 'input, select, textarea, [tabindex="0"]';
+
+export function focusField(view) {
+  view.querySelector(CONTROLS)?.focus({ preventScroll: true });
+}
+
 // Brings someone who works by keyboard into a view, so that they need not Tab their way there.
 export function takeFocus(view) {
   const held = document.activeElement;
@@ -11,10 +17,7 @@ export function takeFocus(view) {
 export function focusFirstControl(view) {
   setTimeout(() => {
     const body = view.querySelector('[data-body]');
-    if (!body.contains(document.activeElement))
-      body
-        .querySelector('input, select, textarea, [tabindex="0"]')
-        ?.focus({ preventScroll: true });
+    if (!body.contains(document.activeElement)) focusField(body);
   });
 }
 

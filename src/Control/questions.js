@@ -1,18 +1,19 @@
 import uniqueId from 'lodash/uniqueId.js';
-import { useEffect, useId, useState, useSyncExternalStore } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { useWide } from '../Themes/theme';
 import Button from './Button';
+import createTopmost from './createTopmost';
 import SheetFrame from './SheetFrame';
 import Text from './Text';
 import TextField from './TextField';
+import { Submits } from './useFault';
 
-// iOS presents a modal only from the topmost one, so each open sheet adds a host and the last one asks.
-// The queue is kept here so that a question outlives the sheet that it was asked from.
-let state = { hosts: [], queue: [] };
+// Kept here so that a question outlives the sheet that it was asked from.
+let queue = [];
 const listeners = new Set();
 
-function update(change) {
-  state = { ...state, ...change };
+function update(next) {
+  queue = next;
   listeners.forEach(listener => listener());
 }
 
@@ -23,9 +24,7 @@ function subscribe(listener) {
 
 const ask = question =>
   new Promise(resolve =>
-    update({
-      queue: [...state.queue, { ...question, id: uniqueId(), resolve }],
-    }),
+    update([...queue, { ...question, id: uniqueId(), resolve }]),
   );
 
 export const confirm = async question => (await ask(question)) !== null;
@@ -47,7 +46,7 @@ function Question({
   onAnswer,
 }) {
   const [text, setText] = useState(initial);
-  const [tried, setTried] = useState(false);
+  const [tries, setTries] = useState(0);
   const [warned, setWarned] = useState(false);
   // A dialog on a wide screen focuses its own first field.
   const wide = useWide();
@@ -57,7 +56,7 @@ function Question({
     text === initial || warned ? cancel() : setWarned(true);
   const accept = () =>
     missing || text.trim().length > maxLength
-      ? setTried(true)
+      ? setTries(tries + 1)
       : onAnswer(text.trim());
   return (
     <SheetFrame
@@ -83,33 +82,31 @@ function Question({
     >
       {message ? <Text tone="muted">{message}</Text> : null}
       {label ? (
-        <TextField
-          autoFocus={!wide}
-          multiline
-          {...{ label, placeholder, maxLength }}
-          value={text}
-          onChange={setText}
-          hint={warned && 'Close again to discard what you typed.'}
-          error={tried && missing && `${label} is required`}
-        />
+        <Submits value={tries}>
+          <TextField
+            autoFocus={!wide}
+            multiline
+            {...{ label, placeholder, maxLength }}
+            value={text}
+            onChange={setText}
+            hint={warned && 'Close again to discard what you typed.'}
+            error={tries > 0 && missing && `${label} is required`}
+          />
+        </Submits>
       ) : null}
     </SheetFrame>
   );
 }
 
+const useIsTopmost = createTopmost();
+
 export function QuestionHost() {
-  const host = useId();
-  const { hosts, queue } = useSyncExternalStore(subscribe, () => state);
-  useEffect(() => {
-    update({ hosts: [...state.hosts, host] });
-    return () => update({ hosts: state.hosts.filter(other => other !== host) });
-  }, [host]);
-  if (queue.length === 0 || hosts[hosts.length - 1] !== host) {
-    return null;
-  }
-  const [{ id, resolve, ...question }] = queue;
+  const topmost = useIsTopmost();
+  const first = useSyncExternalStore(subscribe, () => queue[0]);
+  if (!first || !topmost) return null;
+  const { id, resolve, ...question } = first;
   const answer = value => {
-    update({ queue: state.queue.filter(other => other.id !== id) });
+    update(queue.filter(other => other.id !== id));
     resolve(value);
   };
   return <Question key={id} {...question} onAnswer={answer} />;

@@ -1,26 +1,46 @@
+import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
 import { makeStyles, useTheme } from '../Themes/theme';
 import { Box } from './bare';
 import Button from './Button';
+import createTopmost from './createTopmost';
 import Icon from './Icon';
 import Text from './Text';
-import { hide, show, ToastLayer } from './toastLayer';
 import toneIcons from './toneIcons';
 
 const ABOVE_FOOTER = 88;
+// Sliding in, its button would cross the footer's and take a tap meant for that, or dodge its own.
+const IN_PLACE = { type: 'timing', duration: 0 };
+const config = {
+  stripe: ({ isVisible, props }) => isVisible && <Stripe {...props} />,
+};
 
+// Kept here, so that a toast moves along as sheets open and close.
 let latest = null;
 
+function showLatest() {
+  const visibilityTime = latest ? latest.until - Date.now() : 0;
+  if (visibilityTime > 0) Toast.show({ props: latest, visibilityTime });
+}
+
+function forget() {
+  latest = null;
+}
+
+function hide() {
+  forget();
+  Toast.hide();
+}
+
 export function toast(message, { tone = 'success', action } = {}) {
-  latest = message;
-  show(
-    <Stripe {...{ message, tone, action }} />,
-    action || tone === 'danger' ? 7000 : 3000,
-  );
+  const until = Date.now() + (action || tone === 'danger' ? 7000 : 3000);
+  latest = { message, tone, action, until };
+  showLatest();
 }
 
 export function hideToast(message) {
-  if (latest === message) hide();
+  if (latest?.message === message) hide();
 }
 
 export const toastFailure = error => toast(error.message, { tone: 'danger' });
@@ -59,9 +79,31 @@ function Stripe({ message, tone, action }) {
   );
 }
 
-export const ToastHost = () => (
-  <ToastLayer bottom={useSafeAreaInsets().bottom + ABOVE_FOOTER} />
-);
+const useIsTopmost = createTopmost();
+
+// A sheet's host shows toasts at the `top`, clear of the sheet's buttons and of the keyboard.
+export function ToastHost({ position = 'bottom' }) {
+  const insets = useSafeAreaInsets();
+  const { space } = useTheme();
+  const topmost = useIsTopmost();
+  useEffect(() => {
+    if (topmost) showLatest();
+  }, [topmost]);
+  return (
+    topmost && (
+      <Toast
+        config={config}
+        type="stripe"
+        position={position}
+        topOffset={insets.top + space.sm}
+        bottomOffset={insets.bottom + ABOVE_FOOTER}
+        onHide={forget}
+        swipeable={false}
+        animationConfig={IN_PLACE}
+      />
+    )
+  );
+}
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   toast: {

@@ -1,3 +1,4 @@
+import { createDrawerNavigator } from '@react-navigation/drawer';
 import {
   DarkTheme,
   DefaultTheme,
@@ -7,16 +8,16 @@ import {
 import { useContext, useMemo } from 'react';
 import Shell from '../Content/Shell';
 import { makeStyles, useTheme, useWide } from '../Themes/theme';
-import createDrawer from './createDrawer';
 import createStack from './createStack';
 import LazyScreen from './LazyScreen';
 import { linkingOf } from './linking';
 import { routesOf } from './routes';
+import Scene from './Scene';
 import shellOf from './shellOf';
 import SideMenu from './SideMenu';
 import usePreload from './usePreload';
 
-const Drawer = createDrawer();
+const Drawer = createDrawerNavigator();
 const Stack = createStack();
 const documentTitle = {
   formatter: options =>
@@ -33,7 +34,11 @@ function RoleStack() {
           name={route.name}
           options={{ title: route.title }}
         >
-          {props => <LazyScreen definition={route} {...props} />}
+          {props => (
+            <Scene navigation={props.navigation}>
+              <LazyScreen definition={route} {...props} />
+            </Scene>
+          )}
         </Stack.Screen>
       ))}
     </Stack.Navigator>

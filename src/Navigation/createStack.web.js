@@ -6,38 +6,10 @@ import {
   useNavigationBuilder,
 } from '@react-navigation/native';
 import unionBy from 'lodash/unionBy.js';
-import { useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
-import { Provider, useStore } from 'react-redux';
-import Covered from '../Control/Covered';
-
-// Only the screen on top follows the store. The others catch up as they are uncovered.
-function Scene({ routeKey, navigation, covered, children }) {
-  const store = useStore();
-  const catchUp = useRef(null);
-  const [whileOnTop] = useState(() => ({
-    ...store,
-    subscribe(listener) {
-      catchUp.current = listener;
-      return store.subscribe(() => {
-        const { routes, index } = navigation.getState();
-        if (routes[index].key === routeKey) listener();
-      });
-    },
-  }));
-  useLayoutEffect(() => {
-    if (!covered) catchUp.current?.();
-  }, [covered]);
-  return (
-    <div aria-hidden={covered}>
-      <Provider store={whileOnTop}>
-        <Covered value={covered}>{children}</Covered>
-      </Provider>
-    </div>
-  );
-}
+import { useDeferredValue } from 'react';
 
 function StackNavigator(props) {
-  const { state, navigation, descriptors, render } = useNavigationBuilder(
+  const { state, descriptors, render } = useNavigationBuilder(
     StackRouter,
     props,
   );
@@ -50,14 +22,9 @@ function StackNavigator(props) {
   return render(
     <div className="stack">
       {mounted.map(({ key, screen }, index) => (
-        <Scene
-          key={key}
-          routeKey={key}
-          navigation={navigation}
-          covered={index !== state.index}
-        >
+        <div key={key} aria-hidden={index !== state.index}>
           {screen}
-        </Scene>
+        </div>
       ))}
     </div>,
   );

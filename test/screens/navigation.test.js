@@ -8,6 +8,7 @@ import { Provider } from 'react-redux';
 import Screen from '../../src/Content/Screen';
 import Button from '../../src/Control/Button';
 import { QuestionHost } from '../../src/Control/questions';
+import Sheet from '../../src/Control/Sheet';
 import device from '../../src/Core/device';
 import RoleNavigator from '../../src/Navigation/RoleNavigator';
 import useLeaveGuard from '../../src/Content/useLeaveGuard';
@@ -16,6 +17,7 @@ import { createStore } from '../../src/Redux/store.js';
 const mockScreens = {
   Home: ({ navigation }) => (
     <Screen title="Start">
+      <Sheet title="Notes of the start" onClose={() => {}} />
       <Button title="Open form" onPress={() => navigation.navigate('Form')} />
       <Button
         title="Open missing"
@@ -70,6 +72,17 @@ test('leaving unsaved changes asks first', async () => {
   await press('Back');
   await press('Discard');
   expect(await screen.findByRole('button', { name: 'Open form' })).toBeTruthy();
+});
+
+test('a sheet steps aside while its screen is covered', async () => {
+  const sheet = () =>
+    screen.queryByText('Notes of the start', { includeHiddenElements: true });
+  await press('Open form');
+  await screen.findByText('Edited form');
+  expect(sheet()).toBeNull();
+  await press('Back');
+  await press('Discard');
+  expect(sheet()).not.toBeNull();
 });
 
 test('a screen that fails to load says why and can be retried', async () => {

@@ -141,14 +141,11 @@ export default function useCallForm(params, call) {
     }),
   );
 
-  // Resolves to false when a field is at fault, and then shows why beside it.
   const save = async () => {
-    if (saving.current) return true;
+    if (saving.current) return;
     const { data } = schema.safeParse(form.getValues());
-    if (!data) {
-      await form.handleSubmit(noop)();
-      return false;
-    }
+    // Submitting shows each fault beside its field.
+    if (!data) return form.handleSubmit(noop)();
     saving.current = true;
     const { audits, ...values } = data;
     const rcpa = outletOf(values).type === 'chemist' ? auditLines(audits) : [];
@@ -163,7 +160,6 @@ export default function useCallForm(params, call) {
       saving.current = false;
       setFailure(error.message);
     }
-    return true;
   };
 
   const keepDraft = useRef();

@@ -1,4 +1,4 @@
-import { useCallback, useRef } from 'react';
+import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { isDate } from '../../../domain/dates.js';
 import { heldFrom } from '../../../domain/days.js';
@@ -27,8 +27,6 @@ import Timeline from './Page/Timeline';
 import Worklist from './Page/Worklist';
 import { useNextAction } from './useNextAction';
 
-const DOUBLE_TAP_MS = 600;
-
 function DayScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const today = useToday();
@@ -39,7 +37,6 @@ function DayScreen({ navigation, route }) {
   const allowances = useList('allowances');
   const date = isDate(route.params?.date) ? route.params.date : today;
   const day = useDay(date);
-  const deletedAt = useRef(0);
   const { pill, other, finder } = useNextAction(day);
 
   const heldDay = at =>
@@ -55,9 +52,6 @@ function DayScreen({ navigation, route }) {
   );
 
   async function remove({ id, outletName }) {
-    // The next call moves up under the finger, and only the last deletion can be undone.
-    if (Math.abs(Date.now() - deletedAt.current) < DOUBLE_TAP_MS) return;
-    deletedAt.current = Date.now();
     await dispatch(deleteCall(id));
     const undo = () => dispatch(restoreCall(id)).catch(toastFailure);
     toast(`Call on ${outletName} deleted`, {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { isMonth } from '../../../domain/dates.js';
@@ -14,6 +14,7 @@ import { confirm } from '../../Control/questions';
 import Search from '../../Control/Search';
 import Text from '../../Control/Text';
 import { toast } from '../../Control/toast';
+import { Submits } from '../../Control/useFault';
 import { saveSales } from '../../Controller/SalesController.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useById, useList } from '../../Hooks/useRecords.js';
@@ -41,7 +42,8 @@ function SalesEntry({ navigation, route, month }) {
   const [chosen, setChosen] = useState({ fromOutletId, toOutletId });
   const [search, setSearch] = useState('');
   const [onlyEntered, setOnlyEntered] = useState(false);
-  const [{ busy, failure }, setOutcome] = useState({});
+  const [outcome, setOutcome] = useState({});
+  const { busy, failure } = outcome;
   const onlyStockist =
     !isEdit && stockists.length === 1 ? stockists[0].id : undefined;
   const parties = { ...chosen, [side]: chosen[side] ?? onlyStockist };
@@ -68,6 +70,18 @@ function SalesEntry({ navigation, route, month }) {
       (!onlyEntered || row.read || typed[row.id]),
   );
 
+  // A faulty line must be drawn before it can take the focus.
+  const list = useRef(null);
+  const [failedSaves, setFailedSaves] = useState(0);
+  const faultAt = useRef();
+  faultAt.current = shown.findIndex(row => row.read?.error);
+  useEffect(() => {
+    if (!failure) return;
+    list.current
+      .scrollToIndex({ index: faultAt.current, viewPosition: 0.5 })
+      .then(() => setFailedSaves(count => count + 1));
+  }, [outcome, failure]);
+
   function choose(next) {
     if (lacksStockist) handOver(next);
     setChosen(next);
@@ -84,6 +98,7 @@ function SalesEntry({ navigation, route, month }) {
         );
       } catch (error) {
         setChosen(sheet.parties);
+        setSearch('');
         setOutcome({ failure: error.message });
         return;
       }
@@ -157,65 +172,73 @@ function SalesEntry({ navigation, route, month }) {
       {failure && !lacksStockist ? (
         <Notice tone="danger" message={failure} />
       ) : null}
-      {!isEdit && (
-        <Parties
-          {...{ kind, outlets, areas, parties }}
-          error={lacksStockist ? failure : undefined}
-          onChange={choose}
-        />
-      )}
-      <List
-        data={shown}
-        header={
-          <>
-            {isEdit && (
-              <Text variant="title">{partiesLabel(firstSale ?? parties)}</Text>
-            )}
-            {others.map(sheet => (
-              <Notice
-                key={partiesLabel(sheet.parties)}
-                message={`What you typed for ${partiesLabel(sheet.parties)} is kept, and is saved too.`}
-                action={{ label: 'Show', onPress: () => choose(sheet.parties) }}
-              />
-            ))}
-            {!isEdit && firstSale && (
-              <Notice message="These are the figures entered so far. What you type replaces them." />
-            )}
-            <Row>
-              <Search
-                label="Find a product"
-                value={search}
-                onChange={setSearch}
-                style={styles.search}
-              />
-              <Chip
-                label="Entered"
-                count={entered.length}
-                selected={onlyEntered}
-                onPress={() => setOnlyEntered(!onlyEntered)}
-              />
-            </Row>
-          </>
-        }
-        renderItem={({ id, ...row }) => (
-          <SaleLine {...row} onChange={line => type(id, line)} />
+      <Submits value={failedSaves}>
+        {!isEdit && (
+          <Parties
+            {...{ kind, outlets, areas, parties }}
+            error={lacksStockist ? failure : undefined}
+            onChange={choose}
+          />
         )}
-        empty={
-          rows.length ? (
-            <Empty
-              icon="magnify"
-              title="No product matches"
-              message="Clear the search, or show all products."
-            />
-          ) : (
-            <Empty
-              icon="pill"
-              title="No products yet"
-              message="Products that the office adds appear after the next sync."
-            />
-          )
-        }
-      />
+        <List
+          ref={list}
+          data={shown}
+          header={
+            <>
+              {isEdit && (
+                <Text variant="title">
+                  {partiesLabel(firstSale ?? parties)}
+                </Text>
+              )}
+              {others.map(sheet => (
+                <Notice
+                  key={partiesLabel(sheet.parties)}
+                  message={`What you typed for ${partiesLabel(sheet.parties)} is kept, and is saved too.`}
+                  action={{
+                    label: 'Show',
+                    onPress: () => choose(sheet.parties),
+                  }}
+                />
+              ))}
+              {!isEdit && firstSale && (
+                <Notice message="These are the figures entered so far. What you type replaces them." />
+              )}
+              <Row>
+                <Search
+                  label="Find a product"
+                  value={search}
+                  onChange={setSearch}
+                  style={styles.search}
+                />
+                <Chip
+                  label="Entered"
+                  count={entered.length}
+                  selected={onlyEntered}
+                  onPress={() => setOnlyEntered(!onlyEntered)}
+                />
+              </Row>
+            </>
+          }
+          renderItem={({ id, ...row }) => (
+            <SaleLine {...row} onChange={line => type(id, line)} />
+          )}
+          empty={
+            rows.length ? (
+              <Empty
+                icon="magnify"
+                title="No product matches"
+                message="Clear the search, or show all products."
+              />
+            ) : (
+              <Empty
+                icon="pill"
+                title="No products yet"
+                message="Products that the office adds appear after the next sync."
+              />
+            )
+          }
+        />
+      </Submits>
     </Screen>
   );
 }

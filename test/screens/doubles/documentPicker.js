@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { errorCodes } from '../../../node_modules/@react-native-documents/picker/src/errors';
 import { types } from '../../../node_modules/@react-native-documents/picker/src/fileTypes';
 import { CachesDirectoryPath } from './fileSystem';
@@ -18,7 +20,15 @@ const cancelled = () =>
     code: errorCodes.OPERATION_CANCELED,
   });
 
+// On iOS an open sheet stays above whatever is presented later.
+function present() {
+  if (!screen.isDetached && screen.UNSAFE_queryByType(FullWindowOverlay)) {
+    throw new Error('The system’s dialog opened under a sheet');
+  }
+}
+
 export async function pick({ type }) {
+  present();
   // The real one flattens one level, then trims each entry.
   type.flat().forEach(name => name.trim());
   if (!dialogs.picks) {
@@ -45,6 +55,7 @@ export async function keepLocalCopy({ files: [{ uri, fileName }] }) {
 }
 
 export async function saveDocuments({ sourceUris, fileName, mimeType }) {
+  present();
   const [uri] = sourceUris;
   if (/[\s#?]/.test(uri)) {
     throw new Error(`Not a URL: ${uri}`);

@@ -1,4 +1,4 @@
-import { useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { rankProducts } from '../../../../domain/callEntry';
@@ -6,6 +6,7 @@ import Screen from '../../../Content/Screen';
 import { Row, Stack } from '../../../Control/Layout';
 import Notice from '../../../Control/Notice';
 import sticky from '../../../Control/sticky';
+import { Submits } from '../../../Control/useFault';
 import { useFormat } from '../../../Hooks/useFormat';
 import { useRecord } from '../../../Hooks/useRecords';
 import { selectProductsByName } from '../../../Redux/callSelectors';
@@ -38,9 +39,9 @@ function useHistory(outletId, { date, time }, id) {
 }
 
 // Runs the form's life cycle apart from the screen, which its state changes would otherwise redraw.
-function FormHost({ form }) {
-  useForm({ formControl: form.formControl });
-  return null;
+function FormHost({ form, children }) {
+  const { formState } = useForm({ formControl: form.formControl });
+  return <Submits value={formState.submitCount}>{children}</Submits>;
 }
 
 export default function CallForm({ params, call }) {
@@ -50,7 +51,6 @@ export default function CallForm({ params, call }) {
   const format = useFormat();
   const wide = useWide();
   const styles = useStyles();
-  const scroll = useRef(null);
   const { date } = params;
   const outletId = useWatch({ control: form.control, name: 'outletId' });
   const listed = useRecord('outlets', outletId);
@@ -58,49 +58,44 @@ export default function CallForm({ params, call }) {
   const area = useRecord('routeAreas', outlet.routeAreaId);
   const history = useHistory(outletId, call ?? params, form.getValues('id'));
 
-  const submit = async () => {
-    if (await save()) return;
-    if (['time', 'reason'].some(name => form.getFieldState(name).invalid))
-      scroll.current?.scrollTo({ y: 0 });
-  };
   const discard = async () =>
     (await discardDraft(dispatch, draftKey, outlet.name)) && startOver();
 
   return (
     <FormProvider {...form}>
-      <FormHost form={form} />
-      <Screen
-        title={outlet.name}
-        subtitle={`${format.relativeDate(date)} · ${outletDetail(outlet, area?.name)}`}
-        width={wide ? 'page' : 'form'}
-        scrollRef={scroll}
-        footer={<SaveBar date={date} failure={failure} onSave={submit} />}
-      >
-        <Row align="flex-start" gap="md" style={!wide && styles.stacked}>
-          <Stack style={wide && styles.side}>
-            {call?.syncState === 'error' && <Refusal call={call} />}
-            {!listed && !call && (
-              <Notice
-                tone="warning"
-                title="This outlet has left your list"
-                message="An admin may have moved it. A call on it cannot be saved until it is back."
-              />
-            )}
-            {resumed && (
-              <Notice
-                icon="pencil-outline"
-                message="Your draft is back, as you left it."
-                action={{ label: 'Start over', onPress: discard }}
-              />
-            )}
-            <Recall {...{ outlet, date }} visits={history.visits} />
-            <Outcome outletType={outlet.type} />
-          </Stack>
-          <Stack grow={wide}>
-            <CallBody {...{ outlet, date, call }} {...history} />
-          </Stack>
-        </Row>
-      </Screen>
+      <FormHost form={form}>
+        <Screen
+          title={outlet.name}
+          subtitle={`${format.relativeDate(date)} · ${outletDetail(outlet, area?.name)}`}
+          width={wide ? 'page' : 'form'}
+          footer={<SaveBar date={date} failure={failure} onSave={save} />}
+        >
+          <Row align="flex-start" gap="md" style={!wide && styles.stacked}>
+            <Stack style={wide && styles.side}>
+              {call?.syncState === 'error' && <Refusal call={call} />}
+              {!listed && !call && (
+                <Notice
+                  tone="warning"
+                  title="This outlet has left your list"
+                  message="An admin may have moved it. A call on it cannot be saved until it is back."
+                />
+              )}
+              {resumed && (
+                <Notice
+                  icon="pencil-outline"
+                  message="Your draft is back, as you left it."
+                  action={{ label: 'Start over', onPress: discard }}
+                />
+              )}
+              <Recall {...{ outlet, date }} visits={history.visits} />
+              <Outcome outletType={outlet.type} />
+            </Stack>
+            <Stack grow={wide}>
+              <CallBody {...{ outlet, date, call }} {...history} />
+            </Stack>
+          </Row>
+        </Screen>
+      </FormHost>
     </FormProvider>
   );
 }

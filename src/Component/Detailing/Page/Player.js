@@ -1,10 +1,12 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Covered from '../../../Control/Covered';
 import IconButton from '../../../Control/IconButton';
 import { Row, Stack } from '../../../Control/Layout';
 import Text from '../../../Control/Text';
+import { ToastHost } from '../../../Control/toast';
 import { makeStyles } from '../../../Themes/theme';
 import Missing from '../Items/Missing';
 import Slide from '../Items/Slide';
@@ -17,6 +19,7 @@ export default function Player({ product, assets, firstId, onShown, onClose }) {
   const downloads = useDownloads(assets);
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+  const covered = useContext(Covered);
   const [id, setId] = useState(firstId);
   const uncounted = useRef({});
   const index = Math.max(
@@ -45,6 +48,7 @@ export default function Player({ product, assets, firstId, onShown, onClose }) {
 
   return (
     <Modal
+      visible={!covered}
       aria-label={product.name}
       statusBarTranslucent
       supportedOrientations={ORIENTATIONS}
@@ -93,6 +97,7 @@ export default function Player({ product, assets, firstId, onShown, onClose }) {
           {step(1, 'chevron-right', 'Next')}
         </Row>
       </View>
+      <ToastHost />
     </Modal>
   );
 }

@@ -4,6 +4,7 @@ import Chip from '../../../Control/Chip';
 import { Row, Stack } from '../../../Control/Layout';
 import Text from '../../../Control/Text';
 import TextField from '../../../Control/TextField';
+import useFault from '../../../Control/useFault';
 import { useFormat } from '../../../Hooks/useFormat.js';
 
 // `line` is what is typed, and `read` what it comes to. A number pad has no minus, hence the chip.
@@ -17,8 +18,9 @@ export default function SaleLine({
   onChange,
 }) {
   const format = useFormat();
+  const view = useFault(read?.error);
   return (
-    <Card style={styles.card}>
+    <Card ref={view} style={styles.card}>
       <Row>
         <Stack grow gap={0}>
           <Text variant="strong">{label}</Text>

@@ -3,6 +3,7 @@ import { exportUrl } from '../../../API/TargetsAPI.js';
 import FormSheet from '../../../Content/FormSheet';
 import FormField from '../../../Control/FormField';
 import Segmented from '../../../Control/Segmented';
+import { toastFailure } from '../../../Control/toast';
 import { useServices } from '../../../Hooks/useServices.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
 import { yearLabel } from '../choices';
@@ -24,21 +25,24 @@ export default function ExportSheet({ view, onClose }) {
   const form = useSubmit({
     schema,
     defaultValues: { layout: 'across', all: true },
-    async onValid({ layout, all }) {
+    onValid({ layout, all }) {
       const url = exportUrl(api, {
         layout,
         from: view.months[0],
         to: view.months.at(-1),
         ...(!all && { [`${view.by}Id`]: view.id }),
       });
-      await api.authorized(headers =>
-        device.files.saveDownload({
-          url,
-          headers,
-          name: `Targets ${year.replace('–', '-')}.csv`,
-        }),
-      );
+      // On iOS the system's dialog would open under the sheet.
       onClose();
+      api
+        .authorized(headers =>
+          device.files.saveDownload({
+            url,
+            headers,
+            name: `Targets ${year.replace('–', '-')}.csv`,
+          }),
+        )
+        .catch(toastFailure);
     },
   });
   return (
