@@ -12,7 +12,7 @@ import {
 } from '../support/calling.js';
 import { addRep, callOn, closeOf } from '../support/company.js';
 import { press, see, syncNow, type } from '../support/controls.js';
-import { reconnect, startWithBrowser } from '../support/journey.js';
+import { startWithBrowser } from '../support/journey.js';
 
 const { server, browser, admin, today, products } = await startWithBrowser(
   '2027-03-10T12:00:00+05:30',
@@ -69,7 +69,7 @@ test('“Same as last visit” adds to what is entered, and names its visit', as
   await worklistRow(page, doctor).click();
   await page.getByRole('checkbox', { name: 'Cardiol 10' }).click();
   await type(page, 'Cardiol 10 samples', '1');
-  await button(page, 'Same as last visit. From 2 Mar, 10:00').click();
+  await button(page, 'Same as last visit. Visit of 2 Mar, 10:00').click();
   await button(page, 'Save call').click();
 
   const [call] = await syncedCalls(page, rep, today);
@@ -139,7 +139,8 @@ test('the DCR report and its file mark a refused call, and leave it out of the f
     calls: [callOn(rep, today, rep.outlets.doctor)],
     dcrs: [closeOf(rep, today)],
   });
-  await reconnect(page, 'Need your attention');
+  await goOnline(page);
+  await syncNow(page);
 
   const rows = await exportedCalls(page);
   await see(page, 'The server refused 1 call');

@@ -51,7 +51,7 @@ test('a quantity keeps every typed character, and says when it is not a count', 
     ['1,5', 'Whole numbers only'],
     ['2.5', 'Whole numbers only'],
     ['-3', 'Whole numbers only'],
-    ['100001', 'Too large'],
+    ['100001', 'At most 100000'],
   ]) {
     fireEvent.changeText(input, text);
     expect(input.props.value).toBe(text);

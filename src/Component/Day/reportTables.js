@@ -12,7 +12,6 @@ import { planName, productsOf, STATUSES, statusName } from './words.js';
 const text = (key, label, width) => ({ key, label, width });
 const figure = (key, label) => ({ key, label, numeric: true });
 const inFileOnly = column => ({ ...column, fileOnly: true });
-const onlyIf = (shown, column) => (shown ? column : inFileOnly(column));
 const refusalsIn = days => days.flatMap(day => day.refusals ?? []);
 const yesOrBlank = flag => (flag ? 'Yes' : '');
 
@@ -45,7 +44,7 @@ export function dayTable(days) {
       figure('orderValue', 'Order value'),
       figure('km', 'Km'),
       inFileOnly(text('remarks', 'Remarks')),
-      onlyIf(refused, figure('refused', 'Refused')),
+      { ...figure('refused', 'Refused'), width: 76, fileOnly: !refused },
     ],
     rows,
     totals: {
@@ -100,7 +99,7 @@ export function callTable(days, { productsById, areasById, timeZone }) {
       inFileOnly(text('orderLines', 'Order')),
       inFileOnly(text('notes', 'Notes')),
       inFileOnly(text('nextObjective', 'Next objective')),
-      onlyIf(calls.some(refusalOf), text('refused', 'Refused', 200)),
+      inFileOnly(text('refused', 'Refused')),
     ],
     rows: calls.map(call => ({
       ...call,

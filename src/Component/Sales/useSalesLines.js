@@ -39,7 +39,7 @@ export default function useSalesLines(
       ),
       'productId',
     );
-    return sortBy(products, 'name')
+    return sortBy(products, 'name', 'packSize')
       .filter(product => product.active || own[product.id])
       .map(product => ({
         product,

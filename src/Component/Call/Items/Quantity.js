@@ -5,7 +5,9 @@ import Stepper from '../../../Control/Stepper';
 
 // Short enough to fit under the stepper.
 const faultOf = text =>
-  readNumber(text) > LIMITS.callQty ? 'Too large' : 'Whole numbers only';
+  readNumber(text) > LIMITS.callQty
+    ? `At most ${LIMITS.callQty}`
+    : 'Whole numbers only';
 
 export default function Quantity({ label, value, onChange }) {
   return (

@@ -25,7 +25,7 @@ export default function Repeat({ title, icon, from, fields }) {
   const applied =
     copies.some(lines => lines.length > 0) &&
     merged.every((lines, index) => lines.length === current[index].length);
-  const source = `From ${format.instant(from.time)}${from.repName ? `, by ${from.repName}` : ''}`;
+  const source = `Visit of ${format.shortDate(from.date)}, ${format.time(from.time)}${from.repName ? `, by ${from.repName}` : ''}`;
 
   const repeat = () => {
     setValue('outcome', 'met');

@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import DataTable from '../../../Content/DataTable';
+import { Stack } from '../../../Control/Layout';
 import ListRow from '../../../Control/ListRow';
+import Pill from '../../../Control/Pill';
+import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useWide } from '../../../Themes/theme';
 import { joined } from '../../Territory/words';
@@ -15,6 +18,24 @@ const figurePills = (row, format) => [
     tone: 'success',
   },
 ];
+
+const refusalPill = row =>
+  row.refused && {
+    label: row.samples === null ? 'Refused' : 'Change refused',
+    tone: 'danger',
+  };
+
+const RENDERERS = {
+  outletName: row =>
+    row.refused ? (
+      <Stack gap={2} align="flex-start">
+        <Text>{row.outletName}</Text>
+        <Pill {...refusalPill(row)} />
+      </Stack>
+    ) : (
+      row.outletName
+    ),
+};
 
 const PHONE_ROW = {
   days: (row, format) => ({
@@ -37,10 +58,7 @@ const PHONE_ROW = {
     title: row.outletName,
     detail: joined([`${format.day(row.date)}, ${row.time}`, row.detailed]),
     pills: [
-      row.refused && {
-        label: row.samples === null ? 'Refused' : 'Change refused',
-        tone: 'danger',
-      },
+      refusalPill(row),
       row.reason && { label: row.outcome, tone: 'warning' },
       ...figurePills(row, format),
       row.deviation && { label: 'Deviation', tone: 'warning' },
@@ -67,7 +85,11 @@ export default function ReportRows({ kind, table: { columns, rows, totals } }) {
       label={`The period’s ${kind}`}
       columns={columns
         .filter(column => !column.fileOnly)
-        .map(column => ({ ...column, format: formats[column.key] }))}
+        .map(column => ({
+          ...column,
+          format: formats[column.key],
+          render: RENDERERS[column.key],
+        }))}
       {...{ rows, totals }}
       keyOf={row => row.id}
       onRowPress={open}
