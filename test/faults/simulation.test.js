@@ -21,3 +21,20 @@ test(`nothing is lost, paid twice or leaked in ${runs} stories of seed ${seed}`,
   ])
     assert.ok(counts[name], `No story had any: ${name}`);
 });
+
+test(`every day’s pay and status follow its corrections in ${runs} stories of seed ${seed}`, async t => {
+  const counts = await simulate({ runs, seed, correcting: true });
+  t.diagnostic(JSON.stringify(counts));
+  for (const name of [
+    'closes lapsed: field',
+    'closes lapsed: meeting',
+    'closes lapsed: leave',
+    'closes lapsed: not worked',
+    'days locked again',
+    'days adjusted',
+    'plans rejected',
+    'leave rejected',
+    'leave cancelled',
+  ])
+    assert.ok(counts[name], `No story had any: ${name}`);
+});

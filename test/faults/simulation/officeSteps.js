@@ -2,6 +2,7 @@
 import { addDays, dateIn, timeIn } from '../../../domain/dates.js';
 import { confirmDate } from '../../../src/Controller/ClockController.js';
 import { signOut } from '../../../src/Controller/SessionController.js';
+import { unlockDay } from '../../support/pay.js';
 import { TIME_ZONE } from '../../support/server.js';
 import { backupOf, restoreTo } from '../support/backups.js';
 import { deliverDelayed } from './network.js';
@@ -17,6 +18,12 @@ export const submittedStatements = ({ server, reps }) =>
     `select id from statements where rep_id = any ($1) and state = 'submitted'
      order by month, array_position($1, rep_id)`,
     [reps.map(rep => rep.id)],
+  );
+
+const requests = ({ server, reps }, rep, table, state, order) =>
+  server.sql(
+    `select * from ${table} where rep_id = $1 and state = $2 and not deleted order by ${order}`,
+    [reps[rep].id, state],
   );
 
 export async function decide(world, id, decision) {
@@ -75,11 +82,58 @@ export const OFFICE_STEPS = {
     );
     const missed = { date: addDays(await server.today(), -2) };
     const { date } = choose([...days, missed], pick);
-    await server.admin.post('/admin/dcr-unlocks', {
+    await unlockDay(server, reps[rep], date);
+  },
+  async unlockDate({ server, reps }, { rep, daysAgo }) {
+    const date = addDays(await server.today(), -daysAgo);
+    await unlockDay(server, reps[rep], date);
+  },
+  async relock({ server, reps, phones }, { rep, pick }, tally) {
+    const repId = reps[rep].id;
+    const days = await server.sql(
+      `select date from dcrs where rep_id = $1 and state = 'unlocked' order by date`,
+      [repId],
+    );
+    if (!days.length) return;
+    await server.admin.post('/admin/dcr-locks', {
       repId,
-      date,
-      reason: 'To mend it',
+      ...choose(days, pick),
     });
+    shake(phones.filter(phone => phone.rep === reps[rep]));
+    tally('days locked again');
+  },
+  async decidePlan(world, { rep, pick, decision }, tally) {
+    const plan = choose(
+      await requests(world, rep, 'tour_plans', 'submitted', 'month'),
+      pick,
+    );
+    if (!plan) return;
+    await world.server.admin.post(`/approvals/tourPlan/${plan.id}`, {
+      decision,
+    });
+    tally(`plans ${decision}`);
+  },
+  async decideLeave(world, { rep, pick, decision }, tally) {
+    const leave = choose(
+      await requests(world, rep, 'leaves', 'submitted', 'from_date'),
+      pick,
+    );
+    if (!leave) return;
+    await world.server.admin.post(`/approvals/leave/${leave.id}`, { decision });
+    tally(`leave ${decision}`);
+  },
+  async amendLeave(world, { rep, pick }, tally) {
+    const leave = choose(
+      await requests(world, rep, 'leaves', 'approved', 'from_date'),
+      pick,
+    );
+    if (!leave) return;
+    const shortens = pick % 2 && leave.fromDate < leave.toDate;
+    await world.server.admin.post(
+      `/approvals/leave/${leave.id}/${shortens ? 'shorten' : 'cancel'}`,
+      shortens ? { to: leave.fromDate } : {},
+    );
+    tally(shortens ? 'leave shortened' : 'leave cancelled');
   },
   // Between two steps, so that no call falls on the very instant.
   async reprice(world, { qty }) {
@@ -99,6 +153,16 @@ export const OFFICE_STEPS = {
     };
     await server.admin.put('/admin/allowances', [rate]);
     rates.push(rate);
+  },
+  // The first rate of each category stays, since it covers the days before all others.
+  async removeRate(world, { pick }) {
+    const rate = choose(world.rates.slice(3), pick);
+    if (!rate) return;
+    const { category, from } = rate;
+    await world.server.admin.delete(`/admin/allowances/${category}/${from}`);
+    world.rates = world.rates.filter(
+      each => each.category !== category || each.from !== from,
+    );
   },
   async decide(world, { pick, decision }) {
     const statement = choose(await submittedStatements(world), pick);

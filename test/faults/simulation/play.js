@@ -1,5 +1,6 @@
 // Plays one story, lets everything settle, and checks the outcome.
 import assert from 'node:assert/strict';
+import { checkDays } from './checkDays.js';
 import {
   checkAgreement,
   checkMoney,
@@ -38,6 +39,15 @@ async function enter(world, phone, step, tally) {
     assert.equal(error.name, 'Error', error.stack);
     return;
   }
+  // A call on a day that has reopened takes the place of its unsent close.
+  for (const { entity, id, data } of phone.outbox()) {
+    if (
+      entity === 'dcrs' &&
+      data.state === 'open' &&
+      phone.saved.get(id)?.mayLapse
+    )
+      phone.saved.delete(id);
+  }
   const { entity, id } = intent.version;
   const entry = phone.state().records.outbox[entity]?.[id];
   if (!entry) return phone.saved.delete(id);
@@ -64,7 +74,8 @@ async function signInIfAsked(phone) {
 }
 
 async function take(world, step, tally) {
-  if (OFFICE_STEPS[step.kind]) return OFFICE_STEPS[step.kind](world, step);
+  if (OFFICE_STEPS[step.kind])
+    return OFFICE_STEPS[step.kind](world, step, tally);
   const phone = world.phones[step.phone];
   if (step.kind !== 'sync')
     return perhapsKilled(
@@ -119,7 +130,8 @@ export async function play(server, story, tally) {
   const stored = await readServer(world);
   checkNothingLost(world, stored, tally);
   checkAgreement(world, stored);
-  checkMoney(world, stored, tally);
+  checkMoney(world, stored);
+  await checkDays(world, stored, tally);
   assert.deepEqual(
     world.phones.flatMap(phone => phone.line.troubles),
     [],

@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, monthOf } from '../../../domain/dates.js';
 import { dayId, statementId } from '../../../domain/ids.js';
+import { emptyDates } from '../../../domain/plans.js';
 import {
   deleteCall,
   restoreCall,
@@ -15,15 +16,24 @@ import {
 } from '../../../src/Controller/OutletController.js';
 import {
   resendRecord,
+  saveRecord,
   withdrawRecord,
 } from '../../../src/Controller/RecordController.js';
-import { planDay } from '../../../src/Controller/PlanController.js';
-import { requestLeave } from '../../../src/Controller/LeaveController.js';
+import {
+  planDay,
+  reopenPlan,
+  submitPlan,
+} from '../../../src/Controller/PlanController.js';
+import {
+  requestLeave,
+  withdrawLeave,
+} from '../../../src/Controller/LeaveController.js';
 import {
   deleteExpense,
   saveExpense,
   submitStatement,
 } from '../../../src/Controller/ExpenseController.js';
+import { selectPlanVersions } from '../../../src/Redux/planSelectors.js';
 import { selectToday } from '../../../src/Redux/selectors.js';
 import { markOf } from './checks.js';
 
@@ -74,6 +84,35 @@ const again = ({ versions }, entity, id, mark, more) => ({
   ...more,
 });
 
+const deletion = (world, { id, notes } = {}) =>
+  id && {
+    action: deleteCall(id),
+    version: again(world, 'calls', id, notes, { deleted: true }),
+  };
+
+function closing(phone, date, { km: tenths, mark }) {
+  const id = dayId(phone.rep.id, date);
+  const km = tenths / 10;
+  const unlockCount = phone.find('dcrs', id)?.unlockCount ?? 0;
+  const mayLapse = !phone.list('calls').some(each => each.date === date);
+  return {
+    action: closeDay(date, { km, remarks: mark }),
+    version: { entity: 'dcrs', id, mark, km, unlockCount, mayLapse },
+  };
+}
+
+// The controller chooses the plan, so the version is read from what it saved.
+function planning(phone, thunk) {
+  const before = phone.outbox();
+  const version = { entity: 'tourPlans' };
+  async function action(dispatch) {
+    await dispatch(thunk);
+    const { id, data } = phone.outbox().find(entry => !before.includes(entry));
+    Object.assign(version, { id, mark: markOf(data) });
+  }
+  return { action, version };
+}
+
 // Each gives {action, version}, or nothing when the phone offers nothing to act on.
 export const REP_STEPS = {
   logCall(world, phone, { pick, daysAgo, qty, mark }) {
@@ -88,13 +127,13 @@ export const REP_STEPS = {
     const { id, outletId } = someCall(phone, pick) ?? {};
     return id && call(world, { id, outletId }, qty, mark);
   },
-  deleteCall(world, phone, { pick }) {
-    const { id, notes } = someCall(phone, pick) ?? {};
-    return (
-      id && {
-        action: deleteCall(id),
-        version: again(world, 'calls', id, notes, { deleted: true }),
-      }
+  deleteCall: (world, phone, { pick }) =>
+    deletion(world, someCall(phone, pick)),
+  deleteCallOn(world, phone, { daysAgo }) {
+    const date = dateOf(phone, daysAgo);
+    return deletion(
+      world,
+      listed(phone, 'calls', 'notes').find(each => each.date === date),
     );
   },
   restoreCall(world, phone, { pick }) {
@@ -114,25 +153,15 @@ export const REP_STEPS = {
       }
     );
   },
-  closeDay(world, phone, { pick, km: tenths, mark }) {
+  closeDay(world, phone, step) {
     const days = listed(phone, 'dcrs', 'date').filter(
       day => day.state !== 'closed',
     );
-    const { date, unlockCount = 0 } = choose(days, pick) ?? {};
-    const km = tenths / 10;
-    return (
-      date && {
-        action: closeDay(date, { km, remarks: mark }),
-        version: {
-          entity: 'dcrs',
-          id: dayId(phone.rep.id, date),
-          mark,
-          km,
-          unlockCount,
-        },
-      }
-    );
+    const day = choose(days, step.pick);
+    return day && closing(phone, day.date, step);
   },
+  closeDate: (world, phone, step) =>
+    closing(phone, dateOf(phone, step.daysAgo), step),
   addOutlet(world, phone, { pick, mark }) {
     const area = choose(listed(phone, 'routeAreas', 'name'), pick);
     const id = randomUUID();
@@ -174,33 +203,58 @@ export const REP_STEPS = {
       }
     );
   },
-  requestLeave(world, phone, { daysAgo, mark }) {
-    const [id, date] = [randomUUID(), dateOf(phone, daysAgo)];
+  requestLeave(world, phone, { daysAgo, extraDays = 0, mark }) {
+    const [id, to] = [randomUUID(), dateOf(phone, daysAgo)];
+    const from = addDays(to, -extraDays);
     return {
-      action: requestLeave({ id, from: date, to: date, reason: mark }),
+      action: requestLeave({ id, from, to, reason: mark }),
       version: { entity: 'leaves', id, mark },
     };
   },
-  // The controller chooses the plan, so the version is read from what it saved.
-  planDay(world, phone, { pick, daysAgo }) {
+  withdrawLeave(world, phone, { pick }) {
+    const waiting = listed(phone, 'leaves', 'reason').filter(
+      ({ state }) => state === 'submitted',
+    );
+    const { id, reason } = choose(waiting, pick) ?? {};
+    return (
+      id && {
+        action: withdrawLeave(id),
+        version: again(world, 'leaves', id, reason, { deleted: true }),
+      }
+    );
+  },
+  planDay(world, phone, { pick, daysAgo, workType = 'field' }) {
     const area = choose(listed(phone, 'routeAreas', 'name'), pick);
     const date = dateOf(phone, daysAgo);
-    const before = phone.outbox();
-    const version = { entity: 'tourPlans' };
-    async function action(dispatch) {
-      await dispatch(
-        planDay(monthOf(date), {
-          date,
-          workType: 'field',
-          routeAreaIds: [area.id],
-        }),
-      );
-      const { id, data } = phone
-        .outbox()
-        .find(entry => !before.includes(entry));
-      Object.assign(version, { id, mark: markOf(data) });
-    }
-    return area && { action, version };
+    return (
+      area &&
+      planning(
+        phone,
+        planDay(monthOf(date), { date, workType, routeAreaIds: [area.id] }),
+      )
+    );
+  },
+  // In one save, where the standard plan would take two.
+  fillPlan(world, phone, { daysAgo }) {
+    const month = monthOf(dateOf(phone, daysAgo));
+    const plan = phone.select(selectPlanVersions, month).current;
+    if (plan?.state !== 'draft') return;
+    const added = emptyDates(plan).map(date => ({
+      date,
+      workType: 'field',
+      routeAreaIds: [],
+    }));
+    return planning(
+      phone,
+      saveRecord('tourPlans', { id: plan.id, days: [...plan.days, ...added] }),
+    );
+  },
+  submitPlan: (world, phone, { daysAgo }) =>
+    planning(phone, submitPlan(monthOf(dateOf(phone, daysAgo)))),
+  takeBackPlan(world, phone, { daysAgo }) {
+    const month = monthOf(dateOf(phone, daysAgo));
+    const plan = phone.select(selectPlanVersions, month).current;
+    return plan?.state === 'submitted' && planning(phone, reopenPlan(month));
   },
   submitMonth(world, phone, { daysAgo }) {
     const month = monthOf(dateOf(phone, daysAgo));

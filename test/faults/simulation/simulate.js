@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import { play } from './play.js';
-import { stories, storiesWithRestore } from './stories.js';
+import {
+  stories,
+  storiesOfCorrections,
+  storiesWithRestore,
+} from './stories.js';
 import { openServer } from './world.js';
 
 // Changing a rate looks at every rep, so a server that has seen many runs is replaced.
@@ -11,6 +15,7 @@ export async function simulate({
   runs,
   seed,
   restoring,
+  correcting,
   shrink = true,
   onProgress,
 }) {
@@ -18,7 +23,11 @@ export async function simulate({
   const tally = name => (counts[name] = (counts[name] ?? 0) + 1);
   let server = await openServer();
   const property = fc.asyncProperty(
-    restoring ? storiesWithRestore : stories,
+    restoring
+      ? storiesWithRestore
+      : correcting
+        ? storiesOfCorrections
+        : stories,
     async story => {
       if (tally('runs') % RUNS_PER_SERVER === 0) {
         onProgress?.(counts);

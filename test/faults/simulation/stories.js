@@ -80,3 +80,65 @@ export const storiesWithRestore = fc
     { kind: 'restore' },
     ...last,
   ]);
+
+// A correction takes several steps on one day, which chance alone would seldom line up. An episode is such a
+// run, any step of which may be left out or followed by something else.
+const decision = among('approved', 'rejected');
+const EPISODES = {
+  emptied:
+    'logCall closeDate sync unlockDate sync deleteCallOn deleteCallOn sync',
+  unlocked: 'unlockDate sync logCall sync',
+  settled: 'closeDate sync',
+  relocked: 'relock sync',
+  revised: 'planDay fillPlan submitPlan closeDate sync decidePlan sync',
+  resubmitted: 'submitPlan sync',
+  takenBack: 'planDay fillPlan submitPlan closeDate sync takeBackPlan',
+  onLeave: 'requestLeave closeDate sync decideLeave sync',
+  withdrawn: 'requestLeave closeDate sync withdrawLeave logCall sync',
+  backEarly: 'amendLeave sync',
+  paid: 'submitMonth sync decide',
+  rerated: 'changeRate removeRate changeRate',
+};
+const episode = fc
+  .record({
+    kinds: among(
+      ...Object.values(EPISODES),
+      EPISODES.revised,
+      EPISODES.onLeave,
+    ).map(kinds => kinds.split(' ')),
+    shared: fc.record({
+      phone: among(0, 0, 0, 1, 2),
+      daysAgo: among(0, 0, 0, 1, 1, 2),
+      workType: among(
+        'meeting',
+        'meeting',
+        'meeting',
+        'leave',
+        'holiday',
+        'field',
+      ),
+      extraDays: upTo(2),
+      km: upTo(2_000),
+      pick,
+      qty,
+      decision,
+    }),
+    skipped: upTo(24),
+    between: fc.array(sometimes(anyStep, 5), { minLength: 8, maxLength: 8 }),
+  })
+  .map(({ kinds, shared, skipped, between }) =>
+    kinds.flatMap((kind, index) =>
+      [
+        index !== skipped && {
+          kind,
+          ...shared,
+          rep: Number(shared.phone === 2),
+          faults: [],
+        },
+        between[index],
+      ].filter(Boolean),
+    ),
+  );
+export const storiesOfCorrections = fc
+  .array(episode, { minLength: 4, maxLength: 12, size: 'max' })
+  .map(episodes => episodes.flat());

@@ -29,7 +29,7 @@ export default function RatePeriods({ typed, rates, warns }) {
           rows={periods.slice(Math.max(0, place - 1)).map(rate => ({
             label: periodName(rate, format),
             value: `${format.money(rate.dailyAmount)} a day, ${format.money(rate.ratePerKm)} a km`,
-            bold: rate.from === typed.from,
+            tone: rate.from === typed.from ? 'accent' : undefined,
           }))}
         />
       </Card>

@@ -56,7 +56,6 @@ export default function AmendLeaveSheet({ leave, onAmended, onClose }) {
       form={form}
       title="Change approved leave"
       subtitle={leaveDates(leave, format)}
-      saveLabel={shortens ? 'Shorten leave' : 'Cancel leave'}
       onClose={onClose}
     >
       {canShorten && (
