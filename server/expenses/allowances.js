@@ -46,6 +46,16 @@ export async function saveAllowances(tx, given, today) {
   return payAfresh(tx, rates);
 }
 
+export async function changeAllowance(tx, { category, from }, change) {
+  tx.send('select lock_all_reps()');
+  const amounts = await tx.row(
+    'select daily_amount, rate_per_km from allowances where (category, from_date) = ($1, $2) and not deleted',
+    [category, from],
+  );
+  if (!amounts) throw notFound('There is no such rate');
+  return saveAllowances(tx, [{ category, from, ...amounts, ...change }]);
+}
+
 // Its dates go to the rate before it, or for a first rate to the next.
 export async function removeAllowance(tx, { category, from }) {
   tx.send('select lock_all_reps()');

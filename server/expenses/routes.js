@@ -1,10 +1,15 @@
 import * as field from '../../domain/fields.js';
 import { allowance } from '../../domain/masters.js';
 import {
+  changeAllowance,
   readAllowances,
   removeAllowance,
   saveAllowances,
 } from './allowances.js';
+
+const ofRate = allowance
+  .pick({ category: true })
+  .extend({ from: field.date('From') });
 
 export default [
   {
@@ -23,13 +28,22 @@ export default [
     handler: ({ tx, user, body }) => saveAllowances(tx, body, user.today),
   },
   {
+    method: 'PATCH',
+    url: '/admin/allowances/:category/:from',
+    summary: 'Change either amount of a rate',
+    roles: ['admin'],
+    params: ofRate,
+    body: field.changeOf(
+      allowance.pick({ dailyAmount: true, ratePerKm: true }),
+    ),
+    handler: ({ tx, params, body }) => changeAllowance(tx, params, body),
+  },
+  {
     method: 'DELETE',
     url: '/admin/allowances/:category/:from',
     summary: 'Remove a rate, unless it is its category’s only one',
     roles: ['admin'],
-    params: allowance
-      .pick({ category: true })
-      .extend({ from: field.date('From') }),
+    params: ofRate,
     handler: ({ tx, params }) => removeAllowance(tx, params),
   },
 ];

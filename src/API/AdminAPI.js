@@ -8,6 +8,8 @@ export const saveProduct = (api, id, product) =>
 export const fetchAllowances = api => api.get('/admin/allowances');
 export const saveAllowances = (api, rates) =>
   api.put('/admin/allowances', rates);
+export const changeAllowance = (api, { category, from }, change) =>
+  api.patch(`/admin/allowances/${category}/${from}`, change);
 export const removeAllowance = (api, { category, from }) =>
   api.delete(`/admin/allowances/${category}/${from}`);
 export const saveSettings = (api, settings) =>

@@ -129,6 +129,25 @@ test('each admin form sends only what was touched', async t => {
     assert.deepEqual([classA, callsPerDay], [4, 12]);
   });
 
+  await t.test('a rate keeps its other amount', async () => {
+    await edit({
+      path: 'allowances',
+      opener: 'HQ',
+      meanwhile: () =>
+        admin.put('/admin/allowances', [
+          { category: 'HQ', dailyAmount: 200, ratePerKm: 4 },
+        ]),
+      field: 'Daily amount',
+      text: '250',
+      done: 'HQ rates saved',
+    });
+    const { rates } = await admin.get('/admin/allowances');
+    const { dailyAmount, ratePerKm } = rates.find(
+      rate => rate.category === 'HQ',
+    );
+    assert.deepEqual([dailyAmount, ratePerKm], [250, 4]);
+  });
+
   await t.test('settings keep their new off days', async () => {
     await edit({
       path: 'settings',

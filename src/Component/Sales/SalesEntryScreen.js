@@ -185,7 +185,7 @@ function SalesEntry({ navigation, route, month }) {
           data={shown}
           header={
             <>
-              {isEdit && (
+              {(isEdit || others.length > 0) && (
                 <Text variant="title">
                   {partiesLabel(firstSale ?? parties)}
                 </Text>

@@ -1,6 +1,10 @@
 import { date } from '../../../../domain/fields.js';
 import { allowance } from '../../../../domain/masters.js';
-import { removeAllowance, saveAllowances } from '../../../API/AdminAPI.js';
+import {
+  changeAllowance,
+  removeAllowance,
+  saveAllowances,
+} from '../../../API/AdminAPI.js';
 import FormSheet from '../../../Content/FormSheet';
 import RemoveButton from '../../../Content/RemoveButton';
 import DateField from '../../../Control/DateField';
@@ -36,8 +40,10 @@ export default function RateForm({
       ratePerKm: String(rate?.ratePerKm ?? ''),
       from: stored ? rate.from : today,
     },
-    async onValid(values) {
-      await saveAllowances(api, [values]);
+    async onValid(values, { touched }) {
+      await (stored
+        ? changeAllowance(api, rate, touched)
+        : saveAllowances(api, [values]));
       toast(`${category} rates saved`);
       onSaved();
     },

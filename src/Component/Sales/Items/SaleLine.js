@@ -23,7 +23,7 @@ export default function SaleLine({
     <Card ref={view} style={styles.card}>
       <Row>
         <Stack grow gap={0}>
-          <Text variant="strong">{label}</Text>
+          <Text variant="strong">{product.name}</Text>
           <Text variant="detail">
             {[product.packSize, format.money(price)]
               .filter(Boolean)
