@@ -8,6 +8,7 @@ const DOUBLES = {
   '@react-native-community/datetimepicker': 'dateTimePicker',
   '@react-native-community/netinfo': 'netInfo',
   '@react-native-documents/picker': 'documentPicker',
+  'react-native-pager-view': 'pagerView',
   'react-native-pdf': 'pdf',
   'react-native-video': 'video',
 };

@@ -30,6 +30,13 @@ body,
   display: flex;
 }
 
+/* The browser would take a swipe to the previous tab for its own Back. */
+@media (pointer: coarse) {
+  html {
+    overscroll-behavior-x: none;
+  }
+}
+
 * {
   scrollbar-width: thin;
 }

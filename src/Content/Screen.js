@@ -40,6 +40,7 @@ export default function Screen({
   onRefresh,
   refreshing = false,
   scrollRef,
+  around = content => content,
   children,
 }) {
   const { role } = useContext(Shell);
@@ -62,6 +63,34 @@ export default function Screen({
   const homeBar = footer ? 0 : insets.bottom;
   const clearance =
     (padded ? gutter : 0) + homeBar + (floating ? PILL_ROOM : 0);
+
+  const body = scroll ? (
+    <Scroller
+      ref={scrollRef}
+      dataSet={SCROLLER}
+      contentContainerStyle={styles.content}
+      refreshControl={
+        onRefresh && (
+          <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />
+        )
+      }
+    >
+      {banner}
+      <Box
+        dataSet={PRINT_PAGE}
+        style={[column, styles.body, padding, { paddingBottom: clearance }]}
+      >
+        {children}
+      </Box>
+    </Scroller>
+  ) : (
+    <Box
+      dataSet={PRINT_PAGE}
+      style={[column, styles.body, styles.fill, padding]}
+    >
+      <Clearance value={clearance}>{children}</Clearance>
+    </Box>
+  );
 
   return (
     <KeyboardAvoidingView
@@ -93,38 +122,7 @@ export default function Screen({
             <FloatingPill {...floating} />
           </Box>
         ) : null}
-        {scroll ? (
-          <Scroller
-            ref={scrollRef}
-            dataSet={SCROLLER}
-            contentContainerStyle={styles.content}
-            refreshControl={
-              onRefresh && (
-                <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />
-              )
-            }
-          >
-            {banner}
-            <Box
-              dataSet={PRINT_PAGE}
-              style={[
-                column,
-                styles.body,
-                padding,
-                { paddingBottom: clearance },
-              ]}
-            >
-              {children}
-            </Box>
-          </Scroller>
-        ) : (
-          <Box
-            dataSet={PRINT_PAGE}
-            style={[column, styles.body, styles.fill, padding]}
-          >
-            <Clearance value={clearance}>{children}</Clearance>
-          </Box>
-        )}
+        {around(body)}
       </Box>
       {footer ? (
         <Box

@@ -1,7 +1,8 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Chip from './Chip';
 import Field from './Field';
 import { Row } from './Layout';
+import SideScroller from './SideScroller';
 import toggled from './toggled';
 
 export default function ChipGroup({
@@ -50,14 +51,12 @@ export default function ChipGroup({
   return (
     <Field {...field}>
       {scroll ? (
-        <ScrollView
-          horizontal
+        <SideScroller
           showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
           style={styles.flush}
         >
           {chips}
-        </ScrollView>
+        </SideScroller>
       ) : (
         chips
       )}

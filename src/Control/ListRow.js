@@ -49,7 +49,11 @@ export default function ListRow({
           <Text variant="strong" lines={2} align="left">
             {title}
           </Text>
-          {detail ? <Text variant="detail">{detail}</Text> : null}
+          {detail ? (
+            <Text variant="detail" lines={dense ? 1 : undefined}>
+              {detail}
+            </Text>
+          ) : null}
           {shown.length > 0 && !dense && (
             <Row wrap gap="xs" style={styles.pills}>
               {shown.map((pill, index) => (

@@ -24,6 +24,12 @@ async function fingerOn(page) {
       await touch('touchStart', [point], at);
       await touch('touchEnd', [], at + 30);
     },
+    async swipe({ x, y }, by) {
+      await touch('touchStart', [{ x, y }], Date.now());
+      for (let step = 1; step <= 10; step++)
+        await touch('touchMove', [{ x: x + (by * step) / 10, y }], Date.now());
+      await touch('touchEnd', [], Date.now());
+    },
   };
 }
 
@@ -61,6 +67,27 @@ test('a double tap on Save call does not press Add call, which takes its place',
 
   await finger.tap(place, Math.max(Date.now(), began + 1000));
   await page.getByRole('dialog', { name: 'Add call' }).waitFor();
+  await page.close();
+});
+
+test('a swipe changes the territory’s tab, unless it scrolls the filters', async () => {
+  const { page, doctor, chemist } = await repAtHome(server, browser);
+  const finger = await fingerOn(page);
+  const tab = name => page.getByRole('tab', { name, selected: true }).waitFor();
+  await page.goto('/app/territory');
+  await tab(/^Route/);
+  await finger.swipe({ x: 350, y: 500 }, -300);
+  await tab(/^Doctors/);
+  await see(page, doctor.name);
+
+  const { y } = await centreOf(page.getByRole('group', { name: 'Show only' }));
+  await finger.swipe({ x: 350, y }, -300);
+  await finger.swipe({ x: 350, y: 600 }, -300);
+  await see(page, chemist.name);
+  await tab(/^Chemists/);
+  await finger.swipe({ x: 40, y: 600 }, 300);
+  await tab(/^Doctors/);
+  assert.match(page.url(), /tab=doctors/);
   await page.close();
 });
 

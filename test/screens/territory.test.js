@@ -75,6 +75,11 @@ test('a rep searches the territory, opens a doctor and dials', async () => {
     await screen.findByText('1 doctor · 1 chemist', {}, { timeout: 20_000 }),
   ).toBeTruthy();
 
+  await fireEventAsync(screen.getByTestId('pager'), 'swipe', 1);
+  screen.getByRole('tab', { name: /^Doctors/, selected: true });
+  expect(await screen.findByText('Dr. José Rao')).toBeTruthy();
+  await fireEventAsync.press(screen.getByRole('tab', { name: /^Route/ }));
+
   await fireEventAsync.changeText(
     screen.getByLabelText('Search outlets'),
     'rao jose',

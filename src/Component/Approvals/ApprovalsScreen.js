@@ -7,12 +7,11 @@ import * as ApprovalAPI from '../../API/ApprovalAPI.js';
 import Avatar from '../../Content/Avatar';
 import Loadable from '../../Content/Loadable';
 import Pager from '../../Content/Pager';
-import Screen from '../../Content/Screen';
+import TabbedScreen from '../../Content/TabbedScreen';
 import Card from '../../Control/Card';
 import Empty from '../../Control/Empty';
 import { Divider, Grid, Row, Stack } from '../../Control/Layout';
 import ListRow from '../../Control/ListRow';
-import Tabs from '../../Control/Tabs';
 import Text from '../../Control/Text';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useRemote } from '../../Hooks/useRemote.js';
@@ -109,18 +108,16 @@ export default function ApprovalsScreen({ navigation, route }) {
   }
 
   return (
-    <Screen
+    <TabbedScreen
       title="Approvals"
       subtitle={count ? `${count} waiting` : undefined}
       action={{ icon: 'refresh', label: 'Refresh', onPress: query.reload }}
-      top={
-        <Tabs
-          label="Requests"
-          options={TABS}
-          value={tab}
-          onChange={next => navigation.setParams({ tab: next })}
-        />
-      }
+      tabs={{
+        label: 'Requests',
+        options: TABS,
+        value: tab,
+        onChange: next => navigation.setParams({ tab: next }),
+      }}
     >
       <Loadable {...query}>
         {items =>
@@ -139,7 +136,7 @@ export default function ApprovalsScreen({ navigation, route }) {
         }
       </Loadable>
       {open ? <RequestSheet item={open} onClose={close} /> : null}
-    </Screen>
+    </TabbedScreen>
   );
 }
 

@@ -3,11 +3,10 @@ import { useSelector } from 'react-redux';
 import { monthRange } from '../../../domain/dates.js';
 import { countedSales } from '../../../domain/sales.js';
 import Loadable from '../../Content/Loadable';
-import Screen from '../../Content/Screen';
+import TabbedScreen from '../../Content/TabbedScreen';
 import Empty from '../../Control/Empty';
 import MonthStepper from '../../Control/MonthStepper';
 import Notice from '../../Control/Notice';
-import Tabs from '../../Control/Tabs';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useMonth } from '../../Hooks/useMonth.js';
 import { useList } from '../../Hooks/useRecords.js';
@@ -44,17 +43,15 @@ export default function SalesScreen({ navigation, route }) {
     navigation.navigate('SalesEntry', { month, kind, ...parties });
 
   return (
-    <Screen
+    <TabbedScreen
       title="Sales"
       width="form"
-      top={
-        <Tabs
-          label="Kind of sales"
-          options={KINDS}
-          value={kind}
-          onChange={next => navigation.setParams({ kind: next })}
-        />
-      }
+      tabs={{
+        label: 'Kind of sales',
+        options: KINDS,
+        value: kind,
+        onChange: next => navigation.setParams({ kind: next }),
+      }}
       floating={
         changeable && {
           label: 'Add sales',
@@ -94,6 +91,6 @@ export default function SalesScreen({ navigation, route }) {
         months={monthRange(min, max).reverse()}
         onMonth={setMonth}
       />
-    </Screen>
+    </TabbedScreen>
   );
 }

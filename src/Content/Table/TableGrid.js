@@ -1,5 +1,6 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import Icon from '../../Control/Icon';
+import SideScroller from '../../Control/SideScroller';
 import sticky from '../../Control/sticky';
 import Text from '../../Control/Text';
 import Touch from '../../Control/Touch';
@@ -147,9 +148,9 @@ export default function TableGrid({
     </View>
   );
   return overflowing ? (
-    <ScrollView horizontal tabIndex={0} style={styles.scroller}>
+    <SideScroller tabIndex={0} style={styles.scroller}>
       {table}
-    </ScrollView>
+    </SideScroller>
   ) : (
     table
   );

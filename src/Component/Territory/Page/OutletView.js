@@ -4,9 +4,8 @@ import {
   auditSummary,
   salesSummary,
 } from '../../../../domain/outletHistory.js';
-import Screen from '../../../Content/Screen';
+import TabbedScreen from '../../../Content/TabbedScreen';
 import Notice from '../../../Control/Notice';
-import Tabs from '../../../Control/Tabs';
 import { restore, retire } from '../retire';
 import { joined, kindOf } from '../words';
 import OutletAudit from './OutletAudit';
@@ -49,7 +48,7 @@ export default function OutletView({
   const edit = () => navigation.navigate('OutletForm', { outletId: id });
 
   return (
-    <Screen
+    <TabbedScreen
       title={name}
       subtitle={joined([kindOf(outlet), outlet.areaName])}
       action={
@@ -57,14 +56,12 @@ export default function OutletView({
           ? { icon: 'pencil-outline', label: 'Edit', onPress: edit }
           : undefined
       }
-      top={
-        <Tabs
-          label="Outlet"
-          options={tabs}
-          value={tab}
-          onChange={next => navigation.setParams({ tab: next })}
-        />
-      }
+      tabs={{
+        label: 'Outlet',
+        options: tabs,
+        value: tab,
+        onChange: next => navigation.setParams({ tab: next }),
+      }}
       floating={
         onStartCall &&
         !outlet.retired && {
@@ -107,6 +104,6 @@ export default function OutletView({
       {tab === 'orders' && <OrderHistory orders={orders} products={products} />}
       {tab === 'audit' && <OutletAudit audit={audit} products={products} />}
       {tab === 'sales' && <OutletSales months={months} products={products} />}
-    </Screen>
+    </TabbedScreen>
   );
 }

@@ -4,11 +4,11 @@ import { useEffect, useRef, useState } from 'react';
 import Loadable from '../../../Content/Loadable';
 import Pager from '../../../Content/Pager';
 import Screen from '../../../Content/Screen';
+import TabbedScreen from '../../../Content/TabbedScreen';
 import Chip from '../../../Control/Chip';
 import Empty from '../../../Control/Empty';
 import { Row } from '../../../Control/Layout';
 import List from '../../../Control/List';
-import Tabs from '../../../Control/Tabs';
 import Text from '../../../Control/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useToday } from '../../../Hooks/useRecords.js';
@@ -152,18 +152,16 @@ export default function TerritoryView({
   const isNarrowed = Boolean(view.q) || Object.values(filters).some(Boolean);
 
   return (
-    <Screen
+    <TabbedScreen
       title={title}
       subtitle={joined([territory?.name, reps.join(', ')])}
       scroll={false}
-      top={
-        <Tabs
-          label="Territory"
-          options={tabs}
-          value={tab}
-          onChange={next => view.change({ tab: next })}
-        />
-      }
+      tabs={{
+        label: 'Territory',
+        options: tabs,
+        value: tab,
+        onChange: next => view.change({ tab: next }),
+      }}
       footer={footer}
       floating={
         canAdd &&
@@ -206,6 +204,6 @@ export default function TerritoryView({
           </Loadable>
         )}
       </Loadable>
-    </Screen>
+    </TabbedScreen>
   );
 }

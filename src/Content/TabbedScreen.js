@@ -1,0 +1,16 @@
+import TabPages from '../Control/TabPages';
+import Tabs from '../Control/Tabs';
+import { useWide } from '../Themes/theme';
+import Screen from './Screen';
+
+// A Screen under a strip of `tabs`, which on a phone can also be swiped.
+export default function TabbedScreen({ tabs, ...screen }) {
+  const paged = body => <TabPages {...tabs}>{body}</TabPages>;
+  return (
+    <Screen
+      top={<Tabs {...tabs} />}
+      around={useWide() ? undefined : paged}
+      {...screen}
+    />
+  );
+}
