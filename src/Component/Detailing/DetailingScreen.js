@@ -57,7 +57,7 @@ export default function DetailingScreen() {
       title={`${format.count(missing.length, 'file')} to download, ${fileSize(sumBy(missing, 'size'))}`}
       message={
         online
-          ? 'On Wi-Fi they download by themselves.'
+          ? 'Once downloaded, they open with no signal.'
           : 'Connect to download them.'
       }
       action={

@@ -14,6 +14,11 @@ const connected = reconnecting(() =>
 
 const keyOf = (scope, id) => `${scope}/${id}`;
 
+const asBlob = stored =>
+  stored.bytes instanceof ArrayBuffer
+    ? new Blob([stored.bytes], { type: stored.type })
+    : stored;
+
 function forgetUrl(key) {
   URL.revokeObjectURL(blobUrls.get(key));
   blobUrls.delete(key);
@@ -22,16 +27,20 @@ function forgetUrl(key) {
 export async function downloadAsset(asset) {
   const key = keyOf(asset.scope, asset.id);
   const blob = await download(asset);
-  await connected(db => db.put(STORE, blob, key));
+  const store = value => connected(db => db.put(STORE, value, key));
+  // Safari's private tabs store no Blob. Bytes must all be in memory, so they are the second choice.
+  await store(blob).catch(async () =>
+    store({ bytes: await blob.arrayBuffer(), type: blob.type }),
+  );
 }
 
 export async function assetUri({ scope, id }) {
   const key = keyOf(scope, id);
-  const blob = await connected(db => db.get(STORE, key));
-  if (blob && !blobUrls.has(key)) {
-    blobUrls.set(key, URL.createObjectURL(blob));
+  const stored = await connected(db => db.get(STORE, key));
+  if (stored && !blobUrls.has(key)) {
+    blobUrls.set(key, URL.createObjectURL(asBlob(stored)));
   }
-  return blob ? blobUrls.get(key) : null;
+  return stored ? blobUrls.get(key) : null;
 }
 
 export async function removeAssetsExcept(scope, ids) {

@@ -43,18 +43,13 @@ export async function webkit({ width, height }) {
   const { display, name } = await startDisplay();
   const port = await freePort();
   const driver = spawn('WebKitWebDriver', [`--port=${port}`], {
-    env: {
-      ...process.env,
-      DISPLAY: name,
-      WEBKIT_DISABLE_COMPOSITING_MODE: '1',
-    },
+    env: { ...process.env, DISPLAY: name },
     stdio: 'ignore',
-    detached: true,
   });
-  // Ending the session would wait on an unsaved form's question, so the driver's process group is ended.
+  // Ending the session would wait on an unsaved form's question. The browser goes with its display.
   function close() {
     process.off('exit', close);
-    process.kill(-driver.pid, 'SIGKILL');
+    driver.kill();
     display.kill();
   }
   process.once('exit', close);
