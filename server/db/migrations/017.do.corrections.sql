@@ -65,12 +65,13 @@ update dcrs d set closed_as = case
 where closed_at is not null;
 
 -- A meeting keeps its category where its areas may have been given another since.
-update dcrs d set paid_area_ids = planned_areas(jsonb_build_array(day))
-from plans_in_force p, jsonb_array_elements(p.days) day
-where d.closed_as = 'meeting' and p.rep_id = d.rep_id and p.month = to_char(d.date, 'YYYY-MM')
-  and day ->> 'date' = d.date::text and day ->> 'workType' = 'meeting'
-  and exists (
-    select from route_areas a where a.id = any (planned_areas(jsonb_build_array(day))) and a.updated_at > d.closed_at);
+update dcrs d set paid_area_ids = (
+  select ids
+  from plans_in_force p, planned_areas(jsonb_path_query_array(
+    p.days, '$[*] ? (@.date == $date && @.workType == "meeting")', jsonb_build_object('date', d.date))) ids
+  where p.rep_id = d.rep_id and p.month = to_char(d.date, 'YYYY-MM')
+    and exists (select from route_areas a where a.id = any (ids) and a.updated_at > d.closed_at))
+where closed_as = 'meeting';
 
 -- Phones need the time of an unlock, and that of each answer, to tell which came last.
 update dcrs d set tx = pg_current_xact_id(),

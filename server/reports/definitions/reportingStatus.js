@@ -1,8 +1,15 @@
 import { daysBetween } from '../../../domain/dates.js';
-import { leaveDays, plannedRest } from '../facts/days.js';
+import { leaveDays } from '../facts/days.js';
 import { count, progress, quietIn } from '../measures.js';
 
 const GRID_DAYS = 62;
+
+// Looked up only for the few days that nothing else accounts for.
+const PLANNED_REST = `(
+  select jsonb_path_query_first(days, '$[*] ? (@.date == $date).workType ? (@ == "leave" || @ == "holiday")',
+    jsonb_build_object('date', calendar.date)) #>> '{}'
+  from plans_in_force p
+  where p.rep_id = r.rep_id and p.month = to_char(calendar.date, 'YYYY-MM') and p.state = 'approved')`;
 
 // The same rule as dayStatus in domain/days.js. A deactivated rep owes no day after their last report.
 const STATUS = `case
@@ -10,11 +17,12 @@ const STATUS = `case
     case when d.state = 'closed' and d.late then 'late' else d.state end
   when calendar.rest is not null then calendar.rest
   when l.rep_id is not null then 'leave'
-  when p.work_type is not null then p.work_type
-  when d.state = 'closed' then coalesce(d.closed_as, 'closed')
-  when calendar.date > :today or calendar.date not between r.joined_on and r.left_on then 'none'
-  when calendar.date < :today::date - 1 then 'missed'
-  else 'open' end`;
+  else coalesce(${PLANNED_REST}, case
+    when d.state = 'closed' then coalesce(d.closed_as, 'closed')
+    when calendar.date > :today or calendar.date not between r.joined_on and r.left_on then 'none'
+    when calendar.date < :today::date - 1 then 'missed'
+    else 'open' end)
+  end`;
 
 const facts = scope => `
   select *, (status = 'closed')::int as closed, (status = 'late')::int as late, (status = 'missed')::int as missed,
@@ -40,7 +48,6 @@ const facts = scope => `
     cross join lateral (select ${scope.ofHolders('r.rep_id', 'calendar.date')} as held) holding
     left join dcrs d on (d.rep_id, d.date) = (r.rep_id, calendar.date) and d.date between :from and :to
     left join (${leaveDays(scope)}) l on (l.rep_id, l.date) = (r.rep_id, calendar.date)
-    left join (${plannedRest(scope)}) p on (p.rep_id, p.date) = (r.rep_id, calendar.date)
     offset 0
   ) days
   ${scope.by === 'repDay' ? `where status <> 'none'` : ''}`;

@@ -21,12 +21,3 @@ export const leaveDays = scope => `
   from leaves
   where state = 'approved' and not deleted and from_date <= :to and to_date >= :from
     and ${scope.ofReps('rep_id')}`;
-
-// The leave and holidays of the period's approved plans, a row for each rep and day.
-export const plannedRest = scope => `
-  select rep_id, (day ->> 'date')::date as date, day ->> 'workType' as work_type
-  from (
-    select rep_id, jsonb_path_query(days, '$[*] ? (@.workType == "leave" || @.workType == "holiday")') as day
-    from plans_in_force
-    where state = 'approved' and month between :firstMonth and :lastMonth and ${scope.ofAnyHolders('rep_id')}
-  ) days`;
