@@ -184,3 +184,16 @@ test('the rate form shows which dates get which rate, and a rate can be removed'
     ['2027-03', 275],
   ]);
 });
+
+test('the adjustment for a back-dated rate does not say that the day changed', async t => {
+  const rep = reps[3];
+  await rep.pushOk({ statements: [statementOf(rep, '2027-03')] });
+  await decideMonth(manager, rep, '2027-03', 'approved');
+  await admin.put('/admin/allowances', [
+    { category: 'HQ', dailyAmount: 290, ratePerKm: 1.5 },
+  ]);
+  const page = await open(t, rep, 390);
+  await page.goto('/app/expenses?month=2027-04');
+  await see(page, 'Corrects this day’s pay in the statement of March 2027');
+  await seeExactly(page, '₹15');
+});
