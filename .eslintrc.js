@@ -1,5 +1,5 @@
-// What each folder of src/ may import. Component, Navigation and the files at
-// the top of src/ put the app together, so they may import anything in it.
+// What each folder of src/ may import. Navigation and the files at the top of
+// src/ put the app together, so they may import anything in it.
 const MAY_IMPORT = {
   Themes: [],
   Control: ['Themes', 'Core'],
@@ -23,6 +23,7 @@ const zones = [
     from: './domain',
     message: 'Control and Themes know no business rule.',
   },
+  { target: './src/Component', from: './src/Navigation' },
   { target: './domain', from: ['./src', './server'] },
   { target: './src', from: './server' },
   { target: './server', from: './src' },

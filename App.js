@@ -1,8 +1,8 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import GestureRoot from './src/Control/GestureRoot';
-import { QuestionHost } from './src/Control/questions';
-import { ToastHost } from './src/Control/toast';
+import GestureRoot from './src/Control/Layout/GestureRoot';
+import { QuestionHost } from './src/Control/Overlay/questions';
+import { ToastHost } from './src/Control/Overlay/toast';
 import device from './src/Core/device';
 import { createStore } from './src/Redux/store.js';
 import RootNavigator from './src/RootNavigator';

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { localZone } from '../domain/timeZones.js';
+import { localZone } from '../domain/dates/timeZones.js';
 import { Problem } from './errors.js';
 
 // The value is never quoted back, since it holds a password.

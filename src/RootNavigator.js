@@ -1,8 +1,8 @@
 import { useLayoutEffect } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import Empty from './Control/Empty';
-import Spinner from './Control/Spinner';
+import Empty from './Control/Display/Empty';
+import Spinner from './Control/Display/Spinner';
 import { startApp } from './Controller/AppController.js';
 import RoleNavigator from './Navigation/RoleNavigator';
 import { preloadRepHome } from './Navigation/usePreload';

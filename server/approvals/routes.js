@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import * as field from '../../domain/fields.js';
+import * as field from '../../domain/values/fields.js';
 import {
   amendLeave,
   decide,

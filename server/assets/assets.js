@@ -6,8 +6,8 @@ import {
   ASSET_FORMATS,
   ASSET_TOO_LARGE,
   ASSET_TYPES,
-} from '../../domain/assets.js';
-import { LIMITS } from '../../domain/limits.js';
+} from '../../domain/company/assets.js';
+import { LIMITS } from '../../domain/values/limits.js';
 import { audit } from '../audit.js';
 import { assets } from '../db/tables.js';
 import { invalid, notFound, tooLarge } from '../errors.js';

@@ -4,9 +4,9 @@ import {
   ASSET_FORMATS,
   ASSET_LIMIT,
   ASSET_TOO_LARGE,
-} from '../../domain/assets.js';
-import * as field from '../../domain/fields.js';
-import { LIMITS } from '../../domain/limits.js';
+} from '../../domain/company/assets.js';
+import * as field from '../../domain/values/fields.js';
+import { LIMITS } from '../../domain/values/limits.js';
 import { invalid, tooLarge } from '../errors.js';
 import {
   addAsset,

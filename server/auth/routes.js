@@ -1,7 +1,11 @@
 import * as z from 'zod';
-import { credentials, passwordChange, ROLES } from '../../domain/accounts.js';
-import * as field from '../../domain/fields.js';
-import { companySetup } from '../../domain/settings.js';
+import {
+  credentials,
+  passwordChange,
+  ROLES,
+} from '../../domain/accounts/accounts.js';
+import * as field from '../../domain/values/fields.js';
+import { companySetup } from '../../domain/company/settings.js';
 import { invalid, signInRequired } from '../errors.js';
 import { withPassword } from './attempts.js';
 import { hashPassword, storePassword } from './passwords.js';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   DEACTIVATED,
   WRONG_CREDENTIALS,
-} from '../../domain/accountMessages.js';
+} from '../../domain/accounts/accountMessages.js';
 import { signInRequired, wrongCredentials } from '../errors.js';
 import { withPassword } from './attempts.js';
 import { noteSignIn } from './signIns.js';

@@ -1,7 +1,7 @@
 // The backups that the embedded server takes by itself: each night, and before a migration.
 import fs from 'node:fs';
 import path from 'node:path';
-import { dateIn } from '../../domain/dates.js';
+import { dateIn } from '../../domain/dates/dates.js';
 import { needsSetup } from '../auth/setup.js';
 import { readSettings } from '../company/company.js';
 import { freeBytes } from '../db/disk.js';

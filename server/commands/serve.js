@@ -1,5 +1,5 @@
-import { firstAdmin } from '../../domain/accounts.js';
-import { describeFault } from '../../domain/fields.js';
+import { firstAdmin } from '../../domain/accounts/accounts.js';
+import { describeFault } from '../../domain/values/fields.js';
 import {
   createFirstAdmin,
   issueSetupToken,

@@ -1,5 +1,5 @@
-import { holiday } from '../../domain/masters.js';
-import { companySettings } from '../../domain/settings.js';
+import { holiday } from '../../domain/company/masters.js';
+import { companySettings } from '../../domain/company/settings.js';
 import {
   changeSettings,
   readDirectory,

@@ -1,5 +1,9 @@
 // The stored zone is always one that both Node.js and the database know, and take to mean the same.
-import { namesOfZone, zoneMeantBy, zoneNamed } from '../../domain/timeZones.js';
+import {
+  namesOfZone,
+  zoneMeantBy,
+  zoneNamed,
+} from '../../domain/dates/timeZones.js';
 import { invalid, Problem } from '../errors.js';
 
 // The first of the names that the database has. Its list of zones may be older than ours.

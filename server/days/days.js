@@ -16,7 +16,7 @@ async function readOfRep(tx, columns, values) {
   return found;
 }
 
-// The facts that domain/dayReport.js describes a day from.
+// The facts that domain/days/dayReport.js describes a day from.
 export const readCalendar = (tx, repId, { from, to }) =>
   readOfRep(
     tx,

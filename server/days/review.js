@@ -1,11 +1,11 @@
-// Runs the rule of domain/days.js on stored days, after something that they rest on has changed.
+// Runs the rule of domain/days/days.js on stored days, after something that they rest on has changed.
 import chunk from 'lodash/chunk.js';
 import isEqual from 'lodash/isEqual.js';
 import keyBy from 'lodash/keyBy.js';
 import minBy from 'lodash/minBy.js';
 import uniq from 'lodash/uniq.js';
-import { monthEnd, monthStart } from '../../domain/dates.js';
-import { reviewedDay } from '../../domain/days.js';
+import { monthEnd, monthStart } from '../../domain/dates/dates.js';
+import { reviewedDay } from '../../domain/days/days.js';
 import { audit } from '../audit.js';
 import { jsonList } from '../db/table.js';
 import { dcrs } from '../db/tables.js';

@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { ROLES } from '../../domain/accounts.js';
-import { dayRange } from '../../domain/dayRanges.js';
-import * as field from '../../domain/fields.js';
+import { ROLES } from '../../domain/accounts/accounts.js';
+import { dayRange } from '../../domain/days/dayRanges.js';
+import * as field from '../../domain/values/fields.js';
 import { readDayDetail, readDays } from './days.js';
 
 const ofRep = z.object({ repId: field.id('Rep') });

@@ -1,4 +1,4 @@
-import { dateIn } from '../../domain/dates.js';
+import { dateIn } from '../../domain/dates/dates.js';
 import { correctOldDays } from '../days/review.js';
 import { signInRequired } from '../errors.js';
 import { startEmbedded } from './embedded.js';

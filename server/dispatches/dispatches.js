@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { monthEnd, monthStart } from '../../domain/dates.js';
+import { monthEnd, monthStart } from '../../domain/dates/dates.js';
 import { audit } from '../audit.js';
 import { dispatches } from '../db/tables.js';
 import { conflict, invalid, notFound } from '../errors.js';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { dispatch } from '../../domain/dispatches.js';
-import * as field from '../../domain/fields.js';
+import { dispatch } from '../../domain/company/dispatches.js';
+import * as field from '../../domain/values/fields.js';
 import { listDispatches, removeDispatch, saveDispatch } from './dispatches.js';
 
 const roles = ['admin'];

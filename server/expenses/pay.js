@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
-import { isFrozen, payLines } from '../../domain/expenses.js';
+import { isFrozen, payLines } from '../../domain/expenses/expenses.js';
 import { jsonList } from '../db/table.js';
 import { allowances, expenses } from '../db/tables.js';
 

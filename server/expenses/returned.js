@@ -1,9 +1,9 @@
 // A statement that a phone sends again after a restore. It comes back with the lines that it had, and
 // with the phone's word on whether it was approved. That word decides nothing: it waits for an approver.
 import { randomUUID } from 'node:crypto';
-import { addMonths, dateIn, monthOf } from '../../domain/dates.js';
-import { isFrozen, openMonthFrom } from '../../domain/expenses.js';
-import { totalOfLines } from '../../domain/statements.js';
+import { addMonths, dateIn, monthOf } from '../../domain/dates/dates.js';
+import { isFrozen, openMonthFrom } from '../../domain/expenses/expenses.js';
+import { totalOfLines } from '../../domain/expenses/statements.js';
 import { jsonList } from '../db/table.js';
 import { expenses } from '../db/tables.js';
 

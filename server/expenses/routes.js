@@ -1,5 +1,5 @@
-import * as field from '../../domain/fields.js';
-import { allowance } from '../../domain/masters.js';
+import * as field from '../../domain/values/fields.js';
+import { allowance } from '../../domain/company/masters.js';
 import {
   changeAllowance,
   readAllowances,

@@ -1,6 +1,9 @@
 // Turns route descriptions into Fastify routes. docs/architecture.md describes their fields.
 import fs from 'node:fs';
-import { describeFault, parseToFirstFault } from '../../domain/fields.js';
+import {
+  describeFault,
+  parseToFirstFault,
+} from '../../domain/values/fields.js';
 import { hashToken } from '../auth/tokens.js';
 import { forbidden, invalid, signInRequired } from '../errors.js';
 import { hasLargeBody } from './admission.js';

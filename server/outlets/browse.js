@@ -1,7 +1,7 @@
 // The territory view for managers and admins. One territory is small enough to go through the
 // phone's own rules; all of them together are searched and paged by the database.
-import { monthOf } from '../../domain/dates.js';
-import { wordsOf } from '../../domain/search.js';
+import { monthOf } from '../../domain/dates/dates.js';
+import { wordsOf } from '../../domain/values/search.js';
 import {
   countOutlets,
   describeRoute,
@@ -12,7 +12,7 @@ import {
   tabCounts,
   UNSPECIFIED,
   VISIT_FILTERS,
-} from '../../domain/territory.js';
+} from '../../domain/outlets/territory.js';
 import { jsonList } from '../db/table.js';
 import { leaves, routeAreas, tourPlans } from '../db/tables.js';
 import { invalid } from '../errors.js';

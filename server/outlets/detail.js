@@ -1,7 +1,7 @@
 import orderBy from 'lodash/orderBy.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { monthOf } from '../../domain/dates.js';
-import { heldFrom } from '../../domain/days.js';
+import { monthOf } from '../../domain/dates/dates.js';
+import { heldFrom } from '../../domain/days/days.js';
 import { calls, sales } from '../db/tables.js';
 import { notFound } from '../errors.js';
 import { loadRows } from './rows.js';

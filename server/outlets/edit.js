@@ -1,8 +1,8 @@
 // An admin's changes. They leave `rev` alone, which counts the edits of phones: a rep's unsent edit
 // of another field then still applies.
 import { randomUUID } from 'node:crypto';
-import { likelyDuplicates } from '../../domain/duplicates.js';
-import { withConsequences } from '../../domain/outletEdits.js';
+import { likelyDuplicates } from '../../domain/outlets/duplicates.js';
+import { withConsequences } from '../../domain/outlets/outletEdits.js';
 import { audit } from '../audit.js';
 import { outlets } from '../db/tables.js';
 import { conflict, invalid, notFound } from '../errors.js';

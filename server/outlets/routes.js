@@ -1,18 +1,18 @@
 import * as z from 'zod';
-import * as field from '../../domain/fields.js';
+import * as field from '../../domain/values/fields.js';
 import {
   adminOutlet,
   duplicateQuery,
   outletsChange,
-} from '../../domain/outletEdits.js';
-import { VISIT_CLASSES } from '../../domain/outlets.js';
+} from '../../domain/outlets/outletEdits.js';
+import { VISIT_CLASSES } from '../../domain/outlets/outlets.js';
 import {
   PAGE_SIZE,
   SORTS,
   TAB_TYPES,
   UNSPECIFIED,
   VISIT_FILTERS,
-} from '../../domain/territory.js';
+} from '../../domain/outlets/territory.js';
 import { describeTerritory, listOutlets, listSpecialities } from './browse.js';
 import { describeOutlet } from './detail.js';
 import {

@@ -1,7 +1,7 @@
 // Outlets as the territory view shows them: with their area and this month's visit progress.
-import { monthOf, monthStart } from '../../domain/dates.js';
-import { normsFor } from '../../domain/outlets.js';
-import { visitProgress } from '../../domain/visits.js';
+import { monthOf, monthStart } from '../../domain/dates/dates.js';
+import { normsFor } from '../../domain/outlets/outlets.js';
+import { visitProgress } from '../../domain/calls/visits.js';
 import { outlets, visitNorms } from '../db/tables.js';
 
 const HOLDER = 'holder';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { productLabel } from '../../domain/labels.js';
-import { product as productRules } from '../../domain/masters.js';
+import { productLabel } from '../../domain/values/labels.js';
+import { product as productRules } from '../../domain/company/masters.js';
 import { audit } from '../audit.js';
 import { products } from '../db/tables.js';
 import { notFound } from '../errors.js';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import * as field from '../../domain/fields.js';
-import { product } from '../../domain/masters.js';
+import * as field from '../../domain/values/fields.js';
+import { product } from '../../domain/company/masters.js';
 import { changeProduct, listProducts, saveProduct } from './products.js';
 
 export default [

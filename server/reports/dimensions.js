@@ -3,9 +3,9 @@
 // the grouped facts; so are `asides`, each made from the scope, which take no part in the order.
 // `named`, a query, or `nameOf(tx, value)` says what a value of `param` is called.
 // `labeller(tx, rows)` resolves to `row` → its label in a chart.
-import * as field from '../../domain/fields.js';
-import { outletLabels } from '../../domain/labels.js';
-import { OUTLET_TYPE_LABELS } from '../../domain/outlets.js';
+import * as field from '../../domain/values/fields.js';
+import { outletLabels } from '../../domain/values/labels.js';
+import { OUTLET_TYPE_LABELS } from '../../domain/outlets/outlets.js';
 import { productLabeller } from '../products/products.js';
 import { lastListed } from './facts/listings.js';
 

@@ -1,7 +1,7 @@
 // Where a row leads: to the same facts split further, and in the end to a day, an outlet or a call.
 import camelCase from 'lodash/camelCase.js';
 import pickBy from 'lodash/pickBy.js';
-import { monthEnd, monthStart } from '../../domain/dates.js';
+import { monthEnd, monthStart } from '../../domain/dates/dates.js';
 import { DIMENSIONS, GROUPINGS, NONE } from './dimensions.js';
 
 function narrowedTo(row, name, { from, to }) {

@@ -9,9 +9,9 @@ import {
   dateRange,
   monthOf,
   monthStart,
-} from '../../domain/dates.js';
-import { fromMinor, percent, toMinor } from '../../domain/money.js';
-import { previousPeriod } from '../../domain/periods.js';
+} from '../../domain/dates/dates.js';
+import { fromMinor, percent, toMinor } from '../../domain/values/money.js';
+import { previousPeriod } from '../../domain/dates/periods.js';
 import { findReport } from './catalogue.js';
 import { progressByDay } from './facts/doctors.js';
 import { readFigures } from './run.js';

@@ -1,6 +1,6 @@
 import pick from 'lodash/pick.js';
 import * as z from 'zod';
-import * as field from '../../domain/fields.js';
+import * as field from '../../domain/values/fields.js';
 import { asCsvDownload } from '../csv.js';
 import { findReport, REPORTS } from './catalogue.js';
 import { spooled } from './export.js';

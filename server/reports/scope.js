@@ -1,10 +1,10 @@
 // A report's filters: checked, and turned into the conditions that its facts are written with.
 import * as z from 'zod';
-import { monthOf, monthRange } from '../../domain/dates.js';
-import * as field from '../../domain/fields.js';
-import { normsFor } from '../../domain/outlets.js';
-import { fillPeriod, periodFault } from '../../domain/periods.js';
-import { timeGone } from '../../domain/sales.js';
+import { monthOf, monthRange } from '../../domain/dates/dates.js';
+import * as field from '../../domain/values/fields.js';
+import { normsFor } from '../../domain/outlets/outlets.js';
+import { fillPeriod, periodFault } from '../../domain/dates/periods.js';
+import { timeGone } from '../../domain/sales/sales.js';
 import { jsonList } from '../db/table.js';
 import { visitNorms } from '../db/tables.js';
 import { invalid } from '../errors.js';

@@ -1,9 +1,12 @@
 // One push: reads its records, keeps a result for each, and judges revisions alike for every kind.
 import memoize from 'lodash/memoize.js';
 import * as z from 'zod';
-import { dateIn } from '../../domain/dates.js';
-import { describeFault, parseToFirstFault } from '../../domain/fields.js';
-import { deletion } from '../../domain/records.js';
+import { dateIn } from '../../domain/dates/dates.js';
+import {
+  describeFault,
+  parseToFirstFault,
+} from '../../domain/values/fields.js';
+import { deletion } from '../../domain/records/records.js';
 import { conflict, invalid, Refusal } from '../errors.js';
 import { recordDigester, withDigest } from './digests.js';
 import { editRuns } from './revisions.js';

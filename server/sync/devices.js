@@ -1,8 +1,8 @@
 // When a pushed record is taken to have been made. A phone says so itself, since work done without
 // signal is judged as of then, but it is believed only about the time since it last caught up.
 import isEqual from 'lodash/isEqual.js';
-import { instantAt, millis } from '../../domain/dates.js';
-import { LIMITS } from '../../domain/limits.js';
+import { instantAt, millis } from '../../domain/dates/dates.js';
+import { LIMITS } from '../../domain/values/limits.js';
 import { prepared } from '../db/transaction.js';
 
 // Servers that share a database may differ by this much. A later time was noted under a wrong clock.

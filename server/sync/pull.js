@@ -1,4 +1,4 @@
-import { heldFrom } from '../../domain/days.js';
+import { heldFrom } from '../../domain/days/days.js';
 import { prepared } from '../db/transaction.js';
 import { badCursor, NOTHING_SEEN, readCursor, writeCursor } from './cursor.js';
 import { notePull } from './devices.js';

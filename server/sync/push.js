@@ -2,7 +2,7 @@ import difference from 'lodash/difference.js';
 import mapValues from 'lodash/mapValues.js';
 import sumBy from 'lodash/sumBy.js';
 import * as z from 'zod';
-import { LIMITS } from '../../domain/limits.js';
+import { LIMITS } from '../../domain/values/limits.js';
 import { prepared } from '../db/transaction.js';
 import { invalid, restored, tooLarge } from '../errors.js';
 import { Batch } from './batch.js';

@@ -1,6 +1,6 @@
 // What a rep may refer to: what was theirs when the record was made, even if it no longer is.
 import groupBy from 'lodash/groupBy.js';
-import { millis } from '../../domain/dates.js';
+import { millis } from '../../domain/dates/dates.js';
 import { jsonList } from '../db/table.js';
 import { invalid } from '../errors.js';
 

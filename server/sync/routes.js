@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { LIMITS } from '../../domain/limits.js';
+import { LIMITS } from '../../domain/values/limits.js';
 import { pull } from './pull.js';
 import { push, PUSHED_LISTS } from './push.js';
 

@@ -1,6 +1,6 @@
 // Targets in the two layouts that the upload reads.
-import { monthRange } from '../../domain/dates.js';
-import { TARGETS_AT_ONCE } from '../../domain/targets.js';
+import { monthRange } from '../../domain/dates/dates.js';
+import { TARGETS_AT_ONCE } from '../../domain/targets/targets.js';
 import { requireWithinLimit } from './targets.js';
 
 const NAMING = [

@@ -1,4 +1,4 @@
-import { visitNorms as normsRules } from '../../domain/targets.js';
+import { visitNorms as normsRules } from '../../domain/targets/targets.js';
 import { audit } from '../audit.js';
 import { visitNorms } from '../db/tables.js';
 import { notFound } from '../errors.js';

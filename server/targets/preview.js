@@ -3,19 +3,19 @@ import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sum from 'lodash/sum.js';
 import uniq from 'lodash/uniq.js';
-import { addMonths, monthOf } from '../../domain/dates.js';
-import { lineValue } from '../../domain/money.js';
+import { addMonths, monthOf } from '../../domain/dates/dates.js';
+import { lineValue } from '../../domain/values/money.js';
 import {
   amountsOf,
   cellKey,
   fitsLimits,
   monthsFrom,
-} from '../../domain/targets.js';
+} from '../../domain/targets/targets.js';
 import {
   apportion,
   growTargets,
   splitOverMonths,
-} from '../../domain/targetTools.js';
+} from '../../domain/targets/targetTools.js';
 import { invalid } from '../errors.js';
 import {
   findTargets,

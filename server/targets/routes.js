@@ -1,13 +1,13 @@
 import * as z from 'zod';
-import { addMonths } from '../../domain/dates.js';
-import * as field from '../../domain/fields.js';
-import { LIMITS } from '../../domain/limits.js';
+import { addMonths } from '../../domain/dates/dates.js';
+import * as field from '../../domain/values/fields.js';
+import { LIMITS } from '../../domain/values/limits.js';
 import {
   BULK_REQUESTS,
   targetChange,
   TARGETS_AT_ONCE,
   visitNorms,
-} from '../../domain/targets.js';
+} from '../../domain/targets/targets.js';
 import { sendCsv } from '../csv.js';
 import { EXPORT_LAYOUTS, exportTargets } from './export.js';
 import { readHistory } from './history.js';

@@ -1,12 +1,12 @@
-import { productLabel } from '../../domain/labels.js';
-import { lineValue } from '../../domain/money.js';
+import { productLabel } from '../../domain/values/labels.js';
+import { lineValue } from '../../domain/values/money.js';
 import {
   cellKey,
   fitsLimits,
   sameAmounts,
   amountsOf,
   TARGETS_AT_ONCE,
-} from '../../domain/targets.js';
+} from '../../domain/targets/targets.js';
 import { audit } from '../audit.js';
 import { targets } from '../db/tables.js';
 import { conflict, invalid, tooLarge } from '../errors.js';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import * as field from '../../domain/fields.js';
-import { routeArea, territory } from '../../domain/masters.js';
+import * as field from '../../domain/values/fields.js';
+import { routeArea, territory } from '../../domain/company/masters.js';
 import {
   changeTerritory,
   listTerritories,

@@ -3,7 +3,7 @@ import keyBy from 'lodash/keyBy.js';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import unionBy from 'lodash/unionBy.js';
-import { routeArea } from '../../domain/masters.js';
+import { routeArea } from '../../domain/company/masters.js';
 import { audit } from '../audit.js';
 import { jsonList } from '../db/table.js';
 import { routeAreas, territories } from '../db/tables.js';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { unlockRun } from '../../domain/dayRanges.js';
-import * as field from '../../domain/fields.js';
+import { unlockRun } from '../../domain/days/dayRanges.js';
+import * as field from '../../domain/values/fields.js';
 import { decideRequest, listRequests } from './requests.js';
 import { lockDay, readLog, unlockDay, unlockDays } from './unlocks.js';
 

@@ -1,8 +1,8 @@
 import keyBy from 'lodash/keyBy.js';
-import { dateRange } from '../../domain/dates.js';
-import { NOT_YET } from '../../domain/dayRanges.js';
-import { callLock, dayStatus, relockedDay } from '../../domain/days.js';
-import { dayId } from '../../domain/ids.js';
+import { dateRange } from '../../domain/dates/dates.js';
+import { NOT_YET } from '../../domain/days/dayRanges.js';
+import { callLock, dayStatus, relockedDay } from '../../domain/days/days.js';
+import { dayId } from '../../domain/records/ids.js';
 import { audit } from '../audit.js';
 import { readCalendar } from '../days/days.js';
 import { readWithFacts, saveWithPay } from '../days/review.js';

@@ -1,8 +1,8 @@
 // Applies handed-over work by the rules of a push, as its rep, and as of when it arrived.
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
-import { dateIn } from '../../domain/dates.js';
-import { sumMoney } from '../../domain/money.js';
+import { dateIn } from '../../domain/dates/dates.js';
+import { sumMoney } from '../../domain/values/money.js';
 import { applyLists, RECORD_SCHEMAS } from '../sync/push.js';
 import { USER_FIELDS } from '../users/users.js';
 

@@ -2,7 +2,7 @@
 import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { LIMITS } from '../../domain/limits.js';
+import { LIMITS } from '../../domain/values/limits.js';
 import { noteDevice } from '../auth/sessions.js';
 import { findSignIn } from '../auth/signIns.js';
 import { conflict, forbidden, invalid, signInRequired } from '../errors.js';

@@ -1,7 +1,7 @@
 // What admins see of handed-over work, and their decision on it.
 import keyBy from 'lodash/keyBy.js';
 import pick from 'lodash/pick.js';
-import { sumMoney } from '../../domain/money.js';
+import { sumMoney } from '../../domain/values/money.js';
 import { audit } from '../audit.js';
 import { conflict, forbidden, notFound } from '../errors.js';
 import { applyWork, recordsIn } from './apply.js';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import * as field from '../../domain/fields.js';
-import { LIMITS } from '../../domain/limits.js';
+import * as field from '../../domain/values/fields.js';
+import { LIMITS } from '../../domain/values/limits.js';
 import { PUSHED_LISTS } from '../sync/push.js';
 import { receive, requireFormerRep } from './receive.js';
 import { decideWork, listWork, readWork } from './review.js';

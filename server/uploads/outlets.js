@@ -1,8 +1,11 @@
 // What the uploads of doctors, chemists and stockists have in common.
 import { randomUUID } from 'node:crypto';
 import memoize from 'lodash/memoize.js';
-import { specialityKey } from '../../domain/outletEdits.js';
-import { OUTLET_TYPE_LABELS, OUTLET_TYPES } from '../../domain/outlets.js';
+import { specialityKey } from '../../domain/outlets/outletEdits.js';
+import {
+  OUTLET_TYPE_LABELS,
+  OUTLET_TYPES,
+} from '../../domain/outlets/outlets.js';
 import { reject } from './faults.js';
 import {
   changeOf,

@@ -1,7 +1,7 @@
 // The rep, product, quantity and value columns that targets, sales and dispatches share.
 import memoize from 'lodash/memoize.js';
-import { LIMITS } from '../../domain/limits.js';
-import { lineValue } from '../../domain/money.js';
+import { LIMITS } from '../../domain/values/limits.js';
+import { lineValue } from '../../domain/values/money.js';
 import { quoted, reject } from './faults.js';
 import { codeKey, distinct, indexBy, preferring } from './matching.js';
 import * as cell from './reader/cells.js';

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { LIMITS } from '../../domain/limits.js';
+import { LIMITS } from '../../domain/values/limits.js';
 import { sendCsv } from '../csv.js';
 import { invalid, notFound } from '../errors.js';
 import { UPLOADS } from './entities/index.js';

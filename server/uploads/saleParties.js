@@ -1,7 +1,7 @@
 // Who sold, who bought, and which rep is credited with an uploaded sale.
 import memoize from 'lodash/memoize.js';
-import { monthEnd } from '../../domain/dates.js';
-import { saleFault } from '../../domain/saleParties.js';
+import { monthEnd } from '../../domain/dates/dates.js';
+import { saleFault } from '../../domain/sales/saleParties.js';
 import { quoted, reject } from './faults.js';
 import {
   codeKey,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { newUser, userChange } from '../../domain/accounts.js';
-import * as field from '../../domain/fields.js';
+import { newUser, userChange } from '../../domain/accounts/accounts.js';
+import * as field from '../../domain/values/fields.js';
 import { hashPassword } from '../auth/passwords.js';
 import { changeUser, createUser, listUsers } from './users.js';
 

@@ -1,5 +1,5 @@
-import { ASSET_TOO_LARGE } from '../../domain/assets.js';
-import { LIMITS } from '../../domain/limits.js';
+import { ASSET_TOO_LARGE } from '../../domain/company/assets.js';
+import { LIMITS } from '../../domain/values/limits.js';
 
 const assetsOf = productId =>
   `/admin/products/${encodeURIComponent(productId)}/assets`;

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Text from '../Control/Text';
+import Text from '../Control/Display/Text';
 import { makeStyles } from '../Themes/theme';
 
 const initialsOf = name =>

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Row, Stack } from '../Control/Layout';
-import Text from '../Control/Text';
+import { Row, Stack } from '../Control/Layout/Layout';
+import Text from '../Control/Display/Text';
 import { makeStyles, useWide } from '../Themes/theme';
 import Avatar from './Avatar';
 

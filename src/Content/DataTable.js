@@ -1,10 +1,10 @@
 import sum from 'lodash/sum.js';
 import { useMemo, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import Card from '../Control/Card';
-import Empty from '../Control/Empty';
-import { showStart } from '../Control/focus';
-import { Stack, useWidth } from '../Control/Layout';
+import Card from '../Control/Display/Card';
+import Empty from '../Control/Display/Empty';
+import { showStart } from '../Control/Form/focus';
+import { Stack, useWidth } from '../Control/Layout/Layout';
 import Pager from './Pager';
 import sortRows from './Table/sortRows';
 import TableCards from './Table/TableCards';

@@ -1,8 +1,8 @@
 import { isValidElement } from 'react';
 import { View } from 'react-native';
-import formatFigure from '../Control/formatFigure';
-import Text from '../Control/Text';
-import Touch from '../Control/Touch';
+import formatFigure from '../Control/Chart/formatFigure';
+import Text from '../Control/Display/Text';
+import Touch from '../Control/Button/Touch';
 import { makeStyles } from '../Themes/theme';
 
 export default function Facts({ rows }) {

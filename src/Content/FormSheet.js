@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import Button from '../Control/Button';
-import EnterKey from '../Control/EnterKey';
-import { Row, Stack } from '../Control/Layout';
-import Notice from '../Control/Notice';
-import { confirm } from '../Control/questions';
-import Sheet from '../Control/Sheet';
-import { Submits } from '../Control/useFault';
+import Button from '../Control/Button/Button';
+import EnterKey from '../Control/Form/EnterKey';
+import { Row, Stack } from '../Control/Layout/Layout';
+import Notice from '../Control/Display/Notice';
+import { confirm } from '../Control/Overlay/questions';
+import Sheet from '../Control/Overlay/Sheet';
+import { Submits } from '../Control/Form/useFault';
 import { useWide } from '../Themes/theme';
 import useLeaveGuard from './useLeaveGuard';
 

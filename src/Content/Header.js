@@ -5,10 +5,10 @@ import {
 } from '@react-navigation/native';
 import { memo, useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Box } from '../Control/bare';
-import IconButton from '../Control/IconButton';
-import { Row, Stack } from '../Control/Layout';
-import Text from '../Control/Text';
+import { Box } from '../Control/Layout/bare';
+import IconButton from '../Control/Button/IconButton';
+import { Row, Stack } from '../Control/Layout/Layout';
+import Text from '../Control/Display/Text';
 import { makeStyles, useWide } from '../Themes/theme';
 import Shell from './Shell';
 import SyncButton from './SyncButton';

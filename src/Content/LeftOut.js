@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Notice from '../Control/Notice';
+import Notice from '../Control/Display/Notice';
 import { useFormat } from '../Hooks/useFormat.js';
 
 // Goes above figures that leave out `count` records, or changes to them, which the server refused.

@@ -1,6 +1,6 @@
-import Empty from '../Control/Empty';
-import Notice from '../Control/Notice';
-import Spinner from '../Control/Spinner';
+import Empty from '../Control/Display/Empty';
+import Notice from '../Control/Display/Notice';
+import Spinner from '../Control/Display/Spinner';
 
 export default function Loadable({ data, error, loading, reload, children }) {
   const message = error?.message ?? error;

@@ -1,9 +1,9 @@
 import { memo, useContext } from 'react';
-import Card from '../Control/Card';
-import IconTile from '../Control/IconTile';
-import { Grid } from '../Control/Layout';
-import Text from '../Control/Text';
-import Touch from '../Control/Touch';
+import Card from '../Control/Display/Card';
+import IconTile from '../Control/Display/IconTile';
+import { Grid } from '../Control/Layout/Layout';
+import Text from '../Control/Display/Text';
+import Touch from '../Control/Button/Touch';
 import { makeStyles } from '../Themes/theme';
 import Shell from './Shell';
 

@@ -1,7 +1,7 @@
-import formatFigure from '../Control/formatFigure';
-import IconButton from '../Control/IconButton';
-import { Row } from '../Control/Layout';
-import Text from '../Control/Text';
+import formatFigure from '../Control/Chart/formatFigure';
+import IconButton from '../Control/Button/IconButton';
+import { Row } from '../Control/Layout/Layout';
+import Text from '../Control/Display/Text';
 
 export default function Pager({ page, pageSize, count, onPage }) {
   if (count <= pageSize && page === 0) {

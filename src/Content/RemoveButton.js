@@ -1,5 +1,5 @@
-import Button from '../Control/Button';
-import { confirm } from '../Control/questions';
+import Button from '../Control/Button/Button';
+import { confirm } from '../Control/Overlay/questions';
 
 // Removes what a FormSheet's form edits, after a question. The sheet shows a failure.
 export default function RemoveButton({ form, noun, message, onRemove }) {

@@ -1,9 +1,9 @@
 // Where a plan, a leave or a statement stands with the approver and with the server.
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { Row } from '../Control/Layout';
-import Notice from '../Control/Notice';
-import Pill from '../Control/Pill';
+import { Row } from '../Control/Layout/Layout';
+import Notice from '../Control/Display/Notice';
+import Pill from '../Control/Display/Pill';
 import { selectOutbox } from '../Redux/selectors.js';
 
 export const REQUEST_STATES = {

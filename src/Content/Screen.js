@@ -8,12 +8,12 @@ import {
 } from 'react';
 import { KeyboardAvoidingView, RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Box } from '../Control/bare';
-import Clearance from '../Control/Clearance';
-import FloatingPill from '../Control/FloatingPill';
-import { Row } from '../Control/Layout';
-import Scroller from '../Control/Scroller';
-import { takeFocus } from '../Control/focus';
+import { Box } from '../Control/Layout/bare';
+import Clearance from '../Control/Layout/Clearance';
+import FloatingPill from '../Control/Button/FloatingPill';
+import { Row } from '../Control/Layout/Layout';
+import Scroller from '../Control/Layout/Scroller';
+import { takeFocus } from '../Control/Form/focus';
 import { makeStyles, useTheme, useWide } from '../Themes/theme';
 import Header from './Header';
 import Shell from './Shell';

@@ -1,7 +1,7 @@
-import { Box } from '../Control/bare';
-import Button from '../Control/Button';
-import { Row, Stack } from '../Control/Layout';
-import Text from '../Control/Text';
+import { Box } from '../Control/Layout/bare';
+import Button from '../Control/Button/Button';
+import { Row, Stack } from '../Control/Layout/Layout';
+import Text from '../Control/Display/Text';
 import { makeStyles } from '../Themes/theme';
 
 export default function Section({ title, detail, action, children }) {

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import Card from '../Control/Card';
+import Card from '../Control/Display/Card';
 import Sparkline from '../Control/Chart/Sparkline';
-import formatFigure from '../Control/formatFigure';
-import Icon from '../Control/Icon';
-import { Row, Stack } from '../Control/Layout';
-import Pill from '../Control/Pill';
-import Text from '../Control/Text';
+import formatFigure from '../Control/Chart/formatFigure';
+import Icon from '../Control/Display/Icon';
+import { Row, Stack } from '../Control/Layout/Layout';
+import Pill from '../Control/Display/Pill';
+import Text from '../Control/Display/Text';
 
 function Delta({ change, text, lowerIsBetter }) {
   if (change === 0) {

@@ -1,9 +1,9 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { lazy, memo, Suspense } from 'react';
 import { useSelector } from 'react-redux';
-import { isOff } from '../../domain/clock.js';
-import { Box } from '../Control/bare';
-import Notice from '../Control/Notice';
+import { isOff } from '../../domain/dates/clock.js';
+import { Box } from '../Control/Layout/bare';
+import Notice from '../Control/Display/Notice';
 import UpdateNotice from './UpdateNotice';
 
 const DateQuestion = lazy(() => import('./DateQuestion'));

@@ -1,9 +1,9 @@
-import Bar from '../Control/Bar';
-import Card from '../Control/Card';
-import formatFigure from '../Control/formatFigure';
-import Icon from '../Control/Icon';
-import { Row, Stack } from '../Control/Layout';
-import Text from '../Control/Text';
+import Bar from '../Control/Chart/Bar';
+import Card from '../Control/Display/Card';
+import formatFigure from '../Control/Chart/formatFigure';
+import Icon from '../Control/Display/Icon';
+import { Row, Stack } from '../Control/Layout/Layout';
+import Text from '../Control/Display/Text';
 import { makeStyles, useWide } from '../Themes/theme';
 
 function Small(props) {

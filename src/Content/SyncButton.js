@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import IconButton from '../Control/IconButton';
+import IconButton from '../Control/Button/IconButton';
 import { selectErrorCount, selectPendingCount } from '../Redux/selectors.js';
 
 export default function SyncButton() {

@@ -1,5 +1,5 @@
-import TabPages from '../Control/TabPages';
-import Tabs from '../Control/Tabs';
+import TabPages from '../Control/Tabs/TabPages';
+import Tabs from '../Control/Tabs/Tabs';
 import { useWide } from '../Themes/theme';
 import Screen from './Screen';
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { zoneOptions } from '../../domain/timeZones.js';
-import PickerField from '../Control/PickerField';
+import { zoneOptions } from '../../domain/dates/timeZones.js';
+import PickerField from '../Control/Form/PickerField';
 
 export default function TimeZoneField(props) {
   const options = useMemo(() => zoneOptions(props.value), [props.value]);

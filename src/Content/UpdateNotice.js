@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
-import Notice from '../Control/Notice';
-import { toastFailure } from '../Control/toast';
+import Notice from '../Control/Display/Notice';
+import { toastFailure } from '../Control/Overlay/toast';
 import { finishWrites } from '../Controller/AppController.js';
 import { applyUpdate, hasUpdate, watchUpdate } from '../Core/installation';
 import { useAction } from '../Hooks/useAction.js';

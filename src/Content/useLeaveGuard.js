@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
-import { confirm } from '../Control/questions';
-import useUnloadWarning from '../Control/useUnloadWarning';
+import { confirm } from '../Control/Overlay/questions';
+import useUnloadWarning from '../Control/Form/useUnloadWarning';
 
 // Returns `release`, to call just before leaving after a save, when `dirty` has not yet re-rendered.
 export default function useLeaveGuard(

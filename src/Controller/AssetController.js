@@ -1,5 +1,5 @@
 // Keeps a rep's detailing assets on the device. A failed download is kept in the store, never thrown.
-import { ASSET_TYPES } from '../../domain/assets.js';
+import { ASSET_TYPES } from '../../domain/company/assets.js';
 import { downloadChanged, selectDownloads } from '../Redux/downloadsSlice.js';
 import { selectList } from '../Redux/selectors.js';
 

@@ -1,11 +1,11 @@
 // Saving, deleting and restoring a rep's calls. Each rejects with the reason in words, having changed nothing.
-import { withoutEmptyAudits } from '../../domain/audit.js';
-import { clockTime } from '../../domain/callEntry.js';
-import { outletAtCall, priceOrders } from '../../domain/calls.js';
-import { instantAt, millis, timeIn } from '../../domain/dates.js';
-import { dayId } from '../../domain/ids.js';
-import { isDeviation, plannedDay } from '../../domain/plans.js';
-import { callRecord } from '../../domain/records.js';
+import { withoutEmptyAudits } from '../../domain/calls/audit.js';
+import { clockTime } from '../../domain/calls/callEntry.js';
+import { outletAtCall, priceOrders } from '../../domain/calls/calls.js';
+import { instantAt, millis, timeIn } from '../../domain/dates/dates.js';
+import { dayId } from '../../domain/records/ids.js';
+import { isDeviation, plannedDay } from '../../domain/plans/plans.js';
+import { callRecord } from '../../domain/records/records.js';
 import { withUnsent } from '../Redux/outbox.js';
 import { selectCallLock } from '../Redux/callSelectors.js';
 import { callDraftKey } from '../Redux/draftSelectors.js';
@@ -66,7 +66,7 @@ const namedAudit = (state, rcpa, before) =>
       before?.rcpa.find(old => old.doctorId === line.doctorId)?.doctorName,
   }));
 
-// Takes a whole call with the fields of domain/records.js, except that `time` is 'HH:mm' on `date`.
+// Takes a whole call with the fields of domain/records/records.js, except that `time` is 'HH:mm' on `date`.
 // They default to now and today, and `id` to a new one. `options` are those of saveRecords. Resolves to the id.
 export const saveCall =
   (given, options) =>

@@ -1,5 +1,5 @@
-import { hasJumped, setClock } from '../../domain/clock.js';
-import { dateIn, instantAt, millis } from '../../domain/dates.js';
+import { hasJumped, setClock } from '../../domain/dates/clock.js';
+import { dateIn, instantAt, millis } from '../../domain/dates/dates.js';
 import { selectSettings, selectToday } from '../Redux/selectors.js';
 import { syncChanged } from '../Redux/syncSlice.js';
 

@@ -1,9 +1,12 @@
 import * as z from 'zod';
-import { closingOf, isLate } from '../../domain/days.js';
-import { dayId } from '../../domain/ids.js';
-import { NOT_YET } from '../../domain/dayRanges.js';
-import { closeFields, unlockRequestRecord } from '../../domain/records.js';
-import { plannedIdsOf } from '../../domain/worklist.js';
+import { closingOf, isLate } from '../../domain/days/days.js';
+import { dayId } from '../../domain/records/ids.js';
+import { NOT_YET } from '../../domain/days/dayRanges.js';
+import {
+  closeFields,
+  unlockRequestRecord,
+} from '../../domain/records/records.js';
+import { plannedIdsOf } from '../../domain/calls/worklist.js';
 import { selectDayOf } from '../Redux/daySelectors.js';
 import {
   selectById,

@@ -1,6 +1,6 @@
-import { monthOf } from '../../domain/dates.js';
-import { openMonthFrom } from '../../domain/expenses.js';
-import { statementId } from '../../domain/ids.js';
+import { monthOf } from '../../domain/dates/dates.js';
+import { openMonthFrom } from '../../domain/expenses/expenses.js';
+import { statementId } from '../../domain/records/ids.js';
 import { selectStatement } from '../Redux/expenseSelectors.js';
 import { selectList, selectToday, selectUser } from '../Redux/selectors.js';
 import { saveRecord, withdrawRecord } from './RecordController.js';

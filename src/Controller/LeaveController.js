@@ -1,4 +1,4 @@
-import { leaveClash } from '../../domain/planning.js';
+import { leaveClash } from '../../domain/plans/planning.js';
 import { createFormat } from '../Core/format.js';
 import { selectCalendar, selectSettings } from '../Redux/selectors.js';
 import { saveRecord } from './RecordController.js';

@@ -1,7 +1,7 @@
-import { priceOrders } from '../../domain/calls.js';
-import { instantAt, timeIn } from '../../domain/dates.js';
-import { dayId } from '../../domain/ids.js';
-import { isDeviation, plannedDay } from '../../domain/plans.js';
+import { priceOrders } from '../../domain/calls/calls.js';
+import { instantAt, timeIn } from '../../domain/dates/dates.js';
+import { dayId } from '../../domain/records/ids.js';
+import { isDeviation, plannedDay } from '../../domain/plans/plans.js';
 import { selectCallLock } from '../Redux/callSelectors.js';
 import { selectMovableCalls } from '../Redux/moveSelectors.js';
 import {

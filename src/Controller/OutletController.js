@@ -1,9 +1,9 @@
 // A rep's changes to outlets. Each rejects, having saved nothing, with a message that names the fault.
-import { likelyDuplicates } from '../../domain/duplicates.js';
-import { describeFault } from '../../domain/fields.js';
-import { withConsequences } from '../../domain/outletEdits.js';
-import { datesOfRepChange } from '../../domain/outlets.js';
-import { newOutlet } from '../../domain/records.js';
+import { likelyDuplicates } from '../../domain/outlets/duplicates.js';
+import { describeFault } from '../../domain/values/fields.js';
+import { withConsequences } from '../../domain/outlets/outletEdits.js';
+import { datesOfRepChange } from '../../domain/outlets/outlets.js';
+import { newOutlet } from '../../domain/records/records.js';
 import { selectById, selectRecord, selectUser } from '../Redux/selectors.js';
 import { selectOutletRows } from '../Redux/territorySelectors.js';
 import { readClock } from './ClockController.js';

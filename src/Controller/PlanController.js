@@ -1,9 +1,9 @@
 import sortBy from 'lodash/sortBy.js';
 import unionBy from 'lodash/unionBy.js';
 import xor from 'lodash/xor.js';
-import { templateId } from '../../domain/ids.js';
-import { standardDay } from '../../domain/planning.js';
-import { emptyDates, isWork } from '../../domain/plans.js';
+import { templateId } from '../../domain/records/ids.js';
+import { standardDay } from '../../domain/plans/planning.js';
+import { emptyDates, isWork } from '../../domain/plans/plans.js';
 import {
   selectPlanVersions,
   selectStandardWeek,

@@ -1,11 +1,15 @@
-import { describeFault, readNumber, typedWhole } from '../../domain/fields.js';
-import { saleId } from '../../domain/ids.js';
-import { productLabel } from '../../domain/labels.js';
-import { LIMITS } from '../../domain/limits.js';
-import { lineValue } from '../../domain/money.js';
-import { saleRecord } from '../../domain/records.js';
-import { saleFault } from '../../domain/saleParties.js';
-import { pricesOfMonth } from '../../domain/sales.js';
+import {
+  describeFault,
+  readNumber,
+  typedWhole,
+} from '../../domain/values/fields.js';
+import { saleId } from '../../domain/records/ids.js';
+import { productLabel } from '../../domain/values/labels.js';
+import { LIMITS } from '../../domain/values/limits.js';
+import { lineValue } from '../../domain/values/money.js';
+import { saleRecord } from '../../domain/records/records.js';
+import { saleFault } from '../../domain/sales/saleParties.js';
+import { pricesOfMonth } from '../../domain/sales/sales.js';
 import { selectById, selectSettings, selectUser } from '../Redux/selectors.js';
 import { readClock } from './ClockController.js';
 import { saveRecords } from './RecordController.js';

@@ -1,4 +1,4 @@
-import { WRONG_CREDENTIALS } from '../../domain/accountMessages.js';
+import { WRONG_CREDENTIALS } from '../../domain/accounts/accountMessages.js';
 import * as AuthAPI from '../API/AuthAPI.js';
 import { ApiError, createClient } from '../API/client.js';
 import { blocked, sessionChanged, signedIn } from '../Redux/sessionSlice.js';

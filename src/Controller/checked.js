@@ -1,4 +1,4 @@
-import { describeFault } from '../../domain/fields.js';
+import { describeFault } from '../../domain/values/fields.js';
 
 // The input as its schema reads it. Throws the first fault, in words.
 export function checked(schema, input) {

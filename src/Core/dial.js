@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { latinDigits } from '../../domain/digits.js';
+import { latinDigits } from '../../domain/values/digits.js';
 
 // Master lists often hold several numbers in one cell; the first is dialled.
 export async function dial(phone) {

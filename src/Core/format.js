@@ -1,7 +1,7 @@
 // Figures and dates as people read them, in the company's currency and zone. A missing value is a dash.
 import memoize from 'lodash/memoize.js';
 import moment from 'moment';
-import { dateIn, daysBetween, timeIn } from '../../domain/dates.js';
+import { dateIn, daysBetween, timeIn } from '../../domain/dates/dates.js';
 
 const DASH = '–';
 const NEAR_DAYS = { '-1': 'Tomorrow', 0: 'Today', 1: 'Yesterday' };

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { planProgress } from '../../domain/worklist.js';
+import { planProgress } from '../../domain/calls/worklist.js';
 import { selectDayOf } from '../Redux/daySelectors.js';
 import { selectWorklist } from '../Redux/worklistSelectors.js';
 

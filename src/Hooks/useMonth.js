@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { isMonth, monthOf } from '../../domain/dates.js';
-import { heldFrom } from '../../domain/days.js';
+import { isMonth, monthOf } from '../../domain/dates/dates.js';
+import { heldFrom } from '../../domain/days/days.js';
 import * as HistoryAPI from '../API/HistoryAPI.js';
 import { useToday } from './useRecords.js';
 import { useRemote } from './useRemote.js';

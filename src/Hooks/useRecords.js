@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { productLabel } from '../../domain/labels.js';
+import { productLabel } from '../../domain/values/labels.js';
 import {
   selectById,
   selectKnownAreas,

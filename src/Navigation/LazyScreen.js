@@ -1,7 +1,7 @@
 import { Component, useEffect, useState } from 'react';
 import Screen from '../Content/Screen';
-import Empty from '../Control/Empty';
-import Spinner from '../Control/Spinner';
+import Empty from '../Control/Display/Empty';
+import Spinner from '../Control/Display/Spinner';
 
 const loaded = new Map();
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { Provider, useStore } from 'react-redux';
-import Covered from '../Control/Covered';
+import Covered from '../Control/Layout/Covered';
 
 // Only the screen on top hears of the store's changes, and another catches up as it is uncovered. Otherwise saving
 // a call would also redraw its closing form and Home. The stack's `freezeOnBlur` does nothing in a browser.

@@ -2,9 +2,9 @@ import { createSelector } from '@reduxjs/toolkit';
 import orderBy from 'lodash/orderBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { changeLock } from '../../domain/callEntry.js';
-import { dateIn } from '../../domain/dates.js';
-import { heldFrom } from '../../domain/days.js';
+import { changeLock } from '../../domain/calls/callEntry.js';
+import { dateIn } from '../../domain/dates/dates.js';
+import { heldFrom } from '../../domain/days/days.js';
 import { selectDcrsByDate } from './daySelectors.js';
 import { withUnsent } from './outbox.js';
 import {

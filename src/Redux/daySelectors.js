@@ -2,14 +2,14 @@ import { createSelector } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import memoize from 'lodash/memoize.js';
-import { addDays, daysBetween } from '../../domain/dates.js';
-import { describeDay } from '../../domain/dayReport.js';
+import { addDays, daysBetween } from '../../domain/dates/dates.js';
+import { describeDay } from '../../domain/days/dayReport.js';
 import {
   closeLock,
   heldFrom,
   isEmptied,
   reviewedDay,
-} from '../../domain/days.js';
+} from '../../domain/days/days.js';
 import {
   selectById,
   selectCalendar,

@@ -1,11 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { monthOf } from '../../domain/dates.js';
-import { heldFrom } from '../../domain/days.js';
+import { monthOf } from '../../domain/dates/dates.js';
+import { heldFrom } from '../../domain/days/days.js';
 import {
   daysWithoutRate,
   expectedLines,
   totalOfLines,
-} from '../../domain/statements.js';
+} from '../../domain/expenses/statements.js';
 import { selectDcrs } from './daySelectors.js';
 import { isSubmission, roundsIn } from './rounds.js';
 import { selectList, selectOutbox, selectToday } from './selectors.js';

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import union from 'lodash/union.js';
-import { addDays } from '../../domain/dates.js';
-import { callLock } from '../../domain/days.js';
+import { addDays } from '../../domain/dates/dates.js';
+import { callLock } from '../../domain/days/days.js';
 import { selectDcrsByDate } from './daySelectors.js';
 import { selectOutbox, selectToday } from './selectors.js';
 

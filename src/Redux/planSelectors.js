@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy.js';
-import { planVersions } from '../../domain/planning.js';
+import { planVersions } from '../../domain/plans/planning.js';
 import {
   selectById,
   selectCalendar,

@@ -9,11 +9,11 @@ import {
   daysBetween,
   monthEnd,
   monthOf,
-} from '../../domain/dates.js';
-import { standingDecline } from '../../domain/days.js';
-import { statementState } from '../../domain/expenses.js';
-import { planVersions } from '../../domain/planning.js';
-import { overlappingLeave } from '../../domain/plans.js';
+} from '../../domain/dates/dates.js';
+import { standingDecline } from '../../domain/days/days.js';
+import { statementState } from '../../domain/expenses/expenses.js';
+import { planVersions } from '../../domain/plans/planning.js';
+import { overlappingLeave } from '../../domain/plans/plans.js';
 import { isNews, NEWS_DAYS, selectDayOf } from './daySelectors.js';
 import { selectList, selectToday } from './selectors.js';
 import { selectCallsByDate } from './visitSelectors.js';

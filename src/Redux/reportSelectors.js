@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
-import { callTotals } from '../../domain/dayReport.js';
+import { callTotals } from '../../domain/days/dayReport.js';
 import { selectDayOf } from './daySelectors.js';
 import { selectAccepted, selectRefused } from './selectors.js';
 

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { achievementOf } from '../../domain/sales.js';
+import { achievementOf } from '../../domain/sales/sales.js';
 import { selectAccepted, selectList } from './selectors.js';
 
 export const selectAcceptedSales = selectAccepted('sales');

@@ -124,7 +124,7 @@ export const selectSettings = state =>
   state.session.directory?.settings ??
   ASSUMED_SETTINGS;
 
-// The facts that the rules in domain/days.js and domain/plans.js take.
+// The facts that the rules in domain/days/days.js and domain/plans/plans.js take.
 export const selectCalendar = createSelector(
   [
     selectList('tourPlans'),

@@ -15,7 +15,7 @@ const initialState = {
   cursor: null,
   lastSyncAt: null,
   serverTime: null,
-  // {offset, wall, uptime}; see domain/clock.js.
+  // {offset, wall, uptime}; see domain/dates/clock.js.
   clock: null,
 };
 

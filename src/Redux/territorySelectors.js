@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy.js';
-import { outletLabels } from '../../domain/labels.js';
-import { outletKey } from '../../domain/search.js';
-import { specialitiesOf } from '../../domain/territory.js';
+import { outletLabels } from '../../domain/values/labels.js';
+import { outletKey } from '../../domain/values/search.js';
+import { specialitiesOf } from '../../domain/outlets/territory.js';
 import { selectById, selectList } from './selectors.js';
 import { selectProgressOf } from './visitSelectors.js';
 
@@ -50,7 +50,7 @@ export const selectOutletLabels = createSelector(
   outletLabels,
 );
 
-// The rows that domain/territory.js works on.
+// The rows that domain/outlets/territory.js works on.
 export const selectOutletRows = createSelector(
   [selectPlacedOutlets, selectProgressOf],
   (outlets, progressOf) =>

@@ -1,8 +1,8 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import uniqBy from 'lodash/uniqBy.js';
-import { monthOf } from '../../domain/dates.js';
-import { normsFor } from '../../domain/outlets.js';
-import { visitProgress } from '../../domain/visits.js';
+import { monthOf } from '../../domain/dates/dates.js';
+import { normsFor } from '../../domain/outlets/outlets.js';
+import { visitProgress } from '../../domain/calls/visits.js';
 import {
   selectById,
   selectGroups,

@@ -2,7 +2,7 @@ import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual.js';
 import memoize from 'lodash/memoize.js';
 import pickBy from 'lodash/pickBy.js';
-import { owedOutlets, withCalls } from '../../domain/worklist.js';
+import { owedOutlets, withCalls } from '../../domain/calls/worklist.js';
 import { selectList, selectUser } from './selectors.js';
 import { selectProgressOf } from './visitSelectors.js';
 

@@ -2,9 +2,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { datesOfMonth } from '../../domain/dates.js';
-import { ratePeriods } from '../../domain/expenses.js';
-import { leaveDayCount } from '../../domain/plans.js';
+import { datesOfMonth } from '../../domain/dates/dates.js';
+import { ratePeriods } from '../../domain/expenses/expenses.js';
+import { leaveDayCount } from '../../domain/plans/plans.js';
 import { deleteCall, saveCall } from '../../src/Controller/CallController.js';
 import {
   closeDay,

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import pick from 'lodash/pick.js';
-import { dueLines } from '../../domain/expenses.js';
+import { dueLines } from '../../domain/expenses/expenses.js';
 import { deleteCall, saveCall } from '../../src/Controller/CallController.js';
 import { closeDay, requestUnlock } from '../../src/Controller/DayController.js';
 import { saveRecord } from '../../src/Controller/RecordController.js';

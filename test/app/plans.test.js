@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { nextEmptyDate } from '../../domain/planning.js';
-import { emptyDates, plannedDay } from '../../domain/plans.js';
+import { nextEmptyDate } from '../../domain/plans/planning.js';
+import { emptyDates, plannedDay } from '../../domain/plans/plans.js';
 import {
   requestLeave,
   withdrawLeave,

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { hasTypedValue } from '../../domain/sales.js';
+import { hasTypedValue } from '../../domain/sales/sales.js';
 import { saveRecord } from '../../src/Controller/RecordController.js';
 import { saveSales } from '../../src/Controller/SalesController.js';
 import { selectAchievement } from '../../src/Redux/salesSelectors.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { planProgress } from '../../domain/worklist.js';
+import { planProgress } from '../../domain/calls/worklist.js';
 import { deleteCall, saveCall } from '../../src/Controller/CallController.js';
 import { closeDay, pickAreas } from '../../src/Controller/DayController.js';
 import { selectDayOf } from '../../src/Redux/daySelectors.js';

@@ -5,8 +5,8 @@ import {
   auditShare,
   auditsOf,
   countedAudits,
-} from '../../domain/audit.js';
-import { openObjective, rankProducts } from '../../domain/callEntry.js';
+} from '../../domain/calls/audit.js';
+import { openObjective, rankProducts } from '../../domain/calls/callEntry.js';
 
 const line = (ownQty, competitorName, competitorQty, doctorId = 'd') => ({
   doctorId,

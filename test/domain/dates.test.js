@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as dates from '../../domain/dates.js';
-import { dayRange } from '../../domain/dayRanges.js';
+import * as dates from '../../domain/dates/dates.js';
+import { dayRange } from '../../domain/days/dayRanges.js';
 
 test('only real dates and months are taken', () => {
   for (const good of ['2028-02-29', '2027-12-31'])

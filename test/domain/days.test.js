@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { callTotals } from '../../domain/dayReport.js';
+import { callTotals } from '../../domain/days/dayReport.js';
 import {
   callLock,
   closeLock,
   closingOf,
   dayStatus,
-} from '../../domain/days.js';
-import { dueLines } from '../../domain/expenses.js';
-import { dayId } from '../../domain/ids.js';
+} from '../../domain/days/days.js';
+import { dueLines } from '../../domain/expenses/expenses.js';
+import { dayId } from '../../domain/records/ids.js';
 
 // A Wednesday.
 const TODAY = '2027-03-10';

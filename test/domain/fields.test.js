@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as field from '../../domain/fields.js';
-import { serverAddress } from '../../domain/serverAddress.js';
-import { readCell } from '../../domain/targets.js';
+import * as field from '../../domain/values/fields.js';
+import { serverAddress } from '../../domain/accounts/serverAddress.js';
+import { readCell } from '../../domain/targets/targets.js';
 
 const faultOf = (schema, value) =>
   field.describeFault(schema.safeParse(value).error);

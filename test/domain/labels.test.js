@@ -4,7 +4,7 @@ import {
   callLabeller,
   outletLabels,
   productLabel,
-} from '../../domain/labels.js';
+} from '../../domain/values/labels.js';
 
 test('a product’s label has its pack only where there are two', () => {
   const products = [

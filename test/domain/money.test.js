@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { priceOrders } from '../../domain/calls.js';
+import { priceOrders } from '../../domain/calls/calls.js';
 import {
   average,
   lineValue,
   percent,
   sumMoney,
   travelAmount,
-} from '../../domain/money.js';
+} from '../../domain/values/money.js';
 
 test('sums and line values are exact', () => {
   assert.equal(sumMoney([0.1, 0.2]), 0.3);

@@ -4,7 +4,7 @@ import {
   namedPeriods,
   periodFault,
   previousPeriod,
-} from '../../domain/periods.js';
+} from '../../domain/dates/periods.js';
 
 const period = text => ({ from: text.slice(0, 10), to: text.slice(11) });
 

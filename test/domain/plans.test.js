@@ -6,7 +6,7 @@ import {
   isDeviation,
   planInForce,
   plannedDay,
-} from '../../domain/plans.js';
+} from '../../domain/plans/plans.js';
 
 const MONTH = '2027-03';
 const DATE = '2027-03-10';

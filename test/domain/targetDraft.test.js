@@ -8,7 +8,7 @@ import {
   rebase,
   redo,
   undo,
-} from '../../domain/targetDraft.js';
+} from '../../domain/targets/targetDraft.js';
 
 const SAVED = { qty: 10, value: 45 };
 const CELL = { repId: 'rep', productId: 'product', month: '2027-04' };

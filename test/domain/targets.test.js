@@ -3,13 +3,13 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import sum from 'lodash/sum.js';
 import unzip from 'lodash/unzip.js';
-import { achievementOf, paceOf, timeGone } from '../../domain/sales.js';
-import { readCell } from '../../domain/targets.js';
+import { achievementOf, paceOf, timeGone } from '../../domain/sales/sales.js';
+import { readCell } from '../../domain/targets/targets.js';
 import {
   apportion,
   growTargets,
   splitOverMonths,
-} from '../../domain/targetTools.js';
+} from '../../domain/targets/targetTools.js';
 
 const check = (...parts) =>
   fc.assert(fc.property(...parts), { seed: 2027, numRuns: 300 });

@@ -1,24 +1,27 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { likelyDuplicates } from '../../domain/duplicates.js';
-import { phoneNumbers, spellingInUse } from '../../domain/outletEdits.js';
+import { likelyDuplicates } from '../../domain/outlets/duplicates.js';
+import {
+  phoneNumbers,
+  spellingInUse,
+} from '../../domain/outlets/outletEdits.js';
 import {
   auditSummary,
   salesSummary,
   samplesGiven,
-} from '../../domain/outletHistory.js';
+} from '../../domain/outlets/outletHistory.js';
 import {
   createOutletSearch,
   createSearch,
   outletKey,
-} from '../../domain/search.js';
+} from '../../domain/values/search.js';
 import {
   describeRoute,
   filterOutlets,
   sortOutlets,
   UNSPECIFIED,
-} from '../../domain/territory.js';
+} from '../../domain/outlets/territory.js';
 
 const names = rows => rows.map(row => row.name);
 

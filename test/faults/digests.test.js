@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import { test } from 'node:test';
 import * as z from 'zod';
-import * as field from '../../domain/fields.js';
+import * as field from '../../domain/values/fields.js';
 import { Batch } from '../../server/sync/batch.js';
 import { recordDigester } from '../../server/sync/digests.js';
 import { RECORD_SCHEMAS } from '../../server/sync/push.js';

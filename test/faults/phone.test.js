@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { statementId } from '../../domain/ids.js';
+import { statementId } from '../../domain/records/ids.js';
 import { deleteCall, saveCall } from '../../src/Controller/CallController.js';
 import { closeDay } from '../../src/Controller/DayController.js';
 import { saveRecord } from '../../src/Controller/RecordController.js';

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { dateRange } from '../../domain/dates.js';
+import { dateRange } from '../../domain/dates/dates.js';
 import { startTeams } from './support/teams.js';
 
 const {

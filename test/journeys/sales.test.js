@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { saleId } from '../../domain/ids.js';
+import { saleId } from '../../domain/records/ids.js';
 import { addRep, outletIn } from '../support/company.js';
 import { press, see, syncNow, type } from '../support/controls.js';
 import { held, startWithBrowser } from '../support/journey.js';

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { dateIn } from '../../domain/dates.js';
+import { dateIn } from '../../domain/dates/dates.js';
 import { saveCall } from '../../src/Controller/CallController.js';
 import {
   ASSET,

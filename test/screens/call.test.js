@@ -8,7 +8,7 @@ import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 // Loaded here, so that compiling it does not count against a wait.
 import '../../src/Component/Call/CallScreen';
-import Button from '../../src/Control/Button';
+import Button from '../../src/Control/Button/Button';
 import { openWorkspace } from '../../src/Controller/Sync/workspace.js';
 import device from '../../src/Core/device';
 import RoleNavigator from '../../src/Navigation/RoleNavigator';

@@ -6,8 +6,8 @@ import {
   screen,
 } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
-import { dayId } from '../../domain/ids.js';
-import { QuestionHost } from '../../src/Control/questions';
+import { dayId } from '../../domain/records/ids.js';
+import { QuestionHost } from '../../src/Control/Overlay/questions';
 import { followDate } from '../../src/Controller/ClockController.js';
 import { openWorkspace } from '../../src/Controller/Sync/workspace.js';
 import device from '../../src/Core/device';

@@ -6,10 +6,10 @@ import {
 } from '@testing-library/react-native';
 import { AccessibilityInfo, ScrollView, TextInput, View } from 'react-native';
 import * as z from 'zod';
-import Button from '../../src/Control/Button';
-import DateField from '../../src/Control/DateField';
-import FormField from '../../src/Control/FormField';
-import Scroller from '../../src/Control/Scroller';
+import Button from '../../src/Control/Button/Button';
+import DateField from '../../src/Control/Form/DateField';
+import FormField from '../../src/Control/Form/FormField';
+import Scroller from '../../src/Control/Layout/Scroller';
 import { useSubmit } from '../../src/Hooks/useSubmit.js';
 
 const given = z.string().min(1, 'Required');

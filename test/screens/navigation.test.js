@@ -6,9 +6,9 @@ import {
 } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import Screen from '../../src/Content/Screen';
-import Button from '../../src/Control/Button';
-import { QuestionHost } from '../../src/Control/questions';
-import Sheet from '../../src/Control/Sheet';
+import Button from '../../src/Control/Button/Button';
+import { QuestionHost } from '../../src/Control/Overlay/questions';
+import Sheet from '../../src/Control/Overlay/Sheet';
 import device from '../../src/Core/device';
 import RoleNavigator from '../../src/Navigation/RoleNavigator';
 import useLeaveGuard from '../../src/Content/useLeaveGuard';

@@ -8,11 +8,11 @@ import {
 import { useState } from 'react';
 import { Keyboard, Modal, Platform, ScrollView } from 'react-native';
 import { ScrollView as SheetScrollView } from 'react-native-actions-sheet';
-import Button from '../../src/Control/Button';
-import PickerField from '../../src/Control/PickerField';
-import { confirm, QuestionHost } from '../../src/Control/questions';
-import Sheet from '../../src/Control/Sheet';
-import { toast, ToastHost } from '../../src/Control/toast';
+import Button from '../../src/Control/Button/Button';
+import PickerField from '../../src/Control/Form/PickerField';
+import { confirm, QuestionHost } from '../../src/Control/Overlay/questions';
+import Sheet from '../../src/Control/Overlay/Sheet';
+import { toast, ToastHost } from '../../src/Control/Overlay/toast';
 
 const button = name => screen.getByRole('button', { name });
 const press = name =>

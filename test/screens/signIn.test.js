@@ -8,7 +8,7 @@ import {
   screen,
 } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
-import { WRONG_CREDENTIALS } from '../../domain/accountMessages.js';
+import { WRONG_CREDENTIALS } from '../../domain/accounts/accountMessages.js';
 import SignInScreen from '../../src/Component/Auth/SignInScreen';
 import { startApp, stopApp } from '../../src/Controller/AppController.js';
 import { signOut } from '../../src/Controller/SessionController.js';

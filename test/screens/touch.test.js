@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import Button from '../../src/Control/Button';
+import Button from '../../src/Control/Button/Button';
 
 test('the second half of a double tap presses only the same control', () => {
   const pressed = [];

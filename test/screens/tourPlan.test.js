@@ -6,7 +6,7 @@ import {
   screen,
 } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
-import { datesOfMonth } from '../../domain/dates.js';
+import { datesOfMonth } from '../../domain/dates/dates.js';
 import TourPlanScreen from '../../src/Component/Plan/TourPlanScreen';
 import { followDate } from '../../src/Controller/ClockController.js';
 import { openWorkspace } from '../../src/Controller/Sync/workspace.js';

@@ -3,17 +3,21 @@ import { useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import DataTable from '../../src/Content/DataTable';
 import Loadable from '../../src/Content/Loadable';
-import Calendar from '../../src/Control/Calendar';
+import Calendar from '../../src/Control/Calendar/Calendar';
 import Donut from '../../src/Control/Chart/Donut';
 import TrendChart from '../../src/Control/Chart/TrendChart';
 import Quantity from '../../src/Component/Call/Items/Quantity';
-import ChipGroup from '../../src/Control/ChipGroup';
-import PickerField from '../../src/Control/PickerField';
-import { confirm, prompt, QuestionHost } from '../../src/Control/questions';
-import Ring from '../../src/Control/Ring';
-import Sheet from '../../src/Control/Sheet';
-import TextField from '../../src/Control/TextField';
-import Text from '../../src/Control/Text';
+import ChipGroup from '../../src/Control/Button/ChipGroup';
+import PickerField from '../../src/Control/Form/PickerField';
+import {
+  confirm,
+  prompt,
+  QuestionHost,
+} from '../../src/Control/Overlay/questions';
+import Ring from '../../src/Control/Chart/Ring';
+import Sheet from '../../src/Control/Overlay/Sheet';
+import TextField from '../../src/Control/Form/TextField';
+import Text from '../../src/Control/Display/Text';
 
 const metrics = {
   frame: { x: 0, y: 0, width: 390, height: 844 },

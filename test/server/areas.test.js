@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { templateId } from '../../domain/ids.js';
+import { templateId } from '../../domain/records/ids.js';
 import { addRep, openOf, outletIn, planFor } from '../support/company.js';
 import { startServer } from '../support/server.js';
 import { uploader } from '../support/uploads.js';

@@ -5,7 +5,7 @@ import http from 'node:http';
 import { json } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { LIMITS } from '../../domain/limits.js';
+import { LIMITS } from '../../domain/values/limits.js';
 import { assetsPath, attach, BYTES, demoFile } from '../support/assets.js';
 import { addRep, callOn, setUpCompany } from '../support/company.js';
 import { startServer } from '../support/server.js';

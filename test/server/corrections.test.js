@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { daysIn } from '../../domain/dayReport.js';
+import { daysIn } from '../../domain/days/dayReport.js';
 import { callOn, closeOf, openOf, planFor } from '../support/company.js';
 import {
   assertRefused,

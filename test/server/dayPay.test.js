@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { statementId } from '../../domain/ids.js';
+import { statementId } from '../../domain/records/ids.js';
 import { closeOf, planFor } from '../support/company.js';
 import {
   assertRefused,

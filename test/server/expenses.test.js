@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { sumMoney } from '../../domain/money.js';
+import { sumMoney } from '../../domain/values/money.js';
 import { addRep, callOn, closeOf, planFor, RATES } from '../support/company.js';
 import {
   claimOf,

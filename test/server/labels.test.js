@@ -1,7 +1,7 @@
 // Two packs of one product, and outlets of one name, can be told apart wherever they are listed.
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { productLabel } from '../../domain/labels.js';
+import { productLabel } from '../../domain/values/labels.js';
 import { callOn, outletIn, setUpCompany } from '../support/company.js';
 import { runAs } from '../support/reports/run.js';
 import { startServer } from '../support/server.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { outletKey } from '../../domain/search.js';
+import { outletKey } from '../../domain/values/search.js';
 import {
   addRep,
   addUser,

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import sumBy from 'lodash/sumBy.js';
-import { monthOf } from '../../domain/dates.js';
+import { monthOf } from '../../domain/dates/dates.js';
 import { createRandom } from '../../server/demo/random.js';
 import { addRep } from '../support/company.js';
 import {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { templateId } from '../../domain/ids.js';
+import { templateId } from '../../domain/records/ids.js';
 import {
   addRep,
   addUser,

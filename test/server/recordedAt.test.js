@@ -2,8 +2,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, beforeEach, test } from 'node:test';
-import { addDays } from '../../domain/dates.js';
-import { saleId } from '../../domain/ids.js';
+import { addDays } from '../../domain/dates/dates.js';
+import { saleId } from '../../domain/records/ids.js';
 import {
   addRep,
   callOn,

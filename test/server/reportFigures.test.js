@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import _ from 'lodash';
-import { dateRange } from '../../domain/dates.js';
-import { callTotals } from '../../domain/dayReport.js';
-import { sumMoney } from '../../domain/money.js';
-import { isListed } from '../../domain/outlets.js';
+import { dateRange } from '../../domain/dates/dates.js';
+import { callTotals } from '../../domain/days/dayReport.js';
+import { sumMoney } from '../../domain/values/money.js';
+import { isListed } from '../../domain/outlets/outlets.js';
 import { REPORTS } from '../../server/reports/catalogue.js';
 import { selectSampleBalances } from '../../src/Redux/callSelectors.js';
 import { selectDayOf } from '../../src/Redux/daySelectors.js';

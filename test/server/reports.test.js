@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import _ from 'lodash';
 import Papa from 'papaparse';
-import { saleId } from '../../domain/ids.js';
+import { saleId } from '../../domain/records/ids.js';
 import { csvStream } from '../../server/csv.js';
 import { REPORTS } from '../../server/reports/catalogue.js';
 import {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { dateIn } from '../../domain/dates.js';
-import { namesOfZone, zoneOptions } from '../../domain/timeZones.js';
+import { dateIn } from '../../domain/dates/dates.js';
+import { namesOfZone, zoneOptions } from '../../domain/dates/timeZones.js';
 import { readBackupFile, writeBackupFile } from '../../server/backup/file.js';
 import { BACKUP } from '../faults/fixtures/version1.js';
 import { newFile, restoreTo } from '../faults/support/backups.js';

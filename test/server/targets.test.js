@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import sumBy from 'lodash/sumBy.js';
-import { saleId } from '../../domain/ids.js';
-import { asChange, monthsFrom } from '../../domain/targets.js';
+import { saleId } from '../../domain/records/ids.js';
+import { asChange, monthsFrom } from '../../domain/targets/targets.js';
 import { addRep, addUser, setUpCompany } from '../support/company.js';
 import { startServer } from '../support/server.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { dayId } from '../../domain/ids.js';
+import { dayId } from '../../domain/records/ids.js';
 import { callOn, closeOf } from '../support/company.js';
 import { march, startCompany, TODAY } from '../support/days.js';
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { addDays, instantAt } from '../../domain/dates.js';
-import { statementId } from '../../domain/ids.js';
+import { addDays, instantAt } from '../../domain/dates/dates.js';
+import { statementId } from '../../domain/records/ids.js';
 import { clientFor } from '../support/client.js';
 import {
   addRep,

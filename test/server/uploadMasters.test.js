@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import times from 'lodash/times.js';
-import { LIMITS } from '../../domain/limits.js';
+import { LIMITS } from '../../domain/values/limits.js';
 import { addRep, addUser, outletIn } from '../support/company.js';
 import { startServer } from '../support/server.js';
 import { outcome, uploader } from '../support/uploads.js';

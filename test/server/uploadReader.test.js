@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
-import { addDays } from '../../domain/dates.js';
+import { addDays } from '../../domain/dates/dates.js';
 import { csvStream } from '../../server/csv.js';
 import { UPLOADS } from '../../server/uploads/entities/index.js';
 import { readFile } from '../../server/uploads/reader/readFile.js';

@@ -1,5 +1,5 @@
 // A rep at work in the browser, for the journeys of calls and detailing.
-import { monthOf } from '../../domain/dates.js';
+import { monthOf } from '../../domain/dates/dates.js';
 import { addRep, planFor } from './company.js';
 import { pageOf } from './controls.js';
 

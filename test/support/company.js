@@ -1,7 +1,7 @@
 // A small company made through the API, and the records that its reps push.
 import { randomUUID } from 'node:crypto';
-import { datesOfMonth, instantAt } from '../../domain/dates.js';
-import { dayId } from '../../domain/ids.js';
+import { datesOfMonth, instantAt } from '../../domain/dates/dates.js';
+import { dayId } from '../../domain/records/ids.js';
 import { PASSWORD, TIME_ZONE } from './server.js';
 
 export const RATES = [

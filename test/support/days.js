@@ -1,7 +1,7 @@
 // For tests that move the clock through a rep's days.
 import assert from 'node:assert/strict';
 import { after } from 'node:test';
-import { instantAt } from '../../domain/dates.js';
+import { instantAt } from '../../domain/dates/dates.js';
 import { addRep, callOn, planFor, setUpCompany } from './company.js';
 import { startServer, TIME_ZONE } from './server.js';
 

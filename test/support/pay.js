@@ -1,6 +1,6 @@
 // Working, claiming and deciding through the API, for tests of a rep's pay.
 import { randomUUID } from 'node:crypto';
-import { statementId } from '../../domain/ids.js';
+import { statementId } from '../../domain/records/ids.js';
 import { callOn, closeOf } from './company.js';
 
 export const claimOf = (date, amount, fields) => ({

@@ -1,4 +1,4 @@
-import { daysBetween } from '../../../domain/dates.js';
+import { daysBetween } from '../../../domain/dates/dates.js';
 import { leaveDays } from '../facts/days.js';
 import { count, progress, quietIn } from '../measures.js';
 
@@ -11,7 +11,7 @@ const PLANNED_REST = `(
   from plans_in_force p
   where p.rep_id = r.rep_id and p.month = to_char(calendar.date, 'YYYY-MM') and p.state = 'approved')`;
 
-// The same rule as dayStatus in domain/days.js. A deactivated rep owes no day after their last report.
+// The same rule as dayStatus in domain/days/days.js. A deactivated rep owes no day after their last report.
 const STATUS = `case
   when d.call_count > 0 or d.category is not null then
     case when d.state = 'closed' and d.late then 'late' else d.state end

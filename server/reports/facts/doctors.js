@@ -1,6 +1,6 @@
 // The doctors who were listed in a period, and how often each was met.
-import { monthEnd, monthStart } from '../../../domain/dates.js';
-import { normsFor } from '../../../domain/outlets.js';
+import { monthEnd, monthStart } from '../../../domain/dates/dates.js';
+import { normsFor } from '../../../domain/outlets/outlets.js';
 import { lastListed } from './listings.js';
 
 const eachMonth = (scope, write, separator = ', ') =>

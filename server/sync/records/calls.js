@@ -1,9 +1,9 @@
 // The rules of one call. days.js runs them, since calls and their day are judged together.
-import { withoutEmptyAudits } from '../../../domain/audit.js';
-import { outletAtCall, priceOrders } from '../../../domain/calls.js';
-import { callLock } from '../../../domain/days.js';
-import { isStockist } from '../../../domain/outlets.js';
-import { isDeviation, plannedDay } from '../../../domain/plans.js';
+import { withoutEmptyAudits } from '../../../domain/calls/audit.js';
+import { outletAtCall, priceOrders } from '../../../domain/calls/calls.js';
+import { callLock } from '../../../domain/days/days.js';
+import { isStockist } from '../../../domain/outlets/outlets.js';
+import { isDeviation, plannedDay } from '../../../domain/plans/plans.js';
 import { invalid } from '../../errors.js';
 import { datedAhead } from '../devices.js';
 

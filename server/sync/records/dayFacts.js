@@ -1,6 +1,6 @@
 // Everything that the rules of days and calls look at, loaded in one statement.
 import keyBy from 'lodash/keyBy.js';
-import { monthOf } from '../../../domain/dates.js';
+import { monthOf } from '../../../domain/dates/dates.js';
 import { jsonList } from '../../db/table.js';
 import { calls, dcrs, expenses } from '../../db/tables.js';
 import { prepared } from '../../db/transaction.js';

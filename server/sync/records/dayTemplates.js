@@ -1,5 +1,5 @@
-import { templateId } from '../../../domain/ids.js';
-import { dayTemplateRecord } from '../../../domain/records.js';
+import { templateId } from '../../../domain/records/ids.js';
+import { dayTemplateRecord } from '../../../domain/records/records.js';
 import { dayTemplates } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
 import { simpleKind } from '../batch.js';

@@ -2,7 +2,7 @@
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
 import memoize from 'lodash/memoize.js';
-import { monthOf } from '../../../domain/dates.js';
+import { monthOf } from '../../../domain/dates/dates.js';
 import {
   callLock,
   CHANGED_BY_ADMIN,
@@ -10,9 +10,9 @@ import {
   closingOf,
   isLate,
   reviewedDay,
-} from '../../../domain/days.js';
-import { dayId } from '../../../domain/ids.js';
-import { callRecord, dcrRecord } from '../../../domain/records.js';
+} from '../../../domain/days/days.js';
+import { dayId } from '../../../domain/records/ids.js';
+import { callRecord, dcrRecord } from '../../../domain/records/records.js';
 import { calls, dcrs, expenses } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
 import { payChanges } from '../../expenses/pay.js';

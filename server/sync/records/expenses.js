@@ -1,6 +1,6 @@
-import { monthOf } from '../../../domain/dates.js';
-import { isFrozen, openMonthFrom } from '../../../domain/expenses.js';
-import { expenseRecord } from '../../../domain/records.js';
+import { monthOf } from '../../../domain/dates/dates.js';
+import { isFrozen, openMonthFrom } from '../../../domain/expenses/expenses.js';
+import { expenseRecord } from '../../../domain/records/records.js';
 import { expenses } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
 import { outdated, simpleKind } from '../batch.js';

@@ -1,6 +1,6 @@
-import { leaveClash } from '../../../domain/planning.js';
-import { overlappingLeave } from '../../../domain/plans.js';
-import { leaveRecord } from '../../../domain/records.js';
+import { leaveClash } from '../../../domain/plans/planning.js';
+import { overlappingLeave } from '../../../domain/plans/plans.js';
+import { leaveRecord } from '../../../domain/records/records.js';
 import { leaves } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
 import { outdated, simpleKind } from '../batch.js';

@@ -1,6 +1,6 @@
 import keyBy from 'lodash/keyBy.js';
-import { describeFault } from '../../../domain/fields.js';
-import { newOutlet, outletRecord } from '../../../domain/records.js';
+import { describeFault } from '../../../domain/values/fields.js';
+import { newOutlet, outletRecord } from '../../../domain/records/records.js';
 import { outlets } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
 import { byId, idsOf } from '../batch.js';

@@ -1,10 +1,10 @@
-import { monthOf } from '../../../domain/dates.js';
-import { saleId } from '../../../domain/ids.js';
-import { LIMITS } from '../../../domain/limits.js';
-import { lineValue } from '../../../domain/money.js';
-import { saleRecord } from '../../../domain/records.js';
-import { saleFault } from '../../../domain/saleParties.js';
-import { pricesOfMonth } from '../../../domain/sales.js';
+import { monthOf } from '../../../domain/dates/dates.js';
+import { saleId } from '../../../domain/records/ids.js';
+import { LIMITS } from '../../../domain/values/limits.js';
+import { lineValue } from '../../../domain/values/money.js';
+import { saleRecord } from '../../../domain/records/records.js';
+import { saleFault } from '../../../domain/sales/saleParties.js';
+import { pricesOfMonth } from '../../../domain/sales/sales.js';
 import { jsonList } from '../../db/table.js';
 import { sales } from '../../db/tables.js';
 import { invalid } from '../../errors.js';

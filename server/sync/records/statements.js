@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
-import { monthOf } from '../../../domain/dates.js';
-import { statementId } from '../../../domain/ids.js';
-import { statementRecord } from '../../../domain/records.js';
+import { monthOf } from '../../../domain/dates/dates.js';
+import { statementId } from '../../../domain/records/ids.js';
+import { statementRecord } from '../../../domain/records/records.js';
 import { statements } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
 import { lastRestore, putLinesBack } from '../../expenses/returned.js';

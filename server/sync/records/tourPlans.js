@@ -1,6 +1,6 @@
-import { monthStart } from '../../../domain/dates.js';
-import { emptyDates } from '../../../domain/plans.js';
-import { tourPlanRecord } from '../../../domain/records.js';
+import { monthStart } from '../../../domain/dates/dates.js';
+import { emptyDates } from '../../../domain/plans/plans.js';
+import { tourPlanRecord } from '../../../domain/records/records.js';
 import { tourPlans } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
 import { outdated, simpleKind } from '../batch.js';

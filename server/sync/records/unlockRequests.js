@@ -1,5 +1,5 @@
-import { NOT_YET } from '../../../domain/dayRanges.js';
-import { unlockRequestRecord } from '../../../domain/records.js';
+import { NOT_YET } from '../../../domain/days/dayRanges.js';
+import { unlockRequestRecord } from '../../../domain/records/records.js';
 import { unlockRequests } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
 import { outdated, simpleKind } from '../batch.js';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { productLabel } from '../../../domain/labels.js';
+import { productLabel } from '../../../domain/values/labels.js';
 import { dispatches } from '../../db/tables.js';
 import { lockDispatches } from '../../dispatches/dispatches.js';
 import {

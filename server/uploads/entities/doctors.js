@@ -1,4 +1,4 @@
-import { VISIT_CLASSES } from '../../../domain/outlets.js';
+import { VISIT_CLASSES } from '../../../domain/outlets/outlets.js';
 import { outletUpload } from '../outlets.js';
 import * as cell from '../reader/cells.js';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { LIMITS } from '../../../domain/limits.js';
+import { LIMITS } from '../../../domain/values/limits.js';
 import { products } from '../../db/tables.js';
 import {
   changeOf,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { productLabel } from '../../../domain/labels.js';
-import { LIMITS } from '../../../domain/limits.js';
-import { sumMoney } from '../../../domain/money.js';
+import { productLabel } from '../../../domain/values/labels.js';
+import { LIMITS } from '../../../domain/values/limits.js';
+import { sumMoney } from '../../../domain/values/money.js';
 import { sales } from '../../db/tables.js';
 import { reject } from '../faults.js';
 import { changeOf, distinct } from '../matching.js';

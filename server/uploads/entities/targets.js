@@ -1,4 +1,4 @@
-import { productLabel } from '../../../domain/labels.js';
+import { productLabel } from '../../../domain/values/labels.js';
 import { targets } from '../../db/tables.js';
 import { lockTargets } from '../../targets/targets.js';
 import { changeOf, Claims, distinct } from '../matching.js';

@@ -1,9 +1,9 @@
 // The kinds of cell. Each makes, from its column's label, a `read(cell, clues)` for cells that are
 // not blank. `clue` says what such cells tell about the way that the file writes numbers or dates.
 import memoize from 'lodash/memoize.js';
-import * as field from '../../../domain/fields.js';
-import { LIMITS } from '../../../domain/limits.js';
-import { fromMinor, toMinor } from '../../../domain/money.js';
+import * as field from '../../../domain/values/fields.js';
+import { LIMITS } from '../../../domain/values/limits.js';
+import { fromMinor, toMinor } from '../../../domain/values/money.js';
 import { checked, quoted, reject } from '../faults.js';
 import { readDate, readMonth } from './dates.js';
 import { readNumber, SCIENTIFIC } from './numbers.js';

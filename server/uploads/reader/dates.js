@@ -1,5 +1,5 @@
-import { isDate, isMonth, monthOf } from '../../../domain/dates.js';
-import { monthNamed } from '../../../domain/monthNames.js';
+import { isDate, isMonth, monthOf } from '../../../domain/dates/dates.js';
+import { monthNamed } from '../../../domain/dates/monthNames.js';
 import { quoted, reject } from '../faults.js';
 
 const LONGEST = 50;

@@ -1,4 +1,4 @@
-import { latinDigits } from '../../../domain/digits.js';
+import { latinDigits } from '../../../domain/values/digits.js';
 import { quoted, reject } from '../faults.js';
 
 const LONGEST = 40;

@@ -3,7 +3,7 @@ import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import maxBy from 'lodash/maxBy.js';
 import Papa from 'papaparse';
-import { LIMITS } from '../../../domain/limits.js';
+import { LIMITS } from '../../../domain/values/limits.js';
 import { invalid, tooLarge } from '../../errors.js';
 import { asHeader, checkHeader } from './header.js';
 

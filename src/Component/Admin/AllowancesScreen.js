@@ -1,17 +1,21 @@
 import { useState } from 'react';
-import { CATEGORIES, rateOn, ratePeriods } from '../../../domain/expenses.js';
+import {
+  CATEGORIES,
+  rateOn,
+  ratePeriods,
+} from '../../../domain/expenses/expenses.js';
 import { fetchAllowances } from '../../API/AdminAPI.js';
 import DataTable from '../../Content/DataTable';
 import Facts from '../../Content/Facts';
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
 import Section from '../../Content/Section';
-import Button from '../../Control/Button';
-import Card from '../../Control/Card';
-import { Grid, Stack } from '../../Control/Layout';
-import ListRow from '../../Control/ListRow';
-import Notice from '../../Control/Notice';
-import Text from '../../Control/Text';
+import Button from '../../Control/Button/Button';
+import Card from '../../Control/Display/Card';
+import { Grid, Stack } from '../../Control/Layout/Layout';
+import ListRow from '../../Control/List/ListRow';
+import Notice from '../../Control/Display/Notice';
+import Text from '../../Control/Display/Text';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useToday } from '../../Hooks/useRecords.js';
 import { useRemote } from '../../Hooks/useRemote.js';

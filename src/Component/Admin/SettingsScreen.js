@@ -1,6 +1,6 @@
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
-import { Grid, Stack } from '../../Control/Layout';
+import { Grid, Stack } from '../../Control/Layout/Layout';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import Backups from './Page/Backups';
 import Holidays from './Page/Holidays';

@@ -1,7 +1,7 @@
 // An entry of the audit log in words.
 import lowerCase from 'lodash/lowerCase.js';
 import upperFirst from 'lodash/upperFirst.js';
-import { isDate, isMonth } from '../../../domain/dates.js';
+import { isDate, isMonth } from '../../../domain/dates/dates.js';
 import { monthName, weekdayName } from '../../Core/format.js';
 import { fileSize } from '../Detailing/words';
 

@@ -1,4 +1,4 @@
-import { createSearch } from '../../../domain/search.js';
+import { createSearch } from '../../../domain/values/search.js';
 
 export const filterBy = (items, query, keys) =>
   createSearch(items, item => keys.map(key => item[key]))(query);

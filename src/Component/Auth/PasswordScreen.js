@@ -1,14 +1,14 @@
 import { useDispatch } from 'react-redux';
-import { passwordChange } from '../../../domain/accounts.js';
+import { passwordChange } from '../../../domain/accounts/accounts.js';
 import Screen from '../../Content/Screen';
-import Button from '../../Control/Button';
-import Card from '../../Control/Card';
-import FormField from '../../Control/FormField';
-import Notice from '../../Control/Notice';
-import { toast } from '../../Control/toast';
+import Button from '../../Control/Button/Button';
+import Card from '../../Control/Display/Card';
+import FormField from '../../Control/Form/FormField';
+import Notice from '../../Control/Display/Notice';
+import { toast } from '../../Control/Overlay/toast';
 import { changePassword } from '../../Controller/SessionController.js';
 import { useSubmit } from '../../Hooks/useSubmit.js';
-import useGoBack from '../../Navigation/useGoBack';
+import useGoBack from '../../Content/useGoBack';
 
 export default function PasswordScreen() {
   const dispatch = useDispatch();

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { companySetup } from '../../../domain/settings.js';
-import { localZone } from '../../../domain/timeZones.js';
+import { companySetup } from '../../../domain/company/settings.js';
+import { localZone } from '../../../domain/dates/timeZones.js';
 import { completeSetup } from '../../API/AuthAPI.js';
 import TimeZoneField from '../../Content/TimeZoneField';
-import Button from '../../Control/Button';
-import FormField from '../../Control/FormField';
-import Notice from '../../Control/Notice';
+import Button from '../../Control/Button/Button';
+import FormField from '../../Control/Form/FormField';
+import Notice from '../../Control/Display/Notice';
 import { signIn } from '../../Controller/SessionController.js';
 import { useServices } from '../../Hooks/useServices.js';
 import { useSubmit } from '../../Hooks/useSubmit.js';

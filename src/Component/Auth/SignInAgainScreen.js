@@ -1,11 +1,11 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { credentials } from '../../../domain/accounts.js';
+import { credentials } from '../../../domain/accounts/accounts.js';
 import Screen from '../../Content/Screen';
-import Card from '../../Control/Card';
-import Text from '../../Control/Text';
+import Card from '../../Control/Display/Card';
+import Text from '../../Control/Display/Text';
 import { signIn } from '../../Controller/SessionController.js';
 import { useSubmit } from '../../Hooks/useSubmit.js';
-import useGoBack from '../../Navigation/useGoBack';
+import useGoBack from '../../Content/useGoBack';
 import Credentials from './Page/Credentials';
 
 export default function SignInAgainScreen() {

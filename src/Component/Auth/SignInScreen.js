@@ -1,9 +1,9 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { credentials } from '../../../domain/accounts.js';
-import { serverAddress } from '../../../domain/serverAddress.js';
+import { credentials } from '../../../domain/accounts/accounts.js';
+import { serverAddress } from '../../../domain/accounts/serverAddress.js';
 import { fetchSetup } from '../../API/AuthAPI.js';
-import FormField from '../../Control/FormField';
-import Notice from '../../Control/Notice';
+import FormField from '../../Control/Form/FormField';
+import Notice from '../../Control/Display/Notice';
 import { signIn } from '../../Controller/SessionController.js';
 import { useRemote } from '../../Hooks/useRemote.js';
 import { useServices } from '../../Hooks/useServices.js';

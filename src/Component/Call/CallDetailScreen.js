@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import Screen from '../../Content/Screen';
-import Button from '../../Control/Button';
-import Empty from '../../Control/Empty';
-import Notice from '../../Control/Notice';
-import { toast, toastFailure } from '../../Control/toast';
+import Button from '../../Control/Button/Button';
+import Empty from '../../Control/Display/Empty';
+import Notice from '../../Control/Display/Notice';
+import { toast, toastFailure } from '../../Control/Overlay/toast';
 import { deleteCall, restoreCall } from '../../Controller/CallController';
 import { useFormat } from '../../Hooks/useFormat';
 import { useById, useKnownAreas, useRecord } from '../../Hooks/useRecords';
-import useGoBack from '../../Navigation/useGoBack';
+import useGoBack from '../../Content/useGoBack';
 import {
   selectCall,
   selectCallLock,

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import Screen from '../../Content/Screen';
-import Button from '../../Control/Button';
-import Empty from '../../Control/Empty';
+import Button from '../../Control/Button/Button';
+import Empty from '../../Control/Display/Empty';
 import { useFormat } from '../../Hooks/useFormat';
 import { useRecord, useToday } from '../../Hooks/useRecords';
 import { selectCallLock } from '../../Redux/callSelectors';
 import { callDraftKey } from '../../Redux/draftSelectors';
 import { selectDraft } from '../../Redux/selectors';
 import { selectCallsByDate } from '../../Redux/visitSelectors';
-import { isDate } from '../../../domain/dates';
+import { isDate } from '../../../domain/dates/dates';
 import CallForm from './Page/CallForm';
 import StoppedDraft from './Page/StoppedDraft';
 

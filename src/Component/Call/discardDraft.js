@@ -1,5 +1,5 @@
-import { confirm } from '../../Control/questions';
-import { toastFailure } from '../../Control/toast';
+import { confirm } from '../../Control/Overlay/questions';
+import { toastFailure } from '../../Control/Overlay/toast';
 import { saveDraft } from '../../Controller/RecordController';
 
 // Asks first. Resolves to whether the draft is gone.

@@ -10,20 +10,20 @@ import { useEffect, useRef, useState } from 'react';
 import { createFormControl } from 'react-hook-form';
 import { useDispatch, useStore } from 'react-redux';
 import * as z from 'zod';
-import { auditLines, auditsOf } from '../../../domain/audit';
+import { auditLines, auditsOf } from '../../../domain/calls/audit';
 import {
   auditsForm,
   clockTime,
   lastOrder,
   linesForm,
-} from '../../../domain/callEntry';
-import { timeIn } from '../../../domain/dates';
-import { hideToast, toast, toastFailure } from '../../Control/toast';
+} from '../../../domain/calls/callEntry';
+import { timeIn } from '../../../domain/dates/dates';
+import { hideToast, toast, toastFailure } from '../../Control/Overlay/toast';
 import { saveCall } from '../../Controller/CallController';
 import { readClock } from '../../Controller/ClockController';
 import { saveDraft } from '../../Controller/RecordController';
 import { useServices } from '../../Hooks/useServices';
-import useGoBack from '../../Navigation/useGoBack';
+import useGoBack from '../../Content/useGoBack';
 import { callDraftKey } from '../../Redux/draftSelectors';
 import { selectDraft, selectRecord } from '../../Redux/selectors';
 import { selectVisitsOf } from '../../Redux/visitSelectors';

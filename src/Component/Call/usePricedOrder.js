@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
-import { clockTime, readableLines } from '../../../domain/callEntry';
-import { priceOrders } from '../../../domain/calls';
-import { instantAt, millis } from '../../../domain/dates';
+import { clockTime, readableLines } from '../../../domain/calls/callEntry';
+import { priceOrders } from '../../../domain/calls/calls';
+import { instantAt, millis } from '../../../domain/dates/dates';
 import { useById, useSettings } from '../../Hooks/useRecords';
 
 const END_OF_MINUTE_MS = 59_999;

@@ -1,5 +1,5 @@
 // A call's contents as short texts. `products` are by id, and `format` is useFormat's.
-import { productLabel } from '../../../domain/labels.js';
+import { productLabel } from '../../../domain/values/labels.js';
 import { joined, kindOf } from '../Territory/words';
 
 export const outletDetail = (outlet, areaName) =>

@@ -1,16 +1,16 @@
 import isEqual from 'lodash/isEqual.js';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { isDate, monthOf } from '../../../domain/dates.js';
-import { isFrozen } from '../../../domain/expenses.js';
+import { isDate, monthOf } from '../../../domain/dates/dates.js';
+import { isFrozen } from '../../../domain/expenses/expenses.js';
 import Screen from '../../Content/Screen';
-import Button from '../../Control/Button';
-import Card from '../../Control/Card';
-import FormField from '../../Control/FormField';
-import Notice from '../../Control/Notice';
-import { confirm } from '../../Control/questions';
-import Text from '../../Control/Text';
-import { toast } from '../../Control/toast';
+import Button from '../../Control/Button/Button';
+import Card from '../../Control/Display/Card';
+import FormField from '../../Control/Form/FormField';
+import Notice from '../../Control/Display/Notice';
+import { confirm } from '../../Control/Overlay/questions';
+import Text from '../../Control/Display/Text';
+import { toast } from '../../Control/Overlay/toast';
 import {
   closeDay,
   closeForm,
@@ -20,7 +20,7 @@ import { useDay } from '../../Hooks/useDay.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useById, useList, useToday } from '../../Hooks/useRecords.js';
 import { useSubmit } from '../../Hooks/useSubmit.js';
-import useGoBack from '../../Navigation/useGoBack';
+import useGoBack from '../../Content/useGoBack';
 import { selectCallDrafts } from '../../Redux/draftSelectors.js';
 import useLeaveGuard from '../../Content/useLeaveGuard';
 import DraftNotices from '../Call/Items/DraftNotices';

@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { isDate } from '../../../domain/dates.js';
-import { heldFrom } from '../../../domain/days.js';
+import { isDate } from '../../../domain/dates/dates.js';
+import { heldFrom } from '../../../domain/days/days.js';
 import Screen from '../../Content/Screen';
-import Button from '../../Control/Button';
-import { toast, toastFailure } from '../../Control/toast';
+import Button from '../../Control/Button/Button';
+import { toast, toastFailure } from '../../Control/Overlay/toast';
 import { deleteCall, restoreCall } from '../../Controller/CallController.js';
 import { useDay } from '../../Hooks/useDay.js';
 import {

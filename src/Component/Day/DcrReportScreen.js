@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
-import { monthOf, monthStart } from '../../../domain/dates.js';
-import { dayRange } from '../../../domain/dayRanges.js';
+import { monthOf, monthStart } from '../../../domain/dates/dates.js';
+import { dayRange } from '../../../domain/days/dayRanges.js';
 import LeftOut from '../../Content/LeftOut';
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
 import StatTile from '../../Content/StatTile';
-import Button from '../../Control/Button';
-import Card from '../../Control/Card';
-import Empty from '../../Control/Empty';
-import { Grid, Row, Stack } from '../../Control/Layout';
-import Segmented from '../../Control/Segmented';
-import { toastFailure } from '../../Control/toast';
+import Button from '../../Control/Button/Button';
+import Card from '../../Control/Display/Card';
+import Empty from '../../Control/Display/Empty';
+import { Grid, Row, Stack } from '../../Control/Layout/Layout';
+import Segmented from '../../Control/Tabs/Segmented';
+import { toastFailure } from '../../Control/Overlay/toast';
 import { useFormat } from '../../Hooks/useFormat.js';
 import {
   useById,

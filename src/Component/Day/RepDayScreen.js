@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { isDate } from '../../../domain/dates.js';
-import { leaveOn } from '../../../domain/plans.js';
+import { isDate } from '../../../domain/dates/dates.js';
+import { leaveOn } from '../../../domain/plans/plans.js';
 import Screen from '../../Content/Screen';
-import Button from '../../Control/Button';
-import Notice from '../../Control/Notice';
+import Button from '../../Control/Button/Button';
+import Notice from '../../Control/Display/Notice';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useToday, useUser } from '../../Hooks/useRecords.js';

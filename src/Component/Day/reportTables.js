@@ -2,11 +2,11 @@
 import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
 import Papa from 'papaparse';
-import { timeIn } from '../../../domain/dates.js';
-import { callTotals, isMet, unitsOf } from '../../../domain/dayReport.js';
-import { callLabeller, productLabel } from '../../../domain/labels.js';
-import { sumMoney } from '../../../domain/money.js';
-import { OUTLET_TYPE_LABELS } from '../../../domain/outlets.js';
+import { timeIn } from '../../../domain/dates/dates.js';
+import { callTotals, isMet, unitsOf } from '../../../domain/days/dayReport.js';
+import { callLabeller, productLabel } from '../../../domain/values/labels.js';
+import { sumMoney } from '../../../domain/values/money.js';
+import { OUTLET_TYPE_LABELS } from '../../../domain/outlets/outlets.js';
 import { planName, productsOf, STATUSES, statusName } from './words.js';
 
 const text = (key, label, width) => ({ key, label, width });

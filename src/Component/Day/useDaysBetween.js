@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { addDays, dateRange } from '../../../domain/dates.js';
-import { daysIn } from '../../../domain/dayReport.js';
-import { heldFrom } from '../../../domain/days.js';
+import { addDays, dateRange } from '../../../domain/dates/dates.js';
+import { daysIn } from '../../../domain/days/dayReport.js';
+import { heldFrom } from '../../../domain/days/days.js';
 import * as DayAPI from '../../API/DayAPI.js';
 import { useToday, useUser } from '../../Hooks/useRecords.js';
 import { useRemote } from '../../Hooks/useRemote.js';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { timeIn } from '../../../domain/dates.js';
+import { timeIn } from '../../../domain/dates/dates.js';
 import { readClock } from '../../Controller/ClockController.js';
 import OutletFinder from './Page/OutletFinder';
 

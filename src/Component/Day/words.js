@@ -1,5 +1,5 @@
 // How the states of a day are named and coloured.
-import { productLabel } from '../../../domain/labels.js';
+import { productLabel } from '../../../domain/values/labels.js';
 import { SYNC_PILLS } from '../../Content/RequestState';
 import { joined } from '../Territory/words.js';
 

@@ -2,12 +2,12 @@ import sumBy from 'lodash/sumBy.js';
 import { useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import Screen from '../../Content/Screen';
-import Card from '../../Control/Card';
-import Empty from '../../Control/Empty';
-import List from '../../Control/List';
-import ListRow from '../../Control/ListRow';
-import Notice from '../../Control/Notice';
-import Pill from '../../Control/Pill';
+import Card from '../../Control/Display/Card';
+import Empty from '../../Control/Display/Empty';
+import List from '../../Control/List/List';
+import ListRow from '../../Control/List/ListRow';
+import Notice from '../../Control/Display/Notice';
+import Pill from '../../Control/Display/Pill';
 import { downloadAssets } from '../../Controller/AssetController';
 import { useFormat } from '../../Hooks/useFormat';
 import {

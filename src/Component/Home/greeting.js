@@ -1,4 +1,4 @@
-import { timeIn } from '../../../domain/dates.js';
+import { timeIn } from '../../../domain/dates/dates.js';
 
 export function greetingAt({ now, timeZone }) {
   const time = timeIn(now, timeZone);

@@ -1,16 +1,16 @@
 import orderBy from 'lodash/orderBy.js';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { addDays } from '../../../domain/dates.js';
+import { addDays } from '../../../domain/dates/dates.js';
 import {
   ConflictNotices,
   REQUEST_STATES,
   SYNC_PILLS,
 } from '../../Content/RequestState';
 import Screen from '../../Content/Screen';
-import Empty from '../../Control/Empty';
-import ListRow from '../../Control/ListRow';
-import Text from '../../Control/Text';
+import Empty from '../../Control/Display/Empty';
+import ListRow from '../../Control/List/ListRow';
+import Text from '../../Control/Display/Text';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useList, useToday } from '../../Hooks/useRecords.js';
 import { useServices } from '../../Hooks/useServices.js';

@@ -1,4 +1,4 @@
-import { leaveDayCount } from '../../../domain/plans.js';
+import { leaveDayCount } from '../../../domain/plans/plans.js';
 import { REQUEST_STATES } from '../../Content/RequestState';
 
 export const leaveDates = ({ from, to }, format) =>

@@ -1,18 +1,18 @@
 import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { addMonths } from '../../../domain/dates.js';
-import { emptyDates } from '../../../domain/plans.js';
+import { addMonths } from '../../../domain/dates/dates.js';
+import { emptyDates } from '../../../domain/plans/plans.js';
 import Loadable from '../../Content/Loadable';
 import { StatePills } from '../../Content/RequestState';
 import Screen from '../../Content/Screen';
-import Button from '../../Control/Button';
-import Card from '../../Control/Card';
-import Empty from '../../Control/Empty';
-import { Grid, Stack } from '../../Control/Layout';
-import MonthStepper from '../../Control/MonthStepper';
-import Notice from '../../Control/Notice';
-import { confirm } from '../../Control/questions';
-import { toast, toastFailure } from '../../Control/toast';
+import Button from '../../Control/Button/Button';
+import Card from '../../Control/Display/Card';
+import Empty from '../../Control/Display/Empty';
+import { Grid, Stack } from '../../Control/Layout/Layout';
+import MonthStepper from '../../Control/Calendar/MonthStepper';
+import Notice from '../../Control/Display/Notice';
+import { confirm } from '../../Control/Overlay/questions';
+import { toast, toastFailure } from '../../Control/Overlay/toast';
 import {
   discardPlan,
   reopenPlan,

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
-import { datesOfMonth } from '../../../domain/dates.js';
-import { dayOnLeave } from '../../../domain/plans.js';
+import { datesOfMonth } from '../../../domain/dates/dates.js';
+import { dayOnLeave } from '../../../domain/plans/plans.js';
 import { selectCompanyCalendar } from '../../Redux/planSelectors.js';
 
 // A plan's days in order, with approved leave laid over them and marked `onLeave`.

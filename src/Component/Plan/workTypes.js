@@ -1,4 +1,4 @@
-import { WORK_TYPES } from '../../../domain/plans.js';
+import { WORK_TYPES } from '../../../domain/plans/plans.js';
 
 export const WORK_TYPE_NAMES = {
   field: 'Field',

@@ -1,13 +1,13 @@
 import { useSelector } from 'react-redux';
-import { monthEnd, monthStart } from '../../../domain/dates.js';
-import { countedSales } from '../../../domain/sales.js';
+import { monthEnd, monthStart } from '../../../domain/dates/dates.js';
+import { countedSales } from '../../../domain/sales/sales.js';
 import LeftOut from '../../Content/LeftOut';
 import Loadable from '../../Content/Loadable';
 import { statePills } from '../../Content/RequestState';
 import Screen from '../../Content/Screen';
-import { Grid } from '../../Control/Layout';
-import ListRow from '../../Control/ListRow';
-import MonthStepper from '../../Control/MonthStepper';
+import { Grid } from '../../Control/Layout/Layout';
+import ListRow from '../../Control/List/ListRow';
+import MonthStepper from '../../Control/Calendar/MonthStepper';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useMonth } from '../../Hooks/useMonth.js';
 import { useToday } from '../../Hooks/useRecords.js';

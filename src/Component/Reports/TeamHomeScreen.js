@@ -1,5 +1,5 @@
 import { useDispatch } from 'react-redux';
-import { namedPeriods } from '../../../domain/periods.js';
+import { namedPeriods } from '../../../domain/dates/periods.js';
 import { readPeriod, readToday } from '../../API/ReportAPI.js';
 import Banner from '../../Content/Banner';
 import Loadable from '../../Content/Loadable';

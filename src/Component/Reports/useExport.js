@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { reportCsvUrl } from '../../API/ReportAPI.js';
-import { toast, toastFailure } from '../../Control/toast';
+import { toast, toastFailure } from '../../Control/Overlay/toast';
 import { useServices } from '../../Hooks/useServices.js';
 
 // Saves every row of the report that is shown, in its order.

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { runReport } from '../../API/ReportAPI.js';
-import { toastFailure } from '../../Control/toast';
+import { toastFailure } from '../../Control/Overlay/toast';
 import { print } from '../../Core/print';
 import { useAction } from '../../Hooks/useAction.js';
 import { useServices } from '../../Hooks/useServices.js';

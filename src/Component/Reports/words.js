@@ -1,6 +1,6 @@
 // How a report's values are named, coloured and written.
-import { monthEnd, monthOf, monthStart } from '../../../domain/dates.js';
-import { paceOf } from '../../../domain/sales.js';
+import { monthEnd, monthOf, monthStart } from '../../../domain/dates/dates.js';
+import { paceOf } from '../../../domain/sales/sales.js';
 import { progressTone } from '../../Themes/theme';
 import { STATUSES, statusName } from '../Day/words';
 

@@ -1,12 +1,12 @@
 import unionBy from 'lodash/unionBy.js';
 import { useSelector } from 'react-redux';
-import { monthRange } from '../../../domain/dates.js';
-import { countedSales } from '../../../domain/sales.js';
+import { monthRange } from '../../../domain/dates/dates.js';
+import { countedSales } from '../../../domain/sales/sales.js';
 import Loadable from '../../Content/Loadable';
 import TabbedScreen from '../../Content/TabbedScreen';
-import Empty from '../../Control/Empty';
-import MonthStepper from '../../Control/MonthStepper';
-import Notice from '../../Control/Notice';
+import Empty from '../../Control/Display/Empty';
+import MonthStepper from '../../Control/Calendar/MonthStepper';
+import Notice from '../../Control/Display/Notice';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useMonth } from '../../Hooks/useMonth.js';
 import { useList } from '../../Hooks/useRecords.js';

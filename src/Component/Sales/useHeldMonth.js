@@ -1,5 +1,5 @@
-import { isMonth, monthOf } from '../../../domain/dates.js';
-import { heldFrom } from '../../../domain/days.js';
+import { isMonth, monthOf } from '../../../domain/dates/dates.js';
+import { heldFrom } from '../../../domain/days/days.js';
 import { useToday } from '../../Hooks/useRecords.js';
 
 // The month asked for if the phone holds it, or else this one; and the bounds for a MonthStepper.

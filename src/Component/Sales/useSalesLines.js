@@ -1,8 +1,8 @@
 import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { useMemo } from 'react';
-import { productLabel } from '../../../domain/labels.js';
-import { hasTypedValue, pricesOfMonth } from '../../../domain/sales.js';
+import { productLabel } from '../../../domain/values/labels.js';
+import { hasTypedValue, pricesOfMonth } from '../../../domain/sales/sales.js';
 import { readSaleLine } from '../../Controller/SalesController.js';
 import { useList, useSettings } from '../../Hooks/useRecords.js';
 

@@ -1,7 +1,7 @@
 // How each kind of unsent record is named, and the screen on which it is mended.
 // They are listed in this order, which puts a refused record above those that it holds up.
-import { monthOf } from '../../../domain/dates.js';
-import { productLabel } from '../../../domain/labels.js';
+import { monthOf } from '../../../domain/dates/dates.js';
+import { productLabel } from '../../../domain/values/labels.js';
 import { weekdayName } from '../../Core/format.js';
 import { leaveDates } from '../Leave/describeLeave';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { isFrozen } from '../../../domain/expenses.js';
-import { sumMoney } from '../../../domain/money.js';
-import { confirm } from '../../Control/questions';
-import { toast, toastFailure } from '../../Control/toast';
+import { isFrozen } from '../../../domain/expenses/expenses.js';
+import { sumMoney } from '../../../domain/values/money.js';
+import { confirm } from '../../Control/Overlay/questions';
+import { toast, toastFailure } from '../../Control/Overlay/toast';
 import { claimTheRest } from '../../Controller/ExpenseController.js';
 import { reopenPlan } from '../../Controller/PlanController.js';
 import {

@@ -1,8 +1,8 @@
 // What a rep entered in each kind of record, as {label: words}, so that two versions can be compared.
 import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
-import { productLabel } from '../../../domain/labels.js';
-import { OUTLET_TYPE_LABELS } from '../../../domain/outlets.js';
+import { productLabel } from '../../../domain/values/labels.js';
+import { OUTLET_TYPE_LABELS } from '../../../domain/outlets/outlets.js';
 import { duration } from '../Detailing/words';
 import { planName } from '../Day/words';
 import { leaveDates } from '../Leave/describeLeave';

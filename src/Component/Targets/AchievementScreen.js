@@ -4,21 +4,21 @@ import {
   monthEnd,
   monthOf,
   monthStart,
-} from '../../../domain/dates.js';
-import { periodStart, timeGone } from '../../../domain/sales.js';
+} from '../../../domain/dates/dates.js';
+import { periodStart, timeGone } from '../../../domain/sales/sales.js';
 import { runReport } from '../../API/ReportAPI.js';
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
-import Button from '../../Control/Button';
-import { Grid } from '../../Control/Layout';
-import MonthStepper from '../../Control/MonthStepper';
-import Segmented from '../../Control/Segmented';
-import Tabs from '../../Control/Tabs';
+import Button from '../../Control/Button/Button';
+import { Grid } from '../../Control/Layout/Layout';
+import MonthStepper from '../../Control/Calendar/MonthStepper';
+import Segmented from '../../Control/Tabs/Segmented';
+import Tabs from '../../Control/Tabs/Tabs';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useSettings, useToday, useUser } from '../../Hooks/useRecords.js';
 import { useRemote } from '../../Hooks/useRemote.js';
-import useGoBack from '../../Navigation/useGoBack';
+import useGoBack from '../../Content/useGoBack';
 import { reportLink, useOpenLink } from '../Reports/useOpenLink';
 import Breakdown, { REPORT } from './Achievement/Breakdown';
 import { GROUPINGS } from './Achievement/columns';

@@ -1,13 +1,13 @@
 import max from 'lodash/max.js';
 import sortBy from 'lodash/sortBy.js';
 import { useSelector } from 'react-redux';
-import { monthOf } from '../../../domain/dates.js';
-import { timeGone } from '../../../domain/sales.js';
+import { monthOf } from '../../../domain/dates/dates.js';
+import { timeGone } from '../../../domain/sales/sales.js';
 import Screen from '../../Content/Screen';
 import Section from '../../Content/Section';
-import Empty from '../../Control/Empty';
-import List from '../../Control/List';
-import MonthStepper from '../../Control/MonthStepper';
+import Empty from '../../Control/Display/Empty';
+import List from '../../Control/List/List';
+import MonthStepper from '../../Control/Calendar/MonthStepper';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useById, useList, useToday } from '../../Hooks/useRecords.js';
 import { selectAchievement } from '../../Redux/salesSelectors.js';

@@ -1,6 +1,6 @@
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
-import Empty from '../../Control/Empty';
+import Empty from '../../Control/Display/Empty';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { activeOf, choicesOf } from './choices';
 import TargetEditor from './Page/TargetEditor';

@@ -6,8 +6,8 @@ import {
   monthOf,
   monthRange,
   yearStartOf,
-} from '../../../domain/dates.js';
-import { productLabel } from '../../../domain/labels.js';
+} from '../../../domain/dates/dates.js';
+import { productLabel } from '../../../domain/values/labels.js';
 
 const YEARS_BACK = 5;
 const YEARS_AHEAD = 3;

@@ -1,4 +1,4 @@
-import { paceOf } from '../../../domain/sales.js';
+import { paceOf } from '../../../domain/sales/sales.js';
 import { progressTone } from '../../Themes/theme';
 
 // Colours follow the pace, so that a rep on course is not shown red on the 5th.

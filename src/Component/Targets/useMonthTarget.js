@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { timeGone } from '../../../domain/sales.js';
+import { timeGone } from '../../../domain/sales/sales.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useToday } from '../../Hooks/useRecords.js';
 import { selectAchievement } from '../../Redux/salesSelectors.js';

@@ -1,8 +1,8 @@
 import { useMemo, useRef, useState } from 'react';
-import * as drafts from '../../../domain/targetDraft.js';
-import { asChange, cellKey } from '../../../domain/targets.js';
+import * as drafts from '../../../domain/targets/targetDraft.js';
+import { asChange, cellKey } from '../../../domain/targets/targets.js';
 import { saveTargets } from '../../API/TargetsAPI.js';
-import { toast } from '../../Control/toast';
+import { toast } from '../../Control/Overlay/toast';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useServices } from '../../Hooks/useServices.js';
 

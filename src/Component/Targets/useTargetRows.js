@@ -1,8 +1,8 @@
 import unzip from 'lodash/unzip.js';
 import { useMemo } from 'react';
-import { sumMoney } from '../../../domain/money.js';
-import { isPending } from '../../../domain/targetDraft.js';
-import { amountsOf, cellKey } from '../../../domain/targets.js';
+import { sumMoney } from '../../../domain/values/money.js';
+import { isPending } from '../../../domain/targets/targetDraft.js';
+import { amountsOf, cellKey } from '../../../domain/targets/targets.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { describeAmounts } from './choices';
 

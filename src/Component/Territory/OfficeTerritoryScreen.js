@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
-import { PAGE_SIZE } from '../../../domain/territory.js';
+import { PAGE_SIZE } from '../../../domain/outlets/territory.js';
 import { fetchOutlets, fetchSummary } from '../../API/OutletAPI.js';
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
-import IconButton from '../../Control/IconButton';
-import toggled from '../../Control/toggled';
+import IconButton from '../../Control/Button/IconButton';
+import toggled from '../../Control/Form/toggled';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useUser } from '../../Hooks/useRecords.js';
 import { useRemote } from '../../Hooks/useRemote.js';

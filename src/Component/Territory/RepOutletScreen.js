@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { countedSales } from '../../../domain/sales.js';
+import { countedSales } from '../../../domain/sales/sales.js';
 import { changeOutlet } from '../../Controller/OutletController.js';
 import { useById, useList } from '../../Hooks/useRecords.js';
 import { selectAcceptedSales } from '../../Redux/salesSelectors.js';

@@ -6,8 +6,8 @@ import {
   filterOutlets,
   sortOutlets,
   specialitiesOf,
-} from '../../../domain/territory.js';
-import IconButton from '../../Control/IconButton';
+} from '../../../domain/outlets/territory.js';
+import IconButton from '../../Control/Button/IconButton';
 import { useToday } from '../../Hooks/useRecords.js';
 import { selectCalendar } from '../../Redux/selectors.js';
 import {

@@ -1,6 +1,6 @@
-import { LIMITS } from '../../../domain/limits.js';
-import { prompt } from '../../Control/questions';
-import { toast, toastFailure } from '../../Control/toast';
+import { LIMITS } from '../../../domain/values/limits.js';
+import { prompt } from '../../Control/Overlay/questions';
+import { toast, toastFailure } from '../../Control/Overlay/toast';
 
 // Shows how `apply(change)` went.
 export const attempt = (apply, change, done) =>

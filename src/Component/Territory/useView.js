@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { SORTS, VISIT_FILTERS } from '../../../domain/territory.js';
+import { SORTS, VISIT_FILTERS } from '../../../domain/outlets/territory.js';
 import { TABS } from './words';
 
 export const ALL = 'all';

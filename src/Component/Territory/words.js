@@ -1,5 +1,5 @@
 // How the territory's screens name and draw things.
-import { OUTLET_TYPE_LABELS } from '../../../domain/outlets.js';
+import { OUTLET_TYPE_LABELS } from '../../../domain/outlets/outlets.js';
 
 export const TABS = {
   route: { label: 'Route', one: 'outlet', type: 'doctor' },

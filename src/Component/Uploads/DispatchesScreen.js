@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { isMonth, monthOf, monthStart } from '../../../domain/dates.js';
+import { isMonth, monthOf, monthStart } from '../../../domain/dates/dates.js';
 import { listDispatches } from '../../API/DispatchesAPI.js';
 import DataTable from '../../Content/DataTable';
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
-import Empty from '../../Control/Empty';
-import { Grid, Stack } from '../../Control/Layout';
-import MonthStepper from '../../Control/MonthStepper';
-import PickerField from '../../Control/PickerField';
+import Empty from '../../Control/Display/Empty';
+import { Grid, Stack } from '../../Control/Layout/Layout';
+import MonthStepper from '../../Control/Calendar/MonthStepper';
+import PickerField from '../../Control/Form/PickerField';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useRemote } from '../../Hooks/useRemote.js';

@@ -1,8 +1,8 @@
 import { listUploads } from '../../API/UploadsAPI.js';
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
-import Button from '../../Control/Button';
-import ChipGroup from '../../Control/ChipGroup';
+import Button from '../../Control/Button/Button';
+import ChipGroup from '../../Control/Button/ChipGroup';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useRemote } from '../../Hooks/useRemote.js';
 import ColumnGuide from './Page/ColumnGuide';

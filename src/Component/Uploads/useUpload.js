@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { LIMITS } from '../../../domain/limits.js';
+import { LIMITS } from '../../../domain/values/limits.js';
 import { sendFile } from '../../API/UploadsAPI.js';
 import { useServices } from '../../Hooks/useServices.js';
 

@@ -1,6 +1,6 @@
 import { isValidElement } from 'react';
-import formatFigure from '../../Control/formatFigure';
-import Text from '../../Control/Text';
+import formatFigure from '../../Control/Chart/formatFigure';
+import Text from '../../Control/Display/Text';
 
 export default function Cell({ column, row, total, first, ...text }) {
   const value = row[column.key];

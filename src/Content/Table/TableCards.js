@@ -1,11 +1,11 @@
 import partition from 'lodash/partition.js';
 import { View } from 'react-native';
-import Icon from '../../Control/Icon';
-import IconButton from '../../Control/IconButton';
-import { Grid, Row, Stack } from '../../Control/Layout';
-import Select from '../../Control/Select';
-import Text from '../../Control/Text';
-import Touch from '../../Control/Touch';
+import Icon from '../../Control/Display/Icon';
+import IconButton from '../../Control/Button/IconButton';
+import { Grid, Row, Stack } from '../../Control/Layout/Layout';
+import Select from '../../Control/Form/Select';
+import Text from '../../Control/Display/Text';
+import Touch from '../../Control/Button/Touch';
 import { makeStyles } from '../../Themes/theme';
 import Cell from './Cell';
 

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import Icon from '../../Control/Icon';
-import SideScroller from '../../Control/SideScroller';
-import sticky from '../../Control/sticky';
-import Text from '../../Control/Text';
-import Touch from '../../Control/Touch';
+import Icon from '../../Control/Display/Icon';
+import SideScroller from '../../Control/Layout/SideScroller';
+import sticky from '../../Control/Layout/sticky';
+import Text from '../../Control/Display/Text';
+import Touch from '../../Control/Button/Touch';
 import { makeStyles } from '../../Themes/theme';
 import Cell from './Cell';
 

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { makeStyles, progressTone, useTheme } from '../../Themes/theme';
-import formatFigure from '../formatFigure';
-import { Row, Stack } from '../Layout';
-import Text from '../Text';
-import Touch from '../Touch';
+import formatFigure from './formatFigure';
+import { Row, Stack } from '../Layout/Layout';
+import Text from '../Display/Text';
+import Touch from '../Button/Touch';
 
 export default function BarChart({
   data,

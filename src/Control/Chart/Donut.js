@@ -2,9 +2,9 @@ import { arc, pie } from 'd3-shape';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from '../../Themes/theme';
-import formatFigure from '../formatFigure';
-import { Row, Stack } from '../Layout';
-import Text from '../Text';
+import formatFigure from './formatFigure';
+import { Row, Stack } from '../Layout/Layout';
+import Text from '../Display/Text';
 import { Swatch } from './Legend';
 
 const THICKNESS = 18;

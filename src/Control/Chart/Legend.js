@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Row } from '../Layout';
-import Text from '../Text';
+import { Row } from '../Layout/Layout';
+import Text from '../Display/Text';
 
 export function Swatch({ color }) {
   return <View style={[styles.swatch, { backgroundColor: color }]} />;

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Rect } from 'react-native-svg';
 import { makeStyles, useTheme } from '../../Themes/theme';
-import formatFigure from '../formatFigure';
-import { Stack, useWidth } from '../Layout';
-import Text from '../Text';
+import formatFigure from './formatFigure';
+import { Stack, useWidth } from '../Layout/Layout';
+import Text from '../Display/Text';
 import Legend from './Legend';
 
 const AXIS = { left: 40, top: 10, bottom: 22 };

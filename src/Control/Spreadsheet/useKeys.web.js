@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { toast } from '../toast';
+import { toast } from '../Overlay/toast';
 import pasteByName from './pasteByName';
 import {
   blockOf,

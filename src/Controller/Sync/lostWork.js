@@ -2,8 +2,8 @@
 import isEqual from 'lodash/isEqual.js';
 import isNil from 'lodash/isNil.js';
 import omitBy from 'lodash/omitBy.js';
-import { heldFrom } from '../../../domain/days.js';
-import * as schemas from '../../../domain/records.js';
+import { heldFrom } from '../../../domain/days/days.js';
+import * as schemas from '../../../domain/records/records.js';
 import { isAgedOut } from './isAgedOut.js';
 import { returnedStatement } from './returnedStatement.js';
 

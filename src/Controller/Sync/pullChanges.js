@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk.js';
-import { setClock } from '../../../domain/clock.js';
-import { heldFrom } from '../../../domain/days.js';
+import { setClock } from '../../../domain/dates/clock.js';
+import { heldFrom } from '../../../domain/days/days.js';
 import * as SyncAPI from '../../API/SyncAPI.js';
 import { selectOutbox } from '../../Redux/selectors.js';
 import { readingOf } from '../ClockController.js';

@@ -1,6 +1,6 @@
 import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
-import { totalOfLines } from '../../../domain/statements.js';
+import { totalOfLines } from '../../../domain/expenses/statements.js';
 
 const LINE_FIELDS = ['id', 'date', 'kind', 'amount', 'note'];
 

@@ -1,5 +1,5 @@
 // What admins do, and what happens to everyone.
-import { addDays, dateIn, timeIn } from '../../../domain/dates.js';
+import { addDays, dateIn, timeIn } from '../../../domain/dates/dates.js';
 import { confirmDate } from '../../../src/Controller/ClockController.js';
 import { signOut } from '../../../src/Controller/SessionController.js';
 import { unlockDay } from '../../support/pay.js';

@@ -1,9 +1,9 @@
 // What a rep does on a phone, through the app's own controllers. Each step returns what it meant to
 // save: {entity, id, ...content}, with a `mark` that tells this version from every other.
 import { randomUUID } from 'node:crypto';
-import { addDays, monthOf } from '../../../domain/dates.js';
-import { dayId, statementId } from '../../../domain/ids.js';
-import { emptyDates } from '../../../domain/plans.js';
+import { addDays, monthOf } from '../../../domain/dates/dates.js';
+import { dayId, statementId } from '../../../domain/records/ids.js';
+import { emptyDates } from '../../../domain/plans/plans.js';
 import {
   deleteCall,
   restoreCall,

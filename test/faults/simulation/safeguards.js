@@ -21,7 +21,7 @@ export const SAFEGUARDS = {
     'false',
   ],
   'an adjustment leaves out what was already paid': [
-    'domain/expenses.js',
+    'domain/expenses/expenses.js',
     '-line.amount',
     '0',
   ],

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { dateIn } from '../../../domain/dates.js';
+import { dateIn } from '../../../domain/dates/dates.js';
 import { clientFor } from '../../support/client.js';
 import { addRep, callOn, outletIn } from '../../support/company.js';
 import { ADMIN, TIME_ZONE } from '../../support/server.js';

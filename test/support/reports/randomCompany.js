@@ -1,7 +1,7 @@
 // A generated company that then lives through the rest of March: awkward calls through the API, and
 // changes to its doctors and reps. Its masters are copied at checkpoints, for a test to reckon with.
 import { randomUUID } from 'node:crypto';
-import { addDays, dateRange, instantAt } from '../../../domain/dates.js';
+import { addDays, dateRange, instantAt } from '../../../domain/dates/dates.js';
 import * as tables from '../../../server/db/tables.js';
 import { createRandom } from '../../../server/demo/random.js';
 import { callOn, closeOf, openOf } from '../company.js';

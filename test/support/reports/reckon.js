@@ -1,11 +1,11 @@
 // Each report's default rows, worked out the slow and plain way, with none of the server's SQL.
 // Every function gives {[row key]: figures}.
 import _ from 'lodash';
-import { dateRange, monthRange } from '../../../domain/dates.js';
-import { dayStatus } from '../../../domain/days.js';
-import { average, percent, sumMoney } from '../../../domain/money.js';
-import { normsFor, requiredVisits } from '../../../domain/outlets.js';
-import { plannedDay } from '../../../domain/plans.js';
+import { dateRange, monthRange } from '../../../domain/dates/dates.js';
+import { dayStatus } from '../../../domain/days/days.js';
+import { average, percent, sumMoney } from '../../../domain/values/money.js';
+import { normsFor, requiredVisits } from '../../../domain/outlets/outlets.js';
+import { plannedDay } from '../../../domain/plans/plans.js';
 
 const sum = (list, key) => sumMoney(_.map(list, key));
 const count = (list, test) => _.filter(list, test).length;

@@ -1,9 +1,9 @@
-import { product as schema } from '../../../../domain/masters.js';
+import { product as schema } from '../../../../domain/company/masters.js';
 import { saveProduct } from '../../../API/AdminAPI.js';
 import FormSheet from '../../../Content/FormSheet';
-import FormField from '../../../Control/FormField';
-import SwitchRow from '../../../Control/SwitchRow';
-import { toast } from '../../../Control/toast';
+import FormField from '../../../Control/Form/FormField';
+import SwitchRow from '../../../Control/Form/SwitchRow';
+import { toast } from '../../../Control/Overlay/toast';
 import { useSettings } from '../../../Hooks/useRecords.js';
 import { useServices } from '../../../Hooks/useServices.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';

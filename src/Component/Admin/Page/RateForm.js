@@ -1,5 +1,5 @@
-import { date } from '../../../../domain/fields.js';
-import { allowance } from '../../../../domain/masters.js';
+import { date } from '../../../../domain/values/fields.js';
+import { allowance } from '../../../../domain/company/masters.js';
 import {
   changeAllowance,
   removeAllowance,
@@ -7,9 +7,9 @@ import {
 } from '../../../API/AdminAPI.js';
 import FormSheet from '../../../Content/FormSheet';
 import RemoveButton from '../../../Content/RemoveButton';
-import DateField from '../../../Control/DateField';
-import FormField from '../../../Control/FormField';
-import { toast } from '../../../Control/toast';
+import DateField from '../../../Control/Form/DateField';
+import FormField from '../../../Control/Form/FormField';
+import { toast } from '../../../Control/Overlay/toast';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useSettings, useToday } from '../../../Hooks/useRecords.js';
 import { useServices } from '../../../Hooks/useServices.js';

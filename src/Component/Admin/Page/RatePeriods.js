@@ -1,8 +1,8 @@
-import { addDays } from '../../../../domain/dates.js';
-import { ratePeriods } from '../../../../domain/expenses.js';
+import { addDays } from '../../../../domain/dates/dates.js';
+import { ratePeriods } from '../../../../domain/expenses/expenses.js';
 import Facts from '../../../Content/Facts';
-import Card from '../../../Control/Card';
-import Notice from '../../../Control/Notice';
+import Card from '../../../Control/Display/Card';
+import Notice from '../../../Control/Display/Notice';
 import { useFormat } from '../../../Hooks/useFormat.js';
 
 export function periodName({ first, last }, format) {

@@ -1,14 +1,18 @@
 import { useWatch } from 'react-hook-form';
-import { newUser, password, ROLES } from '../../../../domain/accounts.js';
-import { flag, optional } from '../../../../domain/fields.js';
+import {
+  newUser,
+  password,
+  ROLES,
+} from '../../../../domain/accounts/accounts.js';
+import { flag, optional } from '../../../../domain/values/fields.js';
 import { saveUser } from '../../../API/AdminAPI.js';
 import FormSheet from '../../../Content/FormSheet';
-import FormField from '../../../Control/FormField';
-import Notice from '../../../Control/Notice';
-import PickerField from '../../../Control/PickerField';
-import Segmented from '../../../Control/Segmented';
-import SwitchRow from '../../../Control/SwitchRow';
-import { toast } from '../../../Control/toast';
+import FormField from '../../../Control/Form/FormField';
+import Notice from '../../../Control/Display/Notice';
+import PickerField from '../../../Control/Form/PickerField';
+import Segmented from '../../../Control/Tabs/Segmented';
+import SwitchRow from '../../../Control/Form/SwitchRow';
+import { toast } from '../../../Control/Overlay/toast';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useServices } from '../../../Hooks/useServices.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import DataTable from '../../../Content/DataTable';
-import Empty from '../../../Control/Empty';
-import Pill from '../../../Control/Pill';
+import Empty from '../../../Control/Display/Empty';
+import Pill from '../../../Control/Display/Pill';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { selectCompanyCalendar } from '../../../Redux/planSelectors.js';
 import { decisionOf } from '../../Leave/describeLeave';

@@ -1,5 +1,5 @@
-import Notice from '../../../Control/Notice';
-import Text from '../../../Control/Text';
+import Notice from '../../../Control/Display/Notice';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { decisionOf } from '../../Leave/describeLeave';
 

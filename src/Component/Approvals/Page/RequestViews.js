@@ -1,11 +1,11 @@
 // What each kind of request looks like to its approver.
 import keyBy from 'lodash/keyBy.js';
 import { useSelector } from 'react-redux';
-import { planVersions } from '../../../../domain/planning.js';
+import { planVersions } from '../../../../domain/plans/planning.js';
 import Facts from '../../../Content/Facts';
-import Card from '../../../Control/Card';
-import Notice from '../../../Control/Notice';
-import Text from '../../../Control/Text';
+import Card from '../../../Control/Display/Card';
+import Notice from '../../../Control/Display/Notice';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { selectCompanyCalendar } from '../../../Redux/planSelectors.js';
 import StatementLines from '../../Expenses/Page/StatementLines';

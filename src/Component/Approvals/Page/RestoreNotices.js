@@ -1,5 +1,5 @@
-import { dateIn } from '../../../../domain/dates.js';
-import Notice from '../../../Control/Notice';
+import { dateIn } from '../../../../domain/dates/dates.js';
+import Notice from '../../../Control/Display/Notice';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useSettings } from '../../../Hooks/useRecords.js';
 

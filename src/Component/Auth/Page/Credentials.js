@@ -1,6 +1,6 @@
-import Button from '../../../Control/Button';
-import FormField from '../../../Control/FormField';
-import Notice from '../../../Control/Notice';
+import Button from '../../../Control/Button/Button';
+import FormField from '../../../Control/Form/FormField';
+import Notice from '../../../Control/Display/Notice';
 
 // The fields and button of a useSubmit form that signs in.
 export default function Credentials({

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
-import { DEACTIVATED } from '../../../../domain/accountMessages.js';
-import Notice from '../../../Control/Notice';
+import { DEACTIVATED } from '../../../../domain/accounts/accountMessages.js';
+import Notice from '../../../Control/Display/Notice';
 import { useFormat } from '../../../Hooks/useFormat.js';
 
 const KEPT = 'Any unsent work is kept on this device.';

@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Screen from '../../../Content/Screen';
 import UpdateNotice from '../../../Content/UpdateNotice';
-import Card from '../../../Control/Card';
-import Icon from '../../../Control/Icon';
-import Text from '../../../Control/Text';
+import Card from '../../../Control/Display/Card';
+import Icon from '../../../Control/Display/Icon';
+import Text from '../../../Control/Display/Text';
 import { makeStyles, useWide } from '../../../Themes/theme';
 
 const OVERLAP = 56;

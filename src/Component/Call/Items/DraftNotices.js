@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import IconButton from '../../../Control/IconButton';
-import ListRow from '../../../Control/ListRow';
+import IconButton from '../../../Control/Button/IconButton';
+import ListRow from '../../../Control/List/ListRow';
 import { useFormat } from '../../../Hooks/useFormat';
 import { useRecord } from '../../../Hooks/useRecords';
 import { selectCallLock } from '../../../Redux/callSelectors';

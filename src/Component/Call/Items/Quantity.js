@@ -1,7 +1,7 @@
-import { isQuantity, readQuantity } from '../../../../domain/callEntry';
-import { readNumber } from '../../../../domain/fields';
-import { LIMITS } from '../../../../domain/limits';
-import Stepper from '../../../Control/Stepper';
+import { isQuantity, readQuantity } from '../../../../domain/calls/callEntry';
+import { readNumber } from '../../../../domain/values/fields';
+import { LIMITS } from '../../../../domain/values/limits';
+import Stepper from '../../../Control/Form/Stepper';
 
 // Short enough to fit under the stepper.
 const faultOf = text =>

@@ -1,10 +1,10 @@
 import pick from 'lodash/pick.js';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { withCopied } from '../../../../domain/callEntry';
-import Button from '../../../Control/Button';
-import { Stack } from '../../../Control/Layout';
-import Text from '../../../Control/Text';
-import { toast } from '../../../Control/toast';
+import { withCopied } from '../../../../domain/calls/callEntry';
+import Button from '../../../Control/Button/Button';
+import { Stack } from '../../../Control/Layout/Layout';
+import Text from '../../../Control/Display/Text';
+import { toast } from '../../../Control/Overlay/toast';
 import { useFormat } from '../../../Hooks/useFormat';
 import { useById } from '../../../Hooks/useRecords';
 

@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
-import Notice from '../../../Control/Notice';
-import { toastFailure } from '../../../Control/toast';
+import Notice from '../../../Control/Display/Notice';
+import { toastFailure } from '../../../Control/Overlay/toast';
 import { saveDraft } from '../../../Controller/RecordController';
 import { useFormat } from '../../../Hooks/useFormat';
 import { useProductLabel } from '../../../Hooks/useRecords';

@@ -1,5 +1,5 @@
-import Button from '../../../Control/Button';
-import { toast, toastFailure } from '../../../Control/toast';
+import Button from '../../../Control/Button/Button';
+import { toast, toastFailure } from '../../../Control/Overlay/toast';
 import { shareText } from '../../../Core/share';
 import { useFormat } from '../../../Hooks/useFormat';
 import { orderText } from '../words';

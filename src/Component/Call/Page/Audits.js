@@ -1,6 +1,6 @@
 import { useFieldArray, useFormContext } from 'react-hook-form';
-import Button from '../../../Control/Button';
-import Card from '../../../Control/Card';
+import Button from '../../../Control/Button/Button';
+import Card from '../../../Control/Display/Card';
 import Audit from '../Items/Audit';
 
 export default function Audits({ outlet, visits, products }) {

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { LIMITS } from '../../../../domain/limits';
-import Card from '../../../Control/Card';
-import FormField from '../../../Control/FormField';
-import Later from '../../../Control/Later';
+import { LIMITS } from '../../../../domain/values/limits';
+import Card from '../../../Control/Display/Card';
+import FormField from '../../../Control/Form/FormField';
+import Later from '../../../Control/Layout/Later';
 import Audits from './Audits';
 import Folded from './Folded';
 import Order from './Order';

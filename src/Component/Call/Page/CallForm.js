@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
-import { rankProducts } from '../../../../domain/callEntry';
+import { rankProducts } from '../../../../domain/calls/callEntry';
 import Screen from '../../../Content/Screen';
-import { Row, Stack } from '../../../Control/Layout';
-import Notice from '../../../Control/Notice';
-import sticky from '../../../Control/sticky';
-import { Submits } from '../../../Control/useFault';
+import { Row, Stack } from '../../../Control/Layout/Layout';
+import Notice from '../../../Control/Display/Notice';
+import sticky from '../../../Control/Layout/sticky';
+import { Submits } from '../../../Control/Form/useFault';
 import { useFormat } from '../../../Hooks/useFormat';
 import { useRecord } from '../../../Hooks/useRecords';
 import { selectProductsByName } from '../../../Redux/callSelectors';

@@ -1,10 +1,10 @@
-import { auditShare, auditsOf } from '../../../../domain/audit';
-import { productLabel } from '../../../../domain/labels.js';
+import { auditShare, auditsOf } from '../../../../domain/calls/audit';
+import { productLabel } from '../../../../domain/values/labels.js';
 import Facts from '../../../Content/Facts';
-import Card from '../../../Control/Card';
-import { Row } from '../../../Control/Layout';
-import Pill from '../../../Control/Pill';
-import Text from '../../../Control/Text';
+import Card from '../../../Control/Display/Card';
+import { Row } from '../../../Control/Layout/Layout';
+import Pill from '../../../Control/Display/Pill';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat';
 import { assetName, duration } from '../../Detailing/words';
 import ShareOrder from '../Items/ShareOrder';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import Button from '../../../Control/Button';
+import Button from '../../../Control/Button/Button';
 
 // Opens when tapped, or when one of its `fields` gets a line, and then stays open.
 export default function Folded({ title, fields, children }) {

@@ -1,14 +1,14 @@
 import uniq from 'lodash/uniq.js';
 import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { notMetReasons } from '../../../../domain/callEntry';
-import Card from '../../../Control/Card';
-import ChipGroup from '../../../Control/ChipGroup';
-import FormField from '../../../Control/FormField';
-import { Row } from '../../../Control/Layout';
-import Segmented from '../../../Control/Segmented';
-import SwitchRow from '../../../Control/SwitchRow';
-import TimeField from '../../../Control/TimeField';
+import { notMetReasons } from '../../../../domain/calls/callEntry';
+import Card from '../../../Control/Display/Card';
+import ChipGroup from '../../../Control/Button/ChipGroup';
+import FormField from '../../../Control/Form/FormField';
+import { Row } from '../../../Control/Layout/Layout';
+import Segmented from '../../../Control/Tabs/Segmented';
+import SwitchRow from '../../../Control/Form/SwitchRow';
+import TimeField from '../../../Control/Form/TimeField';
 import { makeStyles } from '../../../Themes/theme';
 
 const OUTCOMES = [

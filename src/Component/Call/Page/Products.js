@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import Button from '../../../Control/Button';
-import Card from '../../../Control/Card';
-import ChipGroup from '../../../Control/ChipGroup';
-import PickerSheet from '../../../Control/PickerSheet';
-import Text from '../../../Control/Text';
+import Button from '../../../Control/Button/Button';
+import Card from '../../../Control/Display/Card';
+import ChipGroup from '../../../Control/Button/ChipGroup';
+import PickerSheet from '../../../Control/Form/PickerSheet';
+import Text from '../../../Control/Display/Text';
 import { useProductLabel } from '../../../Hooks/useRecords';
 import { makeStyles } from '../../../Themes/theme';
 import { joined } from '../../Territory/words';

@@ -5,13 +5,13 @@ import {
   lastDetailing,
   lastOrder,
   openObjective,
-} from '../../../../domain/callEntry';
-import Card from '../../../Control/Card';
-import { Row, Stack } from '../../../Control/Layout';
-import Notice from '../../../Control/Notice';
-import Pill from '../../../Control/Pill';
-import Text from '../../../Control/Text';
-import Touch from '../../../Control/Touch';
+} from '../../../../domain/calls/callEntry';
+import Card from '../../../Control/Display/Card';
+import { Row, Stack } from '../../../Control/Layout/Layout';
+import Notice from '../../../Control/Display/Notice';
+import Pill from '../../../Control/Display/Pill';
+import Text from '../../../Control/Display/Text';
+import Touch from '../../../Control/Button/Touch';
 import { useFormat } from '../../../Hooks/useFormat';
 import { useById } from '../../../Hooks/useRecords';
 import { selectProgressOf } from '../../../Redux/visitSelectors';

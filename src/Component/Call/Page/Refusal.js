@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import Card from '../../../Control/Card';
-import FormField from '../../../Control/FormField';
-import Notice from '../../../Control/Notice';
-import PickerField from '../../../Control/PickerField';
+import Card from '../../../Control/Display/Card';
+import FormField from '../../../Control/Form/FormField';
+import Notice from '../../../Control/Display/Notice';
+import PickerField from '../../../Control/Form/PickerField';
 import useOutletOptions from '../useOutletOptions';
 
 const anyOutlet = () => true;

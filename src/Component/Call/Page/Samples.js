@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
-import Card from '../../../Control/Card';
+import Card from '../../../Control/Display/Card';
 import { useFormat } from '../../../Hooks/useFormat';
 import { selectSampleBalances } from '../../../Redux/callSelectors';
 import Catalogue from './Catalogue';

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
-import { auditLines } from '../../../../domain/audit';
+import { auditLines } from '../../../../domain/calls/audit';
 import {
   clockTime,
   isQuantity,
   readableLines,
-} from '../../../../domain/callEntry';
-import { priceOrders } from '../../../../domain/calls';
-import { instantAt } from '../../../../domain/dates';
+} from '../../../../domain/calls/callEntry';
+import { priceOrders } from '../../../../domain/calls/calls';
+import { instantAt } from '../../../../domain/dates/dates';
 import Screen from '../../../Content/Screen';
-import Button from '../../../Control/Button';
-import Notice from '../../../Control/Notice';
+import Button from '../../../Control/Button/Button';
+import Notice from '../../../Control/Display/Notice';
 import { useFormat } from '../../../Hooks/useFormat';
 import { useById, useSettings } from '../../../Hooks/useRecords';
-import useGoBack from '../../../Navigation/useGoBack';
+import useGoBack from '../../../Content/useGoBack';
 import { callDraftKey } from '../../../Redux/draftSelectors';
 import discardDraft from '../discardDraft';
 import CallReport from './CallReport';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
-import { isDone } from '../../../../domain/worklist.js';
-import ListRow from '../../../Control/ListRow';
+import { isDone } from '../../../../domain/calls/worklist.js';
+import ListRow from '../../../Control/List/ListRow';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { selectProgressOf } from '../../../Redux/visitSelectors.js';
 import { joined, kindOf, TYPE_ICONS } from '../../Territory/words';

@@ -1,8 +1,8 @@
 import sortBy from 'lodash/sortBy.js';
 import { useDispatch } from 'react-redux';
-import Card from '../../../Control/Card';
-import ChipGroup from '../../../Control/ChipGroup';
-import { toastFailure } from '../../../Control/toast';
+import Card from '../../../Control/Display/Card';
+import ChipGroup from '../../../Control/Button/ChipGroup';
+import { toastFailure } from '../../../Control/Overlay/toast';
 import { pickAreas } from '../dayActions';
 import { useList } from '../../../Hooks/useRecords.js';
 

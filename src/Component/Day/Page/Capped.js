@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import Button from '../../../Control/Button';
+import Button from '../../../Control/Button/Button';
 
 const FIRST = 15;
 const MORE = 50;

@@ -1,5 +1,5 @@
-import Card from '../../../Control/Card';
-import Text from '../../../Control/Text';
+import Card from '../../../Control/Display/Card';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { joined } from '../../Territory/words';
 import DayPay from './DayPay';

@@ -1,8 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import Card from '../../../Control/Card';
-import { Row, Stack } from '../../../Control/Layout';
-import Tabs from '../../../Control/Tabs';
+import Card from '../../../Control/Display/Card';
+import { Row, Stack } from '../../../Control/Layout/Layout';
+import Tabs from '../../../Control/Tabs/Tabs';
 import { useWide } from '../../../Themes/theme';
 
 // The day's summary over its lists, or beside them on a desktop. `lists` is [{value, label, count, content}],

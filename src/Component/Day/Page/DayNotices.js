@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
-import { standingDecline } from '../../../../domain/days.js';
-import { confirm, prompt } from '../../../Control/questions';
-import Notice from '../../../Control/Notice';
-import { toast, toastFailure } from '../../../Control/toast';
+import { standingDecline } from '../../../../domain/days/days.js';
+import { confirm, prompt } from '../../../Control/Overlay/questions';
+import Notice from '../../../Control/Display/Notice';
+import { toast, toastFailure } from '../../../Control/Overlay/toast';
 import { requestUnlock, settleAsNotWorked } from '../dayActions';
 import { withdrawRecord } from '../../../Controller/RecordController.js';
 import { useFormat } from '../../../Hooks/useFormat.js';

@@ -1,8 +1,8 @@
-import { dueLines } from '../../../../domain/expenses.js';
-import { sumMoney } from '../../../../domain/money.js';
+import { dueLines } from '../../../../domain/expenses/expenses.js';
+import { sumMoney } from '../../../../domain/values/money.js';
 import Facts from '../../../Content/Facts';
-import Notice from '../../../Control/Notice';
-import Text from '../../../Control/Text';
+import Notice from '../../../Control/Display/Notice';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 
 // What a day earns for `km`, which is undefined while it is not a valid distance.

@@ -7,16 +7,16 @@ import {
   monthOf,
   monthStart,
   weekdayOf,
-} from '../../../../domain/dates.js';
+} from '../../../../domain/dates/dates.js';
 import { SYNC_PILLS } from '../../../Content/RequestState';
-import { Box } from '../../../Control/bare';
-import Button from '../../../Control/Button';
-import Calendar from '../../../Control/Calendar';
-import Card from '../../../Control/Card';
-import DayCell from '../../../Control/DayCell';
-import IconButton from '../../../Control/IconButton';
-import { Row } from '../../../Control/Layout';
-import Text from '../../../Control/Text';
+import { Box } from '../../../Control/Layout/bare';
+import Button from '../../../Control/Button/Button';
+import Calendar from '../../../Control/Calendar/Calendar';
+import Card from '../../../Control/Display/Card';
+import DayCell from '../../../Control/Calendar/DayCell';
+import IconButton from '../../../Control/Button/IconButton';
+import { Row } from '../../../Control/Layout/Layout';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useToday } from '../../../Hooks/useRecords.js';
 import { makeStyles, useWide } from '../../../Themes/theme';

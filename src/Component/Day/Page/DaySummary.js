@@ -1,7 +1,7 @@
-import Card from '../../../Control/Card';
-import { Row, Stack } from '../../../Control/Layout';
-import Pill from '../../../Control/Pill';
-import Text from '../../../Control/Text';
+import Card from '../../../Control/Display/Card';
+import { Row, Stack } from '../../../Control/Layout/Layout';
+import Pill from '../../../Control/Display/Pill';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { planLine, STATUSES, statusName, SYNC_STATES } from '../words';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import Screen from '../../../Content/Screen';
-import Card from '../../../Control/Card';
-import Empty from '../../../Control/Empty';
+import Card from '../../../Control/Display/Card';
+import Empty from '../../../Control/Display/Empty';
 
 // Until then the phone knows no plan, day or call, which is not to say that there are none.
 export const useHasSynced = () =>

@@ -7,14 +7,14 @@ import {
   monthOf,
   monthStart,
   weekdayOf,
-} from '../../../../domain/dates.js';
-import { dayRange } from '../../../../domain/dayRanges.js';
-import { describeFault } from '../../../../domain/fields.js';
-import Card from '../../../Control/Card';
-import ChipGroup from '../../../Control/ChipGroup';
-import DateField from '../../../Control/DateField';
-import { Row } from '../../../Control/Layout';
-import Notice from '../../../Control/Notice';
+} from '../../../../domain/dates/dates.js';
+import { dayRange } from '../../../../domain/days/dayRanges.js';
+import { describeFault } from '../../../../domain/values/fields.js';
+import Card from '../../../Control/Display/Card';
+import ChipGroup from '../../../Control/Button/ChipGroup';
+import DateField from '../../../Control/Form/DateField';
+import { Row } from '../../../Control/Layout/Layout';
+import Notice from '../../../Control/Display/Notice';
 import { useToday } from '../../../Hooks/useRecords.js';
 
 function presetsOn(today) {

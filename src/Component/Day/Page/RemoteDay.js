@@ -5,13 +5,13 @@ import {
   monthEnd,
   monthOf,
   monthStart,
-} from '../../../../domain/dates.js';
-import { daysIn } from '../../../../domain/dayReport.js';
-import { callsByOutlet, isDone } from '../../../../domain/worklist.js';
+} from '../../../../domain/dates/dates.js';
+import { daysIn } from '../../../../domain/days/dayReport.js';
+import { callsByOutlet, isDone } from '../../../../domain/calls/worklist.js';
 import * as DayAPI from '../../../API/DayAPI.js';
 import Loadable from '../../../Content/Loadable';
-import Card from '../../../Control/Card';
-import Empty from '../../../Control/Empty';
+import Card from '../../../Control/Display/Card';
+import Empty from '../../../Control/Display/Empty';
 import { useToday } from '../../../Hooks/useRecords.js';
 import { useRemote } from '../../../Hooks/useRemote.js';
 import { OutletLine } from '../Items/WorklistRow';

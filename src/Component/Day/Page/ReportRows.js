@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import DataTable from '../../../Content/DataTable';
-import { Stack } from '../../../Control/Layout';
-import ListRow from '../../../Control/ListRow';
-import Pill from '../../../Control/Pill';
-import Text from '../../../Control/Text';
+import { Stack } from '../../../Control/Layout/Layout';
+import ListRow from '../../../Control/List/ListRow';
+import Pill from '../../../Control/Display/Pill';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useWide } from '../../../Themes/theme';
 import { joined } from '../../Territory/words';

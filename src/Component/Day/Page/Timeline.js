@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { callTotals } from '../../../../domain/dayReport.js';
-import { callLabeller } from '../../../../domain/labels.js';
-import Card from '../../../Control/Card';
-import Empty from '../../../Control/Empty';
+import { callTotals } from '../../../../domain/days/dayReport.js';
+import { callLabeller } from '../../../../domain/values/labels.js';
+import Card from '../../../Control/Display/Card';
+import Empty from '../../../Control/Display/Empty';
 import TimelineEntry from '../Items/TimelineEntry';
 
 // With `onDelete(call)`, the calls can be changed.

@@ -1,8 +1,8 @@
-import { percent } from '../../../../domain/money.js';
-import { isDone } from '../../../../domain/worklist.js';
-import Bar from '../../../Control/Bar';
-import { Stack } from '../../../Control/Layout';
-import Text from '../../../Control/Text';
+import { percent } from '../../../../domain/values/money.js';
+import { isDone } from '../../../../domain/calls/worklist.js';
+import Bar from '../../../Control/Chart/Bar';
+import { Stack } from '../../../Control/Layout/Layout';
+import Text from '../../../Control/Display/Text';
 
 const NAMED = 6;
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition.js';
 import { useCallback } from 'react';
-import { isDone } from '../../../../domain/worklist.js';
-import Card from '../../../Control/Card';
-import Empty from '../../../Control/Empty';
+import { isDone } from '../../../../domain/calls/worklist.js';
+import Card from '../../../Control/Display/Card';
+import Empty from '../../../Control/Display/Empty';
 import { useById, useList } from '../../../Hooks/useRecords.js';
 import WorklistRow from '../Items/WorklistRow';
 import { planName } from '../words';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import Bar from '../../../Control/Bar';
-import Button from '../../../Control/Button';
+import Bar from '../../../Control/Chart/Bar';
+import Button from '../../../Control/Button/Button';
 import { downloadAsset } from '../../../Controller/AssetController';
 import { assetDetail } from '../words';
 import StageMessage from './StageMessage';

@@ -6,8 +6,8 @@ import {
   useSyncExternalStore,
 } from 'react';
 import { AppState, Image, StyleSheet } from 'react-native';
-import PdfView from '../../../Control/PdfView';
-import VideoView from '../../../Control/VideoView';
+import PdfView from '../../../Control/Media/PdfView';
+import VideoView from '../../../Control/Media/VideoView';
 import StageMessage from './StageMessage';
 
 const TICK_MS = 250;

@@ -1,6 +1,6 @@
-import Icon from '../../../Control/Icon';
-import { Stack } from '../../../Control/Layout';
-import Text from '../../../Control/Text';
+import Icon from '../../../Control/Display/Icon';
+import { Stack } from '../../../Control/Layout/Layout';
+import Text from '../../../Control/Display/Text';
 import { makeStyles } from '../../../Themes/theme';
 
 // In place of an asset, on the player's black ground.

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { monthOf } from '../../../../domain/dates.js';
-import Icon from '../../../Control/Icon';
-import { Stack } from '../../../Control/Layout';
-import Text from '../../../Control/Text';
-import Touch from '../../../Control/Touch';
+import { monthOf } from '../../../../domain/dates/dates.js';
+import Icon from '../../../Control/Display/Icon';
+import { Stack } from '../../../Control/Layout/Layout';
+import Text from '../../../Control/Display/Text';
+import Touch from '../../../Control/Button/Touch';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { makeStyles } from '../../../Themes/theme';
 

@@ -1,12 +1,12 @@
 import { useDispatch } from 'react-redux';
-import { expenseForm } from '../../../../domain/records.js';
+import { expenseForm } from '../../../../domain/records/records.js';
 import FormSheet from '../../../Content/FormSheet';
 import { RequestNotices } from '../../../Content/RequestState';
-import Button from '../../../Control/Button';
-import DateField from '../../../Control/DateField';
-import FormField from '../../../Control/FormField';
-import { confirm } from '../../../Control/questions';
-import { toast } from '../../../Control/toast';
+import Button from '../../../Control/Button/Button';
+import DateField from '../../../Control/Form/DateField';
+import FormField from '../../../Control/Form/FormField';
+import { confirm } from '../../../Control/Overlay/questions';
+import { toast } from '../../../Control/Overlay/toast';
 import {
   deleteExpense,
   saveExpense,

@@ -1,12 +1,12 @@
 import groupBy from 'lodash/groupBy.js';
 import orderBy from 'lodash/orderBy.js';
 import { View } from 'react-native';
-import { LINE_KINDS } from '../../../../domain/statements.js';
+import { LINE_KINDS } from '../../../../domain/expenses/statements.js';
 import { SYNC_PILLS } from '../../../Content/RequestState';
-import Card from '../../../Control/Card';
-import { Row } from '../../../Control/Layout';
-import Pill from '../../../Control/Pill';
-import Text from '../../../Control/Text';
+import Card from '../../../Control/Display/Card';
+import { Row } from '../../../Control/Layout/Layout';
+import Pill from '../../../Control/Display/Pill';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { makeStyles } from '../../../Themes/theme';
 import ExpenseLine from '../Items/ExpenseLine';

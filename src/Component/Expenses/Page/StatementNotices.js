@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import uniq from 'lodash/uniq.js';
 import { ConflictNotices, RequestNotices } from '../../../Content/RequestState';
-import Notice from '../../../Control/Notice';
+import Notice from '../../../Control/Display/Notice';
 import { useFormat } from '../../../Hooks/useFormat.js';
 
 export default function StatementNotices({ statement, frozen }) {

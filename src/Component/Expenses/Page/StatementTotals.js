@@ -1,6 +1,9 @@
-import { LINE_KINDS, totalOfLines } from '../../../../domain/statements.js';
-import { Row, Stack } from '../../../Control/Layout';
-import Text from '../../../Control/Text';
+import {
+  LINE_KINDS,
+  totalOfLines,
+} from '../../../../domain/expenses/statements.js';
+import { Row, Stack } from '../../../Control/Layout/Layout';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 
 const LABELS = {

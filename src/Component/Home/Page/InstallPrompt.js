@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import Button from '../../../Control/Button';
-import { Stack } from '../../../Control/Layout';
-import ListRow from '../../../Control/ListRow';
-import Notice from '../../../Control/Notice';
-import Sheet from '../../../Control/Sheet';
-import Text from '../../../Control/Text';
+import Button from '../../../Control/Button/Button';
+import { Stack } from '../../../Control/Layout/Layout';
+import ListRow from '../../../Control/List/ListRow';
+import Notice from '../../../Control/Display/Notice';
+import Sheet from '../../../Control/Overlay/Sheet';
+import Text from '../../../Control/Display/Text';
 import { installsTo } from '../../../Core/installation';
 import { selectCallDrafts } from '../../../Redux/draftSelectors.js';
 import { selectUnsentCount } from '../../../Redux/selectors.js';

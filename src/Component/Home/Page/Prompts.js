@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import Notice from '../../../Control/Notice';
+import Notice from '../../../Control/Display/Notice';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { selectUnfinishedDays } from '../../../Redux/daySelectors.js';
 import { selectReminders } from '../../../Redux/reminderSelectors.js';

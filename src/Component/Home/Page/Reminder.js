@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { monthOf } from '../../../../domain/dates.js';
-import Notice from '../../../Control/Notice';
+import { monthOf } from '../../../../domain/dates/dates.js';
+import Notice from '../../../Control/Display/Notice';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useToday } from '../../../Hooks/useRecords.js';
 

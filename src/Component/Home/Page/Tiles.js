@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
-import { monthOf, monthStart } from '../../../../domain/dates.js';
-import { callTotals } from '../../../../domain/dayReport.js';
-import { percent } from '../../../../domain/money.js';
-import { normsFor } from '../../../../domain/outlets.js';
+import { monthOf, monthStart } from '../../../../domain/dates/dates.js';
+import { callTotals } from '../../../../domain/days/dayReport.js';
+import { percent } from '../../../../domain/values/money.js';
+import { normsFor } from '../../../../domain/outlets/outlets.js';
 import SummaryCard from '../../../Content/SummaryCard';
-import { Grid } from '../../../Control/Layout';
-import Text from '../../../Control/Text';
+import { Grid } from '../../../Control/Layout/Layout';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useList, useToday } from '../../../Hooks/useRecords.js';
 import {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Section from '../../../Content/Section';
-import Notice from '../../../Control/Notice';
+import Notice from '../../../Control/Display/Notice';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import DayNotices from '../../Day/Page/DayNotices';
 import Worklist from '../../Day/Page/Worklist';

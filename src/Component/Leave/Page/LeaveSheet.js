@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
-import { leaveForm } from '../../../../domain/records.js';
+import { leaveForm } from '../../../../domain/records/records.js';
 import FormSheet from '../../../Content/FormSheet';
 import { RequestNotices } from '../../../Content/RequestState';
-import Button from '../../../Control/Button';
-import DateField from '../../../Control/DateField';
-import FormField from '../../../Control/FormField';
-import { Row } from '../../../Control/Layout';
-import { confirm } from '../../../Control/questions';
-import { toast } from '../../../Control/toast';
+import Button from '../../../Control/Button/Button';
+import DateField from '../../../Control/Form/DateField';
+import FormField from '../../../Control/Form/FormField';
+import { Row } from '../../../Control/Layout/Layout';
+import { confirm } from '../../../Control/Overlay/questions';
+import { toast } from '../../../Control/Overlay/toast';
 import {
   requestLeave,
   withdrawLeave,

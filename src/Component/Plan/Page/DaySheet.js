@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { nextEmptyDate, standardDay } from '../../../../domain/planning.js';
-import { emptyDates, isWork, leaveOn } from '../../../../domain/plans.js';
-import Button from '../../../Control/Button';
-import ChipGroup from '../../../Control/ChipGroup';
-import Notice from '../../../Control/Notice';
-import Segmented from '../../../Control/Segmented';
-import Sheet from '../../../Control/Sheet';
+import {
+  nextEmptyDate,
+  standardDay,
+} from '../../../../domain/plans/planning.js';
+import { emptyDates, isWork, leaveOn } from '../../../../domain/plans/plans.js';
+import Button from '../../../Control/Button/Button';
+import ChipGroup from '../../../Control/Button/ChipGroup';
+import Notice from '../../../Control/Display/Notice';
+import Segmented from '../../../Control/Tabs/Segmented';
+import Sheet from '../../../Control/Overlay/Sheet';
 import { planDay } from '../../../Controller/PlanController.js';
 import { useAction } from '../../../Hooks/useAction.js';
 import { useFormat } from '../../../Hooks/useFormat.js';

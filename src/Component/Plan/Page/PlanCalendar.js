@@ -1,11 +1,11 @@
 import countBy from 'lodash/countBy.js';
 import keyBy from 'lodash/keyBy.js';
-import { datesOfMonth } from '../../../../domain/dates.js';
-import { emptyDates, isWork } from '../../../../domain/plans.js';
+import { datesOfMonth } from '../../../../domain/dates/dates.js';
+import { emptyDates, isWork } from '../../../../domain/plans/plans.js';
 import { REQUEST_STATES } from '../../../Content/RequestState';
-import Calendar from '../../../Control/Calendar';
-import { Row, Stack } from '../../../Control/Layout';
-import Text from '../../../Control/Text';
+import Calendar from '../../../Control/Calendar/Calendar';
+import { Row, Stack } from '../../../Control/Layout/Layout';
+import Text from '../../../Control/Display/Text';
 import { usePlanDays } from '../usePlanDays';
 import {
   areaNamesOf,

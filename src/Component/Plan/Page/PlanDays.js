@@ -1,9 +1,9 @@
 import sortBy from 'lodash/sortBy.js';
-import { isSameDay } from '../../../../domain/planning.js';
+import { isSameDay } from '../../../../domain/plans/planning.js';
 import Facts from '../../../Content/Facts';
-import Card from '../../../Control/Card';
-import { Stack } from '../../../Control/Layout';
-import Text from '../../../Control/Text';
+import Card from '../../../Control/Display/Card';
+import { Stack } from '../../../Control/Layout/Layout';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { usePlanDays } from '../usePlanDays';
 import { describeDay } from '../workTypes';

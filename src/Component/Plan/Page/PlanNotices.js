@@ -1,5 +1,5 @@
 import { ConflictNotices, RequestNotices } from '../../../Content/RequestState';
-import Notice from '../../../Control/Notice';
+import Notice from '../../../Control/Display/Notice';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useList } from '../../../Hooks/useRecords.js';
 

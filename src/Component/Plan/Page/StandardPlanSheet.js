@@ -1,12 +1,12 @@
 import range from 'lodash/range.js';
 import { useDispatch, useSelector } from 'react-redux';
 import * as z from 'zod';
-import { dayTemplateRecord } from '../../../../domain/records.js';
+import { dayTemplateRecord } from '../../../../domain/records/records.js';
 import Facts from '../../../Content/Facts';
 import FormSheet from '../../../Content/FormSheet';
-import ChipGroup from '../../../Control/ChipGroup';
-import FormField from '../../../Control/FormField';
-import { toast } from '../../../Control/toast';
+import ChipGroup from '../../../Control/Button/ChipGroup';
+import FormField from '../../../Control/Form/FormField';
+import { toast } from '../../../Control/Overlay/toast';
 import {
   copyStandardPlan,
   saveStandardPlan,

@@ -1,8 +1,8 @@
 import groupBy from 'lodash/groupBy.js';
-import { totalOf } from '../../../../domain/sales.js';
+import { totalOf } from '../../../../domain/sales/sales.js';
 import DataTable from '../../../Content/DataTable';
 import Section from '../../../Content/Section';
-import Empty from '../../../Control/Empty';
+import Empty from '../../../Control/Display/Empty';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useProductLabel } from '../../../Hooks/useRecords.js';
 

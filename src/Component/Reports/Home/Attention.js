@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import Card from '../../../Control/Card';
-import { Stack } from '../../../Control/Layout';
-import ListRow from '../../../Control/ListRow';
+import Card from '../../../Control/Display/Card';
+import { Stack } from '../../../Control/Layout/Layout';
+import ListRow from '../../../Control/List/ListRow';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useUser } from '../../../Hooks/useRecords.js';
 import { reportLink, useOpenLink } from '../useOpenLink';

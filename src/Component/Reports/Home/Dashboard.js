@@ -1,5 +1,5 @@
 import Loadable from '../../../Content/Loadable';
-import ChipGroup from '../../../Control/ChipGroup';
+import ChipGroup from '../../../Control/Button/ChipGroup';
 import { useWide } from '../../../Themes/theme';
 import Columns from '../Items/Columns';
 import Skeleton from '../Items/Skeleton';

@@ -1,8 +1,8 @@
-import { monthEnd, monthOf } from '../../../../domain/dates.js';
-import { percent } from '../../../../domain/money.js';
+import { monthEnd, monthOf } from '../../../../domain/dates/dates.js';
+import { percent } from '../../../../domain/values/money.js';
 import StatTile from '../../../Content/StatTile';
-import { Grid } from '../../../Control/Layout';
-import Text from '../../../Control/Text';
+import { Grid } from '../../../Control/Layout/Layout';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useWide } from '../../../Themes/theme';
 import Skeleton from '../Items/Skeleton';

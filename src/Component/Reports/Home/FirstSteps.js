@@ -1,6 +1,6 @@
-import Card from '../../../Control/Card';
-import Empty from '../../../Control/Empty';
-import ListRow from '../../../Control/ListRow';
+import Card from '../../../Control/Display/Card';
+import Empty from '../../../Control/Display/Empty';
+import ListRow from '../../../Control/List/ListRow';
 import Section from '../../../Content/Section';
 import { useOpenLink } from '../useOpenLink';
 

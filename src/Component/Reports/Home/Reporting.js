@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import Button from '../../../Control/Button';
-import Card from '../../../Control/Card';
+import Button from '../../../Control/Button/Button';
+import Card from '../../../Control/Display/Card';
 import Donut from '../../../Control/Chart/Donut';
-import Chip from '../../../Control/Chip';
-import { Row, Stack } from '../../../Control/Layout';
-import Segmented from '../../../Control/Segmented';
-import Text from '../../../Control/Text';
+import Chip from '../../../Control/Button/Chip';
+import { Row, Stack } from '../../../Control/Layout/Layout';
+import Segmented from '../../../Control/Tabs/Segmented';
+import Text from '../../../Control/Display/Text';
 import { reportLink, useOpenLink } from '../useOpenLink';
 
 const DAYS = [

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import Card from '../../../Control/Card';
+import Card from '../../../Control/Display/Card';
 import TrendChart from '../../../Control/Chart/TrendChart';
-import Empty from '../../../Control/Empty';
-import Segmented from '../../../Control/Segmented';
+import Empty from '../../../Control/Display/Empty';
+import Segmented from '../../../Control/Tabs/Segmented';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useWide } from '../../../Themes/theme';
 

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Row, Stack } from '../../../Control/Layout';
+import { Row, Stack } from '../../../Control/Layout/Layout';
 import { useWide } from '../../../Themes/theme';
 
 // A main column with a narrower one beside it, or under it on a phone.

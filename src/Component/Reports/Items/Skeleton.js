@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Card from '../../../Control/Card';
+import Card from '../../../Control/Display/Card';
 import { makeStyles } from '../../../Themes/theme';
 
 // Holds a card's place while its figures load, so that nothing moves when they come.

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Stack } from '../../../Control/Layout';
+import { Stack } from '../../../Control/Layout/Layout';
 
 // The last answer stays, dimmed, while the next one loads.
 export default function Stale({ when, ...stack }) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import Button from '../../../Control/Button';
-import Notice from '../../../Control/Notice';
-import Text from '../../../Control/Text';
+import Button from '../../../Control/Button/Button';
+import Notice from '../../../Control/Display/Notice';
+import Text from '../../../Control/Display/Text';
 import { useWide } from '../../../Themes/theme';
 
 const ICON = 'information-outline';

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
-import { isDate } from '../../../../domain/dates.js';
-import { namedPeriods, periodFault } from '../../../../domain/periods.js';
-import Card from '../../../Control/Card';
-import DateField from '../../../Control/DateField';
-import FieldButton from '../../../Control/FieldButton';
-import { Grid, Stack } from '../../../Control/Layout';
-import Notice from '../../../Control/Notice';
-import PickerField from '../../../Control/PickerField';
-import Select from '../../../Control/Select';
+import { isDate } from '../../../../domain/dates/dates.js';
+import { namedPeriods, periodFault } from '../../../../domain/dates/periods.js';
+import Card from '../../../Control/Display/Card';
+import DateField from '../../../Control/Form/DateField';
+import FieldButton from '../../../Control/Form/FieldButton';
+import { Grid, Stack } from '../../../Control/Layout/Layout';
+import Notice from '../../../Control/Display/Notice';
+import PickerField from '../../../Control/Form/PickerField';
+import Select from '../../../Control/Form/Select';
 import { useSettings, useToday } from '../../../Hooks/useRecords.js';
 import { useWide } from '../../../Themes/theme';
 

@@ -1,5 +1,5 @@
 import StatTile from '../../../Content/StatTile';
-import { Grid } from '../../../Control/Layout';
+import { Grid } from '../../../Control/Layout/Layout';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { blankText, briefFormat, goalTone } from '../words';
 

@@ -1,5 +1,5 @@
-import Chip from '../../../Control/Chip';
-import { Row } from '../../../Control/Layout';
+import Chip from '../../../Control/Button/Chip';
+import { Row } from '../../../Control/Layout/Layout';
 import { STATES } from '../words';
 
 function nameOf({ param, label, value, name }) {

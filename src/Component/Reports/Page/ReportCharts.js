@@ -1,13 +1,17 @@
 import chunk from 'lodash/chunk.js';
 import keyBy from 'lodash/keyBy.js';
-import { dateRange, monthOf, monthRange } from '../../../../domain/dates.js';
-import { percent } from '../../../../domain/money.js';
-import Card from '../../../Control/Card';
+import {
+  dateRange,
+  monthOf,
+  monthRange,
+} from '../../../../domain/dates/dates.js';
+import { percent } from '../../../../domain/values/money.js';
+import Card from '../../../Control/Display/Card';
 import BarChart from '../../../Control/Chart/BarChart';
 import Donut from '../../../Control/Chart/Donut';
 import TrendChart from '../../../Control/Chart/TrendChart';
-import { Grid, Stack } from '../../../Control/Layout';
-import Text from '../../../Control/Text';
+import { Grid, Stack } from '../../../Control/Layout/Layout';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useWide } from '../../../Themes/theme';
 import Columns from '../Items/Columns';

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import DataTable from '../../../Content/DataTable';
-import Bar from '../../../Control/Bar';
-import { Stack } from '../../../Control/Layout';
-import Pill from '../../../Control/Pill';
-import Text from '../../../Control/Text';
+import Bar from '../../../Control/Chart/Bar';
+import { Stack } from '../../../Control/Layout/Layout';
+import Pill from '../../../Control/Display/Pill';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useWide } from '../../../Themes/theme';
 import { joined } from '../../Territory/words';

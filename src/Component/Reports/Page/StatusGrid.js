@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { dateRange } from '../../../../domain/dates.js';
-import Card from '../../../Control/Card';
+import { dateRange } from '../../../../domain/dates/dates.js';
+import Card from '../../../Control/Display/Card';
 import Legend from '../../../Control/Chart/Legend';
-import { Row, Stack } from '../../../Control/Layout';
-import Text from '../../../Control/Text';
-import Touch from '../../../Control/Touch';
+import { Row, Stack } from '../../../Control/Layout/Layout';
+import Text from '../../../Control/Display/Text';
+import Touch from '../../../Control/Button/Touch';
 import { makeStyles, useTheme, useWide } from '../../../Themes/theme';
 import { joined } from '../../Day/words';
 import { useOpenLink } from '../useOpenLink';

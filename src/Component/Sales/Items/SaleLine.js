@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import Card from '../../../Control/Card';
-import Chip from '../../../Control/Chip';
-import { Row, Stack } from '../../../Control/Layout';
-import Text from '../../../Control/Text';
-import TextField from '../../../Control/TextField';
-import useFault from '../../../Control/useFault';
+import Card from '../../../Control/Display/Card';
+import Chip from '../../../Control/Button/Chip';
+import { Row, Stack } from '../../../Control/Layout/Layout';
+import Text from '../../../Control/Display/Text';
+import TextField from '../../../Control/Form/TextField';
+import useFault from '../../../Control/Form/useFault';
 import { useFormat } from '../../../Hooks/useFormat.js';
 
 // `line` is what is typed, and `read` what it comes to. A number pad has no minus, hence the chip.

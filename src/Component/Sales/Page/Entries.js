@@ -2,11 +2,11 @@ import groupBy from 'lodash/groupBy.js';
 import intersectionBy from 'lodash/intersectionBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { countedSales, totalOf } from '../../../../domain/sales.js';
+import { countedSales, totalOf } from '../../../../domain/sales/sales.js';
 import { SYNC_PILLS } from '../../../Content/RequestState';
 import Section from '../../../Content/Section';
-import ListRow from '../../../Control/ListRow';
-import Text from '../../../Control/Text';
+import ListRow from '../../../Control/List/ListRow';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import usePartiesLabel from '../usePartiesLabel';
 

@@ -1,8 +1,11 @@
 import sortBy from 'lodash/sortBy.js';
 import { useSelector } from 'react-redux';
-import { isStockist, OUTLET_TYPE_LABELS } from '../../../../domain/outlets.js';
-import { Row } from '../../../Control/Layout';
-import PickerField from '../../../Control/PickerField';
+import {
+  isStockist,
+  OUTLET_TYPE_LABELS,
+} from '../../../../domain/outlets/outlets.js';
+import { Row } from '../../../Control/Layout/Layout';
+import PickerField from '../../../Control/Form/PickerField';
 import { selectOutletLabels } from '../../../Redux/territorySelectors.js';
 
 export const stockistsOf = outlets =>

@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
-import { totalOf } from '../../../../domain/sales.js';
+import { totalOf } from '../../../../domain/sales/sales.js';
 import DataTable from '../../../Content/DataTable';
 import Section from '../../../Content/Section';
 import { useFormat } from '../../../Hooks/useFormat.js';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import Text from '../../../Control/Text';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useById } from '../../../Hooks/useRecords.js';
 import { makeStyles } from '../../../Themes/theme';

@@ -1,8 +1,8 @@
-import Button from '../../../Control/Button';
-import Card from '../../../Control/Card';
-import { Row, Stack } from '../../../Control/Layout';
-import ListRow from '../../../Control/ListRow';
-import Text from '../../../Control/Text';
+import Button from '../../../Control/Button/Button';
+import Card from '../../../Control/Display/Card';
+import { Row, Stack } from '../../../Control/Layout/Layout';
+import ListRow from '../../../Control/List/ListRow';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useById } from '../../../Hooks/useRecords.js';
 import { makeStyles } from '../../../Themes/theme';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { timeGone } from '../../../../domain/sales.js';
+import { timeGone } from '../../../../domain/sales/sales.js';
 import { runReport } from '../../../API/ReportAPI.js';
 import DataTable from '../../../Content/DataTable';
 import Loadable from '../../../Content/Loadable';
-import Empty from '../../../Control/Empty';
+import Empty from '../../../Control/Display/Empty';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRemote } from '../../../Hooks/useRemote.js';
 import { useWide } from '../../../Themes/theme';

@@ -1,9 +1,9 @@
 import StatTile from '../../../Content/StatTile';
-import Card from '../../../Control/Card';
-import { Grid, Row, Stack } from '../../../Control/Layout';
-import Pill from '../../../Control/Pill';
-import Ring from '../../../Control/Ring';
-import Text from '../../../Control/Text';
+import Card from '../../../Control/Display/Card';
+import { Grid, Row, Stack } from '../../../Control/Layout/Layout';
+import Pill from '../../../Control/Display/Pill';
+import Ring from '../../../Control/Chart/Ring';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useWide } from '../../../Themes/theme';
 import { describePace } from '../pace';

@@ -1,7 +1,7 @@
-import Card from '../../../Control/Card';
-import Chip from '../../../Control/Chip';
-import { Row } from '../../../Control/Layout';
-import Text from '../../../Control/Text';
+import Card from '../../../Control/Display/Card';
+import Chip from '../../../Control/Button/Chip';
+import { Row } from '../../../Control/Layout/Layout';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 
 const NAMED = 24;

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import Bar from '../../../Control/Bar';
-import { Stack } from '../../../Control/Layout';
-import Pill from '../../../Control/Pill';
-import Text from '../../../Control/Text';
+import Bar from '../../../Control/Chart/Bar';
+import { Stack } from '../../../Control/Layout/Layout';
+import Pill from '../../../Control/Display/Pill';
+import Text from '../../../Control/Display/Text';
 import { describePace } from '../pace';
 
 export const GROUPINGS = [

@@ -3,13 +3,13 @@ import {
   asChange,
   BULK_REQUESTS,
   sameAmounts,
-} from '../../../../domain/targets.js';
+} from '../../../../domain/targets/targets.js';
 import { previewTool, saveTargets } from '../../../API/TargetsAPI.js';
 import FormSheet from '../../../Content/FormSheet';
-import Button from '../../../Control/Button';
-import Notice from '../../../Control/Notice';
-import Sheet from '../../../Control/Sheet';
-import { toast, toastFailure } from '../../../Control/toast';
+import Button from '../../../Control/Button/Button';
+import Notice from '../../../Control/Display/Notice';
+import Sheet from '../../../Control/Overlay/Sheet';
+import { toast, toastFailure } from '../../../Control/Overlay/toast';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useServices } from '../../../Hooks/useServices.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';

@@ -1,11 +1,11 @@
 import xor from 'lodash/xor.js';
 import { useWatch } from 'react-hook-form';
-import FormField from '../../../Control/FormField';
-import { Row } from '../../../Control/Layout';
-import PickerField from '../../../Control/PickerField';
-import Segmented from '../../../Control/Segmented';
-import Select from '../../../Control/Select';
-import SwitchRow from '../../../Control/SwitchRow';
+import FormField from '../../../Control/Form/FormField';
+import { Row } from '../../../Control/Layout/Layout';
+import PickerField from '../../../Control/Form/PickerField';
+import Segmented from '../../../Control/Tabs/Segmented';
+import Select from '../../../Control/Form/Select';
+import SwitchRow from '../../../Control/Form/SwitchRow';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { activeOf, monthOptions } from '../choices';
 

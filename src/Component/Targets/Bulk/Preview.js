@@ -1,10 +1,10 @@
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { useMemo, useState } from 'react';
-import { totalOf } from '../../../../domain/sales.js';
+import { totalOf } from '../../../../domain/sales/sales.js';
 import DataTable from '../../../Content/DataTable';
-import Notice from '../../../Control/Notice';
-import Tabs from '../../../Control/Tabs';
+import Notice from '../../../Control/Display/Notice';
+import Tabs from '../../../Control/Tabs/Tabs';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { cellColumns } from '../choices';
 

@@ -1,4 +1,4 @@
-import { addMonths } from '../../../../domain/dates.js';
+import { addMonths } from '../../../../domain/dates/dates.js';
 import { CopyFields, ShareFields } from './Fields';
 
 const shareOut = ({ view }) => ({

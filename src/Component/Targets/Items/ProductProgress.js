@@ -1,8 +1,8 @@
-import Bar from '../../../Control/Bar';
-import Card from '../../../Control/Card';
-import { Row, Stack } from '../../../Control/Layout';
-import Pill from '../../../Control/Pill';
-import Text from '../../../Control/Text';
+import Bar from '../../../Control/Chart/Bar';
+import Card from '../../../Control/Display/Card';
+import { Row, Stack } from '../../../Control/Layout/Layout';
+import Pill from '../../../Control/Display/Pill';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { describePace } from '../pace';
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import ListRow from '../../../Control/ListRow';
-import Text from '../../../Control/Text';
-import TextField from '../../../Control/TextField';
+import ListRow from '../../../Control/List/ListRow';
+import Text from '../../../Control/Display/Text';
+import TextField from '../../../Control/Form/TextField';
 
 export default function TargetRow({
   row,

@@ -1,6 +1,6 @@
-import { Stack } from '../../../Control/Layout';
-import ListRow from '../../../Control/ListRow';
-import Sheet from '../../../Control/Sheet';
+import { Stack } from '../../../Control/Layout/Layout';
+import ListRow from '../../../Control/List/ListRow';
+import Sheet from '../../../Control/Overlay/Sheet';
 
 export const ACTIONS = [
   {

@@ -1,7 +1,7 @@
-import { cellKey } from '../../../../domain/targets.js';
+import { cellKey } from '../../../../domain/targets/targets.js';
 import DataTable from '../../../Content/DataTable';
-import Button from '../../../Control/Button';
-import Sheet from '../../../Control/Sheet';
+import Button from '../../../Control/Button/Button';
+import Sheet from '../../../Control/Overlay/Sheet';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { cellColumns, describeAmounts } from '../choices';
 

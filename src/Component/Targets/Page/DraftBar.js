@@ -1,7 +1,7 @@
-import Button from '../../../Control/Button';
-import IconButton from '../../../Control/IconButton';
-import { Stack } from '../../../Control/Layout';
-import Text from '../../../Control/Text';
+import Button from '../../../Control/Button/Button';
+import IconButton from '../../../Control/Button/IconButton';
+import { Stack } from '../../../Control/Layout/Layout';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useWide } from '../../../Themes/theme';
 

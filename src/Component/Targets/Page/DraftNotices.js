@@ -1,4 +1,4 @@
-import Notice from '../../../Control/Notice';
+import Notice from '../../../Control/Display/Notice';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { describeCell } from '../choices';
 

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { exportUrl } from '../../../API/TargetsAPI.js';
 import FormSheet from '../../../Content/FormSheet';
-import FormField from '../../../Control/FormField';
-import Segmented from '../../../Control/Segmented';
-import { toastFailure } from '../../../Control/toast';
+import FormField from '../../../Control/Form/FormField';
+import Segmented from '../../../Control/Tabs/Segmented';
+import { toastFailure } from '../../../Control/Overlay/toast';
 import { useServices } from '../../../Hooks/useServices.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
 import { yearLabel } from '../choices';

@@ -1,8 +1,8 @@
-import Card from '../../../Control/Card';
-import { Row, Stack } from '../../../Control/Layout';
-import Pill from '../../../Control/Pill';
-import Ring from '../../../Control/Ring';
-import Text from '../../../Control/Text';
+import Card from '../../../Control/Display/Card';
+import { Row, Stack } from '../../../Control/Layout/Layout';
+import Pill from '../../../Control/Display/Pill';
+import Ring from '../../../Control/Chart/Ring';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import useMonthTarget from '../useMonthTarget';
 

@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
-import { headingMeans } from '../../../../domain/targets.js';
-import Empty from '../../../Control/Empty';
-import List from '../../../Control/List';
-import { Row } from '../../../Control/Layout';
-import Text from '../../../Control/Text';
-import useSpreadsheet from '../../../Control/useSpreadsheet';
+import { headingMeans } from '../../../../domain/targets/targets.js';
+import Empty from '../../../Control/Display/Empty';
+import List from '../../../Control/List/List';
+import { Row } from '../../../Control/Layout/Layout';
+import Text from '../../../Control/Display/Text';
+import useSpreadsheet from '../../../Control/Spreadsheet/useSpreadsheet';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import TargetRow from '../Items/TargetRow';
 import useTargetRows from '../useTargetRows';

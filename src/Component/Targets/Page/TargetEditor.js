@@ -1,12 +1,12 @@
 import { useCallback, useMemo, useState } from 'react';
-import { monthsFrom } from '../../../../domain/targets.js';
+import { monthsFrom } from '../../../../domain/targets/targets.js';
 import { fetchTargets } from '../../../API/TargetsAPI.js';
 import Loadable from '../../../Content/Loadable';
 import Screen from '../../../Content/Screen';
-import { Stack } from '../../../Control/Layout';
-import Text from '../../../Control/Text';
-import { toast } from '../../../Control/toast';
-import useSpreadsheet from '../../../Control/useSpreadsheet';
+import { Stack } from '../../../Control/Layout/Layout';
+import Text from '../../../Control/Display/Text';
+import { toast } from '../../../Control/Overlay/toast';
+import useSpreadsheet from '../../../Control/Spreadsheet/useSpreadsheet';
 import { useRemote } from '../../../Hooks/useRemote.js';
 import useLeaveGuard from '../../../Content/useLeaveGuard';
 import { makeStyles } from '../../../Themes/theme';

@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Button from '../../../Control/Button';
-import Chip from '../../../Control/Chip';
-import { Row, Stack } from '../../../Control/Layout';
-import MonthStepper from '../../../Control/MonthStepper';
-import PickerField from '../../../Control/PickerField';
-import Search from '../../../Control/Search';
-import Segmented from '../../../Control/Segmented';
-import Select from '../../../Control/Select';
+import Button from '../../../Control/Button/Button';
+import Chip from '../../../Control/Button/Chip';
+import { Row, Stack } from '../../../Control/Layout/Layout';
+import MonthStepper from '../../../Control/Calendar/MonthStepper';
+import PickerField from '../../../Control/Form/PickerField';
+import Search from '../../../Control/Form/Search';
+import Segmented from '../../../Control/Tabs/Segmented';
+import Select from '../../../Control/Form/Select';
 import { ACTIONS } from './ActionsSheet';
 
 const VIEWS = [

@@ -1,9 +1,9 @@
-import Bar from '../../../Control/Bar';
-import Card from '../../../Control/Card';
-import Icon from '../../../Control/Icon';
-import { Row, Stack } from '../../../Control/Layout';
-import Pill from '../../../Control/Pill';
-import Text from '../../../Control/Text';
+import Bar from '../../../Control/Chart/Bar';
+import Card from '../../../Control/Display/Card';
+import Icon from '../../../Control/Display/Icon';
+import { Row, Stack } from '../../../Control/Layout/Layout';
+import Pill from '../../../Control/Display/Pill';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useToday } from '../../../Hooks/useRecords.js';
 import { makeStyles, useWide } from '../../../Themes/theme';

@@ -1,8 +1,8 @@
 import { Pressable, View } from 'react-native';
 import { SYNC_PILLS } from '../../../Content/RequestState';
-import ListRow from '../../../Control/ListRow';
-import Pill from '../../../Control/Pill';
-import Text from '../../../Control/Text';
+import ListRow from '../../../Control/List/ListRow';
+import Pill from '../../../Control/Display/Pill';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { makeStyles, useWide } from '../../../Themes/theme';
 import { joined, kindOf, TYPE_ICONS, visitsPill } from '../words';

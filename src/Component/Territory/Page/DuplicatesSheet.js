@@ -1,6 +1,6 @@
-import Button from '../../../Control/Button';
-import ListRow from '../../../Control/ListRow';
-import Sheet from '../../../Control/Sheet';
+import Button from '../../../Control/Button/Button';
+import ListRow from '../../../Control/List/ListRow';
+import Sheet from '../../../Control/Overlay/Sheet';
 import { joined, kindOf, TYPE_ICONS } from '../words';
 
 export default function DuplicatesSheet({ found, onChoose, onSave }) {

@@ -1,6 +1,6 @@
-import Button from '../../../Control/Button';
-import Empty from '../../../Control/Empty';
-import { Row, Stack } from '../../../Control/Layout';
+import Button from '../../../Control/Button/Button';
+import Empty from '../../../Control/Display/Empty';
+import { Row, Stack } from '../../../Control/Layout/Layout';
 import { ALL, NO_FILTERS } from '../useView';
 import { TABS, TYPE_ICONS } from '../words';
 

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { productLabel } from '../../../../domain/labels.js';
+import { productLabel } from '../../../../domain/values/labels.js';
 import Section from '../../../Content/Section';
-import Card from '../../../Control/Card';
+import Card from '../../../Control/Display/Card';
 import BarChart from '../../../Control/Chart/BarChart';
-import Empty from '../../../Control/Empty';
-import { Grid, Row, Stack } from '../../../Control/Layout';
-import ListRow from '../../../Control/ListRow';
-import Ring from '../../../Control/Ring';
-import Text from '../../../Control/Text';
+import Empty from '../../../Control/Display/Empty';
+import { Grid, Row, Stack } from '../../../Control/Layout/Layout';
+import ListRow from '../../../Control/List/ListRow';
+import Ring from '../../../Control/Chart/Ring';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { TYPE_ICONS } from '../words';
 

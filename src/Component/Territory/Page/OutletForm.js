@@ -1,23 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import pickBy from 'lodash/pickBy.js';
 import { useEffect, useRef, useState } from 'react';
-import { adminOutlet, spellingInUse } from '../../../../domain/outletEdits.js';
+import {
+  adminOutlet,
+  spellingInUse,
+} from '../../../../domain/outlets/outletEdits.js';
 import {
   OUTLET_TYPE_LABELS,
   VISIT_CLASSES,
-} from '../../../../domain/outlets.js';
+} from '../../../../domain/outlets/outlets.js';
 import Screen from '../../../Content/Screen';
-import Button from '../../../Control/Button';
-import Card from '../../../Control/Card';
-import ChipGroup from '../../../Control/ChipGroup';
-import FormField from '../../../Control/FormField';
-import Notice from '../../../Control/Notice';
-import PickerField from '../../../Control/PickerField';
-import Select from '../../../Control/Select';
-import { toast } from '../../../Control/toast';
+import Button from '../../../Control/Button/Button';
+import Card from '../../../Control/Display/Card';
+import ChipGroup from '../../../Control/Button/ChipGroup';
+import FormField from '../../../Control/Form/FormField';
+import Notice from '../../../Control/Display/Notice';
+import PickerField from '../../../Control/Form/PickerField';
+import Select from '../../../Control/Form/Select';
+import { toast } from '../../../Control/Overlay/toast';
 import { useServices } from '../../../Hooks/useServices.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
-import useGoBack from '../../../Navigation/useGoBack';
+import useGoBack from '../../../Content/useGoBack';
 import useLeaveGuard from '../../../Content/useLeaveGuard';
 import { optionsOf } from '../words';
 import DuplicatesSheet from './DuplicatesSheet';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Screen from '../../../Content/Screen';
-import Empty from '../../../Control/Empty';
+import Empty from '../../../Control/Display/Empty';
 
 export default function OutletGone() {
   const navigation = useNavigation();

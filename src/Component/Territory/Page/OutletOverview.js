@@ -1,25 +1,28 @@
-import { lastOrder, openObjective } from '../../../../domain/callEntry.js';
-import { productLabel } from '../../../../domain/labels.js';
-import { percent } from '../../../../domain/money.js';
-import { phoneNumbers } from '../../../../domain/outletEdits.js';
-import { samplesGiven } from '../../../../domain/outletHistory.js';
+import {
+  lastOrder,
+  openObjective,
+} from '../../../../domain/calls/callEntry.js';
+import { productLabel } from '../../../../domain/values/labels.js';
+import { percent } from '../../../../domain/values/money.js';
+import { phoneNumbers } from '../../../../domain/outlets/outletEdits.js';
+import { samplesGiven } from '../../../../domain/outlets/outletHistory.js';
 import {
   countedClass,
   OUTLET_TYPE_LABELS,
-} from '../../../../domain/outlets.js';
+} from '../../../../domain/outlets/outlets.js';
 import Facts from '../../../Content/Facts';
 import { SYNC_PILLS } from '../../../Content/RequestState';
-import Button from '../../../Control/Button';
-import Card from '../../../Control/Card';
-import { Grid, Row, Stack } from '../../../Control/Layout';
-import Notice from '../../../Control/Notice';
-import Pill from '../../../Control/Pill';
-import Ring from '../../../Control/Ring';
-import Text from '../../../Control/Text';
+import Button from '../../../Control/Button/Button';
+import Card from '../../../Control/Display/Card';
+import { Grid, Row, Stack } from '../../../Control/Layout/Layout';
+import Notice from '../../../Control/Display/Notice';
+import Pill from '../../../Control/Display/Pill';
+import Ring from '../../../Control/Chart/Ring';
+import Text from '../../../Control/Display/Text';
 import { dial } from '../../../Core/dial';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useToday } from '../../../Hooks/useRecords.js';
-import { toastFailure } from '../../../Control/toast';
+import { toastFailure } from '../../../Control/Overlay/toast';
 import { OrderCard } from './VisitHistory';
 
 // Characters of a name that a small phone's header is sure to show.

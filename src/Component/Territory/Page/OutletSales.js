@@ -1,9 +1,9 @@
-import { productLabel } from '../../../../domain/labels.js';
+import { productLabel } from '../../../../domain/values/labels.js';
 import Facts from '../../../Content/Facts';
-import Card from '../../../Control/Card';
-import Empty from '../../../Control/Empty';
-import { Grid } from '../../../Control/Layout';
-import Text from '../../../Control/Text';
+import Card from '../../../Control/Display/Card';
+import Empty from '../../../Control/Display/Empty';
+import { Grid } from '../../../Control/Layout/Layout';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 
 export default function OutletSales({ months, products }) {

@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 import {
   auditSummary,
   salesSummary,
-} from '../../../../domain/outletHistory.js';
+} from '../../../../domain/outlets/outletHistory.js';
 import TabbedScreen from '../../../Content/TabbedScreen';
-import Notice from '../../../Control/Notice';
+import Notice from '../../../Control/Display/Notice';
 import { restore, retire } from '../retire';
 import { joined, kindOf } from '../words';
 import OutletAudit from './OutletAudit';

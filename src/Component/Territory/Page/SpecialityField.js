@@ -1,7 +1,7 @@
-import { createSearch } from '../../../../domain/search.js';
-import Chip from '../../../Control/Chip';
-import { Row, Stack } from '../../../Control/Layout';
-import TextField from '../../../Control/TextField';
+import { createSearch } from '../../../../domain/values/search.js';
+import Chip from '../../../Control/Button/Chip';
+import { Row, Stack } from '../../../Control/Layout/Layout';
+import TextField from '../../../Control/Form/TextField';
 
 const SUGGESTIONS = 5;
 

@@ -1,6 +1,6 @@
 import { useFieldArray } from 'react-hook-form';
-import { CATEGORIES } from '../../../../domain/expenses.js';
-import { territory as territoryRules } from '../../../../domain/masters.js';
+import { CATEGORIES } from '../../../../domain/expenses/expenses.js';
+import { territory as territoryRules } from '../../../../domain/company/masters.js';
 import {
   fetchUnusedAreaIds,
   removeTerritory,
@@ -9,13 +9,13 @@ import {
 import FormSheet from '../../../Content/FormSheet';
 import RemoveButton from '../../../Content/RemoveButton';
 import Section from '../../../Content/Section';
-import Button from '../../../Control/Button';
-import FormField from '../../../Control/FormField';
-import IconButton from '../../../Control/IconButton';
-import { Divider, Row, Stack } from '../../../Control/Layout';
-import Select from '../../../Control/Select';
-import Text from '../../../Control/Text';
-import { toast } from '../../../Control/toast';
+import Button from '../../../Control/Button/Button';
+import FormField from '../../../Control/Form/FormField';
+import IconButton from '../../../Control/Button/IconButton';
+import { Divider, Row, Stack } from '../../../Control/Layout/Layout';
+import Select from '../../../Control/Form/Select';
+import Text from '../../../Control/Display/Text';
+import { toast } from '../../../Control/Overlay/toast';
 import { useRemote } from '../../../Hooks/useRemote.js';
 import { useServices } from '../../../Hooks/useServices.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';

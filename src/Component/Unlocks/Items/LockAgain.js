@@ -1,7 +1,7 @@
 import * as UnlockAPI from '../../../API/UnlockAPI.js';
-import Button from '../../../Control/Button';
-import { confirm } from '../../../Control/questions';
-import { toast, toastFailure } from '../../../Control/toast';
+import Button from '../../../Control/Button/Button';
+import { confirm } from '../../../Control/Overlay/questions';
+import { toast, toastFailure } from '../../../Control/Overlay/toast';
 import { useAction } from '../../../Hooks/useAction.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useServices } from '../../../Hooks/useServices.js';

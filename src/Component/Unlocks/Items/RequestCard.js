@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import * as UnlockAPI from '../../../API/UnlockAPI.js';
-import Button from '../../../Control/Button';
-import Card from '../../../Control/Card';
-import { Row } from '../../../Control/Layout';
-import Notice from '../../../Control/Notice';
-import Pill from '../../../Control/Pill';
-import { prompt } from '../../../Control/questions';
-import Text from '../../../Control/Text';
-import { toast } from '../../../Control/toast';
+import Button from '../../../Control/Button/Button';
+import Card from '../../../Control/Display/Card';
+import { Row } from '../../../Control/Layout/Layout';
+import Notice from '../../../Control/Display/Notice';
+import Pill from '../../../Control/Display/Pill';
+import { prompt } from '../../../Control/Overlay/questions';
+import Text from '../../../Control/Display/Text';
+import { toast } from '../../../Control/Overlay/toast';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useServices } from '../../../Hooks/useServices.js';
 

@@ -1,10 +1,10 @@
 import { saveTemplate } from '../../../API/UploadsAPI.js';
-import Button from '../../../Control/Button';
-import Card from '../../../Control/Card';
-import { Grid, Row, Stack } from '../../../Control/Layout';
-import Pill from '../../../Control/Pill';
-import Text from '../../../Control/Text';
-import { toastFailure } from '../../../Control/toast';
+import Button from '../../../Control/Button/Button';
+import Card from '../../../Control/Display/Card';
+import { Grid, Row, Stack } from '../../../Control/Layout/Layout';
+import Pill from '../../../Control/Display/Pill';
+import Text from '../../../Control/Display/Text';
+import { toastFailure } from '../../../Control/Overlay/toast';
 import { useServices } from '../../../Hooks/useServices.js';
 
 export default function ColumnGuide({ entity, label, summary, columns }) {

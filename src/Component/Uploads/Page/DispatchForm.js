@@ -1,12 +1,12 @@
-import { dispatch as schema } from '../../../../domain/dispatches.js';
-import { productLabel } from '../../../../domain/labels.js';
+import { dispatch as schema } from '../../../../domain/company/dispatches.js';
+import { productLabel } from '../../../../domain/values/labels.js';
 import { removeDispatch, saveDispatch } from '../../../API/DispatchesAPI.js';
 import FormSheet from '../../../Content/FormSheet';
 import RemoveButton from '../../../Content/RemoveButton';
-import DateField from '../../../Control/DateField';
-import FormField from '../../../Control/FormField';
-import PickerField from '../../../Control/PickerField';
-import { toast } from '../../../Control/toast';
+import DateField from '../../../Control/Form/DateField';
+import FormField from '../../../Control/Form/FormField';
+import PickerField from '../../../Control/Form/PickerField';
+import { toast } from '../../../Control/Overlay/toast';
 import { useServices } from '../../../Hooks/useServices.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
 

@@ -1,7 +1,7 @@
-import Bar from '../../../Control/Bar';
-import Card from '../../../Control/Card';
-import Notice from '../../../Control/Notice';
-import Spinner from '../../../Control/Spinner';
+import Bar from '../../../Control/Chart/Bar';
+import Card from '../../../Control/Display/Card';
+import Notice from '../../../Control/Display/Notice';
+import Spinner from '../../../Control/Display/Spinner';
 import { useFormat } from '../../../Hooks/useFormat.js';
 
 const WORKING = { preview: 'Checking the rows', commit: 'Storing the rows' };

@@ -2,14 +2,14 @@ import Papa from 'papaparse';
 import { Fragment, useState } from 'react';
 import Pager from '../../../Content/Pager';
 import Section from '../../../Content/Section';
-import Button from '../../../Control/Button';
-import Card from '../../../Control/Card';
-import { Divider, Row } from '../../../Control/Layout';
-import Pill from '../../../Control/Pill';
-import Text from '../../../Control/Text';
+import Button from '../../../Control/Button/Button';
+import Card from '../../../Control/Display/Card';
+import { Divider, Row } from '../../../Control/Layout/Layout';
+import Pill from '../../../Control/Display/Pill';
+import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useServices } from '../../../Hooks/useServices.js';
-import { toastFailure } from '../../../Control/toast';
+import { toastFailure } from '../../../Control/Overlay/toast';
 
 const PAGE_SIZE = 10;
 

@@ -1,9 +1,9 @@
 import DataTable from '../../../Content/DataTable';
 import Section from '../../../Content/Section';
 import StatTile from '../../../Content/StatTile';
-import { Grid } from '../../../Control/Layout';
-import Notice from '../../../Control/Notice';
-import Pill from '../../../Control/Pill';
+import { Grid } from '../../../Control/Layout/Layout';
+import Notice from '../../../Control/Display/Notice';
+import Pill from '../../../Control/Display/Pill';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import RowErrors from './RowErrors';
 

@@ -1,0 +1,46 @@
+import * as z from 'zod';
+import * as field from '../values/fields.js';
+
+export const ROLES = ['rep', 'manager', 'admin'];
+
+export const email = field
+  .name('E-mail')
+  .toLowerCase()
+  .refine(
+    text => z.regexes.html5Email.test(text) && /@.+\..{2,}$/.test(text),
+    'E-mail must look like name@example.com',
+  );
+
+export const password = z
+  .string({ error: 'Password is required' })
+  .min(8, 'Password must have at least 8 characters')
+  .max(200, 'Password is longer than 200 characters');
+
+export const credentials = z.object({
+  email: field.name('E-mail').toLowerCase(),
+  password: z
+    .string({ error: 'Password is required' })
+    .min(1, 'Password is required')
+    .max(1_000),
+});
+
+export const firstAdmin = z.object({ name: field.name(), email, password });
+
+export const newUser = firstAdmin.extend({
+  role: field.oneOf('Role', ROLES),
+  managerId: field.optional(field.id('Manager')),
+  territoryIds: field
+    .list('Territories', field.id('Territory'), 500)
+    .nullable()
+    .overwrite(ids => ids ?? [])
+    .optional(),
+});
+
+export const userChange = newUser
+  .extend({ active: field.flag('Active') })
+  .partial();
+
+export const passwordChange = z.object({
+  currentPassword: credentials.shape.password,
+  password,
+});

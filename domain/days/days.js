@@ -1,0 +1,137 @@
+// When a daily call report (DCR) may be changed or closed, and the one rule for its status and pay.
+// A close reports the day as one kind of day, its `closedAs`. It counts for as long as the day's calls,
+// plan or leave bear that out. `facts` are {calls, plans, leaves, areasById}.
+import maxBy from 'lodash/maxBy.js';
+import xor from 'lodash/xor.js';
+import { addDays, addMonths, monthOf, monthStart } from '../dates/dates.js';
+import { payBasis } from '../expenses/expenses.js';
+import { daysWithoutCalls, isWork, restOn } from '../plans/plans.js';
+
+export const CHANGED_BY_ADMIN = 'Report was changed by admin';
+
+const LOCKS = {
+  future: 'This date has not come yet.',
+  closed: 'This day is closed. An admin can unlock it.',
+  expired:
+    'Only today and yesterday can be reported. An admin can unlock this day.',
+};
+
+export const windowPassed = (date, today) => date < addDays(today, -1);
+
+// A phone holds this month and the three before it.
+export const heldFrom = today => monthStart(addMonths(monthOf(today), -3));
+
+// Why calls cannot be added, changed or deleted on `date`, in words; null when they can.
+export function callLock(date, dcr, today) {
+  if (date > today) return LOCKS.future;
+  if (dcr?.state === 'closed') return LOCKS.closed;
+  return dcr?.state !== 'unlocked' && windowPassed(date, today)
+    ? LOCKS.expired
+    : null;
+}
+
+// A day that was closed, unlocked and left with nothing to report. Closing it settles it as not worked.
+export const isEmptied = (date, { dcr, callCount, plans, leaves }) =>
+  dcr?.state === 'unlocked' &&
+  Boolean(dcr.closedAt) &&
+  !callCount &&
+  !daysWithoutCalls(date, { plans, leaves }).length;
+
+// Why the day cannot be closed, in words; null when it can. A forgotten day with calls always can.
+export function closeLock(date, facts, today) {
+  const { dcr, callCount } = facts;
+  const lock = callLock(date, dcr, today);
+  if (lock && lock !== LOCKS.expired) return lock;
+  if (callCount || isEmptied(date, facts)) return null;
+  const [day] = daysWithoutCalls(date, facts);
+  if (!day) {
+    return 'Add at least one call before closing the day. Only a day planned as leave, holiday or meeting closes without calls.';
+  }
+  // A meeting earns an allowance, so a missed one needs an unlock.
+  return isWork(day.workType) ? lock : null;
+}
+
+// The day's declined unlock request, unless a later answer or an unlock has overtaken it.
+export function standingDecline(requests, dcr) {
+  const last = maxBy(requests, 'decidedAt');
+  return last?.state === 'declined' && !(dcr?.unlockedAt > last.decidedAt)
+    ? last
+    : null;
+}
+
+// Work that arrives after the window marks the day late, unless it had been reported as worked before.
+export const isLate = (date, dcr, today) =>
+  Boolean(dcr?.late) || (!isWork(dcr?.closedAs) && windowPassed(date, today));
+
+// What the day could be closed as now, the likeliest first.
+const groundsOf = (date, facts) =>
+  facts.calls.length ? [{ workType: 'field' }] : daysWithoutCalls(date, facts);
+
+function closingOn(ground, { calls, areasById }) {
+  const closedAs = ground?.workType ?? null;
+  const paidAreaIds = isWork(closedAs) ? (ground.routeAreaIds ?? null) : null;
+  const places = paidAreaIds?.map(id => areasById[id]).filter(Boolean) ?? calls;
+  return {
+    closedAs,
+    paidAreaIds,
+    ...(isWork(closedAs)
+      ? payBasis(places)
+      : { category: null, suggestedKm: 0 }),
+  };
+}
+
+// The fields that closing the day now gives its report. With no `closedAs` it was not worked, and
+// with no `category` it earns nothing. `paidAreaIds` are the planned areas behind a meeting's category.
+export const closingOf = (date, facts) =>
+  closingOn(groundsOf(date, facts)[0], facts);
+
+const bearsOut = ({ workType }, closedAs) =>
+  isWork(closedAs)
+    ? workType === closedAs
+    : Boolean(closedAs) && !isWork(workType);
+
+// The report as today's facts leave it. A close that has lost its grounds earns nothing and leaves the
+// day open; it counts again if they return, as when a rejected revision is submitted again.
+export function reviewedDay(dcr, facts) {
+  // A phone's copy from the first release has no `closedAs`, and stands until the server sends another.
+  if (!dcr?.closedAt || dcr.closedAs === undefined) return dcr;
+  const closed = dcr.state === 'closed';
+  // The calls of a closed day cannot change.
+  if (closed && dcr.closedAs === 'field') return dcr;
+  const standing = closed ? { ...facts, calls: [] } : facts;
+  const ground = groundsOf(dcr.date, standing).find(each =>
+    bearsOut(each, dcr.closedAs),
+  );
+  const state =
+    dcr.state === 'unlocked' ? 'unlocked' : ground ? 'closed' : 'open';
+  if (!ground) return { ...dcr, state, category: null };
+  // An area's category may have changed since, which must not reach back to this day.
+  const sameAreas =
+    dcr.category &&
+    dcr.paidAreaIds &&
+    !xor(dcr.paidAreaIds, ground.routeAreaIds).length;
+  return { ...dcr, state, ...(!sameAreas && closingOn(ground, standing)) };
+}
+
+// The report once its unlock is taken back. An emptied day forgets its close, so that a new call cannot revive it.
+export function relockedDay(dcr, facts) {
+  const emptied = dcr.closedAs === 'field' && !facts.calls.length;
+  return reviewedDay(
+    { ...dcr, state: 'open', closedAs: emptied ? null : dcr.closedAs },
+    facts,
+  );
+}
+
+// One of: closed, late, unlocked, open, leave, holiday, off, missed, none (nothing to report yet).
+// `dcr` is as reviewedDay leaves it. server/reports/definitions/reportingStatus.js has the same in SQL.
+export function dayStatus(date, { dcr, callCount, ...calendar }, today) {
+  if (callCount || dcr?.category) {
+    if (dcr?.state === 'closed') return dcr.late ? 'late' : 'closed';
+    return dcr?.state ?? 'open';
+  }
+  const rest = restOn(date, calendar);
+  if (rest) return rest;
+  if (dcr?.state === 'closed') return dcr.closedAs ?? 'closed';
+  if (date > today || date < calendar.joinedOn) return 'none';
+  return windowPassed(date, today) ? 'missed' : 'open';
+}

@@ -1,0 +1,52 @@
+// What the outlet form and the admin's routes take.
+import * as z from 'zod';
+import * as field from '../values/fields.js';
+import { newOutlet } from '../records/records.js';
+import { digitsOf, fold } from '../values/search.js';
+
+export const OUTLETS_AT_ONCE = 1_000;
+
+export const adminOutlet = newOutlet.extend({
+  code: field.optional(field.name('Code')),
+});
+
+export const outletsChange = adminOutlet
+  .pick({ routeAreaId: true, retired: true, retiredReason: true })
+  .partial()
+  .extend({
+    ids: field
+      .list('Outlets', field.id('Outlet'), OUTLETS_AT_ONCE)
+      .min(1, 'Choose at least one outlet'),
+  });
+
+export const duplicateQuery = z.object({
+  id: field.id().optional(),
+  ...newOutlet.pick({ type: true, name: true, routeAreaId: true, phone: true })
+    .shape,
+});
+
+// A change with what follows from it: only doctors have a speciality and a class, and only the retired a reason.
+export const withConsequences = change => ({
+  ...change,
+  ...(change.type &&
+    change.type !== 'doctor' && { speciality: null, visitClass: null }),
+  ...(change.retired === false && { retiredReason: null }),
+});
+
+export const specialityKey = text => fold(text).replace(/ /g, '');
+
+// A speciality as those in use spell it, so that reports do not split on case, accents or punctuation.
+export const spellingInUse = (speciality, inUse) =>
+  speciality &&
+  (inUse.find(used => specialityKey(used) === specialityKey(speciality)) ??
+    speciality);
+
+const LEAST_DIGITS = 7;
+
+// Master lists often hold several numbers in one cell. `2555 0100/01` stays whole.
+export function phoneNumbers(phone) {
+  const parts = phone.split(/[/,;]/).map(part => part.trim());
+  return parts.every(part => digitsOf(part).length >= LEAST_DIGITS)
+    ? parts
+    : [phone];
+}

@@ -1,0 +1,56 @@
+import { addMonths, monthEnd, monthOf, monthStart } from '../dates/dates.js';
+
+export const OUTLET_TYPES = ['doctor', 'chemist', 'stockist', 'superStockist'];
+export const VISIT_CLASSES = ['A', 'B', 'C'];
+export const OUTLET_TYPE_LABELS = {
+  doctor: 'Doctor',
+  chemist: 'Chemist',
+  stockist: 'Stockist',
+  superStockist: 'Super stockist',
+};
+
+export const DEFAULT_NORMS = {
+  classA: 3,
+  classB: 2,
+  classC: 1,
+  unclassed: 1,
+  callsPerDay: 10,
+};
+
+export const isStockist = type =>
+  type === 'stockist' || type === 'superStockist';
+
+export const normsFor = (visitNorms, month) =>
+  visitNorms.reduce(
+    (found, norms) =>
+      norms.fromMonth <= month && norms.fromMonth > (found.fromMonth ?? '')
+        ? norms
+        : found,
+    DEFAULT_NORMS,
+  );
+
+export const requiredVisits = (norms, visitClass) =>
+  visitClass ? norms[`class${visitClass}`] : norms.unclassed;
+
+// The class that counts on a date, since a rep's own change only counts from the next month.
+export const countedClass = (outlet, date) =>
+  (outlet.classFrom && date < outlet.classFrom
+    ? outlet.earlierClass
+    : outlet.visitClass) ?? null;
+
+export const isListed = (outlet, from, to) =>
+  outlet.listedFrom <= to && !(outlet.listedTo && outlet.listedTo < from);
+
+// The dates that the database will give a rep's change, for the phone to show until it has synced.
+export function datesOfRepChange(outlet, change, today) {
+  const month = monthOf(today);
+  return {
+    ...('visitClass' in change && {
+      earlierClass: countedClass(outlet, today),
+      classFrom: monthStart(addMonths(month, 1)),
+    }),
+    ...('retired' in change && {
+      listedTo: change.retired ? monthEnd(month) : null,
+    }),
+  };
+}

@@ -1,6 +1,0 @@
-import { useWide } from '../Themes/theme';
-import Spreadsheet from './Spreadsheet/Spreadsheet';
-
-export default function useSpreadsheet() {
-  return useWide() ? Spreadsheet : null;
-}
