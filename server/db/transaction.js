@@ -36,7 +36,7 @@ export class Transaction {
     process.nextTick(() => stream.uncork());
   }
 
-  async rows(statement, values) {
+  async rows(statement, values = statement.values) {
     const { name, text = statement } = statement;
     this.#gather();
     return camelRows(
