@@ -1,15 +1,11 @@
 // The real server on a database of its own: in memory, or on the PostgreSQL at TEST_DATABASE_URL.
-import { createHash, randomUUID } from 'node:crypto';
-import fs from 'node:fs';
-import os from 'node:os';
-import path from 'node:path';
-import { PGlite } from '@electric-sql/pglite';
+import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { buildApp } from '../../server/app.js';
 import { createFirstAdmin } from '../../server/auth/setup.js';
 import { openDatabase } from '../../server/db/database.js';
-import { applyMigrations } from '../../server/db/migrate.js';
 import { clientFor } from './client.js';
+import { migratedImage } from './migrated.js';
 
 export const PASSWORD = 'correct horse battery';
 export const ADMIN = {
@@ -18,36 +14,6 @@ export const ADMIN = {
   password: PASSWORD,
 };
 export const TIME_ZONE = 'Asia/Kolkata';
-
-// Making a database takes seconds and loading one does not, so a migrated one is kept between runs.
-async function migratedImage() {
-  const folder = new URL('../../server/db/migrations/', import.meta.url);
-  const hash = createHash('sha1').update(
-    import.meta.resolve('@electric-sql/pglite'),
-  );
-  fs.readdirSync(folder).forEach(name =>
-    hash.update(fs.readFileSync(new URL(name, folder))),
-  );
-  const file = path.join(
-    os.tmpdir(),
-    `pharma-crm-test-${hash.digest('hex')}.tar`,
-  );
-  if (!fs.existsSync(file)) {
-    const database = await PGlite.create();
-    await applyMigrations({
-      query: async sql => (await database.exec(sql)).at(-1),
-    });
-    await database.exec('checkpoint');
-    const image = await database.dumpDataDir('none');
-    await database.close();
-    fs.writeFileSync(
-      `${file}.${process.pid}`,
-      Buffer.from(await image.arrayBuffer()),
-    );
-    fs.renameSync(`${file}.${process.pid}`, file);
-  }
-  return fs.readFileSync(file);
-}
 
 export async function createPostgresDatabase(adminUrl) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;

@@ -1,0 +1,41 @@
+-- Written by `npm run schema`. Change it with a migration.
+
+CREATE TABLE users (
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  email text NOT NULL,
+  name text NOT NULL,
+  role text NOT NULL,
+  manager_id uuid,
+  territory_ids uuid[] NOT NULL DEFAULT '{}'::uuid[],
+  active boolean NOT NULL DEFAULT true,
+  scope_version integer NOT NULL DEFAULT 1,
+  joined_on date NOT NULL DEFAULT app_today(),
+  access_changed_at timestamp with time zone,
+  CONSTRAINT users_pkey PRIMARY KEY (id),
+  CONSTRAINT only_reps_hold_territories CHECK (role = 'rep'::text OR territory_ids = '{}'::uuid[]),
+  CONSTRAINT users_check CHECK (manager_id <> id),
+  CONSTRAINT users_email_check CHECK (email = lower(email)),
+  CONSTRAINT users_email_key UNIQUE (email),
+  CONSTRAINT users_manager_id_fkey FOREIGN KEY (manager_id) REFERENCES users(id),
+  CONSTRAINT users_role_check CHECK (role = ANY (ARRAY['rep'::text, 'manager'::text, 'admin'::text]))
+);
+
+CREATE INDEX users_manager_id_idx ON users USING btree (manager_id);
+
+CREATE TRIGGER date_access_change BEFORE UPDATE OF role, active ON users FOR EACH ROW WHEN (old.role <> new.role OR old.active <> new.active) EXECUTE FUNCTION date_access_change();
+CREATE TRIGGER record_holdings AFTER INSERT OR UPDATE OF territory_ids ON users FOR EACH ROW EXECUTE FUNCTION record_holdings();
+
+GRANT DELETE, INSERT, SELECT, UPDATE ON users TO crm_admin;
+GRANT SELECT ON users TO crm_manager;
+GRANT SELECT ON users TO crm_rep;
+GRANT DELETE, INSERT, SELECT, UPDATE ON users TO crm_system;
+
+ALTER TABLE users ENABLE ROW LEVEL SECURITY;
+ALTER TABLE users FORCE ROW LEVEL SECURITY;
+
+CREATE POLICY admin ON users FOR ALL TO crm_admin
+  USING ((( SELECT my_id() AS my_id) IS NOT NULL));
+CREATE POLICY field ON users FOR SELECT TO crm_manager, crm_rep
+  USING (((id = ( SELECT my_id() AS my_id)) OR (id = ANY (( SELECT my_reps() AS my_reps)::uuid[]))));
+CREATE POLICY system ON users FOR ALL TO crm_system
+  USING ((( SELECT NULLIF((CURRENT_USER = 'crm_system'::name), false) AS "nullif") IS NOT NULL));
