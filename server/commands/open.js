@@ -12,11 +12,17 @@ const NOT_ALLOWED = /Permission denied|EACCES|EROFS|Read-only file system/i;
 // PostgreSQL's classes for faults of the disk and for corruption.
 const FOLDER_FAULT = /^(folderUnreadable|53100|58|XX)/;
 
+const CERTIFICATE_ADVICE = `
+The database’s certificate could not be verified. Download your provider’s CA certificate, use the host name that the certificate is made out to, and end the address with:
+  ?sslmode=verify-full&sslrootcert=/path/to/ca.pem
+Or, only on a network that you trust, encrypt without checking who answers:
+  ?sslmode=no-verify`;
+
 function aboutAddress({ message, code }) {
   const advice = UNTRUSTED.test(message)
-    ? 'Add sslrootcert=FILE with your provider’s certificate, and use the host name that it is made out to. sslmode=require encrypts without checking it.'
-    : 'Check the address, that PostgreSQL is running, and that the login owns the database and may create roles.';
-  return `Cannot use the database at DATABASE_URL: ${message || code}. ${advice}`;
+    ? CERTIFICATE_ADVICE
+    : ' Check the address, that PostgreSQL is running, and that the login owns the database and may create roles.';
+  return `Cannot use the database at DATABASE_URL: ${message || code}.${advice}`;
 }
 
 function versionOf(folder) {

@@ -20,21 +20,9 @@ const SETTINGS = [
   'tcp_user_timeout=60000',
 ];
 
-// The driver reads these as verify-full, unless it is asked for PostgreSQL's own meaning.
-const STRICTER_IN_THE_DRIVER = ['prefer', 'require', 'verify-ca'];
-
-function readAddress(url) {
-  const { sslmode, uselibpqcompat } = Object.fromEntries(
-    new URLSearchParams(url.split('?')[1]),
-  );
-  return parse(url, {
-    useLibpqCompat: !uselibpqcompat && STRICTER_IN_THE_DRIVER.includes(sslmode),
-  });
-}
-
 // What the address says wins over the defaults.
 function poolFor(url, deadlines, more) {
-  const { options = '', ...address } = readAddress(url);
+  const { options = '', ...address } = parse(url);
   return createPool({
     application_name: APPLICATION,
     max: 10,

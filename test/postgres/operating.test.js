@@ -104,13 +104,13 @@ test('waiting for a lock ends in a 503, and /health does not wait behind it', as
 test('Ctrl-C stops a restore', () =>
   assertRestoreCanBeStopped(settings, one.admin));
 
-test('sslmode means what it means to psql', async () => {
+test('the certificate is checked unless the address opts out, and a failure says what to do', async () => {
   const [key, certificate] = ['server.key', 'server.crt'].map(name =>
     path.join(cluster.dir, name),
   );
   execFileSync(
     'openssl',
-    `req -x509 -newkey rsa:2048 -nodes -days 2 -subj /CN=db.example.com`
+    `req -x509 -newkey rsa:2048 -nodes -days 2 -subj /CN=localhost`
       .split(' ')
       .concat('-keyout', key, '-out', certificate),
     { stdio: 'ignore' },
@@ -126,12 +126,18 @@ test('sslmode means what it means to psql', async () => {
   );
 
   const ENCRYPTED = 'select ssl from pg_stat_ssl where pid = pg_backend_pid()';
-  for (const mode of ['require', 'no-verify', `verify-ca&sslrootcert=${root}`])
-    assert.ok((await rowAt(`${url}?sslmode=${mode}`, ENCRYPTED)).ssl, mode);
-  for (const mode of ['verify-full', `verify-full&sslrootcert=${root}`])
+  const named = Object.assign(new URL(url), { hostname: 'localhost' }).href;
+  for (const address of [
+    `${named}?sslmode=verify-full&sslrootcert=${root}`,
+    `${named}?sslmode=require&sslrootcert=${root}`,
+    `${url}?sslmode=no-verify`,
+  ])
+    assert.ok((await rowAt(address, ENCRYPTED)).ssl, address);
+  for (const mode of ['prefer', 'require', 'verify-ca', 'verify-full'])
     await assert.rejects(
-      rowAt(`${url}?sslmode=${mode}`, ENCRYPTED),
-      /sslrootcert=FILE/,
+      rowAt(`${named}?sslmode=${mode}`, ENCRYPTED),
+      /sslmode=verify-full&sslrootcert=.*sslmode=no-verify/s,
+      mode,
     );
 });
 
