@@ -128,6 +128,7 @@ export class Batch {
       const overtaken = before && runs.isOvertaken(record, before);
       if (
         before?.digests.includes(digest) ||
+        (overtaken && runs.isAncestor(record, before)) ||
         (overtaken && record.deleted && before.deleted)
       ) {
         result.record = forPhone(before);
@@ -149,7 +150,7 @@ export class Batch {
         repId: this.user.id,
         rev,
         digests,
-        editKey: runs.keyOf(record),
+        editKey: runs.keyOf(record, before),
         deleted: record.deleted,
       });
       stored.set(id, row);

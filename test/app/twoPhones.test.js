@@ -170,14 +170,22 @@ test('without baseRev the higher revision wins, as it always has', async () => {
   assert.equal(await stored(), 'old app');
 });
 
-test('work resent after a restore does not overwrite an edit made since', async () => {
-  const { rep, first, second, write, stored } = await twoPhones();
-  const file = await backupOf(server);
-  for (const notes of ['one', 'two']) await write(first, notes);
-  await first.sync();
-  await restoreTo(server, file);
-  for (const phone of [first, second]) await phone.signIn(rep.user.email);
-  await write(second, 'since');
-  await syncAll(second, first);
-  assert.deepEqual([statuses(first), await stored()], [['conflict'], 'since']);
-});
+// The first phone's edits are lost with the restore, and the second phone syncs first.
+for (const [lost, since, heard, expected] of [
+  [['one', 'two'], ['since'], false, ['conflict']],
+  [['one'], ['more', 'since'], false, ['conflict']],
+  [['one'], ['more', 'since'], true, []],
+]) {
+  test(`after a restore, ${lost.length} lost and ${since.length} later edits ${heard ? 'that went on from them agree' : 'made apart conflict'}`, async () => {
+    const { rep, first, second, write, stored } = await twoPhones();
+    const file = await backupOf(server);
+    for (const notes of lost) await write(first, notes);
+    await first.sync();
+    if (heard) await second.sync();
+    await restoreTo(server, file);
+    for (const phone of [first, second]) await phone.signIn(rep.user.email);
+    for (const notes of since) await write(second, notes);
+    await syncAll(second, first);
+    assert.deepEqual([statuses(first), await stored()], [expected, 'since']);
+  });
+}

@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { simulate } from './simulation/simulate.js';
+import {
+  storiesOfCorrections,
+  storiesOfRivalEdits,
+} from './simulation/stories.js';
 
 const runs = Number(process.env.SIMULATION_RUNS ?? 80);
 const seed = Number(process.env.SIMULATION_SEED ?? 1);
@@ -23,7 +27,7 @@ test(`nothing is lost, paid twice or leaked in ${runs} stories of seed ${seed}`,
 });
 
 test(`every day’s pay and status follow its corrections in ${runs} stories of seed ${seed}`, async t => {
-  const counts = await simulate({ runs, seed, correcting: true });
+  const counts = await simulate({ runs, seed, stories: storiesOfCorrections });
   t.diagnostic(JSON.stringify(counts));
   for (const name of [
     'closes lapsed: field',
@@ -37,4 +41,15 @@ test(`every day’s pay and status follow its corrections in ${runs} stories of 
     'leave cancelled',
   ])
     assert.ok(counts[name], `No story had any: ${name}`);
+});
+
+const rivalRuns = Math.ceil(runs / 4);
+test(`no phone overwrites another unasked in ${rivalRuns} stories of seed ${seed}`, async t => {
+  const counts = await simulate({
+    runs: rivalRuns,
+    seed,
+    stories: storiesOfRivalEdits,
+  });
+  t.diagnostic(JSON.stringify(counts));
+  assert.ok(counts['conflicts in view'] && counts['replaced by a later edit']);
 });

@@ -17,7 +17,7 @@ for (const name of Object.keys(SAFEGUARDS)) {
       SCRIPT,
       name,
     ]).catch(error => error);
-    assert.match(stderr, /Got AssertionError.*\n[^]*simulation\/checks\.js/);
+    assert.match(stderr, /Got AssertionError.*\n[^]*simulation\/check\w+\.js/);
     t.diagnostic(/Property failed after \d+ tests/.exec(stderr)[0]);
   });
 }

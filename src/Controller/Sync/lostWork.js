@@ -19,12 +19,10 @@ const contentOf = (schema, row) =>
     isNil,
   );
 
-// Since the restore, another phone may have used the same revision for something else.
+// Since the restore, another phone may have gone on from an older revision, which only the server can tell.
 const isLost = (schema, row, restored) =>
-  !restored ||
-  restored.rev < row.rev ||
-  (restored.rev === row.rev &&
-    !isEqual(contentOf(schema, row), contentOf(schema, restored)));
+  restored?.rev !== row.rev ||
+  !isEqual(contentOf(schema, row), contentOf(schema, restored));
 const isNewer = (row, restored) => !restored || restored.rev < row.rev;
 
 // For each kind, the record to send again, or false.

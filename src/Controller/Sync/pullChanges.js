@@ -55,9 +55,13 @@ export async function queueLostWork(workspace, { rows }, pulled) {
       const change = {};
       for (const lost of part) {
         const unsent = outbox[lost.entity]?.[lost.id];
+        // The server is ahead, so an unsent edit meets it as it would have without a restore.
+        if (unsent && pulled.rows[lost.entity]?.[lost.id]?.rev > lost.data.rev)
+          continue;
         const outranks =
           lost.data.state === 'closed' && unsent?.data.state !== 'closed';
-        const entry = outranks ? lost : (unsent ?? lost);
+        const entry =
+          unsent && !outranks ? { baseRev: lost.data.rev, ...unsent } : lost;
         // An unsent edit of an outlet that the server lost must now carry every field.
         const fields = Object.keys(entry.data);
         put(change, 'outbox', entry.entity, entry.id, {

@@ -1,15 +1,10 @@
 // What must hold once a story has settled. Nothing here uses the product's rules or arithmetic.
 import assert from 'node:assert/strict';
+import { isAncestor, markOf } from './lineage.js';
 
 export const cents = amount => Math.round(amount * 100);
 export const sum = amounts =>
   amounts.reduce((total, amount) => total + cents(amount), 0);
-export const markOf = row =>
-  row.days?.map(day => day.date + day.workType + day.routeAreaIds).join() ??
-  row.notes ??
-  row.note ??
-  row.remarks ??
-  row.reason;
 
 export async function readServer({ server, reps, territories }) {
   const repIds = reps.map(rep => rep.id);
@@ -35,8 +30,8 @@ function isStored(version, row) {
   return Boolean(row) && !row.deleted && markOf(row) === version.mark;
 }
 
-// The rep's other phone, or an admin, went on from a later revision or a later unlock, or closed
-// again a day that had reopened.
+// The rep's other phone, or an admin, went on from this very version or from a later unlock, or
+// closed again a day that had reopened.
 function isSuperseded(version, row, { versions }) {
   // A month's later submission replaces the plan that awaited approval.
   if (
@@ -44,8 +39,9 @@ function isSuperseded(version, row, { versions }) {
     row?.deleted &&
     row.state === 'submitted'
   )
-    return markOf(row) === version.mark || row.rev > version.rev;
-  if (version.entity !== 'dcrs') return row?.rev > version.rev;
+    return markOf(row) === version.mark || isAncestor(version, row, versions);
+  if (version.entity !== 'dcrs')
+    return row && isAncestor(version, row, versions);
   return versions.some(
     other =>
       other.id === version.id &&
@@ -67,6 +63,11 @@ export function checkNothingLost(world, stored, tally) {
         entity !== 'calls' || !isOnlyPhone || phone.shaken,
         `An honest call was refused: ${message}`,
       );
+      assert.ok(
+        !/another device/.test(message) || !isOnlyPhone || entity === 'outlets',
+        `One of ${entity} conflicted with its own phone`,
+      );
+      if (/another device/.test(message)) tally('conflicts in view');
     }
     for (const version of phone.saved.values()) {
       const row = stored[version.entity].find(({ id }) => id === version.id);

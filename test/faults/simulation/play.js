@@ -7,6 +7,7 @@ import {
   checkNothingLost,
   readServer,
 } from './checks.js';
+import { parentOf } from './lineage.js';
 import { decide, OFFICE_STEPS, submittedStatements } from './officeSteps.js';
 import { REP_STEPS } from './repSteps.js';
 import { createWorld } from './world.js';
@@ -32,6 +33,7 @@ async function enter(world, phone, step, tally) {
     mark: world.newMark(),
   });
   if (!intent) return;
+  const { records } = phone.state();
   try {
     await phone.dispatch(intent.action);
   } catch (error) {
@@ -53,7 +55,7 @@ async function enter(world, phone, step, tally) {
   if (!entry) return phone.saved.delete(id);
   const version = {
     ...intent.version,
-    rev: entry.data.rev,
+    parent: parentOf(intent.version, records),
     savedAt: world.now(),
   };
   world.versions.push(version);

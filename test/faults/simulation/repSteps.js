@@ -35,7 +35,7 @@ import {
 } from '../../../src/Controller/ExpenseController.js';
 import { selectPlanVersions } from '../../../src/Redux/planSelectors.js';
 import { selectToday } from '../../../src/Redux/selectors.js';
-import { markOf } from './checks.js';
+import { markOf } from './lineage.js';
 
 export const choose = (list, pick) => list[pick % list.length];
 

@@ -1,4 +1,5 @@
-// Safeguards to take out, each as the file, the text that is the safeguard, and what replaces it.
+// Safeguards to take out, each as the file, the text that is the safeguard, what replaces it,
+// and the stories to play if not the usual ones.
 export const SAFEGUARDS = {
   'only an unchanged record is cleared by its ok': [
     'src/Controller/Sync/pushUnsent.js',
@@ -16,8 +17,20 @@ export const SAFEGUARDS = {
     '{}',
   ],
   'a lower revision never overwrites a higher': [
-    'server/sync/batch.js',
-    'before && rev <= before.rev',
+    'server/sync/revisions.js',
+    'rev <= stored.rev',
+    'false',
+    'storiesOfRivalEdits',
+  ],
+  'an edit never overwrites one that its phone had not seen': [
+    'server/sync/revisions.js',
+    'baseRev < stored.rev',
+    'false',
+    'storiesOfRivalEdits',
+  ],
+  'a phone never conflicts with its own unanswered edit': [
+    'server/sync/revisions.js',
+    'run === runOf(baseRev)',
     'false',
   ],
   'an adjustment leaves out what was already paid': [

@@ -39,14 +39,16 @@ const work = weighted(
 );
 
 const FAULTS = ['dropRequest', 'dropReply', 'delay', 'repeat', 'portal'];
-const sync = step('sync', {
-  phone,
-  killAt,
-  // What becomes of each request in turn.
-  faults: fc.array(sometimes(among(...FAULTS), 2), { maxLength: 2 }),
-  // Work done on this phone while a reply is on its way.
-  meanwhile: sometimes(work, 4),
-});
+const syncOf = (syncing, meanwhile) =>
+  step('sync', {
+    phone: syncing,
+    killAt,
+    // What becomes of each request in turn.
+    faults: fc.array(sometimes(among(...FAULTS), 2), { maxLength: 2 }),
+    // Work done on this phone while a reply is on its way.
+    meanwhile: sometimes(meanwhile, 4),
+  });
+const sync = syncOf(phone, work);
 
 const anyStep = weighted(
   [40, work],
@@ -80,6 +82,46 @@ export const storiesWithRestore = fc
     { kind: 'restore' },
     ...last,
   ]);
+
+// Both phones of one rep work on the same few records over a bad line, and in some stories across a restore.
+const eitherPhone = upTo(1);
+const rival = kind =>
+  step(kind, { phone: eitherPhone, killAt, pick: upTo(1), qty });
+const rivalWork = weighted(
+  [8, rival('editCall')],
+  [2, rival('deleteCall')],
+  [1, rival('restoreCall')],
+  [2, rival('editOutlet')],
+  [2, rival('editExpense')],
+  [3, rival('resend')],
+  [1, rival('withdraw')],
+);
+const rivalry = fc.array(
+  weighted(
+    [12, rivalWork],
+    [6, syncOf(eitherPhone, rivalWork)],
+    [1, step('deliverDelayed', {})],
+  ),
+  { maxLength: 25, size: 'max' },
+);
+const SHARED = [
+  ...['logCall', 'logCall', 'addExpense', 'sync'].map(kind => [kind, 0]),
+  ['sync', 1],
+].map(([kind, index]) => ({
+  kind,
+  phone: index,
+  pick: 0,
+  daysAgo: 0,
+  qty: 1,
+  faults: [],
+}));
+export const storiesOfRivalEdits = fc
+  .tuple(rivalry, rivalry, sometimes(fc.constant('restore'), 5))
+  .map(([first, last, kind]) =>
+    kind
+      ? [...SHARED, { kind: 'backUp' }, ...first, { kind }, ...last]
+      : [...SHARED, ...first, ...last],
+  );
 
 // A correction takes several steps on one day, which chance alone would seldom line up. An episode is such a
 // run, any step of which may be left out or followed by something else.
