@@ -12,6 +12,7 @@ import {
 } from '../../domain/dates/dates.js';
 import { fromMinor, percent, toMinor } from '../../domain/values/money.js';
 import { previousPeriod } from '../../domain/dates/periods.js';
+import { countFinalExpenses } from '../finalExpenses/finalExpenses.js';
 import { findReport } from './catalogue.js';
 import { progressByDay } from './facts/doctors.js';
 import { readFigures } from './run.js';
@@ -69,12 +70,13 @@ export async function readToday(read, { today }) {
   const report = reportReader(read);
   const yesterday = addDays(today, -1);
   const missedFrom = addDays(today, -MISSED_DAYS_BACK);
-  const [days, missed, classA, phones, requests] = await Promise.all([
+  const [days, missed, classA, phones, requests, owed] = await Promise.all([
     report('reporting-status', 'repDay', { from: yesterday, to: today }),
     report('reporting-status', 'day', { from: missedFrom, to: today }),
     report('visit-frequency', 'class', { visitClass: 'A' }),
     report('phone-sync', 'team', {}),
     read(tx => tx.row(WAITING)),
+    read(countFinalExpenses),
   ]);
   return {
     reps: phones.totals.reps,
@@ -85,6 +87,7 @@ export async function readToday(read, { today }) {
       unseenClassA: classA.totals.unseen,
       silentPhones: phones.totals.silent,
       ...requests,
+      ...owed,
     },
   };
 }
