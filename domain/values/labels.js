@@ -4,40 +4,67 @@ import groupBy from 'lodash/groupBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { OUTLET_TYPE_LABELS } from '../outlets/outlets.js';
 
-const isDistinct = texts => new Set(texts).size === texts.length;
-
 // A Map from id to label. `detailsOf(item)` lists what may tell namesakes apart, the most telling first.
-function labelsOf(items, detailsOf) {
+// Items that differ in `shownOf(item)` are no namesakes.
+function labelsOf(items, detailsOf, shownOf = () => '') {
   const labels = new Map(items.map(({ id, name }) => [id, name]));
-  const groups = groupBy(items, item => item.name.toLowerCase());
-  for (const namesakes of Object.values(groups)) {
-    if (namesakes.length === 1) continue;
-    const details = namesakes.map(detailsOf);
-    const shown = namesakes.map(() => []);
-    for (const place of details[0].keys()) {
-      if (isDistinct(shown.map(String))) break;
-      if (
-        details.every(list => (list[place] || '') === (details[0][place] || ''))
-      )
-        continue;
-      shown.forEach((list, index) => list.push(details[index][place]));
+
+  function tellApart(alike, place, details) {
+    if (alike.length === 1 || place === detailsOf(alike[0]).length) {
+      for (const { id, name } of details.length ? alike : [])
+        labels.set(id, `${name} (${details.join(', ')})`);
+      return;
     }
-    namesakes.forEach(({ id, name }, index) => {
-      const detail = shown[index].filter(Boolean).join(', ');
-      if (detail) labels.set(id, `${name} (${detail})`);
-    });
+    const groups = Object.entries(
+      groupBy(alike, item => detailsOf(item)[place] || ''),
+    );
+    for (const [detail, group] of groups) {
+      const tells = detail && groups.length > 1;
+      tellApart(group, place + 1, tells ? [...details, detail] : details);
+    }
   }
+
+  const byName = groupBy(
+    items,
+    item => `${item.name.toLowerCase()}\n${shownOf(item)}`,
+  );
+  Object.values(byName).forEach(namesakes => tellApart(namesakes, 0, []));
   return labels;
 }
 
-// `outlets` have an id, a name, and any of areaName, type, speciality, territoryName and code.
+const kindOf = outlet => outlet.speciality ?? OUTLET_TYPE_LABELS[outlet.type];
+
+// The end of its id is the same on every screen, also where the phone and code are not known.
+const markOf = ({ id, outletId = id, phone, code }) =>
+  [phone || code, `#${String(outletId).slice(-4)}`].filter(Boolean).join(', ');
+
+// `outlets` have an id, a name, and any of areaName, type, speciality, territoryName, phone and code.
+// Where the id is not the outlet's own, that is their `outletId`.
 export const outletLabels = outlets =>
   labelsOf(outlets, outlet => [
     outlet.areaName,
-    outlet.speciality ?? OUTLET_TYPE_LABELS[outlet.type],
+    kindOf(outlet),
     outlet.territoryName,
-    outlet.code,
+    markOf(outlet),
   ]);
+
+// The same for a list that shows each outlet's area and kind anyway: only those alike in both get more.
+export const listedLabels = outlets =>
+  labelsOf(
+    outlets,
+    outlet => [markOf(outlet)],
+    outlet => `${outlet.routeAreaId ?? outlet.areaName} ${kindOf(outlet)}`,
+  );
+
+// The outlets that a report's rows name in the column `key`, each with its row as its id.
+export const outletsInRows = (rows, key) =>
+  rows.map(row => ({
+    id: row,
+    outletId: row[`${key}Id`],
+    name: row[key] ?? '',
+    areaName: row.area,
+    speciality: row.listedAs ?? row.speciality,
+  }));
 
 // `call` → its outlet's label among those of `calls`, under the name that it had then.
 export function callLabeller(calls, areasById = {}) {
@@ -45,6 +72,7 @@ export function callLabeller(calls, areasById = {}) {
   const labels = outletLabels(
     uniqBy(calls, keyOf).map(call => ({
       id: keyOf(call),
+      outletId: call.outletId,
       name: call.outletName ?? '',
       areaName: call.areaName ?? areasById[call.routeAreaId]?.name,
       type: call.outletType,

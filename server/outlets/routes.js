@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import * as field from '../../domain/values/fields.js';
+import { LIMITS } from '../../domain/values/limits.js';
 import {
   adminOutlet,
   duplicateQuery,
@@ -29,7 +30,7 @@ const editable = adminOutlet.omit({ retired: true, retiredReason: true });
 
 const listQuery = byTerritory.extend({
   tab: field.oneOf('Tab', Object.keys(TAB_TYPES)).default('route'),
-  q: field.text('Search', 100).default(''),
+  q: field.text('Search', LIMITS.nameLength).default(''),
   areaId: field.id('Area').optional(),
   visitClass: field
     .oneOf('Visit class', [...VISIT_CLASSES, UNSPECIFIED])

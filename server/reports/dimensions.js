@@ -4,7 +4,7 @@
 // `named`, a query, or `nameOf(tx, value)` says what a value of `param` is called.
 // `labeller(tx, rows)` resolves to `row` → its label in a chart.
 import * as field from '../../domain/values/fields.js';
-import { outletLabels } from '../../domain/values/labels.js';
+import { outletLabels, outletsInRows } from '../../domain/values/labels.js';
 import { OUTLET_TYPE_LABELS } from '../../domain/outlets/outlets.js';
 import { productLabeller } from '../products/products.js';
 import { lastListed } from './facts/listings.js';
@@ -43,14 +43,7 @@ const kindOf = listed(
 const specialityOf = listed('speciality', 'Speciality', 'speciality');
 
 const outletLabeller = key => (tx, rows) => {
-  const labels = outletLabels(
-    rows.map(row => ({
-      id: row,
-      name: row[key],
-      areaName: row.area,
-      speciality: row.listedAs ?? row.speciality,
-    })),
-  );
+  const labels = outletLabels(outletsInRows(rows, key));
   return row => labels.get(row);
 };
 

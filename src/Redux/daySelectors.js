@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import memoize from 'lodash/memoize.js';
+import sortBy from 'lodash/sortBy.js';
 import { addDays, daysBetween } from '../../domain/dates/dates.js';
 import { describeDay } from '../../domain/days/dayReport.js';
 import {
@@ -11,13 +12,17 @@ import {
   reviewedDay,
 } from '../../domain/days/days.js';
 import {
+  selectAccepted,
   selectById,
   selectCalendar,
   selectList,
   selectOutbox,
   selectToday,
 } from './selectors.js';
-import { selectCallsByDate } from './visitSelectors.js';
+import {
+  selectAcceptedCallsByDate,
+  selectCallsByDate,
+} from './visitSelectors.js';
 
 // How long news that needs no answer stays on show.
 export const NEWS_DAYS = 7;
@@ -31,25 +36,17 @@ const CALL_REFUSED =
 export const selectDcrs = createSelector(
   [
     selectList('dcrs'),
-    selectCallsByDate,
+    selectAcceptedCallsByDate,
     selectCalendar,
     selectById('routeAreas'),
-    state => state.records.rows,
+    selectAccepted('tourPlans'),
     selectToday,
   ],
-  (dcrs, callsByDate, calendar, areasById, rows, today) => {
-    // Where the server refused a change, its own copy is what counts.
-    const accepted = (entity, records = []) =>
-      records
-        .map(each =>
-          each.syncState === 'error' ? rows[entity]?.[each.id] : each,
-        )
-        .filter(each => each && !each.deleted);
-    const plans = accepted('tourPlans', calendar.plans);
+  (dcrs, callsByDate, calendar, areasById, plans, today) => {
     const since = heldFrom(today);
     return dcrs.map(dcr => {
       if (dcr.date < since && dcr.syncState !== 'pending') return dcr;
-      const calls = accepted('calls', callsByDate.get(dcr.date));
+      const calls = callsByDate.get(dcr.date) ?? [];
       return reviewedDay(dcr, { ...calendar, plans, calls, areasById });
     });
   },
@@ -73,15 +70,17 @@ function syncStateOf(day, unsent) {
 }
 
 // `date` → the day as describeDay gives it, with how far it has synced and why it cannot be closed.
+// Its `calls` are those that count; `entered` has them as the rep entered them, refused or not.
 export const selectDayOf = createSelector(
   [
     selectDcrsByDate,
+    selectAcceptedCallsByDate,
     selectCallsByDate,
     selectUnsentByDate,
     selectCalendar,
     selectToday,
   ],
-  (dcrs, calls, unsentByDate, calendar, today) =>
+  (dcrs, calls, enteredByDate, unsentByDate, calendar, today) =>
     memoize(date => {
       const dcr = dcrs[date];
       const day = describeDay(
@@ -90,16 +89,20 @@ export const selectDayOf = createSelector(
         today,
       );
       const unsent = unsentByDate[date] ?? [];
-      const callRefused = unsent.some(
+      const entered = sortBy(enteredByDate.get(date), 'time');
+      const refusals = unsent.filter(
         ({ entity, status }) => entity === 'calls' && status === 'error',
       );
-      const facts = { ...calendar, dcr, callCount: day.calls.length };
+      const callRefused = refusals.length > 0;
+      const facts = { ...calendar, dcr, callCount: entered.length };
       return {
         ...day,
         syncState: syncStateOf(day, unsent),
         refusal: unsent.find(
           ({ entity, status }) => entity === 'dcrs' && status !== 'pending',
         ),
+        entered,
+        refusals,
         callRefused,
         emptied: isEmptied(date, facts),
         closeLock:

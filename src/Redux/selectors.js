@@ -18,6 +18,11 @@ const isLive = record => Boolean(record) && !record.deleted;
 const shownAs = weakMapMemoize(withUnsent);
 const selectRows = entity => state => state.records.rows[entity];
 const selectUnsent = entity => state => state.records.outbox[entity];
+const selectPending = memoize(entity =>
+  createSelector([selectUnsent(entity)], unsent =>
+    pickBy(unsent, { status: 'pending' }),
+  ),
+);
 
 export function selectRecord({ records: { rows, outbox } }, entity, id) {
   const [row, unsent] = [rows[entity]?.[id], outbox[entity]?.[id]];
@@ -49,12 +54,7 @@ export const selectList = memoize(entity =>
 
 // The records that count, as in the server's reports: after a refused change, its own copy or nothing.
 export const selectAccepted = memoize(entity =>
-  listWith(
-    entity,
-    createSelector([selectUnsent(entity)], unsent =>
-      pickBy(unsent, { status: 'pending' }),
-    ),
-  ),
+  listWith(entity, selectPending(entity)),
 );
 
 export const selectById = memoize(entity =>
@@ -68,12 +68,12 @@ export const selectKnownAreas = createSelector(
 );
 
 // A Map from each value of `field` to its records. A save regroups only the unsent ones.
-export function selectGroups(entity, field) {
+function groupsWith(entity, field, selectEntries) {
   const selectStored = createSelector([selectRows(entity)], rows =>
     Object.entries(groupBy(Object.values(rows ?? {}).filter(isLive), field)),
   );
   return createSelector(
-    [selectStored, selectRows(entity), selectUnsent(entity)],
+    [selectStored, selectRows(entity), selectEntries],
     (stored, rows, unsent) => {
       const groups = new Map(stored);
       const change = (record, edit) => {
@@ -91,6 +91,11 @@ export function selectGroups(entity, field) {
     },
   );
 }
+
+export const selectGroups = (entity, field) =>
+  groupsWith(entity, field, selectUnsent(entity));
+export const selectAcceptedGroups = (entity, field) =>
+  groupsWith(entity, field, selectPending(entity));
 
 export const selectOutbox = createSelector(
   [state => state.records.outbox],

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy.js';
-import { outletLabels } from '../../domain/values/labels.js';
+import { listedLabels, outletLabels } from '../../domain/values/labels.js';
 import { outletKey } from '../../domain/values/search.js';
 import { specialitiesOf } from '../../domain/outlets/territory.js';
 import { selectById, selectList } from './selectors.js';
@@ -48,6 +48,10 @@ const selectPlacedOutlets = createSelector(
 export const selectOutletLabels = createSelector(
   [selectPlacedOutlets],
   outletLabels,
+);
+export const selectListedLabels = createSelector(
+  [selectList('outlets')],
+  listedLabels,
 );
 
 // The rows that domain/outlets/territory.js works on.

@@ -4,6 +4,7 @@ import { monthOf } from '../../domain/dates/dates.js';
 import { normsFor } from '../../domain/outlets/outlets.js';
 import { visitProgress } from '../../domain/calls/visits.js';
 import {
+  selectAcceptedGroups,
   selectById,
   selectGroups,
   selectList,
@@ -14,6 +15,7 @@ import {
 const newestFirst = (a, b) => (a.time < b.time ? 1 : -1);
 
 export const selectCallsByDate = selectGroups('calls', 'date');
+export const selectAcceptedCallsByDate = selectAcceptedGroups('calls', 'date');
 
 const visitsAmong = weakMapMemoize((own = [], recall) =>
   uniqBy([...own, ...(recall?.calls ?? [])], 'id').sort(newestFirst),
@@ -21,7 +23,7 @@ const visitsAmong = weakMapMemoize((own = [], recall) =>
 
 // `outletId` → its calls, newest first: the rep's own, and the last ones by anyone, which carry `repName`.
 export const selectVisitsOf = createSelector(
-  [selectGroups('calls', 'outletId'), selectById('recalls')],
+  [selectAcceptedGroups('calls', 'outletId'), selectById('recalls')],
   (own, recalls) => id => visitsAmong(own.get(id), recalls[id]),
 );
 

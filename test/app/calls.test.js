@@ -14,16 +14,17 @@ import {
   withdrawRecord,
 } from '../../src/Controller/RecordController.js';
 import { selectSampleBalances } from '../../src/Redux/callSelectors.js';
+import { selectDayOf } from '../../src/Redux/daySelectors.js';
 import {
   callDraftKey,
   selectCallDrafts,
   selectRepricings,
 } from '../../src/Redux/draftSelectors.js';
-import { selectCountedDayOf } from '../../src/Redux/reportSelectors.js';
 import {
   selectErrorCount,
   selectPendingCount,
 } from '../../src/Redux/selectors.js';
+import { selectProgressOf } from '../../src/Redux/visitSelectors.js';
 import { addRep, planFor, setUpCompany } from '../support/company.js';
 import { phoneOf } from '../support/phone.js';
 import { startServer } from '../support/server.js';
@@ -220,11 +221,29 @@ test('a refused call is not pending and does not count, and after a refused chan
     [selectPendingCount, selectErrorCount].map(count => phone.select(count)),
     [1, 2],
   );
-  const { calls, totals, refusals } = phone.select(selectCountedDayOf)(today);
+  const { calls, totals, refusals } = phone.select(selectDayOf)(today);
   assert.deepEqual(
     [calls.length, totals.orderValue, refusals.length],
     [2, 50, 2],
   );
+});
+
+test('a day’s only call, once refused, is listed but is no visit, and the day can be missed', async () => {
+  const one = await newRep();
+  const { phone, chemist } = one;
+  await refusedCall(one);
+  const { entered, totals } = phone.select(selectDayOf)(today);
+  assert.deepEqual(
+    [
+      entered.length,
+      totals.visits,
+      phone.select(selectProgressOf)(chemist).done,
+    ],
+    [1, 0, 0],
+  );
+  server.clock.advance({ days: 2 });
+  await phone.sync();
+  assert.equal(phone.select(selectDayOf)(today).status, 'missed');
 });
 
 test('an order that is repriced at the sync leaves a notice, and no other does', async () => {

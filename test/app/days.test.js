@@ -159,10 +159,10 @@ test('two phones merge their calls; the later close loses, and its call arrives 
   await two.call('exDoctor');
   await two.close(TODAY, 70);
   await two.sync();
-  const { dcr, refusal, calls } = two.day();
+  const { dcr, refusal, calls, entered } = two.day();
   assert.deepEqual(
-    [dcr.km, refusal.message, calls.length],
-    [40, 'Report was changed by admin', 3],
+    [dcr.km, refusal.message, entered.length, calls.length],
+    [40, 'Report was changed by admin', 3, 2],
   );
 
   await unlock(one.rep, TODAY);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
   callLabeller,
+  listedLabels,
   outletLabels,
   productLabel,
 } from '../../domain/values/labels.js';
@@ -46,7 +47,25 @@ test('namesake outlets get no more than tells them apart', () => {
     'Sai (Chemist)',
     'Sai (Stockist)',
   ]);
-  assert.deepEqual(labelsOf({}, {}), ['Sai', 'Sai']);
+  assert.deepEqual(labelsOf({}, {}), ['Sai (#0)', 'Sai (#1)']);
+  assert.deepEqual(labelsOf({ phone: '98200' }, {}, { areaName: 'West' }), [
+    'Sai (East, 98200, #0)',
+    'Sai (East, #1)',
+    'Sai (West)',
+  ]);
+});
+
+test('a list that shows area and kind marks only the namesakes that share both', () => {
+  const outlets = ['e', 'e', 'w'].map((routeAreaId, index) => ({
+    id: `0000-ab0${index}`,
+    name: 'Sai',
+    type: 'chemist',
+    routeAreaId,
+  }));
+  assert.deepEqual(
+    [...listedLabels(outlets).values()],
+    ['Sai (#ab00)', 'Sai (#ab01)', 'Sai'],
+  );
 });
 
 test('two calls on one outlet are no namesakes, and each keeps the name of its time', () => {

@@ -80,9 +80,13 @@ test('“Same as last visit” adds to what is entered, and names its visit', as
   ]);
 });
 
-async function draftOn(page, outlet, notes) {
+async function draftOn(page, outlet, notes, samples) {
   await page.goto(`/app/call/${outlet.id}`);
   await type(page, 'Notes', notes);
+  if (samples) {
+    await page.getByRole('checkbox', { name: 'Cardiol 10' }).click();
+    await type(page, 'Cardiol 10 samples', samples);
+  }
   await press(page, 'Back');
   await see(page, `Continue: ${outlet.name}`);
 }
@@ -100,7 +104,7 @@ async function exportedCalls(page) {
 
 test('a draft on a day that was closed can be read, and shows on no other day', async t => {
   const { rep, page, doctor, chemist } = await start(t);
-  await draftOn(page, doctor, 'Wants the trial data');
+  await draftOn(page, doctor, 'Wants the trial data', '1,5');
   await rep.pushOk({
     calls: [callOn(rep, today, chemist)],
     dcrs: [closeOf(rep, today)],
@@ -117,6 +121,7 @@ test('a draft on a day that was closed can be read, and shows on no other day', 
   await button(page, new RegExp(`^Draft: ${doctor.name}`)).click();
   await see(page, 'This draft is not in your report');
   await see(page, 'Wants the trial data');
+  await see(page, 'Typed as “1,5”');
   await press(page, 'Discard');
   await page
     .getByRole('dialog')

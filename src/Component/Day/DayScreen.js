@@ -92,7 +92,8 @@ function DayScreen({ navigation, route }) {
       ),
     },
   ];
-  const looksBack = day.calls.length && (day.lock || day.dcr?.closedAt);
+  const looksBack =
+    day.entered.length && (day.lock || day.dcr?.closedAt || day.callRefused);
 
   return (
     <Screen title="Daily report" floating={pill}>

@@ -2,8 +2,9 @@ import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { countedSales } from '../../../domain/sales/sales.js';
 import { changeOutlet } from '../../Controller/OutletController.js';
-import { useById, useList } from '../../Hooks/useRecords.js';
+import { useById } from '../../Hooks/useRecords.js';
 import { selectAcceptedSales } from '../../Redux/salesSelectors.js';
+import { selectAccepted } from '../../Redux/selectors.js';
 import { selectOutletRows } from '../../Redux/territorySelectors.js';
 import { selectVisitsOf } from '../../Redux/visitSelectors.js';
 import OutletGone from './Page/OutletGone';
@@ -16,7 +17,7 @@ export default function RepOutletScreen({ navigation, route }) {
     selectOutletRows(state).find(row => row.id === outletId),
   );
   const visits = useSelector(selectVisitsOf)(outletId);
-  const calls = useList('calls');
+  const calls = useSelector(selectAccepted('calls'));
   const products = useById('products');
   const areasById = useById('routeAreas');
   const accepted = useSelector(selectAcceptedSales);

@@ -36,7 +36,6 @@ export default function Search({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxLength={100}
         style={[styles.input, focused && styles.inputFocused]}
         {...input}
       />

@@ -1,4 +1,5 @@
 import { auditShare, auditsOf } from '../../../../domain/calls/audit';
+import { isQuantity } from '../../../../domain/calls/callEntry';
 import { productLabel } from '../../../../domain/values/labels.js';
 import Facts from '../../../Content/Facts';
 import Card from '../../../Control/Display/Card';
@@ -9,6 +10,8 @@ import { useFormat } from '../../../Hooks/useFormat';
 import { assetName, duration } from '../../Detailing/words';
 import ShareOrder from '../Items/ShareOrder';
 import { outletDetail } from '../words';
+
+const allReadable = lines => lines.every(line => isQuantity(line.qty));
 
 function Lines({ rows, ...card }) {
   return (
@@ -29,11 +32,16 @@ function Words({ title, text }) {
 }
 
 // A saved call with its `areaName` and `stockistName`, and the `products` and `assets` it names by id.
+// A draft has its form's `audits` in place of `rcpa`.
 export default function CallReport({ call, products, assets, pill, onOutlet }) {
   const format = useFormat();
   const name = id => productLabel(products, id);
   const met = call.outcome === 'met';
   const place = { ...call, type: call.outletType };
+  const quantityRow = (label, qty) =>
+    isQuantity(qty)
+      ? { label, value: format.number(qty) }
+      : { label, value: `Typed as “${qty}”`, tone: 'danger' };
 
   return (
     <>
@@ -78,21 +86,28 @@ export default function CallReport({ call, products, assets, pill, onOutlet }) {
       />
       <Lines
         title="Samples given"
-        rows={call.samples.map(line => ({
-          label: name(line.productId),
-          value: format.number(line.qty),
-        }))}
+        rows={call.samples.map(line =>
+          quantityRow(name(line.productId), line.qty),
+        )}
       />
       {call.orders.length > 0 && (
         <Lines
           title="Order"
           subtitle={call.stockistName && `Supplied by ${call.stockistName}`}
-          action={<ShareOrder order={call} products={products} />}
+          action={
+            allReadable(call.orders) && (
+              <ShareOrder order={call} products={products} />
+            )
+          }
           rows={[
-            ...call.orders.map(line => ({
-              label: `${name(line.productId)}\n${format.number(line.qty)} × ${format.money(line.unitPrice)}`,
-              value: format.money(line.value),
-            })),
+            ...call.orders.map(line =>
+              isQuantity(line.qty)
+                ? {
+                    label: `${name(line.productId)}\n${format.number(line.qty)} × ${format.money(line.unitPrice)}`,
+                    value: format.money(line.value),
+                  }
+                : quantityRow(name(line.productId), line.qty),
+            ),
             {
               label: 'Total',
               value: format.money(call.orderValue),
@@ -101,25 +116,22 @@ export default function CallReport({ call, products, assets, pill, onOutlet }) {
           ]}
         />
       )}
-      {auditsOf(call.rcpa).map(audit => (
+      {(call.audits ?? auditsOf(call.rcpa)).map((audit, index) => (
         <Lines
-          key={audit.doctorId + audit.ownProductId}
+          key={index}
           title="Prescription audit"
           subtitle={audit.doctorName}
           rows={[
-            {
-              label: `${name(audit.ownProductId)} (ours)`,
-              value: format.number(audit.ownQty),
-            },
-            ...audit.competitors.map(rival => ({
-              label: rival.name,
-              value: format.number(rival.qty),
-            })),
-            {
-              label: 'Our share',
-              value: format.percent(auditShare([audit]).sharePct),
-              bold: true,
-            },
+            quantityRow(`${name(audit.ownProductId)} (ours)`, audit.ownQty),
+            ...audit.competitors.map(rival =>
+              quantityRow(rival.name, rival.qty),
+            ),
+            isQuantity(audit.ownQty) &&
+              allReadable(audit.competitors) && {
+                label: 'Our share',
+                value: format.percent(auditShare([audit]).sharePct),
+                bold: true,
+              },
           ]}
         />
       ))}

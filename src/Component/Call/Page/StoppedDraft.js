@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import unionBy from 'lodash/unionBy';
 import { useDispatch } from 'react-redux';
-import { auditLines } from '../../../../domain/calls/audit';
-import {
-  clockTime,
-  isQuantity,
-  readableLines,
-} from '../../../../domain/calls/callEntry';
+import { hasQuantity } from '../../../../domain/calls/audit';
+import { clockTime, readableLines } from '../../../../domain/calls/callEntry';
 import { priceOrders } from '../../../../domain/calls/calls';
 import { instantAt } from '../../../../domain/dates/dates';
 import Screen from '../../../Content/Screen';
@@ -18,7 +15,7 @@ import { callDraftKey } from '../../../Redux/draftSelectors';
 import discardDraft from '../discardDraft';
 import CallReport from './CallReport';
 
-// The draft as the call that it would have become.
+// The draft as the call that it would have become, with each quantity as it was typed.
 function useDraftedCall({ params: { date }, outletName, values }) {
   const outlets = useById('outlets');
   const areas = useById('routeAreas');
@@ -30,23 +27,25 @@ function useDraftedCall({ params: { date }, outletName, values }) {
     clockTime.safeParse(values.time).data ?? '00:00',
     timeZone,
   );
-  const count = qty => (isQuantity(qty) ? qty : 0);
+  const { orders, orderValue } = priceOrders(
+    { orders: readableLines(values.orders), time },
+    products,
+  );
   return {
     ...outlet,
     ...values,
-    ...priceOrders({ orders: readableLines(values.orders), time }, products),
+    orders: unionBy(orders, values.orders, 'productId'),
+    orderValue,
     date,
     time,
     outletName,
     outletType: outlet?.type,
     areaName: areas[outlet?.routeAreaId]?.name,
     stockistName: outlets[values.stockistId]?.name,
-    samples: readableLines(values.samples),
-    rcpa: auditLines(values.audits).map(line => ({
-      ...line,
-      doctorName: outlets[line.doctorId]?.name,
-      ownQty: count(line.ownQty),
-      competitorQty: count(line.competitorQty),
+    audits: values.audits.filter(hasQuantity).map(audit => ({
+      ...audit,
+      doctorName: outlets[audit.doctorId]?.name,
+      competitors: audit.competitors.filter(rival => rival.name || rival.qty),
     })),
   };
 }

@@ -12,7 +12,7 @@ import { makeStyles } from '../../../Themes/theme';
 import { joined } from '../../Territory/words';
 import { productsOf } from '../words';
 
-// `soFar` is the day's totals up to and including this call.
+// `soFar` is the day's totals up to and including this call, or null if it does not count.
 export default function TimelineEntry({
   call,
   title,
@@ -85,12 +85,13 @@ export default function TimelineEntry({
             </Text>
           )}
           <Text variant="caption" style={styles.soFar}>
-            So far:{' '}
-            {joined([
-              `${soFar.visits} met`,
-              soFar.samples > 0 && format.count(soFar.samples, 'sample'),
-              soFar.orderValue > 0 && format.money(soFar.orderValue),
-            ])}
+            {soFar
+              ? `So far: ${joined([
+                  `${soFar.visits} met`,
+                  soFar.samples > 0 && format.count(soFar.samples, 'sample'),
+                  soFar.orderValue > 0 && format.money(soFar.orderValue),
+                ])}`
+              : 'Not counted'}
           </Text>
         </ListRow>
       </Stack>

@@ -3,6 +3,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { isDone } from '../../../../domain/calls/worklist.js';
 import ListRow from '../../../Control/List/ListRow';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { selectListedLabels } from '../../../Redux/territorySelectors.js';
 import { selectProgressOf } from '../../../Redux/visitSelectors.js';
 import { joined, kindOf, TYPE_ICONS } from '../../Territory/words';
 
@@ -41,6 +42,7 @@ function WorklistRow({ outlet, call, planned, added, date, onOpen, ...rest }) {
     state => selectProgressOf(state)(outlet, { date }),
     shallowEqual,
   );
+  const title = useSelector(state => selectListedLabels(state).get(outlet.id));
   const row = { outlet, call };
   const history = lastVisit
     ? {
@@ -52,6 +54,7 @@ function WorklistRow({ outlet, call, planned, added, date, onOpen, ...rest }) {
   return (
     <OutletLine
       row={row}
+      title={title}
       history={history}
       onPress={() => onOpen(row)}
       pills={[

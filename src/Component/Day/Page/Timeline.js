@@ -8,7 +8,7 @@ import TimelineEntry from '../Items/TimelineEntry';
 // With `onDelete(call)`, the calls can be changed.
 export default function Timeline({ day, productsById, areasById, onDelete }) {
   const navigation = useNavigation();
-  const { date, calls } = day;
+  const { date, entered: calls = day.calls } = day;
   if (!calls.length) {
     return (
       <Card flush>
@@ -21,14 +21,18 @@ export default function Timeline({ day, productsById, areasById, onDelete }) {
     );
   }
   const labelOf = callLabeller(calls, areasById);
+  function totalsUpTo({ id }) {
+    const index = day.calls.findIndex(call => call.id === id);
+    return index < 0 ? null : callTotals(day.calls.slice(0, index + 1));
+  }
   const edit = ({ id: callId, outletId }) =>
     navigation.navigate('Call', { outletId, date, callId });
-  return calls.map((call, index) => (
+  return calls.map(call => (
     <TimelineEntry
       key={call.id}
       call={call}
       title={labelOf(call)}
-      soFar={callTotals(calls.slice(0, index + 1))}
+      soFar={totalsUpTo(call)}
       productsById={productsById}
       onOpen={() => navigation.navigate('CallDetail', { callId: call.id })}
       onEdit={onDelete && (() => edit(call))}

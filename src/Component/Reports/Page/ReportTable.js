@@ -1,4 +1,8 @@
 import { StyleSheet } from 'react-native';
+import {
+  listedLabels,
+  outletsInRows,
+} from '../../../../domain/values/labels.js';
 import DataTable from '../../../Content/DataTable';
 import Bar from '../../../Control/Chart/Bar';
 import { Stack } from '../../../Control/Layout/Layout';
@@ -19,6 +23,8 @@ const WIDTHS = {
   date: 108,
 };
 
+const OUTLET_COLUMNS = ['outlet', 'doctor', 'seller'];
+
 function Progress({ text, ...bar }) {
   const wide = useWide();
   return (
@@ -29,13 +35,13 @@ function Progress({ text, ...bar }) {
   );
 }
 
-function cellOf(column, row, { write, below, leads, gonePct }) {
+function cellOf(column, row, { write, labels, below, leads, gonePct }) {
   const value = row[column.key];
   const blank = blankText(column, row);
   if (blank) return <Text variant="detail">{blank}</Text>;
   if (value === null) return null;
   if (column.type === 'state') return <Pill {...STATES[value]} />;
-  const text = write ? write(value) : value;
+  const text = labels?.get(row) ?? (write ? write(value) : value);
   if (column.progress)
     return (
       <Progress
@@ -81,6 +87,9 @@ export default function ReportTable({ report, ...paging }) {
       columns={shown.map((column, index) => {
         const write = cellFormat(column, format);
         const below = columns.filter(other => other.under === column.key);
+        const labels = OUTLET_COLUMNS.includes(column.key)
+          ? listedLabels(outletsInRows(rows, column.key))
+          : null;
         return {
           key: column.key,
           label: column.label,
@@ -88,7 +97,13 @@ export default function ReportTable({ report, ...paging }) {
           width: index ? WIDTHS[column.type] : undefined,
           format: write,
           render: row =>
-            cellOf(column, row, { write, below, leads: index === 0, gonePct }),
+            cellOf(column, row, {
+              write,
+              labels,
+              below,
+              leads: index === 0,
+              gonePct,
+            }),
         };
       })}
     />
