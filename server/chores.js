@@ -1,14 +1,15 @@
 // What a running server sees to by itself.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { backUpNightly } from './backup/automatic.js';
+import { sql } from './db/sql.js';
 
 const PAUSE_MS = 5 * 60_000;
 
 // Requests delete these too, but only for someone who comes back.
 const LEFTOVERS = [
-  'delete from tokens where expires_at < app_now()',
-  `delete from sign_in_failures where since < app_now() - interval '1 day'`,
-  `delete from asset_chunks where asset_id in (
+  sql`delete from tokens where expires_at < app_now()`,
+  sql`delete from sign_in_failures where since < app_now() - interval '1 day'`,
+  sql`delete from asset_chunks where asset_id in (
      select id from assets where deleted and created_at < app_now() - interval '1 day')`,
 ];
 

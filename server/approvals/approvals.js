@@ -2,6 +2,7 @@ import orderBy from 'lodash/orderBy.js';
 import pick from 'lodash/pick.js';
 import { audit } from '../audit.js';
 import { datesOf, reviewDays } from '../days/review.js';
+import { sql } from '../db/sql.js';
 import { leaves, statements, tourPlans } from '../db/tables.js';
 import { conflict, forbidden, invalid, notFound } from '../errors.js';
 import { settleFrom } from '../expenses/pay.js';
@@ -13,22 +14,22 @@ import { decisionsOn, lastRejection } from './decisions.js';
 const settleStatement = (tx, { repId, month }) =>
   tx.asSystem(async () => {
     const { since } = await tx.row(
-      `select least(min(date), ($2 || '-01')::date) as since from expenses where rep_id = $1 and month >= $2`,
-      [repId, month],
+      sql`select least(min(date), (${month} || '-01')::date) as since from expenses
+        where rep_id = ${repId} and month >= ${month}`,
     );
     await settleFrom(tx, [repId], since);
   });
 
 const readWorkedDays = (tx, { repId, from, to }) =>
   tx.row(
-    'select count(*) as worked_days from dcrs where rep_id = $1 and date between $2 and $3 and call_count > 0',
-    [repId, from, to],
+    sql`select count(*) as worked_days from dcrs
+      where rep_id = ${repId} and date between ${from} and ${to} and call_count > 0`,
   );
 
 const reviewItsDays = (tx, request) =>
   reviewDays(tx, [request.repId], datesOf(request));
 
-const SAME_MONTH = 'earlier.month = request.month';
+const SAME_MONTH = sql`earlier.month = request.month`;
 
 // `shownWith` names the lists of the rep's month that an approver needs to judge the request.
 export const KINDS = {
@@ -40,8 +41,7 @@ export const KINDS = {
   },
   leave: {
     table: leaves,
-    samePeriod:
-      'earlier.from_date <= request.to_date and request.from_date <= earlier.to_date',
+    samePeriod: sql`earlier.from_date <= request.to_date and request.from_date <= earlier.to_date`,
     readFacts: readWorkedDays,
     afterDecision: reviewItsDays,
   },
@@ -61,10 +61,10 @@ async function listAll(tx, choose) {
   const lists = await Promise.all(
     Object.entries(KINDS).map(([name, kind]) =>
       tx.rows(
-        `select $1::text as kind, ${kind.table.shown}, (select name from users where id = rep_id) as rep_name,
-           (select m.name from users u join users m on m.id = u.manager_id and m.active where u.id = rep_id) as manager_name,
+        sql`select ${name}::text as kind, ${kind.table.shown}, (select name from users where id = rep_id) as rep_name,
+           (select m.name from users u join users m on m.id = u.manager_id and m.active
+             where u.id = rep_id) as manager_name,
            ${choose(kind)}`,
-        [name],
       ),
     ),
   );
@@ -74,7 +74,7 @@ async function listAll(tx, choose) {
 export async function listWaiting(tx) {
   const items = await listAll(
     tx,
-    kind => `${lastRejection(kind)} as last_rejection from ${kind.table.name} request
+    kind => sql`${lastRejection(kind)} as last_rejection from ${kind.table.identifier} request
       where rep_id <> my_id() and state = 'submitted' order by updated_at`,
   );
   return items.filter(item => !item.deleted);
@@ -83,7 +83,7 @@ export async function listWaiting(tx) {
 export async function listDecided(tx) {
   const latest = await listAll(
     tx,
-    ({ table }) => `replaced from ${decisionsOn(table)} request
+    ({ table }) => sql`replaced from ${decisionsOn(table)} request
       where rep_id <> my_id() order by decided_at desc nulls last limit ${MOST_DECIDED}`,
   );
   return orderBy(latest, item => item.decidedAt ?? '', 'desc').slice(
@@ -94,17 +94,17 @@ export async function listDecided(tx) {
 
 async function findRequest(tx, kind, id) {
   const item = await tx.row(
-    `select ${kind.table.shown}, ${lastRejection(kind)} as last_rejection from ${kind.table.name} request where id = $1`,
-    [id],
+    sql`select ${kind.table.shown}, ${lastRejection(kind)} as last_rejection from ${kind.table.identifier} request
+      where id = ${id}`,
   );
   if (!item) throw notFound('There is no such request in your team');
   return item;
 }
 
 async function takeRequest(tx, user, kind, id) {
-  tx.send(`select lock_rep(rep_id) from ${kind.table.name} where id = $1`, [
-    id,
-  ]);
+  tx.send(
+    sql`select lock_rep(rep_id) from ${kind.table.identifier} where id = ${id}`,
+  );
   const item = await findRequest(tx, kind, id);
   if (item.repId === user.id)
     throw forbidden('Nobody approves their own request');
@@ -140,9 +140,8 @@ export async function decide(
     );
 
   const decided = await tx.row(
-    `update ${table.name} set state = $2, comment = $3, decided_at = app_now(), decided_by = my_id()
-     where id = $1 returning ${table.shown}`,
-    [id, decision, comment],
+    sql`update ${table.identifier} set state = ${decision}, comment = ${comment}, decided_at = app_now(), decided_by = my_id()
+     where id = ${id} returning ${table.shown}`,
   );
   await afterDecision(tx, decided);
   audit(tx, `${kind}.${decision}`, {
@@ -163,10 +162,10 @@ export async function amendLeave(tx, user, { id, to, comment = null }) {
     throw invalid('Leave can only be shortened: pick an earlier last day');
 
   const amended = await tx.row(
-    `update leaves set state = $2, to_date = $3, comment = $4, approved_to = coalesce(approved_to, to_date),
+    sql`update leaves set state = ${to ? 'approved' : 'rejected'}, to_date = ${to ?? leave.to},
+       comment = ${comment}, approved_to = coalesce(approved_to, to_date),
        decided_at = app_now(), decided_by = my_id()
-     where id = $1 returning ${leaves.shown}`,
-    [id, to ? 'approved' : 'rejected', to ?? leave.to, comment],
+     where id = ${id} returning ${leaves.shown}`,
   );
   await reviewItsDays(tx, leave);
   audit(tx, to ? 'leave.shortened' : 'leave.cancelled', {

@@ -9,6 +9,7 @@ import {
 } from '../../domain/company/assets.js';
 import { LIMITS } from '../../domain/values/limits.js';
 import { audit } from '../audit.js';
+import { sql } from '../db/sql.js';
 import { assets } from '../db/tables.js';
 import { invalid, notFound, tooLarge } from '../errors.js';
 import { productLabeller } from '../products/products.js';
@@ -46,12 +47,11 @@ async function formatOf(firstBytes) {
 async function dropBytes(transact, id) {
   const dropSome = tx =>
     tx.rows(
-      `delete from asset_chunks where (asset_id, position) in (
+      sql`delete from asset_chunks where (asset_id, position) in (
          select asset_id, position from asset_chunks where asset_id in (
-           select id from assets where deleted and (id = $1 or created_at < app_now() - interval '1 day'))
+           select id from assets where deleted and (id = ${id} or created_at < app_now() - interval '1 day'))
          limit ${CHUNKS_PER_DELETE})
        returning position`,
-      [id],
     );
   let dropped;
   do dropped = await transact(dropSome);
@@ -59,7 +59,7 @@ async function dropBytes(transact, id) {
 }
 
 async function productNamed(tx, id) {
-  const product = await tx.row('select id from products where id = $1', [id]);
+  const product = await tx.row(sql`select id from products where id = ${id}`);
   if (!product) throw notFound('There is no such product');
   return (await productLabeller(tx))(id);
 }
@@ -67,15 +67,13 @@ async function productNamed(tx, id) {
 export const listAssets = async (tx, productId) => ({
   productName: await productNamed(tx, productId),
   assets: await tx.rows(
-    `select ${assets.shown} from assets where product_id = $1 and not deleted order by created_at, name`,
-    [productId],
+    sql`select ${assets.shown} from assets where product_id = ${productId} and not deleted order by created_at, name`,
   ),
 });
 
 export async function findAsset(tx, id) {
   const asset = await tx.row(
-    `select ${assets.shown} from assets where id = $1 and not deleted`,
-    [id],
+    sql`select ${assets.shown} from assets where id = ${id} and not deleted`,
   );
   if (!asset) throw gone();
   return asset;
@@ -95,16 +93,13 @@ export async function addAsset(transact, { productId, name }, source) {
       await transact(tx => {
         if (format) {
           tx.send(
-            `insert into assets (id, product_id, name, kind, content_type, size, deleted)
-             values ($1, $2, $3, $4, $5, 0, true)`,
-            [id, productId, name, format.kind, format.contentType],
+            sql`insert into assets (id, product_id, name, kind, content_type, size, deleted)
+             values (${id}, ${productId}, ${name}, ${format.kind}, ${format.contentType}, 0, true)`,
           );
         }
-        tx.send('insert into asset_chunks values ($1, $2, $3)', [
-          id,
-          position++,
-          bytes,
-        ]);
+        tx.send(
+          sql`insert into asset_chunks values (${id}, ${position++}, ${bytes})`,
+        );
       });
     }
     if (!size) throw invalid('This file is empty');
@@ -113,10 +108,9 @@ export async function addAsset(transact, { productId, name }, source) {
     throw error;
   }
   return transact(tx => {
-    tx.send('update assets set size = $2, deleted = false where id = $1', [
-      id,
-      size,
-    ]);
+    tx.send(
+      sql`update assets set size = ${size}, deleted = false where id = ${id}`,
+    );
     audit(tx, 'asset.add', { id, productId, name, size });
     return findAsset(tx, id);
   });
@@ -126,7 +120,7 @@ export async function addAsset(transact, { productId, name }, source) {
 export async function removeAsset(transact, id) {
   await transact(async tx => {
     const { productId, name } = await findAsset(tx, id);
-    tx.send('update assets set deleted = true where id = $1', [id]);
+    tx.send(sql`update assets set deleted = true where id = ${id}`);
     audit(tx, 'asset.remove', { id, productId, name });
   });
   await dropBytes(transact, id);
@@ -136,8 +130,7 @@ export async function* bytesOf(transact, { id, size }) {
   for (let position = 0, sent = 0; sent < size; position++) {
     const chunk = await transact(tx =>
       tx.row(
-        'select bytes from asset_chunks where asset_id = $1 and position = $2',
-        [id, position],
+        sql`select bytes from asset_chunks where asset_id = ${id} and position = ${position}`,
       ),
     );
     if (!chunk) throw gone();

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import * as field from '../../domain/values/fields.js';
+import { sql } from '../db/sql.js';
 
 const PAGE_SIZE = 50;
 
@@ -15,11 +16,10 @@ export default [
     async handler({ tx, query }) {
       const [rows, { count }] = await Promise.all([
         tx.rows(
-          `select a.id, at, u.name as user_name, action, details from audit_log a left join users u on u.id = user_id
-           order by at desc, a.id limit $1 offset $2`,
-          [PAGE_SIZE, query.page * PAGE_SIZE],
+          sql`select a.id, at, u.name as user_name, action, details from audit_log a left join users u on u.id = user_id
+           order by at desc, a.id limit ${PAGE_SIZE} offset ${query.page * PAGE_SIZE}`,
         ),
-        tx.row('select count(*) from audit_log'),
+        tx.row(sql`select count(*) from audit_log`),
       ]);
       return { rows, count, pageSize: PAGE_SIZE };
     },

@@ -1,5 +1,6 @@
 // Checks a password, and limits the guesses at it. Each device on which the user has signed in has
 // a count of its own, so that a stranger's guesses cannot lock it out.
+import { sql } from '../db/sql.js';
 import { tooManyAttempts } from '../errors.js';
 import { USER_FIELDS } from '../users/users.js';
 import { passwordMatches } from './passwords.js';
@@ -10,21 +11,21 @@ const MAX_FAILURES_IN_ALL = 50;
 const FAILURE_WINDOW = '15 minutes';
 const STRANGERS = '';
 // Guesses are counted one at a time, or several could each be the tenth.
-const LOCK_ACCOUNT = `select pg_advisory_xact_lock(hashtextextended('sign-in ' || $1, 0))`;
+const lockAccount = email =>
+  sql`select pg_advisory_xact_lock(hashtextextended('sign-in ' || ${email}, 0))`;
 
 // `counter` is the device's id if it is known, else STRANGERS.
-async function findAccount(tx, { email, deviceId }) {
+async function findAccount(tx, { email, deviceId = null }) {
   const [counts, account] = await Promise.all([
     tx.rows(
-      'select device_id, failures from sign_in_failures where email = $1 and since > app_now() - $2::interval',
-      [email, FAILURE_WINDOW],
+      sql`select device_id, failures from sign_in_failures
+        where email = ${email} and since > app_now() - ${FAILURE_WINDOW}::interval`,
     ),
     tx.row(
-      `select ${USER_FIELDS}, password_hash,
-         exists (select from devices d where d.rep_id = u.id and d.id = $2)
-           or exists (select from sign_ins s where s.user_id = u.id and s.device_id = $2) as known
-       from users u join credentials on user_id = id where email = $1`,
-      [email, deviceId],
+      sql`select ${USER_FIELDS}, password_hash,
+         exists (select from devices d where d.rep_id = u.id and d.id = ${deviceId})
+           or exists (select from sign_ins s where s.user_id = u.id and s.device_id = ${deviceId}) as known
+       from users u join credentials on user_id = id where email = ${email}`,
     ),
   ]);
   const { passwordHash, known, ...user } = account ?? {};
@@ -41,13 +42,12 @@ async function findAccount(tx, { email, deviceId }) {
 
 function noteFailure(tx, email, counter) {
   tx.send(
-    'delete from sign_in_failures where email = $1 and since <= app_now() - $2::interval',
-    [email, FAILURE_WINDOW],
+    sql`delete from sign_in_failures where email = ${email} and since <= app_now() - ${FAILURE_WINDOW}::interval`,
   );
   tx.send(
-    `insert into sign_in_failures as f (email, device_id, failures, since) values ($1, $2, 1, app_now())
+    sql`insert into sign_in_failures as f (email, device_id, failures, since)
+      values (${email}, ${counter}, 1, app_now())
      on conflict (email, device_id) do update set failures = f.failures + 1`,
-    [email, counter],
   );
 }
 
@@ -59,16 +59,15 @@ export async function withPassword(database, attempt, work) {
   const before = await database.asSystem(tx => findAccount(tx, attempt));
   const matches = await passwordMatches(before.passwordHash, password);
   return database.asSystem(async tx => {
-    tx.send(LOCK_ACCOUNT, [email]);
-    tx.send('select lock_sessions(id) from users where email = $1', [email]);
+    tx.send(lockAccount(email));
+    tx.send(sql`select lock_sessions(id) from users where email = ${email}`);
     const { user, passwordHash, counter } = await findAccount(tx, attempt);
     if (!matches || passwordHash !== before.passwordHash) {
       noteFailure(tx, email, counter);
       return null;
     }
     tx.send(
-      'delete from sign_in_failures where email = $1 and device_id = $2',
-      [email, counter],
+      sql`delete from sign_in_failures where email = ${email} and device_id = ${counter}`,
     );
     return work(tx, user);
   });

@@ -1,18 +1,19 @@
 // The first admin. There is no default password: it comes from the environment or a one-time link.
 import { changeSettings } from '../company/company.js';
+import { sql } from '../db/sql.js';
 import { forbidden } from '../errors.js';
 import { createUser } from '../users/users.js';
 import { hashPassword } from './passwords.js';
 import { hashToken, newToken } from './tokens.js';
 
 export const needsSetup = async tx =>
-  !(await tx.row(`select 1 from users where role = 'admin' limit 1`));
+  !(await tx.row(sql`select 1 from users where role = 'admin' limit 1`));
 
 // Runs `work` unless there is an admin already, one server process at a time.
 const whileUnset = (database, work) =>
   database.asSystem(async tx => {
     const installation = await tx.row(
-      'select setup_token_hash from installation for update',
+      sql`select setup_token_hash from installation for update`,
     );
     return (await needsSetup(tx)) ? work(tx, installation) : null;
   });
@@ -26,7 +27,7 @@ export async function createFirstAdmin(
   return whileUnset(database, async (tx, installation) => {
     check?.(installation);
     if (timeZone) await changeSettings(tx, { timeZone });
-    tx.send('update installation set setup_token_hash = null');
+    tx.send(sql`update installation set setup_token_hash = null`);
     return createUser(tx, { ...admin, role: 'admin', passwordHash });
   });
 }
@@ -35,9 +36,9 @@ export async function createFirstAdmin(
 export const issueSetupToken = database =>
   whileUnset(database, tx => {
     const token = newToken();
-    tx.send('update installation set setup_token_hash = $1', [
-      hashToken(token),
-    ]);
+    tx.send(
+      sql`update installation set setup_token_hash = ${hashToken(token)}`,
+    );
     return token;
   });
 

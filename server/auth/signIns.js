@@ -1,26 +1,19 @@
 // Each sign-in gives its device a key, which outlasts the session and reads nothing of the company.
 // With it the device can ask why its session ended. All of this needs the system role.
+import { sql } from '../db/sql.js';
 import { hashToken, newToken } from './tokens.js';
 
 // Returns the key. It replaces those of the device's ended sessions.
 export function noteSignIn(tx, { sessionId, user, deviceId, refreshToken }) {
   const key = newToken();
+  const refreshHash = refreshToken ? hashToken(refreshToken) : null;
   tx.send(
-    `delete from sign_ins s where user_id = $1 and device_id = $2
-       and not exists (select from tokens t where t.user_id = $1 and t.session_id = s.session_id)`,
-    [user.id, deviceId],
+    sql`delete from sign_ins s where user_id = ${user.id} and device_id = ${deviceId}
+       and not exists (select from tokens t where t.user_id = ${user.id} and t.session_id = s.session_id)`,
   );
   tx.send(
-    `insert into sign_ins (session_id, user_id, device_id, key_hash, refresh_hash, role)
-     values ($1, $2, $3, $4, $5, $6)`,
-    [
-      sessionId,
-      user.id,
-      deviceId,
-      hashToken(key),
-      refreshToken && hashToken(refreshToken),
-      user.role,
-    ],
+    sql`insert into sign_ins (session_id, user_id, device_id, key_hash, refresh_hash, role)
+     values (${sessionId}, ${user.id}, ${deviceId}, ${hashToken(key)}, ${refreshHash}, ${user.role})`,
   );
   return key;
 }
@@ -30,7 +23,7 @@ export function noteSignIn(tx, { sessionId, user, deviceId, refreshToken }) {
 // `unsentWork` is the state of what the device handed over. Until then it is 'wanted' of a former rep, else null.
 export const findSignIn = (tx, key) =>
   tx.row(
-    `select user_id, s.device_id,
+    sql`select user_id, s.device_id,
        case when not active then 'deactivated'
          when u.role <> s.role then 'roleChanged'
          when password_replaced then 'passwordChanged' end as revoked,
@@ -38,8 +31,7 @@ export const findSignIn = (tx, key) =>
          when s.role = 'rep' or exists (select from holdings h where h.rep_id = u.id) then 'wanted' end) as unsent_work
      from sign_ins s join users u on u.id = user_id
        left join unsent_work w on (w.rep_id, w.device_id) = (u.id, s.device_id) and not superseded
-     where $1 in (key_hash, refresh_hash)`,
-    [hashToken(key)],
+     where ${hashToken(key)} in (key_hash, refresh_hash)`,
   );
 
 export async function readStanding(tx, key) {
@@ -52,7 +44,7 @@ export async function readStanding(tx, key) {
   const restore =
     userId &&
     (await tx.row(
-      'select iso(restored_at) as at, iso(restored_to) as to from installation where restored_at is not null',
+      sql`select iso(restored_at) as at, iso(restored_to) as to from installation where restored_at is not null`,
     ));
   return { revoked, unsentWork, restore: restore ?? null };
 }

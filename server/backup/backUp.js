@@ -1,6 +1,7 @@
 import { storedSchema } from '../db/migrate.js';
+import { identifier, join, raw, sql } from '../db/sql.js';
 import { Problem } from '../errors.js';
-import { listTables, quoted } from './catalogue.js';
+import { listTables } from './catalogue.js';
 import { writeBackupFile } from './file.js';
 
 const ROWS_A_LINE = 500;
@@ -12,16 +13,19 @@ async function* contents(client, tables, counted) {
     const count = Object.values(types).includes('bytea')
       ? FILE_CHUNKS_A_LINE
       : ROWS_A_LINE;
+    const texts = columns.map(column => sql`${identifier(column)}::text`);
     yield { table: name, columns };
-    await client.query(`declare dumped no scroll cursor for
-      select to_json(array[${columns.map(column => `${quoted(column)}::text`)}])::text as row from ${quoted(name)}`);
+    await client.query(sql`declare dumped no scroll cursor for
+      select to_json(array[${join(texts)}])::text as row from ${identifier(name)}`);
     for (;;) {
-      const { rows } = await client.query(`fetch ${count} from dumped`);
+      const { rows } = await client.query(
+        sql`fetch ${raw(String(count))} from dumped`,
+      );
       if (!rows.length) break;
       counted(rows.length);
       yield `[${rows.map(({ row }) => row)}]`;
     }
-    await client.query('close dumped');
+    await client.query(sql`close dumped`);
   }
 }
 
@@ -30,14 +34,16 @@ export async function dump(client, file, takenAt) {
   const schema = await storedSchema(client);
   if (!schema) throw new Problem('The database is empty: nothing to back up.');
   const tables = await listTables(client);
-  await client.query(`set local role crm_system; set local datestyle = 'ISO'`);
+  await client.query(
+    sql`set local role crm_system; set local datestyle = 'ISO'`,
+  );
   let rows = 0;
   await writeBackupFile(
     file,
     { schema, takenAt },
     contents(client, tables, count => (rows += count)),
   );
-  await client.query('set local role none');
+  await client.query(sql`set local role none`);
   return rows;
 }
 

@@ -7,18 +7,14 @@ import {
   storedSchema,
 } from '../db/migrate.js';
 import { shareRoles } from '../db/roles.js';
+import { identifier, join, raw, sql } from '../db/sql.js';
 import { Problem } from '../errors.js';
 import { dump } from './backUp.js';
 import { carryOver, readCarried } from './carryOver.js';
-import {
-  dropEverything,
-  listForeignKeys,
-  listTables,
-  quoted,
-} from './catalogue.js';
+import { dropEverything, listForeignKeys, listTables } from './catalogue.js';
 import { readBackupFile } from './file.js';
 
-const namesOf = tables => tables.map(table => quoted(table.name));
+const namesOf = tables => tables.map(table => identifier(table.name));
 
 // The tables are locked first, so that the copy holds all that was ever acknowledged.
 // Resolves to what is carried over, or null if there was nothing to replace.
@@ -30,7 +26,7 @@ async function clearAway(client, safetyFile, now) {
       'The database holds tables that are not Pharma CRM’s. Nothing was changed.',
     );
   }
-  await client.query(`lock table ${namesOf(tables)}`);
+  await client.query(sql`lock table ${join(namesOf(tables))}`);
   await dump(client, safetyFile, now);
   const carried = await readCarried(client);
   await dropEverything(client);
@@ -44,52 +40,49 @@ function insertInto(tables, { table, columns }) {
       `The backup’s table ${table} does not match this release. Nothing was changed.`,
     );
   }
-  return `insert into ${quoted(table)} (${columns.map(quoted)})
-    select ${columns.map((column, index) => `(r ->> ${index})::${types[column]}`)}
-    from jsonb_array_elements($1) r`;
+  const cells = columns.map((column, index) =>
+    raw(`(r ->> ${index})::${types[column]}`),
+  );
+  return json => sql`insert into ${identifier(table)} (${join(columns.map(identifier))})
+    select ${join(cells)} from jsonb_array_elements(${json}) r`;
 }
 
 // Policies, triggers and foreign keys are set aside in ways that need an owner and no superuser.
 async function load(client, parts) {
   const tables = await listTables(client);
   const keys = await listForeignKeys(client);
+  const runAll = statements => client.query(join(statements, ';'));
   const alterAll = change =>
-    namesOf(tables).map(name => `alter table ${name} ${change}`);
-  await client.query(
-    [
-      ...keys.map(key => key.drop),
-      ...alterAll('no force row level security, disable trigger user'),
-      `truncate ${namesOf(tables)}`,
-    ].join(';'),
-  );
+    namesOf(tables).map(name => sql`alter table ${name} ${change}`);
+  await runAll([
+    ...keys.map(key => raw(key.drop)),
+    ...alterAll(sql`no force row level security, disable trigger user`),
+    sql`truncate ${join(namesOf(tables))}`,
+  ]);
   let insert;
   let rows = 0;
   for await (const part of parts) {
     if (part.table) insert = insertInto(tables, part);
-    else rows += (await client.query(insert, [part])).rowCount;
+    else rows += (await client.query(insert(part))).rowCount;
   }
-  await client.query(
-    [
-      ...keys.map(key => key.add),
-      `analyze ${namesOf(tables)}`,
-      ...alterAll('force row level security, enable trigger user'),
-    ].join(';'),
-  );
+  await runAll([
+    ...keys.map(key => raw(key.add)),
+    sql`analyze ${join(namesOf(tables))}`,
+    ...alterAll(sql`force row level security, enable trigger user`),
+  ]);
   return rows;
 }
 
 // A new epoch makes phones resend what they hold.
 async function beginEpoch(client, takenAt, now) {
   const cluster = await clusterOf(client);
-  await client.query('select act_as_system($1)', [now]);
+  await client.query(sql`select act_as_system(${now})`);
   await client.query(
-    `update installation
-     set epoch = gen_random_uuid(), system_identifier = $1, restored_at = app_now(), restored_to = $2`,
-    [cluster, takenAt],
+    sql`update installation
+     set epoch = gen_random_uuid(), system_identifier = ${cluster}, restored_at = app_now(), restored_to = ${takenAt}`,
   );
   await client.query(
-    `insert into audit_log (action, details) values ('backup.restore', $1)`,
-    [{ takenAt }],
+    sql`insert into audit_log (action, details) values ('backup.restore', ${{ takenAt }})`,
   );
 }
 

@@ -1,13 +1,13 @@
 import { audit } from '../audit.js';
-import { jsonList } from '../db/table.js';
+import { jsonList, sql } from '../db/sql.js';
 import { holidays, products, settings } from '../db/tables.js';
 import { storableZone } from './timeZone.js';
 
 export const readSettings = tx =>
-  tx.row(`select ${settings.shown} from settings`);
+  tx.row(sql`select ${settings.shown} from settings`);
 
 export async function changeSettings(tx, change) {
-  tx.send('select from settings for update');
+  tx.send(sql`select from settings for update`);
   const next = { ...(await readSettings(tx)), ...change };
   if (change.timeZone) next.timeZone = await storableZone(tx, change.timeZone);
   settings.save(tx, [next]);
@@ -21,17 +21,17 @@ export function saveHoliday(tx, holiday) {
 }
 
 export function removeHoliday(tx, date) {
-  tx.send('update holidays set deleted = true where date = $1', [date]);
+  tx.send(sql`update holidays set deleted = true where date = ${date}`);
   audit(tx, 'holiday.remove', { date });
 }
 
 // What the screens of managers and admins need to name things and to fill their filters.
 export const readDirectory = tx =>
-  tx.row(`select app_today() as today,
+  tx.row(sql`select app_today() as today,
     (select to_json(s) from (select ${settings.shown} from settings) s) as settings,
-    ${jsonList(`select ${holidays.shown} from holidays where not deleted order by date`)} as holidays,
-    ${jsonList(`select id, name, email, role, active, manager_id as "managerId", territory_ids as "territoryIds"
+    ${jsonList(sql`select ${holidays.shown} from holidays where not deleted order by date`)} as holidays,
+    ${jsonList(sql`select id, name, email, role, active, manager_id as "managerId", territory_ids as "territoryIds"
       from users order by name`)} as users,
-    ${jsonList(`select id, name, headquarters from territories
+    ${jsonList(sql`select id, name, headquarters from territories
       where app_setting('app.role') = 'admin' or id = any (my_territories()) order by name`)} as territories,
-    ${jsonList(`select ${products.shown} from products order by name`)} as products`);
+    ${jsonList(sql`select ${products.shown} from products order by name`)} as products`);

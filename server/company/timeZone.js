@@ -4,34 +4,37 @@ import {
   zoneMeantBy,
   zoneNamed,
 } from '../../domain/dates/timeZones.js';
+import { sql } from '../db/sql.js';
 import { invalid, Problem } from '../errors.js';
 
 // The first of the names that the database has. Its list of zones may be older than ours.
-const FIRST_KNOWN_ZONE = `
-  select name from pg_timezone_names where name = any ($1) order by array_position($1, name) limit 1`;
+function firstKnownName(zone) {
+  const names = namesOfZone(zone);
+  return sql`select name from pg_timezone_names
+    where name = any (${names}) order by array_position(${names}::text[], name) limit 1`;
+}
 
 const zoneTooNew = zone =>
   `The database does not know the time zone ${zone}. Update its time zone data, or choose a zone that keeps the same time`;
 
 export async function storableZone(tx, zone) {
-  const known = await tx.row(FIRST_KNOWN_ZONE, [namesOfZone(zone)]);
+  const known = await tx.row(firstKnownName(zone));
   if (!known) throw invalid(zoneTooNew(zone));
   return known.name;
 }
 
 async function store(client, zone) {
-  const { rows } = await client.query(FIRST_KNOWN_ZONE, [namesOfZone(zone)]);
+  const { rows } = await client.query(firstKnownName(zone));
   if (!rows.length) throw new Problem(`${zoneTooNew(zone)}.`);
   const { rowCount } = await client.query(
-    `insert into settings as s (time_zone) values ($1)
-     on conflict (id) do update set time_zone = $1 where s.time_zone <> $1`,
-    [rows[0].name],
+    sql`insert into settings as s (time_zone) values (${rows[0].name})
+     on conflict (id) do update set time_zone = excluded.time_zone where s.time_zone <> excluded.time_zone`,
   );
   return rowCount ? rows[0].name : null;
 }
 
 const storedZone = async client =>
-  (await client.query('select time_zone from settings')).rows[0]?.time_zone;
+  (await client.query(sql`select time_zone from settings`)).rows[0]?.time_zone;
 
 // These two run as the system.
 export async function storeFirstZone(client, name = 'UTC') {
@@ -51,7 +54,6 @@ export async function repairStoredZone(client) {
     stored && (await store(client, zoneMeantBy(stored) ?? 'UTC'));
   if (timeZone)
     await client.query(
-      `insert into audit_log (action, details) values ('settings.change', $1)`,
-      [{ timeZone }],
+      sql`insert into audit_log (action, details) values ('settings.change', ${{ timeZone }})`,
     );
 }

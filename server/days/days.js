@@ -1,17 +1,19 @@
 // A rep's days as the phone would hold them, for managers, admins and the rep's own older months.
-import { jsonList } from '../db/table.js';
+import { jsonList, sql } from '../db/sql.js';
 import * as tables from '../db/tables.js';
 import { notFound } from '../errors.js';
 import { ALLOWANCES } from '../expenses/pay.js';
 
-const REP = `from users where id = $1 and role = 'rep'`;
-const IN_RANGE = 'rep_id = $1 and date between $2 and $3';
+const inRange = (repId, { from, to }) =>
+  sql`rep_id = ${repId} and date between ${from} and ${to}`;
 const rowsOf = (table, where) =>
-  jsonList(`select ${table.shown} from ${table.name} where ${where}`);
+  jsonList(sql`select ${table.shown} from ${table.identifier} where ${where}`);
 
 // Policies hide a rep whom the user may not see.
-async function readOfRep(tx, columns, values) {
-  const found = await tx.row(`select ${columns} ${REP}`, values);
+async function readOfRep(tx, repId, columns) {
+  const found = await tx.row(
+    sql`select ${columns} from users where id = ${repId} and role = 'rep'`,
+  );
   if (!found) throw notFound('There is no such rep among those you may see');
   return found;
 }
@@ -20,27 +22,30 @@ async function readOfRep(tx, columns, values) {
 export const readCalendar = (tx, repId, { from, to }) =>
   readOfRep(
     tx,
-    `name as rep_name,
-    ${rowsOf(tables.dcrs, `${IN_RANGE} order by date`)} as dcrs,
+    repId,
+    sql`name as rep_name,
+    ${rowsOf(tables.dcrs, sql`${inRange(repId, { from, to })} order by date`)} as dcrs,
     json_build_object(
       'joinedOn', joined_on,
       'weeklyOff', (select weekly_off from settings),
-      'holidays', ${rowsOf(tables.holidays, 'not deleted and date between $2 and $3')},
-      'leaves', ${rowsOf(tables.leaves, 'rep_id = $1 and not deleted and from_date <= $3 and to_date >= $2')},
+      'holidays', ${rowsOf(tables.holidays, sql`not deleted and date between ${from} and ${to}`)},
+      'leaves', ${rowsOf(
+        tables.leaves,
+        sql`rep_id = ${repId}
+        and not deleted and from_date <= ${to} and to_date >= ${from}`,
+      )},
       'plans', ${rowsOf(
         tables.tourPlans,
-        `rep_id = $1 and not deleted
-         and month between to_char($2::date, 'YYYY-MM') and to_char($3::date, 'YYYY-MM')`,
+        sql`rep_id = ${repId} and not deleted
+         and month between to_char(${from}::date, 'YYYY-MM') and to_char(${to}::date, 'YYYY-MM')`,
       )}
     ) as calendar`,
-    [repId, from, to],
   );
 
 export async function readDays(tx, repId, range) {
   const facts = await readCalendar(tx, repId, range);
   const calls = await tx.rows(
-    `select ${tables.calls.shown} from calls where ${IN_RANGE} and not deleted order by calls.time`,
-    [repId, range.from, range.to],
+    sql`select ${tables.calls.shown} from calls where ${inRange(repId, range)} and not deleted order by calls.time`,
   );
   return { ...facts, calls };
 }
@@ -49,14 +54,19 @@ export async function readDays(tx, repId, range) {
 export const readDayDetail = (tx, repId, date) =>
   readOfRep(
     tx,
-    `${rowsOf(
+    repId,
+    sql`${rowsOf(
       tables.outlets,
-      `id in (select unnest(planned_outlet_ids) from dcrs where rep_id = $1 and date = $2) order by name`,
+      sql`id in (select unnest(planned_outlet_ids) from dcrs where rep_id = ${repId} and date = ${date}) order by name`,
     )} as planned_outlets,
-    ${rowsOf(tables.routeAreas, 'territory_id in (select territory_id from holdings where rep_id = $1)')} as areas,
-    ${jsonList('select id, name, pack_size as "packSize", code from products')} as products,
+    ${rowsOf(
+      tables.routeAreas,
+      sql`territory_id in (select territory_id from holdings
+      where rep_id = ${repId})`,
+    )} as areas,
+    ${jsonList(sql`select id, name, pack_size as "packSize", code from products`)} as products,
     ${ALLOWANCES} as allowances,
-    ${jsonList('select id, reason, locked, iso(at) as at from unlocks where rep_id = $1 and date = $2 order by unlocks.at')} as unlocks,
-    ${rowsOf(tables.unlockRequests, `rep_id = $1 and date = $2 and state = 'requested'`)} as requests`,
-    [repId, date],
+    ${jsonList(sql`select id, reason, locked, iso(at) as at from unlocks
+      where rep_id = ${repId} and date = ${date} order by unlocks.at`)} as unlocks,
+    ${rowsOf(tables.unlockRequests, sql`rep_id = ${repId} and date = ${date} and state = 'requested'`)} as requests`,
   );

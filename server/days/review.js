@@ -7,28 +7,28 @@ import uniq from 'lodash/uniq.js';
 import { monthEnd, monthStart } from '../../domain/dates/dates.js';
 import { reviewedDay } from '../../domain/days/days.js';
 import { audit } from '../audit.js';
-import { jsonList } from '../db/table.js';
+import { jsonList, sql } from '../db/sql.js';
 import { dcrs } from '../db/tables.js';
 import { settleFrom } from '../expenses/pay.js';
 
 const REPS_AT_ONCE = 50;
-const OF_ITS_REP = 'rep_id = d.rep_id and not deleted';
-const ITS_PLANS = `tour_plans where ${OF_ITS_REP} and month = to_char(d.date, 'YYYY-MM')`;
-const ITS_DAY = `jsonb_path_query_array(days, '$[*] ? (@.date == $date)', jsonb_build_object('date', d.date))`;
+const OF_ITS_REP = sql`rep_id = d.rep_id and not deleted`;
+const ITS_PLANS = sql`tour_plans where ${OF_ITS_REP} and month = to_char(d.date, 'YYYY-MM')`;
+const ITS_DAY = sql`jsonb_path_query_array(days, '$[*] ? (@.date == $date)', jsonb_build_object('date', d.date))`;
 
 // Each report that meets `condition`, with the facts that the rule takes.
-export async function readWithFacts(tx, condition, values) {
+export async function readWithFacts(tx, condition) {
   const rows = await tx.rows(
-    `select ${dcrs.stored},
-       ${jsonList(`select category, distance_km as "distanceKm" from calls where ${OF_ITS_REP} and date = d.date`)} as calls,
-       ${jsonList(`select id, month, state, iso(decided_at) as "decidedAt", iso(edited_at) as "editedAt", ${ITS_DAY} as days
+    sql`select ${dcrs.stored},
+       ${jsonList(sql`select category, distance_km as "distanceKm" from calls
+         where ${OF_ITS_REP} and date = d.date`)} as calls,
+       ${jsonList(sql`select id, month, state, iso(decided_at) as "decidedAt", iso(edited_at) as "editedAt", ${ITS_DAY} as days
          from ${ITS_PLANS}`)} as plans,
-       ${jsonList(`select from_date as "from", to_date as "to", state from leaves
+       ${jsonList(sql`select from_date as "from", to_date as "to", state from leaves
          where ${OF_ITS_REP} and to_date >= d.date and from_date <= d.date`)} as leaves,
-       ${jsonList(`select id, category, distance_km as "distanceKm" from route_areas
+       ${jsonList(sql`select id, category, distance_km as "distanceKm" from route_areas
          where id = any (array(select unnest(planned_areas(${ITS_DAY})) from ${ITS_PLANS}))`)} as areas
      from dcrs d where ${condition}`,
-    values,
   );
   return rows.map(({ calls, plans, leaves, areas, ...dcr }) => ({
     dcr,
@@ -54,9 +54,8 @@ export const reviewDays = (tx, repIds, { from, to }, skips) =>
   tx.asSystem(async () => {
     const stored = await readWithFacts(
       tx,
-      `rep_id = any ($1) and date between $2 and $3
+      sql`rep_id = any (${repIds}) and date between ${from} and ${to}
        and closed_as is not null and (state <> 'closed' or closed_as <> 'field')`,
-      [repIds, from, to],
     );
     const changes = stored
       .filter(({ dcr }) => !skips?.(dcr))
@@ -78,11 +77,11 @@ export const reviewDays = (tx, repIds, { from, to }, skips) =>
 // its database or its backup is first opened. Runs as the system.
 export async function correctOldDays(tx) {
   const due = await tx.row(
-    'update installation set days_reviewed = true where not days_reviewed returning id',
+    sql`update installation set days_reviewed = true where not days_reviewed returning id`,
   );
   if (!due) return;
-  tx.send('select lock_all_reps()');
-  const { ids } = await tx.row('select array(select id from users) as ids');
+  tx.send(sql`select lock_all_reps()`);
+  const { ids } = await tx.row(sql`select array(select id from users) as ids`);
   const always = { from: '-infinity', to: 'infinity' };
   for (const repIds of chunk(ids, REPS_AT_ONCE)) {
     for (const { repId, date } of await reviewDays(tx, repIds, always))

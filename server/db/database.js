@@ -5,19 +5,23 @@ import { startEmbedded } from './embedded.js';
 import { migrate } from './migrate.js';
 import { transact } from './pool.js';
 import { connectPostgres, endOtherConnections } from './postgres.js';
-import { prepared } from './transaction.js';
+import { prepared, sql } from './sql.js';
 
 // In milliseconds: how long to wait for a lock, for a statement, and on a transaction that says nothing.
 const DEADLINES = { lock: 10_000, statement: 300_000, silence: 30_000 };
 
-const AUTHENTICATE = prepared('select * from authenticate($1, $2)');
-const SET_TODAY = prepared(`select set_config('app.today', $1, true)`);
-const SNAPSHOT = 'begin isolation level repeatable read, read only';
+const AUTHENTICATE = prepared(
+  (tokenHash, now) => sql`select * from authenticate(${tokenHash}, ${now})`,
+);
+const SET_TODAY = prepared(
+  today => sql`select set_config('app.today', ${today}, true)`,
+);
+const SNAPSHOT = sql`begin isolation level repeatable read, read only`;
 
 // The database is told the date, so that it, the server and the phones all go by one reckoning.
 function setToday(tx, now, timeZone) {
   const today = dateIn(now, timeZone);
-  tx.send(SET_TODAY, [today]);
+  tx.send(SET_TODAY(today));
   return today;
 }
 
@@ -29,9 +33,9 @@ function asUser(tx, account, now, session) {
 
 // The client, but refusing to go on once `signal` has aborted.
 const stoppable = (client, signal) => ({
-  async query(...statement) {
+  async query(statement) {
     signal.throwIfAborted();
-    const result = await client.query(...statement);
+    const result = await client.query(statement);
     signal.throwIfAborted();
     return result;
   },
@@ -60,7 +64,7 @@ export async function openDatabase({
   const run = ({ readOnly } = {}, work, reader = replica) =>
     readOnly
       ? transact(reader, SNAPSHOT, work)
-      : transact(primary, 'begin', work);
+      : transact(primary, sql`begin`, work);
 
   const database = {
     embedded: !url,
@@ -71,15 +75,14 @@ export async function openDatabase({
     // Resolves to 'down', 'stuck', 'diskFull' or null, without waiting behind other work.
     trouble: engine.trouble,
     close: engine.close,
-    analyze: () => primary.query('vacuum analyze'),
+    analyze: () => primary.query(sql`vacuum analyze`),
 
     asToken: (tokenHash, work) =>
       run({}, async tx => {
         const now = instant();
-        const { account, ...session } = await tx.row(AUTHENTICATE, [
-          tokenHash,
-          now,
-        ]);
+        const { account, ...session } = await tx.row(
+          AUTHENTICATE(tokenHash, now),
+        );
         return work(tx, asUser(tx, account, now, session));
       }),
 
@@ -91,8 +94,7 @@ export async function openDatabase({
           async tx => {
             const now = instant();
             const { account } = await tx.row(
-              'select act_as($1, $2) as account',
-              [userId, now],
+              sql`select act_as(${userId}, ${now}) as account`,
             );
             return (
               account && { result: await work(tx, asUser(tx, account, now)) }
@@ -109,8 +111,8 @@ export async function openDatabase({
     asSystem: (work, options) =>
       run(options, async tx => {
         const now = instant();
-        tx.send('select act_as_system($1)', [now]);
-        const settings = await tx.row('select time_zone from settings');
+        tx.send(sql`select act_as_system(${now})`);
+        const settings = await tx.row(sql`select time_zone from settings`);
         setToday(tx, now, settings.timeZone);
         return work(tx);
       }),
@@ -139,7 +141,7 @@ export async function openDatabase({
     async reconnect() {
       const client = await primary.connect();
       await endOtherConnections(client);
-      await client.query('deallocate all');
+      await client.query(sql`deallocate all`);
       client.release(true);
     },
   };

@@ -3,13 +3,14 @@ import Postgrator from 'postgrator';
 import { repairStoredZone, storeFirstZone } from '../company/timeZone.js';
 import { Problem } from '../errors.js';
 import { shareRoles } from './roles.js';
+import { sql } from './sql.js';
 
 const PATTERN = fileURLToPath(
   new URL('./migrations/*.sql', import.meta.url),
 ).replaceAll('\\', '/');
 
 // One process at a time changes the schema.
-export const LOCK_SCHEMA = 'select pg_advisory_xact_lock(0, 0)';
+export const LOCK_SCHEMA = sql`select pg_advisory_xact_lock(0, 0)`;
 
 const migrator = client =>
   new Postgrator({
@@ -17,7 +18,7 @@ const migrator = client =>
     migrationPattern: PATTERN,
     schemaTable: 'schema_version',
     newline: 'LF',
-    execQuery: sql => client.query(sql),
+    execQuery: script => client.query(script),
   });
 
 export const latestSchema = () => migrator().getMaxVersion();
@@ -34,16 +35,16 @@ export async function applyMigrations(client, target = 'max') {
   }
   if (stored) {
     // First, since a migration may reckon in that zone.
-    await client.query('set local role crm_system');
+    await client.query(sql`set local role crm_system`);
     await repairStoredZone(client);
-    await client.query('set local role none');
+    await client.query(sql`set local role none`);
   }
   await migrator(client).migrate(String(target));
 }
 
 export async function clusterOf(client) {
   const { rows } = await client.query(
-    'select system_identifier::text from pg_control_system()',
+    sql`select system_identifier::text from pg_control_system()`,
   );
   return rows[0].system_identifier;
 }
@@ -54,7 +55,7 @@ export async function migrate(client, timeZone) {
   await shareRoles(client, { isNew: !(await storedSchema(client)) });
   await applyMigrations(client);
   const cluster = await clusterOf(client);
-  await client.query('set local role crm_system');
+  await client.query(sql`set local role crm_system`);
   await storeFirstZone(client, timeZone);
-  await client.query('select adopt_cluster($1)', [cluster]);
+  await client.query(sql`select adopt_cluster(${cluster})`);
 }

@@ -1,5 +1,6 @@
 // Connections and transactions, the same for both engines.
 import pg from 'pg';
+import { sql } from './sql.js';
 import { Transaction } from './transaction.js';
 
 const { DATE, INT8, NUMERIC } = pg.types.builtins;
@@ -27,11 +28,11 @@ export async function transact(pool, begin, work) {
     result = await work(tx, client);
   } catch (error) {
     const earlier = await tx.failure();
-    await client.query('rollback').catch(ignore);
+    await client.query(sql`rollback`).catch(ignore);
     client.release();
     throw error.code === '25P02' && earlier ? earlier : error;
   }
-  tx.send('commit');
+  tx.send(sql`commit`);
   // The commit ends the transaction whatever comes of it, so one that is waiting can follow it at once.
   const handedOn = pool.waitingCount > 0;
   if (handedOn) client.release();

@@ -1,4 +1,5 @@
 // Every statement is a sql`…` fragment. An interpolated fragment is spliced in; any other value is bound.
+import times from 'lodash/times.js';
 import pg from 'pg';
 import { empty, join as joinSome, raw, Sql } from 'sql-template-tag';
 
@@ -14,7 +15,16 @@ export function sql(strings, ...values) {
   return new Sql(strings, values);
 }
 
+// For the statements that are still written as plain text.
+Sql.prototype.toString = function () {
+  if (this.values.length) throw new TypeError('Interpolate this with sql`…`');
+  return this.text;
+};
+
 export const identifier = name => raw(pg.escapeIdentifier(name));
+
+// A constant written into the text, for the places where nothing can be bound.
+export const literal = value => raw(pg.escapeLiteral(String(value)));
 
 export const join = (parts, separator = ', ') =>
   parts.length ? joinSome(parts, separator) : empty;
@@ -33,12 +43,24 @@ export const fence = query => sql`(${query} offset 0)`;
 export const jsonList = query =>
   sql`(select coalesce(json_agg(r), '[]') from (${query}) r)`;
 
-const statementNames = new Map();
+let preparedCount = 0;
 
-// A prepared statement, which each connection parses once and keeps. It is for hot paths whose text is
-// the same at every call and whose best query plan does not depend on the values.
-export function prepared({ text, values }) {
-  if (!statementNames.has(text))
-    statementNames.set(text, `p${statementNames.size + 1}`);
-  return { name: statementNames.get(text), text, values };
+// Turns a function that gives a fragment into a prepared statement, whose text is built once and parsed
+// once by each connection. It is for hot paths whose best query plan does not depend on the values.
+// `build` gets placeholders, so it can only interpolate its arguments.
+export function prepared(build) {
+  const name = `p${++preparedCount}`;
+  const { text, values: others } = build(
+    ...times(build.length, index => raw(`$${index + 1}`)),
+  );
+  if (others.length)
+    throw new TypeError('A prepared statement can bind only its arguments');
+  return (...values) => {
+    const missing = values.indexOf(undefined);
+    if (missing >= 0)
+      throw new TypeError(
+        `SQL value ${missing + 1} is undefined, in "${text.slice(0, 60)}"`,
+      );
+    return { name, text, values };
+  };
 }

@@ -1,31 +1,43 @@
 import snakeCase from 'lodash/snakeCase.js';
-import { prepared } from './transaction.js';
+import { identifier, join, prepared, raw, sql } from './sql.js';
 
 const COLUMNS = { from: 'from_date', to: 'to_date' };
 const SERVER_ONLY = ['digests', 'editKey'];
-const column = field => COLUMNS[field] ?? snakeCase(field);
+const column = field => identifier(COLUMNS[field] ?? snakeCase(field));
 
 // Describes a table by its JSON fields and their SQL types, and derives its statements.
 // `derived` fields are SQL expressions that are read and never written.
 export function describeTable(name, fields, { key = 'id', derived = {} } = {}) {
   const names = Object.keys(fields);
+  const table = identifier(name);
   const read = field =>
-    fields[field] === 'timestamptz' ? `iso(${column(field)})` : column(field);
+    fields[field] === 'timestamptz'
+      ? sql`iso(${column(field)})`
+      : column(field);
   const select = shown =>
-    [
-      ...shown.map(field => `${read(field)} as "${field}"`),
-      ...Object.entries(derived).map(([field, sql]) => `${sql} as "${field}"`),
-    ].join(', ');
+    join([
+      ...shown.map(field => sql`${read(field)} as ${identifier(field)}`),
+      ...Object.entries(derived).map(
+        ([field, expression]) =>
+          sql`${raw(expression)} as ${identifier(field)}`,
+      ),
+    ]);
 
-  const insert = prepared(`
-    insert into ${name} (${names.map(column)})
-    select * from json_to_recordset($1) as given (${names.map(field => `"${field}" ${fields[field]}`)})`);
-  const upsert = prepared(`${insert.text}
-    on conflict (${key}) do update
-    set (${names.map(column)}) = row(${names.map(field => `excluded.${column(field)}`)})`);
+  const columns = join(names.map(column));
+  const insertRows = json => sql`
+    insert into ${table} (${columns})
+    select * from json_to_recordset(${json})
+      as given (${join(names.map(field => sql`${identifier(field)} ${raw(fields[field])}`))})`;
+  const insert = prepared(insertRows);
+  const upsert = prepared(
+    json => sql`${insertRows(json)}
+      on conflict (${raw(key)}) do update
+      set (${columns}) = row(${join(names.map(field => sql`excluded.${column(field)}`))})`,
+  );
 
   return {
     name,
+    identifier: table,
     // What clients get, and what the server itself works with.
     shown: select(names.filter(field => !SERVER_ONLY.includes(field))),
     stored: select(names),
@@ -34,7 +46,8 @@ export function describeTable(name, fields, { key = 'id', derived = {} } = {}) {
       if (!rows.length) return;
       const ids = new Set(earlier?.map(row => row.id));
       const allNew = earlier && !rows.some(row => ids.has(row.id));
-      tx.send(allNew ? insert : upsert, [JSON.stringify(rows)]);
+      const write = allNew ? insert : upsert;
+      tx.send(write(JSON.stringify(rows)));
     },
   };
 }

@@ -1,5 +1,6 @@
 import camelCase from 'lodash/camelCase.js';
 import memoize from 'lodash/memoize.js';
+import { sql } from './sql.js';
 
 const fieldName = memoize(column =>
   column.includes('_') ? camelCase(column) : column,
@@ -66,12 +67,12 @@ export class Transaction {
 
   // Runs `work` outside the user's policies. The caller answers for what it reads and writes.
   async asSystem(work) {
-    const { role } = await this.row('select current_user as role');
-    this.send('set local role crm_system');
+    const { role } = await this.row(sql`select current_user as role`);
+    this.send(sql`set local role crm_system`);
     try {
       return await work();
     } finally {
-      this.send(`select set_config('role', $1, true)`, [role]);
+      this.send(sql`select set_config('role', ${role}, true)`);
     }
   }
 }

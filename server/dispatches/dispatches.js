@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { monthEnd, monthStart } from '../../domain/dates/dates.js';
 import { audit } from '../audit.js';
+import { and, sql } from '../db/sql.js';
 import { dispatches } from '../db/tables.js';
 import { conflict, invalid, notFound } from '../errors.js';
 import { productLabeller } from '../products/products.js';
@@ -10,18 +11,18 @@ import { lockTables } from '../uploads/writing.js';
 export const lockDispatches = lockTables('dispatches');
 
 export async function listDispatches(tx, { month, repId, limit, offset }) {
-  const chosen = `from dispatches d
-    where not deleted and date between $1 and $2 and ($3::uuid is null or rep_id = $3)`;
-  const values = [monthStart(month), monthEnd(month), repId];
+  const chosen = sql`from dispatches d where ${and(
+    sql`not deleted and date between ${monthStart(month)} and ${monthEnd(month)}`,
+    repId && sql`rep_id = ${repId}`,
+  )}`;
   const [labelOf, totals, rows] = await Promise.all([
     productLabeller(tx),
-    tx.row(`select count(*), coalesce(sum(qty), 0) as qty ${chosen}`, values),
+    tx.row(sql`select count(*), coalesce(sum(qty), 0) as qty ${chosen}`),
     tx.rows(
-      `select id, rep_id, product_id, date, reference, qty,
+      sql`select id, rep_id, product_id, date, reference, qty,
          (select name from users where id = d.rep_id) as rep,
          (select name from products where id = d.product_id) as product
-       ${chosen} order by date desc, rep, product, reference, id limit $4 offset $5`,
-      [...values, limit, offset],
+       ${chosen} order by date desc, rep, product, reference, id limit ${limit} offset ${offset}`,
     ),
   ]);
   return {
@@ -32,9 +33,8 @@ export async function listDispatches(tx, { month, repId, limit, offset }) {
 
 async function withdraw(tx, id) {
   const removed = await tx.row(
-    `update dispatches set deleted = true where id = $1 and not deleted
+    sql`update dispatches set deleted = true where id = ${id} and not deleted
      returning rep_id, product_id, date, reference, qty`,
-    [id],
   );
   if (!removed) throw notFound('There is no such dispatch');
   return removed;
@@ -48,13 +48,13 @@ export async function saveDispatch(tx, id, change) {
   const given = { ...before, ...change };
   const { repId, productId, date, reference } = given;
   if (
-    !(await tx.row(`select from users where id = $1 and role = 'rep'`, [repId]))
+    !(await tx.row(sql`select from users where id = ${repId} and role = 'rep'`))
   )
     throw invalid('There is no such rep');
 
   const ofDay = await tx.rows(
-    'select id, reference, deleted from dispatches where (rep_id, date, product_id) = ($1, $2, $3)',
-    [repId, date, productId],
+    sql`select id, reference, deleted from dispatches
+      where (rep_id, date, product_id) = (${repId}, ${date}, ${productId})`,
   );
   if (
     ofDay.some(one => !one.deleted && fold(one.reference) === fold(reference))

@@ -1,5 +1,6 @@
 import uniqBy from 'lodash/uniqBy.js';
 import { audit } from '../audit.js';
+import { sql } from '../db/sql.js';
 import { allowances } from '../db/tables.js';
 import { conflict, invalid, notFound } from '../errors.js';
 import { settleFrom } from './pay.js';
@@ -8,11 +9,12 @@ import { settleFrom } from './pay.js';
 export async function readAllowances(tx) {
   const [rates, unpaid] = await Promise.all([
     tx.rows(
-      `select ${allowances.shown} from allowances where not deleted order by from_date desc, category`,
+      sql`select ${allowances.shown} from allowances where not deleted order by from_date desc, category`,
     ),
-    tx.rows(`
+    tx.rows(sql`
       select category, count(*) as days
-      from (select unnest('{HQ,EX,OUT}'::text[]) except select category from allowances where not deleted) missing (category)
+      from (select unnest('{HQ,EX,OUT}'::text[]) except select category from allowances
+        where not deleted) missing (category)
       join dcrs using (category) group by category`),
   ]);
   return { rates, unpaid };
@@ -21,12 +23,11 @@ export async function readAllowances(tx) {
 // For the days that these rates cover or covered. A category's first rate reaches back to the beginning.
 async function payAfresh(tx, rates) {
   const { since, reps } = await tx.row(
-    `select array(select id from users) as reps, (
+    sql`select array(select id from users) as reps, (
        select min(case when exists (
            select from allowances a where a.category = r.category and a.from_date < r."from" and not a.deleted)
          then r."from" else '-infinity' end)
-       from json_to_recordset($1) as r (category text, "from" date)) as since`,
-    [JSON.stringify(rates)],
+       from json_to_recordset(${JSON.stringify(rates)}) as r (category text, "from" date)) as since`,
   );
   await settleFrom(tx, reps, since);
   return readAllowances(tx);
@@ -37,7 +38,7 @@ export async function saveAllowances(tx, given, today) {
   if (uniqBy(rates, rate => rate.category + rate.from).length < rates.length) {
     throw invalid('A category is given twice for the same date');
   }
-  tx.send('select lock_all_reps()');
+  tx.send(sql`select lock_all_reps()`);
   allowances.save(
     tx,
     rates.map(rate => ({ ...rate, deleted: false })),
@@ -47,10 +48,10 @@ export async function saveAllowances(tx, given, today) {
 }
 
 export async function changeAllowance(tx, { category, from }, change) {
-  tx.send('select lock_all_reps()');
+  tx.send(sql`select lock_all_reps()`);
   const amounts = await tx.row(
-    'select daily_amount, rate_per_km from allowances where (category, from_date) = ($1, $2) and not deleted',
-    [category, from],
+    sql`select daily_amount, rate_per_km from allowances
+      where (category, from_date) = (${category}, ${from}) and not deleted`,
   );
   if (!amounts) throw notFound('There is no such rate');
   return saveAllowances(tx, [{ category, from, ...amounts, ...change }]);
@@ -58,10 +59,9 @@ export async function changeAllowance(tx, { category, from }, change) {
 
 // Its dates go to the rate before it, or for a first rate to the next.
 export async function removeAllowance(tx, { category, from }) {
-  tx.send('select lock_all_reps()');
+  tx.send(sql`select lock_all_reps()`);
   const rates = await tx.rows(
-    `select ${allowances.shown} from allowances where category = $1 and not deleted`,
-    [category],
+    sql`select ${allowances.shown} from allowances where category = ${category} and not deleted`,
   );
   const rate = rates.find(each => each.from === from);
   if (!rate) throw notFound('There is no such rate');

@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import { isFrozen, payLines } from '../../domain/expenses/expenses.js';
-import { jsonList } from '../db/table.js';
+import { jsonList, sql } from '../db/sql.js';
 import { allowances, expenses } from '../db/tables.js';
 
 export const ALLOWANCES = jsonList(
-  `select ${allowances.shown} from allowances where not deleted`,
+  sql`select ${allowances.shown} from allowances where not deleted`,
 );
 
 const sameLine = (a, b) => a.kind === b.kind && a.month === b.month;
@@ -48,13 +48,13 @@ export function payChanges(day, { lines, ...facts }) {
 export async function settleFrom(tx, repIds, from) {
   for (const reps of chunk(repIds, 50)) {
     const loaded = await tx.row(
-      `select ${ALLOWANCES} as rates,
-        ${jsonList(`select rep_id as "repId", date, category, km from dcrs
-          where rep_id = any ($1) and date >= $2 and closed_at is not null`)} as days,
-        ${jsonList(`select ${expenses.stored} from expenses
-          where rep_id = any ($1) and date >= $2 and kind <> 'other'`)} as lines,
-        ${jsonList('select rep_id as "repId", month, state from statements where rep_id = any ($1)')} as statements`,
-      [reps, from],
+      sql`select ${ALLOWANCES} as rates,
+        ${jsonList(sql`select rep_id as "repId", date, category, km from dcrs
+          where rep_id = any (${reps}) and date >= ${from} and closed_at is not null`)} as days,
+        ${jsonList(sql`select ${expenses.stored} from expenses
+          where rep_id = any (${reps}) and date >= ${from} and kind <> 'other'`)} as lines,
+        ${jsonList(sql`select rep_id as "repId", month, state from statements
+          where rep_id = any (${reps})`)} as statements`,
     );
     const dayKey = ({ repId, date }) => repId + date;
     const lines = groupBy(loaded.lines, dayKey);

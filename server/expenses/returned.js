@@ -4,14 +4,14 @@ import { randomUUID } from 'node:crypto';
 import { addMonths, dateIn, monthOf } from '../../domain/dates/dates.js';
 import { isFrozen, openMonthFrom } from '../../domain/expenses/expenses.js';
 import { totalOfLines } from '../../domain/expenses/statements.js';
-import { jsonList } from '../db/table.js';
+import { jsonList, sql } from '../db/sql.js';
 import { expenses } from '../db/tables.js';
 
 // {at, to}: when the server was last restored, and to when; nothing if it never was.
 export const lastRestore = tx =>
   tx.asSystem(() =>
     tx.row(
-      'select iso(restored_at) as at, iso(restored_to) as "to" from installation where restored_at is not null',
+      sql`select iso(restored_at) as at, iso(restored_to) as "to" from installation where restored_at is not null`,
     ),
   );
 
@@ -44,10 +44,12 @@ function rowFor(line, month, { stored, statements, dates }) {
 // Makes `lines` the month's own, as the system. Other claims in it move on to the next open month.
 // `statements` are the rep's. Resolves to the total, with its DA and travel beside the server's own.
 export async function putLinesBack(tx, { repId, month, lines }, statements) {
+  const ids = lines.map(line => line.id);
   const facts = await tx.row(
-    `select ${jsonList(`select ${expenses.stored} from expenses where rep_id = $1 and (month = $2 or id = any ($3))`)} as stored,
-       array(select date::text from dcrs where rep_id = $1 and date = any ($4)) as dates`,
-    [repId, month, lines.map(line => line.id), lines.map(line => line.date)],
+    sql`select ${jsonList(sql`select ${expenses.stored} from expenses
+      where rep_id = ${repId} and (month = ${month} or id = any (${ids}))`)} as stored,
+       array(select date::text from dcrs
+         where rep_id = ${repId} and date = any (${lines.map(line => line.date)})) as dates`,
   );
   const own = new Map();
   for (const line of lines) {

@@ -1,28 +1,35 @@
-// One rep's records of one month, as lists to select side by side. $1 is the rep and $2 the month.
-import { jsonList } from '../db/table.js';
+// One rep's records of one month, as lists to select side by side.
+import { monthEnd, monthStart } from '../../domain/dates/dates.js';
+import { identifier, join, jsonList, sql } from '../db/sql.js';
 import { expenses, leaves, sales, tourPlans } from '../db/tables.js';
 
-const LIVE = 'rep_id = $1 and not deleted';
-const FIRST_DAY = `($2 || '-01')::date`;
-const ofMonth = table =>
-  `select ${table.shown} from ${table.name} where ${LIVE} and month = $2::text`;
+const live = repId => sql`rep_id = ${repId} and not deleted`;
+const inMonth = ({ repId, month }) =>
+  sql`${live(repId)} and month = ${month}::text`;
+const ofMonth = table => period =>
+  sql`select ${table.shown} from ${table.identifier} where ${inMonth(period)}`;
 
 const LISTS = {
   tourPlans: ofMonth(tourPlans),
   expenses: ofMonth(expenses),
   sales: ofMonth(sales),
-  leaves: `select ${leaves.shown} from leaves where ${LIVE}
-    and to_date >= ${FIRST_DAY} and from_date < ${FIRST_DAY} + interval '1 month'`,
-  areas: `select id, name from route_areas where id in (
+  leaves: ({
+    repId,
+    month,
+  }) => sql`select ${leaves.shown} from leaves where ${live(repId)}
+    and to_date >= ${monthStart(month)} and from_date <= ${monthEnd(month)}`,
+  areas: period => sql`select id, name from route_areas where id in (
     select (jsonb_path_query(days, '$[*].routeAreaIds[*]') #>> '{}')::uuid
-    from tour_plans where ${LIVE} and month = $2::text)`,
+    from tour_plans where ${inMonth(period)})`,
   // The closed days behind the month's automatic lines.
-  days: `select date, km, suggested_km as "suggestedKm" from dcrs where rep_id = $1 and date in (
-    select date from expenses where ${LIVE} and month = $2::text and kind <> 'other')`,
+  days: period => sql`select date, km, suggested_km as "suggestedKm" from dcrs
+    where rep_id = ${period.repId} and date in (
+    select date from expenses where ${inMonth(period)} and kind <> 'other')`,
 };
 
-export const readMonth = (tx, { repId, month }, lists) =>
-  tx.row(
-    `select ${lists.map(name => `${jsonList(LISTS[name])} as "${name}"`)}`,
-    [repId, month],
+export function readMonth(tx, period, lists) {
+  const columns = lists.map(
+    name => sql`${jsonList(LISTS[name](period))} as ${identifier(name)}`,
   );
+  return tx.row(sql`select ${join(columns)}`);
+}

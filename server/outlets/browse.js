@@ -13,12 +13,17 @@ import {
   UNSPECIFIED,
   VISIT_FILTERS,
 } from '../../domain/outlets/territory.js';
-import { jsonList } from '../db/table.js';
+import { and, identifier, jsonList, sql } from '../db/sql.js';
 import { leaves, routeAreas, tourPlans } from '../db/tables.js';
 import { invalid } from '../errors.js';
 import { loadRows, loadTerritoryRows } from './rows.js';
 
-function whereOf({
+function equals(column, given) {
+  if (given === UNSPECIFIED) return sql`${identifier(column)} is null`;
+  return given && sql`${identifier(column)} = ${given}`;
+}
+
+function conditionOf({
   territoryId,
   tab,
   q,
@@ -27,36 +32,28 @@ function whereOf({
   speciality,
   status,
 }) {
-  const values = [];
-  const value = given => `$${values.push(given)}`;
-  const equals = (column, given) =>
-    given &&
-    (given === UNSPECIFIED
-      ? `${column} is null`
-      : `${column} = ${value(given)}`);
-  const conditions = [
+  return and(
     equals('territory_id', territoryId),
     equals('route_area_id', areaId),
     equals('visit_class', visitClass),
     equals('speciality', speciality),
-    `type = any (${value(TAB_TYPES[tab])})`,
-    `retired = ${value(status === 'retired')}`,
+    sql`type = any (${TAB_TYPES[tab]})`,
+    sql`retired = ${status === 'retired'}`,
     // Words hold no character that `like` treats specially.
-    ...wordsOf(q).map(word => `search_key like ${value(`%${word}%`)}`),
-  ];
-  return { where: `where ${conditions.filter(Boolean).join(' and ')}`, values };
+    ...wordsOf(q).map(word => sql`search_key like ${`%${word}%`}`),
+  );
 }
 
 export async function listOutlets(tx, { today }, query) {
   const { territoryId, status, sort, limit, offset } = query;
-  const { where, values } = whereOf(query);
+  const matching = conditionOf(query);
 
   if (status in VISIT_FILTERS || sort !== 'name') {
     if (!territoryId)
       throw invalid(
         'Choose a territory to filter by visits or to sort by anything but name',
       );
-    const all = await loadRows(tx, today, where, values);
+    const all = await loadRows(tx, today, matching);
     const rows = sortOutlets(
       filterOutlets(all, { tab: query.tab, status }),
       sort,
@@ -67,21 +64,19 @@ export async function listOutlets(tx, { today }, query) {
   const rows = await loadRows(
     tx,
     today,
-    `where id = any (array(select id from outlets ${where} order by search_key, id
-       limit $${values.length + 1} offset $${values.length + 2}))`,
-    [...values, limit, offset],
+    sql`id = any (array(select id from outlets where ${matching}
+       order by search_key, id limit ${limit} offset ${offset}))`,
   );
   if (offset === 0 && rows.length < limit) return { count: rows.length, rows };
   const { count } = await tx.row(
-    `select count(*)::int from outlets ${where}`,
-    values,
+    sql`select count(*)::int from outlets where ${matching}`,
   );
   return { count, rows };
 }
 
 export async function listSpecialities(tx) {
   const rows = await tx.rows(
-    `select speciality from outlets where speciality is not null
+    sql`select speciality from outlets where speciality is not null
      group by speciality order by count(*) desc, speciality limit 500`,
   );
   return rows.map(row => row.speciality);
@@ -89,7 +84,7 @@ export async function listSpecialities(tx) {
 
 async function describeAll(tx) {
   const types = await tx.rows(
-    'select type, count(*)::int from outlets where not retired group by type',
+    sql`select type, count(*)::int from outlets where not retired group by type`,
   );
   return {
     counts: tabCounts(
@@ -106,18 +101,17 @@ export async function describeTerritory(tx, { today }, territoryId) {
   const [rows, areas, holders] = await Promise.all([
     loadTerritoryRows(tx, today, territoryId),
     tx.rows(
-      `select ${routeAreas.shown} from route_areas where territory_id = $1 and not deleted
+      sql`select ${routeAreas.shown} from route_areas where territory_id = ${territoryId} and not deleted
          and (app_setting('app.role') = 'admin' or territory_id = any (my_territories()))
        order by sequence, name`,
-      [territoryId],
     ),
     tx.rows(
-      `select u.name,
-         ${jsonList(`select ${tourPlans.shown} from tour_plans where rep_id = u.id and month >= $2`)} as plans,
-         ${jsonList(`select ${leaves.shown} from leaves where rep_id = u.id and to_date >= $3`)} as leaves
+      sql`select u.name,
+         ${jsonList(sql`select ${tourPlans.shown} from tour_plans
+           where rep_id = u.id and month >= ${monthOf(today)}`)} as plans,
+         ${jsonList(sql`select ${leaves.shown} from leaves where rep_id = u.id and to_date >= ${today}`)} as leaves
        from holdings h join users u on u.id = h.rep_id
-       where h.territory_id = $1 and h.ended_at is null and u.active order by u.name`,
-      [territoryId, monthOf(today), today],
+       where h.territory_id = ${territoryId} and h.ended_at is null and u.active order by u.name`,
     ),
   ]);
   return {

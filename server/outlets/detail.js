@@ -2,6 +2,7 @@ import orderBy from 'lodash/orderBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { monthOf } from '../../domain/dates/dates.js';
 import { heldFrom } from '../../domain/days/days.js';
+import { sql } from '../db/sql.js';
 import { calls, sales } from '../db/tables.js';
 import { notFound } from '../errors.js';
 import { loadRows } from './rows.js';
@@ -10,28 +11,25 @@ const VISITS_SHOWN = 200;
 
 // Audits and sales cover the months that a phone holds, so that manager and rep see the same figures.
 export async function describeOutlet(tx, { today }, id) {
-  const [outlet] = await loadRows(tx, today, 'where id = $1', [id]);
+  const [outlet] = await loadRows(tx, today, sql`id = ${id}`);
   if (!outlet) throw notFound('There is no such outlet in your territories');
   const from = heldFrom(today);
 
   const [visible, recall, audits, sold] = await Promise.all([
     tx.rows(
-      `select ${calls.shown}, (select name from users u where u.id = rep_id) as rep_name
-       from calls where outlet_id = $1 and not deleted order by calls.time desc limit ${VISITS_SHOWN}`,
-      [id],
+      sql`select ${calls.shown}, (select name from users u where u.id = rep_id) as rep_name
+       from calls where outlet_id = ${id} and not deleted order by calls.time desc limit ${VISITS_SHOWN}`,
     ),
-    tx.row('select calls from outlet_recalls($1, $2)', [[id], from]),
+    tx.row(sql`select calls from outlet_recalls(${[id]}, ${from})`),
     tx.rows(
-      `select ${calls.shown}, (select name from route_areas a where a.id = route_area_id) as area_name
+      sql`select ${calls.shown}, (select name from route_areas a where a.id = route_area_id) as area_name
        from calls where rep_id = any (array(select rep_id from holdings
-           where territory_id in (select territory_id from listings where outlet_id = $1)))
-         and date >= $2 and not deleted and rcpa @> $3`,
-      [id, from, JSON.stringify([{ doctorId: id }])],
+           where territory_id in (select territory_id from listings where outlet_id = ${id})))
+         and date >= ${from} and not deleted and rcpa @> ${JSON.stringify([{ doctorId: id }])}`,
     ),
     tx.rows(
-      `select ${sales.shown} from counted_sales
-       where (from_outlet_id = $1 or to_outlet_id = $1) and month >= $2`,
-      [id, monthOf(from)],
+      sql`select ${sales.shown} from counted_sales
+       where (from_outlet_id = ${id} or to_outlet_id = ${id}) and month >= ${monthOf(from)}`,
     ),
   ]);
   const recalled = (recall.calls ?? []).map(call => ({

@@ -4,17 +4,17 @@ import { randomUUID } from 'node:crypto';
 import { likelyDuplicates } from '../../domain/outlets/duplicates.js';
 import { withConsequences } from '../../domain/outlets/outletEdits.js';
 import { audit } from '../audit.js';
+import { sql } from '../db/sql.js';
 import { outlets } from '../db/tables.js';
 import { conflict, invalid, notFound } from '../errors.js';
 
 const readOutlet = (tx, id) =>
-  tx.row(`select ${outlets.shown} from outlets where id = $1`, [id]);
+  tx.row(sql`select ${outlets.shown} from outlets where id = ${id}`);
 
 async function placeIn(tx, routeAreaId) {
   if (!routeAreaId) return {};
   const area = await tx.row(
-    'select territory_id from route_areas where id = $1 and not deleted',
-    [routeAreaId],
+    sql`select territory_id from route_areas where id = ${routeAreaId} and not deleted`,
   );
   if (!area) throw invalid('There is no such area');
   return area;
@@ -24,8 +24,7 @@ async function placeIn(tx, routeAreaId) {
 async function requireFreeCode(tx, { id, type, code }) {
   if (!code) return;
   const other = await tx.row(
-    'select name from outlets where lower(code) = lower($1) and type = $2 and id <> $3 limit 1',
-    [code, type, id],
+    sql`select name from outlets where lower(code) = lower(${code}) and type = ${type} and id <> ${id} limit 1`,
   );
   if (other) throw conflict(`${other.name} already has the code ${code}`);
 }
@@ -35,8 +34,7 @@ export async function changeOutlets(tx, ids, change) {
     throw invalid('Reason is required to retire an outlet');
   const place = await placeIn(tx, change.routeAreaId);
   const stored = await tx.rows(
-    `select ${outlets.stored} from outlets where id = any ($1) order by id for no key update`,
-    [ids],
+    sql`select ${outlets.stored} from outlets where id = any (${ids}) order by id for no key update`,
   );
   if (stored.length < new Set(ids).size)
     throw notFound('There is no such outlet');
@@ -82,9 +80,9 @@ export async function findDuplicates(tx, outlet) {
   return likelyDuplicates(
     outlet,
     await tx.rows(
-      `select o.id, type, o.name, route_area_id, speciality, phone, retired, a.name as area_name
-       from outlets o join route_areas a on a.id = route_area_id where o.territory_id = $1 order by search_key`,
-      [territoryId],
+      sql`select o.id, type, o.name, route_area_id, speciality, phone, retired, a.name as area_name
+       from outlets o join route_areas a on a.id = route_area_id
+         where o.territory_id = ${territoryId} order by search_key`,
     ),
   );
 }

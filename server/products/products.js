@@ -2,22 +2,23 @@ import { randomUUID } from 'node:crypto';
 import { productLabel } from '../../domain/values/labels.js';
 import { product as productRules } from '../../domain/company/masters.js';
 import { audit } from '../audit.js';
+import { sql } from '../db/sql.js';
 import { products } from '../db/tables.js';
 import { notFound } from '../errors.js';
 
 export const listProducts = tx =>
-  tx.rows(`select ${products.shown} from products order by name, pack_size`);
+  tx.rows(sql`select ${products.shown} from products order by name, pack_size`);
 
 // Resolves to `id` → the product's label.
 export async function productLabeller(tx) {
   const catalogue = await tx.rows(
-    'select id, name, pack_size, code from products',
+    sql`select id, name, pack_size, code from products`,
   );
   return id => productLabel(catalogue, id);
 }
 
 const findProduct = (tx, id) =>
-  tx.row(`select ${products.shown} from products where id = $1`, [id]);
+  tx.row(sql`select ${products.shown} from products where id = ${id}`);
 
 export async function saveProduct(tx, id, given) {
   const before = id && (await findProduct(tx, id));
@@ -33,7 +34,7 @@ export async function saveProduct(tx, id, given) {
 }
 
 export async function changeProduct(tx, id, change) {
-  tx.send('select from products where id = $1 for no key update', [id]);
+  tx.send(sql`select from products where id = ${id} for no key update`);
   const before = await findProduct(tx, id);
   return saveProduct(
     tx,

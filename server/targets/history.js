@@ -1,15 +1,17 @@
-const MATCHING = `target_changes c
-  where ($1::uuid is null or rep_id = $1) and ($2::uuid is null or product_id = $2)`;
+import { and, sql } from '../db/sql.js';
 
 // Newest first.
 export async function readHistory(tx, { repId, productId, limit, offset }) {
+  const matching = sql`target_changes c where ${and(
+    repId && sql`rep_id = ${repId}`,
+    productId && sql`product_id = ${productId}`,
+  )}`;
   const [rows, { count }] = await Promise.all([
     tx.rows(
-      `select iso(at) as at, user_id, rep_id, product_id, month, old_qty, old_value, new_qty, new_value
-       from ${MATCHING} order by c.at desc, rep_id, product_id, month limit $3 offset $4`,
-      [repId, productId, limit, offset],
+      sql`select iso(at) as at, user_id, rep_id, product_id, month, old_qty, old_value, new_qty, new_value
+       from ${matching} order by c.at desc, rep_id, product_id, month limit ${limit} offset ${offset}`,
     ),
-    tx.row(`select count(*) from ${MATCHING}`, [repId, productId]),
+    tx.row(sql`select count(*) from ${matching}`),
   ]);
   return { rows, count };
 }

@@ -1,11 +1,12 @@
 import { visitNorms as normsRules } from '../../domain/targets/targets.js';
 import { audit } from '../audit.js';
+import { sql } from '../db/sql.js';
 import { visitNorms } from '../db/tables.js';
 import { notFound } from '../errors.js';
 
 export const listNorms = tx =>
   tx.rows(
-    `select ${visitNorms.shown} from visit_norms where not deleted order by from_month desc`,
+    sql`select ${visitNorms.shown} from visit_norms where not deleted order by from_month desc`,
   );
 
 export function saveNorms(tx, norms) {
@@ -15,16 +16,15 @@ export function saveNorms(tx, norms) {
 
 export async function changeNorms(tx, fromMonth, change) {
   const before = await tx.row(
-    `select ${visitNorms.shown} from visit_norms where from_month = $1 and not deleted for update`,
-    [fromMonth],
+    sql`select ${visitNorms.shown} from visit_norms where from_month = ${fromMonth} and not deleted for update`,
   );
   if (!before) throw notFound('No norms start in that month');
   saveNorms(tx, normsRules.parse({ ...before, ...change }));
 }
 
 export function removeNorms(tx, fromMonth) {
-  tx.send('update visit_norms set deleted = true where from_month = $1', [
-    fromMonth,
-  ]);
+  tx.send(
+    sql`update visit_norms set deleted = true where from_month = ${fromMonth}`,
+  );
   audit(tx, 'norms.remove', { fromMonth });
 }

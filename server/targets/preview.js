@@ -16,6 +16,7 @@ import {
   growTargets,
   splitOverMonths,
 } from '../../domain/targets/targetTools.js';
+import { sql } from '../db/sql.js';
 import { invalid } from '../errors.js';
 import {
   findTargets,
@@ -71,10 +72,10 @@ async function copy(tx, request, { products }) {
 async function pastSales(tx, { repIds, productId, month }, today) {
   const end = [month, monthOf(today)].sort()[0];
   const rows = await tx.rows(
-    `select rep_id, right(month, 2) as month, greatest(sum(qty), 0) as qty from counted_sales
-     where kind = 'secondary' and rep_id = any ($1) and product_id = $2 and month >= $3 and month < $4
+    sql`select rep_id, right(month, 2) as month, greatest(sum(qty), 0) as qty from counted_sales
+     where kind = 'secondary' and rep_id = any (${repIds}) and product_id = ${productId}
+       and month >= ${addMonths(end, -12)} and month < ${end}
      group by 1, 2`,
-    [repIds, productId, addMonths(end, -12), end],
   );
   const sold = new Map(rows.map(row => [row.repId + row.month, row.qty]));
   return (repId, any) => sold.get(repId + any.slice(5)) ?? 0;

@@ -1,3 +1,4 @@
+import map from 'lodash/map.js';
 import { productLabel } from '../../domain/values/labels.js';
 import { lineValue } from '../../domain/values/money.js';
 import {
@@ -8,17 +9,19 @@ import {
   TARGETS_AT_ONCE,
 } from '../../domain/targets/targets.js';
 import { audit } from '../audit.js';
+import { and, sql } from '../db/sql.js';
 import { targets } from '../db/tables.js';
 import { conflict, invalid, tooLarge } from '../errors.js';
 
 const CELLS_NAMED = 3;
-const GIVEN_CELLS = `unnest($1::uuid[], $2::uuid[], $3::text[]) given (rep_id, product_id, month)`;
-const keysOf = cells =>
-  ['repId', 'productId', 'month'].map(key => cells.map(cell => cell[key]));
+const givenCells = cells => sql`
+  unnest(${map(cells, 'repId')}::uuid[], ${map(cells, 'productId')}::uuid[], ${map(cells, 'month')}::text[])
+  given (rep_id, product_id, month)`;
 const byCell = rows => new Map(rows.map(row => [cellKey(row), row]));
 
 // One writer of targets at a time, so that what was compared still holds when it is written.
-export const lockTargets = tx => tx.send('select pg_advisory_xact_lock(3, 0)');
+export const lockTargets = tx =>
+  tx.send(sql`select pg_advisory_xact_lock(3, 0)`);
 
 export function requireWithinLimit(count) {
   if (count > TARGETS_AT_ONCE)
@@ -30,11 +33,13 @@ export function requireWithinLimit(count) {
 // Null or absent lists of ids mean all.
 export async function findTargets(tx, { from, to, repIds, productIds }) {
   const rows = await tx.rows(
-    `select rep_id, product_id, month, qty, value from targets
-     where not deleted and month between $1 and $2
-       and ($3::uuid[] is null or rep_id = any ($3)) and ($4::uuid[] is null or product_id = any ($4))
-     limit $5`,
-    [from, to, repIds, productIds, TARGETS_AT_ONCE + 1],
+    sql`select rep_id, product_id, month, qty, value from targets
+     where ${and(
+       sql`not deleted and month between ${from} and ${to}`,
+       repIds && sql`rep_id = any (${repIds})`,
+       productIds && sql`product_id = any (${productIds})`,
+     )}
+     limit ${TARGETS_AT_ONCE + 1}`,
   );
   requireWithinLimit(rows.length);
   return rows;
@@ -43,9 +48,8 @@ export async function findTargets(tx, { from, to, repIds, productIds }) {
 export const storedTargets = async (tx, cells) =>
   byCell(
     await tx.rows(
-      `select rep_id, product_id, month, qty, value from ${GIVEN_CELLS}
+      sql`select rep_id, product_id, month, qty, value from ${givenCells(cells)}
        join targets using (rep_id, product_id, month) where not deleted`,
-      keysOf(cells),
     ),
   );
 
@@ -53,8 +57,10 @@ export const storedTargets = async (tx, cells) =>
 export async function loadNamed(tx, repIds, productIds) {
   const [reps, products] = (
     await Promise.all([
-      tx.rows(`select id, name from users where role = 'rep'`),
-      tx.rows('select id, name, pack_size, code, price, active from products'),
+      tx.rows(sql`select id, name from users where role = 'rep'`),
+      tx.rows(
+        sql`select id, name, pack_size, code, price, active from products`,
+      ),
     ])
   ).map(rows => new Map(rows.map(row => [row.id, row])));
   const noRep = repIds.find(id => !reps.has(id));
@@ -70,10 +76,9 @@ export async function loadNamed(tx, repIds, productIds) {
 async function refuseClashes(tx, clashes, describe) {
   const authors = byCell(
     await tx.rows(
-      `select distinct on (rep_id, product_id, month) rep_id, product_id, month, u.name, iso(at) as at
-       from ${GIVEN_CELLS} join target_changes using (rep_id, product_id, month) join users u on u.id = user_id
+      sql`select distinct on (rep_id, product_id, month) rep_id, product_id, month, u.name, iso(at) as at
+       from ${givenCells(clashes)} join target_changes using (rep_id, product_id, month) join users u on u.id = user_id
        order by rep_id, product_id, month, target_changes.at desc`,
-      keysOf(clashes),
     ),
   );
   const cells = clashes.map(({ repId, productId, month, before }) => {
@@ -96,8 +101,11 @@ async function refuseClashes(tx, clashes, describe) {
 
 // All or nothing. A cell that already holds what is asked is no conflict, so a repeat is harmless.
 export async function saveTargets(tx, changes) {
-  const [repIds, productIds] = keysOf(changes);
-  const { products, describe } = await loadNamed(tx, repIds, productIds);
+  const { products, describe } = await loadNamed(
+    tx,
+    map(changes, 'repId'),
+    map(changes, 'productId'),
+  );
   lockTargets(tx);
   const stored = await storedTargets(tx, changes);
 

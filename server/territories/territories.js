@@ -5,32 +5,30 @@ import sortBy from 'lodash/sortBy.js';
 import unionBy from 'lodash/unionBy.js';
 import { routeArea } from '../../domain/company/masters.js';
 import { audit } from '../audit.js';
-import { jsonList } from '../db/table.js';
+import { and, jsonList, sql } from '../db/sql.js';
 import { routeAreas, territories } from '../db/tables.js';
 import { conflict, invalid, notFound } from '../errors.js';
 
-export const listTerritories = (tx, id = null) =>
+export const listTerritories = (tx, id) =>
   tx.rows(
-    `select ${territories.shown},
-       ${jsonList(`select ${routeAreas.shown} from route_areas where territory_id = t.id and not deleted order by sequence, name`)}
+    sql`select ${territories.shown},
+       ${jsonList(sql`select ${routeAreas.shown} from route_areas
+         where territory_id = t.id and not deleted order by sequence, name`)}
          as route_areas,
        not exists (select from holdings where territory_id = t.id)
          and not exists (select from listings where territory_id = t.id) as removable
-     from territories t where $1::uuid is null or id = $1 order by name`,
-    [id],
+     from territories t where ${and(id && sql`id = ${id}`)} order by name`,
   );
 
 // The areas that no outlet was ever in, and that no plan or day names.
 export async function listUnusedAreaIds(tx, territoryId) {
-  const byHolders =
-    'rep_id in (select rep_id from holdings where territory_id = $1)';
+  const byHolders = sql`rep_id in (select rep_id from holdings where territory_id = ${territoryId})`;
   const rows = await tx.rows(
-    `select id from route_areas where territory_id = $1 and not deleted
-     except select route_area_id from listings where territory_id = $1
+    sql`select id from route_areas where territory_id = ${territoryId} and not deleted
+     except select route_area_id from listings where territory_id = ${territoryId}
      except select unnest(planned_areas(days)) from tour_plans where ${byHolders} and not deleted
      except select unnest(route_area_ids) from day_templates where ${byHolders}
      except select unnest(area_ids) from dcrs where ${byHolders}`,
-    [territoryId],
   );
   return rows.map(row => row.id);
 }
@@ -39,8 +37,7 @@ async function removeAreas(tx, territoryId, areas) {
   const ids = areas.map(area => area.id);
   // Waits for a sync that is adding an outlet to one of them.
   tx.send(
-    'select from route_areas where id = any ($1) order by id for update',
-    [ids],
+    sql`select from route_areas where id = any (${ids}) order by id for update`,
   );
   const unused = await listUnusedAreaIds(tx, territoryId);
   const used = areas.find(area => !unused.includes(area.id));
@@ -48,7 +45,7 @@ async function removeAreas(tx, territoryId, areas) {
     throw conflict(
       `${used.name} cannot be removed, since an outlet, a plan or a day’s report has used it`,
     );
-  tx.send('update route_areas set deleted = true where id = any ($1)', [ids]);
+  tx.send(sql`update route_areas set deleted = true where id = any (${ids})`);
 }
 
 // Areas are stored in the order given. One that is neither given nor removed stays, after those given.
@@ -96,7 +93,7 @@ export async function saveTerritory(tx, id, given) {
 
 // Whatever `change` leaves out, of the territory or of an area, stays. So does the order, unless `reorder` is set.
 export async function changeTerritory(tx, id, { reorder, ...change }) {
-  tx.send('select from territories where id = $1 for no key update', [id]);
+  tx.send(sql`select from territories where id = ${id} for no key update`);
   const [before] = await listTerritories(tx, id);
   if (!before) throw notFound('There is no such territory');
   const stored = keyBy(before.routeAreas, 'id');
@@ -121,10 +118,9 @@ export async function changeTerritory(tx, id, { reorder, ...change }) {
 // Only one that no rep ever held can go, since a phone may hold unsent work in any other.
 export async function removeTerritory(tx, id) {
   // Waits for whoever is giving it to a rep, or adding an outlet to it.
-  tx.send('select from territories where id = $1 for update', [id]);
+  tx.send(sql`select from territories where id = ${id} for update`);
   tx.send(
-    'select from route_areas where territory_id = $1 order by id for update',
-    [id],
+    sql`select from route_areas where territory_id = ${id} order by id for update`,
   );
   const [territory] = await listTerritories(tx, id);
   if (!territory) throw notFound('There is no such territory');
@@ -132,7 +128,7 @@ export async function removeTerritory(tx, id) {
     throw conflict(
       `${territory.name} cannot be removed, since it has had a rep or an outlet`,
     );
-  tx.send('delete from route_areas where territory_id = $1', [id]);
-  tx.send('delete from territories where id = $1', [id]);
+  tx.send(sql`delete from route_areas where territory_id = ${id}`);
+  tx.send(sql`delete from territories where id = ${id}`);
   audit(tx, 'territory.remove', { name: territory.name });
 }

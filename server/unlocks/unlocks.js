@@ -6,6 +6,7 @@ import { dayId } from '../../domain/records/ids.js';
 import { audit } from '../audit.js';
 import { readCalendar } from '../days/days.js';
 import { readWithFacts, saveWithPay } from '../days/review.js';
+import { and, sql } from '../db/sql.js';
 import { dcrs } from '../db/tables.js';
 import { invalid } from '../errors.js';
 import { requireRep } from '../users/users.js';
@@ -15,27 +16,25 @@ const NOTHING_OWED = ['off', 'holiday', 'leave', 'none'];
 async function lockRep(tx, repId, lastDate, today) {
   if (lastDate > today) throw invalid(NOT_YET);
   await requireRep(tx, repId);
-  tx.send('select lock_rep($1)', [repId]);
+  tx.send(sql`select lock_rep(${repId})`);
 }
 
 // Creates the days that were missed, and grants the rep's requests for them.
 function unlockDates(tx, repId, dates, reason) {
   tx.send(
-    'insert into unlocks (rep_id, date, reason) select $1, unnest($2::date[]), $3',
-    [repId, dates, reason],
+    sql`insert into unlocks (rep_id, date, reason) select ${repId}, unnest(${dates}::date[]), ${reason}`,
   );
   tx.send(
-    `update unlock_requests set state = 'granted', decided_at = app_now(), decided_by = my_id()
-     where rep_id = $1 and date = any ($2::date[]) and state = 'requested'`,
-    [repId, dates],
+    sql`update unlock_requests set state = 'granted', decided_at = app_now(), decided_by = my_id()
+     where rep_id = ${repId} and date = any (${dates}::date[]) and state = 'requested'`,
   );
   dates.forEach(date => audit(tx, 'day.unlock', { repId, date, reason }));
   return tx.rows(
-    `insert into dcrs (id, rep_id, date, state, unlock_count, unlocked_at)
-     select id, $1, date, 'unlocked', 1, app_now() from unnest($2::uuid[], $3::date[]) as day (id, date)
+    sql`insert into dcrs (id, rep_id, date, state, unlock_count, unlocked_at)
+     select id, ${repId}, date, 'unlocked', 1, app_now()
+     from unnest(${dates.map(date => dayId(repId, date))}::uuid[], ${dates}::date[]) as day (id, date)
      on conflict (id) do update set state = 'unlocked', unlock_count = dcrs.unlock_count + 1, unlocked_at = app_now()
      returning ${dcrs.shown}`,
-    [repId, dates.map(date => dayId(repId, date)), dates],
   );
 }
 
@@ -71,43 +70,40 @@ export async function unlockDays(tx, { repId, from, to, reason }, today) {
 // Takes back an unlock. Doing it twice changes nothing.
 export async function lockDay(tx, { repId, date }) {
   await requireRep(tx, repId);
-  tx.send('select lock_rep($1)', [repId]);
+  tx.send(sql`select lock_rep(${repId})`);
   const [{ dcr, facts } = {}] = await readWithFacts(
     tx,
-    'rep_id = $1 and date = $2',
-    [repId, date],
+    sql`rep_id = ${repId} and date = ${date}`,
   );
   if (!dcr?.unlockCount) throw invalid('This day has not been unlocked');
   if (dcr.state === 'unlocked') {
     await saveWithPay(tx, [relockedDay(dcr, facts)]);
     tx.send(
-      `insert into unlocks (rep_id, date, reason, locked) values ($1, $2, '', true)`,
-      [repId, date],
+      sql`insert into unlocks (rep_id, date, reason, locked) values (${repId}, ${date}, '', true)`,
     );
     audit(tx, 'day.lock', { repId, date });
   }
-  return tx.row(`select ${dcrs.shown} from dcrs where id = $1`, [dcr.id]);
+  return tx.row(sql`select ${dcrs.shown} from dcrs where id = ${dcr.id}`);
 }
 
 // Unlocks, locks and declined requests, newest first.
 export async function readLog(tx, { repId, limit, offset }) {
-  const log = `(
+  const log = sql`(
     select id, rep_id, date, reason, null as comment, admin_id, at,
       case when locked then 'locked' else 'unlocked' end as decision from unlocks
     union all
     select id, rep_id, date, reason, comment, decided_by, decided_at, 'declined' from unlock_requests
     where state = 'declined'
   ) log`;
-  const ofRep = '($1::uuid is null or rep_id = $1)';
+  const ofRep = and(repId && sql`rep_id = ${repId}`);
   const [rows, { count }] = await Promise.all([
     tx.rows(
-      `select log.id, rep_id, rep.name as rep_name, date, reason, comment, decision,
+      sql`select log.id, rep_id, rep.name as rep_name, date, reason, comment, decision,
          admin.name as admin_name, iso(at) as at
        from ${log} join users rep on rep.id = rep_id left join users admin on admin.id = admin_id
-       where ${ofRep} order by log.at desc, date desc, log.id limit $2 offset $3`,
-      [repId, limit, offset],
+       where ${ofRep} order by log.at desc, date desc, log.id limit ${limit} offset ${offset}`,
     ),
-    tx.row(`select count(*)::int as count from ${log} where ${ofRep}`, [repId]),
+    tx.row(sql`select count(*)::int as count from ${log} where ${ofRep}`),
   ]);
   return { rows, count };
 }

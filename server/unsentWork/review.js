@@ -3,11 +3,12 @@ import keyBy from 'lodash/keyBy.js';
 import pick from 'lodash/pick.js';
 import { sumMoney } from '../../domain/values/money.js';
 import { audit } from '../audit.js';
+import { sql } from '../db/sql.js';
 import { conflict, forbidden, notFound } from '../errors.js';
 import { applyWork, recordsIn } from './apply.js';
 
 const MOST_LISTED = 200;
-const SUMMARY = `id, rep_id, (select name from users u where u.id = rep_id) as rep_name,
+const SUMMARY = sql`id, rep_id, (select name from users u where u.id = rep_id) as rep_name,
   iso(left_at) as left_at, iso(received_at) as received_at, record_count, state, comment,
   iso(decided_at) as decided_at, (select name from users u where u.id = decided_by) as decided_by_name`;
 // Enough of a record to tell what it is.
@@ -15,13 +16,12 @@ const TELLING =
   'time state km name amount note month weekday from to productId'.split(' ');
 
 export const listWork = tx =>
-  tx.rows(`select ${SUMMARY} from unsent_work
+  tx.rows(sql`select ${SUMMARY} from unsent_work
     order by state <> 'waiting', unsent_work.received_at desc limit ${MOST_LISTED}`);
 
 async function findWork(tx, id, { timeZone }) {
   const row = await tx.row(
-    `select ${SUMMARY}, device_id, lists, outcome, superseded from unsent_work where id = $1 for update`,
-    [id],
+    sql`select ${SUMMARY}, device_id, lists, outcome, superseded from unsent_work where id = ${id} for update`,
   );
   if (!row) throw notFound('There is no such unsent work');
   const { lists, outcome, ...work } = row;
@@ -44,9 +44,9 @@ async function describeRecords(tx, records, results) {
     entity === 'outlets' ? data?.id : data?.outletId;
   const outlets = keyBy(
     [
-      ...(await tx.rows('select id, name from outlets where id = any ($1)', [
-        records.map(outletIdOf).filter(Boolean),
-      ])),
+      ...(await tx.rows(
+        sql`select id, name from outlets where id = any (${records.map(outletIdOf).filter(Boolean)})`,
+      )),
       ...records
         .filter(({ entity, data }) => entity === 'outlets' && data?.name)
         .map(({ data }) => data),
@@ -66,9 +66,9 @@ async function describeRecords(tx, records, results) {
 }
 
 async function tryOut(tx, admin, work, until) {
-  tx.send('savepoint trial');
+  tx.send(sql`savepoint trial`);
   const outcome = await applyWork(tx, admin, work, until);
-  tx.send('rollback to savepoint trial');
+  tx.send(sql`rollback to savepoint trial`);
   return outcome;
 }
 
@@ -104,9 +104,9 @@ export async function decideWork(
   const lastDate = work.outcome ? work.outcome.until : until;
   const outcome = accepts ? await applyWork(tx, admin, work, lastDate) : null;
   tx.send(
-    `update unsent_work set state = $2, outcome = $3, comment = $4, decided_at = app_now(), decided_by = my_id()
-     where id = $1`,
-    [id, decision, outcome && JSON.stringify(outcome), comment],
+    sql`update unsent_work set state = ${decision}, outcome = ${outcome && JSON.stringify(outcome)},
+       comment = ${comment}, decided_at = app_now(), decided_by = my_id()
+     where id = ${id}`,
   );
   const figures = outcome && {
     until: outcome.until,

@@ -1,5 +1,6 @@
 // What the uploads share in finding the stored record that a row means.
 import once from 'lodash/once.js';
+import { sql } from '../db/sql.js';
 import { reject } from './faults.js';
 import { fold, tidy } from './reader/text.js';
 
@@ -19,7 +20,8 @@ export const codeKey = ({ code }) => code && fold(code);
 
 // A condition that holds for at least the rows whose `column` folds to one of `keys`.
 export const mayFoldTo = (column, keys) =>
-  `(regexp_replace(translate(lower(${column}), E' \\t\\n\\r', ''), '[.]$', '') = any (${keys}) or octet_length(${column}) > length(${column}))`;
+  sql`(regexp_replace(translate(lower(${column}), E' \\t\\n\\r', ''), '[.]$', '') = any (${keys})
+    or octet_length(${column}) > length(${column}))`;
 
 export const distinct = (rows, valueOf) =>
   [...new Set(rows.map(({ values }) => valueOf(values)))].filter(Boolean);

@@ -6,6 +6,7 @@ import {
   OUTLET_TYPE_LABELS,
   OUTLET_TYPES,
 } from '../../domain/outlets/outlets.js';
+import { sql } from '../db/sql.js';
 import { reject } from './faults.js';
 import {
   changeOf,
@@ -26,14 +27,15 @@ import * as cell from './reader/cells.js';
 import { fold, word } from './reader/text.js';
 import { lockUploads } from './writing.js';
 
-const FIELDS = `id uuid, type text, name text, code text, "routeAreaId" uuid, "territoryId" uuid,
+const FIELDS = sql`id uuid, type text, name text, code text, "routeAreaId" uuid, "territoryId" uuid,
   speciality text, "visitClass" text, phone text, notes text, "listedFrom" date`;
-const COLUMNS = `type, name, code, route_area_id, territory_id, speciality, visit_class, phone, notes, listed_from`;
+const COLUMNS = sql`type, name, code, route_area_id, territory_id, speciality, visit_class, phone, notes, listed_from`;
 
 function insert(tx, changes) {
+  const outlets = changes.map(change => change.after);
   tx.send(
-    `insert into outlets (id, ${COLUMNS}) select * from json_to_recordset($1) as given (${FIELDS})`,
-    [JSON.stringify(changes.map(change => change.after))],
+    sql`insert into outlets (id, ${COLUMNS})
+     select * from json_to_recordset(${JSON.stringify(outlets)}) as given (${FIELDS})`,
   );
 }
 
@@ -41,22 +43,17 @@ function insert(tx, changes) {
 // locked in the order of their ids, as a sync locks them.
 function update(tx, changes) {
   const ids = changes.map(change => change.after.id);
+  const edits = changes.map(({ fields }, at) => ({ ...fields, id: ids[at] }));
   tx.send(
-    'select count(*) from (select from outlets where id = any ($1) order by id for no key update) locked',
-    [ids],
+    sql`select count(*) from (select from outlets where id = any (${ids}) order by id for no key update) locked`,
   );
   tx.send(
-    `update outlets o set (${COLUMNS}) = (
+    sql`update outlets o set (${COLUMNS}) = (
        coalesce(g.type, o.type), coalesce(g.name, o.name), coalesce(g.code, o.code),
        coalesce(g."routeAreaId", o.route_area_id), coalesce(g."territoryId", o.territory_id),
        coalesce(g.speciality, o.speciality), coalesce(g."visitClass", o.visit_class),
        coalesce(g.phone, o.phone), coalesce(g.notes, o.notes), coalesce(g."listedFrom", o.listed_from))
-     from json_to_recordset($1) as g (${FIELDS}) where o.id = g.id`,
-    [
-      JSON.stringify(
-        changes.map(({ fields }, at) => ({ ...fields, id: ids[at] })),
-      ),
-    ],
+     from json_to_recordset(${JSON.stringify(edits)}) as g (${FIELDS}) where o.id = g.id`,
   );
 }
 
@@ -64,18 +61,18 @@ async function load(types, tx, rows) {
   const places = await loadPlaces(tx);
   const named = new Set(distinct(rows, values => values.area).map(fold));
   const areas = places.areas.filter(area => named.has(fold(area.name)));
+  const areaIds = areas.map(area => area.id);
+  const hasGivenCode = mayFoldTo(sql`code`, distinct(rows, codeKey));
   const outlets = await tx.rows(
-    `select id, retired, ${COLUMNS} from outlets
-     where type = any ($1) and (route_area_id = any ($2) or ${mayFoldTo('code', '$3')})
+    sql`select id, retired, ${COLUMNS} from outlets
+     where type = any (${types}) and (route_area_id = any (${areaIds}) or ${hasGivenCode})
      order by id`,
-    [types, areas.map(area => area.id), distinct(rows, codeKey)],
   );
   const specialities = await tx.rows(
-    `select speciality from outlets where speciality is not null and 'doctor' = any ($1)
+    sql`select speciality from outlets where speciality is not null and 'doctor' = any (${types})
      group by speciality order by count(*), speciality desc`,
-    [types],
   );
-  const { today } = await tx.row('select app_today() as today');
+  const { today } = await tx.row(sql`select app_today() as today`);
   return { places, outlets, specialities, today };
 }
 

@@ -1,5 +1,6 @@
 // Territories and areas, as uploads name them.
 import memoize from 'lodash/memoize.js';
+import { sql } from '../db/sql.js';
 import { routeAreas, territories } from '../db/tables.js';
 import { quoted, reject } from './faults.js';
 import { indexBy, preferring } from './matching.js';
@@ -13,9 +14,11 @@ export const AREA_NAMES = [
 ];
 
 export const loadPlaces = async tx => ({
-  territories: await tx.rows(`select ${territories.stored} from territories`),
+  territories: await tx.rows(
+    sql`select ${territories.stored} from territories`,
+  ),
   areas: await tx.rows(
-    `select ${routeAreas.stored} from route_areas where not deleted`,
+    sql`select ${routeAreas.stored} from route_areas where not deleted`,
   ),
 });
 

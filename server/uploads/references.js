@@ -2,6 +2,7 @@
 import memoize from 'lodash/memoize.js';
 import { LIMITS } from '../../domain/values/limits.js';
 import { lineValue } from '../../domain/values/money.js';
+import { sql } from '../db/sql.js';
 import { quoted, reject } from './faults.js';
 import { codeKey, distinct, indexBy, preferring } from './matching.js';
 import * as cell from './reader/cells.js';
@@ -82,10 +83,10 @@ export function valueAtPrice(qty, { price }) {
 
 export const loadReferences = async tx => ({
   users: await tx.rows(
-    'select id, email, name, role, active, joined_on, territory_ids from users',
+    sql`select id, email, name, role, active, joined_on, territory_ids from users`,
   ),
   products: await tx.rows(
-    'select id, name, code, pack_size, price from products',
+    sql`select id, name, code, pack_size, price from products`,
   ),
 });
 

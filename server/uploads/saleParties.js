@@ -2,6 +2,7 @@
 import memoize from 'lodash/memoize.js';
 import { monthEnd } from '../../domain/dates/dates.js';
 import { saleFault } from '../../domain/sales/saleParties.js';
+import { sql } from '../db/sql.js';
 import { quoted, reject } from './faults.js';
 import {
   codeKey,
@@ -19,15 +20,14 @@ export async function loadParties(tx, rows) {
   );
   return {
     outlets: await tx.rows(
-      `select id, type, name, code, territory_id, retired from outlets
-       where ${mayFoldTo('code', '$1')} or ${mayFoldTo('name', '$1')}`,
-      [keys],
+      sql`select id, type, name, code, territory_id, retired from outlets
+       where ${mayFoldTo(sql`code`, keys)} or ${mayFoldTo(sql`name`, keys)}`,
     ),
     holdings: await tx.rows(
-      'select rep_id, territory_id, from_date, to_date from holdings',
+      sql`select rep_id, territory_id, from_date, to_date from holdings`,
     ),
     company: await tx.row(
-      'select company_name as name, app_today() as today from settings',
+      sql`select company_name as name, app_today() as today from settings`,
     ),
   };
 }

@@ -2,28 +2,27 @@ import isEqual from 'lodash/isEqual.js';
 import pickBy from 'lodash/pickBy.js';
 import { audit } from '../audit.js';
 import { endSessions, storePassword } from '../auth/passwords.js';
+import { sql } from '../db/sql.js';
 import { conflict, invalid, notFound } from '../errors.js';
 
-export const USER_FIELDS =
-  'id, email, name, role, manager_id, territory_ids, active, joined_on';
+export const USER_FIELDS = sql`id, email, name, role, manager_id, territory_ids, active, joined_on`;
 
 export const listUsers = tx =>
-  tx.rows(`
+  tx.rows(sql`
     select ${USER_FIELDS}, last_sync_at from users
     left join (select rep_id, max(last_sync_at) as last_sync_at from devices group by rep_id) d on rep_id = id
     order by name, id`);
 
 export async function requireRep(tx, repId) {
   const rep = await tx.row(
-    `select ${USER_FIELDS} from users where id = $1 and role = 'rep'`,
-    [repId],
+    sql`select ${USER_FIELDS} from users where id = ${repId} and role = 'rep'`,
   );
   if (!rep) throw invalid('There is no such rep');
   return rep;
 }
 
 // One change at a time, or two admins could remove each other, or two managers form a loop.
-const LOCK_USERS = 'select pg_advisory_xact_lock(3, 0)';
+const LOCK_USERS = sql`select pg_advisory_xact_lock(3, 0)`;
 
 // Only reps hold territories, and an admin reports to nobody: either would show a manager another team.
 const fittedToRole = ({ managerId = null, territoryIds = [], ...user }) => ({
@@ -36,11 +35,10 @@ async function checkLinks(tx, { id, managerId, territoryIds }, before) {
   // Whoever has a manager who was deactivated keeps them until they are moved.
   if (managerId && managerId !== before?.managerId) {
     const above = await tx.rows(
-      `with recursive above as (
-         select id, role, active, manager_id from users where id = $1
+      sql`with recursive above as (
+         select id, role, active, manager_id from users where id = ${managerId}
          union select u.id, u.role, u.active, u.manager_id from users u join above on u.id = above.manager_id
        ) select id, role, active from above`,
-      [managerId],
     );
     const manager = above.find(user => user.id === managerId);
     if (!manager || manager.role === 'rep') {
@@ -57,29 +55,22 @@ async function checkLinks(tx, { id, managerId, territoryIds }, before) {
   }
   if (territoryIds.length) {
     const unknown = await tx.row(
-      'select unnest($1::uuid[]) except select id from territories',
-      [territoryIds],
+      sql`select unnest(${territoryIds}::uuid[]) except select id from territories`,
     );
     if (unknown) throw invalid('One of the territories does not exist');
   }
 }
 
-const valuesOf = ({ email, name, role, managerId, territoryIds }) => [
-  email,
-  name,
-  role,
-  managerId,
-  territoryIds,
-];
+const valuesOf = ({ email, name, role, managerId, territoryIds }) =>
+  sql`${email}, ${name}, ${role}, ${managerId}, ${territoryIds}`;
 
 export async function createUser(tx, { passwordHash, ...fields }) {
   const given = fittedToRole(fields);
   tx.send(LOCK_USERS);
   await checkLinks(tx, given);
   const user = await tx.row(
-    `insert into users (email, name, role, manager_id, territory_ids) values ($1, $2, $3, $4, $5)
+    sql`insert into users (email, name, role, manager_id, territory_ids) values (${valuesOf(given)})
      returning ${USER_FIELDS}`,
-    valuesOf(given),
   );
   await tx.asSystem(() => storePassword(tx, user.id, passwordHash));
   audit(tx, 'user.create', user);
@@ -89,23 +80,21 @@ export async function createUser(tx, { passwordHash, ...fields }) {
 export async function changeUser(tx, id, { passwordHash, ...change }) {
   tx.send(LOCK_USERS);
   // Before the row's own lock, as a sign-in takes them.
-  tx.send('select lock_sessions($1)', [id]);
+  tx.send(sql`select lock_sessions(${id})`);
   const before = await tx.row(
-    `select ${USER_FIELDS} from users where id = $1`,
-    [id],
+    sql`select ${USER_FIELDS} from users where id = ${id}`,
   );
   if (!before) throw notFound('There is no such user');
   const next = fittedToRole({ ...before, ...change });
   await checkLinks(tx, next, before);
 
   const user = await tx.row(
-    `update users set (email, name, role, manager_id, territory_ids, active) = ($1, $2, $3, $4, $5, $6)
-     where id = $7 returning ${USER_FIELDS}`,
-    [...valuesOf(next), next.active, id],
+    sql`update users set (email, name, role, manager_id, territory_ids, active) = (${valuesOf(next)}, ${next.active})
+     where id = ${id} returning ${USER_FIELDS}`,
   );
   if (
     !(await tx.row(
-      `select 1 from users where role = 'admin' and active limit 1`,
+      sql`select 1 from users where role = 'admin' and active limit 1`,
     ))
   ) {
     throw conflict(
@@ -114,7 +103,7 @@ export async function changeUser(tx, id, { passwordHash, ...change }) {
   }
   if (
     user.role === 'rep' &&
-    (await tx.row('select 1 from users where manager_id = $1 limit 1', [id]))
+    (await tx.row(sql`select 1 from users where manager_id = ${id} limit 1`))
   ) {
     throw conflict(
       'Move the people who report to this user to another manager first',

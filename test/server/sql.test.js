@@ -43,10 +43,13 @@ test('conditions keep their own precedence, and lists may be empty', async () =>
 });
 
 test('a prepared statement is parsed once, whatever its values', async () => {
-  for (const n of [1, 2])
-    assert.deepEqual(await rows(prepared(sql`select ${n}::int as kept`)), [
-      { kept: n },
-    ]);
+  const keep = prepared(n => sql`select ${n}::int as kept`);
+  assert.throws(() => keep(undefined), /value 1 is undefined/);
+  assert.throws(
+    () => prepared(n => sql`select ${n}, ${2}`),
+    /only its arguments/,
+  );
+  for (const n of [1, 2]) assert.deepEqual(await rows(keep(n)), [{ kept: n }]);
   assert.deepEqual(
     await rows(sql`select statement from pg_prepared_statements`),
     [{ statement: 'select $1::int as kept' }],

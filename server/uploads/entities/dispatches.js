@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { productLabel } from '../../../domain/values/labels.js';
+import { sql } from '../../db/sql.js';
 import { dispatches } from '../../db/tables.js';
 import { lockDispatches } from '../../dispatches/dispatches.js';
 import {
@@ -62,8 +63,9 @@ async function load(tx, rows) {
   return {
     ...references,
     stored: await tx.rows(
-      `select ${dispatches.stored} from dispatches where rep_id = any ($1) and date = any ($2)`,
-      [repIdsNamed(references, rows), distinct(rows, values => values.date)],
+      sql`select ${dispatches.stored} from dispatches
+        where rep_id = any (${repIdsNamed(references, rows)})
+          and date = any (${distinct(rows, values => values.date)})`,
     ),
   };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '../../../domain/values/limits.js';
+import { sql } from '../../db/sql.js';
 import { products } from '../../db/tables.js';
 import {
   changeOf,
@@ -99,6 +100,6 @@ export default {
     'A row with the code of a stored product, or with its name and pack size, updates it.',
   columns,
   lock: lockTables('products'),
-  load: tx => tx.rows(`select ${products.stored} from products`),
+  load: tx => tx.rows(sql`select ${products.stored} from products`),
   planner,
 };

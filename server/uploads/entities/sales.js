@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { productLabel } from '../../../domain/values/labels.js';
 import { LIMITS } from '../../../domain/values/limits.js';
 import { sumMoney } from '../../../domain/values/money.js';
+import { sql } from '../../db/sql.js';
 import { sales } from '../../db/tables.js';
 import { reject } from '../faults.js';
 import { changeOf, distinct } from '../matching.js';
@@ -87,8 +88,8 @@ const load = async (tx, rows) => ({
   ...(await loadReferences(tx)),
   ...(await loadParties(tx, rows)),
   sales: await tx.rows(
-    `select ${sales.stored} from sales where source = 'upload' and not deleted and month = any ($1)`,
-    [distinct(rows, values => values.month)],
+    sql`select ${sales.stored} from sales
+      where source = 'upload' and not deleted and month = any (${distinct(rows, values => values.month)})`,
   ),
 });
 

@@ -1,4 +1,5 @@
 import { productLabel } from '../../../domain/values/labels.js';
+import { sql } from '../../db/sql.js';
 import { targets } from '../../db/tables.js';
 import { lockTargets } from '../../targets/targets.js';
 import { changeOf, Claims, distinct } from '../matching.js';
@@ -43,8 +44,8 @@ async function load(tx, rows) {
   return {
     ...references,
     stored: await tx.rows(
-      `select ${targets.stored} from targets where month = any ($1) and rep_id = any ($2) and not deleted`,
-      [[...months], repIdsNamed(references, rows)],
+      sql`select ${targets.stored} from targets
+        where month = any (${[...months]}) and rep_id = any (${repIdsNamed(references, rows)}) and not deleted`,
     ),
   };
 }

@@ -155,7 +155,7 @@ export default {
   label: 'Territories',
   summary: 'A row for each route area. Upload these before any outlet.',
   columns,
-  lock: lockTables('territories, route_areas'),
+  lock: lockTables('territories', 'route_areas'),
   load: loadPlaces,
   planner,
 };
