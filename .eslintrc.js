@@ -120,7 +120,13 @@ module.exports = {
           {
             patterns: [
               {
-                group: ['react', 'react-*', '@react-*', 'node:*'],
+                group: [
+                  'react',
+                  'react-*',
+                  '@react-*',
+                  'node:*',
+                  '!@reduxjs/toolkit/query/react',
+                ],
                 message: 'This code runs both on phones and in plain Node.',
               },
             ],

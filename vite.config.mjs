@@ -41,9 +41,15 @@ export default defineConfig(({ mode }) => ({
         // Left alone, each shared module becomes a file, and a screen waits for fifty of them.
         codeSplitting: {
           groups: [
-            { name: 'app', tags: ['$initial'], priority: 2 },
+            { name: 'app', tags: ['$initial'], priority: 3 },
             // All that a rep's Home needs, and no more: it is what a cold start waits for.
-            { name: 'home', test: /Home[\\/]HomeScreen/, priority: 1 },
+            { name: 'home', test: /Home[\\/]HomeScreen/, priority: 2 },
+            // RTK Query and its users, kept out of `shared`, which sign-in and the call form load.
+            {
+              name: 'server',
+              test: /Hooks[\\/]use(Server|Directory)/,
+              priority: 1,
+            },
             { name: 'shared', minShareCount: 6 },
           ],
         },

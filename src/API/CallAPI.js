@@ -1,1 +1,5 @@
-export const getCall = (api, id) => api.get(`/calls/${encodeURIComponent(id)}`);
+import { query } from './endpoints.js';
+
+export const getCall = query((api, id) =>
+  api.get(`/calls/${encodeURIComponent(id)}`),
+);

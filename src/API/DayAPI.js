@@ -1,5 +1,9 @@
-export const fetchDays = (api, repId, from, to) =>
-  api.get(`/reps/${encodeURIComponent(repId)}/days`, { from, to });
+import { query } from './endpoints.js';
 
-export const fetchDayDetail = (api, repId, date) =>
-  api.get(`/reps/${encodeURIComponent(repId)}/days/${date}`);
+export const fetchDays = query((api, repId, from, to) =>
+  api.get(`/reps/${encodeURIComponent(repId)}/days`, { from, to }),
+);
+
+export const fetchDayDetail = query((api, repId, date) =>
+  api.get(`/reps/${encodeURIComponent(repId)}/days/${date}`),
+);

@@ -1,8 +1,11 @@
+import { mutation, query } from './endpoints.js';
+
 const URL = '/admin/dispatches';
 
-export const listDispatches = (api, query) => api.get(URL, query);
+export const listDispatches = query((api, params) => api.get(URL, params));
 
-export const saveDispatch = (api, id, dispatch) =>
-  id ? api.patch(`${URL}/${id}`, dispatch) : api.post(URL, dispatch);
+export const saveDispatch = mutation((api, id, dispatch) =>
+  id ? api.patch(`${URL}/${id}`, dispatch) : api.post(URL, dispatch),
+);
 
-export const removeDispatch = (api, id) => api.delete(`${URL}/${id}`);
+export const removeDispatch = mutation((api, id) => api.delete(`${URL}/${id}`));

@@ -1,1 +1,5 @@
-export const readMonth = (api, month) => api.get(`/history/months/${month}`);
+import { query } from './endpoints.js';
+
+export const readMonth = query((api, month) =>
+  api.get(`/history/months/${month}`),
+);

@@ -1,14 +1,22 @@
-export const fetchOutlets = (api, query) => api.get('/outlets', query);
-export const fetchSummary = (api, territoryId) =>
-  api.get('/outlets/summary', { territoryId });
-export const fetchOutlet = (api, id) =>
-  api.get(`/outlets/${encodeURIComponent(id)}`);
+import { mutation, query } from './endpoints.js';
 
-export const fetchSpecialities = api => api.get('/admin/specialities');
+export const fetchOutlets = query((api, params) => api.get('/outlets', params));
+export const fetchSummary = query((api, territoryId) =>
+  api.get('/outlets/summary', { territoryId }),
+);
+export const fetchOutlet = query((api, id) =>
+  api.get(`/outlets/${encodeURIComponent(id)}`),
+);
+
+export const fetchSpecialities = query(api => api.get('/admin/specialities'));
 export const findDuplicates = (api, outlet) =>
   api.post('/admin/outlets/duplicates', outlet);
-export const createOutlet = (api, outlet) => api.post('/admin/outlets', outlet);
-export const updateOutlet = (api, id, change) =>
-  api.patch(`/admin/outlets/${id}`, change);
-export const updateOutlets = (api, ids, change) =>
-  api.patch('/admin/outlets', { ids, ...change });
+export const createOutlet = mutation((api, outlet) =>
+  api.post('/admin/outlets', outlet),
+);
+export const updateOutlet = mutation((api, id, change) =>
+  api.patch(`/admin/outlets/${id}`, change),
+);
+export const updateOutlets = mutation((api, ids, change) =>
+  api.patch('/admin/outlets', { ids, ...change }),
+);

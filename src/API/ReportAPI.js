@@ -1,13 +1,18 @@
+import { query } from './endpoints.js';
+
 const pathOf = name => `/admin/reports/${encodeURIComponent(name)}`;
 
-export const listReports = api => api.get('/admin/reports');
+export const listReports = query(api => api.get('/admin/reports'));
 
-export const runReport = (api, name, query) => api.get(pathOf(name), query);
+export const runReport = query((api, name, params) =>
+  api.get(pathOf(name), params),
+);
 
-export const reportCsvUrl = (api, name, query) =>
-  api.urlOf(pathOf(name), { ...query, format: 'csv' });
+export const reportCsvUrl = (api, name, params) =>
+  api.urlOf(pathOf(name), { ...params, format: 'csv' });
 
-export const readToday = api => api.get('/admin/overview/today');
+export const readToday = query(api => api.get('/admin/overview/today'));
 
-export const readPeriod = (api, period) =>
-  api.get('/admin/overview/period', period);
+export const readPeriod = query((api, period) =>
+  api.get('/admin/overview/period', period),
+);

@@ -1,11 +1,19 @@
-export const fetchRequests = api => api.get('/admin/unlock-requests');
+import { mutation, query } from './endpoints.js';
 
-export const decideRequest = (api, id, decision, comment) =>
-  api.post(`/admin/unlock-requests/${id}`, { decision, comment });
+export const fetchRequests = query(api => api.get('/admin/unlock-requests'));
 
-export const unlockDays = (api, run) => api.post('/admin/dcr-unlocks/run', run);
+export const decideRequest = mutation((api, id, decision, comment) =>
+  api.post(`/admin/unlock-requests/${id}`, { decision, comment }),
+);
 
-export const lockDay = (api, repId, date) =>
-  api.post('/admin/dcr-locks', { repId, date });
+export const unlockDays = mutation((api, run) =>
+  api.post('/admin/dcr-unlocks/run', run),
+);
 
-export const fetchLog = (api, query) => api.get('/admin/dcr-unlocks', query);
+export const lockDay = mutation((api, repId, date) =>
+  api.post('/admin/dcr-locks', { repId, date }),
+);
+
+export const fetchLog = query((api, params) =>
+  api.get('/admin/dcr-unlocks', params),
+);

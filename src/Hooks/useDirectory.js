@@ -1,17 +1,16 @@
-import { useCallback } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
+import { DIRECTORY, thunkQuery } from '../API/endpoints.js';
 import { refreshDirectory } from '../Controller/DirectoryController.js';
 import { selectDirectory } from '../Redux/selectors.js';
-import { useRemote } from './useRemote.js';
+import { useQuery } from './useServer.js';
 
-// For managers and admins, as useRemote gives it: data is {today, settings, holidays, users, territories, products}.
-// The last answer shows at once while a fresh one loads.
+const directoryQuery = thunkQuery(refreshDirectory, DIRECTORY);
+
+// For managers and admins, as useQuery gives it: data is {today, settings, holidays, users, territories, products}.
+// The session keeps the last response, since selectors need its settings. That shows while a fresh one loads.
 export function useDirectory() {
-  const dispatch = useDispatch();
   const data = useSelector(selectDirectory) ?? undefined;
-  const { error, loading, reload } = useRemote(
-    useCallback(() => dispatch(refreshDirectory()), [dispatch]),
-  );
+  const { error, loading, reload } = useQuery(directoryQuery);
   return {
     data,
     error: data ? null : error,

@@ -3,7 +3,7 @@ import { isMonth, monthOf } from '../../domain/dates/dates.js';
 import { heldFrom } from '../../domain/days/days.js';
 import * as HistoryAPI from '../API/HistoryAPI.js';
 import { useToday } from './useRecords.js';
-import { useRemote } from './useRemote.js';
+import { useQuery } from './useServer.js';
 
 // The month in a rep's route, by default this one. For one older than the phone holds, `older` is the
 // server's answer. `query` goes to a Loadable, which shows its children at once for the other months.
@@ -14,7 +14,7 @@ export function useMonth() {
   const thisMonth = monthOf(today);
   const month = isMonth(given) ? given : thisMonth;
   const isOlder = month < monthOf(heldFrom(today));
-  const remote = useRemote(isOlder ? HistoryAPI.readMonth : null, month);
+  const remote = useQuery(HistoryAPI.readMonth, [month], { skip: !isOlder });
   return {
     month,
     thisMonth,

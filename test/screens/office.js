@@ -1,12 +1,12 @@
-import { configureStore } from '@reduxjs/toolkit';
 import { renderAsync } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import device from '../../src/Core/device';
 import RoleNavigator from '../../src/Navigation/RoleNavigator';
+import { sessionChanged } from '../../src/Redux/sessionSlice.js';
 import { createStore } from '../../src/Redux/store.js';
+import { syncChanged } from '../../src/Redux/syncSlice.js';
 
 const admin = { id: 'admin', name: 'Test Admin', role: 'admin', active: true };
-const empty = createStore(device).getState();
 export const directory = {
   today: '2027-05-12',
   settings: { currency: 'INR', timeZone: 'Asia/Kolkata', yearStartMonth: 4 },
@@ -25,19 +25,19 @@ export const directory = {
 
 // The screens of the role 'tester', for an admin whose requests `api` answers.
 export async function renderOffice(api) {
-  const state = {
-    ...empty,
-    session: { ...empty.session, user: admin, directory },
-    sync: { ...empty.sync, today: directory.today },
-  };
-  const store = configureStore({
-    reducer: () => state,
-    middleware: standard =>
-      standard({ thunk: { extraArgument: { api, device } } }),
+  const store = createStore({
+    ...device,
+    now: () => Date.parse(`${directory.today}T06:00Z`),
   });
+  store.dispatch((dispatch, getState, services) => {
+    services.api = api;
+  });
+  store.dispatch(sessionChanged({ user: admin, directory }));
+  store.dispatch(syncChanged({ today: directory.today }));
   await renderAsync(
     <Provider store={store}>
       <RoleNavigator role="tester" />
     </Provider>,
   );
+  return store;
 }

@@ -18,7 +18,7 @@ import Notice from '../../Control/Display/Notice';
 import Text from '../../Control/Display/Text';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useToday } from '../../Hooks/useRecords.js';
-import { useRemote } from '../../Hooks/useRemote.js';
+import { useQuery } from '../../Hooks/useServer.js';
 import RateForm from './Page/RateForm';
 import { periodName } from './Page/RatePeriods';
 
@@ -29,15 +29,10 @@ const TITLES = {
 };
 
 export default function AllowancesScreen({ navigation }) {
-  const allowances = useRemote(fetchAllowances);
+  const allowances = useQuery(fetchAllowances);
   const format = useFormat();
   const today = useToday();
   const [editing, setEditing] = useState(null);
-
-  const saved = () => {
-    setEditing(null);
-    allowances.reload();
-  };
 
   const columns = [
     { key: 'category', label: 'Category', width: 80 },
@@ -146,8 +141,7 @@ export default function AllowancesScreen({ navigation }) {
         <RateForm
           {...editing}
           title={TITLES[editing.category]}
-          rates={allowances.data.rates}
-          onSaved={saved}
+          rates={allowances.data?.rates ?? []}
           onClose={() => setEditing(null)}
         />
       )}

@@ -8,12 +8,12 @@ import { Stack } from '../../Control/Layout/Layout';
 import Text from '../../Control/Display/Text';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useRemote } from '../../Hooks/useRemote.js';
+import { useQuery } from '../../Hooks/useServer.js';
 import { detailsOf, titleOf } from './describeChange';
 
 export default function AuditLogScreen({ navigation, route }) {
   const page = Number(route.params?.page) || 0;
-  const log = useRemote(fetchAuditLog, page);
+  const log = useQuery(fetchAuditLog, [page]);
   const {
     users = [],
     territories = [],

@@ -20,11 +20,6 @@ export default function ProductsScreen({ navigation }) {
   const [query, setQuery] = useState('');
   const [editing, setEditing] = useState(null);
 
-  const saved = () => {
-    setEditing(null);
-    directory.reload();
-  };
-
   const renderProduct = product => (
     <ListRow
       icon="pill"
@@ -89,11 +84,7 @@ export default function ProductsScreen({ navigation }) {
         )}
       </Loadable>
       {editing && (
-        <ProductForm
-          product={editing}
-          onSaved={saved}
-          onClose={() => setEditing(null)}
-        />
+        <ProductForm product={editing} onClose={() => setEditing(null)} />
       )}
     </Screen>
   );

@@ -13,10 +13,10 @@ export default function SettingsScreen() {
       <Loadable {...directory}>
         {({ settings, holidays }) => (
           <Grid min={420}>
-            <SettingsForm settings={settings} onSaved={directory.reload} />
+            <SettingsForm settings={settings} />
             <Stack gap="md">
               <Backups />
-              <Holidays holidays={holidays} onChanged={directory.reload} />
+              <Holidays holidays={holidays} />
             </Stack>
           </Grid>
         )}

@@ -12,7 +12,7 @@ import Search from '../../Control/Form/Search';
 import Text from '../../Control/Display/Text';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useRemote } from '../../Hooks/useRemote.js';
+import { useQuery } from '../../Hooks/useServer.js';
 import { filterBy } from './filterBy';
 import UserForm from './Page/UserForm';
 import { ROLE_LABELS } from './roles';
@@ -45,18 +45,12 @@ function describe(users, territories) {
 }
 
 export default function UsersScreen() {
-  const users = useRemote(fetchUsers);
+  const users = useQuery(fetchUsers);
   const directory = useDirectory();
   const format = useFormat();
   const [query, setQuery] = useState('');
   const [editing, setEditing] = useState(null);
   const territories = directory.data?.territories ?? [];
-
-  const saved = () => {
-    setEditing(null);
-    users.reload();
-    directory.reload();
-  };
 
   const columns = [
     { key: 'name', label: 'Name', width: 220, render: nameOf },
@@ -107,7 +101,6 @@ export default function UsersScreen() {
           user={editing}
           users={users.data ?? []}
           territories={territories}
-          onSaved={saved}
           onClose={() => setEditing(null)}
         />
       )}

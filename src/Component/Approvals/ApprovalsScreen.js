@@ -14,7 +14,7 @@ import { Divider, Grid, Row, Stack } from '../../Control/Layout/Layout';
 import ListRow from '../../Control/List/ListRow';
 import Text from '../../Control/Display/Text';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useRemote } from '../../Hooks/useRemote.js';
+import { useQuery } from '../../Hooks/useServer.js';
 import { selectCompanyCalendar } from '../../Redux/planSelectors.js';
 import { KINDS } from './kinds';
 import Decided from './Page/Decided';
@@ -98,10 +98,11 @@ function Queue({ items, onOpen }) {
 
 export default function ApprovalsScreen({ navigation, route }) {
   const tab = route.params?.tab === 'decided' ? 'decided' : 'waiting';
-  const query = useRemote(ApprovalAPI.listRequests, tab);
+  const query = useQuery(ApprovalAPI.listRequests, [tab]);
   const [open, setOpen] = useState(null);
   const count = tab === 'waiting' && query.data?.length;
 
+  // The request may have been withdrawn or decided by someone else while it was open.
   function close() {
     setOpen(null);
     query.reload();

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { credentials } from '../../../domain/accounts/accounts.js';
 import { serverAddress } from '../../../domain/accounts/serverAddress.js';
@@ -5,7 +6,6 @@ import { fetchSetup } from '../../API/AuthAPI.js';
 import FormField from '../../Control/Form/FormField';
 import Notice from '../../Control/Display/Notice';
 import { signIn } from '../../Controller/SessionController.js';
-import { useRemote } from '../../Hooks/useRemote.js';
 import { useServices } from '../../Hooks/useServices.js';
 import { useSubmit } from '../../Hooks/useSubmit.js';
 import Credentials from './Page/Credentials';
@@ -17,8 +17,13 @@ const schema = credentials.extend({ server: serverAddress });
 export default function SignInScreen() {
   const { server, lastEmail } = useSelector(state => state.session);
   const dispatch = useDispatch();
-  const knowsServer = Boolean(useServices().device.defaultServer);
-  const setup = useRemote(knowsServer ? fetchSetup : null);
+  const { api, device } = useServices();
+  const knowsServer = Boolean(device.defaultServer);
+  const [setup, setSetup] = useState(null);
+  // Not a useQuery, which would add RTK Query to everyone's first load. Signing in reports any failure.
+  useEffect(() => {
+    if (knowsServer) fetchSetup(api).then(setSetup, () => {});
+  }, [api, knowsServer]);
   const form = useSubmit({
     schema,
     defaultValues: { server, email: lastEmail, password: '' },
@@ -27,7 +32,7 @@ export default function SignInScreen() {
 
   return (
     <Welcome title="Sign in">
-      {setup.data?.needed ? (
+      {setup?.needed ? (
         <Notice
           tone="info"
           title="This server has no users yet"

@@ -3,11 +3,11 @@ import * as CallAPI from '../../API/CallAPI';
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
 import { useFormat } from '../../Hooks/useFormat';
-import { useRemote } from '../../Hooks/useRemote';
+import { useQuery } from '../../Hooks/useServer.js';
 import CallReport from './Page/CallReport';
 
 export default function RemoteCallScreen({ navigation, route }) {
-  const query = useRemote(CallAPI.getCall, route.params.callId);
+  const query = useQuery(CallAPI.getCall, [route.params.callId]);
   const format = useFormat();
   const { data } = query;
   return (

@@ -13,7 +13,7 @@ import LockAgain from '../Unlocks/Items/LockAgain';
 import UnlockSheet from '../Unlocks/Page/UnlockSheet';
 import RemoteDay from './Page/RemoteDay';
 
-function Unlocking({ repId, day, detail, reload }) {
+function Unlocking({ repId, day, detail }) {
   const format = useFormat();
   const today = useToday();
   const isAdmin = useUser().role === 'admin';
@@ -47,12 +47,11 @@ function Unlocking({ repId, day, detail, reload }) {
         />
       )}
       {isAdmin && day.dcr?.state === 'unlocked' && (
-        <LockAgain {...{ repId, day }} onLocked={reload} />
+        <LockAgain {...{ repId, day }} />
       )}
       {unlocking && (
         <UnlockSheet
           initial={{ repId, date, reason: detail.requests[0]?.reason }}
-          onUnlocked={reload}
           onClose={() => setUnlocking(false)}
         />
       )}
@@ -60,7 +59,7 @@ function Unlocking({ repId, day, detail, reload }) {
   );
 }
 
-function ApprovedLeave({ day, leaves, reload }) {
+function ApprovedLeave({ day, leaves }) {
   const [amending, setAmending] = useState(false);
   const format = useFormat();
   const leave = leaveOn(leaves, day.date, 'approved');
@@ -77,10 +76,7 @@ function ApprovedLeave({ day, leaves, reload }) {
       {amending && (
         <AmendLeaveSheet
           leave={leave}
-          onAmended={() => {
-            setAmending(false);
-            reload();
-          }}
+          onAmended={() => setAmending(false)}
           onClose={() => setAmending(false)}
         />
       )}

@@ -5,21 +5,20 @@ import { daysIn } from '../../../domain/days/dayReport.js';
 import { heldFrom } from '../../../domain/days/days.js';
 import * as DayAPI from '../../API/DayAPI.js';
 import { useToday, useUser } from '../../Hooks/useRecords.js';
-import { useRemote } from '../../Hooks/useRemote.js';
+import { useQuery } from '../../Hooks/useServer.js';
 import { selectCountedDayOf } from '../../Redux/reportSelectors.js';
 
-// The rep's days, as useRemote gives them. Only those older than the phone holds need the server.
+// The rep's days, as useQuery gives them. Only those older than the phone holds need the server.
 export function useDaysBetween(from, to) {
   const today = useToday();
   const user = useUser();
   const dayOf = useSelector(selectCountedDayOf);
   const lastOlder = addDays(heldFrom(today), -1);
   const reachesBack = from <= lastOlder;
-  const older = useRemote(
-    reachesBack ? DayAPI.fetchDays : null,
-    user.id,
-    from,
-    to < lastOlder ? to : lastOlder,
+  const older = useQuery(
+    DayAPI.fetchDays,
+    [user.id, from, to < lastOlder ? to : lastOlder],
+    { skip: !reachesBack },
   );
   const data = useMemo(() => {
     if (reachesBack && !older.data) return undefined;

@@ -14,7 +14,7 @@ import { confirm } from '../../Control/Overlay/questions';
 import Text from '../../Control/Display/Text';
 import { toast } from '../../Control/Overlay/toast';
 import { useFormat } from '../../Hooks/useFormat';
-import { useRemote } from '../../Hooks/useRemote';
+import { useMutation, useQuery } from '../../Hooks/useServer.js';
 import { useServices } from '../../Hooks/useServices';
 import { assetDetail, KINDS } from './words';
 
@@ -22,8 +22,10 @@ const ADVICE = `Add ${ASSET_FORMATS}, up to ${ASSET_LIMIT}. Reps see them in the
 
 export default function ProductAssetsScreen({ route }) {
   const { productId } = route.params;
-  const { api, device } = useServices();
-  const query = useRemote(AssetAPI.listAssets, productId);
+  const { device } = useServices();
+  const addAsset = useMutation(AssetAPI.addAsset, { awaitRefetch: true });
+  const removeAsset = useMutation(AssetAPI.removeAsset);
+  const query = useQuery(AssetAPI.listAssets, [productId]);
   const format = useFormat();
   const [upload, setUpload] = useState(null);
   const [failure, setFailure] = useState(null);
@@ -44,8 +46,7 @@ export default function ProductAssetsScreen({ route }) {
       if (!file) return;
       const show = progress => setUpload({ name: file.name, progress });
       show(0);
-      await AssetAPI.addAsset(api, productId, file, show);
-      await query.reload();
+      await addAsset(productId, file, show);
       toast('Added. Reps get it at their next sync.');
     });
 
@@ -57,8 +58,7 @@ export default function ProductAssetsScreen({ route }) {
       confirmLabel: 'Remove',
       danger: true,
     });
-    if (agreed)
-      attempt(() => AssetAPI.removeAsset(api, asset.id).then(query.reload));
+    if (agreed) attempt(() => removeAsset(asset.id));
   };
 
   return (

@@ -15,7 +15,7 @@ import { canPrint } from '../../Core/print';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useToday } from '../../Hooks/useRecords.js';
-import { useRemote } from '../../Hooks/useRemote.js';
+import { useQuery } from '../../Hooks/useServer.js';
 import { useWide } from '../../Themes/theme';
 import { joined } from '../Day/words';
 import Stale from './Items/Stale';
@@ -89,11 +89,14 @@ export default function ReportScreen({ navigation, route }) {
   const pageSize = wide ? 50 : 20;
 
   const page = Math.max(0, (parseInt(pageParam, 10) || 1) - 1);
-  const result = useRemote(runReport, name, {
-    ...params,
-    limit: pageSize,
-    offset: page * pageSize,
-  });
+  const result = useQuery(runReport, [
+    name,
+    {
+      ...params,
+      limit: pageSize,
+      offset: page * pageSize,
+    },
+  ]);
   const last = result.previous?.name === name ? result.previous : undefined;
   const printer = usePrint(name, params);
   const report = printer.printed ?? result.data ?? last;
@@ -184,7 +187,7 @@ export default function ReportScreen({ navigation, route }) {
                   <Definition text={report.definition} />
                 </>
               ) : (
-                <Stale when={!result.data}>
+                <Stale when={result.loading}>
                   {report.headline && <Headline report={report} />}
                   <Definition text={report.definition} />
                   {report.chart && <ReportCharts report={report} />}

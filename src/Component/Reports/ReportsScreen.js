@@ -8,7 +8,7 @@ import Icon from '../../Control/Display/Icon';
 import IconTile from '../../Control/Display/IconTile';
 import { Grid, Row, Stack } from '../../Control/Layout/Layout';
 import Text from '../../Control/Display/Text';
-import { useRemote } from '../../Hooks/useRemote.js';
+import { useQuery } from '../../Hooks/useServer.js';
 import { reportLink, useOpenLink } from './useOpenLink';
 import { REPORT_ICONS } from './words';
 
@@ -29,7 +29,7 @@ function ReportCard({ name, title, summary }) {
 }
 
 export default function ReportsScreen() {
-  const catalogue = useRemote(listReports);
+  const catalogue = useQuery(listReports);
   return (
     <Screen title="Reports">
       <Loadable {...catalogue}>

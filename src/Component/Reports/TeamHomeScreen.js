@@ -9,7 +9,7 @@ import { readClock } from '../../Controller/ClockController.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useSettings, useToday, useUser } from '../../Hooks/useRecords.js';
 import { useDirectory } from '../../Hooks/useDirectory.js';
-import { useRemote } from '../../Hooks/useRemote.js';
+import { useQuery } from '../../Hooks/useServer.js';
 import { useWide } from '../../Themes/theme';
 import { joined } from '../Day/words';
 import { greetingAt } from '../Home/greeting';
@@ -27,11 +27,10 @@ export default function TeamHomeScreen({ navigation, route }) {
 
   const chosen =
     PERIODS.find(name => name === route.params?.period) ?? PERIODS[0];
-  const now = useRemote(readToday);
-  const period = useRemote(
-    readPeriod,
+  const now = useQuery(readToday);
+  const period = useQuery(readPeriod, [
     namedPeriods(today, yearStartMonth)[chosen],
-  );
+  ]);
   const reps = now.data?.reps;
 
   return (

@@ -3,13 +3,13 @@ import { runReport } from '../../API/ReportAPI.js';
 import { toastFailure } from '../../Control/Overlay/toast';
 import { print } from '../../Core/print';
 import { useAction } from '../../Hooks/useAction.js';
-import { useServices } from '../../Hooks/useServices.js';
+import { useFetch } from '../../Hooks/useServer.js';
 
 export const PRINTED_ROWS = 1000;
 
 // Prints more than the page of rows that is shown. The screen draws `printed` while there is one.
 export function usePrint(name, query) {
-  const { api } = useServices();
+  const fetchReport = useFetch(runReport);
   const { run, busy } = useAction(toastFailure);
   const [printed, setPrinted] = useState(null);
 
@@ -25,7 +25,7 @@ export function usePrint(name, query) {
 
   const start = () =>
     run(() =>
-      runReport(api, name, { ...query, limit: PRINTED_ROWS }).then(setPrinted),
+      fetchReport(name, { ...query, limit: PRINTED_ROWS }).then(setPrinted),
     );
   return { printed, start, busy };
 }

@@ -17,7 +17,7 @@ import Tabs from '../../Control/Tabs/Tabs';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useSettings, useToday, useUser } from '../../Hooks/useRecords.js';
-import { useRemote } from '../../Hooks/useRemote.js';
+import { useQuery } from '../../Hooks/useServer.js';
 import useGoBack from '../../Content/useGoBack';
 import { reportLink, useOpenLink } from '../Reports/useOpenLink';
 import Breakdown, { REPORT } from './Achievement/Breakdown';
@@ -77,11 +77,14 @@ export default function AchievementScreen({ navigation, route }) {
     productId,
   };
   // Smallest target first, so that the reps with none are on the first page.
-  const summary = useRemote(runReport, REPORT, {
-    ...scope,
-    by: 'rep',
-    sort: 'targetValue',
-  });
+  const summary = useQuery(runReport, [
+    REPORT,
+    {
+      ...scope,
+      by: 'rep',
+      sort: 'targetValue',
+    },
+  ]);
 
   const { userById = {}, productById = {} } = directory.data
     ? choicesOf(directory.data)

@@ -13,8 +13,7 @@ import Text from '../../Control/Display/Text';
 import { toastFailure } from '../../Control/Overlay/toast';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useRemote } from '../../Hooks/useRemote.js';
-import { useServices } from '../../Hooks/useServices.js';
+import { useMutation, useQuery } from '../../Hooks/useServer.js';
 import { choicesOf } from './choices';
 import NormsSheet, { CLASSES } from './Page/NormsSheet';
 
@@ -59,10 +58,10 @@ function NormsCard({ norms, inForce, onEdit, onRemove }) {
 }
 
 export default function NormsScreen() {
-  const { api } = useServices();
+  const sendRemoval = useMutation(removeNorms);
   const format = useFormat();
   const directory = useDirectory();
-  const query = useRemote(fetchNorms);
+  const query = useQuery(fetchNorms);
   const [editing, setEditing] = useState(null);
   const choices = directory.data && choicesOf(directory.data);
   const list = choices && query.data;
@@ -84,7 +83,7 @@ export default function NormsScreen() {
       danger: true,
     };
     if (!(await confirm(question))) return;
-    await removeNorms(api, fromMonth).then(query.reload, toastFailure);
+    await sendRemoval(fromMonth).catch(toastFailure);
   }
 
   return (
@@ -116,7 +115,6 @@ export default function NormsScreen() {
           {...editing}
           choices={choices}
           taken={list?.map(norms => norms.fromMonth) ?? []}
-          onSaved={query.reload}
           onClose={() => setEditing(null)}
         />
       )}

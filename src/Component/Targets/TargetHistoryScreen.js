@@ -8,7 +8,7 @@ import { Row } from '../../Control/Layout/Layout';
 import PickerField from '../../Control/Form/PickerField';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useRemote } from '../../Hooks/useRemote.js';
+import { useQuery } from '../../Hooks/useServer.js';
 import { cellColumns, choicesOf, describeAmounts } from './choices';
 
 const PAGE_SIZE = 50;
@@ -46,12 +46,14 @@ export default function TargetHistoryScreen({ navigation, route }) {
   const format = useFormat();
   const directory = useDirectory();
   const [page, setPage] = useState(0);
-  const history = useRemote(fetchHistory, {
-    repId,
-    productId,
-    limit: PAGE_SIZE,
-    offset: page * PAGE_SIZE,
-  });
+  const history = useQuery(fetchHistory, [
+    {
+      repId,
+      productId,
+      limit: PAGE_SIZE,
+      offset: page * PAGE_SIZE,
+    },
+  ]);
 
   const filter = (name, label, options, value) => (
     <PickerField

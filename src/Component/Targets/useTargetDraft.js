@@ -4,11 +4,11 @@ import { asChange, cellKey } from '../../../domain/targets/targets.js';
 import { saveTargets } from '../../API/TargetsAPI.js';
 import { toast } from '../../Control/Overlay/toast';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useServices } from '../../Hooks/useServices.js';
+import { useMutation } from '../../Hooks/useServer.js';
 
 // The unsaved cells and their saving. `clashes` are the cells that someone else changed first.
-export default function useTargetDraft(reload) {
-  const { api } = useServices();
+export default function useTargetDraft() {
+  const send = useMutation(saveTargets, { awaitRefetch: true });
   const format = useFormat();
   const [draft, setDraft] = useState(drafts.EMPTY_DRAFT);
   const [outcome, setOutcome] = useState({});
@@ -29,8 +29,7 @@ export default function useTargetDraft(reload) {
     sending.current = true;
     setOutcome({ busy: true });
     try {
-      await saveTargets(api, edits.map(asChange));
-      await reload();
+      await send(edits.map(asChange));
       change(
         drafts.rebase,
         edits.map(edit => ({ ...edit, current: edit.after })),
@@ -65,7 +64,6 @@ export default function useTargetDraft(reload) {
     },
     async settle(yielding) {
       setOutcome({});
-      await reload();
       change(drafts.rebase, outcome.clashes, { yielding });
       await save();
     },

@@ -2,44 +2,47 @@ import * as OutletAPI from '../../API/OutletAPI.js';
 import { fetchTerritories } from '../../API/TerritoryAPI.js';
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
-import { useRemote } from '../../Hooks/useRemote.js';
+import { useMutation, useQuery } from '../../Hooks/useServer.js';
 import { useServices } from '../../Hooks/useServices.js';
 import { areaOptions } from './areaOptions';
 import OutletForm from './Page/OutletForm';
 
-const fetchForm = (api, outletId) =>
-  Promise.all([
-    fetchTerritories(api),
-    OutletAPI.fetchSpecialities(api),
-    outletId &&
-      OutletAPI.fetchOutlet(api, outletId).then(({ outlet }) => outlet),
-  ]);
-
 export default function AdminOutletFormScreen({ route: { params = {} } }) {
+  const { outletId } = params;
   const { api } = useServices();
-  const loaded = useRemote(fetchForm, params.outletId);
-  if (!loaded.data) {
+  const create = useMutation(OutletAPI.createOutlet);
+  const update = useMutation(OutletAPI.updateOutlet);
+  const territories = useQuery(fetchTerritories);
+  const specialities = useQuery(OutletAPI.fetchSpecialities);
+  const detail = useQuery(OutletAPI.fetchOutlet, [outletId], {
+    skip: !outletId,
+  });
+  const awaited = [territories, specialities, detail].find(
+    ({ data, loading, error }) => !data && (loading || error),
+  );
+
+  if (awaited) {
     return (
       <Screen title="Outlet">
-        <Loadable {...loaded} />
+        <Loadable {...awaited} />
       </Screen>
     );
   }
 
-  const [territories, specialities, outlet] = loaded.data;
+  const outlet = detail.data?.outlet;
   return (
     <OutletForm
       asAdmin
       params={params}
       outlet={outlet}
       areas={areaOptions(
-        territories,
+        territories.data,
         outlet?.territoryId ?? params.territoryId,
       )}
-      specialities={specialities}
+      specialities={specialities.data}
       actions={{
-        add: (id, fields) => OutletAPI.createOutlet(api, { ...fields, id }),
-        change: (id, fields) => OutletAPI.updateOutlet(api, id, fields),
+        add: (id, fields) => create({ ...fields, id }),
+        change: update,
         findDuplicates: given => OutletAPI.findDuplicates(api, given),
       }}
     />

@@ -4,16 +4,15 @@ import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useUser } from '../../Hooks/useRecords.js';
-import { useRemote } from '../../Hooks/useRemote.js';
-import { useServices } from '../../Hooks/useServices.js';
+import { useMutation, useQuery } from '../../Hooks/useServer.js';
 import OutletView from './Page/OutletView';
 
 export default function OfficeOutletScreen({ route }) {
   const { outletId } = route.params;
-  const { api } = useServices();
+  const update = useMutation(updateOutlet, { awaitRefetch: true });
   const isAdmin = useUser().role === 'admin';
   const directory = useDirectory();
-  const detail = useRemote(fetchOutlet, outletId);
+  const detail = useQuery(fetchOutlet, [outletId]);
 
   if (!detail.data || !directory.data) {
     return (
@@ -26,10 +25,7 @@ export default function OfficeOutletScreen({ route }) {
     <OutletView
       {...detail.data}
       products={keyBy(directory.data.products, 'id')}
-      onChange={
-        isAdmin &&
-        (change => updateOutlet(api, outletId, change).then(detail.reload))
-      }
+      onChange={isAdmin && (change => update(outletId, change))}
     />
   );
 }

@@ -7,7 +7,7 @@ import IconButton from '../../Control/Button/IconButton';
 import toggled from '../../Control/Form/toggled';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useUser } from '../../Hooks/useRecords.js';
-import { useRemote } from '../../Hooks/useRemote.js';
+import { useQuery } from '../../Hooks/useServer.js';
 import SelectionBar from './Page/SelectionBar';
 import TerritoryView from './Page/TerritoryView';
 import useView from './useView';
@@ -42,11 +42,12 @@ function Browser({ navigation, territories }) {
   const [page, setPage] = useStateFor(key, 0);
   const [selected, setSelected] = useStateFor(key, []);
 
-  const summary = useRemote(fetchSummary, view.territory?.id);
-  const list = useRemote(query && fetchOutlets, {
-    ...query,
-    offset: page * PAGE_SIZE,
-  });
+  const summary = useQuery(fetchSummary, [view.territory?.id]);
+  const list = useQuery(
+    fetchOutlets,
+    [{ ...query, offset: page * PAGE_SIZE }],
+    { skip: !query },
+  );
   // The last answer stays while the next keystroke's loads, so that the list does not blink.
   const shown =
     list.data ?? (view.q && !list.error ? list.previous : undefined);
@@ -54,8 +55,6 @@ function Browser({ navigation, territories }) {
   const changed = () => {
     setSelected([]);
     setPage(0);
-    summary.reload();
-    list.reload();
   };
 
   const checkbox = ({ id, name }) => (

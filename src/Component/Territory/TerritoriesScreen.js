@@ -12,7 +12,7 @@ import Pill from '../../Control/Display/Pill';
 import Search from '../../Control/Form/Search';
 import Text from '../../Control/Display/Text';
 import { useDirectory } from '../../Hooks/useDirectory.js';
-import { useRemote } from '../../Hooks/useRemote.js';
+import { useQuery } from '../../Hooks/useServer.js';
 import TerritoryForm from './Page/TerritoryForm';
 
 function describe(territories = [], users = []) {
@@ -47,7 +47,7 @@ const COLUMNS = [
 ];
 
 export default function TerritoriesScreen({ navigation }) {
-  const territories = useRemote(fetchTerritories);
+  const territories = useQuery(fetchTerritories);
   const directory = useDirectory();
   const [query, setQuery] = useState('');
   const [editing, setEditing] = useState(null);
@@ -62,12 +62,6 @@ export default function TerritoriesScreen({ navigation }) {
       ]),
     [territories.data, users],
   );
-
-  const saved = () => {
-    setEditing(null);
-    territories.reload();
-    directory.reload();
-  };
 
   const outletsLink = ({ id, name }) => (
     <Button
@@ -135,11 +129,7 @@ export default function TerritoriesScreen({ navigation }) {
         />
       </Loadable>
       {editing && (
-        <TerritoryForm
-          territory={editing}
-          onSaved={saved}
-          onClose={() => setEditing(null)}
-        />
+        <TerritoryForm territory={editing} onClose={() => setEditing(null)} />
       )}
     </Screen>
   );

@@ -10,7 +10,7 @@ import { Grid } from '../../Control/Layout/Layout';
 import PickerField from '../../Control/Form/PickerField';
 import Pill from '../../Control/Display/Pill';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useRemote } from '../../Hooks/useRemote.js';
+import { useQuery } from '../../Hooks/useServer.js';
 import RequestCard from './Items/RequestCard';
 import UnlockSheet from './Page/UnlockSheet';
 import { useRepOptions } from './useRepOptions';
@@ -50,14 +50,14 @@ export default function UnlocksScreen({ navigation, route }) {
   const repId = route.params?.repId;
   const [page, setPage] = useState(0);
   const [unlocking, setUnlocking] = useState(false);
-  const requests = useRemote(UnlockAPI.fetchRequests);
-  const log = useRemote(UnlockAPI.fetchLog, {
-    repId,
-    limit: PAGE_SIZE,
-    offset: page * PAGE_SIZE,
-  });
-
-  const reload = () => Promise.all([requests.reload(), log.reload()]);
+  const requests = useQuery(UnlockAPI.fetchRequests);
+  const log = useQuery(UnlockAPI.fetchLog, [
+    {
+      repId,
+      limit: PAGE_SIZE,
+      offset: page * PAGE_SIZE,
+    },
+  ]);
   const filter = id => {
     setPage(0);
     navigation.setParams({ repId: id || undefined });
@@ -78,11 +78,7 @@ export default function UnlocksScreen({ navigation, route }) {
             waiting.length ? (
               <Grid min={340}>
                 {waiting.map(request => (
-                  <RequestCard
-                    key={request.id}
-                    request={request}
-                    onDecided={reload}
-                  />
+                  <RequestCard key={request.id} request={request} />
                 ))}
               </Grid>
             ) : (
@@ -128,11 +124,7 @@ export default function UnlocksScreen({ navigation, route }) {
         </Loadable>
       </Section>
       {unlocking && (
-        <UnlockSheet
-          initial={{ repId }}
-          onUnlocked={reload}
-          onClose={() => setUnlocking(false)}
-        />
+        <UnlockSheet initial={{ repId }} onClose={() => setUnlocking(false)} />
       )}
     </Screen>
   );

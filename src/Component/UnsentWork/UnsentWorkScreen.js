@@ -7,7 +7,7 @@ import { Stack } from '../../Control/Layout/Layout';
 import ListRow from '../../Control/List/ListRow';
 import Text from '../../Control/Display/Text';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useRemote } from '../../Hooks/useRemote.js';
+import { useQuery } from '../../Hooks/useServer.js';
 import WorkSheet from './Page/WorkSheet';
 import { STATES } from './states';
 
@@ -16,7 +16,7 @@ const PURPOSE =
 
 export default function UnsentWorkScreen() {
   const format = useFormat();
-  const query = useRemote(UnsentWorkAPI.fetchAll);
+  const query = useQuery(UnsentWorkAPI.fetchAll);
   const [opened, setOpened] = useState(null);
 
   return (
@@ -47,13 +47,7 @@ export default function UnsentWorkScreen() {
           )
         }
       </Loadable>
-      {opened && (
-        <WorkSheet
-          item={opened}
-          onDecided={query.reload}
-          onClose={() => setOpened(null)}
-        />
-      )}
+      {opened && <WorkSheet item={opened} onClose={() => setOpened(null)} />}
     </Screen>
   );
 }

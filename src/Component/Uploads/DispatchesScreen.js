@@ -10,7 +10,7 @@ import MonthStepper from '../../Control/Calendar/MonthStepper';
 import PickerField from '../../Control/Form/PickerField';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useRemote } from '../../Hooks/useRemote.js';
+import { useQuery } from '../../Hooks/useServer.js';
 import DispatchForm, { repOptions } from './Page/DispatchForm';
 
 const PAGE_SIZE = 50;
@@ -22,12 +22,14 @@ function Dispatches({ directory, params, navigation, editing, setEditing }) {
   const month = isMonth(params.month) ? params.month : monthOf(today);
   const { repId } = params;
   const [page, setPage] = useState(0);
-  const list = useRemote(listDispatches, {
-    month,
-    repId,
-    limit: PAGE_SIZE,
-    offset: page * PAGE_SIZE,
-  });
+  const list = useQuery(listDispatches, [
+    {
+      month,
+      repId,
+      limit: PAGE_SIZE,
+      offset: page * PAGE_SIZE,
+    },
+  ]);
 
   const show = next => {
     setPage(0);
@@ -42,7 +44,6 @@ function Dispatches({ directory, params, navigation, editing, setEditing }) {
     )
       show({ month: monthOf(saved.date), repId: repId && saved.repId });
     else if (page > 0 && list.data.rows.length === 1) setPage(page - 1);
-    else list.reload();
   };
 
   const columns = [

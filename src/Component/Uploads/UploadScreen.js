@@ -4,7 +4,7 @@ import Screen from '../../Content/Screen';
 import Button from '../../Control/Button/Button';
 import ChipGroup from '../../Control/Button/ChipGroup';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useRemote } from '../../Hooks/useRemote.js';
+import { useQuery } from '../../Hooks/useServer.js';
 import ColumnGuide from './Page/ColumnGuide';
 import FileStatus from './Page/FileStatus';
 import UploadReport from './Page/UploadReport';
@@ -12,7 +12,7 @@ import { useUpload } from './useUpload.js';
 
 export default function UploadScreen({ navigation, route }) {
   const format = useFormat();
-  const uploads = useRemote(listUploads);
+  const uploads = useQuery(listUploads);
   const kind =
     uploads.data?.find(({ entity }) => entity === route.params?.entity) ??
     uploads.data?.[0];

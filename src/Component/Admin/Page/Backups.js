@@ -11,7 +11,7 @@ import Text from '../../../Control/Display/Text';
 import { toast, toastFailure } from '../../../Control/Overlay/toast';
 import { useAction } from '../../../Hooks/useAction.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useRemote } from '../../../Hooks/useRemote.js';
+import { useQuery } from '../../../Hooks/useServer.js';
 import { useServices } from '../../../Hooks/useServices.js';
 import { fileSize } from '../../Detailing/words';
 
@@ -79,7 +79,7 @@ function KeptBackups({ backups, failure }) {
 }
 
 export default function Backups() {
-  const query = useRemote(fetchBackups);
+  const query = useQuery(fetchBackups);
   return (
     <Card title="Backups">
       <Loadable {...query}>

@@ -11,7 +11,7 @@ import ListRow from '../../../Control/List/ListRow';
 import Text from '../../../Control/Display/Text';
 import { toast, toastFailure } from '../../../Control/Overlay/toast';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useServices } from '../../../Hooks/useServices.js';
+import { useMutation } from '../../../Hooks/useServer.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
 
 function HolidayForm({ onSave, onClose }) {
@@ -38,15 +38,13 @@ function HolidayForm({ onSave, onClose }) {
   );
 }
 
-export default function Holidays({ holidays, onChanged }) {
-  const { api } = useServices();
+export default function Holidays({ holidays }) {
+  const save = useMutation(saveHoliday);
+  const sendRemoval = useMutation(removeHoliday);
   const format = useFormat();
   const [adding, setAdding] = useState(false);
-
-  const save = holiday => saveHoliday(api, holiday).then(onChanged);
   async function remove(holiday) {
-    await removeHoliday(api, holiday.date);
-    onChanged();
+    await sendRemoval(holiday.date);
     toast(`${holiday.name} removed`, {
       action: {
         label: 'Undo',

@@ -5,11 +5,11 @@ import FormField from '../../../Control/Form/FormField';
 import SwitchRow from '../../../Control/Form/SwitchRow';
 import { toast } from '../../../Control/Overlay/toast';
 import { useSettings } from '../../../Hooks/useRecords.js';
-import { useServices } from '../../../Hooks/useServices.js';
+import { useMutation } from '../../../Hooks/useServer.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
 
-export default function ProductForm({ product, onSaved, onClose }) {
-  const { api } = useServices();
+export default function ProductForm({ product, onClose }) {
+  const save = useMutation(saveProduct);
   const { currency } = useSettings();
   const {
     id,
@@ -31,9 +31,9 @@ export default function ProductForm({ product, onSaved, onClose }) {
       active,
     },
     async onValid(values, { touched }) {
-      await saveProduct(api, id, id ? touched : values);
+      await save(id, id ? touched : values);
       toast(`${values.name} saved`);
-      onSaved();
+      onClose();
     },
   });
   const { control } = form;

@@ -12,7 +12,7 @@ import FormField from '../../../Control/Form/FormField';
 import { toast } from '../../../Control/Overlay/toast';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useSettings, useToday } from '../../../Hooks/useRecords.js';
-import { useServices } from '../../../Hooks/useServices.js';
+import { useMutation } from '../../../Hooks/useServer.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
 import RatePeriods from './RatePeriods';
 
@@ -25,10 +25,11 @@ export default function RateForm({
   rate,
   stored,
   rates,
-  onSaved,
   onClose,
 }) {
-  const { api } = useServices();
+  const addRates = useMutation(saveAllowances);
+  const changeRate = useMutation(changeAllowance);
+  const removeRate = useMutation(removeAllowance);
   const { currency } = useSettings();
   const format = useFormat();
   const today = useToday();
@@ -41,11 +42,9 @@ export default function RateForm({
       from: stored ? rate.from : today,
     },
     async onValid(values, { touched }) {
-      await (stored
-        ? changeAllowance(api, rate, touched)
-        : saveAllowances(api, [values]));
+      await (stored ? changeRate(rate, touched) : addRates([values]));
       toast(`${category} rates saved`);
-      onSaved();
+      onClose();
     },
   });
   const { control } = form;
@@ -54,9 +53,9 @@ export default function RateForm({
     stored && rates.filter(each => each.category === category).length > 1;
 
   async function remove() {
-    await removeAllowance(api, rate);
+    await removeRate(rate);
     toast(`${category} rate removed`);
-    onSaved();
+    onClose();
   }
 
   return (

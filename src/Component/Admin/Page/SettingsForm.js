@@ -12,7 +12,7 @@ import Notice from '../../../Control/Display/Notice';
 import Select from '../../../Control/Form/Select';
 import { toast } from '../../../Control/Overlay/toast';
 import { monthName, weekdayName } from '../../../Core/format.js';
-import { useServices } from '../../../Hooks/useServices.js';
+import { useMutation } from '../../../Hooks/useServer.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
 import useLeaveGuard from '../../../Content/useLeaveGuard';
 import { useWide } from '../../../Themes/theme';
@@ -31,15 +31,14 @@ const toFields = settings => ({
   yearStartMonth: String(settings.yearStartMonth),
 });
 
-export default function SettingsForm({ settings, onSaved }) {
-  const { api } = useServices();
+export default function SettingsForm({ settings }) {
+  const save = useMutation(saveSettings);
   const { control, submit, reset, busy, dirty, failure } = useSubmit({
     schema: companySettings,
     defaultValues: toFields(settings),
     async onValid(values, form) {
-      form.reset(toFields(await saveSettings(api, form.touched)));
+      form.reset(toFields(await save(form.touched)));
       toast('Settings saved');
-      onSaved();
     },
   });
   useLeaveGuard(dirty);

@@ -14,7 +14,7 @@ import Segmented from '../../../Control/Tabs/Segmented';
 import SwitchRow from '../../../Control/Form/SwitchRow';
 import { toast } from '../../../Control/Overlay/toast';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useServices } from '../../../Hooks/useServices.js';
+import { useMutation } from '../../../Hooks/useServer.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
 import { ROLE_LABELS } from '../roles';
 
@@ -32,22 +32,16 @@ const existingUser = newUser.extend({
   active: flag('Active'),
 });
 
-export default function UserForm({
-  user,
-  users,
-  territories,
-  onSaved,
-  onClose,
-}) {
-  const { api } = useServices();
+export default function UserForm({ user, users, territories, onClose }) {
+  const save = useMutation(saveUser);
   const format = useFormat();
   const form = useSubmit({
     schema: user.id ? existingUser : newUser,
     defaultValues: { ...BLANK, ...user, managerId: user.managerId ?? '' },
     async onValid(values, { touched }) {
-      await saveUser(api, user.id, user.id ? touched : values);
+      await save(user.id, user.id ? touched : values);
       toast(`${values.name} saved`);
-      onSaved();
+      onClose();
     },
   });
   const { control } = form;

@@ -11,8 +11,7 @@ import TextField from '../../../Control/Form/TextField';
 import { toast } from '../../../Control/Overlay/toast';
 import { useAction } from '../../../Hooks/useAction.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useRemote } from '../../../Hooks/useRemote.js';
-import { useServices } from '../../../Hooks/useServices.js';
+import { useMutation, useQuery } from '../../../Hooks/useServer.js';
 import useLeaveGuard from '../../../Content/useLeaveGuard';
 import AmendLeaveSheet from '../../Leave/Page/AmendLeaveSheet';
 import { KINDS } from '../kinds';
@@ -26,16 +25,13 @@ const DISCARDING = {
 };
 
 export default function RequestSheet({ item, onClose }) {
-  const { api } = useServices();
+  const sendDecision = useMutation(ApprovalAPI.decide);
   const format = useFormat();
-  const query = useRemote(ApprovalAPI.readRequest, item.kind, item.id);
+  const query = useQuery(ApprovalAPI.readRequest, [item.kind, item.id]);
   const [comment, setComment] = useState('');
   const [amending, setAmending] = useState(false);
   const [failure, setFailure] = useState(null);
-  const { run, busy } = useAction(error => {
-    setFailure(error);
-    if (error.status === 409) query.reload();
-  });
+  const { run, busy } = useAction(setFailure);
   const { name, period, View } = KINDS[item.kind];
   const request = query.data;
   const waiting = request?.state === 'submitted' && !request.deleted;
@@ -44,7 +40,7 @@ export default function RequestSheet({ item, onClose }) {
 
   async function decide(decision, text) {
     setFailure(null);
-    if (await run(() => ApprovalAPI.decide(api, request, decision, text))) {
+    if (await run(() => sendDecision(request, decision, text))) {
       onClose();
       toast(`${name} of ${item.repName} ${decision}`);
     }

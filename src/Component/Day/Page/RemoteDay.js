@@ -13,7 +13,7 @@ import Loadable from '../../../Content/Loadable';
 import Card from '../../../Control/Display/Card';
 import Empty from '../../../Control/Display/Empty';
 import { useToday } from '../../../Hooks/useRecords.js';
-import { useRemote } from '../../../Hooks/useRemote.js';
+import { useQuery } from '../../../Hooks/useServer.js';
 import { OutletLine } from '../Items/WorklistRow';
 import Capped from './Capped';
 import Closing from './Closing';
@@ -69,18 +69,17 @@ function listsOf(day, detail, areasById) {
   ];
 }
 
-// A rep's day as the server has it. `children({day, detail, leaves, reload})` goes under the summary.
+// A rep's day as the server has it. `children({day, detail, leaves})` goes under the summary.
 export default function RemoteDay({ repId, date, onSelect, children }) {
   const today = useToday();
   const month = monthOf(date);
   // The week strip reaches into the months on either side.
-  const days = useRemote(
-    DayAPI.fetchDays,
+  const days = useQuery(DayAPI.fetchDays, [
     repId,
     addDays(monthStart(month), -6),
     addDays(monthEnd(month), 6),
-  );
-  const details = useRemote(DayAPI.fetchDayDetail, repId, date);
+  ]);
+  const details = useQuery(DayAPI.fetchDayDetail, [repId, date]);
   const dayOf = useMemo(
     () => (days.data ? daysIn(days.data, today) : () => undefined),
     [days.data, today],
@@ -106,7 +105,6 @@ export default function RemoteDay({ repId, date, onSelect, children }) {
               day,
               detail,
               leaves: days.data.calendar.leaves,
-              reload,
             })}
             {day.closed && (
               <Closing dcr={day.dcr} allowances={detail.allowances} />

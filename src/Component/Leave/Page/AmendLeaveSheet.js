@@ -10,7 +10,7 @@ import Text from '../../../Control/Display/Text';
 import { toast } from '../../../Control/Overlay/toast';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useToday } from '../../../Hooks/useRecords.js';
-import { useServices } from '../../../Hooks/useServices.js';
+import { useMutation } from '../../../Hooks/useServer.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
 import { leaveDates } from '../describeLeave';
 
@@ -30,7 +30,7 @@ const schema = z.discriminatedUnion('change', [
 
 // For an approver, when the rep is back early from approved leave or does not take it.
 export default function AmendLeaveSheet({ leave, onAmended, onClose }) {
-  const { api } = useServices();
+  const amend = useMutation(ApprovalAPI.amendLeave);
   const format = useFormat();
   const yesterday = addDays(useToday(), -1);
   const latest = addDays(leave.to, -1);
@@ -43,7 +43,7 @@ export default function AmendLeaveSheet({ leave, onAmended, onClose }) {
       comment: '',
     },
     async onValid({ change, ...body }) {
-      await ApprovalAPI.amendLeave(api, leave.id, change, body);
+      await amend(leave.id, change, body);
       toast(change === 'shorten' ? 'Leave shortened' : 'Leave cancelled');
       onAmended();
     },

@@ -21,7 +21,7 @@ export const PERIODS = [
 export default function Dashboard({ now, period, chosen, onChoose }) {
   const wide = useWide();
   const data = period.data ?? period.previous;
-  const stale = Boolean(data && !period.data);
+  const stale = Boolean(data && period.loading);
   const figures = (
     <>
       <ChipGroup

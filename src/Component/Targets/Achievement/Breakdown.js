@@ -5,7 +5,7 @@ import DataTable from '../../../Content/DataTable';
 import Loadable from '../../../Content/Loadable';
 import Empty from '../../../Control/Display/Empty';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useRemote } from '../../../Hooks/useRemote.js';
+import { useQuery } from '../../../Hooks/useServer.js';
 import { useWide } from '../../../Themes/theme';
 import achievementColumns from './columns';
 
@@ -21,14 +21,17 @@ export default function Breakdown({ scope, by, gone, today, onRow }) {
       ? { key: 'month' }
       : { key: 'achievementPct', descending: true },
   );
-  const query = useRemote(runReport, REPORT, {
-    ...scope,
-    by,
-    sort: sort.key,
-    descending: sort.descending || undefined,
-    limit: PAGE_SIZE,
-    offset: page * PAGE_SIZE,
-  });
+  const query = useQuery(runReport, [
+    REPORT,
+    {
+      ...scope,
+      by,
+      sort: sort.key,
+      descending: sort.descending || undefined,
+      limit: PAGE_SIZE,
+      offset: page * PAGE_SIZE,
+    },
+  ]);
   const goneOf = ({ month }) =>
     by === 'month' && month ? timeGone(month, month, today) : gone;
   return (

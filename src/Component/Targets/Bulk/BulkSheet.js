@@ -11,6 +11,7 @@ import Notice from '../../../Control/Display/Notice';
 import Sheet from '../../../Control/Overlay/Sheet';
 import { toast, toastFailure } from '../../../Control/Overlay/toast';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { useMutation } from '../../../Hooks/useServer.js';
 import { useServices } from '../../../Hooks/useServices.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
 import Preview from './Preview';
@@ -26,6 +27,7 @@ export default function BulkSheet({
   onClose,
 }) {
   const { api } = useServices();
+  const save = useMutation(saveTargets);
   const format = useFormat();
   const [preview, setPreview] = useState(null);
   const { title, subtitle, Fields, defaults } = TOOLS[tool];
@@ -54,8 +56,7 @@ export default function BulkSheet({
 
   async function takeBack() {
     try {
-      await saveTargets(
-        api,
+      await save(
         changed.map(cell =>
           asChange({ ...cell, before: cell.after, after: cell.before }),
         ),
@@ -70,7 +71,7 @@ export default function BulkSheet({
   async function apply() {
     setPreview({ cells, changed, busy: true });
     try {
-      await saveTargets(api, changed.map(asChange));
+      await save(changed.map(asChange));
     } catch (error) {
       const advice = error.status === 409 ? '. Go back and preview again.' : '';
       setPreview({ cells, changed, failure: error.message + advice });

@@ -8,7 +8,7 @@ import Select from '../../../Control/Form/Select';
 import Text from '../../../Control/Display/Text';
 import { toast } from '../../../Control/Overlay/toast';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useServices } from '../../../Hooks/useServices.js';
+import { useMutation } from '../../../Hooks/useServer.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
 import { monthOptions } from '../choices';
 
@@ -20,25 +20,16 @@ export const CLASSES = [
 ];
 
 // `taken` are the months in which norms start already.
-export default function NormsSheet({
-  norms,
-  isNew,
-  taken,
-  choices,
-  onSaved,
-  onClose,
-}) {
-  const { api } = useServices();
+export default function NormsSheet({ norms, isNew, taken, choices, onClose }) {
+  const add = useMutation(saveNorms);
+  const change = useMutation(changeNorms);
   const format = useFormat();
   const form = useSubmit({
     schema: visitNorms,
     defaultValues: norms,
     async onValid(values, { touched }) {
-      await (isNew
-        ? saveNorms(api, values)
-        : changeNorms(api, norms.fromMonth, touched));
+      await (isNew ? add(values) : change(norms.fromMonth, touched));
       toast('Norms saved');
-      onSaved();
       onClose();
     },
   });

@@ -7,7 +7,7 @@ import { Stack } from '../../../Control/Layout/Layout';
 import Text from '../../../Control/Display/Text';
 import { toast } from '../../../Control/Overlay/toast';
 import useSpreadsheet from '../../../Control/Spreadsheet/useSpreadsheet';
-import { useRemote } from '../../../Hooks/useRemote.js';
+import { useQuery } from '../../../Hooks/useServer.js';
 import useLeaveGuard from '../../../Content/useLeaveGuard';
 import { makeStyles } from '../../../Themes/theme';
 import BulkSheet from '../Bulk/BulkSheet';
@@ -51,12 +51,14 @@ export default function TargetEditor({ navigation, params, choices }) {
   );
   const whose = useMemo(() => ({ [`${by}Id`]: id }), [by, id]);
 
-  const query = useRemote(fetchTargets, {
-    ...whose,
-    from: year,
-    to: view.months.at(-1),
-  });
-  const draft = useTargetDraft(query.reload);
+  const query = useQuery(fetchTargets, [
+    {
+      ...whose,
+      from: year,
+      to: view.months.at(-1),
+    },
+  ]);
+  const draft = useTargetDraft();
   const [linked, setLinked] = useState(true);
   const [search, setSearch] = useState('');
   const [typing, setTyping] = useState(false);
@@ -89,11 +91,6 @@ export default function TargetEditor({ navigation, params, choices }) {
     },
     [navigation, whose, dirty],
   );
-
-  function onChanged() {
-    draft.forget();
-    query.reload();
-  }
 
   const inView = edit =>
     edit[`${by}Id`] === id &&
@@ -143,7 +140,8 @@ export default function TargetEditor({ navigation, params, choices }) {
       {open === 'export' && <ExportSheet view={view} onClose={close} />}
       {TOOLS[open] && (
         <BulkSheet
-          {...{ choices, view, onChanged }}
+          {...{ choices, view }}
+          onChanged={draft.forget}
           tool={open}
           hasTargets={query.data?.length > 0}
           onClose={close}

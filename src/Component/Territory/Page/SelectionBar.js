@@ -10,7 +10,7 @@ import { confirm } from '../../../Control/Overlay/questions';
 import Text from '../../../Control/Display/Text';
 import { toastFailure } from '../../../Control/Overlay/toast';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useServices } from '../../../Hooks/useServices.js';
+import { useFetch, useMutation } from '../../../Hooks/useServer.js';
 import { areaOptions } from '../areaOptions';
 import { attempt, restore, retire } from '../retire';
 
@@ -23,14 +23,15 @@ export default function SelectionBar({
   onSelect,
   onChanged,
 }) {
-  const { api } = useServices();
+  const update = useMutation(updateOutlets);
+  const loadTerritories = useFetch(fetchTerritories);
   const format = useFormat();
   const [areas, setAreas] = useState(null);
   const what = format.count(ids.length, 'outlet');
-  const apply = change => updateOutlets(api, ids, change).then(onChanged);
+  const apply = change => update(ids, change).then(onChanged);
 
   const chooseArea = () =>
-    fetchTerritories(api).then(
+    loadTerritories().then(
       territories => setAreas(areaOptions(territories, territoryId)),
       toastFailure,
     );

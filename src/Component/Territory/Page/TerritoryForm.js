@@ -16,8 +16,7 @@ import { Divider, Row, Stack } from '../../../Control/Layout/Layout';
 import Select from '../../../Control/Form/Select';
 import Text from '../../../Control/Display/Text';
 import { toast } from '../../../Control/Overlay/toast';
-import { useRemote } from '../../../Hooks/useRemote.js';
-import { useServices } from '../../../Hooks/useServices.js';
+import { useMutation, useQuery } from '../../../Hooks/useServer.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
 import { areaChanges } from '../areaChanges';
 
@@ -101,10 +100,12 @@ function AreaFields({ control, index, areas, removable }) {
   );
 }
 
-export default function TerritoryForm({ territory, onSaved, onClose }) {
-  const { api } = useServices();
+export default function TerritoryForm({ territory, onClose }) {
+  const save = useMutation(saveTerritory);
+  const sendRemoval = useMutation(removeTerritory);
   const { id, name = '', headquarters = '', routeAreas = [] } = territory;
-  const unusedIds = useRemote(id && fetchUnusedAreaIds, id).data ?? [];
+  const unusedIds =
+    useQuery(fetchUnusedAreaIds, [id], { skip: !id }).data ?? [];
   const form = useSubmit({
     schema,
     defaultValues: {
@@ -118,24 +119,23 @@ export default function TerritoryForm({ territory, onSaved, onClose }) {
       })),
     },
     async onValid(values, { touched }) {
-      await saveTerritory(
-        api,
+      await save(
         id,
         id
           ? { ...touched, ...areaChanges(routeAreas, values.routeAreas) }
           : values,
       );
       toast(`Saved ${values.name}`);
-      onSaved();
+      onClose();
     },
   });
   const { control } = form;
   const areas = useFieldArray({ control, name: 'routeAreas', keyName: 'key' });
 
   async function remove() {
-    await removeTerritory(api, id);
+    await sendRemoval(id);
     toast(`Removed ${name}`);
-    onSaved();
+    onClose();
   }
 
   return (

@@ -27,7 +27,7 @@ const routeItems = (areas, openId, rows) =>
     ...(area.id === openId ? [...rows, AREA_FOOT] : []),
   ]);
 
-// The territory as every role sees it. `summary` and `list` are as useRemote gives them, `view` as useView does.
+// The territory as every role sees it. `summary` and `list` are as useQuery gives them, `view` as useView does.
 export default function TerritoryView({
   title = 'Territory',
   view,

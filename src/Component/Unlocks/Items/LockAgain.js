@@ -4,7 +4,7 @@ import { confirm } from '../../../Control/Overlay/questions';
 import { toast, toastFailure } from '../../../Control/Overlay/toast';
 import { useAction } from '../../../Hooks/useAction.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useServices } from '../../../Hooks/useServices.js';
+import { useMutation } from '../../../Hooks/useServer.js';
 
 function outcomeOf({ dcr, calls }) {
   if (dcr.category)
@@ -14,8 +14,8 @@ function outcomeOf({ dcr, calls }) {
     : 'It has no calls and earns nothing.';
 }
 
-export default function LockAgain({ repId, day, onLocked }) {
-  const { api } = useServices();
+export default function LockAgain({ repId, day }) {
+  const lockDay = useMutation(UnlockAPI.lockDay);
   const format = useFormat();
   const { run, busy } = useAction(toastFailure);
 
@@ -25,9 +25,8 @@ export default function LockAgain({ repId, day, onLocked }) {
       message: `${outcomeOf(day)} Changes that the rep has not synced yet will need another unlock.`,
       confirmLabel: 'Lock',
     });
-    if (sure && (await run(() => UnlockAPI.lockDay(api, repId, day.date)))) {
+    if (sure && (await run(() => lockDay(repId, day.date)))) {
       toast('Day locked');
-      onLocked();
     }
   }
 

@@ -10,17 +10,19 @@ import { prompt } from '../../../Control/Overlay/questions';
 import Text from '../../../Control/Display/Text';
 import { toast } from '../../../Control/Overlay/toast';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useServices } from '../../../Hooks/useServices.js';
+import { useMutation } from '../../../Hooks/useServer.js';
 
 const STATES = {
   closed: { label: 'Closed', tone: 'success' },
   unlocked: { label: 'Already unlocked', tone: 'warning' },
 };
 
-export default function RequestCard({ request, onDecided }) {
+export default function RequestCard({ request }) {
   const navigation = useNavigation();
   const format = useFormat();
-  const { api } = useServices();
+  const sendDecision = useMutation(UnlockAPI.decideRequest, {
+    awaitRefetch: true,
+  });
   const [busy, setBusy] = useState(false);
   const [failed, setFailed] = useState(null);
   const { id, repId, repName, date, callCount, unlockCount } = request;
@@ -29,12 +31,11 @@ export default function RequestCard({ request, onDecided }) {
   async function decide(decision, comment) {
     setBusy(true);
     try {
-      await UnlockAPI.decideRequest(api, id, decision, comment);
+      await sendDecision(id, decision, comment);
       toast(decision === 'granted' ? 'Day unlocked' : 'Request declined');
     } catch (error) {
       setFailed({ message: error.message, comment });
     }
-    await onDecided();
     setBusy(false);
   }
 

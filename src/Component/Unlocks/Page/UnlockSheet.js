@@ -9,12 +9,12 @@ import Text from '../../../Control/Display/Text';
 import { toast } from '../../../Control/Overlay/toast';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useToday } from '../../../Hooks/useRecords.js';
-import { useServices } from '../../../Hooks/useServices.js';
+import { useMutation } from '../../../Hooks/useServer.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
 import { useRepOptions } from '../useRepOptions';
 
-export default function UnlockSheet({ initial = {}, onUnlocked, onClose }) {
-  const { api } = useServices();
+export default function UnlockSheet({ initial = {}, onClose }) {
+  const unlockDays = useMutation(UnlockAPI.unlockDays);
   const format = useFormat();
   const today = useToday();
   const reps = useRepOptions();
@@ -23,13 +23,12 @@ export default function UnlockSheet({ initial = {}, onUnlocked, onClose }) {
     schema: unlockRun,
     defaultValues: { repId, from: date, to: date, reason },
     async onValid(run) {
-      const { unlocked, skipped } = await UnlockAPI.unlockDays(api, run);
+      const { unlocked, skipped } = await unlockDays(run);
       const rest = skipped.length
         ? `, ${skipped.length} left as they were`
         : '';
       toast(`${format.count(unlocked.length, 'day')} unlocked${rest}`);
       onClose();
-      onUnlocked();
     },
   });
   const { control } = form;

@@ -13,8 +13,7 @@ import SwitchRow from '../../../Control/Form/SwitchRow';
 import { toast } from '../../../Control/Overlay/toast';
 import { useAction } from '../../../Hooks/useAction.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useRemote } from '../../../Hooks/useRemote.js';
-import { useServices } from '../../../Hooks/useServices.js';
+import { useMutation, useQuery } from '../../../Hooks/useServer.js';
 import { selectSettings } from '../../../Redux/selectors.js';
 import WorkView from './WorkView';
 
@@ -24,13 +23,13 @@ const ACCEPT_LABELS = {
   accepted: 'Try the refused ones again',
 };
 
-export default function WorkSheet({ item, onDecided, onClose }) {
-  const { api } = useServices();
+export default function WorkSheet({ item, onClose }) {
+  const sendDecision = useMutation(UnsentWorkAPI.decide);
   const format = useFormat();
   const { timeZone } = useSelector(selectSettings);
   const leftOn = item.leftAt && dateIn(item.leftAt, timeZone);
   const [until, setUntil] = useState(undefined);
-  const query = useRemote(UnsentWorkAPI.fetchOne, item.id, until);
+  const query = useQuery(UnsentWorkAPI.fetchOne, [item.id, until]);
   const [failure, setFailure] = useState(null);
   const { run, busy } = useAction(error => setFailure(error.message));
   const work = query.data ?? query.previous;
@@ -42,7 +41,7 @@ export default function WorkSheet({ item, onDecided, onClose }) {
   async function decide(decision, comment) {
     setFailure(null);
     await run(async () => {
-      const { refused } = await UnsentWorkAPI.decide(api, item.id, {
+      const { refused } = await sendDecision(item.id, {
         decision,
         comment,
         until,
@@ -52,8 +51,6 @@ export default function WorkSheet({ item, onDecided, onClose }) {
       onClose();
       toast(`Work of ${item.repName} ${decision}`);
     });
-    onDecided();
-    query.reload();
   }
 
   async function discard() {

@@ -7,7 +7,7 @@ import DateField from '../../../Control/Form/DateField';
 import FormField from '../../../Control/Form/FormField';
 import PickerField from '../../../Control/Form/PickerField';
 import { toast } from '../../../Control/Overlay/toast';
-import { useServices } from '../../../Hooks/useServices.js';
+import { useMutation } from '../../../Hooks/useServer.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
 
 export const repOptions = users =>
@@ -16,7 +16,8 @@ export const repOptions = users =>
     .map(({ id, name, email }) => ({ value: id, label: name, detail: email }));
 
 export default function DispatchForm({ directory, dispatch, onDone, onClose }) {
-  const { api } = useServices();
+  const save = useMutation(saveDispatch);
+  const sendRemoval = useMutation(removeDispatch);
   const {
     id,
     repId = '',
@@ -29,7 +30,7 @@ export default function DispatchForm({ directory, dispatch, onDone, onClose }) {
     schema,
     defaultValues: { repId, productId, date, qty: String(qty), reference },
     async onValid(values, { touched }) {
-      const saved = await saveDispatch(api, id, id ? touched : values);
+      const saved = await save(id, id ? touched : values);
       toast('Dispatch saved');
       onDone(saved);
     },
@@ -46,7 +47,7 @@ export default function DispatchForm({ directory, dispatch, onDone, onClose }) {
     }));
 
   async function remove() {
-    await removeDispatch(api, id);
+    await sendRemoval(id);
     toast('Dispatch removed');
     onDone();
   }
