@@ -21,7 +21,7 @@ export async function buildApp(database, { accessLog } = {}) {
     logger: { level: 'warn', stream: process.stdout },
     pluginTimeout: 0,
     forceCloseConnections: true,
-    // A connection that falls silent, or trickles, would hold its room for ever.
+    // Without timeouts, an idle or very slow connection would never free its share of the body budget.
     connectionTimeout: 10 * MINUTE_MS,
     requestTimeout: 30 * MINUTE_MS,
     frameworkErrors: replyToFailure,

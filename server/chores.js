@@ -1,11 +1,11 @@
-// What a running server sees to by itself.
+// The periodic background jobs of a running server.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { backUpNightly } from './backup/automatic.js';
 import { sql } from './db/sql.js';
 
 const PAUSE_MS = 5 * 60_000;
 
-// Requests delete these too, but only for someone who comes back.
+// Requests delete these too, but only for users who sign in again.
 const LEFTOVERS = [
   sql`delete from tokens where expires_at < app_now()`,
   sql`delete from sign_in_failures where since < app_now() - interval '1 day'`,

@@ -1,4 +1,4 @@
-// Something the operator must mend. The command line prints it without a stack.
+// Something the operator must fix. The command line prints it without a stack.
 export class Problem extends Error {
   constructor(message, code = 'problem') {
     super(message);

@@ -9,7 +9,7 @@ const pairOf = line => `${line.doctorId} ${line.ownProductId}`;
 // Foo and foo are one competitor.
 export const competitorKey = name => name.trim().toLowerCase();
 
-// An audit with no quantity says nothing, so it is not stored, and a stored one never counts.
+// An audit with no quantity is not stored, and one that was stored never counts.
 export const hasQuantity = ({ ownQty, competitors }) =>
   Boolean(ownQty) || competitors.some(rival => rival.qty);
 
@@ -22,7 +22,7 @@ export function withoutEmptyAudits(rcpa) {
 
 const competitorsOf = lines =>
   Object.values(
-    // A key that is all digits would be listed out of its turn.
+    // An object lists all-digit keys first, which would change the order.
     groupBy(lines, line => `_${competitorKey(line.competitorName)}`),
   ).map(same => ({
     name: same[0].competitorName,

@@ -4,7 +4,7 @@ import { countedClass, requiredVisits } from '../outlets/outlets.js';
 const DAYS_A_MONTH = 30;
 const NEVER_SEEN_DAYS = 10_000;
 
-// How an outlet stands in the month of `date`, from its `calls`, newest first. With `atDayStart` the
+// An outlet's visits in the month of `date`, from its `calls`, newest first. With `atDayStart` the
 // date's own calls are left out. `done` counts the days on which this rep met it; `lastVisit` is anyone's.
 // `overdue` is the days past its usual gap between visits, to sort by.
 export function visitProgress(

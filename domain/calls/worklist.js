@@ -6,7 +6,7 @@ const mostOverdueFirst = (a, b) =>
   b.atStart.overdue - a.atStart.overdue ||
   (a.outlet.name < b.outlet.name ? -1 : 1);
 
-// The call that speaks for an outlet: the last one that met it, else the last try.
+// The call to show for each outlet: the last one that met it, else the last attempt.
 export function callsByOutlet(calls) {
   const found = new Map();
   for (const call of calls) {
@@ -44,7 +44,7 @@ export function owedOutlets(day, { outlets, repId, progressOf }) {
   return rows.sort(mostOverdueFirst);
 }
 
-// The worklist: those rows, each with the call that speaks for its outlet.
+// The worklist: those rows, each with the call to show for its outlet.
 export function withCalls(rows, calls) {
   const made = callsByOutlet(calls);
   return rows.map(row =>

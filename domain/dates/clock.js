@@ -1,14 +1,14 @@
 // A phone's clock, corrected by its offset from the server's.
-// A reading is {wall, uptime} in milliseconds: the clock that a user can set, and one that only counts on.
-// The second stops while the device sleeps and starts again with it, so it gives the least time that has passed.
+// A reading is {wall, uptime} in milliseconds: the wall clock, which a user can set, and a monotonic clock.
+// The monotonic one pauses in sleep and resets on a restart, so it gives a lower bound on the time passed.
 
-// Less than this is the delay of the line, or of a rep who reads out the time.
+// A smaller difference is put down to network latency, or to a rep typing in the time.
 const LEAST_OFFSET_MS = 2 * 60_000;
 const TOLERANCE_MS = 10 * 60_000;
 // Longer than a night's sleep, and shorter than a date that was set wrong.
 const NEARLY_A_DAY_MS = 23 * 3_600_000;
 
-// What to keep when the time at `reading` is known to be `trueMs`.
+// The clock state to store when the time at `reading` is known to be `trueMs`.
 export function setClock(reading, trueMs) {
   const offset = trueMs - reading.wall;
   return {

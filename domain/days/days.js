@@ -1,6 +1,6 @@
 // When a daily call report (DCR) may be changed or closed, and the one rule for its status and pay.
-// A close reports the day as one kind of day, its `closedAs`. It counts for as long as the day's calls,
-// plan or leave bear that out. `facts` are {calls, plans, leaves, areasById}.
+// Closing stores what kind of day it was, as `closedAs`. That counts for as long as the day's calls,
+// plan or leave support it. `facts` are {calls, plans, leaves, areasById}.
 import maxBy from 'lodash/maxBy.js';
 import xor from 'lodash/xor.js';
 import { addDays, addMonths, monthOf, monthStart } from '../dates/dates.js';
@@ -51,8 +51,8 @@ export function closeLock(date, facts, today) {
   return isWork(day.workType) ? lock : null;
 }
 
-// The day's declined unlock request, unless a later answer or an unlock has overtaken it.
-export function standingDecline(requests, dcr) {
+// The day's declined unlock request, unless a later decision or an unlock has superseded it.
+export function latestDecline(requests, dcr) {
   const last = maxBy(requests, 'decidedAt');
   return last?.state === 'declined' && !(dcr?.unlockedAt > last.decidedAt)
     ? last
@@ -90,27 +90,27 @@ const bearsOut = ({ workType }, closedAs) =>
     ? workType === closedAs
     : Boolean(closedAs) && !isWork(workType);
 
-// The report as today's facts leave it. A close that has lost its grounds earns nothing and leaves the
-// day open; it counts again if they return, as when a rejected revision is submitted again.
+// Re-evaluates a report against the current facts. A close that they no longer support earns nothing and
+// reopens the day. It counts again once they do, as when a rejected revision is submitted again.
 export function reviewedDay(dcr, facts) {
-  // A phone's copy from the first release has no `closedAs`, and stands until the server sends another.
+  // A phone's copy from the first release has no `closedAs`, so it is left as it is until the next pull.
   if (!dcr?.closedAt || dcr.closedAs === undefined) return dcr;
   const closed = dcr.state === 'closed';
   // The calls of a closed day cannot change.
   if (closed && dcr.closedAs === 'field') return dcr;
-  const standing = closed ? { ...facts, calls: [] } : facts;
-  const ground = groundsOf(dcr.date, standing).find(each =>
+  const currentFacts = closed ? { ...facts, calls: [] } : facts;
+  const ground = groundsOf(dcr.date, currentFacts).find(each =>
     bearsOut(each, dcr.closedAs),
   );
   const state =
     dcr.state === 'unlocked' ? 'unlocked' : ground ? 'closed' : 'open';
   if (!ground) return { ...dcr, state, category: null };
-  // An area's category may have changed since, which must not reach back to this day.
+  // A later change to an area's category must not alter this day's pay.
   const sameAreas =
     dcr.category &&
     dcr.paidAreaIds &&
     !xor(dcr.paidAreaIds, ground.routeAreaIds).length;
-  return { ...dcr, state, ...(!sameAreas && closingOn(ground, standing)) };
+  return { ...dcr, state, ...(!sameAreas && closingOn(ground, currentFacts)) };
 }
 
 // The report once its unlock is taken back. An emptied day forgets its close, so that a new call cannot revive it.

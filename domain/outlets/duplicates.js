@@ -24,7 +24,7 @@ function isSlip(a, b) {
 
 const isInitial = (a, b) => a[0] === b[0] && Math.min(a.length, b.length) === 1;
 
-// Each word of the shorter name has its own in the longer, and not all of them are mere initials.
+// Each word of the shorter name matches a different word of the longer, and not all of them are initials.
 function areSimilar(first, second) {
   const [short, long] =
     first.length <= second.length ? [first, second] : [second, first];

@@ -48,7 +48,7 @@ export function nextEmptyDate(plan, date, leaves) {
 export const isSameDay = (a, b) =>
   a?.workType === b?.workType && !xor(a?.routeAreaIds, b?.routeAreaIds).length;
 
-// Why this leave cannot stand beside the others, in words; null when it can.
+// Why this leave clashes with the others, as a message; null if it does not.
 export function leaveClash(leave, leaves, writeDate = String) {
   const other = overlappingLeave(leave, leaves);
   return other

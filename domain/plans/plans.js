@@ -51,14 +51,14 @@ export const plannedDay = (date, calendar) =>
   dayOnLeave(date, calendar) ??
   dayOf(planInForce(calendar.plans, monthOf(date)), date);
 
-// 'holiday', 'off' or 'leave' when the company or an approver has freed the rep of a date, else null.
+// 'holiday', 'off' or 'leave' when the rep is not expected to work on a date, else null.
 export function restOn(date, calendar) {
   const plans = calendar.plans.filter(plan => plan.state === 'approved');
   const { workType = 'field' } = plannedDay(date, { ...calendar, plans }) ?? {};
   return companyRestOn(date, calendar) ?? (isWork(workType) ? null : workType);
 }
 
-// The meetings, leave and holidays that let a day close without calls, the rep's latest word first.
+// The meetings, leave and holidays that let a day close without calls, the rep's latest request first.
 // Leave or a revision that still awaits approval is enough. Approved leave rules out the rest.
 export function daysWithoutCalls(date, { plans, leaves }) {
   const leave = { date, workType: 'leave', routeAreaIds: [] };

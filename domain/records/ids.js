@@ -1,4 +1,4 @@
-// Records of which a rep has only one get ids that every phone and the server work out alike.
+// Deterministic ids for records of which a rep has only one, so that two phones name the same record.
 import { v5 } from 'uuid';
 
 export const dayId = (repId, date) => v5(date, repId);

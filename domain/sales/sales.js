@@ -1,4 +1,4 @@
-// Which sales count, and how they stand against targets. The view counted_sales is the same rule in SQL.
+// Which sales count, and their achievement against targets. The view counted_sales is the same rule in SQL.
 import { priceAt } from '../calls/calls.js';
 import {
   addMonths,
@@ -37,7 +37,7 @@ export function pricesOfMonth(month, timeZone) {
   return product => priceAt(product, end);
 }
 
-// Entries from older apps do not say whether their value was typed. One that no price explains was.
+// Older apps do not say whether a value was typed, so assume that it was if it matches no price.
 export const hasTypedValue = ({ qty, value, valueTyped }, product) =>
   valueTyped ||
   !product.prices.some(({ price }) => lineValue(qty, price) === value);
@@ -51,7 +51,7 @@ export const totalOf = lines => ({
 export const gapOf = (target, achieved) =>
   fromMinor(Math.max(0, toMinor(target) - toMinor(achieved)));
 
-function standing(targets, sales) {
+function progressOf(targets, sales) {
   const [target, achieved] = [totalOf(targets), totalOf(sales)];
   return {
     targetQty: target.qty,
@@ -84,10 +84,10 @@ export function achievementOf({ targets, sales, month }) {
     }
   });
   return {
-    ...standing(set, sold),
+    ...progressOf(set, sold),
     products: [...byProduct].map(([productId, sides]) => ({
       productId,
-      ...standing(...sides),
+      ...progressOf(...sides),
     })),
   };
 }

@@ -68,8 +68,8 @@ export const discard = ({ edits, past }, matches) => ({
   future: [],
 });
 
-// Takes in what the server now holds, given as cells with `current`. An edit that asks for just
-// that is done, and so is every one of them with `yielding`; the others now start from it.
+// Rebases the draft on the server's values, given as cells with `current`. An edit equal to its server value
+// is dropped. With `yielding`, every edit of those cells is.
 export function rebase(draft, cells, { yielding } = {}) {
   const edits = new Map([...draft.edits].filter(([, edit]) => isPending(edit)));
   for (const cell of cells) {

@@ -4,7 +4,7 @@ import groupBy from 'lodash/groupBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { OUTLET_TYPE_LABELS } from '../outlets/outlets.js';
 
-// A Map from id to label. `detailsOf(item)` lists what may tell namesakes apart, the most telling first.
+// A Map from id to label. `detailsOf(item)` lists what may tell namesakes apart, the most useful first.
 // Items that differ in `shownOf(item)` are no namesakes.
 function labelsOf(items, detailsOf, shownOf = () => '') {
   const labels = new Map(items.map(({ id, name }) => [id, name]));

@@ -5,7 +5,7 @@ export const LIMITS = {
   uploadRows: 100_000,
   pushBytes: 5 * MB,
   pushRecords: 2_000,
-  // That a former rep's phone hands over, within the bytes of one push.
+  // The most that a former rep's phone hands over, within the size limit of one push.
   unsentRecords: 10_000,
   linesPerCall: 200,
   nameLength: 200,

@@ -10,7 +10,7 @@ import { readRestoreOf } from '../expenses/returned.js';
 import { readMonth } from '../history/months.js';
 import { decisionsOn, lastRejection } from './decisions.js';
 
-// A decided statement lets the pay of its days, and of those that it or a later one adjusts, be worked out afresh.
+// A decided statement lets the pay of its days, and of those that it or a later one adjusts, be recalculated.
 const settleStatement = (tx, { repId, month }) =>
   tx.asSystem(async () => {
     const { since } = await tx.row(

@@ -1,7 +1,7 @@
-// Every decision made on a request: the one that stands on its row, and those in past_decisions.
+// Every decision made on a request: the current one on its row, and those in past_decisions.
 import { sql } from '../db/sql.js';
 
-// Rows shaped like the request's own table, one for each decision. `replaced` marks those that no longer stand.
+// Rows shaped like the request's own table, one for each decision. `replaced` marks the superseded ones.
 export const decisionsOn = table => sql`(
   select *, false as replaced from ${table.identifier} where state in ('approved', 'rejected')
   union all

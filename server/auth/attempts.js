@@ -6,11 +6,11 @@ import { USER_FIELDS } from '../users/users.js';
 import { passwordMatches } from './passwords.js';
 
 const MAX_FAILURES = 10;
-// Whoever once had the password could have made any number of devices known.
+// Capped, since anyone who once had the password could have registered any number of devices.
 const MAX_FAILURES_IN_ALL = 50;
 const FAILURE_WINDOW = '15 minutes';
 const STRANGERS = '';
-// Guesses are counted one at a time, or several could each be the tenth.
+// Attempts are serialised, or concurrent ones could exceed the limit.
 const lockAccount = email =>
   sql`select pg_advisory_xact_lock(hashtextextended('sign-in ' || ${email}, 0))`;
 
@@ -36,7 +36,7 @@ async function findAccount(tx, { email, deviceId = null }) {
     throw tooManyAttempts(
       `Too many failed sign-ins. Try again in ${FAILURE_WINDOW}.`,
     );
-  // A deactivated user's account exists only for their own devices.
+  // Only a deactivated user's own devices are told that the account exists.
   return user.active || known ? { user, passwordHash, counter } : { counter };
 }
 

@@ -11,7 +11,7 @@ import { withPassword } from './attempts.js';
 import { hashPassword, storePassword } from './passwords.js';
 import { refresh, signIn, signOut } from './sessions.js';
 import { completeSetup, needsSetup } from './setup.js';
-import { readStanding } from './signIns.js';
+import { readSessionStatus } from './signIns.js';
 
 const withRefreshToken = z.object({
   refreshToken: field.name('Refresh token'),
@@ -56,7 +56,7 @@ export default [
     roles: 'public',
     body: z.object({ deviceKey: field.name('Device key') }),
     handler: ({ database, body }) =>
-      database.asSystem(tx => readStanding(tx, body.deviceKey)),
+      database.asSystem(tx => readSessionStatus(tx, body.deviceKey)),
   },
   {
     method: 'POST',

@@ -28,8 +28,8 @@ const forgetExpired = (tx, userId) =>
     sql`delete from tokens where user_id = ${userId} and expires_at < app_now()`,
   );
 
-// Calls older than a device are not believed. Soon after a restore an unknown device may be one
-// that the backup never saw, with work to resend, so it counts as being as old as the backup.
+// A device cannot backdate calls to before its first sign-in. Soon after a restore an unknown device may be
+// one that the backup missed, with work to resend, so its first sign-in is dated to the backup.
 export const noteDevice = (tx, { userId, deviceId }) =>
   tx.send(
     sql`insert into devices (rep_id, id, first_seen_at)
@@ -38,7 +38,7 @@ export const noteDevice = (tx, { userId, deviceId }) =>
      from installation on conflict do nothing`,
   );
 
-// A rep who is back sends what they had handed over from this device, unless it was decided on.
+// A reactivated rep's device syncs its handed-over work itself, unless an admin has decided on it.
 const supersedeWork = (repId, deviceId) => sql`
   update unsent_work set superseded = true, state = case state when 'waiting' then 'returned' else state end
   where rep_id = ${repId} and device_id = ${deviceId} and not superseded`;
@@ -73,7 +73,7 @@ export async function signIn(database, attempt) {
   return result;
 }
 
-// The refresh token stays the same and its life starts over, so a lost reply signs nobody out.
+// The refresh token is extended and not rotated, so a lost reply signs nobody out.
 export async function refresh(tx, refreshToken) {
   tx.send(lockSession(refreshToken));
   const session = await tx.row(

@@ -1,4 +1,4 @@
-// Each sign-in gives its device a key, which outlasts the session and reads nothing of the company.
+// Each sign-in gives its device a key, which outlasts the session and gives no access to company data.
 // With it the device can ask why its session ended. All of this needs the system role.
 import { sql } from '../db/sql.js';
 import { hashToken, newToken } from './tokens.js';
@@ -34,7 +34,7 @@ export const findSignIn = (tx, key) =>
      where ${hashToken(key)} in (key_hash, refresh_hash)`,
   );
 
-export async function readStanding(tx, key) {
+export async function readSessionStatus(tx, key) {
   const {
     userId,
     revoked = null,

@@ -14,7 +14,7 @@ const HOUR_MS = 3_600_000;
 const NIGHTLY_AT_MS = 2 * HOUR_MS;
 const RETRY_AFTER_MS = HOUR_MS;
 const NIGHTS_KEPT = 7;
-// A backup must not take the room that the database needs.
+// A backup must not use up the disk space that the database needs.
 const SPARE_BYTES = 100 * 1024 * 1024;
 
 const WHOLE = /^(nightly|before-upgrade)-[\w-]+\.backup$/;
@@ -91,7 +91,7 @@ export async function backUpNightly(database, signal) {
     failures.set(database, { at: database.instant(), message: error.message });
     throw error;
   }
-  // Any that a clock running ahead has dated later wait for their turn.
+  // Backups dated in the future by a wrong clock are left out of the rotation until then.
   const earlier = namesIn(folder, /^nightly-.+\.backup$/).filter(
     each => each <= name,
   );

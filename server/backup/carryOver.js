@@ -27,7 +27,7 @@ export async function readCarried(client) {
   return carried;
 }
 
-// A backup can also be newer than the database that it replaces, so the later change stands.
+// A backup can also be newer than the database that it replaces, so the later change wins.
 const notOlder = column =>
   sql`coalesce(was.${column}, '-infinity') >= coalesce(restored.${column}, '-infinity')`;
 const NEWER_PASSWORD = sql`was.password_hash <> restored.password_hash and ${notOlder(sql`changed_at`)}`;
@@ -100,7 +100,7 @@ export async function carryOver(client, carried) {
         from json_populate_recordset(null::${identifier(table)}, ${carried[table]})) ${statement}`,
     );
   }
-  // A device that the backup never saw is believed about work since the backup.
+  // A device that the backup missed may send work dated as far back as the backup.
   await client.query(sql`insert into devices (rep_id, id, first_seen_at)
     select rep_id, device_id, restored_to from unsent_work, installation on conflict do nothing`);
 }

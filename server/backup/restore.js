@@ -47,7 +47,7 @@ function insertInto(tables, { table, columns }) {
     select ${join(cells)} from jsonb_array_elements(${json}) r`;
 }
 
-// Policies, triggers and foreign keys are set aside in ways that need an owner and no superuser.
+// Policies, triggers and foreign keys are disabled in ways that need the tables' owner but no superuser.
 async function load(client, parts) {
   const tables = await listTables(client);
   const keys = await listForeignKeys(client);

@@ -59,7 +59,7 @@ export async function openForCommand(options) {
   let database;
   try {
     database = await openDatabase({ ...options, asItIs: true });
-    // Opening a database as it is makes no connection.
+    // Opening a database without migrating it does not connect yet.
     await database.asOwner(() => {});
     if (!options.asItIs) {
       if (database.backupDir) await backUpBeforeUpgrade(database);

@@ -47,7 +47,7 @@ export async function storeFirstZone(client, name = 'UTC') {
   await store(client, zone);
 }
 
-// An abbreviation or an old name becomes the zone that the phones have been taking it for.
+// Replaces an abbreviation or an old name with the IANA zone that phones resolve it to.
 export async function repairStoredZone(client) {
   const stored = await storedZone(client);
   const timeZone =

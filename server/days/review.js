@@ -1,4 +1,4 @@
-// Runs the rule of domain/days/days.js on stored days, after something that they rest on has changed.
+// Re-evaluates stored days by the rule of domain/days/days.js, after something that they depend on has changed.
 import chunk from 'lodash/chunk.js';
 import isEqual from 'lodash/isEqual.js';
 import keyBy from 'lodash/keyBy.js';
@@ -44,7 +44,7 @@ export async function saveWithPay(tx, days) {
   await settleFrom(tx, repIds, minBy(days, 'date').date);
 }
 
-// The dates that a plan or a leave speaks for.
+// The dates that a plan or a leave covers.
 export const datesOf = ({ month, from, to }) =>
   month ? { from: monthStart(month), to: monthEnd(month) } : { from, to };
 
@@ -73,7 +73,7 @@ export const reviewDays = (tx, repIds, { from, to }, skips) =>
       .map(({ day }) => day);
   });
 
-// The first release wrote pay at the close and never looked again. Its days are reviewed once, when
+// The first release never recalculated pay after a close. Its days are reviewed once, when
 // its database or its backup is first opened. Runs as the system.
 export async function correctOldDays(tx) {
   const due = await tx.row(

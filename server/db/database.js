@@ -7,7 +7,7 @@ import { transact } from './pool.js';
 import { connectPostgres, endOtherConnections } from './postgres.js';
 import { prepared, sql } from './sql.js';
 
-// In milliseconds: how long to wait for a lock, for a statement, and on a transaction that says nothing.
+// In milliseconds: the lock, statement and idle-in-transaction timeouts.
 const DEADLINES = { lock: 10_000, statement: 300_000, silence: 30_000 };
 
 const AUTHENTICATE = prepared(
@@ -18,7 +18,7 @@ const SET_TODAY = prepared(
 );
 const SNAPSHOT = sql`begin isolation level repeatable read, read only`;
 
-// The database is told the date, so that it, the server and the phones all go by one reckoning.
+// Each transaction is given today's date, so that the database, the server and the phones agree on it.
 function setToday(tx, now, timeZone) {
   const today = dateIn(now, timeZone);
   tx.send(SET_TODAY(today));
@@ -42,7 +42,7 @@ const stoppable = (client, signal) => ({
 });
 
 // Opens PostgreSQL at `url`, else the embedded database, and migrates it unless it is wanted `asItIs`.
-// Every way in takes an identity.
+// Every transaction runs under an identity.
 export async function openDatabase({
   url,
   replicaUrl,

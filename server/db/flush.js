@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 
-// Makes a file, or a folder's list of names, outlast a power cut.
+// Calls fsync on a file or a folder, so that it survives a power cut.
 export function flush(file) {
   const isFolder = fs.statSync(file).isDirectory();
   const descriptor = fs.openSync(file, isFolder ? 'r' : 'r+');

@@ -34,7 +34,7 @@ export async function applyMigrations(client, target = 'max') {
     );
   }
   if (stored) {
-    // First, since a migration may reckon in that zone.
+    // First, since a migration may work out dates in that zone.
     await client.query(sql`set local role crm_system`);
     await repairStoredZone(client);
     await client.query(sql`set local role none`);

@@ -14,7 +14,7 @@ const ignore = () => {};
 
 export function createPool(options) {
   const pool = new pg.Pool({ ...options, types, pipeline: true });
-  // A lost connection fails its queries and is replaced; unheard, its event would end the process.
+  // A lost connection fails its queries and is replaced. Without a listener, its error event would end the process.
   pool.on('error', ignore).on('connect', client => client.on('error', ignore));
   return pool;
 }
@@ -33,7 +33,7 @@ export async function transact(pool, begin, work) {
     throw error.code === '25P02' && earlier ? earlier : error;
   }
   tx.send(sql`commit`);
-  // The commit ends the transaction whatever comes of it, so one that is waiting can follow it at once.
+  // A commit ends the transaction even if it fails, so the next one can be pipelined behind it.
   const handedOn = pool.waitingCount > 0;
   if (handedOn) client.release();
   const failure = await tx.failure();

@@ -8,15 +8,15 @@ const PROBE_MS = 3_000;
 const MAINTENANCE_IDLE = '5min';
 
 const SETTINGS = [
-  // Compiling costs more than it saves on queries this short.
+  // JIT compilation costs more than it saves on queries this short.
   'jit=off',
   'timezone=UTC',
   'work_mem=32MB',
-  // The database lets go of a server whose machine has vanished, and of its locks.
+  // TCP keepalives release the connections and locks of a server whose machine has gone down.
   'tcp_keepalives_idle=30',
   'tcp_keepalives_interval=10',
   'tcp_keepalives_count=3',
-  // And of one that has stopped reading a long answer.
+  // The same for a server that has stopped reading a large result.
   'tcp_user_timeout=60000',
 ];
 

@@ -41,7 +41,7 @@ export function describeTable(name, fields, { key = 'id', derived = {} } = {}) {
     // What clients get, and what the server itself works with.
     shown: select(names.filter(field => !SERVER_ONLY.includes(field))),
     stored: select(names),
-    // A caller that has read the rows as they were passes them, which spares new ones the search for a conflict.
+    // A plain insert is faster than an upsert, so use it when every row is known to be new.
     save(tx, rows, earlier) {
       if (!rows.length) return;
       const ids = new Set(earlier?.map(row => row.id));

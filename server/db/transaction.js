@@ -17,7 +17,7 @@ function camelRows({ fields, rows }) {
 
 let preparedCount = 0;
 
-// A statement that each connection plans once. For hot paths whose best plan does not depend on the values.
+// A prepared statement. For hot paths whose best query plan does not depend on the values.
 export const prepared = text => ({ name: `s${++preparedCount}`, text });
 
 // Statements are pipelined: those sent without waiting in between share one round trip.
@@ -29,7 +29,7 @@ export class Transaction {
     this.#client = client;
   }
 
-  // One write to the socket for all the statements of a turn, since each costs a system call.
+  // One write to the socket for all the statements of an event-loop tick, since each costs a system call.
   #gather() {
     const { stream } = this.#client.connection;
     if (stream.writableCorked) return;
@@ -65,7 +65,7 @@ export class Transaction {
     return (await Promise.all(this.#unawaited)).find(Boolean);
   }
 
-  // Runs `work` outside the user's policies. The caller answers for what it reads and writes.
+  // Runs `work` without the user's row-level security, so the caller must check access itself.
   async asSystem(work) {
     const { role } = await this.row(sql`select current_user as role`);
     this.send(sql`set local role crm_system`);

@@ -1,6 +1,6 @@
 import { raw, sql } from './sql.js';
 
-// The embedded database has no autovacuum and no checkpointer. Without statistics its plans go wrong,
+// The embedded database has no autovacuum and no checkpointer. Without statistics its query plans go wrong,
 // and without vacuums and checkpoints its tables and its write-ahead log only grow.
 const CHECK_EVERY_MS = 15_000;
 const LOG_BYTES = 32 * 1024 * 1024;

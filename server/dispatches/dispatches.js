@@ -40,8 +40,8 @@ async function withdraw(tx, id) {
   return removed;
 }
 
-// A correction withdraws the dispatch and enters it anew, so that the phone of a rep who
-// loses it hears of that. Its id stays unless its rep, product, date or reference changes.
+// A correction leaves a tombstone and inserts the dispatch again, so that it leaves the phone of a rep who
+// no longer has it. Its id stays unless its rep, product, date or reference changes.
 export async function saveDispatch(tx, id, change) {
   lockDispatches(tx);
   const before = id && (await withdraw(tx, id));

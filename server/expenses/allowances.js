@@ -20,7 +20,7 @@ export async function readAllowances(tx) {
   return { rates, unpaid };
 }
 
-// For the days that these rates cover or covered. A category's first rate reaches back to the beginning.
+// For the days that these rates cover or covered. A category's first rate also covers all earlier days.
 async function payAfresh(tx, rates) {
   const { since, reps } = await tx.row(
     sql`select array(select id from users) as reps, (

@@ -44,7 +44,7 @@ export function payChanges(day, { lines, ...facts }) {
   return changes;
 }
 
-// Works out afresh the pay of these reps' days from a date on. The caller holds the reps' locks.
+// Recalculates the pay of these reps' days from a date on. The caller holds the reps' locks.
 export async function settleFrom(tx, repIds, from) {
   for (const reps of chunk(repIds, 50)) {
     const loaded = await tx.row(

@@ -1,5 +1,5 @@
 // A statement that a phone sends again after a restore. It comes back with the lines that it had, and
-// with the phone's word on whether it was approved. That word decides nothing: it waits for an approver.
+// with whether the phone saw it approved. The phone is not trusted on that: an approver must confirm it.
 import { randomUUID } from 'node:crypto';
 import { addMonths, dateIn, monthOf } from '../../domain/dates/dates.js';
 import { isFrozen, openMonthFrom } from '../../domain/expenses/expenses.js';
@@ -19,7 +19,7 @@ const isClaim = line => line.kind === 'other';
 const dayPayOf = lines =>
   totalOfLines(lines.filter(line => ['DA', 'travel'].includes(line.kind)));
 
-// The stored row that a line stands for, a new one, or nothing where the server knows no ground for it.
+// The stored row that matches a line, a new one, or nothing if the server has no record to support it.
 function rowFor(line, month, { stored, statements, dates }) {
   if (monthOf(line.date) > month) return null;
   if (isClaim(line)) {

@@ -1,11 +1,11 @@
-// Bounds what requests may hold while they wait, so that a rush ends in 503s and not in a dead process.
+// Admission control: limits the memory of waiting requests, so that overload gives 503s and not a crash.
 import { Semaphore } from 'async-mutex';
 import { busy } from '../errors.js';
 
 const KB = 1024;
 const MB = 1024 * KB;
 
-// A body up to this size costs less to read than its sender costs to look up first.
+// Reading a body up to this size is cheaper than authenticating its sender first.
 const SMALL_BODY = 64 * KB;
 const REQUESTS = 1_000;
 const BODY_BYTES = 256 * MB;
@@ -35,7 +35,7 @@ export function createAdmission() {
   }
 
   return {
-    // Takes room for a large body, and returns a function that gives it back.
+    // Reserves memory for a large body, and returns a function that releases it.
     reserve(request, caller) {
       const bytes = lengthOf(request);
       if (
@@ -47,7 +47,7 @@ export function createAdmission() {
       return () => hold(caller, -bytes);
     },
 
-    // Runs `work`, in its turn if it is to parse many `jsonBytes`.
+    // Runs `work`, queued if it is to parse many `jsonBytes`.
     async run(work, jsonBytes = 0) {
       if (requests >= REQUESTS) throw busy();
       requests++;

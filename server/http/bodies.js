@@ -1,7 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { invalid } from '../errors.js';
 
-// JSON stays as bytes until its sender is known and its turn has come.
+// JSON is parsed only once the request is authenticated and admitted.
 export class UnparsedJson {
   #bytes;
   #parser;

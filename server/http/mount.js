@@ -99,7 +99,7 @@ export function mount(app, { database, admission }, route) {
         );
       if (!isLarge || reply.raw.closed) return;
       const release = admission.reserve(request, request.user?.id);
-      // The body is held until both the caller and the handler are done with it.
+      // The body's memory stays reserved until both the client and the handler have finished.
       reply.raw.once('close', () =>
         Promise.allSettled([request.answered]).then(release),
       );

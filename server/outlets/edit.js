@@ -55,7 +55,7 @@ export async function changeOutlet(tx, id, change) {
   return readOutlet(tx, id);
 }
 
-// The form names the id, so sending it again after a lost reply makes no second outlet.
+// The form supplies the id, which makes this idempotent.
 export async function addOutlet(tx, user, { id = randomUUID(), ...given }) {
   if (await readOutlet(tx, id)) return changeOutlet(tx, id, given);
   const outlet = withConsequences({

@@ -99,7 +99,7 @@ async function refuseClashes(tx, clashes, describe) {
   );
 }
 
-// All or nothing. A cell that already holds what is asked is no conflict, so a repeat is harmless.
+// Atomic and idempotent: a cell that already has the requested value is not a conflict.
 export async function saveTargets(tx, changes) {
   const { products, describe } = await loadNamed(
     tx,

@@ -3,7 +3,7 @@ import { sql } from '../db/sql.js';
 import { conflict, notFound } from '../errors.js';
 import { unlockDay } from './unlocks.js';
 
-// Oldest first, each with how its day stands.
+// Oldest first, each with the state of its day.
 export const listRequests = tx =>
   tx.rows(
     sql`select r.id, r.rep_id, u.name as rep_name, r.date, r.reason, iso(r.requested_at) as requested_at,

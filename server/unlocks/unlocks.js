@@ -67,7 +67,7 @@ export async function unlockDays(tx, { repId, from, to, reason }, today) {
   return { unlocked, skipped: dates.filter(date => !unlocked.includes(date)) };
 }
 
-// Takes back an unlock. Doing it twice changes nothing.
+// Takes back an unlock. Idempotent.
 export async function lockDay(tx, { repId, date }) {
   await requireRep(tx, repId);
   tx.send(sql`select lock_rep(${repId})`);

@@ -100,7 +100,7 @@ export async function decideWork(
   if (accepts ? !canAccept(work) : work.state !== 'waiting')
     throw conflict(`This work was already ${work.state}`);
 
-  // Another try leaves out what the first did.
+  // A retry keeps the cut-off date of the first acceptance.
   const lastDate = work.outcome ? work.outcome.until : until;
   const outcome = accepts ? await applyWork(tx, admin, work, lastDate) : null;
   tx.send(

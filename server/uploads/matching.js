@@ -106,7 +106,7 @@ export function codeOrNameMatcher({ stored, rows, what, nameIs }) {
     else uncodedNames.check(nameKey);
 
     if (!found.length) {
-      // A record that another row names by its code is that row's.
+      // A record that another row matches by code cannot also be matched by name.
       found = namesakes.filter(record =>
         key
           ? !record.code && !records.has(record)

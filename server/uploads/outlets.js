@@ -203,7 +203,7 @@ export function outletUpload({ label, types, nouns, own }) {
           'msl no, msl code, msl number',
         ],
         cell: cell.digits(),
-        help: 'Tells namesakes apart, and lets a row rename or move its outlet.',
+        help: 'Tells outlets of the same name apart, and lets a row rename or move its outlet.',
       },
       ...own,
       ...(!own?.type && {

@@ -1,4 +1,4 @@
-// Previews and commits any upload. docs/file-formats.md says what describes one.
+// Previews and commits any upload. docs/architecture.md says how one is described.
 import { setImmediate as breathe } from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
 import { audit } from '../audit.js';

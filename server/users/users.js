@@ -79,7 +79,7 @@ export async function createUser(tx, { passwordHash, ...fields }) {
 
 export async function changeUser(tx, id, { passwordHash, ...change }) {
   tx.send(LOCK_USERS);
-  // Before the row's own lock, as a sign-in takes them.
+  // Before the row's own lock: the same order as a sign-in, to avoid a deadlock.
   tx.send(sql`select lock_sessions(${id})`);
   const before = await tx.row(
     sql`select ${USER_FIELDS} from users where id = ${id}`,

@@ -16,9 +16,9 @@ export const logOut = (api, refreshToken) =>
   api.open('post', '/auth/logout', { refreshToken });
 
 export async function fetchStanding(api, deviceKey) {
-  const standing = await api.open('post', '/auth/standing', { deviceKey });
-  if (standing.revoked === undefined) throw notOurServer();
-  return standing;
+  const status = await api.open('post', '/auth/standing', { deviceKey });
+  if (status.revoked === undefined) throw notOurServer();
+  return status;
 }
 
 // Resolves to the state of the work on the server.

@@ -47,7 +47,7 @@ function bodyOf({ status, data }) {
 }
 
 // `device.adapter` and `device.deadlineMs` let a test stand in for the network.
-// `renew(api)` resolves to a fresh token, and `onExpired(error)` hears when it is refused.
+// `renew(api)` resolves to a fresh token, and `onExpired(error)` is called when it is refused.
 export function createClient({
   server,
   device,
@@ -130,7 +130,7 @@ export function createClient({
     put: withBody('put'),
     patch: withBody('patch'),
     delete: url => request({ method: 'delete', url }),
-    // `file` is what device.files.pickFile gave; `onProgress` hears a fraction.
+    // `file` is what device.files.pickFile gave; `onProgress` gets a fraction from 0 to 1.
     upload: (url, file, { params, onProgress } = {}) =>
       request({
         method: 'post',

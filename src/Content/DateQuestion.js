@@ -18,7 +18,7 @@ import { useServices } from '../Hooks/useServices.js';
 import { useSubmit } from '../Hooks/useSubmit.js';
 import FormSheet from './FormSheet';
 
-// A sync settles the date without a question, so it is given a moment.
+// Waits briefly, since a sync would confirm the date without asking.
 const SYNC_WAIT_MS = 3_000;
 
 const schema = z.object({

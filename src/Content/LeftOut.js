@@ -12,7 +12,7 @@ export default function LeftOut({ count, noun }) {
         tone="warning"
         title={`The server refused ${format.count(count, noun)}`}
         message="These figures leave out what was refused."
-        action={{ label: 'Mend', onPress: () => navigation.navigate('Sync') }}
+        action={{ label: 'Fix', onPress: () => navigation.navigate('Sync') }}
       />
     )
   );

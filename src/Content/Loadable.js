@@ -4,7 +4,7 @@ import Spinner from '../Control/Display/Spinner';
 
 export default function Loadable({ data, error, loading, reload, children }) {
   const message = error?.message ?? error;
-  // For an ended session, the notice under the header has the way out.
+  // For an ended session, the notice under the header offers to sign in again.
   const retry = reload &&
     error?.status !== 401 && { label: 'Try again', onPress: () => reload() };
   if (data == null) {

@@ -1,4 +1,4 @@
-// Where a plan, a leave or a statement stands with the approver and with the server.
+// The approval and sync state of a plan, a leave or a statement.
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { Row } from '../Control/Layout/Layout';
@@ -60,7 +60,7 @@ export function RequestNotices({ request }) {
   );
 }
 
-// The rep's changes that lost to the server's copy, which is what the screen shows in their place.
+// The rep's changes that lost a conflict. The screen shows the server's copy in their place.
 export function ConflictNotices({ entities, month }) {
   const navigation = useNavigation();
   return useSelector(selectOutbox)

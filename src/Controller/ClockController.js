@@ -47,7 +47,7 @@ export const trustedClock =
     return { offset: 0, ...clock, ...readingOf(device) };
   };
 
-// The rep's word on the company's date and time ('HH:mm'), which holds until the next sync.
+// Stores the company's date and time ('HH:mm') as the rep confirmed them, until the next sync.
 export const confirmDate =
   (date, time) =>
   async (dispatch, getState, { device, workspace }) => {

@@ -20,7 +20,7 @@ const followUser =
     await vault.update({ user });
   };
 
-// Managers and admins. Call it again after changing users, territories, products, holidays or settings.
+// For managers and admins.
 export const refreshDirectory = () => async (dispatch, getState, services) => {
   const { api } = services;
   const directory = await fetchDirectory(api);

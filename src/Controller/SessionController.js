@@ -8,7 +8,11 @@ import { withoutRep, withRep } from './Session/formerReps.js';
 import { closeWorkspace, showSignIn } from './Session/leave.js';
 import { keyOf } from './Session/vault.js';
 import { makeVerifier, matchesVerifier } from './Session/verifier.js';
-import { askStanding, hearRefusal, tidyUp } from './StandingController.js';
+import {
+  checkSessionStatus,
+  handleRejectedPassword,
+  tidyUp,
+} from './StandingController.js';
 import { openWorkspace } from './Sync/workspace.js';
 import { syncSoon } from './SyncController.js';
 
@@ -55,7 +59,9 @@ function connect(dispatch, services, { token, password }) {
       };
     password = null;
     if (services.api !== api) return;
-    await dispatch(refused ? hearRefusal(refused, error) : askStanding());
+    await dispatch(
+      refused ? handleRejectedPassword(refused, error) : checkSessionStatus(),
+    );
     if (refused) await services.checking;
     if (services.api === api) dispatch(sessionChanged({ expired: true }));
   }
@@ -182,7 +188,7 @@ export const signIn =
       });
     } catch (error) {
       if (error.code === 'wrongCredentials')
-        await dispatch(hearRefusal(attempt, error));
+        await dispatch(handleRejectedPassword(attempt, error));
       if (error.status < 500 || getState().session.expired) throw error;
       return signInOffline(dispatch, services, attempt, error);
     }

@@ -1,4 +1,4 @@
-// What the device does on hearing that its user may no longer sign in as they did.
+// Locks the device's user out once the server says that their sign-in is revoked.
 // A session that merely ended changes nothing here, and goes on working offline.
 import * as AuthAPI from '../API/AuthAPI.js';
 import { createClient } from '../API/client.js';
@@ -59,32 +59,36 @@ export const tidyUp = () => async (dispatch, getState, services) => {
 };
 
 // Asks the server about the last user, whose session is not working.
-export const askStanding = () => async (dispatch, getState, services) => {
-  const last = services.vault.read();
-  const api = createClient({ server: last.server, device: services.device });
-  const standing =
-    keyOf(last) &&
-    (await AuthAPI.fetchStanding(api, keyOf(last)).catch(ignore));
-  if (standing?.revoked && standing.revoked !== last.revoked)
-    await dispatch(lockOut(last, standing));
-  // They were taken back, and sign in online as usual.
-  else if (standing?.revoked === null && ROLE_LOST.includes(last.revoked))
-    await amend(services, last, () => ({ revoked: null }));
-  await dispatch(tidyUp());
-};
+export const checkSessionStatus =
+  () => async (dispatch, getState, services) => {
+    const last = services.vault.read();
+    const api = createClient({ server: last.server, device: services.device });
+    const sessionStatus =
+      keyOf(last) &&
+      (await AuthAPI.fetchStanding(api, keyOf(last)).catch(ignore));
+    if (sessionStatus?.revoked && sessionStatus.revoked !== last.revoked)
+      await dispatch(lockOut(last, sessionStatus));
+    // They were reactivated, and sign in online as usual.
+    else if (
+      sessionStatus?.revoked === null &&
+      ROLE_LOST.includes(last.revoked)
+    )
+      await amend(services, last, () => ({ revoked: null }));
+    await dispatch(tidyUp());
+  };
 
-// For the app's own occasions: starting, reconnecting, coming to the front.
+// Runs when the app starts, reconnects or comes to the foreground.
 export const followStanding =
   () =>
   (dispatch, getState, { vault }) => {
     const { session, sync } = getState();
     if (!vault || session.status === 'blocked') return undefined;
     const isOut = session.status === 'signedOut' || session.expired;
-    return dispatch(isOut && sync.online ? askStanding() : tidyUp());
+    return dispatch(isOut && sync.online ? checkSessionStatus() : tidyUp());
   };
 
-// The server turned down a password. If it is the one that opens this device offline, that must stop.
-export const hearRefusal =
+// The server rejected a password. If it matches the offline verifier, offline sign-in must stop too.
+export const handleRejectedPassword =
   ({ server, email, password }, { details }) =>
   async (dispatch, getState, services) => {
     const { vault } = services;
@@ -100,9 +104,9 @@ export const hearRefusal =
         formerReps: withRep(formerReps, rep),
       }));
     }
-    await dispatch(isLast && !revoked ? askStanding() : tidyUp());
+    await dispatch(isLast && !revoked ? checkSessionStatus() : tidyUp());
 
-    // Hashing is slow on a phone, so a slip of the finger is answered without waiting for it.
+    // Hashing is slow on a phone, so a mistyped password is reported without waiting for it.
     async function checkVerifier() {
       await services.hashing;
       const { verifier } = vault.read();

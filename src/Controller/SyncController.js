@@ -67,7 +67,7 @@ export const syncNow = () => (dispatch, getState, services) => {
   return workspace.nextSync;
 };
 
-// For the app's own occasions: reconnecting, coming to the front, a save. `device.manualSync` turns them off.
+// For automatic syncs: on reconnecting, coming to the foreground or saving. `device.manualSync` turns them off.
 export const syncSoon =
   (delayMs = AFTER_SAVE_MS) =>
   (dispatch, getState, services) => {

@@ -14,7 +14,7 @@ export function watchUpdate(listener) {
 export const hasUpdate = () => outdated;
 
 function noticeUpdate() {
-  // The first version also waits for a moment, with none before it.
+  // The first install also passes through the waiting state, and is not an update.
   if (registration.waiting && registration.active) {
     outdated = true;
     listeners.forEach(listener => listener());

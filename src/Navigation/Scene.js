@@ -3,7 +3,7 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import { Provider, useStore } from 'react-redux';
 import Covered from '../Control/Layout/Covered';
 
-// Only the screen on top hears of the store's changes, and another catches up as it is uncovered. Otherwise saving
+// Only the screen on top follows the store's changes, and another catches up as it is uncovered. Otherwise saving
 // a call would also redraw its closing form and Home. The stack's `freezeOnBlur` does nothing in a browser.
 export default function Scene({ navigation, children }) {
   const store = useStore();

@@ -24,13 +24,13 @@ import {
   selectCallsByDate,
 } from './visitSelectors.js';
 
-// How long news that needs no answer stays on show.
+// How long a notice that needs no action is shown.
 export const NEWS_DAYS = 7;
 export const isNews = (instant, today) =>
   Boolean(instant) && daysBetween(instant.slice(0, 10), today) <= NEWS_DAYS;
 
 const CALL_REFUSED =
-  'A call of this day was refused. Mend or withdraw it on the Sync screen first.';
+  'A call of this day was refused. Fix or withdraw it on the Sync screen first.';
 
 // Each report as the server will have it after the next sync. The phone lacks the plans of older days.
 export const selectDcrs = createSelector(
@@ -111,7 +111,7 @@ export const selectDayOf = createSelector(
     }),
 );
 
-// Earlier days that wait for the rep, newest first. An unlock that the rep leaves unused is only news.
+// Earlier days that wait for the rep, newest first. An unused unlock is shown only for a while.
 export const selectUnfinishedDays = createSelector(
   [selectDayOf, selectDcrsByDate, selectCallsByDate, selectToday],
   (dayOf, dcrs, calls, today) =>

@@ -8,7 +8,7 @@ import {
   selectList,
 } from './selectors.js';
 
-// A submission that the server refused is a draft again, for the rep to mend.
+// A submission that the server refused is a draft again, for the rep to fix.
 const asItStands = plan =>
   plan.syncState === 'error' ? { ...plan, state: 'draft' } : plan;
 

@@ -10,7 +10,7 @@ import {
   monthEnd,
   monthOf,
 } from '../../domain/dates/dates.js';
-import { standingDecline } from '../../domain/days/days.js';
+import { latestDecline } from '../../domain/days/days.js';
 import { statementState } from '../../domain/expenses/expenses.js';
 import { planVersions } from '../../domain/plans/planning.js';
 import { overlappingLeave } from '../../domain/plans/plans.js';
@@ -27,7 +27,7 @@ const selectLockedDays = createSelector(
     const byDate = groupBy(requests, 'date');
     const isAsked = date =>
       byDate[date]?.some(({ state }) => state === 'requested');
-    const declineOf = date => standingDecline(byDate[date], dayOf(date).dcr);
+    const declineOf = date => latestDecline(byDate[date], dayOf(date).dcr);
     const waits = date => dayOf(date).lock && !isAsked(date);
     const declined = Object.keys(byDate)
       .sort()

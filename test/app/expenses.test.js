@@ -140,7 +140,7 @@ test('a closed day whose rate is missing is named, and has no lines', async () =
   );
 });
 
-test('a refused claim holds its month back until it is mended', async () => {
+test('a refused claim holds its month back until it is fixed', async () => {
   const { phone, statement, claim } = await newRep();
   await assert.rejects(claim('2027-03-11', 5), /future/);
   await phone.dispatch(confirmDate('2027-03-11', '12:00'));
@@ -155,7 +155,7 @@ test('a refused claim holds its month back until it is mended', async () => {
   assert.deepEqual([statement(MONTH).state, phone.outbox()], ['submitted', []]);
 });
 
-test('a rejected month older than the phone holds is mended and sent again', async () => {
+test('a rejected month older than the phone holds is fixed and sent again', async () => {
   const rep = await addRep(server);
   const month = '2026-09';
   await rep.pushOk({

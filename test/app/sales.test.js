@@ -24,25 +24,25 @@ before(async () => {
 });
 after(() => server.stop());
 
-const standing = () => phone.select(selectAchievement, month);
+const achievement = () => phone.select(selectAchievement, month);
 
 // The phone shows the figure before it syncs, and the report agrees once it has.
 async function expectEverywhere(achievedValue, achievementPct) {
   const figures = row => [row.achievedValue, row.achievementPct];
-  assert.deepEqual(figures(standing()), [achievedValue, achievementPct]);
+  assert.deepEqual(figures(achievement()), [achievedValue, achievementPct]);
   await phone.sync();
   assert.deepEqual(phone.outbox(), []);
   const { totals } = await admin.get(
     `/admin/reports/target-achievement?from=${month}-01&to=${month}-12`,
   );
   assert.deepEqual(
-    [figures(standing()), figures(totals)],
+    [figures(achievement()), figures(totals)],
     Array(2).fill([achievedValue, achievementPct]),
   );
 }
 
 test('sales entered offline survive a restart, and count as the report does', async () => {
-  assert.equal(standing().hasSales, false);
+  assert.equal(achievement().hasSales, false);
   await phone.dispatch(
     saveSales(sheet, {
       [cardiol.id]: { qty: '100' },
@@ -132,5 +132,5 @@ test('a refused correction leaves the server’s figure counted', async () => {
   );
   await phone.sync();
   assert.equal(phone.find('sales', sale.id).syncState, 'error');
-  assert.equal(standing().achievedValue, 150);
+  assert.equal(achievement().achievedValue, 150);
 });

@@ -142,7 +142,7 @@ test('a rep’s edit does not undo an admin’s correction of another field', as
 test('a rep’s change of class and retirement count from next month, before and after the sync', async () => {
   const { rep, phone } = await newRep();
   const { id } = rep.outlets.doctor;
-  const standing = () => {
+  const retirement = () => {
     const { progress, listedTo, retiredReason } = rowOn(phone, id);
     return [progress.required, listedTo, retiredReason];
   };
@@ -153,15 +153,15 @@ test('a rep’s change of class and retirement count from next month, before and
       retiredReason: 'Moved away',
     }),
   );
-  assert.deepEqual(standing(), [3, '2027-03-31', 'Moved away']);
+  assert.deepEqual(retirement(), [3, '2027-03-31', 'Moved away']);
   await phone.sync();
-  assert.deepEqual(standing(), [3, '2027-03-31', 'Moved away']);
+  assert.deepEqual(retirement(), [3, '2027-03-31', 'Moved away']);
   await phone.dispatch(changeOutlet(id, { retired: false }));
   await phone.sync();
-  assert.deepEqual(standing(), [3, null, null]);
+  assert.deepEqual(retirement(), [3, null, null]);
 });
 
-test('a refused outlet stays on the list, and goes through with its call once mended', async () => {
+test('a refused outlet stays on the list, and goes through with its call once fixed', async () => {
   const { rep, phone, logCall } = await newRep();
   const given = await admin.post('/admin/territories', {
     name: 'Given instead',

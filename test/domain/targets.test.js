@@ -101,7 +101,7 @@ test('an upload replaces own entries for its product and month alone', () => {
     value,
     ...more,
   });
-  const standing = achievementOf({
+  const achievement = achievementOf({
     month,
     targets: [{ month, productId: 'a', qty: 3, value: 300 }],
     sales: [
@@ -114,23 +114,30 @@ test('an upload replaces own entries for its product and month alone', () => {
     ],
   });
   assert.deepEqual(
-    [standing.achievedValue, standing.achievementPct, standing.remainingValue],
+    [
+      achievement.achievedValue,
+      achievement.achievementPct,
+      achievement.remainingValue,
+    ],
     [200, 66.7, 100],
   );
   assert.deepEqual(
-    standing.products.map(product => product.achievementPct),
+    achievement.products.map(product => product.achievementPct),
     [50, null],
   );
 });
 
 test('a zero target is no target, and no sales is not zero sales', () => {
   const month = '2027-05';
-  const standing = achievementOf({
+  const achievement = achievementOf({
     month,
     targets: [{ month, productId: 'a', qty: 0, value: 0 }],
     sales: [],
   });
-  assert.deepEqual([standing.achievementPct, standing.hasSales], [null, false]);
+  assert.deepEqual(
+    [achievement.achievementPct, achievement.hasSales],
+    [null, false],
+  );
 });
 
 test('pace is achievement over the share of time gone', () => {

@@ -20,7 +20,7 @@ const { server, manager, open } = await startWithBrowser(
 const offersResend = page =>
   page.getByRole('button', { name: /^Send mine again/ }).count();
 
-test('refused leave is mended from the Sync screen', async t => {
+test('refused leave is fixed from the Sync screen', async t => {
   const rep = await addRep(server);
   const page = await open(t, rep);
   await goOffline(page);
@@ -34,7 +34,7 @@ test('refused leave is mended from the Sync screen', async t => {
 
   await reconnect(page, 'Refused');
   assert.deepEqual(await seriousFaults(page), []);
-  await press(page, 'Mend: Leave request');
+  await press(page, 'Fix: Leave request');
   await page.getByRole('dialog').getByText('The server refused this').waitFor();
   await type(page, 'First day', '2027-03-12');
   await press(page, 'Submit');

@@ -20,7 +20,7 @@ test('Home leads to last month’s statement when it is sent back', async t => {
   await see(page, 'The expenses for March 2027 were sent back');
   await see(page, 'Add the hotel bill');
   assert.deepEqual(await seriousFaults(page), []);
-  await press(page, 'Mend');
+  await press(page, 'Fix');
   await press(page, 'Submit month');
   await see(page, 'Submit ₹380 for March 2027?');
   await press(page, 'Submit');

@@ -147,7 +147,7 @@ test('a revision that changes while the manager looks at it must be looked at ag
   await seeExactly(desk, 'Tour plan of Kiran Kale approved');
 });
 
-test('a statement is submitted, rejected, mended and approved', async t => {
+test('a statement is submitted, rejected, fixed and approved', async t => {
   const rep = await newRep('Lata Lal');
   await workDay(server, rep, '2027-03-12', 55);
   const page = await open(t, rep, 'Expenses');

@@ -121,7 +121,7 @@ test('before the first sync, Home and the day claim nothing about the rep’s wo
   await screen.findByText('Where are you working?', {}, LOADED);
 }, 60_000);
 
-test('a rep picks an area, sees who is left, and closes the day after mending the distance', async () => {
+test('a rep picks an area, sees who is left, and closes the day after fixing the distance', async () => {
   const store = await signedInStore();
   await renderAsync(
     <Provider store={store}>

@@ -130,7 +130,7 @@ test('a submitted statement is frozen, and late claims go to the next open month
   assert.equal(again.status, 'conflict');
 });
 
-test('a rejected statement is worked out afresh, mended and sent again', async () => {
+test('a rejected statement is recalculated, fixed and sent again', async () => {
   const claim = claimOf('2027-01-20', 500);
   const rep = await repWithJanuarySubmitted({ expenses: [claim] });
   await workDay(server, rep, '2027-01-12', 100);

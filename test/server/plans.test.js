@@ -70,7 +70,7 @@ test('plans and templates take only the rep’s own areas, and no approval from 
   );
 });
 
-test('a rejected plan keeps its comment while it is mended, and is then approved', async () => {
+test('a rejected plan keeps its comment while it is fixed, and is then approved', async () => {
   const rep = await newRep();
   const plan = planFor(rep, MONTH);
   await rep.pushOk({ tourPlans: [plan] });

@@ -46,8 +46,8 @@ function readingsOf(cell) {
 export const isNumber = cell =>
   readingsOf(cell).length > 0 || SCIENTIFIC.test(cell);
 
-// The decimal marks that a cell proves. `1,200` alone proves nothing, but for a whole number
-// where either mark is usual.
+// The decimal marks that a cell proves. `1,200` proves nothing, except in a column of whole numbers
+// in a file where either mark is usual.
 export function marksShown(cell, { whole, delimiter }) {
   if (!/[.,]/.test(cell)) return [];
   let readings = readingsOf(cell);

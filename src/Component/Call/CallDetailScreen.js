@@ -79,7 +79,7 @@ function HeldCall({ call, navigation, onLeaving }) {
             <Button
               grow
               icon="pencil-outline"
-              title={refused ? 'Mend' : 'Edit'}
+              title={refused ? 'Fix' : 'Edit'}
               onPress={edit}
             />
           </>

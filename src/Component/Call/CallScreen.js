@@ -22,7 +22,7 @@ function earlierCall(state, { callId, date, outletId }) {
     ?.find(call => call.outletId === outletId);
 }
 
-// Shows the form, or what stands in its way. Once open, the form stays: saving reports a later lock.
+// Shows the form, or why the call is not allowed. Once open, the form stays: saving reports a later lock.
 function Gate({ navigation, outletId, date: givenDate, callId }) {
   const store = useStore();
   const format = useFormat();

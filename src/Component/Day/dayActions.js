@@ -1,4 +1,4 @@
-// The day's actions that Home offers. Their controller builds the record schemas, which a start need not wait for.
+// The day's actions on Home. Their controller loads lazily, since its record schemas would slow the start.
 const onDemand =
   name =>
   (...args) =>

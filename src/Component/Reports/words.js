@@ -60,7 +60,7 @@ export const isFigure = ({ type }) =>
 
 export const cellFormat = ({ type }, format) => format[FORMATS[type]];
 
-// Tiles and charts leave out the small change.
+// Tiles and charts show money in whole units.
 export const briefFormat = (column, format) =>
   column.type === 'money' ? format.wholeMoney : cellFormat(column, format);
 

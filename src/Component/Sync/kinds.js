@@ -1,4 +1,4 @@
-// How each kind of unsent record is named, and the screen on which it is mended.
+// How each kind of unsent record is named, and the screen on which it is fixed.
 // They are listed in this order, which puts a refused record above those that it holds up.
 import { monthOf } from '../../../domain/dates/dates.js';
 import { productLabel } from '../../../domain/values/labels.js';
@@ -10,13 +10,13 @@ export const KINDS = {
     icon: 'account-plus-outline',
     title: data.name,
     detail: 'Outlet',
-    mend: ['OutletForm', { outletId: data.id }],
+    fix: ['OutletForm', { outletId: data.id }],
   }),
   calls: (data, format) => ({
     icon: 'clipboard-text-outline',
     title: `Call on ${data.outletName}`,
     detail: format.instant(data.time),
-    mend: [
+    fix: [
       'Call',
       { outletId: data.outletId, date: data.date, callId: data.id },
     ],
@@ -30,31 +30,31 @@ export const KINDS = {
     icon: 'lock-open-outline',
     title: 'Unlock request',
     detail: format.day(data.date),
-    mend: ['Day', { date: data.date }],
+    fix: ['Day', { date: data.date }],
   }),
   tourPlans: (data, format) => ({
     icon: 'calendar-month-outline',
     title: 'Tour plan',
     detail: format.month(data.month),
-    mend: ['TourPlan', { month: data.month }],
+    fix: ['TourPlan', { month: data.month }],
   }),
   dayTemplates: data => ({
     icon: 'calendar-week-outline',
     title: 'Standard plan',
     detail: weekdayName(data.weekday),
-    mend: ['TourPlan'],
+    fix: ['TourPlan'],
   }),
   leaves: (data, format) => ({
     icon: 'beach',
     title: 'Leave request',
     detail: leaveDates(data, format),
-    mend: ['Leave', { leaveId: data.id }],
+    fix: ['Leave', { leaveId: data.id }],
   }),
   expenses: (data, format) => ({
     icon: 'receipt-text-outline',
     title: `Expense of ${format.money(data.amount)}`,
     detail: format.day(data.date),
-    mend: [
+    fix: [
       'Expenses',
       { month: data.month ?? monthOf(data.date), expenseId: data.id },
     ],
@@ -63,12 +63,12 @@ export const KINDS = {
     icon: 'file-send-outline',
     title: 'Expense statement',
     detail: format.month(data.month),
-    mend: ['Expenses', { month: data.month }],
+    fix: ['Expenses', { month: data.month }],
   }),
   sales: (data, format, productsById) => ({
     icon: 'chart-line',
     title: `Sales of ${productLabel(productsById, data.productId)}`,
     detail: format.month(data.month),
-    mend: ['Sales', { month: data.month }],
+    fix: ['Sales', { month: data.month }],
   }),
 };

@@ -26,7 +26,7 @@ const IS_SETTLED = {
 };
 
 // The buttons that get a refused record, or one that lost a conflict, on its way.
-export function useRemedies({ entity, id, data, status }, { title, mend }) {
+export function useRemedies({ entity, id, data, status }, { title, fix }) {
   const navigation = useNavigation();
   const format = useFormat();
   const theirs = useSelector(state => state.records.rows[entity]?.[id]) ?? {};
@@ -58,8 +58,8 @@ export function useRemedies({ entity, id, data, status }, { title, mend }) {
     return [
       entity !== 'dcrs' &&
         !data.deleted && {
-          title: 'Mend',
-          onPress: () => navigation.navigate(...mend),
+          title: 'Fix',
+          onPress: () => navigation.navigate(...fix),
         },
       data.date && ['calls', 'dcrs'].includes(entity) && openDay,
       { title: 'Withdraw', tone: 'danger', onPress: withdraw },
@@ -73,7 +73,7 @@ export function useRemedies({ entity, id, data, status }, { title, mend }) {
       return {
         title: 'Make it a revision',
         onPress: async () =>
-          (await run(reopenPlan(data.month))) && navigation.navigate(...mend),
+          (await run(reopenPlan(data.month))) && navigation.navigate(...fix),
       };
     }
     const rest =

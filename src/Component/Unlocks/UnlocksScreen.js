@@ -86,7 +86,7 @@ export default function UnlocksScreen({ navigation, route }) {
                 <Empty
                   icon="lock-check-outline"
                   title="No requests are waiting"
-                  message="To open a rep’s day unasked, choose Unlock days."
+                  message="To open a rep’s day without a request, choose Unlock days."
                 />
               </Card>
             )

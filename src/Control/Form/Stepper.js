@@ -20,7 +20,7 @@ export default function Stepper({
   const styles = useStyles();
   const input = useRef(null);
   const view = useFault(error, input);
-  // Shown for as long as it stands for the value, so that no character changes under the finger.
+  // The typed text stays while it parses to the value, so that it is not reformatted during typing.
   const [typed, setTyped] = useState(null);
   const shown =
     typed !== null && read(typed) === value ? typed : String(value || '');

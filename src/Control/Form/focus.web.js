@@ -13,7 +13,7 @@ export function takeFocus(view) {
   }
 }
 
-// It waits a turn, since until then a dialog below this one takes the focus back.
+// Deferred, since a dialog below this one would otherwise take the focus back.
 export function focusFirstControl(view) {
   setTimeout(() => {
     const body = view.querySelector('[data-body]');

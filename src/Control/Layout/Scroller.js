@@ -6,7 +6,7 @@ const MARGIN = 36;
 // Lower than any keyboard, and higher than a notice that appears in a footer.
 const KEYBOARD_FROM = 120;
 
-// The scroll view that works here. A bottom sheet has its own.
+// The scroll view component to use. A bottom sheet provides its own.
 export const ScrollBase = createContext(ScrollView);
 
 // `reveal(view)` scrolls the nearest Scroller just far enough to show the view.
@@ -39,7 +39,7 @@ export default function Scroller({ ref, ...props }) {
   }
 
   function onFocus(event) {
-    // A sheet's fields are no business of the screen behind it.
+    // The screen behind a sheet must not scroll to the sheet's fields.
     event.stopPropagation();
     focused.current = event.target;
   }

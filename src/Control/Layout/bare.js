@@ -1,4 +1,4 @@
-// What the commonest widgets are drawn with. Only the web twin has anything to leave out.
+// The primitives of the commonest widgets. The web twin replaces them with lighter ones.
 import { Pressable } from 'react-native';
 import { makeStyles } from '../../Themes/theme';
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Video from 'react-native-video';
 
-// Fills its parent and starts by itself. `onPosition` hears the place in seconds as it plays.
+// Fills its parent and starts by itself. `onPosition` gets the position in seconds as it plays.
 export default function VideoView({ uri, paused, onPosition, onError }) {
   return (
     <Video

@@ -1,6 +1,6 @@
 import { useEffect, useId, useSyncExternalStore } from 'react';
 
-// The app and each open sheet have a host for what must lie on top. The hook that this makes is true in the latest.
+// The app and each open sheet have a host for toasts and questions. The returned hook is true in the topmost.
 export default function createTopmost() {
   let hosts = [];
   const listeners = new Set();

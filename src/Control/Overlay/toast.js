@@ -10,7 +10,7 @@ import Text from '../Display/Text';
 import toneIcons from '../Display/toneIcons';
 
 const ABOVE_FOOTER = 88;
-// Sliding in, its button would cross the footer's and take a tap meant for that, or dodge its own.
+// No slide-in: its moving button could catch a tap meant for the footer, or miss its own.
 const IN_PLACE = { type: 'timing', duration: 0 };
 const config = {
   stripe: ({ isVisible, props }) => isVisible && <Stripe {...props} />,

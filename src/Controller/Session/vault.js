@@ -1,10 +1,10 @@
 // What the device remembers across users: its own id, the last user's session, and earlier reps.
 //   {format, deviceId, server, user, signInId, refreshToken, deviceKey, verifier, signedIn, revoked, formerReps}
-// `signInId` is new with each session, so that late news of an earlier one is not taken for its own.
+// `signInId` is new with each session, so that a late reply about an earlier session is ignored.
 const FORMAT = 1;
 const KEY = 'session';
 
-// Sessions that began before there were keys answer to their refresh token.
+// A session from before device keys uses its refresh token as its key.
 export const keyOf = ({ deviceKey, refreshToken }) => deviceKey ?? refreshToken;
 
 export async function openVault(device) {

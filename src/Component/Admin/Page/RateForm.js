@@ -90,7 +90,7 @@ export default function RateForm({
           label="From"
           hint={
             rate
-              ? 'Closed days from this date on are paid afresh; approved months get an adjustment'
+              ? 'Closed days from this date on are recalculated; approved months get an adjustment'
               : 'The first rates also cover all earlier days'
           }
         />
@@ -100,7 +100,7 @@ export default function RateForm({
         <RemoveButton
           form={form}
           noun="rate"
-          message={`Its days are paid afresh at the rate ${rate.first ? 'before' : 'after'} it. Approved months get an adjustment.`}
+          message={`Its days are recalculated at the rate ${rate.first ? 'before' : 'after'} it. Approved months get an adjustment.`}
           onRemove={remove}
         />
       ) : null}

@@ -11,7 +11,7 @@ import useOutletOptions from '../useOutletOptions';
 
 const isDoctor = outlet => outlet.type === 'doctor';
 
-// A doctor who is not on the list is added over the call, and is chosen on the way back.
+// The outlet form opens over the call to add a missing doctor, who is selected on return.
 export default function AuditDoctor({ name, areaId, savedName }) {
   const { field, fieldState } = useController({ name: `${name}.doctorId` });
   const options = useOutletOptions(isDoctor, areaId);

@@ -5,7 +5,7 @@ import { useFormat } from '../../../Hooks/useFormat';
 import { selectSampleBalances } from '../../../Redux/callSelectors';
 import Catalogue from './Catalogue';
 
-// `saved` are the samples of the call being edited, which the balances have already lost.
+// `saved` are the samples of the call being edited, which are already deducted from the balances.
 export default function Samples({ products, saved = [] }) {
   const balances = useSelector(selectSampleBalances);
   const detailed = useWatch({ name: 'productsDetailed' });

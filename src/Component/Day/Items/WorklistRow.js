@@ -35,7 +35,7 @@ export function OutletLine({ row, areasById, history, pills = [], ...rest }) {
   );
 }
 
-// An outlet on the rep's own list, with how it stands this month.
+// An outlet on the rep's own list, with its visits this month.
 function WorklistRow({ outlet, call, planned, added, date, onOpen, ...rest }) {
   const format = useFormat();
   const { lastVisit, done, required, overdue, due } = useSelector(

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
-import { standingDecline } from '../../../../domain/days/days.js';
+import { latestDecline } from '../../../../domain/days/days.js';
 import { confirm, prompt } from '../../../Control/Overlay/questions';
 import Notice from '../../../Control/Display/Notice';
 import { toast, toastFailure } from '../../../Control/Overlay/toast';
@@ -39,7 +39,7 @@ export function Lock({ day: { date, dcr, lock, status } }) {
       />
     );
   }
-  const refusal = standingDecline(requests, dcr);
+  const refusal = latestDecline(requests, dcr);
   const missed = status === 'missed' && 'This day was missed';
   return (
     <Notice
@@ -61,8 +61,8 @@ export function RefusedCall() {
     <Notice
       tone="danger"
       title="A call of this day was refused"
-      message="Mend or withdraw it. Until then the day cannot be closed."
-      action={{ label: 'Mend it', onPress: () => navigation.navigate('Sync') }}
+      message="Fix or withdraw it. Until then the day cannot be closed."
+      action={{ label: 'Fix it', onPress: () => navigation.navigate('Sync') }}
     />
   );
 }

@@ -4,7 +4,7 @@ import Screen from '../../../Content/Screen';
 import Card from '../../../Control/Display/Card';
 import Empty from '../../../Control/Display/Empty';
 
-// Until then the phone knows no plan, day or call, which is not to say that there are none.
+// Before the first sync the phone has no plans, days or calls, so an empty state would mislead.
 export const useHasSynced = () =>
   useSelector(state => Boolean(state.sync.lastSyncAt));
 

@@ -29,7 +29,7 @@ function presetsOn(today) {
   };
 }
 
-// `onChange` hears only ranges that are valid.
+// `onChange` is called only with valid ranges.
 export default function RangePicker({ from, to, onChange }) {
   const today = useToday();
   const presets = presetsOn(today);

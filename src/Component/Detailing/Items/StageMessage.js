@@ -3,7 +3,7 @@ import { Stack } from '../../../Control/Layout/Layout';
 import Text from '../../../Control/Display/Text';
 import { makeStyles } from '../../../Themes/theme';
 
-// In place of an asset, on the player's black ground.
+// In place of an asset, on the player's black background.
 export default function StageMessage({ icon, title, message, children }) {
   const styles = useStyles();
   return (

@@ -14,7 +14,7 @@ import useDownloads from '../useDownloads';
 
 const ORIENTATIONS = ['portrait', 'landscape'];
 
-// A product's assets, full screen. `onShown(asset, seconds)` hears each whole second that one was on show.
+// A product's assets, full screen. `onShown(asset, seconds)` is called for each whole second that one is shown.
 export default function Player({ product, assets, firstId, onShown, onClose }) {
   const downloads = useDownloads(assets);
   const insets = useSafeAreaInsets();

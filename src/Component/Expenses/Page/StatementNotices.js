@@ -24,7 +24,7 @@ export default function StatementNotices({ statement, frozen }) {
         <Notice
           tone="danger"
           title={`${format.count(refused.length, 'record')} of this month refused`}
-          message="Mend or withdraw what was refused before you submit."
+          message="Fix or withdraw what was refused before you submit."
           action={{
             label: 'Review',
             onPress: () => navigation.navigate('Sync'),

@@ -32,7 +32,7 @@ const KINDS = {
   planRejected: when => ({
     ...REFUSAL,
     title: `The tour plan for ${when} was sent back`,
-    label: 'Mend',
+    label: 'Fix',
     screen: 'TourPlan',
   }),
   statementUnsent: when => ({
@@ -44,7 +44,7 @@ const KINDS = {
   statementRejected: when => ({
     ...REFUSAL,
     title: `The expenses for ${when} were sent back`,
-    label: 'Mend',
+    label: 'Fix',
     screen: 'Expenses',
   }),
   leaveRejected: leaveWas('rejected'),

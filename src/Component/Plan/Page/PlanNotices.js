@@ -35,7 +35,7 @@ export default function PlanNotices({ plan, revises, empty, onStandardPlan }) {
           tone="danger"
           title="The server refused your standard plan"
           message={refused.syncMessage}
-          action={{ label: 'Mend', onPress: onStandardPlan }}
+          action={{ label: 'Fix', onPress: onStandardPlan }}
         />
       ) : null}
       {empty.length ? (

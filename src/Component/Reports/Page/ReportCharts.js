@@ -127,7 +127,7 @@ export default function ReportCharts({ report }) {
   const columnsByKey = keyBy(columns, 'key');
   const labelOf = key => columnsByKey[key].label;
   const overTime = chart.axis === 'day' || chart.axis === 'month';
-  // A bar of nothing says nothing.
+  // Empty bars are left out.
   const leaders = chart.points.filter(
     point => point[chart.value] || point[chart.goal],
   );

@@ -40,14 +40,14 @@ export default function Entries({ sales, accepted, onOpen }) {
       {sheets.map(lines => {
         const { id, fromOutletId, toOutletId } = lines[0];
         const refused = lines.find(sale => sale.syncState === 'error');
-        const standing = intersectionBy(accepted, lines, 'id');
-        const replaced = standing.filter(sale => !countedIds.has(sale.id));
+        const acceptedLines = intersectionBy(accepted, lines, 'id');
+        const replaced = acceptedLines.filter(sale => !countedIds.has(sale.id));
         return (
           <ListRow
             key={id}
             icon="warehouse"
             title={partiesLabel(lines[0])}
-            {...summary(standing)}
+            {...summary(acceptedLines)}
             pills={[
               lines.some(sale => sale.syncState === 'pending') &&
                 SYNC_PILLS.pending,

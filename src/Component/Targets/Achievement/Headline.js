@@ -24,7 +24,7 @@ export default function Headline({ totals, gone }) {
   const measured = hasTarget && salesEntries > 0;
   const pace = describePace(achievementPct, gone);
   const due = (targetValue * gone) / 100;
-  const standing = achievedValue >= due ? 'Ahead of pace' : 'Behind pace';
+  const paceLabel = achievedValue >= due ? 'Ahead of pace' : 'Behind pace';
   const Frame = wide ? Row : Stack;
 
   return (
@@ -74,7 +74,7 @@ export default function Headline({ totals, gone }) {
             value={format.wholeMoney(hasTarget ? Math.abs(gap) : null)}
           />
           <StatTile
-            label={measured ? standing : 'Pace'}
+            label={measured ? paceLabel : 'Pace'}
             value={format.wholeMoney(
               measured ? Math.abs(achievedValue - due) : null,
             )}

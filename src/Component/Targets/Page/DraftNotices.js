@@ -17,7 +17,7 @@ export default function DraftNotices({ draft, choices }) {
       {faults.length > 0 && (
         <Notice
           tone="danger"
-          title={`Mend ${format.count(faults.length, 'cell')} before saving`}
+          title={`Fix ${format.count(faults.length, 'cell')} before saving`}
           message={`${describeCell(faults[0], choices, format)}: ${faults[0].error}`}
           action={{
             label: 'Revert',

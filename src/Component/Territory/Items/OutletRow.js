@@ -21,7 +21,9 @@ export default function OutletRow({
   const place = inArea
     ? ''
     : joined([outlet.areaName, showTerritory && outlet.territoryName]);
-  const standing = outlet.retired ? { label: 'Retired' } : visitsPill(progress);
+  const statusPill = outlet.retired
+    ? { label: 'Retired' }
+    : visitsPill(progress);
   const lastVisit = progress.lastVisit
     ? { label: format.ago(progress.lastVisit), icon: 'history' }
     : { label: 'Never seen', tone: 'warning' };
@@ -38,7 +40,7 @@ export default function OutletRow({
         {place}
       </Text>
       <Pill {...lastVisit} style={styles.figure} />
-      <Pill {...standing} style={styles.figure} />
+      <Pill {...statusPill} style={styles.figure} />
     </Pressable>
   );
 
@@ -53,7 +55,7 @@ export default function OutletRow({
           wide ? outlet.code : place,
         ])}
         pills={[
-          !wide && standing,
+          !wide && statusPill,
           !wide && lastVisit,
           SYNC_PILLS[outlet.syncState],
         ]}

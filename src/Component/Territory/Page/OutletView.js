@@ -76,7 +76,7 @@ export default function OutletView({
           tone="danger"
           title="The server refused this outlet"
           message={outlet.syncMessage}
-          action={{ label: 'Mend', onPress: edit }}
+          action={{ label: 'Fix', onPress: edit }}
         />
       )}
       {outlet.retired && (

@@ -14,7 +14,7 @@ import { useFormat } from '../../../Hooks/useFormat.js';
 import { useUser } from '../../../Hooks/useRecords.js';
 import { joined } from '../words';
 
-// A manager sees another team's call only as far as the outlet recalls it.
+// Of another team's call, a manager sees only the summary kept with the outlet.
 function useOpener() {
   const navigation = useNavigation();
   return call =>

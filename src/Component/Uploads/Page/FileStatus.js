@@ -13,7 +13,7 @@ function outcomeOf({ created, updated, unchanged, errors }, committed, format) {
     return {
       tone: 'success',
       message: errors.length
-        ? `${rows} stored, and ${faulty} left out. Mend the file and upload it again.`
+        ? `${rows} stored, and ${faulty} left out. Fix the file and upload it again.`
         : `${rows} stored.`,
     };
   }
@@ -29,7 +29,7 @@ function outcomeOf({ created, updated, unchanged, errors }, committed, format) {
     return {
       tone: 'warning',
       message:
-        'Nothing to store. Mend the rows below and choose the file again.',
+        'Nothing to store. Fix the rows below and choose the file again.',
     };
   return {
     message: unchanged
