@@ -28,10 +28,8 @@ async function newRep(options) {
     inDoubt: () => phone.select(state => state.sync.dateInDoubt),
     async storedDates() {
       await phone.sync();
-      const calls = await server.sql(
-        'select date from calls where rep_id = $1',
-        [rep.id],
-      );
+      const calls =
+        await server.sql`select date from calls where rep_id = ${rep.id}`;
       return calls.map(call => call.date);
     },
   };

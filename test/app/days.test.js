@@ -301,7 +301,7 @@ test('the phone’s totals, before it syncs, are those of the daily activity rep
 });
 
 test('a day closes while its rate is missing, and is paid once the rate is set', async () => {
-  await server.sql(`delete from allowances where category = 'OUT'`);
+  await server.sql`delete from allowances where category = 'OUT'`;
   const phone = await newPhone();
   await phone.call('outDoctor');
   await phone.close();

@@ -24,10 +24,8 @@ import { startServer } from '../support/server.js';
 const server = await startServer({ now: '2027-03-10T12:00:00+05:30' });
 after(server.stop);
 const { manager } = await setUpCompany(server);
-await server.sql(`update settings set weekly_off = '{7}'`);
-await server.sql(
-  `insert into holidays (date, name) values ('2027-04-14', 'Founders’ Day')`,
-);
+await server.sql`update settings set weekly_off = '{7}'`;
+await server.sql`insert into holidays (date, name) values ('2027-04-14', 'Founders’ Day')`;
 const MONTH = '2027-04';
 const MEETING = { date: '2027-04-05', workType: 'meeting', routeAreaIds: [] };
 

@@ -126,7 +126,7 @@ test('the last user signs in offline with the right password only, and then sync
 test('an ended session keeps unsent work and asks for a sign-in', async () => {
   const { rep, call, phone } = await newRep();
   await phone.dispatch(saveRecord('calls', call(rep.outlets.doctor)));
-  await server.sql('delete from tokens where user_id = $1', [rep.id]);
+  await server.sql`delete from tokens where user_id = ${rep.id}`;
   assert.equal(await phone.trySync(), false);
   assert.deepEqual(
     [phone.state().session.expired, phone.outbox().length],

@@ -41,7 +41,7 @@ async function twoPhones() {
   await write(first, 'original');
   await syncAll(first, second);
   const stored = async () =>
-    (await server.sql('select notes from calls where id = $1', [id]))[0].notes;
+    (await server.sql`select notes from calls where id = ${id}`)[0].notes;
   return { rep, first, second, line, delayed, id, write, stored };
 }
 

@@ -10,6 +10,7 @@ import {
   latestSchema,
   storedSchema,
 } from '../../server/db/migrate.js';
+import { sql } from '../../server/db/sql.js';
 import { deleteCall, saveCall } from '../../src/Controller/CallController.js';
 import { closeDay } from '../../src/Controller/DayController.js';
 import { saveExpense } from '../../src/Controller/ExpenseController.js';
@@ -36,19 +37,19 @@ const { admin, rep: firstRep, products } = await setUpCompany(server);
 const contents = async () => contentsOf(await backupOf(server));
 
 async function workOf(rep) {
-  const query = sql => server.sql(`${sql} order by 1, 2`, [rep.id]);
+  const query = select => server.sql`${select} order by 1, 2`;
   return {
     outlets: await query(
-      'select id, name, notes from outlets where created_by = $1',
+      sql`select id, name, notes from outlets where created_by = ${rep.id}`,
     ),
     calls: await query(
-      'select id, notes, order_value from calls where rep_id = $1 and not deleted',
+      sql`select id, notes, order_value from calls where rep_id = ${rep.id} and not deleted`,
     ),
     days: await query(
-      'select date, state, km, call_count from dcrs where rep_id = $1',
+      sql`select date, state, km, call_count from dcrs where rep_id = ${rep.id}`,
     ),
     pay: await query(
-      'select date, kind, amount from expenses where rep_id = $1 and not deleted',
+      sql`select date, kind, amount from expenses where rep_id = ${rep.id} and not deleted`,
     ),
   };
 }
@@ -95,7 +96,7 @@ test('a restore brings back every row and asset, and keeps a copy of what it rep
 test('the schema has nothing that a backup leaves out', async () => {
   const others = await server.database.asOwner(tx =>
     tx.rows(
-      `select relname from pg_class where relnamespace = 'public'::regnamespace and relkind not in ('r', 'v', 'i')`,
+      sql`select relname from pg_class where relnamespace = 'public'::regnamespace and relkind not in ('r', 'v', 'i')`,
     ),
   );
   assert.deepEqual(others, []);
@@ -230,7 +231,7 @@ test('a backup of an older schema is restored and migrated', async () => {
     await server.database.maintain(storedSchema),
     await latestSchema(),
   );
-  assert.deepEqual(await server.sql('select company_name from settings'), [
+  assert.deepEqual(await server.sql`select company_name from settings`, [
     { companyName: 'Old Company' },
   ]);
 });

@@ -6,6 +6,7 @@ import net from 'node:net';
 import path from 'node:path';
 import { test } from 'node:test';
 import { openDatabase } from '../../server/db/database.js';
+import { sql } from '../../server/db/sql.js';
 import { clientFor } from '../support/client.js';
 import { ADMIN } from '../support/server.js';
 import { contentsOf, newFile } from './support/backups.js';
@@ -165,12 +166,13 @@ test('a database from a newer release is refused untouched', async () => {
   const snapshot = database =>
     database.asSystem(tx =>
       tx.rows(
-        'select t::text from installation t union all select u::text from users u union all select s::text from settings s',
+        sql`select t::text from installation t union all select u::text
+          from users u union all select s::text from settings s`,
       ),
     );
   const before = await withDatabase(async database => {
     await database.asOwner(tx =>
-      tx.send('insert into schema_version (version) values (999)'),
+      tx.send(sql`insert into schema_version (version) values (999)`),
     );
     return snapshot(database);
   });

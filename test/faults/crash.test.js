@@ -4,6 +4,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { openDatabase } from '../../server/db/database.js';
 import { openDurable } from '../../server/db/durable.js';
+import { sql } from '../../server/db/sql.js';
 import { scratchFolder } from './support/command.js';
 import { surviveKills } from './support/crashes.js';
 
@@ -17,7 +18,7 @@ test('a commit reaches fsync on the write-ahead log', async t => {
   const served = await openDatabase({ dataDir, timeZone: 'UTC' });
   const settings = await served.asSystem(tx =>
     tx.row(
-      `select current_setting('fsync') as fsync, current_setting('synchronous_commit') as waits`,
+      sql`select current_setting('fsync') as fsync, current_setting('synchronous_commit') as waits`,
     ),
   );
   await served.close();

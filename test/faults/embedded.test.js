@@ -8,6 +8,7 @@ import { checkBackupFile } from '../../server/backup/file.js';
 import { openDatabase } from '../../server/db/database.js';
 import { POSTGRES_VERSION } from '../../server/db/embedded.js';
 import { applyMigrations } from '../../server/db/migrate.js';
+import { sql } from '../../server/db/sql.js';
 import { checkpointIfDue } from '../../server/db/upkeep.js';
 import { clientFor } from '../support/client.js';
 import { ADMIN, PASSWORD } from '../support/server.js';
@@ -126,13 +127,13 @@ test('a statement that never ends shows as stuck, and is ended at its deadline',
   });
   t.after(database.close);
   const endless = assert.rejects(
-    database.asOwner(tx => tx.rows('do $$ begin loop end loop; end $$')),
+    database.asOwner(tx => tx.rows(sql`do $$ begin loop end loop; end $$`)),
   );
   assert.equal(await until(database.trouble), 'stuck');
   await endless;
   assert.equal(database.trouble(), 'down');
   await until(() => !database.trouble());
-  const users = await database.asSystem(tx => tx.rows('select from users'));
+  const users = await database.asSystem(tx => tx.rows(sql`select from users`));
   assert.equal(users.length, 1);
 });
 

@@ -28,7 +28,7 @@ test('a version 1 backup restores, with its people, calls and assets', async () 
     [totals.doctorCalls, totals.orderValue, totals.km],
     [1, 50, 40],
   );
-  const [asset] = await server.sql('select id from assets');
+  const [asset] = await server.sql`select id from assets`;
   assert.equal(
     String(await download(server, admin, asset)),
     '%PDF-1.4\n%%EOF\n',

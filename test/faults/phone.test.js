@@ -35,9 +35,7 @@ async function newRep() {
     logCall: fields =>
       phone.dispatch(saveCall({ outletId: rep.outlets.doctor.id, ...fields })),
     storedCalls: () =>
-      server.sql('select * from calls where rep_id = $1 and not deleted', [
-        rep.id,
-      ]),
+      server.sql`select * from calls where rep_id = ${rep.id} and not deleted`,
   };
 }
 const failing = kind => operation => {
@@ -205,7 +203,7 @@ test('a statement waits behind a refusal in an earlier batch', async () => {
     /of this month was refused/,
   );
   assert.deepEqual(
-    await server.sql('select from statements where id = $1', [id]),
+    await server.sql`select from statements where id = ${id}`,
     [],
   );
 });
@@ -326,10 +324,7 @@ test('30 days without signal clear in batches of whole days, and every day is pa
   await phone.sync();
   assert.deepEqual([(await storedCalls()).length, phone.outbox()], [360, []]);
   assert.deepEqual(
-    await server.sql(
-      'select count(*), sum(amount) from expenses where rep_id = $1',
-      [rep.id],
-    ),
+    await server.sql`select count(*), sum(amount) from expenses where rep_id = ${rep.id}`,
     [{ count: 60, sum: 30 * (200 + 15) }],
   );
 });

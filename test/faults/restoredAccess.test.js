@@ -75,7 +75,7 @@ test('newer passwords, deactivations and demotions are kept, and phones can hear
     ['passwordChanged', null, 'deactivated', 'roleChanged'],
   );
   assert.deepEqual(
-    await server.sql('select manager_id from users where id = $1', [report.id]),
+    await server.sql`select manager_id from users where id = ${report.id}`,
     [{ managerId: null }],
   );
 });
@@ -125,9 +125,7 @@ test('a database of version 1 has its passwords and deactivations carried over t
   );
   await restore(server.database, { file, safetyFile: newFile() });
   assert.deepEqual(
-    await server.sql(
-      'select active, password_hash from users join credentials on user_id = id order by role',
-    ),
+    await server.sql`select active, password_hash from users join credentials on user_id = id order by role`,
     [
       { active: true, passwordHash: 'later' },
       { active: false, passwordHash: 'later' },

@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { identifier, raw } from '../../server/db/sql.js';
 import { loadRoutes } from '../../server/http/mount.js';
 import { clientFor } from '../support/client.js';
 import { requestsTo } from './support/requests.js';
@@ -171,7 +172,7 @@ test('no answer moves when the other team’s figures do', async () => {
   for (const { name, condition } of theirTables.filter(
     table => CHANGES[table.name],
   ))
-    await server.sql(`update ${name} set ${CHANGES[name]} where ${condition}`);
+    await server.sql`update ${identifier(name)} set ${raw(CHANGES[name])} where ${raw(condition)}`;
   const later = await askEverything(reads);
   // The rep's own pulls move the time of their last sync.
   const timeless = reply => ({

@@ -54,9 +54,7 @@ test('a refresh or a sign-in that races the end of its session leaves no working
         renew(rep).then(() => end(rep)),
       ]);
       assert.deepEqual(
-        await server.sql('select kind from tokens where user_id = $1', [
-          rep.id,
-        ]),
+        await server.sql`select kind from tokens where user_id = ${rep.id}`,
         [],
       );
     }
@@ -195,9 +193,9 @@ test('guesses sent all at once get no more tries', async () => {
 test('the database holds no password and no token', async () => {
   const { session } = await addUser(server);
   const stored = JSON.stringify(
-    await server.sql(
-      'select t::text from tokens t union all select s::text from sign_ins s union all select c::text from credentials c union all select a::text from audit_log a',
-    ),
+    await server.sql`select t::text
+      from tokens t union all select s::text
+        from sign_ins s union all select c::text from credentials c union all select a::text from audit_log a`,
   );
   assert.match(stored, /\$argon2id\$/);
   for (const secret of [
@@ -218,10 +216,8 @@ test('admin actions are logged with who did them', async () => {
     date: '2027-03-01',
     reason: 'Forgot',
   });
-  const logged = await server.sql(
-    'select distinct action from audit_log where user_id = $1',
-    [admin.id],
-  );
+  const logged =
+    await server.sql`select distinct action from audit_log where user_id = ${admin.id}`;
   for (const action of [
     'user.create',
     'user.change',

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { dateRange } from '../../domain/dates/dates.js';
+import { identifier, join, sql } from '../../server/db/sql.js';
 import { startTeams } from './support/teams.js';
 
 const {
@@ -17,10 +18,10 @@ const {
 } = await startTeams();
 after(server.stop);
 const { database } = server;
-const catalogue = sql => database.asOwner(tx => tx.rows(sql));
-const PUBLIC = `relnamespace = 'public'::regnamespace`;
+const catalogue = query => database.asOwner(tx => tx.rows(query));
+const PUBLIC = sql`relnamespace = 'public'::regnamespace`;
 const relations = await catalogue(
-  `select relname as name from pg_class where ${PUBLIC} and relkind in ('r', 'p', 'v', 'm')`,
+  sql`select relname as name from pg_class where ${PUBLIC} and relkind in ('r', 'p', 'v', 'm')`,
 );
 
 const NOT_ALLOWED = '42501';
@@ -29,11 +30,11 @@ const orNothing = rows =>
   rows.catch(error =>
     error.code === NOT_ALLOWED ? [] : Promise.reject(error),
   );
-const as = (user, sql, values) =>
-  orNothing(database.asUser(user.id, tx => tx.rows(sql, values)));
+const as = (user, statement) =>
+  orNothing(database.asUser(user.id, tx => tx.rows(statement)));
 
 test('every table has forced row-level security, and every view reads as its caller', async () => {
-  const open = await catalogue(`
+  const open = await catalogue(sql`
     select relname from pg_class c where ${PUBLIC} and case relkind
       when 'v' then not coalesce(reloptions::text ~ 'security_invoker=(true|on)', false)
       when 'm' then true
@@ -44,13 +45,13 @@ test('every table has forced row-level security, and every view reads as its cal
 });
 
 test('the app’s roles own nothing, bypass nothing and cannot log in', async () => {
-  const roles = await catalogue(`
+  const roles = await catalogue(sql`
     select rolsuper or rolbypassrls or rolcanlogin or exists (select from pg_class where relowner = r.oid) as mighty
     from pg_roles r where rolname in ('crm_rep', 'crm_manager', 'crm_admin', 'crm_system')`);
   assert.deepEqual(roles, Array(4).fill({ mighty: false }));
   assert.deepEqual(
     await catalogue(
-      `select proname from pg_proc where pronamespace = 'public'::regnamespace and prosecdef`,
+      sql`select proname from pg_proc where pronamespace = 'public'::regnamespace and prosecdef`,
     ),
     [],
   );
@@ -60,8 +61,8 @@ test('with no identity there are no rows', async () => {
   for (const role of ['crm_rep', 'crm_manager', 'crm_admin']) {
     for (const { name } of relations) {
       const rows = database.asOwner(tx => {
-        tx.send(`set local role ${role}`);
-        return tx.rows(`select 1 from ${name} limit 1`);
+        tx.send(sql`set local role ${identifier(role)}`);
+        return tx.rows(sql`select 1 from ${identifier(name)} limit 1`);
       });
       assert.deepEqual(await orNothing(rows), [], `${name} as ${role}`);
     }
@@ -69,18 +70,23 @@ test('with no identity there are no rows', async () => {
 });
 
 test('an identity ends with its transaction', async () => {
-  await as(rep, 'select 1');
+  await as(rep, sql`select 1`);
   assert.deepEqual(
-    await catalogue('select my_id() as id, current_user = session_user as own'),
+    await catalogue(
+      sql`select my_id() as id, current_user = session_user as own`,
+    ),
     [{ id: null, own: true }],
   );
 });
 
 test('a rep and a manager read nothing of another team, and a rep nothing of a colleague', async () => {
   for (const user of [rep, manager]) {
-    assert.ok((await as(user, 'select 1 from calls')).length);
+    assert.ok((await as(user, sql`select 1 from calls`)).length);
     for (const { name } of relations) {
-      const rows = await as(user, `select t::text from ${name} t`);
+      const rows = await as(
+        user,
+        sql`select t::text from ${identifier(name)} t`,
+      );
       assert.deepEqual(
         secretsIn(JSON.stringify(rows)),
         [],
@@ -94,7 +100,10 @@ test('a rep and a manager read nothing of another team, and a rep nothing of a c
       : ['territory_id', rep.user.territoryIds[0]];
     if (types[column])
       assert.deepEqual(
-        await as(rep, `select 1 from ${name} where ${column} <> $1`, [own]),
+        await as(
+          rep,
+          sql`select 1 from ${identifier(name)} where ${identifier(column)} <> ${own}`,
+        ),
         [],
         name,
       );
@@ -104,7 +113,10 @@ test('a rep and a manager read nothing of another team, and a rep nothing of a c
 test('no role but the server’s own reads passwords or sessions', async () => {
   for (const user of [rep, manager, server.admin]) {
     for (const name of ['credentials', 'tokens', 'sign_ins', 'installation'])
-      assert.deepEqual(await as(user, `select 1 from ${name}`), []);
+      assert.deepEqual(
+        await as(user, sql`select 1 from ${identifier(name)}`),
+        [],
+      );
   }
 });
 
@@ -114,15 +126,17 @@ test('they change, delete and add nothing of another team', async () => {
     for (const { name } of theirTables) {
       const { types } = tables.find(table => table.name === name);
       const column = types.state ? 'state' : Object.keys(types)[0];
-      await as(user, `update ${name} set ${column} = ${column}`);
-      await as(user, `delete from ${name}`);
+      await as(
+        user,
+        sql`update ${identifier(name)} set ${identifier(column)} = ${identifier(column)}`,
+      );
+      await as(user, sql`delete from ${identifier(name)}`);
       if (!theirs[name].length) continue;
-      const columns = Object.keys(types).map(each => `"${each}"`);
+      const columns = Object.keys(types);
       await assert.rejects(
         database.asUser(user.id, tx =>
           tx.rows(
-            `insert into ${name} (${columns}) select ${columns} from json_populate_record(null::${name}, $1)`,
-            [theirs[name][0]],
+            sql`insert into ${identifier(name)} (${join(columns.map(identifier))}) select ${join(columns.map(identifier))} from json_populate_record(null::${identifier(name)}, ${theirs[name][0]})`,
           ),
         ),
         { code: NOT_ALLOWED },
@@ -134,21 +148,26 @@ test('they change, delete and add nothing of another team', async () => {
 });
 
 test('a rep cannot approve, reopen a closed day or widen their own reach', async () => {
-  for (const sql of [
-    `update tour_plans set state = 'approved'`,
-    `update statements set state = 'approved'`,
-    `update dcrs set state = 'unlocked' where state = 'closed'`,
-    `update calls set order_value = 1 where dcr_id in (select id from dcrs where state = 'closed')`,
-    `update users set role = 'admin'`,
-    'update allowances set daily_amount = 1',
+  for (const statement of [
+    sql`update tour_plans set state = 'approved'`,
+    sql`update statements set state = 'approved'`,
+    sql`update dcrs set state = 'unlocked' where state = 'closed'`,
+    sql`update calls set order_value = 1 where dcr_id in (select id from dcrs where state = 'closed')`,
+    sql`update users set role = 'admin'`,
+    sql`update allowances set daily_amount = 1`,
   ])
-    assert.deepEqual(await as(rep, `${sql} returning 1`), [], sql);
+    assert.deepEqual(
+      await as(rep, sql`${statement} returning 1`),
+      [],
+      statement.text,
+    );
 });
 
 test('a rep’s call needs an open day and an outlet of their own', async () => {
   const [{ call }] = await as(
     rep,
-    `select to_json(c) as call from calls c join dcrs d on d.id = dcr_id where state = 'closed' and d.date <> '2027-03-03' limit 1`,
+    sql`select to_json(c) as call from calls c join dcrs d on d.id = dcr_id
+      where state = 'closed' and d.date <> '2027-03-03' limit 1`,
   );
   const open = await server.admin.post('/admin/dcr-unlocks', {
     repId: rep.id,
@@ -161,8 +180,8 @@ test('a rep’s call needs an open day and an outlet of their own', async () => 
   const add = changes =>
     as(
       rep,
-      `insert into calls (${columns}) select ${columns} from json_populate_record(null::calls, $1) returning 1`,
-      [{ ...call, id: randomUUID(), dcr_id: open.id, ...changes }],
+      sql`insert into calls (${join(columns.map(identifier))}) select ${join(columns.map(identifier))}
+        from json_populate_record(null::calls, ${{ ...call, id: randomUUID(), dcr_id: open.id, ...changes }}) returning 1`,
     );
   for (const changes of [
     { dcr_id: call.dcr_id },
@@ -178,10 +197,7 @@ test('a rep’s call needs an open day and an outlet of their own', async () => 
 test('a transaction that fails at its end leaves the next one on its connection alone', async () => {
   const addHoliday = (date, name) =>
     database.asSystem(tx =>
-      tx.send('insert into holidays (date, name) values ($1, $2)', [
-        date,
-        name,
-      ]),
+      tx.send(sql`insert into holidays (date, name) values (${date}, ${name})`),
     );
   const dates = dateRange('2030-01-01', '2030-01-30');
   const isFaulty = index => index % 3 === 0;
@@ -195,18 +211,16 @@ test('a transaction that fails at its end leaves the next one on its connection 
     dates.map((_, index) => (isFaulty(index) ? NOT_NULL : undefined)),
   );
   assert.deepEqual(
-    await server.sql(
-      `select date from holidays where date >= '2030-01-01' order by date`,
-    ),
+    await server.sql`select date from holidays where date >= '2030-01-01' order by date`,
     dates.filter((_, index) => !isFaulty(index)).map(date => ({ date })),
   );
 });
 
 test('an admin cannot alter the audit log', async () => {
-  assert.ok((await as(server.admin, 'select 1 from audit_log')).length);
-  for (const sql of [
-    `update audit_log set action = ''`,
-    'delete from audit_log',
+  assert.ok((await as(server.admin, sql`select 1 from audit_log`)).length);
+  for (const statement of [
+    sql`update audit_log set action = ''`,
+    sql`delete from audit_log`,
   ])
-    assert.deepEqual(await as(server.admin, `${sql} returning 1`), []);
+    assert.deepEqual(await as(server.admin, sql`${statement} returning 1`), []);
 });

@@ -19,15 +19,11 @@ const ADJUSTMENTS = [
 ];
 const adjustments = async () =>
   describeLines(
-    await server.sql(
-      `select * from expenses where kind = 'adjustment' and not deleted`,
-    ),
+    await server.sql`select * from expenses where kind = 'adjustment' and not deleted`,
   );
 const corrected = async () =>
   (
-    await server.sql(
-      `select details ->> 'date' as date from audit_log where action = 'day.correct' order by 1`,
-    )
+    await server.sql`select details ->> 'date' as date from audit_log where action = 'day.correct' order by 1`
   ).map(row => row.date.slice(-1));
 
 test('restoring a version 1 backup adjusts its wrongly paid days, and leaves the approved month alone', async () => {
@@ -64,13 +60,9 @@ test('neither another start nor a restore of a later backup corrects them again'
 });
 
 test('a start corrects the days of a database that was migrated but not yet reviewed', async () => {
-  await server.sql(
-    `update dcrs set state = 'closed', category = 'EX' where date = '2027-03-03'`,
-  );
-  await server.sql(
-    `delete from expenses where kind = 'adjustment' and date = '2027-03-03'`,
-  );
-  await server.sql('update installation set days_reviewed = false');
+  await server.sql`update dcrs set state = 'closed', category = 'EX' where date = '2027-03-03'`;
+  await server.sql`delete from expenses where kind = 'adjustment' and date = '2027-03-03'`;
+  await server.sql`update installation set days_reviewed = false`;
   await server.database.migrate();
   assert.deepEqual(await adjustments(), ADJUSTMENTS);
 });

@@ -57,7 +57,7 @@ test('the set-up link makes the first admin, once', async t => {
   await setUpWith(token);
   await see(page, 'Set up your company');
   assert.deepEqual(
-    await empty.sql('select time_zone from settings'),
+    await empty.sql`select time_zone from settings`,
     [{ timeZone: 'Asia/Ho_Chi_Minh' }],
     'The browser’s zone, by its present name',
   );
@@ -123,7 +123,7 @@ test('an expired session keeps unsent work and asks to sign in again', async t =
   const page = await open(t, rep);
   await goOffline(page);
   await addExpense(page, '60');
-  await server.sql('delete from tokens where user_id = $1', [rep.id]);
+  await server.sql`delete from tokens where user_id = ${rep.id}`;
   await reconnect(page, 'Your session has expired.');
   await see(page, 'Expense of ₹60');
   await press(page, 'Sign in again');

@@ -50,14 +50,14 @@ test('a form keeps what was typed through a new sign-in', async t => {
   await openMenuEntry(page, 'Users');
   await page.getByText(admin.user.email).last().click();
   await type(page, 'Name', 'Typed before');
-  await server.sql('delete from tokens where user_id = $1', [admin.id]);
+  await server.sql`delete from tokens where user_id = ${admin.id}`;
   await press(page, 'Save');
   await press(page.getByRole('dialog'), 'Sign in again');
   await signIn(page, { email: admin.user.email, password: PASSWORD });
   await press(page, 'Save');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
   assert.deepEqual(
-    await server.sql('select name from users where id = $1', [admin.id]),
+    await server.sql`select name from users where id = ${admin.id}`,
     [{ name: 'Typed before' }],
   );
 });

@@ -243,9 +243,7 @@ test('a rep enters sales offline, sees the ring move, and they reach the server'
   await goOnline(page);
   await pushed;
   assert.deepEqual(
-    await server.sql('select qty, value from sales where rep_id = $1', [
-      rep.id,
-    ]),
+    await server.sql`select qty, value from sales where rep_id = ${rep.id}`,
     [{ qty: 90, value: 450 }],
   );
   await page.close();

@@ -35,9 +35,7 @@ async function choose(page, name, content) {
 test('Acceptance check 10: Master upload errors', async () => {
   const uploaded = async () =>
     (
-      await server.sql(
-        `select name from outlets where phone like '0%' order by name`,
-      )
+      await server.sql`select name from outlets where phone like '0%' order by name`
     ).map(outlet => outlet.name);
   const page = await openAsAdmin('upload', 1440);
   await page.getByRole('radio', { name: 'Doctors' }).click();
@@ -86,7 +84,7 @@ test('Acceptance check 10: Master upload errors', async () => {
 
 test('an admin enters, corrects and removes a dispatch', async () => {
   const stored = () =>
-    server.sql('select date, qty from dispatches where not deleted');
+    server.sql`select date, qty from dispatches where not deleted`;
   const page = await openAsAdmin('dispatches', 1440);
   const sheet = page.getByRole('dialog');
   await page.getByText('No dispatches in March 2027').waitFor();

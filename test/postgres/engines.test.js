@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { sql } from '../../server/db/sql.js';
 import {
   ASSET,
   attachAsset,
@@ -80,11 +81,12 @@ test('a transaction held open across a pull is not missed', async t => {
   const { doctor, chemist } = rep.outlets;
   const names = () =>
     [doctor, chemist].map(({ id }) => phone.find('outlets', id).name);
-  const RENAME = 'update outlets set name = $2 where id = $1';
+  const rename = ({ id }, name) =>
+    sql`update outlets set name = ${name} where id = ${id}`;
 
   await server.database.asSystem(async slow => {
-    await slow.rows(RENAME, [doctor.id, 'Written first']);
-    await server.sql(RENAME, [chemist.id, 'Committed first']);
+    await slow.rows(rename(doctor, 'Written first'));
+    await server.sql`${rename(chemist, 'Committed first')}`;
     await phone.sync();
     await phone.sync();
     assert.deepEqual(names(), [doctor.name, 'Committed first']);

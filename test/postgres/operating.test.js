@@ -6,6 +6,7 @@ import path from 'node:path';
 import { after, test } from 'node:test';
 import pg from 'pg';
 import { openForCommand } from '../../server/commands/open.js';
+import { raw } from '../../server/db/sql.js';
 import {
   asOn,
   FIRST_ADMIN,
@@ -63,7 +64,7 @@ const untilWaiting = count =>
 
 async function rowAt(address, statement) {
   const database = await openForCommand({ url: address });
-  return database.asOwner(tx => tx.row(statement)).finally(database.close);
+  return database.asOwner(tx => tx.row(raw(statement))).finally(database.close);
 }
 
 test('connections have deadlines and keep-alive, beside the address’s own options', async () => {

@@ -21,7 +21,7 @@ const largePdf = Buffer.concat([
   randomBytes(1_500_000),
 ]);
 const chunkCount = async () =>
-  (await server.sql('select count(*)::int from asset_chunks'))[0].count;
+  (await server.sql`select count(*)::int from asset_chunks`)[0].count;
 const startUpload = length =>
   http.request(server.url + assetsPath(product, 'Large'), {
     method: 'POST',

@@ -33,10 +33,7 @@ test('an audit with no quantity is dropped, and a stored one never counts', asyn
   await rep.pushOk({ calls: [auditAt(rep, '10:00', 10, { Foo: 30 }), empty] });
   assert.deepEqual((await admin.get(`/calls/${empty.id}`)).rcpa, []);
 
-  await server.sql('update calls set rcpa = $2 where id = $1', [
-    empty.id,
-    JSON.stringify(empty.rcpa),
-  ]);
+  await server.sql`update calls set rcpa = ${JSON.stringify(empty.rcpa)} where id = ${empty.id}`;
   const { totals } = await report(rep);
   assert.deepEqual(
     [totals.audits, totals.ownQty, totals.sharePct],

@@ -86,21 +86,16 @@ test('expired tokens, old guesses and abandoned uploads are cleared, and nothing
     await attachAsset(admin, product),
     await attachAsset(admin, product),
   ];
-  await server.sql('update assets set deleted = true where id = $1', [
-    abandoned.id,
-  ]);
+  await server.sql`update assets set deleted = true where id = ${abandoned.id}`;
   await server.guest.request('POST', '/auth/login', {
     email: 'nobody@example.com',
     password: 'a guess',
   });
   const left = async () =>
     (
-      await server.sql(
-        `select array(select kind from tokens where user_id = $1 order by 1) as tokens,
+      await server.sql`select array(select kind from tokens where user_id = ${gone.id} order by 1) as tokens,
            (select count(*) from sign_in_failures) as guesses,
-           array(select distinct asset_id from asset_chunks) as assets`,
-        [gone.id],
-      )
+           array(select distinct asset_id from asset_chunks) as assets`
     )[0];
 
   const before = await left();

@@ -171,9 +171,7 @@ test('a meeting follows its approved areas, but not a later change of their cate
   const rep = await newRep();
   await approvePlan(rep, meetingIn(rep.areas.ex));
   await rep.pushOk({ dcrs: [closeOf(rep, TODAY)] });
-  await server.sql(`update route_areas set category = 'HQ' where id = $1`, [
-    rep.areas.ex.id,
-  ]);
+  await server.sql`update route_areas set category = 'HQ' where id = ${rep.areas.ex.id}`;
   await approvePlan(rep, meetingIn(rep.areas.ex));
   await assertDay(rep, 'closed', EX_PAY);
   await approvePlan(rep, meetingIn(rep.areas.out));
@@ -250,10 +248,7 @@ test('a missed day stays missed when unlocked, and only an admin locks it again,
     ['locked', 'unlocked'],
   );
   assert.deepEqual(
-    await server.sql(
-      `select details from audit_log where action = 'day.lock' and details ->> 'repId' = $1`,
-      [rep.id],
-    ),
+    await server.sql`select details from audit_log where action = 'day.lock' and details ->> 'repId' = ${rep.id}`,
     [{ details: given }],
   );
 });

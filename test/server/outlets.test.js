@@ -114,11 +114,9 @@ test('the route has counts, coverage and the next planned date', async () => {
 });
 
 test('an outlet comes with its visits, audits and sales', async () => {
-  await server.sql(
-    `insert into sales (rep_id, source, kind, month, product_id, from_outlet_id, qty, value)
-     select $1, source, 'secondary', '2027-03', $2, $3, qty, qty from (values ('rep', 1), ('upload', 7)) s (source, qty)`,
-    [rep.id, products[0].id, stockist.id],
-  );
+  await server.sql`insert into sales (rep_id, source, kind, month, product_id, from_outlet_id, qty, value)
+     select ${rep.id}, source, 'secondary', '2027-03', ${products[0].id}, ${stockist.id}, qty, qty
+       from (values ('rep', 1), ('upload', 7)) s (source, qty)`;
   const { visits, audits } = await manager.get(`/outlets/${doctor.id}`);
   assert.deepEqual(
     visits.map(call => [call.date, call.repName, call.recalled]),
@@ -218,10 +216,8 @@ test('an admin’s edit changes only the fields given, and leaves rev to the pho
     [retyped.speciality, retyped.visitClass, retyped.rev],
     [null, null, 1],
   );
-  const logged = await server.sql(
-    `select from audit_log where details -> 'ids' ? $1`,
-    [outlets.doctor.id],
-  );
+  const logged =
+    await server.sql`select from audit_log where details -> 'ids' ? ${outlets.doctor.id}`;
   assert.equal(logged.length, 2);
 });
 

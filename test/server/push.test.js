@@ -131,15 +131,12 @@ test('a deletion that overtakes its call keeps the call from arriving later', as
 test('an edit of an outlet changes only the fields sent, and a class counts from next month', async () => {
   const rep = await addRep(server);
   const { id } = rep.outlets.doctor;
-  await server.sql(`update outlets set name = 'Dr. Corrected' where id = $1`, [
-    id,
-  ]);
+  await server.sql`update outlets set name = 'Dr. Corrected' where id = ${id}`;
   await rep.pushOk({ outlets: [{ id, rev: 2, visitClass: 'C' }] });
 
-  const listings = await server.sql(
-    'select name, visit_class, from_date from listings where outlet_id = $1 order by from_at',
-    [id],
-  );
+  const listings =
+    await server.sql`select name, visit_class, from_date from listings
+    where outlet_id = ${id} order by from_at`;
   assert.deepEqual(listings, [
     { name: 'Dr. Anil Mehta', visitClass: 'A', fromDate: '-infinity' },
     { name: 'Dr. Corrected', visitClass: 'A', fromDate: today },
@@ -172,10 +169,7 @@ test('work recorded before a territory was lost is accepted, and later work is n
 
 test('a large pull comes in pages, each row once', async () => {
   const rep = await addRep(server);
-  await server.sql(
-    `insert into outlets (type, name, route_area_id, territory_id) select 'chemist', 'Shop ' || n, $1, $2 from generate_series(1, 4200) n`,
-    [rep.areas.hq.id, rep.territory.id],
-  );
+  await server.sql`insert into outlets (type, name, route_area_id, territory_id) select 'chemist', 'Shop ' || n, ${rep.areas.hq.id}, ${rep.territory.id} from generate_series(1, 4200) n`;
   const pages = [await rep.pull()];
   while (pages.at(-1).more)
     pages.push(await rep.pull({ since: pages.at(-1).cursor }));

@@ -203,10 +203,7 @@ test('syncs under a server clock that was 30 days ahead cost no call', async () 
     await assertRefused(client, { calls: [callOf(rep, 0)] }, TOO_OLD);
   }
   assert.deepEqual(
-    await server.sql(
-      'select distinct last_sync_at::date::text as date from devices where rep_id = $1',
-      [rep.id],
-    ),
+    await server.sql`select distinct last_sync_at::date::text as date from devices where rep_id = ${rep.id}`,
     [{ date: day(3) }],
   );
 });

@@ -273,11 +273,9 @@ test('an export has every row, keeps formulas as text and negatives as numbers',
 });
 
 test('an export that nobody is reading holds up no other request', async () => {
-  await server.sql(
-    `insert into outlets (type, name, route_area_id, territory_id)
-     select 'doctor', repeat('Dr. Many ', 22) || n, $1, $2 from generate_series(1, 4100) n`,
-    [outsider.areas.hq.id, outsider.territory.id],
-  );
+  await server.sql`insert into outlets (type, name, route_area_id, territory_id)
+     select 'doctor', repeat('Dr. Many ', 22) || n, ${outsider.areas.hq.id}, ${outsider.territory.id}
+       from generate_series(1, 4100) n`;
   const download = await fetch(
     server.url +
       reportPath('visit-frequency', { ...MARCH, by: 'doctor', format: 'csv' }),

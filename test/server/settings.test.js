@@ -15,7 +15,7 @@ const { admin, database } = server;
 
 const change = body => admin.request('PATCH', '/admin/settings', body);
 const storedZone = async () =>
-  (await server.sql('select time_zone from settings'))[0].timeZone;
+  (await server.sql`select time_zone from settings`)[0].timeZone;
 
 test('an abbreviation, an offset or an invented zone is refused', async () => {
   for (const timeZone of [
@@ -54,7 +54,7 @@ test('a zone is stored by its present name, and gives one date everywhere', asyn
 
 test('the embedded database knows every zone that is offered', async t => {
   if (!database.embedded) return t.skip('PostgreSQL has its system’s zones');
-  const known = await server.sql('select name from pg_timezone_names');
+  const known = await server.sql`select name from pg_timezone_names`;
   const names = new Set(known.map(zone => zone.name));
   const offered = zoneOptions('UTC').map(option => option.value);
   assert.ok(offered.length > 400);
@@ -69,13 +69,11 @@ test('a stored abbreviation becomes, at the start, what the phones took it for',
     ['CAT', 'Africa/Maputo'],
     ['IST', 'Asia/Kolkata'],
   ]) {
-    await server.sql('update settings set time_zone = $1', [stored]);
+    await server.sql`update settings set time_zone = ${stored}`;
     await database.migrate();
     assert.equal(await storedZone(), name);
-    const logged = await server.sql(
-      'select from audit_log where user_id is null and details = $1',
-      [{ timeZone: name }],
-    );
+    const logged =
+      await server.sql`select from audit_log where user_id is null and details = ${{ timeZone: name }}`;
     assert.equal(logged.length, 1);
   }
 });

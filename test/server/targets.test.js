@@ -4,6 +4,7 @@ import { after, before, test } from 'node:test';
 import sumBy from 'lodash/sumBy.js';
 import { saleId } from '../../domain/records/ids.js';
 import { asChange, monthsFrom } from '../../domain/targets/targets.js';
+import { sql } from '../../server/db/sql.js';
 import { addRep, addUser, setUpCompany } from '../support/company.js';
 import { startServer } from '../support/server.js';
 
@@ -154,7 +155,7 @@ test('the history has each change once, with who made it and what it replaced', 
   );
   await assert.rejects(
     server.database.asUser(admin.id, tx =>
-      tx.rows('delete from target_changes'),
+      tx.rows(sql`delete from target_changes`),
     ),
     /permission denied/,
   );
@@ -170,12 +171,12 @@ test('reps and managers cannot write targets or norms, by the API or in the data
       (await client.request('DELETE', '/admin/norms/2027-01')).status,
       403,
     );
-    for (const sql of [
-      'update targets set qty = 0',
-      'select from target_changes',
+    for (const statement of [
+      sql`update targets set qty = 0`,
+      sql`select from target_changes`,
     ])
       await assert.rejects(
-        server.database.asUser(client.id, tx => tx.rows(sql)),
+        server.database.asUser(client.id, tx => tx.rows(statement)),
         /permission denied/,
       );
   }
@@ -288,9 +289,7 @@ test('both exports come back unchanged, and an edited one changes only its edits
       cell('2035-05', { productId: id, qty: 7 + index }),
     ),
   ]);
-  await server.sql('update products set active = false where id = $1', [
-    awkward[3].id,
-  ]);
+  await server.sql`update products set active = false where id = ${awkward[3].id}`;
   const exported = layout =>
     admin.get(`/admin/targets/export?from=2035-04&to=2036-03&layout=${layout}`);
   const upload = file => admin.post('/admin/master/targets/commit', file);

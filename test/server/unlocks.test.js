@@ -71,10 +71,7 @@ test('a run unlocks closed and missed days, and leaves out days of rest and open
     calls: [callOn(rep, TODAY, rep.outlets.doctor)],
     dcrs: [closeOf(rep, TODAY)],
   });
-  await server.sql(
-    `insert into holidays (date, name) values ($1, 'Festival')`,
-    [march(12)],
-  );
+  await server.sql`insert into holidays (date, name) values (${march(12)}, 'Festival')`;
   goTo(march(16));
   const path = '/admin/dcr-unlocks/run';
   const run = {

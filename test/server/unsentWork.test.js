@@ -25,10 +25,8 @@ const send = (token, lists) =>
 const decide = (path, decision) => admin.request('POST', path, { decision });
 const linesOf = async rep =>
   (
-    await server.sql(
-      'select date, kind, amount from expenses where rep_id = $1 and not deleted order by date, amount',
-      [rep.id],
-    )
+    await server.sql`select date, kind, amount from expenses
+      where rep_id = ${rep.id} and not deleted order by date, amount`
   ).map(Object.values);
 
 // A day with calls on these outlets, as a phone without signal records it.
@@ -88,16 +86,11 @@ test('an admin sees what the work will pay, and only accepting stores it, howeve
     [date, 'DA', 300],
   ]);
   assert.deepEqual(
-    await server.sql(
-      'select state, late, call_count from dcrs where rep_id = $1',
-      [rep.id],
-    ),
+    await server.sql`select state, late, call_count from dcrs where rep_id = ${rep.id}`,
     [{ state: 'closed', late: false, callCount: 2 }],
   );
   assert.deepEqual(
-    await server.sql(
-      `select user_id, details from audit_log where action = 'unsentWork.accepted'`,
-    ),
+    await server.sql`select user_id, details from audit_log where action = 'unsentWork.accepted'`,
     [
       {
         userId: admin.id,
@@ -162,9 +155,7 @@ test('the rules of a push hold, a bad record does not cost its day’s pay, and 
   const { body } = await decide(path, 'accepted');
   assert.deepEqual([body.refused, body.total], [6, 260]);
   assert.deepEqual(
-    await server.sql('select name from outlets where id = $1', [
-      other.outlets.doctor.id,
-    ]),
+    await server.sql`select name from outlets where id = ${other.outlets.doctor.id}`,
     [{ name: 'Dr. Anil Mehta' }],
   );
 
@@ -193,10 +184,8 @@ test('an approved month stays as it is, and the pay comes as an adjustment', asy
     'accepted',
   );
   assert.deepEqual(
-    await server.sql(
-      'select month, sum(amount) from expenses where rep_id = $1 and not deleted group by 1 order by 1',
-      [rep.id],
-    ),
+    await server.sql`select month, sum(amount) from expenses
+      where rep_id = ${rep.id} and not deleted group by 1 order by 1`,
     [
       { month, sum: 50 },
       { month: '2027-04', sum: 260 },

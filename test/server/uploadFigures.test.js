@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { identifier, raw } from '../../server/db/sql.js';
 import { addRep, addUser, setUpCompany } from '../support/company.js';
 import { startServer } from '../support/server.js';
 import { outcome, uploader } from '../support/uploads.js';
@@ -10,12 +11,10 @@ const { admin, manager, products } = await setUpCompany(server);
 const { commit } = uploader(server);
 
 const storedFor = (rep, table, columns) =>
-  server
-    .sql(
-      `select ${columns} from ${table} where rep_id = $1 and not deleted order by ${columns}`,
-      [rep.id],
-    )
-    .then(rows => rows.map(Object.values));
+  server.sql`select ${raw(columns)} from ${identifier(table)}
+      where rep_id = ${rep.id} and not deleted order by ${raw(columns)}`.then(
+    rows => rows.map(Object.values),
+  );
 
 // A rep whose stockist and chemist have the codes S and C with the territory's name after them.
 async function repWithTrade(territoryName) {

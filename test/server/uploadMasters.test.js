@@ -19,10 +19,7 @@ await commit(
 );
 
 const outlets = name =>
-  server.sql(
-    'select *, tx::text from outlets where name like $1 order by name, code',
-    [name],
-  );
+  server.sql`select *, tx::text from outlets where name like ${name} order by name, code`;
 
 async function areasOf(name) {
   const all = await admin.get('/admin/territories');
@@ -97,9 +94,8 @@ test('a preview stores nothing, and a commit only the valid rows', async () => {
   ]);
   assert.deepEqual(await outlets('Dr. Valid%'), stored);
 
-  const audited = await server.sql(
-    `select details from audit_log where details ->> 'entity' = 'doctors'`,
-  );
+  const audited =
+    await server.sql`select details from audit_log where details ->> 'entity' = 'doctors'`;
   assert.deepEqual(
     audited.map(({ details }) => details.created).sort(),
     [0, 2],

@@ -17,10 +17,8 @@ test('a promoted rep gives up their territories, and sees nothing more of them',
   const { body } = await change(rep, { role: 'manager' });
   assert.deepEqual([body.territoryIds, body.managerId], [[], manager.id]);
   assert.equal(await outletsSeenBy(await server.signIn(rep.user.email)), 0);
-  const [logged] = await server.sql(
-    `select details from audit_log where action = 'user.change' and details ->> 'id' = $1`,
-    [rep.id],
-  );
+  const [logged] = await server.sql`select details from audit_log
+    where action = 'user.change' and details ->> 'id' = ${rep.id}`;
   assert.deepEqual(logged.details, {
     id: rep.id,
     role: 'manager',
@@ -72,11 +70,11 @@ test('the upgrade takes territories from managers, and drops a token that outliv
   });
   await server.database.migrate();
   assert.deepEqual(
-    await server.sql(`select role, cardinality(territory_ids) as held,
+    await server.sql`select role, cardinality(territory_ids) as held,
         (select count(*) from holdings where rep_id = u.id and ended_at is null) as holdings,
         (select count(*) from tokens where user_id = u.id) as tokens,
         (select count(*) from sign_ins where user_id = u.id) as sign_ins
-      from users u order by role`),
+      from users u order by role`,
     [
       { role: 'manager', held: 0, holdings: 0, tokens: 0, signIns: 0 },
       { role: 'rep', held: 1, holdings: 1, tokens: 1, signIns: 1 },

@@ -55,10 +55,8 @@ export async function startCompany() {
       const { dcrs, calls } = await admin.get(
         `/reps/${rep.id}/days?from=${date}&to=${date}`,
       );
-      const lines = await server.sql(
-        'select kind, amount from expenses where rep_id = $1 and date = $2 and not deleted',
-        [rep.id, date],
-      );
+      const lines = await server.sql`select kind, amount from expenses
+        where rep_id = ${rep.id} and date = ${date} and not deleted`;
       const pay = Object.fromEntries(
         lines.map(line => [line.kind, line.amount]),
       );

@@ -127,7 +127,7 @@ export async function playMainJob(server, { open, goOffline, goOnline }) {
   await phone.goto('/app/sync');
   for (const text of ['Call on Dr. Deepa Dixit', 'Closed day'])
     await see(phone, text);
-  assert.deepEqual(await server.sql('select id from calls'), []);
+  assert.deepEqual(await server.sql`select id from calls`, []);
   await goOnline(phone);
   await see(phone, 'Nothing is waiting');
 

@@ -2,11 +2,8 @@
 const SCROLLS = [2_000, 40_000, 1_000_000];
 
 export const fillArea = (server, area, count) =>
-  server.sql(
-    `insert into outlets (type, name, route_area_id, territory_id)
-     select 'doctor', 'Dr. Number ' || n, $1, $2 from generate_series(1, $3::int) n`,
-    [area.id, area.territoryId, count],
-  );
+  server.sql`insert into outlets (type, name, route_area_id, territory_id)
+     select 'doctor', 'Dr. Number ' || n, ${area.id}, ${area.territoryId} from generate_series(1, ${count}::int) n`;
 
 // On a rep's Territory screen: the most rows in the page while thousands of doctors scroll by.
 export async function mostRowsMounted(page) {

@@ -4,6 +4,7 @@ import pg from 'pg';
 import { buildApp } from '../../server/app.js';
 import { createFirstAdmin } from '../../server/auth/setup.js';
 import { openDatabase } from '../../server/db/database.js';
+import { sql } from '../../server/db/sql.js';
 import { clientFor } from './client.js';
 import { migratedImage } from './migrated.js';
 
@@ -100,10 +101,14 @@ export async function startServer({
     },
     // Gives a new session to each client that `signIn` made, as people do after a restore.
     signInAgain: () => Promise.all(clients.map(client => client.signInAgain())),
-    // Reads or writes the tables directly, as the system.
-    sql: (text, values) => database.asSystem(tx => tx.rows(text, values)),
-    today: async () =>
-      (await server.sql('select app_today() as today'))[0].today,
+    // A template tag that reads or writes the tables directly, as the system.
+    sql: (strings, ...values) =>
+      database.asSystem(tx =>
+        strings.raw
+          ? tx.rows(sql(strings, ...values))
+          : tx.rows(strings, ...values),
+      ),
+    today: async () => (await server.sql`select app_today() as today`)[0].today,
     async stop() {
       app.server.closeAllConnections();
       await app.close();

@@ -1,5 +1,6 @@
 // What must hold once a story has settled. Nothing here uses the product's rules or arithmetic.
 import assert from 'node:assert/strict';
+import { identifier } from '../../../server/db/sql.js';
 import { isAncestor, markOf } from './lineage.js';
 
 export const cents = amount => Math.round(amount * 100);
@@ -9,7 +10,7 @@ export const sum = amounts =>
 export async function readServer({ server, reps, territories }) {
   const repIds = reps.map(rep => rep.id);
   const where = (table, column, ids) =>
-    server.sql(`select * from ${table} where ${column} = any ($1)`, [ids]);
+    server.sql`select * from ${identifier(table)} where ${identifier(column)} = any (${ids})`;
   const stored = {
     users: await where('users', 'id', repIds),
     outlets: await where(

@@ -1,5 +1,6 @@
 // What admins do, and what happens to everyone.
 import { addDays, dateIn, timeIn } from '../../../domain/dates/dates.js';
+import { identifier, raw } from '../../../server/db/sql.js';
 import { confirmDate } from '../../../src/Controller/ClockController.js';
 import { signOut } from '../../../src/Controller/SessionController.js';
 import { unlockDay } from '../../support/pay.js';
@@ -14,17 +15,12 @@ const HOUR = 3600_000;
 const shake = phones => phones.forEach(phone => (phone.shaken = true));
 
 export const submittedStatements = ({ server, reps }) =>
-  server.sql(
-    `select id from statements where rep_id = any ($1) and state = 'submitted'
-     order by month, array_position($1, rep_id)`,
-    [reps.map(rep => rep.id)],
-  );
+  server.sql`select id from statements where rep_id = any (${reps.map(rep => rep.id)}) and state = 'submitted'
+     order by month, array_position(${reps.map(rep => rep.id)}::uuid[], rep_id)`;
 
 const requests = ({ server, reps }, rep, table, state, order) =>
-  server.sql(
-    `select * from ${table} where rep_id = $1 and state = $2 and not deleted order by ${order}`,
-    [reps[rep].id, state],
-  );
+  server.sql`select * from ${identifier(table)}
+    where rep_id = ${reps[rep].id} and state = ${state} and not deleted order by ${raw(order)}`;
 
 export async function decide(world, id, decision) {
   const { total } = await world.server.admin.post(
@@ -69,17 +65,15 @@ export const OFFICE_STEPS = {
       );
   },
   endSessions: ({ server, reps }, { rep }) =>
-    server.sql('delete from tokens where user_id = $1', [reps[rep].id]),
+    server.sql`delete from tokens where user_id = ${reps[rep].id}`,
   async signOutAndIn({ phones }, { phone }) {
     await phones[phone].dispatch(signOut());
     await phones[phone].signIn(phones[phone].rep.email);
   },
   async unlock({ server, reps }, { rep, pick }) {
     const repId = reps[rep].id;
-    const days = await server.sql(
-      'select date from dcrs where rep_id = $1 order by date',
-      [repId],
-    );
+    const days =
+      await server.sql`select date from dcrs where rep_id = ${repId} order by date`;
     const missed = { date: addDays(await server.today(), -2) };
     const { date } = choose([...days, missed], pick);
     await unlockDay(server, reps[rep], date);
@@ -90,10 +84,8 @@ export const OFFICE_STEPS = {
   },
   async relock({ server, reps, phones }, { rep, pick }, tally) {
     const repId = reps[rep].id;
-    const days = await server.sql(
-      `select date from dcrs where rep_id = $1 and state = 'unlocked' order by date`,
-      [repId],
-    );
+    const days =
+      await server.sql`select date from dcrs where rep_id = ${repId} and state = 'unlocked' order by date`;
     if (!days.length) return;
     await server.admin.post('/admin/dcr-locks', {
       repId,

@@ -17,17 +17,15 @@ const cheapHash = await hash(PASSWORD, { memoryCost: 8, timeCost: 1 });
 
 export const openServer = () => startServer({ now: START });
 
-async function addTerritory({ admin, sql }) {
-  const territory = await admin.post('/admin/territories', {
+async function addTerritory(server) {
+  const territory = await server.admin.post('/admin/territories', {
     name: randomUUID(),
     routeAreas: RATES.map(({ category }) => ({ name: category, category })),
   });
-  const outlets = await sql(
-    `insert into outlets (type, name, route_area_id, territory_id)
-     select 'chemist', 'Chemist ' || name, id, territory_id from route_areas where territory_id = $1
-     order by name returning id`,
-    [territory.id],
-  );
+  const outlets =
+    await server.sql`insert into outlets (type, name, route_area_id, territory_id)
+     select 'chemist', 'Chemist ' || name, id, territory_id from route_areas where territory_id = ${territory.id}
+     order by name returning id`;
   return { ...territory, outletIds: outlets.map(outlet => outlet.id) };
 }
 
@@ -44,7 +42,7 @@ const addRep = (server, territory) =>
 
 export async function createWorld(server) {
   server.clock.set(START);
-  await server.sql('delete from allowances');
+  await server.sql`delete from allowances`;
   const rates = RATES.map(rate => ({ ...rate, from: FIRST_DATE }));
   await server.admin.put('/admin/allowances', rates);
   const product = await server.admin.post('/admin/products', {

@@ -1,5 +1,6 @@
 // A demo company of two teams. The first team's rep and manager must learn nothing of the second.
 import { listTables } from '../../../server/backup/catalogue.js';
+import { identifier, raw } from '../../../server/db/sql.js';
 import { startDemoServer } from '../../support/demo.js';
 
 export const TODAY = '2027-03-10';
@@ -25,9 +26,8 @@ export async function startTeams() {
     months: 1,
     callsPerDay: 3,
   });
-  const [{ id: repId }] = await server.sql(
-    `select id from users where email = 'rep3@example.com'`,
-  );
+  const [{ id: repId }] =
+    await server.sql`select id from users where email = 'rep3@example.com'`;
   await server.admin.post('/admin/dcr-unlocks', {
     repId,
     date: '2027-03-02',
@@ -41,9 +41,9 @@ export async function startTeams() {
   async function theirRows() {
     const found = {};
     for (const { name, condition } of theirTables) {
-      const rows = await server.sql(
-        `select to_json(t) as row from ${name} t where ${condition} order by t::text`,
-      );
+      const rows =
+        await server.sql`select to_json(t) as row from ${identifier(name)} t
+        where ${raw(condition)} order by t::text`;
       found[name] = rows.map(({ row }) => row);
     }
     return found;

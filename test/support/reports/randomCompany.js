@@ -33,10 +33,10 @@ const READ = [
 const RIVALS = ['Rivex', 'RIVEX', 'Zorin'];
 
 const read = (server, name) =>
-  server.sql(`select ${tables[name].shown} from ${tables[name].name}`);
+  server.sql`select ${tables[name].shown} from ${tables[name].identifier}`;
 const readMasters = async server => ({
   outlets: await read(server, 'outlets'),
-  users: await server.sql(`select * from users where role = 'rep'`),
+  users: await server.sql`select * from users where role = 'rep'`,
 });
 
 function randomCall(random, rep, date, { outlets, products, asset }) {
@@ -119,10 +119,8 @@ export async function changeDoctors(server, random) {
 async function addHeadOfficeFacts(server, random, reps, products) {
   const { admin } = server;
   const asset = { id: randomUUID() };
-  await server.sql(
-    `insert into assets (id, product_id, kind, name, content_type, size) values ($1, $2, 'image', 'Slide', 'image/png', 1)`,
-    [asset.id, products[0].id],
-  );
+  await server.sql`insert into assets (id, product_id, kind, name, content_type, size)
+    values (${asset.id}, ${products[0].id}, 'image', 'Slide', 'image/png', 1)`;
   await admin.put('/admin/holidays/2027-03-24', { name: 'Festival' });
   await admin.put('/admin/norms/2027-03', {
     classA: random.between(2, 4),
