@@ -9,7 +9,7 @@ import { LIMITS } from '../values/limits.js';
 const VISITS_FOR_HABITS = 6;
 
 // Why a call on `date` cannot be added, or `call` changed, in words; null when it can.
-// One that the server refused stays open to mending until its day is closed.
+// One that the server refused stays editable until its day is closed.
 export const changeLock = (date, { call, dcr }, today) =>
   call?.syncState === 'error' && dcr?.state !== 'closed'
     ? null
@@ -58,7 +58,7 @@ export function withQty(lines, productId, qty) {
   if (!qty) return lines.filter(line => line.productId !== productId);
   return lines.some(line => line.productId === productId)
     ? lines.map(line =>
-        line.productId === productId ? { productId, qty } : line,
+        line.productId === productId ? { ...line, qty } : line,
       )
     : [...lines, { productId, qty }];
 }

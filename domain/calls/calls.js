@@ -11,9 +11,10 @@ export function priceAt({ prices }, instant) {
 
 // A call's order lines with their unit price and value, and their total.
 export function priceOrders({ orders, time }, productsById) {
-  const priced = orders.map(({ productId, qty }) => {
-    const unitPrice = priceAt(productsById[productId], time);
-    return { productId, qty, unitPrice, value: lineValue(qty, unitPrice) };
+  const priced = orders.map(line => {
+    const unitPrice = priceAt(productsById[line.productId], time);
+    const value = lineValue(line.qty, unitPrice);
+    return Object.assign({}, line, { unitPrice, value });
   });
   return {
     orders: priced,

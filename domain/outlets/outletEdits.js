@@ -1,12 +1,12 @@
 // What the outlet form and the admin's routes take.
 import * as z from 'zod';
 import * as field from '../values/fields.js';
-import { newOutlet } from '../records/records.js';
+import outlets from '../records/outlets.js';
 import { digitsOf, fold } from '../values/search.js';
 
 export const OUTLETS_AT_ONCE = 1_000;
 
-export const adminOutlet = newOutlet.extend({
+export const adminOutlet = outlets.form.extend({
   code: field.optional(field.name('Code')),
 });
 
@@ -21,8 +21,12 @@ export const outletsChange = adminOutlet
 
 export const duplicateQuery = z.object({
   id: field.id().optional(),
-  ...newOutlet.pick({ type: true, name: true, routeAreaId: true, phone: true })
-    .shape,
+  ...outlets.form.pick({
+    type: true,
+    name: true,
+    routeAreaId: true,
+    phone: true,
+  }).shape,
 });
 
 // A change with what follows from it: only doctors have a speciality and a class, and only the retired a reason.

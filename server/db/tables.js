@@ -1,13 +1,52 @@
 // The tables that phones pull or push, by the names and fields that they have in the API.
+import mapValues from 'lodash/mapValues.js';
+import pickBy from 'lodash/pickBy.js';
+import snakeCase from 'lodash/snakeCase.js';
+import { mapKinds } from '../../domain/records/index.js';
 import { describeTable } from './table.js';
 
-const REVISION = { rev: 'int', digests: 'text[]', editKey: 'text' };
-const DECISION = {
-  comment: 'text',
-  decidedAt: 'timestamptz',
-  decidedBy: 'uuid',
+// Fields of pushed records that are read with an SQL expression and never written by a push.
+const DERIVED = {
+  outlets: {
+    listedTo: 'listed_to',
+    earlierClass: 'earlier_class',
+    classFrom: 'class_from',
+    status: `'synced'`,
+    updatedAt: 'iso(updated_at)',
+  },
+  dcrs: { unlockedAt: 'iso(unlocked_at)' },
+  unlockRequests: { decidedAt: 'iso(decided_at)' },
+  leaves: { approvedTo: 'approved_to' },
 };
-const OWN = { id: 'uuid', repId: 'uuid' };
+
+export const columnsOf = kind => ({
+  id: 'uuid',
+  ...(kind.ownedByRep && { repId: 'uuid' }),
+  ...pickBy(mapValues(kind.fields, 'type')),
+  ...kind.serverColumns,
+  ...(kind.deletable && { deleted: 'boolean' }),
+  ...(kind.hasRevisions && { rev: 'int', editKey: 'text' }),
+  digests: 'text[]',
+});
+
+// The tables of pushed records follow from their descriptions in domain/records/.
+export const RECORD_TABLES = mapKinds(kind =>
+  describeTable(snakeCase(kind.entity), columnsOf(kind), {
+    derived: DERIVED[kind.entity],
+  }),
+);
+export const {
+  calls,
+  dayTemplates,
+  dcrs,
+  expenses,
+  leaves,
+  outlets,
+  sales,
+  statements,
+  tourPlans,
+  unlockRequests,
+} = RECORD_TABLES;
 
 export const settings = describeTable('settings', {
   id: 'text',
@@ -72,37 +111,6 @@ export const routeAreas = describeTable(
   { derived: { deleted: 'deleted' } },
 );
 
-export const outlets = describeTable(
-  'outlets',
-  {
-    id: 'uuid',
-    type: 'text',
-    name: 'text',
-    code: 'text',
-    routeAreaId: 'uuid',
-    territoryId: 'uuid',
-    speciality: 'text',
-    visitClass: 'text',
-    phone: 'text',
-    notes: 'text',
-    retired: 'boolean',
-    retiredReason: 'text',
-    listedFrom: 'date',
-    createdBy: 'uuid',
-    createdAt: 'timestamptz',
-    ...REVISION,
-  },
-  {
-    derived: {
-      listedTo: 'listed_to',
-      earlierClass: 'earlier_class',
-      classFrom: 'class_from',
-      status: `'synced'`,
-      updatedAt: 'iso(updated_at)',
-    },
-  },
-);
-
 export const products = describeTable(
   'products',
   {
@@ -132,128 +140,6 @@ export const assets = describeTable(
   { derived: { url: `'/assets/' || id` } },
 );
 
-export const dcrs = describeTable(
-  'dcrs',
-  {
-    ...OWN,
-    date: 'date',
-    state: 'text',
-    areaIds: 'uuid[]',
-    plannedOutletIds: 'uuid[]',
-    callCount: 'int',
-    unlockCount: 'int',
-    late: 'boolean',
-    closedAt: 'timestamptz',
-    km: 'numeric',
-    suggestedKm: 'numeric',
-    closedAs: 'text',
-    paidAreaIds: 'uuid[]',
-    category: 'text',
-    remarks: 'text',
-    digests: 'text[]',
-  },
-  { derived: { unlockedAt: 'iso(unlocked_at)' } },
-);
-
-export const calls = describeTable('calls', {
-  ...OWN,
-  dcrId: 'uuid',
-  date: 'date',
-  time: 'timestamptz',
-  recordedAt: 'timestamptz',
-  outletId: 'uuid',
-  outletType: 'text',
-  outletName: 'text',
-  routeAreaId: 'uuid',
-  territoryId: 'uuid',
-  speciality: 'text',
-  visitClass: 'text',
-  category: 'text',
-  distanceKm: 'numeric',
-  deviation: 'boolean',
-  outcome: 'text',
-  reason: 'text',
-  jointWithManager: 'boolean',
-  notes: 'text',
-  nextObjective: 'text',
-  stockistId: 'uuid',
-  productsDetailed: 'uuid[]',
-  samples: 'jsonb',
-  orders: 'jsonb',
-  rcpa: 'jsonb',
-  detailViews: 'jsonb',
-  orderValue: 'numeric',
-  deleted: 'boolean',
-  ...REVISION,
-});
-
-export const unlockRequests = describeTable(
-  'unlock_requests',
-  {
-    ...OWN,
-    date: 'date',
-    reason: 'text',
-    state: 'text',
-    comment: 'text',
-    ...REVISION,
-  },
-  { derived: { decidedAt: 'iso(decided_at)' } },
-);
-
-export const tourPlans = describeTable('tour_plans', {
-  ...OWN,
-  month: 'text',
-  state: 'text',
-  days: 'jsonb',
-  editedAt: 'timestamptz',
-  deleted: 'boolean',
-  ...DECISION,
-  ...REVISION,
-});
-
-export const dayTemplates = describeTable('day_templates', {
-  ...OWN,
-  weekday: 'int',
-  routeAreaIds: 'uuid[]',
-  ...REVISION,
-});
-
-export const leaves = describeTable(
-  'leaves',
-  {
-    ...OWN,
-    from: 'date',
-    to: 'date',
-    reason: 'text',
-    state: 'text',
-    deleted: 'boolean',
-    ...DECISION,
-    ...REVISION,
-  },
-  { derived: { approvedTo: 'approved_to' } },
-);
-
-export const statements = describeTable('statements', {
-  ...OWN,
-  month: 'text',
-  state: 'text',
-  total: 'numeric',
-  beforeRestore: 'jsonb',
-  ...DECISION,
-  ...REVISION,
-});
-
-export const expenses = describeTable('expenses', {
-  ...OWN,
-  date: 'date',
-  month: 'text',
-  kind: 'text',
-  amount: 'numeric',
-  note: 'text',
-  deleted: 'boolean',
-  ...REVISION,
-});
-
 export const targets = describeTable(
   'targets',
   {
@@ -270,26 +156,9 @@ export const targets = describeTable(
   },
 );
 
-export const sales = describeTable('sales', {
-  ...OWN,
-  source: 'text',
-  kind: 'text',
-  month: 'text',
-  productId: 'uuid',
-  fromOutletId: 'uuid',
-  toOutletId: 'uuid',
-  fromName: 'text',
-  toName: 'text',
-  territoryId: 'uuid',
-  qty: 'int',
-  value: 'numeric',
-  valueTyped: 'boolean',
-  deleted: 'boolean',
-  ...REVISION,
-});
-
 export const dispatches = describeTable('dispatches', {
-  ...OWN,
+  id: 'uuid',
+  repId: 'uuid',
   date: 'date',
   productId: 'uuid',
   reference: 'text',

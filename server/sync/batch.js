@@ -1,4 +1,4 @@
-// One push: reads its records, keeps a result for each, and judges revisions alike for every kind.
+// One push: reads its records, keeps a result for each, and checks revisions in the same way for every kind.
 import memoize from 'lodash/memoize.js';
 import * as z from 'zod';
 import { dateIn } from '../../domain/dates/dates.js';
@@ -6,10 +6,12 @@ import {
   describeFault,
   parseToFirstFault,
 } from '../../domain/values/fields.js';
-import { deletion } from '../../domain/records/records.js';
+import { revisionFields } from '../../domain/records/describe.js';
+import { RECORDS } from '../../domain/records/index.js';
 import { conflict, invalid, Refusal } from '../errors.js';
 import { recordDigester, withDigest } from './digests.js';
-import { editRuns } from './revisions.js';
+import { keepNewerFields } from './olderClients.js';
+import { revisionRules } from './revisions.js';
 
 export function forPhone(row) {
   const record = { ...row };
@@ -21,6 +23,9 @@ export function forPhone(row) {
 // The server's copy wins, and goes back with the refusal.
 export const outdated = (row, message = 'This was changed on another device') =>
   conflict(message, { record: forPhone(row) });
+
+// Deleting needs no more than this, so a faulty record can always be withdrawn.
+const deletion = z.object({ ...revisionFields(), deleted: z.literal(true) });
 
 const compiled = memoize(schema => z.compile(schema));
 
@@ -40,7 +45,7 @@ function parseRecord(schema, raw) {
 
 export class Batch {
   results = [];
-  // Those of well-formed records, of every list read so far.
+  // The entries of all well-formed records read so far.
   entries = [];
   // The months in which a day, a call or an expense was refused; their statements wait.
   faultyMonths = new Set();
@@ -61,14 +66,14 @@ export class Batch {
   }
 
   // An entry per record of a list. Those that are malformed have no `record` and are already refused.
-  // The others' `recordedAt` becomes the time that is believed, which is what rules go by.
+  // The others' `recordedAt` is replaced by the trusted time (see devices.js), which the rules use.
   read(entity, schema) {
     return (this.body[entity] ?? []).map(raw => {
       const { record, whole, fault } = parseRecord(schema, raw);
       const result = this.addResult(entity, raw, fault);
       const entry = { raw, result, record, whole, schema };
       if (!record) return entry;
-      record.recordedAt = this.device.believedTime(whole ?? record);
+      record.recordedAt = this.device.trustedTime(whole ?? record);
       if (whole) whole.recordedAt = record.recordedAt;
       this.entries.push(entry);
       return entry;
@@ -107,9 +112,9 @@ export class Batch {
   async revise(entries, { table, stored, build, remove }) {
     const taken = await this.#takenIds(table, entries, stored);
     const changed = new Map();
-    const runs = editRuns(this.user);
+    const revisions = revisionRules(this.user);
 
-    // A deletion that overtook its record is stored too, so that the record cannot arrive later.
+    // A deletion that arrives before its record is stored as a tombstone, so that the record cannot appear later.
     const tombstone = ({ whole }) => {
       try {
         return whole && build(whole);
@@ -125,10 +130,10 @@ export class Batch {
       const before = stored.get(id);
       const digest = recordDigester(schema, result.entity)(record);
       if (taken.has(id)) throw invalid('Another record already has this id');
-      const overtaken = before && runs.isOvertaken(record, before);
+      const overtaken = before && revisions.isOvertaken(record, before);
       if (
         before?.digests.includes(digest) ||
-        (overtaken && runs.isAncestor(record, before)) ||
+        (overtaken && revisions.isAncestor(record, before)) ||
         (overtaken && record.deleted && before.deleted)
       ) {
         result.record = forPhone(before);
@@ -139,7 +144,7 @@ export class Batch {
       if (record.deleted && before) remove(before, record);
       const content = record.deleted
         ? (before ?? tombstone(entry))
-        : build(record, before);
+        : build(keepNewerFields(RECORDS[result.entity], entry, before), before);
       if (!content) {
         result.record = { id, deleted: true };
         return;
@@ -150,7 +155,7 @@ export class Batch {
         repId: this.user.id,
         rev,
         digests,
-        editKey: runs.keyOf(record, before),
+        editKey: revisions.keyOf(record, before),
         deleted: record.deleted,
       });
       stored.set(id, row);
@@ -165,37 +170,3 @@ export const idsOf = entries =>
 export const wholeRecords = entries =>
   entries.map(({ whole }) => whole).filter(Boolean);
 export const byId = rows => new Map(rows.map(row => [row.id, row]));
-
-// A kind of record that is one row of one table. `load(records, batch)` resolves to the facts that
-// `build` and `remove` get, beside `batch`, `user` and `stored` (the rows named, and any that `load` adds).
-export const simpleKind = ({
-  entity,
-  schema,
-  table,
-  load,
-  build,
-  remove,
-  after,
-}) => ({
-  schemas: { [entity]: schema },
-  async apply(batch) {
-    const { tx, user } = batch;
-    const entries = batch.read(entity, schema);
-    const [rows, { related = [], ...loaded } = {}] = await Promise.all([
-      tx.rows(`select ${table.stored} from ${table.name} where id = any ($1)`, [
-        idsOf(entries),
-      ]),
-      load?.(wholeRecords(entries), batch),
-    ]);
-    const stored = byId([...related, ...rows]);
-    const facts = { ...loaded, batch, user, stored, entries };
-    const changed = await batch.revise(entries, {
-      table,
-      stored,
-      build: (record, before) => build(record, before, facts),
-      remove: (before, record) => remove(before, record, facts),
-    });
-    table.save(tx, changed);
-    await after?.(changed, facts);
-  },
-});

@@ -1,5 +1,5 @@
-// When a pushed record is taken to have been made. A phone says so itself, since work done without
-// signal is judged as of then, but it is believed only about the time since it last caught up.
+// Bounds the time at which a phone says that it made a record. Offline work is checked as of that time,
+// so a phone may not claim one before it last caught up (pulled with nothing left to send).
 import isEqual from 'lodash/isEqual.js';
 import { instantAt, millis } from '../../domain/dates/dates.js';
 import { LIMITS } from '../../domain/values/limits.js';
@@ -7,15 +7,15 @@ import { prepared } from '../db/transaction.js';
 
 // Servers that share a database may differ by this much. A later time was noted under a wrong clock.
 const CLOCK_SLACK_MS = 10 * 60_000;
-// For a device of which no time is known but wrong ones.
+// How long a device may have been offline when all its stored times are in the future.
 const UNKNOWN_ABSENCE_MS = 14 * 86_400_000;
 
 const MINE = 'rep_id = my_id() and id = $1';
-// The second half holds after the server's clock was put back.
+// A future time counts as old too, since it means that the server's clock was put back.
 const isOlder = (column, age) =>
   `(${column} is null or ${column} not between app_now() - interval '${age}' and app_now())`;
 
-// At most one write a minute, unless the phone's standing changes.
+// At most one write a minute, unless the phone catches up or falls behind.
 const NOTE_PULL = {
   caughtUp: prepared(`
     update devices set last_sync_at = app_now(), caught_up_at = app_now(), behind_at = null, refused = '{}'
@@ -60,15 +60,15 @@ export async function loadDevice(tx, { deviceId, now, timeZone }) {
 
   return {
     // Not before the phone could have been offline, nor before the record's own time, nor after its arrival.
-    // A refused record keeps its time, so that it can be mended later and waiting changes nothing.
-    believedTime({ id, rev, recordedAt, closedAt, time, date }) {
-      const heard = isPast(refused[id]?.at) ? refused[id] : {};
-      if (rev && rev === heard.rev) return earliest(heard.at, now);
+    // A refused record keeps its time, so that a later retry or correction is checked as of the first attempt.
+    trustedTime({ id, rev, recordedAt, closedAt, time, date }) {
+      const refusal = isPast(refused[id]?.at) ? refused[id] : {};
+      if (rev && rev === refusal.rev) return earliest(refusal.at, now);
       return earliest(
         now,
         latest(
           recordedAt ?? closedAt ?? now,
-          earliest(offlineSince, heard.at),
+          earliest(offlineSince, refusal.at),
           time ?? (date && instantAt(date, '00:00', timeZone)),
         ),
       );

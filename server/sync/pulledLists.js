@@ -1,5 +1,6 @@
 // What a phone holds, as one query per list: for a full pull, and for the changes since a cursor.
 // Policies limit each to the rep; the conditions here narrow it to what the phone needs.
+import { mapKinds } from '../../domain/records/index.js';
 import * as tables from '../db/tables.js';
 
 const SEEN = '$1::pg_snapshot';
@@ -44,7 +45,22 @@ const OPENING_BALANCES = `
     union all select product_id, -qty from sample_lines where ${OLDER}
   ) moves using (id)`;
 
+// The first of these fields that a kind has limits its rows to the months that a phone holds.
+const HELD_BY = {
+  month: `month >= ${HELD_MONTH}`,
+  to: `to_date >= ${HELD_FROM}`,
+  date: `date >= ${HELD_FROM}`,
+};
+
+function usualList({ entity, fields, deletable }) {
+  const period = Object.keys(HELD_BY).find(name => name in fields);
+  const conditions = [HELD_BY[period] ?? 'true', ...(deletable ? [LIVE] : [])];
+  return own(tables.RECORD_TABLES[entity], conditions.join(' and '));
+}
+
 export const PULLED_LISTS = {
+  // Every pushed kind, unless it has a list of its own below.
+  ...mapKinds(usualList),
   settings: list(tables.settings),
   holidays: list(tables.holidays, { held: LIVE }),
   allowances: list(tables.allowances, { held: LIVE }),
@@ -62,9 +78,6 @@ export const PULLED_LISTS = {
   outlets: list(tables.outlets),
   products: list(tables.products),
   assets: list(tables.assets, { held: LIVE }),
-  dayTemplates: own(tables.dayTemplates),
-  tourPlans: own(tables.tourPlans, `month >= ${HELD_MONTH} and ${LIVE}`),
-  leaves: own(tables.leaves, `to_date >= ${HELD_FROM} and ${LIVE}`),
   dcrs: own(tables.dcrs, HELD_DAY),
   // A day that an unlock brings back needs all its calls.
   calls: own(
@@ -76,7 +89,6 @@ export const PULLED_LISTS = {
     tables.unlockRequests,
     `(date >= ${HELD_FROM} or state = 'requested')`,
   ),
-  expenses: own(tables.expenses, `month >= ${HELD_MONTH} and ${LIVE}`),
   statements: own(tables.statements),
   targets: own(tables.targets, `month >= ${HELD_MONTH} and ${LIVE}`),
   // Deleted entries come too: entering one again continues its revisions.

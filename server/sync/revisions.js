@@ -7,7 +7,7 @@ import isNil from 'lodash/isNil.js';
 import memoize from 'lodash/memoize.js';
 import { digestOf } from './digests.js';
 
-export function editRuns(user) {
+export function revisionRules(user) {
   const epoch = user.epoch.slice(0, 8);
   const runOf = memoize(baseRev => digestOf([user.deviceId, baseRev]));
 

@@ -2,11 +2,12 @@
 import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 import sumBy from 'lodash/sumBy.js';
+import { ENTITIES } from '../../domain/records/index.js';
 import { LIMITS } from '../../domain/values/limits.js';
 import { noteDevice } from '../auth/sessions.js';
 import { findSignIn } from '../auth/signIns.js';
 import { conflict, forbidden, invalid, signInRequired } from '../errors.js';
-import { checkSize, ENTITIES } from '../sync/push.js';
+import { checkSize } from '../sync/push.js';
 
 export async function requireFormerRep(tx, deviceKey) {
   const signIn = await findSignIn(tx, deviceKey);

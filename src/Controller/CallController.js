@@ -1,11 +1,9 @@
 // Saving, deleting and restoring a rep's calls. Each rejects with the reason in words, having changed nothing.
-import { withoutEmptyAudits } from '../../domain/calls/audit.js';
+import { blanksIfNotMet, buildCall } from '../../domain/calls/buildCall.js';
 import { clockTime } from '../../domain/calls/callEntry.js';
-import { outletAtCall, priceOrders } from '../../domain/calls/calls.js';
 import { instantAt, millis, timeIn } from '../../domain/dates/dates.js';
 import { dayId } from '../../domain/records/ids.js';
-import { isDeviation, plannedDay } from '../../domain/plans/plans.js';
-import { callRecord } from '../../domain/records/records.js';
+import calls from '../../domain/records/calls.js';
 import { withUnsent } from '../Redux/outbox.js';
 import { selectCallLock } from '../Redux/callSelectors.js';
 import { callDraftKey } from '../Redux/draftSelectors.js';
@@ -22,13 +20,6 @@ import { saveRecord, saveRecords, withdrawRecord } from './RecordController.js';
 
 // A watch may run a little ahead of the phone.
 const LEEWAY_MS = 15 * 60_000;
-const NO_LINES = {
-  productsDetailed: [],
-  samples: [],
-  orders: [],
-  rcpa: [],
-  detailViews: [],
-};
 
 const requireChangeable = (date, call) => (dispatch, getState) => {
   dispatch(followDate());
@@ -38,9 +29,9 @@ const requireChangeable = (date, call) => (dispatch, getState) => {
 
 // A time that was left alone keeps its seconds, and so its place among the calls of that minute.
 function instantOf(date, time, before, { now, today, timeZone }) {
-  const standing = before?.time ?? (date === today && now);
-  if (standing && (time === undefined || time === timeIn(standing, timeZone)))
-    return standing;
+  const current = before?.time ?? (date === today && now);
+  if (current && (time === undefined || time === timeIn(current, timeZone)))
+    return current;
   const given = checked(clockTime, time ?? timeIn(now, timeZone));
   const instant = instantAt(date, given, timeZone);
   if (date === today && millis(instant) > millis(now) + LEEWAY_MS)
@@ -48,25 +39,21 @@ function instantOf(date, time, before, { now, today, timeZone }) {
   return instant;
 }
 
-function placeOf(state, outletId, date) {
-  const outlet = selectRecord(state, 'outlets', outletId);
-  const area = selectRecord(state, 'routeAreas', outlet?.routeAreaId);
-  if (!area) throw new Error('This outlet is no longer on your list.');
-  return {
-    ...outletAtCall({ ...outlet, territoryId: area.territoryId }, area),
-    deviation: isDeviation(plannedDay(date, selectCalendar(state)), area.id),
-  };
-}
+const factsFor = (state, date) => ({
+  date,
+  calendar: selectCalendar(state),
+  productsById: selectById('products')(state),
+  refusal: message => new Error(message),
+  findOutlet: id => selectRecord(state, 'outlets', id),
+  findPlace(id) {
+    const outlet = selectRecord(state, 'outlets', id);
+    const area = selectRecord(state, 'routeAreas', outlet?.routeAreaId);
+    if (!area) throw new Error('This outlet is no longer on your list.');
+    return { outlet: { ...outlet, territoryId: area.territoryId }, area };
+  },
+});
 
-const namedAudit = (state, rcpa, before) =>
-  withoutEmptyAudits(rcpa).map(line => ({
-    ...line,
-    doctorName:
-      selectRecord(state, 'outlets', line.doctorId)?.name ??
-      before?.rcpa.find(old => old.doctorId === line.doctorId)?.doctorName,
-  }));
-
-// Takes a whole call with the fields of domain/records/records.js, except that `time` is 'HH:mm' on `date`.
+// Takes a whole call with the fields of domain/records/calls.js, except that `time` is 'HH:mm' on `date`.
 // They default to now and today, and `id` to a new one. `options` are those of saveRecords. Resolves to the id.
 export const saveCall =
   (given, options) =>
@@ -78,31 +65,17 @@ export const saveCall =
     dispatch(requireChangeable(date, before));
 
     const state = getState();
-    const call = checked(callRecord, {
-      notes: null,
-      nextObjective: null,
+    const call = checked(calls.schema, {
       ...given,
-      ...(given.outcome === 'notMet' ? NO_LINES : { reason: null }),
+      ...(given.outcome === 'notMet' ? blanksIfNotMet() : { reason: null }),
       id,
       dcrId: dayId(selectUser(state).id, date),
       time: instantOf(date, given.time, before, clock),
     });
-    const place =
-      call.outletId === before?.outletId
-        ? {}
-        : placeOf(state, call.outletId, date);
-    if (
-      call.rcpa.length &&
-      (place.outletType ?? before.outletType) !== 'chemist'
-    )
-      throw new Error('Only a call on a chemist can have an audit');
+    // The form suggests a supplier before anything is ordered.
+    if (!call.orders.length) call.stockistId = null;
     const record = {
-      ...call,
-      ...place,
-      ...priceOrders(call, selectById('products')(state)),
-      stockistId: (call.orders.length && call.stockistId) || null,
-      rcpa: namedAudit(state, call.rcpa, before),
-      date,
+      ...buildCall(call, before, factsFor(state, date)),
       baseRev: given.baseRev,
     };
 

@@ -2,10 +2,8 @@ import * as z from 'zod';
 import { closingOf, isLate } from '../../domain/days/days.js';
 import { dayId } from '../../domain/records/ids.js';
 import { NOT_YET } from '../../domain/days/dayRanges.js';
-import {
-  closeFields,
-  unlockRequestRecord,
-} from '../../domain/records/records.js';
+import { closeFields } from '../../domain/records/dcrs.js';
+import unlockRequests from '../../domain/records/unlockRequests.js';
 import { plannedIdsOf } from '../../domain/calls/worklist.js';
 import { selectDayOf } from '../Redux/daySelectors.js';
 import {
@@ -20,7 +18,7 @@ import { followDate, readClock } from './ClockController.js';
 import { saveRecord } from './RecordController.js';
 import { syncSoon } from './SyncController.js';
 
-export const closeForm = z.object(closeFields);
+export const closeForm = z.object(closeFields());
 
 // Midnight may have passed since the screen was drawn.
 const readDay = date => (dispatch, getState) => {
@@ -90,13 +88,13 @@ export const selectClosing = (state, { date, calls }) =>
 export const closeDay = (date, form) => async (dispatch, getState) => {
   const day = dispatch(readDay(date));
   if (day.closeLock) throw new Error(day.closeLock);
-  const { km, remarks } = checked(closeForm, form);
+  const { remarks, ...entered } = checked(closeForm, form);
   const { now, today } = dispatch(readClock());
   await dispatch(
     saveDay(date, {
       ...selectClosing(getState(), day),
       state: 'closed',
-      km,
+      ...entered,
       remarks: remarks ?? '',
       closedAt: now,
       unlockCount: day.dcr?.unlockCount ?? 0,
@@ -119,7 +117,7 @@ export const requestUnlock =
   (date, reason) =>
   async (dispatch, getState, { device }) => {
     if (date > dispatch(readClock()).today) throw new Error(NOT_YET);
-    const request = checked(unlockRequestRecord, {
+    const request = checked(unlockRequests.schema, {
       id: device.newId(),
       date,
       reason,

@@ -1,5 +1,7 @@
+import pick from 'lodash/pick.js';
 import { monthOf } from '../../domain/dates/dates.js';
 import { openMonthFrom } from '../../domain/expenses/expenses.js';
+import expenses from '../../domain/records/expenses.js';
 import { statementId } from '../../domain/records/ids.js';
 import { selectStatement } from '../Redux/expenseSelectors.js';
 import { selectList, selectToday, selectUser } from '../Redux/selectors.js';
@@ -17,27 +19,25 @@ const hold =
   };
 
 // `line` is the claim being changed, or a new one's `{id}`. Resolves to the month that will pay it.
-export const saveExpense =
-  (line, { date, amount, note }) =>
-  async (dispatch, getState) => {
-    if (date > selectToday(getState()))
-      throw new Error('An expense cannot be dated in the future');
-    const statements = selectList('statements')(getState());
-    const month = openMonthFrom(statements, monthOf(date));
-    await dispatch(hold(line));
-    await dispatch(
-      saveRecord('expenses', {
-        id: line.id,
-        baseRev: line.rev,
-        kind: 'other',
-        date,
-        month,
-        amount,
-        note: note ?? '',
-      }),
-    );
-    return month;
-  };
+export const saveExpense = (line, values) => async (dispatch, getState) => {
+  const { date, note } = values;
+  if (date > selectToday(getState()))
+    throw new Error('An expense cannot be dated in the future');
+  const statements = selectList('statements')(getState());
+  const month = openMonthFrom(statements, monthOf(date));
+  await dispatch(hold(line));
+  await dispatch(
+    saveRecord('expenses', {
+      ...pick(values, Object.keys(expenses.fields)),
+      id: line.id,
+      baseRev: line.rev,
+      kind: 'other',
+      month,
+      note: note ?? '',
+    }),
+  );
+  return month;
+};
 
 export const deleteExpense = line => async dispatch => {
   await dispatch(hold(line));
@@ -48,18 +48,18 @@ export const deleteExpense = line => async dispatch => {
 
 // A claim that was raised too late for its statement: the rest is claimed in the next open month.
 export const claimTheRest =
-  ({ id, date, note }, amount) =>
+  (claim, amount) =>
   async (dispatch, getState, { device }) => {
-    const rest = { date, amount, note };
+    const rest = { ...claim, amount };
     await dispatch(saveExpense({ id: device.newId() }, rest));
-    await dispatch(withdrawRecord('expenses', id));
+    await dispatch(withdrawRecord('expenses', claim.id));
   };
 
 export const submitStatement = (month, older) => async (dispatch, getState) => {
   const { refused, total } = selectStatement(getState(), month, older);
   if (refused.length) {
     throw new Error(
-      'Some work of this month was refused. Mend or withdraw it, then submit.',
+      'Some work of this month was refused. Fix or withdraw it, then submit.',
     );
   }
   await dispatch(

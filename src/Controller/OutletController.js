@@ -3,7 +3,7 @@ import { likelyDuplicates } from '../../domain/outlets/duplicates.js';
 import { describeFault } from '../../domain/values/fields.js';
 import { withConsequences } from '../../domain/outlets/outletEdits.js';
 import { datesOfRepChange } from '../../domain/outlets/outlets.js';
-import { newOutlet } from '../../domain/records/records.js';
+import outlets from '../../domain/records/outlets.js';
 import { selectById, selectRecord, selectUser } from '../Redux/selectors.js';
 import { selectOutletRows } from '../Redux/territorySelectors.js';
 import { readClock } from './ClockController.js';
@@ -22,7 +22,7 @@ function checked(schema, given, state) {
 export const addOutlet = (id, fields) => async (dispatch, getState) =>
   dispatch(
     saveRecord('outlets', {
-      ...checked(newOutlet, fields, getState()),
+      ...checked(outlets.form, fields, getState()),
       id,
       retired: false,
       listedFrom: dispatch(readClock()).today,
@@ -35,7 +35,7 @@ export const changeOutlet = (id, fields) => async (dispatch, getState) => {
   const state = getState();
   const outlet = selectRecord(state, 'outlets', id);
   if (!outlet) throw new Error('This outlet is no longer in your territory');
-  const change = checked(newOutlet.partial(), fields, state);
+  const change = checked(outlets.form.partial(), fields, state);
   // A change before the first sync is part of adding the outlet, and counts at once.
   const dates =
     (state.records.rows.outlets?.[id] || 'retired' in change) &&

@@ -1,8 +1,9 @@
 // The one way in which a rep's work is stored. Each thunk resolves once the write has finished,
 // and rejects, having changed nothing, if it failed.
 import omit from 'lodash/omit.js';
+import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
-import { callDraftKey } from '../Redux/draftSelectors.js';
+import { RECORDS } from '../../domain/records/index.js';
 import { awaitsRep, entriesOf, withUnsent } from '../Redux/outbox.js';
 import { currentRound } from '../Redux/rounds.js';
 import { selectUser } from '../Redux/selectors.js';
@@ -20,22 +21,26 @@ function originOf(row, kept, { baseRev = Infinity }) {
 }
 
 function entryFor({ rows, outbox }, entity, given, { now, repId, round }) {
+  const { hasRevisions, initial } = RECORDS[entity];
   const { id } = given;
   const row = rows[entity]?.[id];
   const unsent = outbox[entity]?.[id];
   const kept = unsent && !awaitsRep(unsent) ? unsent : null;
   const change = omit(given, MARKS, 'baseRev');
-  // A day has no revisions: its close names the unlock count instead.
-  if (entity !== 'dcrs') {
+  if (hasRevisions) {
     const used = [row?.rev, row?.withdrawnRev, unsent?.data.rev];
     change.rev = Math.max(...used.map(rev => rev ?? 0)) + 1;
-    // Until the server has taken a change, it is judged by when it was first made.
-    const unheard = !row || kept?.status === 'error';
-    const first = unheard && kept?.data.recordedAt;
+    // Until the server accepts a change, it keeps the time at which it was first made.
+    const notAccepted = !row || kept?.status === 'error';
+    const first = notAccepted && kept?.data.recordedAt;
     change.recordedAt = first && first < now ? first : now;
   }
-  const data = { repId, ...omit(withUnsent(row, unsent), MARKS), ...change };
-  if (entity === 'dcrs') data.state ??= 'open';
+  const data = {
+    repId,
+    ...initial,
+    ...omit(withUnsent(row, unsent), MARKS),
+    ...change,
+  };
   return {
     entity,
     id,
@@ -43,7 +48,7 @@ function entryFor({ rows, outbox }, entity, given, { now, repId, round }) {
     fields: union(kept?.fields, Object.keys(change)),
     status: 'pending',
     round,
-    ...(entity !== 'dcrs' && originOf(row, kept, given)),
+    ...(hasRevisions && originOf(row, kept, given)),
   };
 }
 
@@ -88,11 +93,12 @@ export const saveRecord = (entity, change, options) =>
 export const withdrawRecord = (entity, id) =>
   commitAndSync(({ rows, outbox }) => {
     const change = { outbox: { [entity]: { [id]: null } } };
-    if (entity === 'calls' && outbox.calls?.[id]?.status !== 'conflict')
-      change.drafts = { [callDraftKey({ callId: id })]: null };
+    const { draftPrefix } = RECORDS[entity];
+    if (draftPrefix && outbox[entity]?.[id]?.status !== 'conflict')
+      change.drafts = { [draftPrefix + id]: null };
     const row = rows[entity]?.[id];
     const withdrawnRev = outbox[entity]?.[id]?.data.rev;
-    // It may have arrived after all, unanswered, so the next edit must not use its revision again.
+    // The server may have applied it and its reply been lost, so the next edit must not reuse its revision.
     if (withdrawnRev > row?.rev)
       put(change, 'rows', entity, id, { ...row, withdrawnRev });
     return change;
@@ -101,14 +107,11 @@ export const withdrawRecord = (entity, id) =>
 // Sends the rep's version of a record that lost a conflict again, over the server's.
 export const resendRecord = (entity, id) => (dispatch, getState) => {
   const { data, fields } = getState().records.outbox[entity][id];
-  const mine =
-    entity === 'outlets'
-      ? Object.fromEntries(fields.map(field => [field, data[field]]))
-      : data;
+  const { partialEdits, deletable } = RECORDS[entity];
   return dispatch(
     saveRecord(entity, {
-      ...mine,
-      ...(entity !== 'outlets' && { deleted: Boolean(data.deleted) }),
+      ...(partialEdits ? pick(data, fields) : data),
+      ...(deletable && { deleted: Boolean(data.deleted) }),
     }),
   );
 };

@@ -7,7 +7,7 @@ import { saleId } from '../../domain/records/ids.js';
 import { productLabel } from '../../domain/values/labels.js';
 import { LIMITS } from '../../domain/values/limits.js';
 import { lineValue } from '../../domain/values/money.js';
-import { saleRecord } from '../../domain/records/records.js';
+import saleKind from '../../domain/records/sales.js';
 import { saleFault } from '../../domain/sales/saleParties.js';
 import { pricesOfMonth } from '../../domain/sales/sales.js';
 import { selectById, selectSettings, selectUser } from '../Redux/selectors.js';
@@ -15,7 +15,7 @@ import { readClock } from './ClockController.js';
 import { saveRecords } from './RecordController.js';
 
 const QTY = typedWhole('Quantity', -LIMITS.bulkQty, LIMITS.bulkQty);
-const VALUE = saleRecord.shape.value;
+const VALUE = saleKind.fields.value.rule;
 
 // A form's line, {qty, value, returned} as typed: gives {qty, value, valueTyped}, {error}, or null when it is blank.
 export function readSaleLine({ qty = '', value = '', returned }, price) {

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
+import calls from '../../domain/records/calls.js';
 
-const DRAFT = 'call:';
+const DRAFT = calls.draftPrefix;
 const REPRICING = 'repriced:';
 
 const selectByPrefix = prefix =>

@@ -6,11 +6,10 @@ import {
   expectedLines,
   totalOfLines,
 } from '../../domain/expenses/statements.js';
+import { RECORDS } from '../../domain/records/index.js';
 import { selectDcrs } from './daySelectors.js';
 import { isSubmission, roundsIn } from './rounds.js';
 import { selectList, selectOutbox, selectToday } from './selectors.js';
-
-const PAID_FOR = ['dcrs', 'calls', 'expenses'];
 
 export const selectServerStatements = createSelector(
   [state => state.records.rows.statements],
@@ -97,7 +96,7 @@ export const selectStatement = createSelector(
       unlockedDates: datesOf(paid.filter(day => day.state === 'unlocked')),
       refused: outbox.filter(
         ({ entity, status, data }) =>
-          status === 'error' && PAID_FOR.includes(entity) && inMonth(data),
+          status === 'error' && RECORDS[entity].affectsPay && inMonth(data),
       ),
     };
   },

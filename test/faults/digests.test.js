@@ -13,7 +13,7 @@ const STORED = JSON.parse(
 );
 
 function digestUnder(schema, entity, raw) {
-  const device = { believedTime: () => '2027-03-11T00:00:00.000Z' };
+  const device = { trustedTime: () => '2027-03-11T00:00:00.000Z' };
   const batch = new Batch({ device, body: { [entity]: [raw] } });
   const [{ record, result }] = batch.read(entity, schema);
   assert.equal(result.message, undefined);

@@ -6,7 +6,7 @@ import { json } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { dateIn } from '../../domain/dates/dates.js';
 import { parseToFirstFault } from '../../domain/values/fields.js';
-import { callRecord } from '../../domain/records/records.js';
+import callKind from '../../domain/records/calls.js';
 import { clientFor } from '../support/client.js';
 import { callOn, outletIn, setUpCompany } from '../support/company.js';
 import { ADMIN, TIME_ZONE } from '../support/server.js';
@@ -100,7 +100,7 @@ test('checking a record stops at its first fault', () => {
     { samples: Array(200).fill({}), orders: Array(200).fill({}) },
     { productsDetailed: Array(200).fill('') },
   ]) {
-    const { error } = parseToFirstFault(callRecord, call(fields));
+    const { error } = parseToFirstFault(callKind.schema, call(fields));
     assert.equal(error.issues.length, 1);
   }
 });

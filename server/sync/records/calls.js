@@ -1,9 +1,6 @@
-// The rules of one call. days.js runs them, since calls and their day are judged together.
-import { withoutEmptyAudits } from '../../../domain/calls/audit.js';
-import { outletAtCall, priceOrders } from '../../../domain/calls/calls.js';
+// The rules of one call. dcrs.js runs them, since calls and their day are judged together.
+import { buildCall } from '../../../domain/calls/buildCall.js';
 import { callLock } from '../../../domain/days/days.js';
-import { isStockist } from '../../../domain/outlets/outlets.js';
-import { isDeviation, plannedDay } from '../../../domain/plans/plans.js';
 import { invalid } from '../../errors.js';
 import { datedAhead } from '../devices.js';
 
@@ -21,7 +18,7 @@ export const productIdsOf = call => [
   ...call.rcpa.map(line => line.ownProductId),
 ];
 
-// The window is judged when the change was made, so days without signal lose nothing.
+// The editing window is checked as of when the change was made, so offline work is not refused for arriving late.
 export function requireUnlocked(date, recordedAt, { batch, dayOn }) {
   const enteredOn = batch.dateOf(recordedAt);
   if (date > enteredOn) throw invalid(datedAhead('call'));
@@ -29,18 +26,7 @@ export function requireUnlocked(date, recordedAt, { batch, dayOn }) {
   if (lock) throw invalid(lock);
 }
 
-function auditLines(record, before, when, { findOutlet }) {
-  return withoutEmptyAudits(record.rcpa).map(line => {
-    const known = before?.rcpa.find(other => other.doctorId === line.doctorId);
-    if (known) return { ...line, doctorName: known.doctorName };
-    const doctor = findOutlet(line.doctorId, when, 'A doctor in the audit');
-    if (doctor.type !== 'doctor')
-      throw invalid(`${doctor.name} is in the audit but is not a doctor`);
-    return { ...line, doctorName: doctor.name };
-  });
-}
-
-export function buildCall(record, before, facts) {
+export function callRow(record, before, facts) {
   const { batch, dayOn, findOutlet, areasById, productsById, assetIds } = facts;
   const date = batch.dateOf(record.time);
   if (record.dcrId !== dayOn(date).id)
@@ -59,27 +45,15 @@ export function buildCall(record, before, facts) {
   }
 
   const when = { recordedAt, time: record.time };
-  let place = before;
-  if (record.outletId !== before?.outletId) {
-    const outlet = findOutlet(record.outletId, { ...when, date });
-    place = outletAtCall(outlet, areasById[outlet.routeAreaId]);
-    place.deviation = isDeviation(plannedDay(date, facts), outlet.routeAreaId);
-  }
-  if (record.rcpa.length && place.outletType !== 'chemist')
-    throw invalid('Only a call on a chemist can have an audit');
-  if (record.stockistId && record.stockistId !== before?.stockistId) {
-    const supplier = findOutlet(
-      record.stockistId,
-      when,
-      'The supplying stockist',
-    );
-    if (!isStockist(supplier.type))
-      throw invalid(`${supplier.name} is not a stockist`);
-  }
-
-  // Spreading these into one literal took a tenth of a push.
-  return Object.assign({}, place, record, priceOrders(record, productsById), {
-    rcpa: auditLines(record, before, when, facts),
+  return buildCall(record, before, {
     date,
+    calendar: facts,
+    productsById,
+    refusal: invalid,
+    findOutlet: (id, label) => findOutlet(id, when, label),
+    findPlace(id) {
+      const outlet = findOutlet(id, { ...when, date });
+      return { outlet, area: areasById[outlet.routeAreaId] };
+    },
   });
 }

@@ -5,10 +5,10 @@ import { jsonList } from '../../db/table.js';
 import { calls, dcrs, expenses } from '../../db/tables.js';
 import { prepared } from '../../db/transaction.js';
 import { ALLOWANCES } from '../../expenses/pay.js';
-import { AREAS, HOLDINGS, listingsOf, outletFinder } from '../reach.js';
+import { AREAS, HOLDINGS, listingsOf, outletFinder } from '../references.js';
 import { outletIdsOf, productIdsOf } from './calls.js';
 
-// The dates are sorted. Given only their list, an index would be read through the rep's whole history.
+// The dates are sorted. Without the range, the index scan would cover the rep's whole history.
 const ON_THE_DATES = `rep_id = $1 and date = any ($2::date[])
   and date between ($2::date[])[1] and ($2::date[])[cardinality($2)]`;
 

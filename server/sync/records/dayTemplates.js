@@ -1,14 +1,8 @@
 import { templateId } from '../../../domain/records/ids.js';
-import { dayTemplateRecord } from '../../../domain/records/records.js';
-import { dayTemplates } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
-import { simpleKind } from '../batch.js';
-import { loadAreaIds, requireAreas } from '../reach.js';
+import { loadAreaIds, requireAreas } from '../references.js';
 
-export default simpleKind({
-  entity: 'dayTemplates',
-  schema: dayTemplateRecord,
-  table: dayTemplates,
+export default {
   load: (records, { tx }) => loadAreaIds(tx),
 
   build(record, before, { user, areaIds }) {
@@ -17,4 +11,4 @@ export default simpleKind({
     requireAreas(record.routeAreaIds, areaIds);
     return record;
   },
-});
+};

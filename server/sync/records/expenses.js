@@ -1,9 +1,7 @@
 import { monthOf } from '../../../domain/dates/dates.js';
 import { isFrozen, openMonthFrom } from '../../../domain/expenses/expenses.js';
-import { expenseRecord } from '../../../domain/records/records.js';
-import { expenses } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
-import { outdated, simpleKind } from '../batch.js';
+import { outdated } from '../batch.js';
 import { datedAhead } from '../devices.js';
 
 function requireChangeable(line, record, { statements }) {
@@ -15,10 +13,7 @@ function requireChangeable(line, record, { statements }) {
     throw outdated(line, 'This expense is in a statement that was submitted');
 }
 
-export default simpleKind({
-  entity: 'expenses',
-  schema: expenseRecord,
-  table: expenses,
+export default {
   load: async (records, { tx }) => ({
     statements: await tx.rows('select month, state from statements'),
   }),
@@ -41,4 +36,4 @@ export default simpleKind({
         batch.faultyMonths.add(monthOf(String(raw?.date)));
     }
   },
-});
+};

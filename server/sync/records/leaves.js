@@ -1,9 +1,8 @@
 import { leaveClash } from '../../../domain/plans/planning.js';
 import { overlappingLeave } from '../../../domain/plans/plans.js';
-import { leaveRecord } from '../../../domain/records/records.js';
 import { leaves } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
-import { outdated, simpleKind } from '../batch.js';
+import { outdated } from '../batch.js';
 import { reviewDaysOf } from './review.js';
 
 function requireUndecided(leave) {
@@ -11,7 +10,7 @@ function requireUndecided(leave) {
     throw outdated(leave, `This leave was already ${leave.state}`);
 }
 
-// Leave that the same push withdraws is in nobody's way, whichever of the two comes first.
+// Leave that the same push withdraws does not count as an overlap, wherever it is in the list.
 const isWithdrawn = (leave, entries) =>
   leave.state === 'submitted' &&
   entries.some(
@@ -19,10 +18,7 @@ const isWithdrawn = (leave, entries) =>
       record?.id === leave.id && record.deleted && record.rev > leave.rev,
   );
 
-export default simpleKind({
-  entity: 'leaves',
-  schema: leaveRecord,
-  table: leaves,
+export default {
   remove: requireUndecided,
 
   load: async (records, { tx }) => ({
@@ -47,4 +43,4 @@ export default simpleKind({
 
   after: (changed, { batch, earlier }) =>
     reviewDaysOf([...changed, ...earlier], batch),
-});
+};

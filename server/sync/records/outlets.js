@@ -1,10 +1,16 @@
 import keyBy from 'lodash/keyBy.js';
 import { describeFault } from '../../../domain/values/fields.js';
-import { newOutlet, outletRecord } from '../../../domain/records/records.js';
+import outletKind from '../../../domain/records/outlets.js';
 import { outlets } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
 import { byId, idsOf } from '../batch.js';
-import { AREAS, heldAt, HOLDINGS, listingsOf, outletFinder } from '../reach.js';
+import {
+  AREAS,
+  heldAt,
+  HOLDINGS,
+  listingsOf,
+  outletFinder,
+} from '../references.js';
 
 function build(record, before, known) {
   const { batch, areas, holdings, findOutlet, storedIds } = known;
@@ -21,7 +27,7 @@ function build(record, before, known) {
     ...before,
     ...record,
   };
-  const { error } = newOutlet.safeParse(outlet);
+  const { error } = outletKind.form.safeParse(outlet);
   if (error) throw invalid(describeFault(error));
   if (before && outlet.type !== before.type)
     throw invalid('Only an admin can change the type of an outlet');
@@ -30,7 +36,7 @@ function build(record, before, known) {
     outlet.territoryId = areas[outlet.routeAreaId]?.territoryId;
     if (!heldAt(holdings, outlet.territoryId, recordedAt))
       throw invalid('The area is not in your territory');
-    // Taking it along would show the rep whatever its new holder has noted.
+    // Moving it into the rep's territory would reveal its new holder's notes.
     if (known.lost.has(outlet.id) && outlet.territoryId !== before.territoryId)
       throw invalid('The outlet is no longer in your territory');
   }
@@ -40,13 +46,11 @@ function build(record, before, known) {
 }
 
 export default {
-  schemas: { outlets: outletRecord },
-
   // Work made before a territory or an outlet was lost is still accepted. The policies no longer
   // show the rep such an outlet, so it is read and written as the system, after the checks in `build`.
   async apply(batch) {
     const { tx, user } = batch;
-    const entries = batch.read('outlets', outletRecord);
+    const entries = batch.read('outlets', outletKind.schema);
     const ids = idsOf(entries);
     const facts = await tx.row(
       `select ${HOLDINGS} as holdings, ${AREAS} as areas, ${listingsOf('$1')} as listings`,

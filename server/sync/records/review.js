@@ -1,7 +1,7 @@
 import { datesOf, reviewDays } from '../../days/review.js';
 
-// Reviews the days that changed plans or leave speak for, or spoke for before. An open day for which
-// the same push brings calls must not close ahead of them, so days.js reviews that one.
+// Reviews the days that changed plans or leave cover, or covered before. An open day with calls in the
+// same push is skipped, so that it is not closed before they are applied; dcrs.js reviews it.
 export async function reviewDaysOf(requests, { tx, user, body }) {
   const past = requests.map(datesOf).filter(({ from }) => from <= user.today);
   if (!past.length) return;

@@ -2,24 +2,18 @@ import { monthOf } from '../../../domain/dates/dates.js';
 import { saleId } from '../../../domain/records/ids.js';
 import { LIMITS } from '../../../domain/values/limits.js';
 import { lineValue } from '../../../domain/values/money.js';
-import { saleRecord } from '../../../domain/records/records.js';
 import { saleFault } from '../../../domain/sales/saleParties.js';
 import { pricesOfMonth } from '../../../domain/sales/sales.js';
 import { jsonList } from '../../db/table.js';
-import { sales } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
-import { simpleKind } from '../batch.js';
-import { HOLDINGS, listingsOf, outletFinder } from '../reach.js';
+import { HOLDINGS, listingsOf, outletFinder } from '../references.js';
 
 function requireOwnEntry(sale) {
   if (sale?.source === 'upload')
     throw invalid('Sales that the office uploaded cannot be changed');
 }
 
-export default simpleKind({
-  entity: 'sales',
-  schema: saleRecord,
-  table: sales,
+export default {
   remove: requireOwnEntry,
 
   async load(records, { tx }) {
@@ -76,4 +70,4 @@ export default simpleKind({
       territoryId,
     };
   },
-});
+};

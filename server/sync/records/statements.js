@@ -1,13 +1,11 @@
 import sortBy from 'lodash/sortBy.js';
 import { monthOf } from '../../../domain/dates/dates.js';
 import { statementId } from '../../../domain/records/ids.js';
-import { statementRecord } from '../../../domain/records/records.js';
-import { statements } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
 import { lastRestore, putLinesBack } from '../../expenses/returned.js';
-import { outdated, simpleKind } from '../batch.js';
+import { outdated } from '../batch.js';
 
-// The phone's account of the statement counts only if a restore can have lost it.
+// The phone's copy of a statement is trusted only if the last restore could have lost it.
 function returnOf({ month, returned }, { batch, restore }) {
   const isCredible =
     returned &&
@@ -17,11 +15,7 @@ function returnOf({ month, returned }, { batch, restore }) {
   return isCredible ? returned : null;
 }
 
-export default simpleKind({
-  entity: 'statements',
-  schema: statementRecord,
-  table: statements,
-
+export default {
   load: async (records, { tx }) => ({
     totals: await tx.rows(
       'select month, sum(amount) as total from expenses where month = any ($1) and not deleted group by month',
@@ -36,7 +30,7 @@ export default simpleKind({
     const returned = returnOf(record, facts);
     if (record.id !== statementId(user.id, month))
       throw invalid('The id is not that of this month’s statement');
-    // The backup may have it as still waiting.
+    // The backup may have it as still awaiting approval.
     const replaceable = returned ? ['rejected', 'submitted'] : ['rejected'];
     if (before && !replaceable.includes(before.state))
       throw outdated(before, `This month was already ${before.state}`);
@@ -44,7 +38,7 @@ export default simpleKind({
       throw invalid('A month that has not begun cannot be submitted');
     if (!returned && batch.faultyMonths.has(month)) {
       throw invalid(
-        'A day or an expense of this month was refused. Mend or withdraw it, then submit again.',
+        'A day or an expense of this month was refused. Fix or withdraw it, then submit again.',
       );
     }
     return {
@@ -57,7 +51,7 @@ export default simpleKind({
     };
   },
 
-  // The earliest first, so that it lets go of a late claim before a later month asks for it.
+  // Earliest month first, so that a late claim leaves it before a later month takes that claim.
   async after(changed, { batch: { tx }, user }) {
     for (const { id, month, returned, beforeRestore } of sortBy(
       changed,
@@ -81,4 +75,4 @@ export default simpleKind({
       });
     }
   },
-});
+};

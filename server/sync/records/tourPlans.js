@@ -1,10 +1,8 @@
 import { monthStart } from '../../../domain/dates/dates.js';
 import { emptyDates } from '../../../domain/plans/plans.js';
-import { tourPlanRecord } from '../../../domain/records/records.js';
-import { tourPlans } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
-import { outdated, simpleKind } from '../batch.js';
-import { loadAreaIds, requireAreas } from '../reach.js';
+import { outdated } from '../batch.js';
+import { loadAreaIds, requireAreas } from '../references.js';
 import { reviewDaysOf } from './review.js';
 
 function requireUnapproved(plan) {
@@ -35,10 +33,7 @@ async function load(records, { tx }) {
   return { ...areas, leaves };
 }
 
-export default simpleKind({
-  entity: 'tourPlans',
-  schema: tourPlanRecord,
-  table: tourPlans,
+export default {
   load,
   remove: requireUnapproved,
 
@@ -51,7 +46,7 @@ export default simpleKind({
       record.days.flatMap(day => day.routeAreaIds),
       areaIds,
     );
-    // The manager's comment stays in view while the rep mends the plan.
+    // The manager's comment stays in view while the rep fixes the plan.
     const comment = record.state === 'draft' ? before?.comment : null;
     return {
       ...record,
@@ -76,4 +71,4 @@ export default simpleKind({
     }
     await reviewDaysOf(changed, batch);
   },
-});
+};

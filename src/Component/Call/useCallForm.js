@@ -5,7 +5,6 @@ import {
 } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual.js';
 import noop from 'lodash/noop.js';
-import pick from 'lodash/pick.js';
 import { useEffect, useRef, useState } from 'react';
 import { createFormControl } from 'react-hook-form';
 import { useDispatch, useStore } from 'react-redux';
@@ -18,6 +17,7 @@ import {
   linesForm,
 } from '../../../domain/calls/callEntry';
 import { timeIn } from '../../../domain/dates/dates';
+import calls from '../../../domain/records/calls';
 import { hideToast, toast, toastFailure } from '../../Control/Overlay/toast';
 import { saveCall } from '../../Controller/CallController';
 import { readClock } from '../../Controller/ClockController';
@@ -28,18 +28,6 @@ import { callDraftKey } from '../../Redux/draftSelectors';
 import { selectDraft, selectRecord } from '../../Redux/selectors';
 import { selectVisitsOf } from '../../Redux/visitSelectors';
 
-const BLANK = {
-  outcome: 'met',
-  reason: null,
-  jointWithManager: false,
-  productsDetailed: [],
-  samples: [],
-  orders: [],
-  stockistId: null,
-  detailViews: [],
-  notes: '',
-  nextObjective: '',
-};
 const SAVED = 'Call saved';
 const RETURN_TO = ['Home', 'Day', 'CloseDay'];
 
@@ -63,18 +51,21 @@ const schema = z.preprocess(
 );
 
 function startingValues(state, { outletId, call, id, clock }) {
+  const { rcpa, ...values } = calls.formValues(call);
   if (call) {
     return {
-      ...pick(call, ['id', 'outletId', ...Object.keys(BLANK)]),
+      ...values,
+      id: call.id,
+      outletId: call.outletId,
       baseRev: call.rev,
       time: timeIn(call.time, clock.timeZone),
-      audits: auditsOf(call.rcpa),
+      audits: auditsOf(rcpa),
     };
   }
   const ordered = lastOrder(selectVisitsOf(state)(outletId));
   const supplier = selectRecord(state, 'outlets', ordered?.stockistId);
   return {
-    ...BLANK,
+    ...values,
     id,
     outletId,
     time: timeIn(clock.now, clock.timeZone),
@@ -137,7 +128,8 @@ export default function useCallForm(params, call) {
   const [form] = useState(() =>
     createFormControl({
       resolver: zodResolver(schema),
-      defaultValues: draft?.values ?? fresh,
+      // A draft may be older than one of the fields.
+      defaultValues: { ...fresh, ...draft?.values },
     }),
   );
 

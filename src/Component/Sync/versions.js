@@ -1,6 +1,11 @@
 // What a rep entered in each kind of record, as {label: words}, so that two versions can be compared.
+import isNil from 'lodash/isNil.js';
+import lowerCase from 'lodash/lowerCase.js';
 import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
+import upperFirst from 'lodash/upperFirst.js';
+import { addedFields } from '../../../domain/records/firstFields.js';
+import { RECORDS } from '../../../domain/records/index.js';
 import { productLabel } from '../../../domain/values/labels.js';
 import { OUTLET_TYPE_LABELS } from '../../../domain/outlets/outlets.js';
 import { duration } from '../Detailing/words';
@@ -83,14 +88,37 @@ const DESCRIBERS = {
   unlockRequests: ({ reason }) => ({ Reason: reason }),
 };
 
+// A field that was added since the first release is shown by its name, if it has one of these types.
+const WORDS_BY_TYPE = {
+  text: value => value,
+  boolean: value => (value ? 'Yes' : 'No'),
+  int: (value, format) => format.number(value),
+  numeric: (value, format) => format.number(value),
+  date: (value, format) => format.date(value),
+};
+
+const describeAdded = (kind, record, { format }) =>
+  Object.fromEntries(
+    addedFields(kind)
+      .filter(name => !isNil(record[name]))
+      .map(name => [
+        upperFirst(lowerCase(name)),
+        WORDS_BY_TYPE[kind.fields[name].type]?.(record[name], format),
+      ]),
+  );
+
 // [{label, mine, theirs}] where the entry that lost a conflict differs from the server's `row`.
 export function differences({ entity, data, fields }, row, known) {
-  // An outlet's edit changes only its own fields.
-  const own = entity === 'outlets' ? { ...row, ...pick(data, fields) } : data;
+  const kind = RECORDS[entity];
+  const own = kind.partialEdits ? { ...row, ...pick(data, fields) } : data;
   const [mine, theirs] = [own, row].map(record =>
     !record || record.deleted
       ? { Status: 'Deleted' }
-      : { Status: 'Kept', ...DESCRIBERS[entity](record, known) },
+      : {
+          Status: 'Kept',
+          ...describeAdded(kind, record, known),
+          ...DESCRIBERS[entity]?.(record, known),
+        },
   );
   return union(Object.keys(mine), Object.keys(theirs))
     .map(label => ({

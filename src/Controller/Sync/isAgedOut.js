@@ -1,4 +1,4 @@
-// A pull no longer brings these, so their absence says nothing.
+// Whether a row is older than the months that a pull brings. Its absence then does not mean that it was lost.
 export function isAgedOut(
   { date, to, month, recordedAt, closedAt },
   firstDate,

@@ -1,12 +1,14 @@
 import chunk from 'lodash/chunk.js';
 import { setClock } from '../../../domain/dates/clock.js';
 import { heldFrom } from '../../../domain/days/days.js';
+import { RECORDS } from '../../../domain/records/index.js';
 import * as SyncAPI from '../../API/SyncAPI.js';
 import { selectOutbox } from '../../Redux/selectors.js';
 import { readingOf } from '../ClockController.js';
-import { PUSHED_ENTITIES } from './batches.js';
 import { isAgedOut } from './isAgedOut.js';
+import { lostWork } from './lostWork.js';
 import { repricings } from './repricings.js';
+import { repeatDeletions } from './tombstones.js';
 import { put } from './workspace.js';
 
 // Storage takes only so many keys in one write.
@@ -28,8 +30,8 @@ async function fetchPages(api, getState) {
       pulled.reset = pulled.reset === 'restore' ? 'restore' : resetReason;
     }
     for (const entity in changes) {
-      // The rep's own deletions are kept, so that a later edit continues their revisions.
-      const keepsDeleted = PUSHED_ENTITIES.includes(entity);
+      // The rep's own deletions are kept as tombstones, so that a later edit continues their revisions.
+      const keepsDeleted = entity in RECORDS;
       for (const row of changes[entity]) {
         row.syncState = 'synced';
         put(
@@ -48,8 +50,6 @@ async function fetchPages(api, getState) {
 
 // Queued before the rows are replaced, so that a crash in between only means doing it again.
 export async function queueLostWork(workspace, { rows }, pulled) {
-  // Loaded when needed, since building its schemas would slow every start.
-  const { lostWork } = await import('./lostWork.js');
   for (const part of chunk(lostWork(rows, pulled), ENTRIES_PER_WRITE)) {
     await workspace.commit(({ outbox }) => {
       const change = {};
@@ -58,11 +58,12 @@ export async function queueLostWork(workspace, { rows }, pulled) {
         // The server is ahead, so an unsent edit meets it as it would have without a restore.
         if (unsent && pulled.rows[lost.entity]?.[lost.id]?.rev > lost.data.rev)
           continue;
-        const outranks =
-          lost.data.state === 'closed' && unsent?.data.state !== 'closed';
+        const { replacesUnsent } = RECORDS[lost.entity];
         const entry =
-          unsent && !outranks ? { baseRev: lost.data.rev, ...unsent } : lost;
-        // An unsent edit of an outlet that the server lost must now carry every field.
+          unsent && !replacesUnsent(lost.data, unsent.data)
+            ? { baseRev: lost.data.rev, ...unsent }
+            : lost;
+        // A partial edit of a record that the server lost must now carry every field.
         const fields = Object.keys(entry.data);
         put(change, 'outbox', entry.entity, entry.id, {
           ...entry,
@@ -75,35 +76,15 @@ export async function queueLostWork(workspace, { rows }, pulled) {
   }
 }
 
-// A record that reached the server after its deletion, from a late request or another phone, is deleted again.
-function repeatDeletions(change, records) {
-  for (const entity of PUSHED_ENTITIES) {
-    for (const [id, row] of Object.entries(change.rows[entity] ?? {})) {
-      const data = records.rows[entity]?.[id];
-      const isBack =
-        data?.untraced && data.deleted && !row.deleted && row.rev <= data.rev;
-      if (!isBack || records.outbox[entity]?.[id]) continue;
-      const fields = ['deleted', 'rev', 'recordedAt'];
-      put(change, 'outbox', entity, id, {
-        entity,
-        id,
-        data,
-        fields,
-        status: 'pending',
-      });
-    }
-  }
-}
-
 function changeFor(records, { rows, reset, today }) {
-  const change = { rows, drafts: repricings(records.rows.calls, rows.calls) };
+  const change = { rows, drafts: repricings(records.rows, rows) };
   const firstDate = heldFrom(today);
   repeatDeletions(change, records);
   for (const entity in reset ? records.rows : {}) {
     for (const [id, row] of Object.entries(records.rows[entity])) {
-      // A full pull brings no deletions, and the rep's must outlast it in case of a restore.
+      // A full pull brings no tombstones. The rep's own are kept, to be resent after a restore.
       const kept =
-        row.deleted && entity !== 'outlets' && !isAgedOut(row, firstDate);
+        row.deleted && RECORDS[entity]?.deletable && !isAgedOut(row, firstDate);
       if (!kept && !rows[entity]?.[id]) put(change, 'rows', entity, id, null);
     }
   }

@@ -1,30 +1,31 @@
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import partition from 'lodash/partition.js';
+import { RECORDS } from '../../../domain/records/index.js';
 import { notOurServer } from '../../API/client.js';
 import * as SyncAPI from '../../API/SyncAPI.js';
 import { awaitsRep, entriesOf, withUnsent } from '../../Redux/outbox.js';
 import { intoBatches, recordToSend } from './batches.js';
+import { localTombstone } from './tombstones.js';
 import { put } from './workspace.js';
 
-const PAID_FOR = ['dcrs', 'calls', 'expenses'];
 const HELD_BACK = {
   status: 'error',
   message:
-    'A call, a day or an expense of this month was refused. Mend or withdraw it, then submit again.',
+    'A call, a day or an expense of this month was refused. Fix or withdraw it, then submit again.',
 };
 
 const keyOf = ({ entity, id }) => `${entity} ${id}`;
 
 // The server holds a statement back only for refusals in its own batch. The phone knows the others.
-// One that returns after a restore brings its own lines.
+// A statement that is resent after a restore carries its own lines, so it need not wait.
 const mustWait = ({ entity, data }, batch, outbox) =>
-  entity === 'statements' &&
+  RECORDS[entity].submitsMonth &&
   !data.returned &&
   entriesOf(outbox).some(
     other =>
       other.status === 'error' &&
-      PAID_FOR.includes(other.entity) &&
+      RECORDS[other.entity].affectsPay &&
       other.data.date?.startsWith(data.month) &&
       !batch.includes(other),
   );
@@ -39,13 +40,9 @@ function applyResults(records, batch, results) {
       record ??
       (status === 'ok' &&
         withUnsent(records.rows[entity]?.[id], { ...sent, status: 'pending' }));
-    // The server had nothing to delete and kept no trace, so the phone does, in case the record turns up.
-    const trace = record &&
-      !record.rev &&
-      sent.data.deleted && { ...sent.data, untraced: true };
     if (row)
       put(change, 'rows', entity, id, {
-        ...trace,
+        ...localTombstone(sent.data, record),
         ...row,
         syncState: 'synced',
       });
@@ -80,7 +77,7 @@ async function send(api, entries, cursor) {
   return results;
 }
 
-// Refused records go again too, since an unlock or a mended outlet may have cleared their way.
+// Refused records go again too, since an unlock or a fixed outlet may have cleared their way.
 export async function pushUnsent({ api, workspace, getState }) {
   const sendable = entriesOf(getState().records.outbox).filter(
     entry => !awaitsRep(entry),

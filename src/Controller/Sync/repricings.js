@@ -2,7 +2,7 @@ import { repricingKey } from '../../Redux/draftSelectors.js';
 
 // The server prices an order as of the call's time, and a phone without signal may not have had that price.
 // Gives a notice, by its key, for each pulled call whose unit prices are not those that the rep saw.
-export function repricings(held = {}, pulled = {}) {
+export function repricings({ calls: held = {} }, { calls: pulled = {} }) {
   const notices = {};
   for (const [callId, call] of Object.entries(pulled)) {
     const seen = held[callId];

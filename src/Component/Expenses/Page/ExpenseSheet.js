@@ -1,5 +1,5 @@
 import { useDispatch } from 'react-redux';
-import { expenseForm } from '../../../../domain/records/records.js';
+import expenses from '../../../../domain/records/expenses.js';
 import FormSheet from '../../../Content/FormSheet';
 import { RequestNotices } from '../../../Content/RequestState';
 import Button from '../../../Control/Button/Button';
@@ -16,6 +16,8 @@ import { useFormat } from '../../../Hooks/useFormat.js';
 import { useSettings, useToday } from '../../../Hooks/useRecords.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
 
+const expenseForm = expenses.form.omit({ kind: true });
+
 // `line` is a claim, or the `{id, date}` of a new one. `month` is the one on screen.
 export default function ExpenseSheet({ line, month, onClose }) {
   const dispatch = useDispatch();
@@ -26,9 +28,9 @@ export default function ExpenseSheet({ line, month, onClose }) {
   const form = useSubmit({
     schema: expenseForm,
     defaultValues: {
+      ...expenses.formValues(line),
       date: line.date,
       amount: String(line.amount ?? ''),
-      note: line.note ?? '',
     },
     async onValid(values) {
       const paidIn = await dispatch(saveExpense(line, values));

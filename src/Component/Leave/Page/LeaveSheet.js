@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
-import { leaveForm } from '../../../../domain/records/records.js';
+import leaves from '../../../../domain/records/leaves.js';
 import FormSheet from '../../../Content/FormSheet';
 import { RequestNotices } from '../../../Content/RequestState';
 import Button from '../../../Control/Button/Button';
@@ -28,8 +28,8 @@ export default function LeaveSheet({ leave, onClose }) {
   const dispatch = useDispatch();
   const { id, from, to, reason = '', state } = leave;
   const form = useSubmit({
-    schema: leaveForm,
-    defaultValues: { from, to, reason },
+    schema: leaves.form,
+    defaultValues: { ...leaves.formValues(leave), from, to, reason },
     async onValid(values) {
       await dispatch(requestLeave({ id, ...values }));
       onClose();

@@ -1,7 +1,7 @@
 import range from 'lodash/range.js';
 import { useDispatch, useSelector } from 'react-redux';
 import * as z from 'zod';
-import { dayTemplateRecord } from '../../../../domain/records/records.js';
+import dayTemplates from '../../../../domain/records/dayTemplates.js';
 import Facts from '../../../Content/Facts';
 import FormSheet from '../../../Content/FormSheet';
 import ChipGroup from '../../../Control/Button/ChipGroup';
@@ -21,7 +21,7 @@ import {
 
 const WEEKDAYS = range(1, 8);
 const schema = z.object({
-  week: z.array(dayTemplateRecord.shape.routeAreaIds),
+  week: z.array(dayTemplates.fields.routeAreaIds.rule),
 });
 
 // With a month in `copyInto`, saving also fills that month's empty days.

@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import isEqual from 'lodash/isEqual.js';
+import omit from 'lodash/omit.js';
 import pickBy from 'lodash/pickBy.js';
 import { useEffect, useRef, useState } from 'react';
 import {
@@ -9,6 +11,7 @@ import {
   OUTLET_TYPE_LABELS,
   VISIT_CLASSES,
 } from '../../../../domain/outlets/outlets.js';
+import outlets from '../../../../domain/records/outlets.js';
 import Screen from '../../../Content/Screen';
 import Button from '../../../Control/Button/Button';
 import Card from '../../../Control/Display/Card';
@@ -38,16 +41,13 @@ function startingValues(outlet, params, areas) {
   };
   const onlyArea = !outlet && areas.length === 1 ? areas[0].value : '';
   return {
+    ...omit(outlets.formValues(given), 'retiredReason'),
     type: given.type in OUTLET_TYPE_LABELS ? given.type : 'doctor',
     name: given.name ?? '',
     routeAreaId: areas.some(area => area.value === given.routeAreaId)
       ? given.routeAreaId
       : onlyArea,
-    speciality: given.speciality ?? '',
-    visitClass: given.visitClass ?? null,
-    phone: given.phone ?? '',
     code: given.code ?? '',
-    notes: given.notes ?? '',
   };
 }
 
@@ -95,7 +95,7 @@ export default function OutletForm({
     };
     const typed = getValues();
     const fields = outlet
-      ? pickBy(values, (_, name) => typed[name] !== start[name])
+      ? pickBy(values, (_, name) => !isEqual(typed[name], start[name]))
       : values;
     const chosen = IDENTIFYING.some(name => name in fields)
       ? await settleDuplicates(values)

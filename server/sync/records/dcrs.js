@@ -1,7 +1,8 @@
-// Days, then their calls, then each close, then what each of those days now earns.
+// Applies daily reports and calls together: opens the days, applies their calls, closes them and updates their pay.
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
 import memoize from 'lodash/memoize.js';
+import pick from 'lodash/pick.js';
 import { monthOf } from '../../../domain/dates/dates.js';
 import {
   callLock,
@@ -11,17 +12,23 @@ import {
   isLate,
   reviewedDay,
 } from '../../../domain/days/days.js';
+import callKind from '../../../domain/records/calls.js';
+import dayKind from '../../../domain/records/dcrs.js';
+import { addedFields } from '../../../domain/records/firstFields.js';
 import { dayId } from '../../../domain/records/ids.js';
-import { callRecord, dcrRecord } from '../../../domain/records/records.js';
 import { calls, dcrs, expenses } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
 import { payChanges } from '../../expenses/pay.js';
 import { byId, forPhone, idsOf, outdated, wholeRecords } from '../batch.js';
 import { digestOf, withDigest } from '../digests.js';
-import { buildCall, requireUnlocked } from './calls.js';
+import { keepNewerFields } from '../olderClients.js';
+import { callRow, requireUnlocked } from './calls.js';
 import { loadDayFacts } from './dayFacts.js';
 
+const ADDED_FIELDS = addedFields(dayKind);
+
 const newDay = (repId, date) => ({
+  ...pick(dayKind.formValues(), ADDED_FIELDS),
   id: dayId(repId, date),
   repId,
   date,
@@ -52,7 +59,8 @@ async function datesTouched(batch, dayEntries, callEntries) {
   return [...dates];
 }
 
-function openDay({ record }, { batch, dayOn, touched, areasById }) {
+function openDay(entry, { batch, dayOn, touched, areasById }) {
+  const { record } = entry;
   const day = dayOn(record.date);
   if (record.id !== day.id)
     throw invalid(
@@ -61,6 +69,7 @@ function openDay({ record }, { batch, dayOn, touched, areasById }) {
   if (record.date > batch.user.today)
     throw invalid(callLock(record.date, day, batch.user.today));
   if (day.state === 'closed') return;
+  Object.assign(day, pick(keepNewerFields(dayKind, entry, day), ADDED_FIELDS));
   day.areaIds = record.areaIds?.filter(id => areasById[id]) ?? day.areaIds;
   // The planned calls are what the day is measured against, so its first call fixes them.
   if (!day.callCount || !day.plannedOutletIds.length)
@@ -77,7 +86,7 @@ function closeDay({ record, result }, facts) {
   const { batch, dayOn, faultyDays } = facts;
   const day = dayOn(record.date);
   const { km, remarks, closedAt, unlockCount } = record;
-  // Stored digests have these four. A further field may follow them only when it is given.
+  // Stored digests cover exactly these four values, so the list must not change.
   const digest = digestOf([
     km ?? 0,
     remarks ?? '',
@@ -96,7 +105,7 @@ function closeDay({ record, result }, facts) {
     throw outdated(day, CHANGED_BY_ADMIN);
   if (faultyDays.has(day.id)) {
     throw invalid(
-      'A call of this day was refused. Mend or withdraw it, then close the day again.',
+      'A call of this day was refused. Fix or withdraw it, then close the day again.',
     );
   }
   const lock = closeLock(
@@ -117,12 +126,10 @@ function closeDay({ record, result }, facts) {
 }
 
 export default {
-  schemas: { dcrs: dcrRecord, calls: callRecord },
-
   async apply(batch) {
     const { tx, user } = batch;
-    const dayEntries = batch.read('dcrs', dcrRecord);
-    const callEntries = batch.read('calls', callRecord);
+    const dayEntries = batch.read('dcrs', dayKind.schema);
+    const callEntries = batch.read('calls', callKind.schema);
     const dates = await datesTouched(batch, dayEntries, callEntries);
     const facts = await loadDayFacts(batch, {
       dates,
@@ -142,7 +149,7 @@ export default {
     const changedCalls = await batch.revise(callEntries, {
       table: calls,
       stored,
-      build: (record, before) => buildCall(record, before, facts),
+      build: (record, before) => callRow(record, before, facts),
       remove: (before, record) =>
         requireUnlocked(before.date, record.recordedAt, facts),
     });

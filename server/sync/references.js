@@ -1,4 +1,4 @@
-// What a rep may refer to: what was theirs when the record was made, even if it no longer is.
+// The outlets and areas that a record may name: those that were the rep's when it was made.
 import groupBy from 'lodash/groupBy.js';
 import { millis } from '../../domain/dates/dates.js';
 import { jsonList } from '../db/table.js';
@@ -40,21 +40,21 @@ export function outletFinder({ listings, holdings }) {
     label = 'The outlet',
   ) => {
     const versions = versionsOf[outletId] ?? [];
-    const reachable = versions.filter(
+    const held = versions.filter(
       version =>
         endsAfter(version.toAt, recordedAt) &&
         heldAt(holdings, version.territoryId, recordedAt),
     );
-    if (!reachable.length)
+    if (!held.length)
       throw invalid(
         `${label} is not in your territory, or has not reached the server`,
       );
     if (
       date &&
-      reachable.every(version => version.listedTo && version.listedTo < date)
+      held.every(version => version.listedTo && version.listedTo < date)
     ) {
       throw invalid(
-        `${reachable[0].name} was retired before this call. Restore the outlet, or withdraw the call.`,
+        `${held[0].name} was retired before this call. Restore the outlet, or withdraw the call.`,
       );
     }
     return (
