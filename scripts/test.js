@@ -19,6 +19,8 @@ const CORES = availableParallelism();
 
 const nodeTest = concurrency => files =>
   node([
+    // A test's database is gone before optimising its WebAssembly would pay off.
+    '--wasm-tiering-budget=200000000',
     '--test',
     '--test-reporter=spec',
     '--test-timeout=600000',
