@@ -1,8 +1,8 @@
 // How a report's values are named, coloured and written.
 import { monthEnd, monthOf, monthStart } from '../../../domain/dates/dates.js';
-import { paceOf } from '../../../domain/sales/sales.js';
 import { progressTone } from '../../Themes/theme';
 import { STATUSES, statusName } from '../Day/words';
+import { paceTone } from '../Targets/pace';
 
 export const REPORT_ICONS = {
   'rep-scorecard': 'podium',
@@ -64,10 +64,9 @@ export const cellFormat = ({ type }, format) => format[FORMATS[type]];
 export const briefFormat = (column, format) =>
   column.type === 'money' ? format.wholeMoney : cellFormat(column, format);
 
-// A goal for whole months is coloured by its pace, so that a team on course is not red on the 5th.
 export function goalTone(percent, paced, gonePct) {
-  const standing = paced ? paceOf(percent, gonePct) : percent;
-  return standing === null ? undefined : progressTone(standing);
+  if (paced) return paceTone(percent, gonePct);
+  return percent === null ? undefined : progressTone(percent);
 }
 
 // The words that stand in for a figure that was never given, such as "No target set".

@@ -139,7 +139,7 @@ export default function AchievementScreen({ navigation, route }) {
       <Loadable {...summary}>
         {({ totals, rows }) => (
           <>
-            <Headline totals={totals} gone={gone} />
+            <Headline totals={totals} gone={gone} period={scope} />
             <WithoutTarget
               reps={rows.filter(row => !row.targetValue)}
               onSet={

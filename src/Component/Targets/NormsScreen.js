@@ -77,8 +77,7 @@ export default function NormsScreen() {
   async function remove({ fromMonth }) {
     const question = {
       title: `Remove the norms from ${format.month(fromMonth)}?`,
-      message:
-        'The norms before them will run on in their place, in reports too.',
+      message: 'The norms before them will apply instead, in reports too.',
       confirmLabel: 'Remove',
       danger: true,
     };

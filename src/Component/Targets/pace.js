@@ -1,27 +1,37 @@
+import { monthOf } from '../../../domain/dates/dates.js';
 import { paceOf } from '../../../domain/sales/sales.js';
 import { progressTone } from '../../Themes/theme';
 
-// Colours follow the pace, so that a rep on course is not shown red on the 5th.
+const UNDER_WAY = {
+  success: 'Nearly on pace',
+  warning: 'Behind',
+  danger: 'Far behind',
+};
+const ENDED = {
+  success: 'Nearly met',
+  warning: 'Short of target',
+  danger: 'Short of target',
+};
+
+// The colour of any goal that builds up over whole months, so that a rep on course is not shown red on the 5th.
+export function paceTone(percent, gonePct) {
+  const pace = paceOf(percent, gonePct);
+  return pace === null ? undefined : progressTone(pace);
+}
+
 export function describePace(achievementPct, gonePct) {
-  const pace = paceOf(achievementPct, gonePct);
-  if (pace === null) {
+  const tone = paceTone(achievementPct, gonePct);
+  if (!tone) {
     return {
       tone: 'neutral',
       label: achievementPct === null ? 'No target set' : 'Not begun',
     };
   }
-  if (achievementPct >= 100) return { tone: 'success', label: 'Target met' };
-  const tone = progressTone(pace);
-  if (gonePct === 100)
-    return {
-      tone: tone === 'danger' ? tone : 'warning',
-      label: 'Short of target',
-    };
-  if (pace >= 100) return { tone, label: 'On pace' };
-  const words = {
-    success: 'Nearly on pace',
-    warning: 'Behind',
-    danger: 'Far behind',
-  };
-  return { tone, label: words[tone] };
+  if (achievementPct >= 100) return { tone, label: 'Target met' };
+  if (gonePct === 100) return { tone, label: ENDED[tone] };
+  const onPace = paceOf(achievementPct, gonePct) >= 100;
+  return { tone, label: onPace ? 'On pace' : UNDER_WAY[tone] };
 }
+
+export const describeGone = (gonePct, { from, to }) =>
+  `${Math.round(gonePct)}% of the ${monthOf(from) === monthOf(to) ? 'month' : 'period'} gone`;

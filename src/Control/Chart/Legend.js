@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../Layout/Layout';
+import Icon from '../Display/Icon';
 import Text from '../Display/Text';
 
 export function Swatch({ color }) {
@@ -9,9 +10,9 @@ export function Swatch({ color }) {
 export default function Legend({ items }) {
   return (
     <Row wrap gap="md">
-      {items.map(({ label, color }) => (
+      {items.map(({ label, color, icon }) => (
         <Row key={label} gap={6}>
-          <Swatch color={color} />
+          {icon ? <Icon name={icon} size={14} /> : <Swatch color={color} />}
           <Text variant="detail">{label}</Text>
         </Row>
       ))}

@@ -97,7 +97,7 @@ export function Emptied({ day: { date }, onSettled }) {
 const LAPSED = {
   meeting:
     'It was closed as a meeting that is no longer in your plan, so it earns nothing.',
-  leave: 'It was closed as leave that no longer stands.',
+  leave: 'It was closed as leave that no longer applies.',
   holiday: 'It was closed as a holiday that is no longer in your plan.',
 };
 

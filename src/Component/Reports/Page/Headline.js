@@ -1,6 +1,7 @@
 import StatTile from '../../../Content/StatTile';
 import { Grid } from '../../../Control/Layout/Layout';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { describeGone } from '../../Targets/pace';
 import { blankText, briefFormat, goalTone } from '../words';
 
 // Such as "255 of 1,444", unless another tile shows it.
@@ -13,11 +14,9 @@ function workingOf({ type, terms }, { headline, totals }, { number }) {
 }
 
 // What the figure is to be judged against.
-function yardstickOf({ key, paced }, { gonePct, callNorm }, format) {
+function yardstickOf({ key, paced }, { gonePct, callNorm, from, to }) {
   if (key === 'callAverage') return callNorm > 0 && `The norm is ${callNorm}`;
-  return (
-    paced && gonePct < 100 && `${format.percent(gonePct)} of the time has gone`
-  );
+  return paced && gonePct < 100 && describeGone(gonePct, { from, to });
 }
 
 export default function Headline({ report }) {
@@ -40,9 +39,7 @@ export default function Headline({ report }) {
                 ? goalTone(value, column.paced, gonePct)
                 : undefined
             }
-            note={
-              value !== null && !blank && yardstickOf(column, report, format)
-            }
+            note={value !== null && !blank && yardstickOf(column, report)}
           />
         );
       })}

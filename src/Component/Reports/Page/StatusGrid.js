@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { dateRange } from '../../../../domain/dates/dates.js';
 import Card from '../../../Control/Display/Card';
+import Icon from '../../../Control/Display/Icon';
 import Legend from '../../../Control/Chart/Legend';
 import { Row, Stack } from '../../../Control/Layout/Layout';
 import Text from '../../../Control/Display/Text';
@@ -15,7 +16,7 @@ const MARKS = {
   late: { label: 'Late', letter: 'L', tone: 'warning', strong: true },
   missed: { label: 'Missed', letter: 'M', tone: 'danger', strong: true },
   open: { label: 'Open', letter: 'O', tone: 'brand' },
-  leave: { label: 'Leave', letter: 'V', tone: 'neutral' },
+  leave: { label: 'Leave', icon: 'beach', tone: 'neutral' },
 };
 const markOf = status => MARKS[status === 'unlocked' ? 'open' : status];
 
@@ -39,7 +40,8 @@ function Cell({ status, lettered }) {
     : { backgroundColor: fill, borderColor: fill };
   return (
     <View style={[styles.cell, colours]}>
-      {lettered && (
+      {lettered && mark.icon && <Icon name={mark.icon} size={14} />}
+      {lettered && mark.letter && (
         <Text variant="caption" tone={mark.tone} bold={mark.strong}>
           {mark.letter}
         </Text>
@@ -94,8 +96,9 @@ export default function StatusGrid({ report: { rows, from, to } }) {
       </Stack>
       <Legend
         items={[
-          ...Object.values(MARKS).map(({ label, letter, tone }) => ({
-            label: lettered ? `${letter}: ${label}` : label,
+          ...Object.values(MARKS).map(({ label, letter, icon, tone }) => ({
+            label: lettered && letter ? `${letter}: ${label}` : label,
+            icon: lettered && icon,
             color: tones[tone].fill,
           })),
           { label: 'Off day or holiday', color: colors.track },

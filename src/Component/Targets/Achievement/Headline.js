@@ -6,9 +6,9 @@ import Ring from '../../../Control/Chart/Ring';
 import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useWide } from '../../../Themes/theme';
-import { describePace } from '../pace';
+import { describeGone, describePace } from '../pace';
 
-export default function Headline({ totals, gone }) {
+export default function Headline({ totals, gone, period }) {
   const format = useFormat();
   const wide = useWide();
   const {
@@ -50,7 +50,7 @@ export default function Headline({ totals, gone }) {
               <Text tone="muted">
                 {gone === 100
                   ? 'The period is over'
-                  : `${format.percent(gone)} of the time has gone`}
+                  : describeGone(gone, period)}
               </Text>
               {measured && <Pill {...pace} />}
             </Stack>

@@ -1,3 +1,5 @@
+import { monthOf } from '../../../../domain/dates/dates.js';
+import { timeGone } from '../../../../domain/sales/sales.js';
 import Bar from '../../../Control/Chart/Bar';
 import Card from '../../../Control/Display/Card';
 import Icon from '../../../Control/Display/Icon';
@@ -7,13 +9,16 @@ import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useToday } from '../../../Hooks/useRecords.js';
 import { makeStyles, useWide } from '../../../Themes/theme';
+import { paceTone } from '../../Targets/pace';
 import { joined, TABS } from '../words';
 
 export default function AreaRow({ area, open, showTerritory, onPress }) {
   const styles = useStyles();
   const format = useFormat();
   const wide = useWide();
-  const isToday = area.nextPlanned === useToday();
+  const today = useToday();
+  const isToday = area.nextPlanned === today;
+  const gone = timeGone(monthOf(today), monthOf(today), today);
   const outlets = Object.entries(area.counts)
     .filter(([, count]) => count > 0)
     .map(([tab, count]) => format.count(count, TABS[tab].one));
@@ -21,7 +26,12 @@ export default function AreaRow({ area, open, showTerritory, onPress }) {
   const coverage = area.listed > 0 && (
     <Row style={wide && styles.coverage}>
       <Stack grow>
-        <Bar percent={area.coveragePct} label={`Coverage of ${area.name}`} />
+        <Bar
+          percent={area.coveragePct}
+          tone={paceTone(area.coveragePct, gone)}
+          marker={gone}
+          label={`Coverage of ${area.name}`}
+        />
       </Stack>
       <Text variant="detail" align="right" style={styles.met}>
         {`${area.met} of ${format.count(area.listed, 'doctor')} met`}

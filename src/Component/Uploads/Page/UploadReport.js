@@ -58,7 +58,7 @@ export default function UploadReport({ report, committed }) {
   const unread = [
     ignored.length > 0 && `Columns not read: ${listOf(ignored)}.`,
     passedOver.length > 0 &&
-      `Rows passed over as totals or headings: ${listOf(passedOver)}.`,
+      `Rows skipped as totals or headings: ${listOf(passedOver)}.`,
   ].filter(Boolean);
 
   return (
