@@ -6,6 +6,7 @@ import call from '../Component/Call/routes';
 import day from '../Component/Day/routes';
 import detailing from '../Component/Detailing/routes';
 import expenses from '../Component/Expenses/routes';
+import finalExpenses from '../Component/FinalExpenses/routes';
 import home from '../Component/Home/routes';
 import leave from '../Component/Leave/routes';
 import plan from '../Component/Plan/routes';
@@ -39,6 +40,7 @@ const ROUTES = [
   admin,
   unlocks,
   unsentWork,
+  finalExpenses,
 ].flat();
 
 const GROUPS = [

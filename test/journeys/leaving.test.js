@@ -53,7 +53,7 @@ async function assertNoOfflineSignIn(page) {
   await see(page, 'This sign-in needs a connection');
 }
 
-test('a deactivated rep’s browser erases the territory and hands over, and an admin accepts the work', async t => {
+test('a deactivated rep’s browser erases the territory and hands over, and an admin accepts the work and submits its pay', async t => {
   const rep = await addRep(server, { name: 'Lata Leaver' });
   const page = await claimOffline(t, rep);
   assert.match(await storedText(page), /Dr. Anil Mehta/);
@@ -83,6 +83,14 @@ test('a deactivated rep’s browser erases the territory and hands over, and an 
     await server.sql('select amount from expenses where rep_id = $1', [rep.id]),
     [{ amount: 60 }],
   );
+
+  await office.goto('/app/');
+  await office.getByText('1 month of final expenses').click();
+  await office.getByRole('button', { name: /Lata Leaver/ }).click();
+  await press(office, 'Submit for approval');
+  await see(office, 'Nothing is left to submit');
+  const [{ repId, total }] = await admin.get('/approvals');
+  assert.deepEqual([repId, total], [rep.id, 60]);
 });
 
 test('after a new password the old one opens nothing, and the new one finds the unsent work', async t => {

@@ -1,10 +1,11 @@
 // A form that was opened before someone else's change leaves that change alone.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sql } from '../../server/db/sql.js';
 import { press, see, type } from '../support/controls.js';
 import { startWithBrowser } from '../support/journey.js';
 
-const { admin, rep, products, today, open } = await startWithBrowser(
+const { server, admin, rep, products, today, open } = await startWithBrowser(
   '2027-03-10T12:00:00+05:30',
 );
 const tap = (page, name) =>
@@ -163,4 +164,25 @@ test('each admin form sends only what was touched', async t => {
       ['Acme Pharma', [6, 7]],
     );
   });
+});
+
+test('a stored currency or e-mail that is not valid blocks no other change, nor a sign-in', async t => {
+  const email = 'ravi@b,c';
+  await server.sql(sql`update settings set currency = 'RUP'`);
+  await server.sql(sql`update users set email = ${email} where id = ${rep.id}`);
+  const page = await open(t, admin, 1440);
+  await page.goto('/app/settings');
+  await type(page, 'Company name', 'Aster Remedies');
+  await press(page, 'Save settings');
+  await see(page, 'Settings saved');
+  await type(page, 'Currency', 'RPS');
+  await press(page, 'Save settings');
+  await see(page, 'Currency must be an ISO code');
+
+  await page.goto('/app/users');
+  await tap(page, 'Ravi Rep');
+  await type(page, 'Name', 'Ravi Rao');
+  await press(page, 'Save');
+  await see(page, 'Ravi Rao saved');
+  await open(t, { user: { ...rep.user, email } });
 });

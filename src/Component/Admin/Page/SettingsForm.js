@@ -36,8 +36,9 @@ export default function SettingsForm({ settings }) {
   const { control, submit, reset, busy, dirty, failure } = useSubmit({
     schema: companySettings,
     defaultValues: toFields(settings),
+    onlyTouched: true,
     async onValid(values, form) {
-      form.reset(toFields(await save(form.touched)));
+      form.reset(toFields(await save(values)));
       toast('Settings saved');
     },
   });

@@ -38,9 +38,10 @@ export default function UserForm({ user, users, territories, onClose }) {
   const form = useSubmit({
     schema: user.id ? existingUser : newUser,
     defaultValues: { ...BLANK, ...user, managerId: user.managerId ?? '' },
-    async onValid(values, { touched }) {
-      await save(user.id, user.id ? touched : values);
-      toast(`${values.name} saved`);
+    onlyTouched: Boolean(user.id),
+    async onValid(values) {
+      await save(user.id, values);
+      toast(`${values.name ?? user.name} saved`);
       onClose();
     },
   });

@@ -10,6 +10,7 @@ export default function Attention({
   approvals,
   unlocks,
   unsentWork,
+  finalExpenses,
   missedDays,
   missedFrom,
   unseenClassA,
@@ -43,6 +44,13 @@ export default function Attention({
       title: `Unsent work from ${count(unsentWork, 'phone')}`,
       detail: 'Of reps who have left, to accept or discard',
       link: { screen: 'UnsentWork' },
+    },
+    finalExpenses && {
+      icon: 'receipt-text-outline',
+      tone: 'warning',
+      title: `${count(finalExpenses, 'month')} of final expenses`,
+      detail: 'Of reps who have left, to submit for approval',
+      link: { screen: 'FinalExpenses' },
     },
     missedDays && {
       icon: 'calendar-remove-outline',
