@@ -32,13 +32,22 @@ const LABELS = {
   yearStartMonth: 'year starts in',
 };
 const SPELLED = {
-  size: fileSize,
+  removedClaims: (claims, format) =>
+    claims
+      .map(
+        ({ date, amount, note }) =>
+          `${format.money(amount)} on ${format.shortDate(date)}${note && ` (${note})`}`,
+      )
+      .join(', '),
+  reportedKm: (days, format) =>
+    days.map(({ date, km }) => `${km} on ${format.shortDate(date)}`).join(', '),
+  size: bytes => fileSize(bytes),
   weeklyOff: days =>
     [...days]
       .sort()
       .map(day => weekdayName(day))
       .join(', ') || 'none',
-  yearStartMonth: monthName,
+  yearStartMonth: number => monthName(number),
 };
 
 const AMOUNTS = ['total', 'price', 'earlierPrice', 'dailyAmount', 'ratePerKm'];
@@ -68,7 +77,7 @@ export function detailsOf(details, named, format) {
     const facts = Object.entries({ ...(from && { from }), ...rest }).map(
       ([key, item]) => {
         const say = AMOUNTS.includes(key) ? format.money : inWords;
-        const words = (SPELLED[key] ?? say)(item);
+        const words = SPELLED[key]?.(item, format) ?? say(item);
         return (
           words &&
           `${LABELS[key] ?? lowerCase(key.replace(/Ids?$/, ''))}: ${words}`
