@@ -44,7 +44,7 @@ const factsFor = (state, date) => ({
   calendar: selectCalendar(state),
   productsById: selectById('products')(state),
   refusal: message => new Error(message),
-  findOutlet: id => selectRecord(state, 'outlets', id),
+  findDoctor: id => selectRecord(state, 'outlets', id),
   findPlace(id) {
     const outlet = selectRecord(state, 'outlets', id);
     const area = selectRecord(state, 'routeAreas', outlet?.routeAreaId);

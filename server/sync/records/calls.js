@@ -1,6 +1,7 @@
 // The rules of one call. dcrs.js runs them, since calls and their day are judged together.
 import { buildCall } from '../../../domain/calls/buildCall.js';
 import { callLock } from '../../../domain/days/days.js';
+import { isStockist } from '../../../domain/outlets/outlets.js';
 import { invalid } from '../../errors.js';
 import { datedAhead } from '../devices.js';
 
@@ -45,15 +46,30 @@ export function callRow(record, before, facts) {
   }
 
   const when = { recordedAt, time: record.time };
-  return buildCall(record, before, {
+  const call = buildCall(record, before, {
     date,
     calendar: facts,
     productsById,
     refusal: invalid,
-    findOutlet: (id, label) => findOutlet(id, when, label),
+    findDoctor(id) {
+      const doctor = findOutlet(id, when, 'A doctor in the audit');
+      if (doctor.type !== 'doctor')
+        throw invalid(`${doctor.name} is in the audit but is not a doctor`);
+      return doctor;
+    },
     findPlace(id) {
       const outlet = findOutlet(id, { ...when, date });
       return { outlet, area: areasById[outlet.routeAreaId] };
     },
   });
+  if (call.stockistId && call.stockistId !== before?.stockistId) {
+    const supplier = findOutlet(
+      call.stockistId,
+      when,
+      'The supplying stockist',
+    );
+    if (!isStockist(supplier.type))
+      throw invalid(`${supplier.name} is not a stockist`);
+  }
+  return call;
 }
