@@ -1,6 +1,7 @@
 // PostgreSQL as the engine.
 import { parse } from 'pg-connection-string';
 import { createPool } from './pool.js';
+import { literal, sql } from './sql.js';
 
 const APPLICATION = 'pharma-crm';
 const PROBE_MS = 3_000;
@@ -54,14 +55,14 @@ export function connectPostgres({ url, replicaUrl, deadlines }) {
     replica,
 
     async withoutDeadlines(client, work) {
-      await client.query(`set local lock_timeout = 0; set local statement_timeout = 0;
-        set local idle_in_transaction_session_timeout = '${MAINTENANCE_IDLE}'`);
+      await client.query(sql`set local lock_timeout = 0; set local statement_timeout = 0;
+        set local idle_in_transaction_session_timeout = ${literal(MAINTENANCE_IDLE)}`);
       return work();
     },
 
     trouble: () =>
       (probing ??= probe
-        .query('select')
+        .query(sql`select`)
         .then(
           () => null,
           error => (/timeout/.test(error.message) ? 'stuck' : 'down'),
@@ -78,8 +79,7 @@ export function connectPostgres({ url, replicaUrl, deadlines }) {
 // Ends this application's other connections, whichever server has them.
 export const endOtherConnections = client =>
   client.query(
-    `select pg_terminate_backend(pid, 5000) from pg_stat_activity
-     where (datname, usename, application_name) = (current_database(), current_user, $1)
+    sql`select pg_terminate_backend(pid, 5000) from pg_stat_activity
+     where (datname, usename, application_name) = (current_database(), current_user, ${APPLICATION})
        and pid <> pg_backend_pid()`,
-    [APPLICATION],
   );

@@ -8,6 +8,7 @@
 // `facts` also has `batch`, `user`, `entries` and `stored` (rows by id).
 import fs from 'node:fs';
 import { ENTITIES } from '../../domain/records/index.js';
+import { sql } from '../db/sql.js';
 import { RECORD_TABLES } from '../db/tables.js';
 import { byId, idsOf, wholeRecords } from './batch.js';
 
@@ -31,9 +32,8 @@ export async function applyKind(batch, { entity, schema }) {
   const table = RECORD_TABLES[entity];
   const entries = batch.read(entity, schema);
   const [rows, { related = [], ...loaded } = {}] = await Promise.all([
-    tx.rows(`select ${table.stored} from ${table.name} where id = any ($1)`, [
-      idsOf(entries),
-    ]),
+    tx.rows(sql`select ${table.stored} from ${table.identifier}
+          where rep_id = ${user.id} and id = any (${idsOf(entries)})`),
     load?.(wholeRecords(entries), batch),
   ]);
   const stored = byId([...related, ...rows]);

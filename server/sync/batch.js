@@ -8,6 +8,7 @@ import {
 } from '../../domain/values/fields.js';
 import { revisionFields } from '../../domain/records/describe.js';
 import { RECORDS } from '../../domain/records/index.js';
+import { sql } from '../db/sql.js';
 import { conflict, invalid, Refusal } from '../errors.js';
 import { recordDigester, withDigest } from './digests.js';
 import { keepNewerFields } from './olderClients.js';
@@ -102,7 +103,9 @@ export class Batch {
     if (!this.checkOwners) return new Set();
     const ids = idsOf(entries).filter(id => !stored.has(id));
     const rows = await this.tx.asSystem(() =>
-      this.tx.rows(`select id from ${table.name} where id = any ($1)`, [ids]),
+      this.tx.rows(
+        sql`select id from ${table.identifier} where id = any (${ids})`,
+      ),
     );
     return new Set(rows.map(row => row.id));
   }

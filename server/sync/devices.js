@@ -3,46 +3,57 @@
 import isEqual from 'lodash/isEqual.js';
 import { instantAt, millis } from '../../domain/dates/dates.js';
 import { LIMITS } from '../../domain/values/limits.js';
-import { prepared } from '../db/transaction.js';
+import { prepared, sql } from '../db/sql.js';
 
 // Servers that share a database may differ by this much. A later time was noted under a wrong clock.
 const CLOCK_SLACK_MS = 10 * 60_000;
 // How long a device may have been offline when all its stored times are in the future.
 const UNKNOWN_ABSENCE_MS = 14 * 86_400_000;
 
-const MINE = 'rep_id = my_id() and id = $1';
+const MINUTE = sql`interval '1 minute'`;
+const DAY = sql`interval '1 day'`;
+const myDevice = deviceId => sql`rep_id = my_id() and id = ${deviceId}`;
 // A future time counts as old too, since it means that the server's clock was put back.
 const isOlder = (column, age) =>
-  `(${column} is null or ${column} not between app_now() - interval '${age}' and app_now())`;
+  sql`(${column} is null or ${column} not between app_now() - ${age} and app_now())`;
 
 // At most one write a minute, unless the phone catches up or falls behind.
 const NOTE_PULL = {
-  caughtUp: prepared(`
+  caughtUp: prepared(
+    (deviceId, wasReset) => sql`
     update devices set last_sync_at = app_now(), caught_up_at = app_now(), behind_at = null, refused = '{}'
-    where ${MINE} and ($2 or ${isOlder('caught_up_at', '1 minute')})`),
+    where ${myDevice(deviceId)} and (${wasReset} or ${isOlder(sql`caught_up_at`, MINUTE)})`,
+  ),
   // A phone pushes before it pulls, so a day later it has sent whatever it held at the earlier pull.
-  behind: prepared(`
+  behind: prepared(
+    deviceId => sql`
     update devices set last_sync_at = app_now(),
-      caught_up_at = case when behind_at < app_now() - interval '1 day' then behind_at else caught_up_at end,
-      behind_at = case when ${isOlder('behind_at', '1 day')} then app_now() else behind_at end
-    where ${MINE} and (behind_at is null or ${isOlder('last_sync_at', '1 minute')})`),
-  seen: prepared(`update devices set last_sync_at = app_now() where ${MINE}`),
+      caught_up_at = case when behind_at < app_now() - ${DAY} then behind_at else caught_up_at end,
+      behind_at = case when ${isOlder(sql`behind_at`, DAY)} then app_now() else behind_at end
+    where ${myDevice(deviceId)} and (behind_at is null or ${isOlder(sql`last_sync_at`, MINUTE)})`,
+  ),
+  seen: prepared(
+    deviceId =>
+      sql`update devices set last_sync_at = app_now() where ${myDevice(deviceId)}`,
+  ),
 };
 
 export function notePull(tx, { deviceId }, { unsent, resetReason, paging }) {
   // After a restore, on any of the pages, the phone has yet to learn what it must resend.
   if (resetReason === 'restore' || paging?.full)
-    tx.send(NOTE_PULL.seen, [deviceId]);
+    tx.send(NOTE_PULL.seen(deviceId));
   else if (unsent || resetReason === 'first')
-    tx.send(NOTE_PULL.behind, [deviceId]);
-  else tx.send(NOTE_PULL.caughtUp, [deviceId, Boolean(resetReason)]);
+    tx.send(NOTE_PULL.behind(deviceId));
+  else tx.send(NOTE_PULL.caughtUp(deviceId, Boolean(resetReason)));
 }
 
 export const datedAhead = what =>
   `Its date had not come yet when this ${what} was entered. Give it the right date, or withdraw it.`;
 
 const LOAD = prepared(
-  `select iso(caught_up_at) as caught_up_at, iso(first_seen_at) as first_seen_at, refused from devices where ${MINE}`,
+  deviceId =>
+    sql`select iso(caught_up_at) as caught_up_at, iso(first_seen_at) as first_seen_at, refused from devices
+      where ${myDevice(deviceId)}`,
 );
 
 const earliest = (...instants) => instants.filter(Boolean).sort()[0];
@@ -50,7 +61,7 @@ const latest = (...instants) => instants.filter(Boolean).sort().at(-1);
 
 export async function loadDevice(tx, { deviceId, now, timeZone }) {
   const shifted = ms => new Date(millis(now) + ms).toISOString();
-  const stored = (await tx.row(LOAD, [deviceId])) ?? { firstSeenAt: now };
+  const stored = (await tx.row(LOAD(deviceId))) ?? { firstSeenAt: now };
   const { refused = {} } = stored;
   const horizon = shifted(CLOCK_SLACK_MS);
   const isPast = instant => instant && instant <= horizon;
@@ -82,10 +93,9 @@ export async function loadDevice(tx, { deviceId, now, timeZone }) {
       }
       if (isEqual(next, refused)) return;
       const kept = Object.entries(next).slice(-LIMITS.pushRecords);
-      tx.send(`update devices set refused = $2 where ${MINE}`, [
-        deviceId,
-        Object.fromEntries(kept),
-      ]);
+      tx.send(
+        sql`update devices set refused = ${Object.fromEntries(kept)} where ${myDevice(deviceId)}`,
+      );
     },
   };
 }

@@ -1,110 +1,128 @@
 // What a phone holds, as one query per list: for a full pull, and for the changes since a cursor.
-// Policies limit each to the rep; the conditions here narrow it to what the phone needs.
 import { mapKinds } from '../../domain/records/index.js';
+import { and, sql } from '../db/sql.js';
 import * as tables from '../db/tables.js';
 
-const SEEN = '$1::pg_snapshot';
-const SINCE = '$2::timestamptz';
-const HELD_FROM = '$3::date';
-const HELD_MONTH = `to_char(${HELD_FROM}, 'YYYY-MM')`;
+const MINE = sql`rep_id = (select my_id())`;
+const MY_TERRITORIES = sql`(select my_territories())::uuid[]`;
+const IN_MY_TERRITORIES = sql`territory_id = any (${MY_TERRITORIES})`;
+const LIVE = sql`not deleted`;
 
-// Comparing transaction ids with a snapshot misses nothing that commits late, as times and sequences do.
-const CHANGED = `tx >= pg_snapshot_xmin(${SEEN}) and not pg_visible_in_snapshot(tx, ${SEEN}) and updated_at >= ${SINCE}`;
-const MINE = 'rep_id = (select my_id())';
-const inMyTerritories = column =>
-  `${column} = any ((select my_territories())::uuid[])`;
-const LIVE = 'not deleted';
-
-function list(
-  table,
-  { scope = 'true', held = 'true', changed = CHANGED } = {},
-) {
-  const query = `select ${table.shown} from ${table.name} where ${scope}`;
-  return { full: `${query} and ${held}`, changes: `${query} and ${changed}` };
+// `scope` says whose rows they are, `held` which of them a full pull has, and `changed` which a later pull has.
+function list(table, { scope, held, changed }) {
+  const where = condition =>
+    sql`select ${table.shown} from ${table.identifier} where ${and(scope, condition)}`;
+  return { full: where(held), changes: where(changed) };
 }
 
-const own = (table, held, changed) =>
-  list(table, { scope: MINE, held, changed });
+function masterLists({ changed }) {
+  const all = (table, scope) => list(table, { scope, changed });
+  const live = (table, scope) => list(table, { scope, held: LIVE, changed });
+  return {
+    settings: all(tables.settings),
+    holidays: live(tables.holidays),
+    allowances: live(tables.allowances),
+    visitNorms: live(tables.visitNorms),
+    territories: all(tables.territories, sql`id = any (${MY_TERRITORIES})`),
+    routeAreas: live(tables.routeAreas, IN_MY_TERRITORIES),
+    // Calls made before a transfer still name these.
+    pastAreas: live(
+      tables.routeAreas,
+      sql`territory_id = any ((select my_past_territories())::uuid[]) and not ${IN_MY_TERRITORIES}`,
+    ),
+    outlets: all(tables.outlets, IN_MY_TERRITORIES),
+    products: all(tables.products),
+    assets: live(tables.assets),
+  };
+}
+
 // The first day bounds the index scan, which the list of days alone would not.
 // `+ 0` keeps the planner from finding it by walking the days in date order.
 function onDays(condition) {
-  const days = `from dcrs where ${MINE} and ${condition}`;
-  return `date = any (array(select date ${days})) and date >= (select min(date + 0) ${days})`;
+  const days = sql`from dcrs where ${MINE} and ${condition}`;
+  return sql`date = any (array(select date ${days})) and date >= (select min(date + 0) ${days})`;
 }
 
-// An older day comes too while there is still work to do on it.
-const HELD_DAY = `(date >= ${HELD_FROM} or state = 'unlocked' or (state = 'open' and call_count > 0))`;
-const OLDER = `${MINE} and date < ${HELD_FROM}`;
+function ownLists({ changed, heldFrom }) {
+  const own = (table, ...held) =>
+    list(table, { scope: MINE, held: and(...held), changed });
+  // The first of these fields that a kind has limits its rows to the months that a phone holds.
+  const heldBy = {
+    month: sql`month >= to_char(${heldFrom}, 'YYYY-MM')`,
+    to: sql`to_date >= ${heldFrom}`,
+    date: sql`date >= ${heldFrom}`,
+  };
+  function usualList({ entity, fields, deletable }) {
+    const period = Object.keys(heldBy).find(name => name in fields);
+    return own(tables.RECORD_TABLES[entity], heldBy[period], deletable && LIVE);
+  }
+  // An older day comes too while there is still work to do on it.
+  const heldDay = sql`(${heldBy.date} or state = 'unlocked' or (state = 'open' and call_count > 0))`;
 
-const recalls = ids =>
-  `select id, calls, calls is null as deleted from outlet_recalls(array(${ids}), ${HELD_FROM})`;
-
-const OPENING_BALANCES = `
-  select id, coalesce(sum(qty), 0) as qty from products left join (
-    select product_id as id, qty from dispatches where ${OLDER} and ${LIVE}
-    union all select product_id, -qty from sample_lines where ${OLDER}
-  ) moves using (id)`;
-
-// The first of these fields that a kind has limits its rows to the months that a phone holds.
-const HELD_BY = {
-  month: `month >= ${HELD_MONTH}`,
-  to: `to_date >= ${HELD_FROM}`,
-  date: `date >= ${HELD_FROM}`,
-};
-
-function usualList({ entity, fields, deletable }) {
-  const period = Object.keys(HELD_BY).find(name => name in fields);
-  const conditions = [HELD_BY[period] ?? 'true', ...(deletable ? [LIVE] : [])];
-  return own(tables.RECORD_TABLES[entity], conditions.join(' and '));
-}
-
-export const PULLED_LISTS = {
-  // Every pushed kind, unless it has a list of its own below.
-  ...mapKinds(usualList),
-  settings: list(tables.settings),
-  holidays: list(tables.holidays, { held: LIVE }),
-  allowances: list(tables.allowances, { held: LIVE }),
-  visitNorms: list(tables.visitNorms, { held: LIVE }),
-  territories: list(tables.territories, { scope: inMyTerritories('id') }),
-  routeAreas: list(tables.routeAreas, {
-    scope: inMyTerritories('territory_id'),
-    held: LIVE,
-  }),
-  // Calls made before a transfer still name these.
-  pastAreas: list(tables.routeAreas, {
-    scope: `not ${inMyTerritories('territory_id')}`,
-    held: LIVE,
-  }),
-  outlets: list(tables.outlets),
-  products: list(tables.products),
-  assets: list(tables.assets, { held: LIVE }),
-  dcrs: own(tables.dcrs, HELD_DAY),
-  // A day that an unlock brings back needs all its calls.
-  calls: own(
-    tables.calls,
-    `${onDays(HELD_DAY)} and ${LIVE}`,
-    `${onDays(CHANGED)} and (date < ${HELD_FROM} or ${CHANGED})`,
-  ),
-  unlockRequests: own(
-    tables.unlockRequests,
-    `(date >= ${HELD_FROM} or state = 'requested')`,
-  ),
-  statements: own(tables.statements),
-  targets: own(tables.targets, `month >= ${HELD_MONTH} and ${LIVE}`),
-  // Deleted entries come too: entering one again continues its revisions.
-  sales: own(tables.sales, `month >= ${HELD_MONTH}`),
-  dispatches: own(tables.dispatches, `date >= ${HELD_FROM} and ${LIVE}`),
-  recalls: {
-    full: `${recalls('select id from outlets')} where calls is not null`,
-    changes: recalls(
-      `select id from outlets where ${CHANGED} union select outlets_called_since(${SEEN}, ${HELD_FROM})`,
+  return {
+    // Every pushed kind, unless a later list has its name.
+    ...mapKinds(usualList),
+    dcrs: own(tables.dcrs, heldDay),
+    calls: list(tables.calls, {
+      scope: MINE,
+      held: and(onDays(heldDay), LIVE),
+      // A day that an unlock brings back needs all its calls.
+      changed: and(onDays(changed), sql`date < ${heldFrom} or ${changed}`),
+    }),
+    unlockRequests: own(
+      tables.unlockRequests,
+      sql`${heldBy.date} or state = 'requested'`,
     ),
-  },
-  openingBalances: {
-    full: `${OPENING_BALANCES} group by id`,
-    changes: `${OPENING_BALANCES}
-      where exists (select from dcrs where ${OLDER} and ${CHANGED})
-        or exists (select from dispatches where ${OLDER} and ${CHANGED})
+    statements: own(tables.statements),
+    targets: own(tables.targets, heldBy.month, LIVE),
+    // Deleted entries come too: entering one again continues its revisions.
+    sales: own(tables.sales, heldBy.month),
+    dispatches: own(tables.dispatches, heldBy.date, LIVE),
+  };
+}
+
+function recalls({ changed, heldFrom, seen }) {
+  const myOutlets = sql`select id from outlets where ${IN_MY_TERRITORIES}`;
+  const of = ids =>
+    sql`select id, calls, calls is null as deleted from outlet_recalls(array(${ids}), ${heldFrom})`;
+  return {
+    full: sql`${of(myOutlets)} where calls is not null`,
+    changes: of(
+      sql`${myOutlets} and ${changed} union select outlets_called_since(${seen}, ${heldFrom})`,
+    ),
+  };
+}
+
+function openingBalances({ changed, heldFrom }) {
+  const older = sql`${MINE} and date < ${heldFrom}`;
+  const balances = sql`
+    select id, coalesce(sum(qty), 0) as qty from products left join (
+      select product_id as id, qty from dispatches where ${older} and ${LIVE}
+      union all select product_id, -qty from sample_lines where ${older}
+    ) moves using (id)`;
+  return {
+    full: sql`${balances} group by id`,
+    changes: sql`${balances}
+      where exists (select from dcrs where ${older} and ${changed})
+        or exists (select from dispatches where ${older} and ${changed})
       group by id`,
-  },
-};
+  };
+}
+
+// `snapshot` and `since` come from the cursor, and `firstDate` is the first that the phone holds.
+export function pulledLists({ snapshot, since, firstDate }) {
+  const seen = sql`${snapshot}::pg_snapshot`;
+  const terms = {
+    seen,
+    heldFrom: sql`${firstDate}::date`,
+    // Comparing transaction ids with a snapshot misses nothing that commits late, as times and sequences do.
+    changed: sql`tx >= pg_snapshot_xmin(${seen}) and not pg_visible_in_snapshot(tx, ${seen})
+      and updated_at >= ${since}::timestamptz`,
+  };
+  return {
+    ...ownLists(terms),
+    ...masterLists(terms),
+    recalls: recalls(terms),
+    openingBalances: openingBalances(terms),
+  };
+}

@@ -1,22 +1,26 @@
 // The outlets and areas that a record may name: those that were the rep's when it was made.
 import groupBy from 'lodash/groupBy.js';
 import { millis } from '../../domain/dates/dates.js';
-import { jsonList } from '../db/table.js';
+import { jsonList, sql } from '../db/sql.js';
 import { invalid } from '../errors.js';
 
 const epochMs = column =>
-  `(extract(epoch from nullif(${column}, 'infinity')) * 1000)::bigint`;
+  sql`(extract(epoch from nullif(${column}, 'infinity')) * 1000)::bigint`;
 
 export const HOLDINGS = jsonList(
-  `select territory_id as "territoryId", ${epochMs('ended_at')} as "endedAt" from holdings where rep_id = my_id()`,
+  sql`select territory_id as "territoryId", ${epochMs(sql`ended_at`)} as "endedAt" from holdings
+    where rep_id = my_id()`,
 );
 
+const EVER_HELD = sql`territory_id = any ((select my_past_territories())::uuid[])`;
+
 export const AREAS = jsonList(
-  'select id, territory_id as "territoryId", category, distance_km as "distanceKm" from route_areas',
+  sql`select id, territory_id as "territoryId", category, distance_km as "distanceKm" from route_areas
+    where ${EVER_HELD}`,
 );
 
 export const listingsOf = ids =>
-  jsonList(`select outlet_id as "outletId", ${epochMs('from_at')} as "fromAt", ${epochMs('to_at')} as "toAt",
+  jsonList(sql`select outlet_id as "outletId", ${epochMs(sql`from_at`)} as "fromAt", ${epochMs(sql`to_at`)} as "toAt",
       type, name, route_area_id as "routeAreaId", territory_id as "territoryId", speciality,
       visit_class as "visitClass", listed_to as "listedTo"
     from listings where outlet_id = any (${ids}::uuid[]) order by from_at`);
@@ -67,7 +71,9 @@ export function outletFinder({ listings, holdings }) {
 export async function loadAreaIds(tx) {
   return {
     areaIds: new Set(
-      (await tx.rows('select id from route_areas')).map(area => area.id),
+      (await tx.rows(sql`select id from route_areas where ${EVER_HELD}`)).map(
+        area => area.id,
+      ),
     ),
   };
 }

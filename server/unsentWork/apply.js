@@ -3,6 +3,7 @@ import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import { dateIn } from '../../domain/dates/dates.js';
 import { sumMoney } from '../../domain/values/money.js';
+import { sql } from '../db/sql.js';
 import { applyLists, RECORD_SCHEMAS } from '../sync/push.js';
 import { USER_FIELDS } from '../users/users.js';
 
@@ -42,8 +43,7 @@ async function pushAll(tx, user, records, until) {
 
 const payByDate = (tx, repId) =>
   tx.rows(
-    'select date, sum(amount) as amount from expenses where rep_id = $1 and not deleted group by date',
-    [repId],
+    sql`select date, sum(amount) as amount from expenses where rep_id = ${repId} and not deleted group by date`,
   );
 
 const sumByDate = lines =>
@@ -61,20 +61,20 @@ export async function applyWork(tx, admin, work, until) {
   const rep = {
     // A caller also carries facts of the company, such as its time zone and epoch.
     ...admin,
-    ...(await tx.row(`select ${USER_FIELDS} from users where id = $1`, [
-      repId,
-    ])),
+    ...(await tx.row(
+      sql`select ${USER_FIELDS} from users where id = ${repId}`,
+    )),
     role: 'rep',
     deviceId,
     now: receivedAt,
     today: dateIn(receivedAt, admin.timeZone),
   };
 
-  tx.send('select lock_rep($1)', [repId]);
+  tx.send(sql`select lock_rep(${repId})`);
   const before = await payByDate(tx, repId);
-  tx.send('select act_as_former_rep($1)', [repId]);
+  tx.send(sql`select act_as_former_rep(${repId})`);
   const results = await pushAll(tx, rep, records, until);
-  tx.send('select act_as($1, app_now())', [admin.id]);
+  tx.send(sql`select act_as(${admin.id}, app_now())`);
   const pay = sumByDate([
     ...(outcome?.pay ?? []),
     ...(await payByDate(tx, repId)),

@@ -6,6 +6,7 @@ import { ENTITIES } from '../../domain/records/index.js';
 import { LIMITS } from '../../domain/values/limits.js';
 import { noteDevice } from '../auth/sessions.js';
 import { findSignIn } from '../auth/signIns.js';
+import { sql } from '../db/sql.js';
 import { conflict, forbidden, invalid, signInRequired } from '../errors.js';
 import { checkSize } from '../sync/push.js';
 
@@ -31,17 +32,17 @@ function listsIn(body) {
 // A repeat, as after a lost reply, changes nothing.
 export async function receive(tx, { id: userId, deviceKey }, body) {
   const { text, count } = listsIn(body);
-  tx.send('select lock_sessions($1)', [userId]);
+  tx.send(sql`select lock_sessions(${userId})`);
   const { deviceId } = await requireFormerRep(tx, deviceKey);
   noteDevice(tx, { userId, deviceId });
   tx.send(
-    `insert into unsent_work (rep_id, device_id, left_at, lists, record_count)
-     select id, $2, access_changed_at, $3, $4 from users where id = $1 on conflict do nothing`,
-    [userId, deviceId, text, count],
+    sql`insert into unsent_work (rep_id, device_id, left_at, lists, record_count)
+     select id, ${deviceId}, access_changed_at, ${text}, ${count} from users
+       where id = ${userId} on conflict do nothing`,
   );
   const { state, isSame } = await tx.row(
-    'select state, lists = $3 as is_same from unsent_work where rep_id = $1 and device_id = $2 and not superseded',
-    [userId, deviceId, text],
+    sql`select state, lists = ${text} as is_same from unsent_work
+      where rep_id = ${userId} and device_id = ${deviceId} and not superseded`,
   );
   if (!isSame) throw conflict('This phone has already handed its work over');
   return { unsentWork: state };

@@ -16,6 +16,7 @@ import callKind from '../../../domain/records/calls.js';
 import dayKind from '../../../domain/records/dcrs.js';
 import { addedFields } from '../../../domain/records/firstFields.js';
 import { dayId } from '../../../domain/records/ids.js';
+import { sql } from '../../db/sql.js';
 import { calls, dcrs, expenses } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
 import { payChanges } from '../../expenses/pay.js';
@@ -51,8 +52,7 @@ async function datesTouched(batch, dayEntries, callEntries) {
   const deletions = idsOf(callEntries.filter(({ record }) => record?.deleted));
   if (deletions.length) {
     const rows = await batch.tx.rows(
-      'select date from calls where id = any ($1)',
-      [deletions],
+      sql`select date from calls where rep_id = ${batch.user.id} and id = any (${deletions})`,
     );
     rows.forEach(row => dates.add(row.date));
   }

@@ -1,5 +1,6 @@
 import { monthOf } from '../../../domain/dates/dates.js';
 import { isFrozen, openMonthFrom } from '../../../domain/expenses/expenses.js';
+import { sql } from '../../db/sql.js';
 import { invalid } from '../../errors.js';
 import { outdated } from '../batch.js';
 import { datedAhead } from '../devices.js';
@@ -14,8 +15,10 @@ function requireChangeable(line, record, { statements }) {
 }
 
 export default {
-  load: async (records, { tx }) => ({
-    statements: await tx.rows('select month, state from statements'),
+  load: async (records, { tx, user }) => ({
+    statements: await tx.rows(
+      sql`select month, state from statements where rep_id = ${user.id}`,
+    ),
   }),
   remove: requireChangeable,
 

@@ -1,5 +1,6 @@
 import { leaveClash } from '../../../domain/plans/planning.js';
 import { overlappingLeave } from '../../../domain/plans/plans.js';
+import { sql } from '../../db/sql.js';
 import { leaves } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
 import { outdated } from '../batch.js';
@@ -21,10 +22,10 @@ const isWithdrawn = (leave, entries) =>
 export default {
   remove: requireUndecided,
 
-  load: async (records, { tx }) => ({
+  load: async (records, { tx, user }) => ({
     related: await tx.rows(
-      `select ${leaves.stored} from leaves where to_date >= any ($1)`,
-      [records.map(leave => leave.from)],
+      sql`select ${leaves.stored} from leaves
+        where rep_id = ${user.id} and to_date >= any (${records.map(leave => leave.from)})`,
     ),
     earlier: [],
   }),

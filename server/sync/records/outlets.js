@@ -1,6 +1,7 @@
 import keyBy from 'lodash/keyBy.js';
 import { describeFault } from '../../../domain/values/fields.js';
 import outletKind from '../../../domain/records/outlets.js';
+import { sql } from '../../db/sql.js';
 import { outlets } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
 import { byId, idsOf } from '../batch.js';
@@ -53,13 +54,11 @@ export default {
     const entries = batch.read('outlets', outletKind.schema);
     const ids = idsOf(entries);
     const facts = await tx.row(
-      `select ${HOLDINGS} as holdings, ${AREAS} as areas, ${listingsOf('$1')} as listings`,
-      [ids],
+      sql`select ${HOLDINGS} as holdings, ${AREAS} as areas, ${listingsOf(ids)} as listings`,
     );
     const rows = await tx.asSystem(() =>
       tx.rows(
-        `select ${outlets.stored} from outlets where id = any ($1) order by id for no key update`,
-        [ids],
+        sql`select ${outlets.stored} from outlets where id = any (${ids}) order by id for no key update`,
       ),
     );
     const isMine = outlet => user.territoryIds.includes(outlet.territoryId);

@@ -4,7 +4,7 @@ import { LIMITS } from '../../../domain/values/limits.js';
 import { lineValue } from '../../../domain/values/money.js';
 import { saleFault } from '../../../domain/sales/saleParties.js';
 import { pricesOfMonth } from '../../../domain/sales/sales.js';
-import { jsonList } from '../../db/table.js';
+import { jsonList, sql } from '../../db/sql.js';
 import { invalid } from '../../errors.js';
 import { HOLDINGS, listingsOf, outletFinder } from '../references.js';
 
@@ -17,13 +17,14 @@ export default {
   remove: requireOwnEntry,
 
   async load(records, { tx }) {
+    const outletIds = records.flatMap(sale => [
+      sale.fromOutletId,
+      sale.toOutletId,
+    ]);
     const facts = await tx.row(
-      `select ${HOLDINGS} as holdings, ${listingsOf('$1')} as listings,
-         ${jsonList('select id, prices from products where id = any ($2)')} as products`,
-      [
-        records.flatMap(sale => [sale.fromOutletId, sale.toOutletId]),
-        records.map(sale => sale.productId),
-      ],
+      sql`select ${HOLDINGS} as holdings, ${listingsOf(outletIds)} as listings,
+         ${jsonList(sql`select id, prices from products
+           where id = any (${records.map(sale => sale.productId)})`)} as products`,
     );
     return {
       findOutlet: outletFinder(facts),

@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import { monthOf } from '../../../domain/dates/dates.js';
 import { statementId } from '../../../domain/records/ids.js';
+import { sql } from '../../db/sql.js';
 import { invalid } from '../../errors.js';
 import { lastRestore, putLinesBack } from '../../expenses/returned.js';
 import { outdated } from '../batch.js';
@@ -16,10 +17,11 @@ function returnOf({ month, returned }, { batch, restore }) {
 }
 
 export default {
-  load: async (records, { tx }) => ({
+  load: async (records, { tx, user }) => ({
     totals: await tx.rows(
-      'select month, sum(amount) as total from expenses where month = any ($1) and not deleted group by month',
-      [records.map(statement => statement.month)],
+      sql`select month, sum(amount) as total from expenses
+        where rep_id = ${user.id}
+          and month = any (${records.map(statement => statement.month)}) and not deleted group by month`,
     ),
     restore: records.some(each => each.returned) && (await lastRestore(tx)),
   }),
@@ -60,8 +62,7 @@ export default {
       if (!beforeRestore || !returned.lines) continue;
       await tx.asSystem(async () => {
         const all = await tx.rows(
-          'select month, state from statements where rep_id = $1',
-          [user.id],
+          sql`select month, state from statements where rep_id = ${user.id}`,
         );
         const { total, ...pay } = await putLinesBack(
           tx,
@@ -69,8 +70,7 @@ export default {
           all,
         );
         tx.send(
-          'update statements set total = $2, before_restore = before_restore || $3 where id = $1',
-          [id, total, pay],
+          sql`update statements set total = ${total}, before_restore = before_restore || ${pay} where id = ${id}`,
         );
       });
     }

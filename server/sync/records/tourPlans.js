@@ -1,5 +1,6 @@
 import { monthStart } from '../../../domain/dates/dates.js';
 import { emptyDates } from '../../../domain/plans/plans.js';
+import { sql } from '../../db/sql.js';
 import { invalid } from '../../errors.js';
 import { outdated } from '../batch.js';
 import { loadAreaIds, requireAreas } from '../references.js';
@@ -25,9 +26,9 @@ async function load(records, { tx }) {
   const [areas, leaves] = await Promise.all([
     loadAreaIds(tx),
     tx.rows(
-      `select from_date as "from", to_date as "to", state from leaves
-       where rep_id = (select my_id()) and state = 'approved' and not deleted and to_date >= any ($1)`,
-      [records.map(plan => monthStart(plan.month))],
+      sql`select from_date as "from", to_date as "to", state from leaves
+       where rep_id = (select my_id())
+         and state = 'approved' and not deleted and to_date >= any (${records.map(plan => monthStart(plan.month))})`,
     ),
   ]);
   return { ...areas, leaves };
@@ -64,9 +65,9 @@ export default {
       submitted.map(each => [each.month, each]),
     ).values()) {
       batch.tx.send(
-        `update tour_plans set deleted = true
-         where rep_id = $1 and month = $2 and id <> $3 and state = 'submitted' and not deleted`,
-        [user.id, plan.month, plan.id],
+        sql`update tour_plans set deleted = true
+         where rep_id = ${user.id}
+           and month = ${plan.month} and id <> ${plan.id} and state = 'submitted' and not deleted`,
       );
     }
     await reviewDaysOf(changed, batch);
