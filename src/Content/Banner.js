@@ -42,13 +42,13 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.brand,
   },
   content: {
-    // Positioned, to be drawn over the halos.
-    position: 'relative',
     width: '100%',
     maxWidth: 1200,
     alignSelf: 'center',
-    padding: space.lg,
-    paddingTop: 0,
+    paddingHorizontal: space.lg,
+    // The offline strip can lie between the header and this.
+    paddingTop: space.sm,
+    paddingBottom: space.md,
   },
   contentWide: { paddingHorizontal: space.xl },
   halo: {

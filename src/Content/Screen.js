@@ -95,8 +95,8 @@ export default function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      // The keyboard covers the home bar, for which the footer already leaves room.
-      keyboardVerticalOffset={-insets.bottom}
+      // The keyboard covers the home bar, for which a footer already leaves room.
+      keyboardVerticalOffset={footer ? -insets.bottom : 0}
       style={styles.screen}
     >
       {header && <Header {...{ title, subtitle, action, onBack }} />}

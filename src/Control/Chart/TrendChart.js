@@ -7,6 +7,7 @@ import { makeStyles, useTheme } from '../../Themes/theme';
 import formatFigure from './formatFigure';
 import { Stack, useWidth } from '../Layout/Layout';
 import Text from '../Display/Text';
+import useOwnSwipe from '../Tabs/useOwnSwipe';
 import Legend from './Legend';
 
 const AXIS = { left: 40, top: 10, bottom: 22 };
@@ -80,6 +81,7 @@ export default function TrendChart({
   const styles = useStyles();
   const [width, onLayout] = useWidth();
   const [pointed, setPointed] = useState(null);
+  const ownSwipe = useOwnSwipe();
 
   const lanes = series.map((lane, index) => ({
     ...lane,
@@ -111,6 +113,7 @@ export default function TrendChart({
           .filter(Boolean)
           .join('. ')}
         onLayout={onLayout}
+        {...ownSwipe}
         onStartShouldSetResponder={() => true}
         onResponderGrant={followFinger}
         onResponderMove={followFinger}

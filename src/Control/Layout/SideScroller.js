@@ -1,19 +1,13 @@
-import { createContext, useContext } from 'react';
 import { ScrollView } from 'react-native';
+import useOwnSwipe from '../Tabs/useOwnSwipe';
 
-// `hold(true)` keeps the tabs around from being swiped.
-export const HoldPages = createContext(() => {});
-
-// A strip or table that scrolls sideways. A swipe that begins in it is its own.
+// A strip or table that scrolls sideways.
 export default function SideScroller(props) {
-  const hold = useContext(HoldPages);
   return (
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
-      onTouchStart={() => hold(true)}
-      onTouchEnd={() => hold(false)}
-      onTouchCancel={() => hold(false)}
+      {...useOwnSwipe()}
       {...props}
     />
   );

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { TabView } from 'react-native-tab-view';
 import { makeStyles } from '../../Themes/theme';
 import { Box } from '../Layout/bare';
-import { HoldPages } from '../Layout/SideScroller';
+import { HoldPages } from './useOwnSwipe';
 
 const BLANK_ROWS = [1, 2, 3, 4];
 const noTabBar = () => null;
@@ -25,7 +25,11 @@ export default function TabPages({ options, value, onChange, children }) {
   const { width } = useWindowDimensions();
   const [held, hold] = useState(false);
   const routes = options.map(option => ({ key: option.value }));
-  const index = routes.findIndex(({ key }) => key === value);
+  // An address can name a tab that does not exist.
+  const index = Math.max(
+    0,
+    routes.findIndex(({ key }) => key === value),
+  );
   return (
     <View
       // A mouse drags to select text.
@@ -39,7 +43,7 @@ export default function TabPages({ options, value, onChange, children }) {
           onIndexChange={next => onChange(routes[next].key)}
           renderTabBar={noTabBar}
           renderScene={({ route }) =>
-            route.key === value ? children : <BlankPage />
+            route.key === routes[index].key ? children : <BlankPage />
           }
           initialLayout={{ width }}
           swipeEnabled={!held}
