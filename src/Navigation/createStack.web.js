@@ -1,5 +1,6 @@
 // In a browser the library's stack neither slides nor swipes, yet it animates, measures and restyles
-// every screen at each step. This one has the same router, and only covers and uncovers.
+// every screen at each step. This one has the same router, and only covers and uncovers. With the library's,
+// saving a call takes about a quarter more processor time, for which its 100 ms have no room.
 import {
   createNavigatorFactory,
   StackRouter,

@@ -1,3 +1,4 @@
+// The library's component would add 60 kB to the first load, most of what is left of its 500 kB.
 import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import { inkOf, useTheme } from '../../Themes/theme';
 import { element } from '../Layout/bare';

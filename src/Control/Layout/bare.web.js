@@ -1,5 +1,6 @@
 // react-native-web gives every View and Text a dozen hooks and a paint layer, which was most of the cost
-// of a screen. These are plain elements, unless a prop needs the library.
+// of a screen. These are plain elements, unless a prop needs the library. Without them, opening or saving a call
+// takes about a third more processor time, for which its 100 ms have no room.
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { makeStyles } from '../../Themes/theme';
 import stylesBy from './stylesBy';
