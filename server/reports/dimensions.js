@@ -1,87 +1,115 @@
-// What rows can be grouped and narrowed by. `keys` are columns of a report's facts, and the first is
-// what `param` narrows. `carries` are columns that ride along. `columns` are shown, reading from `g`,
-// the grouped facts; so are `asides`, each made from the scope, which take no part in the order.
-// `named`, a query, or `nameOf(tx, value)` says what a value of `param` is called.
-// `labeller(tx, rows)` resolves to `row` → its label in a chart.
+// What rows can be grouped and filtered by. A dimension may have:
+// - `keys`: the fact columns to group by. A filter compares the first.
+// - `keyJoin(scope)`: a join that adds those keys, where the facts do not have them.
+// - `nameColumn`: a fact column with the row's name, which is kept through the grouping.
+// - `columns(scope)`: the columns that name a row. They read `g`, the grouped facts, and its `join`.
+// - `hints(scope)`: further columns that tell namesakes apart.
+// - `labeller(tx, rows)`: resolves to a function from a row to its label in a chart.
+// - `ordered`: its values keep their own order and are not ranked. With `isTime` charts run along it.
+// - `param`, `label`, `schema`, `nameOf(tx, value)`: its filter, and what a value of it is called.
+// - `picksReps`: its filter chooses the scope's reps, so every report takes it.
+// - `neverNull`: its filter takes 'none' as an ordinary value.
+import camelCase from 'lodash/camelCase.js';
+import uniq from 'lodash/uniq.js';
 import * as field from '../../domain/values/fields.js';
 import { outletLabels, outletsInRows } from '../../domain/values/labels.js';
 import { OUTLET_TYPE_LABELS } from '../../domain/outlets/outlets.js';
+import { identifier, join, sql } from '../db/sql.js';
 import { productLabeller } from '../products/products.js';
 import { lastListed } from './facts/listings.js';
-
-// As a filter, the rows that have no value.
-export const NONE = 'none';
+import { NONE } from './none.js';
+import { TEAM_MEMBERS } from './people.js';
 
 const idOrNone = label => field.id(label).or(field.oneOf(label, [NONE]));
-const text = (key, label, sql, more) => ({
+const text = (key, label, expression, more) => ({
   key,
   label,
   type: 'text',
-  sql,
+  expression,
   ...more,
 });
-const outletNamed = param =>
-  `select name from listings where outlet_id = :${param} order by from_at desc limit 1`;
 
-const TYPE_LABEL = `case type ${Object.entries(OUTLET_TYPE_LABELS)
-  .map(([type, label]) => `when '${type}' then '${label}'`)
-  .join(' ')} end`;
+const nameFrom = query => async (tx, id) => (await tx.row(query(id)))?.name;
+const userName = nameFrom(id => sql`select name from users where id = ${id}`);
+const outletName = nameFrom(
+  id =>
+    sql`select name from listings where outlet_id = ${id} order by from_at desc limit 1`,
+);
 
-// What tells the outlet in the column `under` from its namesakes.
-const listed = (key, label, sql) => under => scope =>
-  text(key, label, lastListed(scope, `g.${under}_id`, sql), { under });
-const areaOf = listed(
+const TYPE_LABELS = Object.entries(OUTLET_TYPE_LABELS).map(
+  ([type, label]) => sql`when ${type} then ${label}`,
+);
+
+// A hint from the listing of the outlet that is named in the column `under`.
+const listingHint = (key, label, expression) => (scope, under) => {
+  const outletId = sql`g.${identifier(`${under}_id`)}`;
+  return text(key, label, lastListed(scope, outletId, expression), { under });
+};
+const areaOf = listingHint(
   'area',
   'Area',
-  '(select name from route_areas where id = route_area_id)',
+  sql`(select name from route_areas where id = route_area_id)`,
 );
-const kindOf = listed(
+const kindOf = listingHint(
   'listedAs',
   'Listed as',
-  `coalesce(speciality, ${TYPE_LABEL})`,
+  sql`coalesce(speciality, case type ${join(TYPE_LABELS, ' ')} end)`,
 );
-const specialityOf = listed('speciality', 'Speciality', 'speciality');
+const specialityOf = listingHint('speciality', 'Speciality', sql`speciality`);
 
 const outletLabeller = key => (tx, rows) => {
   const labels = outletLabels(outletsInRows(rows, key));
   return row => labels.get(row);
 };
 
-const REP_JOIN = 'left join users rep on rep.id = g.rep_id';
-const DATE = { key: 'date', label: 'Date', type: 'date', sql: 'g.date' };
+const REP_JOIN = sql`left join users rep on rep.id = g.rep_id`;
+const DATE = {
+  key: 'date',
+  label: 'Date',
+  type: 'date',
+  expression: sql`g.date`,
+};
 
 export const DIMENSIONS = {
   rep: {
     keys: ['rep_id'],
     param: 'repId',
     join: REP_JOIN,
-    columns: [text('rep', 'Rep', 'rep.name')],
+    columns: () => [text('rep', 'Rep', sql`rep.name`)],
   },
   team: {
     keys: ['team_id'],
     param: 'teamId',
     label: 'Team',
     schema: idOrNone('Team'),
-    named: 'select name from users where id = :teamId',
-    join: 'left join users team on team.id = g.team_id',
-    columns: [text('team', 'Team', `coalesce(team.name, 'No manager')`)],
+    nameOf: userName,
+    picksReps: true,
+    keyJoin: () => sql`left join (${TEAM_MEMBERS}) teams using (rep_id)`,
+    join: sql`left join users team on team.id = g.team_id`,
+    columns: () => [
+      text('team', 'Team', sql`coalesce(team.name, 'No manager')`),
+    ],
   },
   territory: {
     keys: ['territory_id'],
     param: 'territoryId',
-    join: 'left join territories territory on territory.id = g.territory_id',
-    columns: [
+    join: sql`left join territories territory on territory.id = g.territory_id`,
+    columns: () => [
       text(
         'territory',
         'Territory',
-        `coalesce(territory.name, 'No territory')`,
+        sql`coalesce(territory.name, 'No territory')`,
       ),
     ],
   },
-  day: { keys: ['date'], columns: [DATE] },
+  day: { keys: ['date'], ordered: true, isTime: true, columns: () => [DATE] },
   month: {
     keys: ['month'],
-    columns: [{ key: 'month', label: 'Month', type: 'month', sql: 'g.month' }],
+    ordered: true,
+    isTime: true,
+    columns: () => [
+      { key: 'month', label: 'Month', type: 'month', expression: sql`g.month` },
+    ],
   },
   product: {
     keys: ['product_id'],
@@ -93,43 +121,45 @@ export const DIMENSIONS = {
       return row => labelOf(row.productId);
     },
     nameOf: async (tx, id) => (await productLabeller(tx))(id),
-    join: 'left join products product on product.id = g.product_id',
-    columns: [
-      text('product', 'Product', 'product.name'),
-      text('packSize', 'Pack', 'product.pack_size', { under: 'product' }),
+    join: sql`left join products product on product.id = g.product_id`,
+    columns: () => [
+      text('product', 'Product', sql`product.name`),
+      text('packSize', 'Pack', sql`product.pack_size`, { under: 'product' }),
     ],
   },
   outlet: {
     keys: ['outlet_id'],
-    carries: ['outlet_name'],
+    nameColumn: 'outlet_name',
     param: 'outletId',
     label: 'Outlet',
     schema: field.id('Outlet'),
-    named: outletNamed('outletId'),
-    columns: [text('outlet', 'Outlet', 'g.outlet_name')],
-    asides: [areaOf('outlet'), kindOf('outlet')],
+    nameOf: outletName,
+    columns: () => [text('outlet', 'Outlet', sql`g.outlet_name`)],
+    hints: scope => [areaOf(scope, 'outlet'), kindOf(scope, 'outlet')],
     labeller: outletLabeller('outlet'),
   },
   doctor: {
     keys: ['doctor_id'],
-    carries: ['doctor_name'],
+    nameColumn: 'doctor_name',
     param: 'doctorId',
     label: 'Doctor',
     schema: field.id('Doctor'),
-    named: outletNamed('doctorId'),
-    columns: [text('doctor', 'Doctor', 'g.doctor_name')],
-    asides: [areaOf('doctor'), specialityOf('doctor')],
+    nameOf: outletName,
+    columns: () => [text('doctor', 'Doctor', sql`g.doctor_name`)],
+    hints: scope => [areaOf(scope, 'doctor'), specialityOf(scope, 'doctor')],
     labeller: outletLabeller('doctor'),
   },
   seller: {
     keys: ['seller_id'],
-    carries: ['seller_name'],
+    nameColumn: 'seller_name',
     param: 'sellerId',
     label: 'Seller',
     schema: idOrNone('Seller'),
-    named: outletNamed('sellerId'),
-    columns: [text('seller', 'Seller', `coalesce(g.seller_name, 'Not named')`)],
-    asides: [areaOf('seller'), kindOf('seller')],
+    nameOf: outletName,
+    columns: () => [
+      text('seller', 'Seller', sql`coalesce(g.seller_name, 'Not named')`),
+    ],
+    hints: scope => [areaOf(scope, 'seller'), kindOf(scope, 'seller')],
     labeller: outletLabeller('seller'),
   },
   speciality: {
@@ -137,46 +167,52 @@ export const DIMENSIONS = {
     param: 'speciality',
     label: 'Speciality',
     schema: field.name('Speciality'),
-    columns: [text('speciality', 'Speciality', 'g.speciality')],
+    neverNull: true,
+    columns: () => [text('speciality', 'Speciality', sql`g.speciality`)],
   },
   class: {
     keys: ['visit_class'],
+    ordered: true,
     param: 'visitClass',
     label: 'Class',
     schema: field.oneOf('Class', ['A', 'B', 'C', NONE]),
-    columns: [
-      text('class', 'Class', `coalesce('Class ' || g.visit_class, 'No class')`),
+    columns: () => [
+      text(
+        'class',
+        'Class',
+        sql`coalesce('Class ' || g.visit_class, 'No class')`,
+      ),
     ],
   },
   competitor: {
     keys: ['competitor_key'],
-    carries: ['competitor_name'],
+    nameColumn: 'competitor_name',
     param: 'competitorKey',
     label: 'Competitor',
     schema: field.name('Competitor').toLowerCase(),
-    columns: [
+    columns: () => [
       text(
         'competitor',
         'Competitor',
-        `coalesce(g.competitor_name, 'Our products')`,
+        sql`coalesce(g.competitor_name, 'Our products')`,
       ),
     ],
   },
   call: {
     keys: ['call_id', 'date', 'time', 'outlet_name', 'rep_id', 'outlet_id'],
     join: REP_JOIN,
-    columns: [
-      text('outlet', 'Outlet', 'g.outlet_name'),
+    columns: scope => [
+      text('outlet', 'Outlet', sql`g.outlet_name`),
       DATE,
       text(
         'time',
         'Time',
-        `to_char(g.time at time zone :timeZone, 'HH24:MI')`,
+        sql`to_char(g.time at time zone ${scope.timeZone}, 'HH24:MI')`,
         { under: 'date' },
       ),
-      text('rep', 'Rep', 'rep.name'),
+      text('rep', 'Rep', sql`rep.name`),
     ],
-    asides: [areaOf('outlet')],
+    hints: scope => [areaOf(scope, 'outlet')],
     labeller: outletLabeller('outlet'),
   },
   status: {
@@ -194,13 +230,29 @@ export const DIMENSIONS = {
       'off',
     ]),
   },
-  standing: {
-    keys: ['standing'],
+  visitStatus: {
+    keys: ['visit_status'],
     param: 'standing',
     label: 'Doctors',
     schema: field.oneOf('Standing', ['unseen', 'short', 'complete']),
   },
 };
+
+// One field of each of the named dimensions, as a single list without repeats.
+export const partsOf = (names, part) =>
+  uniq(names.flatMap(name => DIMENSIONS[name][part] ?? []));
+
+export const columnsOf = (names, scope) =>
+  partsOf(names, 'columns').flatMap(columns => columns(scope));
+
+export const hintsOf = (names, scope) =>
+  partsOf(names, 'hints').flatMap(hints => hints(scope));
+
+export const idColumnsOf = names =>
+  partsOf(names, 'keys').map(key => ({
+    key: camelCase(key),
+    expression: sql`g.${identifier(key)}`,
+  }));
 
 const grouping = (label, ...dimensions) => ({ label, dimensions });
 

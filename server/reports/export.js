@@ -1,25 +1,26 @@
-// An export goes to a file at the database's pace and from there at the reader's, so a slow download
-// holds neither a connection nor the rows.
+// An export is written to a temporary file and downloaded from there, so a slow download holds neither a
+// database connection nor the rows in memory.
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { csvStream } from '../csv.js';
-import { bind } from './scope.js';
+import { raw, sql } from '../db/sql.js';
+import { withGrouped } from './queries/grouped.js';
+import { rowsQuery } from './queries/rows.js';
 
 const BATCH = 2000;
+// FETCH takes no bound values.
+const FETCH_BATCH = raw(`fetch ${BATCH} from export`);
 
 async function* everyRow(tx, view, sort) {
-  tx.send('set local cursor_tuple_fraction = 1');
+  tx.send(sql`set local cursor_tuple_fraction = 1`);
   await tx.rows(
-    ...bind(
-      `declare export no scroll cursor for with grouped as materialized (${view.grouped}) ${view.rows(sort)}`,
-      view.scope.values,
-    ),
+    sql`declare export no scroll cursor for ${withGrouped(view, rowsQuery(view, sort))}`,
   );
   let rows;
   do {
-    rows = await tx.rows(`fetch ${BATCH} from export`);
+    rows = await tx.rows(FETCH_BATCH);
     yield* rows;
   } while (rows.length === BATCH);
 }
@@ -29,7 +30,7 @@ export async function spooled(work) {
   const name = path.join(os.tmpdir(), `pharma-crm-export-${randomUUID()}`);
   const file = await fs.open(name, 'wx+', 0o600);
   try {
-    // Without a name, it goes when it is closed, however the process ends.
+    // An unlinked file is removed when it is closed, even if the process crashes.
     await fs.unlink(name);
     await work((tx, view, sort) =>
       file.writeFile(

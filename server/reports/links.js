@@ -2,9 +2,10 @@
 import camelCase from 'lodash/camelCase.js';
 import pickBy from 'lodash/pickBy.js';
 import { monthEnd, monthStart } from '../../domain/dates/dates.js';
-import { DIMENSIONS, GROUPINGS, NONE } from './dimensions.js';
+import { DIMENSIONS, GROUPINGS } from './dimensions.js';
+import { NONE } from './none.js';
 
-function narrowedTo(row, name, { from, to }) {
+function filtersFor(row, name, { from, to }) {
   if (name === 'day') return { from: row.date, to: row.date };
   if (name === 'month') {
     const [first, last] = [monthStart(row.month), monthEnd(row.month)];
@@ -14,7 +15,7 @@ function narrowedTo(row, name, { from, to }) {
   return { [param]: row[camelCase(keys[0])] ?? NONE };
 }
 
-function lastStop(row, { filters }) {
+function outletLink(row, { filters }) {
   const outletId =
     row.outletId ?? row.doctorId ?? row.sellerId ?? filters.sellerId;
   return outletId && outletId !== NONE
@@ -32,7 +33,7 @@ export function linker(
   if (names.includes('rep') && names.includes('day'))
     return ({ repId, date }) => ({ screen: 'RepDay', params: { repId, date } });
 
-  const isSettled = name =>
+  const isFixed = name =>
     names.includes(name) || scope.filters[DIMENSIONS[name].param];
   const ends = report.endsAt && names.includes(report.endsAt);
   const steps = names.includes('team')
@@ -40,11 +41,11 @@ export function linker(
     : report.drill;
   const next = ends
     ? null
-    : steps.find(step => !GROUPINGS[step].dimensions.every(isSettled));
+    : steps.find(step => !GROUPINGS[step].dimensions.every(isFixed));
   const onward = next
     ? { name: report.name, by: next }
     : report.continuesIn?.(scope);
-  if (!onward) return row => lastStop(row, scope);
+  if (!onward) return row => outletLink(row, scope);
 
   const kept = {
     ...pickBy(scope.filters),
@@ -57,7 +58,7 @@ export function linker(
     params: Object.assign(
       {},
       kept,
-      ...names.map(name => narrowedTo(row, name, scope)),
+      ...names.map(name => filtersFor(row, name, scope)),
     ),
   });
 }

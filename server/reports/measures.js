@@ -1,57 +1,59 @@
-// The kinds of figure. Each names the columns of the facts that it `sums`, and is worked out from
-// those sums, so a row, a chart and the totals all divide last.
+// The kinds of figure. Each lists the fact columns that it `sums`, and its `expression` reads those sums,
+// so that rows, charts and totals all add up first and divide last.
 import camelCase from 'lodash/camelCase.js';
 import snakeCase from 'lodash/snakeCase.js';
+import { identifier, join, sql } from '../db/sql.js';
 
-const measure = (type, key, label, sums, sql) => ({
+export const formula = (type, key, label, sums, expression) => ({
   key,
   label,
   type,
   sums,
-  sql,
+  expression,
 });
+
 const summed = type => (key, label) =>
-  measure(type, key, label, [snakeCase(key)], snakeCase(key));
+  formula(type, key, label, [snakeCase(key)], identifier(snakeCase(key)));
 
 export const count = summed('number');
 export const money = summed('money');
 
-const columnsIn = sql => sql.match(/[a-z_]+/g);
+// `part` is a fact column, and `whole` a column or a list of columns to add. `terms` lets a screen show
+// the division when both are figures of the report too.
+const quotient = (type, scale, places) => (key, label, part, whole) => {
+  const divisors = [whole].flat();
+  const divisor = join(divisors.map(identifier), ' + ');
+  return {
+    ...formula(
+      type,
+      key,
+      label,
+      [part, ...divisors],
+      sql`round(${scale} * ${identifier(part)} / nullif(${divisor}, 0), ${places})`,
+    ),
+    ...(divisors.length === 1 && { terms: [part, whole].map(camelCase) }),
+  };
+};
 
-// `part` and `whole` are sums of columns, such as 'own_qty + competitor_qty'. Where both are
-// figures of the report too, `terms` lets a screen show the division.
-const quotient = (type, scale, places) => (key, label, part, whole) => ({
-  ...measure(
-    type,
-    key,
-    label,
-    columnsIn(`${part} ${whole}`),
-    `round(${scale}.0 * (${part}) / nullif(${whole}, 0), ${places})`,
-  ),
-  terms: [part, whole].map(camelCase),
-});
-
-export const ratio = quotient('percent', 100, 1);
-export const average = quotient('average', 1, 2);
+export const ratio = quotient('percent', sql`100.0`, 1);
+export const average = quotient('average', sql`1.0`, 2);
 // A percentage of a goal, which screens colour by how near it is.
 export const progress = (...given) => ({ ...ratio(...given), progress: true });
 
-// The same for a goal that has whole months, which is judged against the time gone.
+// The same for a monthly goal, which screens compare with how much of the months has passed.
 export const monthProgress = (...given) => ({
   ...progress(...given),
   paced: true,
 });
 
 export const shareOfAll = (key, label, part) =>
-  measure(
+  formula(
     'percent',
     key,
     label,
-    columnsIn(part),
-    `round(100.0 * (${part}) / nullif((select sum(${part}) from grouped), 0), 1)`,
+    [part],
+    sql`round(100.0 * ${identifier(part)} / nullif((select sum(${identifier(part)}) from grouped), 0), 1)`,
   );
-
-export const formula = measure;
 
 // Keeps figures for the views where `applies(scope)` holds.
 export const only = (applies, ...measures) =>

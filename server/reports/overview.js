@@ -12,11 +12,12 @@ import {
 } from '../../domain/dates/dates.js';
 import { fromMinor, percent, toMinor } from '../../domain/values/money.js';
 import { previousPeriod } from '../../domain/dates/periods.js';
+import { sql } from '../db/sql.js';
 import { countFinalExpenses } from '../finalExpenses/finalExpenses.js';
 import { findReport } from './catalogue.js';
 import { progressByDay } from './facts/doctors.js';
 import { readFigures } from './run.js';
-import { bind, openScope } from './scope.js';
+import { openScope } from './scope.js';
 import { createView } from './view.js';
 
 const NAMES_SHOWN = 6;
@@ -59,10 +60,11 @@ function describeReporting(date, rows) {
   };
 }
 
-const waiting = (table, more = '') =>
-  `(select count(*) from ${table} where state = 'submitted' and rep_id <> my_id() ${more})`;
-const WAITING = `select
-  ${waiting('tour_plans', 'and not deleted')} + ${waiting('leaves', 'and not deleted')} + ${waiting('statements')} as approvals,
+const TO_APPROVE = sql`state = 'submitted' and rep_id <> my_id()`;
+const WAITING = sql`select
+  (select count(*) from tour_plans where ${TO_APPROVE} and not deleted)
+    + (select count(*) from leaves where ${TO_APPROVE} and not deleted)
+    + (select count(*) from statements where ${TO_APPROVE}) as approvals,
   (select count(*) from unlock_requests where state = 'requested') as unlocks,
   (select count(*) from unsent_work where state = 'waiting') as unsent_work`;
 
@@ -169,7 +171,7 @@ export async function readPeriod(read, period) {
         const scope = await openScope(tx, user, period);
         return {
           callNorm: scope.callNorm,
-          progress: await tx.rows(...bind(progressByDay(scope), scope.values)),
+          progress: await tx.rows(progressByDay(scope)),
         };
       }),
     ]);

@@ -4,9 +4,11 @@ import * as field from '../../domain/values/fields.js';
 import { asCsvDownload } from '../csv.js';
 import { findReport, REPORTS } from './catalogue.js';
 import { spooled } from './export.js';
+import { filterSchema, periodOf } from './filters.js';
 import { readPeriod, readToday } from './overview.js';
+import { defaultSort } from './queries/sorting.js';
 import { runReport } from './run.js';
-import { filterSchema, openScope, periodOf } from './scope.js';
+import { openScope } from './scope.js';
 import { createView } from './view.js';
 
 const roles = ['manager', 'admin'];
@@ -42,7 +44,7 @@ async function answerReport({ params, query, reply, transact }) {
       );
       const sort = key
         ? { key, descending: descending === 'true' }
-        : view.defaultSort();
+        : defaultSort(view);
       return work(tx, view, sort);
     }, READ_ONLY);
 

@@ -1,75 +1,53 @@
 import omit from 'lodash/omit.js';
-import { jsonList } from '../db/table.js';
-import { DIMENSIONS, GROUPINGS, NONE } from './dimensions.js';
+import { jsonList, sql } from '../db/sql.js';
+import { DIMENSIONS, GROUPINGS } from './dimensions.js';
 import { linker } from './links.js';
-import { bind } from './scope.js';
+import { NONE } from './none.js';
+import { chartOf } from './queries/chart.js';
+import { totalsQuery, withGrouped } from './queries/grouped.js';
+import { pageQuery, rowsQuery } from './queries/rows.js';
+import { defaultSort } from './queries/sorting.js';
 
 const describeColumn = ({ quietIn, ...column }, by) => ({
-  ...omit(column, 'sql', 'shown', 'join', 'sums', 'applies'),
+  ...omit(column, 'expression', 'join', 'sums', 'applies'),
   ...(quietIn === by && { quiet: true }),
 });
-const totalsOf = view =>
-  `(select to_json(t) from (${view.totals}) t) as totals`;
 const withLinks = (rows, linkOf) =>
   rows.map(row => ({ ...row, link: linkOf(row) }));
 
-const ask = (tx, view, parts, values) =>
-  tx.row(
-    ...bind(`with grouped as materialized (${view.grouped}) select ${parts}`, {
-      ...view.scope.values,
-      ...values,
-    }),
-  );
+const rowsAndTotals = (view, rows) =>
+  sql`${jsonList(rows)} as rows, (select to_json(t) from (${totalsQuery(view)}) t) as totals`;
 
-// Every row and the totals, with nothing for a screen.
-export const readFigures = (tx, view) =>
-  ask(tx, view, [
-    `${jsonList(view.rows(view.defaultSort()))} as rows`,
-    totalsOf(view),
-  ]);
+// Every row and the totals, without the chart and links that a screen needs.
+export function readFigures(tx, view) {
+  const rows = rowsQuery(view, defaultSort(view));
+  return tx.row(withGrouped(view, sql`select ${rowsAndTotals(view, rows)}`));
+}
 
-const nameNarrowings = (tx, { narrowings, scope }) =>
+const describeFilters = (tx, view) =>
   Promise.all(
-    narrowings.map(async ({ param, label, named, nameOf }) => {
-      const value = scope.filters[param];
-      const found =
-        named && value !== NONE && (await tx.row(...bind(named, scope.values)));
-      return {
-        param,
-        label,
-        value,
-        name: found?.name ?? (await nameOf?.(tx, value)),
-      };
-    }),
+    view.activeFilters.map(async ({ param, label, value, nameOf }) => ({
+      param,
+      label,
+      value,
+      name: value === NONE ? undefined : await nameOf?.(tx, value),
+    })),
   );
 
-export async function runReport(tx, view, { sort, limit, offset }) {
-  const { report, scope, by, columns, ids, has } = view;
-  const { sql: chartSql, ...chart } = view.chartOf();
-  const [
-    {
-      rows,
-      totals: { count, ...totals },
-      points,
-    },
-    narrowings,
-  ] = await Promise.all([
-    ask(
-      tx,
-      view,
-      [
-        `${jsonList(view.page(sort))} as rows`,
-        totalsOf(view),
-
-        `${jsonList(chartSql)} as points`,
-      ],
-      { limit, offset },
-    ),
-    nameNarrowings(tx, view),
+// `page` is {sort, limit, offset}.
+export async function runReport(tx, view, page) {
+  const { report, scope, by, columns, ids, hasMeasure } = view;
+  const { query: chartQuery, ...chart } = chartOf(view);
+  const query = sql`select ${rowsAndTotals(view, pageQuery(view, page))}, ${jsonList(chartQuery)} as points`;
+  const [result, activeFilters] = await Promise.all([
+    tx.row(withGrouped(view, query)),
+    describeFilters(tx, view),
   ]);
+  const { rows, points } = result;
+  const { count, ...totals } = result.totals;
   const labelOf = await DIMENSIONS[chart.axis].labeller?.(tx, points);
   const keys = [...columns.map(({ key }) => key), ...ids, 'link'];
-  const mix = report.mix?.parts.every(({ key }) => has(key))
+  const mix = report.mix?.parts.every(({ key }) => hasMeasure(key))
     ? report.mix
     : null;
   return {
@@ -86,16 +64,16 @@ export async function runReport(tx, view, { sort, limit, offset }) {
       value,
       label: GROUPINGS[value].label,
     })),
-    narrowings,
+    activeFilters,
     shortcuts: report.shortcuts ?? [],
-    sort,
+    sort: page.sort,
     columns: columns.map(column => describeColumn(column, by)),
     rows: withLinks(rows, linker(view)),
     count,
     totals: { ...Object.fromEntries(keys.map(key => [key, null])), ...totals },
     // Rows picked by their outcome, such as missed days, have nothing to chart.
-    ...(!report.narrowedBy?.some(name => scope.uses(name)) && {
-      headline: report.headline.filter(has),
+    ...(!report.outcomeFilters?.some(name => scope.uses(name)) && {
+      headline: report.headline.filter(hasMeasure),
       chart: {
         ...chart,
         points: withLinks(points, linker(view, [chart.axis])).map(

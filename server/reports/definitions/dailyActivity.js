@@ -1,3 +1,4 @@
+import { sql } from '../../db/sql.js';
 import { callDays } from '../facts/days.js';
 import { average, count, money, only, quietIn } from '../measures.js';
 
@@ -11,16 +12,21 @@ export default {
   whenEmpty: 'Days appear here once reps have synced their calls.',
   groupings: ['repDay', 'rep', 'day', 'team', 'month'],
   drill: ['repDay'],
-  facts: scope => `
+  facts: scope => sql`
     select *, to_char(date::timestamp, 'YYYY-MM') as month, (doctor_calls is not null)::int as field_days
     from (
       select rep_id, date, state, late, case when state = 'closed' or category is not null then km end as km from dcrs
-      where date between :from and :to and ${scope.ofReps('rep_id')}
+      where ${scope.inPeriod(sql`date`)} and ${scope.ofReps(sql`rep_id`)}
     ) days left join (${callDays(scope)}) calls using (rep_id, date)
-    where doctor_calls is not null or ${scope.ofHolders('rep_id', 'date')}`,
+    where doctor_calls is not null or ${scope.ofHolders(sql`rep_id`, sql`date`)}`,
   details: {
     repDay: [
-      { key: 'state', label: 'State', type: 'state', sql: 'min(state)' },
+      {
+        key: 'state',
+        label: 'State',
+        type: 'state',
+        expression: sql`min(state)`,
+      },
     ],
   },
   measures: [

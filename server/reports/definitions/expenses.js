@@ -1,10 +1,10 @@
+import { sql } from '../../db/sql.js';
 import { money, quietIn } from '../measures.js';
 
-const amountOf = (kind, name) =>
-  `case when kind = '${kind}' then amount end as ${name}`;
+const amountOf = kind => sql`case when kind = ${kind} then amount end`;
 
 // Payroll must see that a statement which came back after a restore may have been paid already.
-const STATE = `case when s.before_restore ->> 'approvedAt' is null or s.state = 'rejected' then coalesce(s.state, 'draft')
+const STATE = sql`case when s.before_restore ->> 'approvedAt' is null or s.state = 'rejected' then coalesce(s.state, 'draft')
   when s.state = 'approved' then 'approvedBeforeRestore' else 'awaitsConfirmation' end`;
 
 export default {
@@ -17,16 +17,21 @@ export default {
   whenEmpty: 'Expenses appear here when reps close their days or add claims.',
   groupings: ['repMonth', 'rep', 'month', 'team', 'repDay'],
   drill: ['repDay'],
-  facts: scope => `
+  facts: scope => sql`
     select rep_id, month, date, ${STATE} as state, amount as total,
-      ${amountOf('DA', 'allowance')}, ${amountOf('travel', 'travel')},
-      ${amountOf('other', 'other')}, ${amountOf('adjustment', 'adjustments')},
+      ${amountOf('DA')} as allowance, ${amountOf('travel')} as travel,
+      ${amountOf('other')} as other, ${amountOf('adjustment')} as adjustments,
       case when s.state = 'approved' then amount end as approved
     from expenses e left join statements s using (rep_id, month)
-    where not e.deleted and month between :firstMonth and :lastMonth and ${scope.ofMonthHolders('rep_id')}`,
+    where not e.deleted and ${scope.inMonths(sql`month`)} and ${scope.ofMonthHolders(sql`rep_id`)}`,
   details: {
     repMonth: [
-      { key: 'state', label: 'Statement', type: 'state', sql: 'min(state)' },
+      {
+        key: 'state',
+        label: 'Statement',
+        type: 'state',
+        expression: sql`min(state)`,
+      },
     ],
   },
   measures: [

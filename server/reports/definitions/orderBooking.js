@@ -1,3 +1,4 @@
+import { sql } from '../../db/sql.js';
 import { LINE_PRODUCT, LINE_QTY, linesOf } from '../facts/lines.js';
 import { count, money, shareOfAll } from '../measures.js';
 
@@ -11,7 +12,7 @@ export default {
   whenEmpty: 'Orders appear here when reps book them on a call.',
   groupings: ['product', 'rep', 'outlet', 'day', 'territory', 'team', 'call'],
   drill: ['rep', 'outlet', 'call'],
-  facts: scope => `
+  facts: scope => sql`
     select *, ${LINE_PRODUCT} as product_id, ${LINE_QTY} as qty, (line -> 'value')::numeric as value, 1 as lines
     from (${linesOf('orders', scope.calls)}) lines`,
   measures: [

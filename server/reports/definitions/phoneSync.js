@@ -1,4 +1,6 @@
+import { sql } from '../../db/sql.js';
 import { count, quietIn } from '../measures.js';
+import { ACTIVE_REPS } from '../people.js';
 
 export const SILENT_HOURS = 48;
 
@@ -12,13 +14,13 @@ export default {
   groupings: ['rep', 'team'],
   drill: ['rep'],
   continuesIn: () => ({ name: 'reporting-status', by: 'repDay' }),
-  facts: scope => `
+  facts: scope => sql`
     select *, 1 - silent as recent, 1 as reps from (
-      select u.id as rep_id, max(last_sync_at) as synced_at,
-        (coalesce(max(last_sync_at), u.joined_on) < app_now() - interval '${SILENT_HOURS} hours')::int as silent
-      from users u left join devices d on d.rep_id = u.id
-      where role = 'rep' and active and ${scope.ofHolders('u.id')}
-      group by u.id
+      select rep_id, max(last_sync_at) as synced_at,
+        (coalesce(max(last_sync_at), joined_on) < app_now() - make_interval(hours => ${SILENT_HOURS}))::int as silent
+      from (${ACTIVE_REPS}) reps left join devices using (rep_id)
+      where ${scope.ofHolders(sql`rep_id`)}
+      group by rep_id, joined_on
     ) phones`,
   details: {
     rep: [
@@ -26,13 +28,13 @@ export default {
         key: 'lastSyncAt',
         label: 'Last sync',
         type: 'instant',
-        sql: 'iso(min(synced_at))',
+        expression: sql`iso(min(synced_at))`,
       },
       {
         key: 'phone',
         label: 'Phone',
         type: 'state',
-        sql: `case when min(synced_at) is null then 'never' when min(silent) = 1 then 'silent' else 'recent' end`,
+        expression: sql`case when min(synced_at) is null then 'never' when min(silent) = 1 then 'silent' else 'recent' end`,
       },
     ],
   },

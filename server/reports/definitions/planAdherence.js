@@ -1,34 +1,36 @@
+import { fence, sql } from '../../db/sql.js';
 import { leaveDays } from '../facts/days.js';
 import { count, progress, quietIn } from '../measures.js';
 
-const facts = scope => `
+const plannedDays = scope => sql`
+  select rep_id, (day ->> 'date')::date as date, day ->> 'workType' as work_type
+  from (
+    select rep_id, jsonb_array_elements(days) as day from plans_in_force
+    where ${scope.inMonths(sql`month`)} and ${scope.ofAnyHolders(sql`rep_id`)}
+  ) days`;
+
+const workedDays = scope => sql`
+  select d.rep_id, d.date, cardinality(d.planned_outlet_ids) as planned_calls, made.*
+  from dcrs d, lateral (
+    select count(*)::int as calls, count(*) filter (where deviation)::int as deviations,
+      count(distinct outlet_id) filter (where outcome = 'met' and outlet_id = any (d.planned_outlet_ids))::int as planned_met
+    from calls c where c.rep_id = d.rep_id and c.date = d.date and not c.deleted
+  ) made
+  where ${scope.inPeriod(sql`d.date`)} and ${scope.ofAnyHolders(sql`d.rep_id`)}`;
+
+const facts = scope => sql`
   select rep_id, date, coalesce(plan, 'noPlan') as plan,
     coalesce(plan = 'field', false)::int as planned_days,
     coalesce(plan = 'field' and calls > deviations, false)::int as kept_days,
     planned_calls, planned_met, calls, deviations
   from (
     select *, case when on_leave then 'leave' else work_type end as plan
-    from (
-      select rep_id, (day ->> 'date')::date as date, day ->> 'workType' as work_type
-      from (
-        select rep_id, jsonb_array_elements(days) as day from plans_in_force
-        where month between :firstMonth and :lastMonth and ${scope.ofAnyHolders('rep_id')}
-      ) days
-    ) plans
-    full join (
-      select d.rep_id, d.date, cardinality(d.planned_outlet_ids) as planned_calls, made.*
-      from dcrs d, lateral (
-        select count(*)::int as calls, count(*) filter (where deviation)::int as deviations,
-          count(distinct outlet_id) filter (where outcome = 'met' and outlet_id = any (d.planned_outlet_ids))::int as planned_met
-        from calls c where c.rep_id = d.rep_id and c.date = d.date and not c.deleted
-      ) made
-      where d.date between :from and :to and ${scope.ofAnyHolders('d.rep_id')}
-      offset 0
-    ) work using (rep_id, date)
+    from (${plannedDays(scope)}) plans
+    full join ${fence(workedDays(scope))} work using (rep_id, date)
     left join (select *, true as on_leave from (${leaveDays(scope)}) l) leaves using (rep_id, date)
   ) days
-  where date between :from and least(:to, :today::date) and (plan = 'field' or calls > 0)
-    and ${scope.ofHolders('rep_id', 'date')}`;
+  where date between ${scope.from} and least(${scope.to}, ${scope.today}::date) and (plan = 'field' or calls > 0)
+    and ${scope.ofHolders(sql`rep_id`, sql`date`)}`;
 
 export default {
   name: 'plan-adherence',
@@ -42,7 +44,9 @@ export default {
   drill: ['repDay'],
   facts,
   details: {
-    repDay: [{ key: 'plan', label: 'Plan', type: 'state', sql: 'min(plan)' }],
+    repDay: [
+      { key: 'plan', label: 'Plan', type: 'state', expression: sql`min(plan)` },
+    ],
   },
   measures: [
     quietIn('repDay', count('plannedDays', 'Field days planned')),

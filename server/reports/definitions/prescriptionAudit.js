@@ -1,14 +1,16 @@
+import { sql } from '../../db/sql.js';
 import { linesOf } from '../facts/lines.js';
 import { count, only, ratio, shareOfAll, quietIn } from '../measures.js';
 
-// An audit can be outdated by another rep's, so the filters pick chemists first and lines last.
+// Another rep's later audit replaces this rep's, so lines are filtered only after the latest is found.
 function latestLines(scope) {
   const { repId, teamId, territoryId } = scope.filters;
   const chemists =
     repId || teamId || territoryId
-      ? `c.outlet_id = any (array(select distinct outlet_id from calls c where c.rcpa <> '[]' and ${scope.calls}))`
-      : 'true';
-  return `
+      ? sql`c.outlet_id = any (array(select distinct outlet_id from calls c where c.rcpa <> '[]' and ${scope.calls}))`
+      : sql`true`;
+  const calls = sql`not c.deleted and ${scope.inPeriod(sql`c.date`)} and ${chemists}`;
+  return sql`
     select * from (
       select *, first_value(call_id) over audit as latest, row_number() over audit as place
       from (
@@ -16,24 +18,24 @@ function latestLines(scope) {
           (line ->> 'doctorId')::uuid as doctor_id, line ->> 'doctorName' as doctor_name,
           (line ->> 'ownProductId')::uuid as product_id, (line -> 'ownQty')::int as own,
           line ->> 'competitorName' as rival, (line -> 'competitorQty')::int as rivals
-        from (${linesOf('rcpa', `not c.deleted and c.date between :from and :to and ${chemists}`)}) lines
+        from (${linesOf('rcpa', calls)}) lines
       ) lines
       where own + rivals > 0
       window audit as (
         partition by outlet_id, doctor_id, product_id, month collate "C"
         order by time desc, call_id desc, own desc rows unbounded preceding)
     ) ranked
-    where call_id = latest and ${scope.ofReps('rep_id')} and ${scope.inTerritory('territory_id')}`;
+    where call_id = latest and ${scope.ofReps(sql`rep_id`)} and ${scope.inTerritory(sql`territory_id`)}`;
 }
 
 // By competitor, our own quantity is a row beside theirs.
 const facts = scope =>
   scope.uses('competitor')
-    ? `select *, lower(competitor_name) as competitor_key, own_qty + competitor_qty as qty
+    ? sql`select *, lower(competitor_name) as competitor_key, own_qty + competitor_qty as qty
        from (${latestLines(scope)}) lines,
          lateral (values (null, own, 0), (rival, 0, rivals)) parts (competitor_name, own_qty, competitor_qty)
        where case when competitor_name is null then place = 1 else competitor_name <> '' end`
-    : `select *, (place = 1)::int as audits, case when place = 1 then own else 0 end as own_qty,
+    : sql`select *, (place = 1)::int as audits, case when place = 1 then own else 0 end as own_qty,
          rivals as competitor_qty
        from (${latestLines(scope)}) lines`;
 
@@ -69,7 +71,7 @@ export default {
     ),
     only(
       ours,
-      ratio('sharePct', 'Our share', 'own_qty', 'own_qty + competitor_qty'),
+      ratio('sharePct', 'Our share', 'own_qty', ['own_qty', 'competitor_qty']),
     ),
     only(
       perBrand,

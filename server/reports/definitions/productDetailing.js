@@ -1,23 +1,23 @@
-import { linesOf, OF_CALL } from '../facts/lines.js';
+import { sql } from '../../db/sql.js';
+import { CALL_KEYS, linesOf } from '../facts/lines.js';
 import { average, count } from '../measures.js';
 
-const KEYS =
-  'call_id, rep_id, date, time, territory_id, outlet_id, outlet_name, speciality';
-const HAS_VIEWS = 'jsonb_array_length(c.detail_views) > 0';
+const KEYS = sql`call_id, rep_id, date, time, territory_id, outlet_id, outlet_name, speciality`;
+const HAS_VIEWS = sql`jsonb_array_length(c.detail_views) > 0`;
 
-// Unless products are told apart, a call's figures follow from how many it has.
-const byCall = scope => `
+// When the view does not use products, a call's figures follow from its number of products alone.
+const byCall = scope => sql`
   select ${KEYS}, products as detailed, sign(products)::int as first, products * (products + 1) / 2 as position, seconds
   from (
-    select ${OF_CALL}, cardinality(products_detailed) as products,
+    select ${CALL_KEYS}, cardinality(products_detailed) as products,
       case when ${HAS_VIEWS} then seconds_shown(detail_views) else 0 end as seconds
     from calls c where (cardinality(products_detailed) > 0 or ${HAS_VIEWS}) and ${scope.calls}
   ) calls`;
 
-const byProduct = scope => `
+const byProduct = scope => sql`
   select ${KEYS}, product_id, 1 as detailed, (position = 1)::int as first, position, 0 as seconds
   from (
-    select ${OF_CALL}, unnest(products_detailed) as product_id,
+    select ${CALL_KEYS}, unnest(products_detailed) as product_id,
       generate_series(1, cardinality(products_detailed)) as position
     from calls c where cardinality(products_detailed) > 0 and ${scope.calls}
   ) detailed

@@ -1,3 +1,4 @@
+import { empty, identifier, sql } from '../../db/sql.js';
 import { doctorFacts } from '../facts/doctors.js';
 import {
   average,
@@ -7,43 +8,44 @@ import {
   quiet,
   ratio,
 } from '../measures.js';
+import { roster } from '../people.js';
 
-// How many different `things` each rep's calls that satisfy `condition` have.
-const tally = (scope, name, things, condition) => `
+// Joins a column `name`: the number of distinct `keys` among each rep's calls that satisfy `condition`.
+const countDistinct = (scope, name, keys, condition) => sql`
   full join (
-    select rep_id, count(*) as ${name}
-    from (select distinct ${things} from calls c where ${condition} and ${scope.calls}) things
+    select rep_id, count(*) as ${identifier(name)}
+    from (select distinct ${keys} from calls c where ${condition} and ${scope.calls}) found
     group by rep_id
-  ) ${name} using (rep_id)`;
+  ) ${identifier(name)} using (rep_id)`;
 
-const DAYS = 'date, rep_id';
-const VISITS = 'date, rep_id, outlet_id';
-const ORDERED = `orders <> '[]'`;
-const MET = `outcome = 'met'`;
+const DAYS = sql`date, rep_id`;
+const VISITS = sql`date, rep_id, outlet_id`;
+const ORDERED = sql`orders <> '[]'`;
+const MET = sql`outcome = 'met'`;
 
-// Without a territory, doctor calls are the lists' visits and field days are known from the days' own
-// rows. That spares two passes over the calls.
+// Without a territory filter, doctor calls come from the doctor facts and field days from `dcrs`, which
+// saves two scans of the calls.
 const doctorWork = scope =>
   scope.filters.territoryId
-    ? tally(scope, 'field_days', DAYS, 'true') +
-      tally(scope, 'doctor_calls', VISITS, `outlet_type = 'doctor' and ${MET}`)
-    : `full join (
+    ? sql`${countDistinct(scope, 'field_days', DAYS, sql`true`)}
+        ${countDistinct(scope, 'doctor_calls', VISITS, sql`outlet_type = 'doctor' and ${MET}`)}`
+    : sql`full join (
         select rep_id, count(*) as field_days from dcrs
-        where call_count > 0 and date between :from and :to and ${scope.ofReps('rep_id')} group by rep_id
+        where call_count > 0 and ${scope.inPeriod(sql`date`)} and ${scope.ofReps(sql`rep_id`)} group by rep_id
       ) field_days using (rep_id)`;
 
-const facts = scope => `
-  select * from (${scope.roster()}) roster
+const facts = scope => sql`
+  select * from (${roster(scope)}) roster
   full join (
     select rep_id, sum(listed) as listed, sum(visited) as visited, sum(required) as required,
       sum(attained) as attained, sum(compliant) as compliant
-      ${scope.filters.territoryId ? '' : ', sum(visits) as doctor_calls'}
-    from (${doctorFacts(scope, true)}) doctors group by rep_id
+      ${scope.filters.territoryId ? empty : sql`, sum(visits) as doctor_calls`}
+    from (${doctorFacts(scope, { perRep: true })}) doctors group by rep_id
   ) lists using (rep_id)
   ${doctorWork(scope)}
-  ${tally(scope, 'joint_days', DAYS, 'joint_with_manager')}
-  ${tally(scope, 'trade_calls', VISITS, `outlet_type <> 'doctor' and ${MET}`)}
-  ${tally(scope, 'productive_calls', VISITS, `outlet_type <> 'doctor' and ${ORDERED}`)}
+  ${countDistinct(scope, 'joint_days', DAYS, sql`joint_with_manager`)}
+  ${countDistinct(scope, 'trade_calls', VISITS, sql`outlet_type <> 'doctor' and ${MET}`)}
+  ${countDistinct(scope, 'productive_calls', VISITS, sql`outlet_type <> 'doctor' and ${ORDERED}`)}
   full join (
     select rep_id, sum(order_value) as order_value from calls c where ${ORDERED} and ${scope.calls} group by rep_id
   ) orders using (rep_id)`;

@@ -1,32 +1,33 @@
+import { sql } from '../../db/sql.js';
 import { LINE_PRODUCT, LINE_QTY, linesOf } from '../facts/lines.js';
 import { count, formula, only } from '../measures.js';
-
-const MONTH_START = `date_trunc('month', :from::date::timestamp)::date`;
-const TALLIED_TO = `date_trunc('month', (:to::date + 1)::timestamp)::date`;
 
 const hasStock = scope => !scope.uses('outlet', 'call');
 const givenIn = (scope, first, last) =>
   linesOf(
     'samples',
-    `not c.deleted and c.date between ${first} and ${last} and ${scope.ofHolders('c.rep_id')}`,
+    sql`not c.deleted and c.date between ${first} and ${last} and ${scope.ofHolders(sql`c.rep_id`)}`,
   );
 
-// Whole months come from their tally, so that only the calls of a month begun or cut short are read.
+// Whole months come from the monthly tally `samples_given`. Calls are read only for the part months at
+// the period's two ends.
 function stockFacts(scope) {
-  const ofReps = scope.ofHolders('rep_id');
-  return `
-    select rep_id, product_id, case when date < :from then qty else 0 end as opening,
-      case when date < :from then 0 else qty end as dispatched, 0 as given
-    from dispatches where not deleted and date <= :to and ${ofReps}
+  const firstMonthStart = sql`date_trunc('month', ${scope.from}::date::timestamp)::date`;
+  const talliedUntil = sql`date_trunc('month', (${scope.to}::date + 1)::timestamp)::date`;
+  const ofReps = scope.ofHolders(sql`rep_id`);
+  return sql`
+    select rep_id, product_id, case when date < ${scope.from} then qty else 0 end as opening,
+      case when date < ${scope.from} then 0 else qty end as dispatched, 0 as given
+    from dispatches where not deleted and date <= ${scope.to} and ${ofReps}
     union all
-    select rep_id, product_id, case when month_start < ${MONTH_START} then -qty::int else 0 end, 0,
-      case when month_start < ${MONTH_START} then 0 else qty::int end
-    from samples_given where month_start < ${TALLIED_TO} and ${ofReps}
+    select rep_id, product_id, case when month_start < ${firstMonthStart} then -qty::int else 0 end, 0,
+      case when month_start < ${firstMonthStart} then 0 else qty::int end
+    from samples_given where month_start < ${talliedUntil} and ${ofReps}
     union all
     select rep_id, ${LINE_PRODUCT}, -${LINE_QTY}, 0, -${LINE_QTY}
-    from (${givenIn(scope, MONTH_START, ':from::date - 1')}) before_period
+    from (${givenIn(scope, firstMonthStart, sql`${scope.from}::date - 1`)}) before_period
     union all
-    select rep_id, ${LINE_PRODUCT}, 0, 0, ${LINE_QTY} from (${givenIn(scope, TALLIED_TO, ':to')}) after_tally`;
+    select rep_id, ${LINE_PRODUCT}, 0, 0, ${LINE_QTY} from (${givenIn(scope, talliedUntil, scope.to)}) after_tally`;
 }
 
 export default {
@@ -43,11 +44,11 @@ export default {
   facts: scope =>
     hasStock(scope)
       ? stockFacts(scope)
-      : `select *, ${LINE_PRODUCT} as product_id, ${LINE_QTY} as given from (${givenIn(scope, ':from', ':to')}) lines`,
+      : sql`select *, ${LINE_PRODUCT} as product_id, ${LINE_QTY} as given from (${givenIn(scope, scope.from, scope.to)}) lines`,
   having: scope =>
     hasStock(scope)
-      ? 'sum(opening) <> 0 or sum(dispatched) <> 0 or sum(given) <> 0'
-      : 'true',
+      ? sql`sum(opening) <> 0 or sum(dispatched) <> 0 or sum(given) <> 0`
+      : sql`true`,
   measures: [
     only(
       hasStock,
@@ -60,8 +61,8 @@ export default {
         'number',
         'balance',
         'Balance',
-        [],
-        'opening + dispatched - given',
+        ['opening', 'dispatched', 'given'],
+        sql`opening + dispatched - given`,
       ),
       warnsBelowZero: true,
     }),

@@ -1,7 +1,8 @@
+import { sql } from '../../db/sql.js';
 import { count, money, ratio } from '../measures.js';
 
-const side = (kind, column) =>
-  `case when kind = '${kind}' then ${column} else 0 end as ${kind}_${column}`;
+const ofKind = (kind, column) =>
+  sql`case when kind = ${kind} then ${column} else 0 end`;
 
 export default {
   name: 'secondary-sales',
@@ -15,14 +16,15 @@ export default {
   groupings: ['product', 'seller', 'territory', 'month', 'rep', 'team'],
   drill: ['rep', 'seller', 'product'],
   // The stockist buys in a primary sale and sells in a secondary one.
-  facts: scope => `
+  facts: scope => sql`
     select rep_id, month, product_id, territory_id,
       case kind when 'primary' then to_outlet_id else from_outlet_id end as seller_id,
       case kind when 'primary' then to_name else from_name end as seller_name,
-      ${['primary', 'secondary'].flatMap(kind => [side(kind, 'qty'), side(kind, 'value')])}
+      ${ofKind('primary', sql`qty`)} as primary_qty, ${ofKind('primary', sql`value`)} as primary_value,
+      ${ofKind('secondary', sql`qty`)} as secondary_qty, ${ofKind('secondary', sql`value`)} as secondary_value
     from counted_sales
-    where month between :firstMonth and :lastMonth
-      and ${scope.ofReps('rep_id')} and ${scope.inTerritory('territory_id')}`,
+    where ${scope.inMonths(sql`month`)}
+      and ${scope.ofReps(sql`rep_id`)} and ${scope.inTerritory(sql`territory_id`)}`,
   measures: [
     count('primaryQty', 'Primary units'),
     money('primaryValue', 'Primary value'),

@@ -1,16 +1,18 @@
+import { empty, sql } from '../../db/sql.js';
 import { count, formula, money, monthProgress, quiet } from '../measures.js';
+import { roster } from '../people.js';
 
 function facts(scope) {
-  const inScope = `month between :firstMonth and :lastMonth and ${scope.ofMonthHolders('rep_id')}`;
-  const idleReps = `union all select rep_id, null, null, 0, 0, 0, 0, 0 from (${scope.roster()}) roster`;
-  return `
+  const inScope = sql`${scope.inMonths(sql`month`)} and ${scope.ofMonthHolders(sql`rep_id`)}`;
+  const idleReps = sql`union all select rep_id, null, null, 0, 0, 0, 0, 0 from (${roster(scope)}) roster`;
+  return sql`
     select rep_id, product_id, month, qty as target_qty, value as target_value,
       0 as achieved_qty, 0 as achieved_value, 0 as sales_entries
     from targets where not deleted and ${inScope}
     union all
     select rep_id, product_id, month, 0, 0, qty, value, 1
     from counted_sales where kind = 'secondary' and ${inScope}
-    ${scope.uses('product', 'month') ? '' : idleReps}`;
+    ${scope.uses('product', 'month') ? empty : idleReps}`;
 }
 
 export default {
@@ -42,8 +44,8 @@ export default {
       'money',
       'gap',
       'Gap',
-      [],
-      'case when target_value > 0 then target_value - achieved_value end',
+      ['target_value', 'achieved_value'],
+      sql`case when target_value > 0 then target_value - achieved_value end`,
     ),
     {
       ...monthProgress(

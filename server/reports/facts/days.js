@@ -1,6 +1,8 @@
+import { sql } from '../../db/sql.js';
+
 // A row for each rep and day with calls. An outlet met twice in a day counts once.
-// Both halves follow the index calls_by_day, which holds all that is read here.
-export const callDays = scope => `
+// Both halves are index-only scans of calls_by_day.
+export const callDays = scope => sql`
   select date, rep_id, coalesce(doctor_calls, 0) as doctor_calls, chemist_calls,
     visits - doctor_calls - chemist_calls as stockist_calls, not_met, deviations, order_value
   from (
@@ -15,9 +17,10 @@ export const callDays = scope => `
   ) rest using (date, rep_id)`;
 
 // The period's approved leave, a row for each rep and day.
-export const leaveDays = scope => `
+export const leaveDays = scope => sql`
   select distinct rep_id,
-    :from::date + generate_series(greatest(from_date, :from) - :from, least(to_date, :to) - :from) as date
+    ${scope.from}::date + generate_series(
+      greatest(from_date, ${scope.from}) - ${scope.from}::date, least(to_date, ${scope.to}) - ${scope.from}::date) as date
   from leaves
-  where state = 'approved' and not deleted and from_date <= :to and to_date >= :from
-    and ${scope.ofReps('rep_id')}`;
+  where state = 'approved' and not deleted and from_date <= ${scope.to} and to_date >= ${scope.from}
+    and ${scope.ofReps(sql`rep_id`)}`;

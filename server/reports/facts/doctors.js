@@ -1,148 +1,155 @@
 // The doctors who were listed in a period, and how often each was met.
 import { monthEnd, monthStart } from '../../../domain/dates/dates.js';
 import { normsFor } from '../../../domain/outlets/outlets.js';
+import { and, empty, fence, identifier, join, sql } from '../../db/sql.js';
+import { roster } from '../people.js';
 import { lastListed } from './listings.js';
 
-const eachMonth = (scope, write, separator = ', ') =>
-  scope.months.map((_, index) => write(index)).join(separator);
+// For each month of the period: the name of its column of visits, the condition that a `date` lies in
+// it, and the visits that a `visit_class` requires in it.
+const monthsOf = scope =>
+  scope.months.map((month, index) => {
+    const { classA, classB, classC, unclassed } = normsFor(scope.norms, month);
+    return {
+      visits: identifier(`visits${index}`),
+      hasDate: sql`date between ${monthStart(month)} and ${monthEnd(month)}`,
+      required: sql`case visit_class when 'A' then ${classA}::int when 'B' then ${classB}::int
+        when 'C' then ${classC}::int else ${unclassed}::int end`,
+    };
+  });
 
-function inMonth(scope, index) {
-  scope.values[`start${index}`] = monthStart(scope.months[index]);
-  scope.values[`end${index}`] = monthEnd(scope.months[index]);
-  return `date between :start${index} and :end${index}`;
-}
-
-function requiredIn(scope, index) {
-  const { classA, classB, classC, unclassed } = normsFor(
-    scope.norms,
-    scope.months[index],
-  );
-  const norms = [classA, classB, classC, unclassed];
-  norms.forEach(
-    (norm, place) => (scope.values[`norm${index}x${place}`] = norm),
-  );
-  const [a, b, c, none] = norms.map(
-    (_, place) => `:norm${index}x${place}::int`,
-  );
-  return `case visit_class when 'A' then ${a} when 'B' then ${b} when 'C' then ${c} else ${none} end`;
-}
-
-const MET = `not deleted and outcome = 'met' and outlet_type = 'doctor'`;
-const IN_PERIOD = 'date between :from and :to';
+const MET = sql`not deleted and outcome = 'met' and outlet_type = 'doctor'`;
 
 // A doctor who changed territory counts in the one they were in at the period's end, with all their visits.
 function visitsIn(scope) {
   const { territoryId } = scope.filters;
-  // In the order of calls_on_doctors. `is true` keeps the planner from the index of dates.
+  const inPeriod = scope.inPeriod(sql`date`);
+  // Follows the index calls_on_doctors. `is true` stops the planner from choosing the index on dates.
   if (scope.wholeCompany && !territoryId && scope.months.length === 1)
-    return `select distinct outlet_id, rep_id, date from calls where ${MET} and (${IN_PERIOD}) is true
-      and month_start = date_trunc('month', :from::date::timestamp)::date`;
-  const everThere = `select outlet_id from listings where ${scope.inTerritory('territory_id')}`;
-  return `
-    select distinct date, rep_id, outlet_id from calls where ${MET} and ${IN_PERIOD} and ${scope.ofReps('rep_id')}
-      ${territoryId ? `and outlet_id = any (array(${everThere}))` : ''}`;
+    return sql`select distinct outlet_id, rep_id, date from calls where ${MET} and (${inPeriod}) is true
+      and month_start = ${monthStart(scope.months[0])}`;
+  const chosen = and(
+    scope.ofReps(sql`rep_id`),
+    territoryId &&
+      sql`outlet_id = any (array(select outlet_id from listings where ${scope.inTerritory(sql`territory_id`)}))`,
+  );
+  return sql`select distinct date, rep_id, outlet_id from calls where ${MET} and ${inPeriod} and ${chosen}`;
 }
 
-// Reps who had left or not yet joined keep no list, unless they called on someone.
-const workingReps = scope => `
-  ${scope.roster()} union
-  select id from users u where ${scope.ofReps('id')}
-    and (select true from dcrs where rep_id = u.id and date between :from and :to and call_count > 0 limit 1)`;
+// Reps who had left or not yet joined have no doctor list, unless they made a call.
+const workingReps = scope => sql`
+  ${roster(scope)} union
+  select id from users u where ${scope.ofReps(sql`id`)}
+    and (select true from dcrs where rep_id = u.id and ${scope.inPeriod(sql`date`)} and call_count > 0 limit 1)`;
 
-function listOf(scope, perRep) {
-  const listed = `l.type = 'doctor' and l.from_date <= :to and :to < l.to_date
-    and l.listed_from <= :to and (l.listed_to is null or l.listed_to >= :from)
-    and ${scope.inTerritory('l.territory_id')}`;
-  if (perRep)
-    return `select h.rep_id, l.* from (select * from (${scope.holdings}) h where rep_id in (${workingReps(scope)}) offset 0) h,
-      lateral (select * from listings l where l.territory_id = h.territory_id and ${listed} offset 0) l`;
-  const held = scope.wholeCompany
-    ? 'true'
-    : `l.territory_id = any (array(select territory_id from (${scope.holdings}) h))`;
-  return `select * from listings l where ${listed} and ${held}`;
+const holdingsAtEnd = ({ to, ofReps }) => sql`
+  select distinct rep_id, territory_id from holdings
+  where from_date <= ${to} and ${to} < to_date and ${ofReps(sql`rep_id`)}`;
+
+const isListed = ({ from, to, inTerritory }) => sql`
+  l.type = 'doctor' and l.from_date <= ${to} and ${to} < l.to_date
+  and l.listed_from <= ${to} and (l.listed_to is null or l.listed_to >= ${from})
+  and ${inTerritory(sql`l.territory_id`)}`;
+
+function listedDoctors(scope) {
+  const isHeld =
+    !scope.wholeCompany &&
+    sql`l.territory_id = any (array(select territory_id from (${holdingsAtEnd(scope)}) h))`;
+  return sql`select * from listings l where ${and(isListed(scope), isHeld)}`;
 }
 
-// A doctor who was met but is on no list in scope is looked up.
-const known = (scope, column) =>
-  `case when l.outlet_id is not null then l.${column} else ${lastListed(scope, 'm.outlet_id', `v.${column}`)} end as ${column}`;
+function listedDoctorsPerRep(scope) {
+  const held = sql`select * from (${holdingsAtEnd(scope)}) h where rep_id in (${workingReps(scope)})`;
+  const listedThere = sql`select * from listings l where l.territory_id = h.territory_id and ${isListed(scope)}`;
+  return sql`select h.rep_id, l.* from ${fence(held)} h, lateral ${fence(listedThere)} l`;
+}
+
+// A column of the listing `l`, or a look-up for a doctor who was met, `m`, but is on no list in scope.
+function listingColumn(scope, name) {
+  const column = identifier(name);
+  return sql`case when l.outlet_id is not null then l.${column}
+    else ${lastListed(scope, sql`m.outlet_id`, sql`v.${column}`)} end as ${column}`;
+}
+
+const LISTING_COLUMNS = ['name', 'territory_id', 'speciality', 'visit_class'];
 
 // A row per doctor, or with `perRep` per rep and doctor, so that a shared doctor is on both lists.
-// Each `offset 0` has its columns worked out once, not again wherever they are used.
-export function doctorFacts(scope, perRep) {
-  const key = perRep ? 'outlet_id, rep_id' : 'outlet_id';
-  const visits = `
-    select ${key}, ${eachMonth(scope, index => `count(*) filter (where ${inMonth(scope, index)})::int as visits${index}`)}
+export function doctorFacts(scope, { perRep }) {
+  const months = monthsOf(scope);
+  const perMonth = write => join(months.map(write));
+  const total = write => join(months.map(write), ' + ');
+  const key = perRep ? sql`outlet_id, rep_id` : sql`outlet_id`;
+  const listed = perRep ? listedDoctorsPerRep(scope) : listedDoctors(scope);
+
+  const met = sql`
+    select ${key}, ${perMonth(({ hasDate, visits }) => sql`count(*) filter (where ${hasDate})::int as ${visits}`)}
     from (${visitsIn(scope)}) v group by ${key}`;
-  const total = write => eachMonth(scope, write, ' + ');
-  return `
+  const listedOrMet = sql`
+    select ${key}, ${join(LISTING_COLUMNS.map(name => listingColumn(scope, name)))},
+      ${perMonth(({ visits }) => sql`coalesce(${visits}, 0) as ${visits}`)}
+    from (${listed}) l full join (${met}) m using (${key})`;
+  const doctors = sql`
+    select ${perRep ? sql`rep_id,` : empty} outlet_id as doctor_id, name as doctor_name, territory_id, visit_class,
+      coalesce(speciality, 'Unspecified') as speciality,
+      ${total(({ visits }) => visits)} as visits,
+      ${total(({ required }) => required)} as required,
+      ${total(({ visits, required }) => sql`least(${visits}, ${required})`)} as attained
+    from ${fence(listedOrMet)} joined
+    where ${scope.inTerritory(sql`territory_id`)}`;
+  return sql`
     select *, 1 as listed, (visits > 0)::int as visited, (visits = 0)::int as unseen,
       (visits > 0 and attained < required)::int as short, (attained = required)::int as compliant,
       (visits > 0 and attained = required)::int as complete,
-      case when visits = 0 then 'unseen' when attained < required then 'short' else 'complete' end as standing
-    from (
-      select ${perRep ? 'rep_id,' : ''} outlet_id as doctor_id, name as doctor_name, territory_id, visit_class,
-        coalesce(speciality, 'Unspecified') as speciality,
-        ${total(index => `visits${index}`)} as visits,
-        ${total(index => requiredIn(scope, index))} as required,
-        ${total(index => `least(visits${index}, ${requiredIn(scope, index)})`)} as attained
-      from (
-        select ${key}, ${['name', 'territory_id', 'speciality', 'visit_class'].map(column => known(scope, column))},
-          ${eachMonth(scope, index => `coalesce(visits${index}, 0) as visits${index}`)}
-        from (${listOf(scope, perRep)}) l full join (${visits}) m using (${key})
-        offset 0
-      ) joined
-      where ${scope.inTerritory('territory_id')}
-      offset 0
-    ) doctors`;
+      case when visits = 0 then 'unseen' when attained < required then 'short' else 'complete' end as visit_status
+    from ${fence(doctors)} doctors`;
 }
 
-const coverageFacts = scope =>
-  doctorFacts(scope, scope.uses('rep') || scope.by === 'team');
-
-const detail = (key, label, column, more) => ({
+const detail = (key, label, expression, more) => ({
   key,
   label,
   type: 'text',
-  sql: column,
+  expression,
   ...more,
 });
 const DOCTOR_DETAILS = [
-  detail('speciality', 'Speciality', 'speciality', { under: 'doctor' }),
-  detail('territory', 'Territory', 'territory_id', {
-    join: 'left join territories territory on territory.id = g.territory',
-    shown: 'territory.name',
+  detail('speciality', 'Speciality', sql`speciality`, { under: 'doctor' }),
+  detail('territory', 'Territory', sql`territory_id`, {
+    join: sql`left join territories territory on territory.id = g.territory`,
+    display: sql`territory.name`,
   }),
-  detail('class', 'Class', 'visit_class'),
-  detail('standing', 'Standing', 'standing', { type: 'state' }),
+  detail('class', 'Class', sql`visit_class`),
+  detail('standing', 'Standing', sql`visit_status`, { type: 'state' }),
 ];
 
 // What the reports that count listed doctors have in common.
 export const ON_LISTED_DOCTORS = {
   whenEmpty:
     'No doctors were listed in this period. Reps add them, or an admin uploads them.',
-  narrowedBy: ['standing'],
+  outcomeFilters: ['visitStatus'],
   drill: ['territory', 'doctor'],
   endsAt: 'doctor',
-  facts: coverageFacts,
+  facts: scope =>
+    doctorFacts(scope, { perRep: scope.uses('rep') || scope.by === 'team' }),
   oneFactPer: () => 'doctor',
   details: { doctor: DOCTOR_DETAILS },
 };
 
 // For each date, the doctors who were first met on it and the visits that fell within their norm.
-export const progressByDay = scope => `
-  select date, count(*) filter (where nth = 1) as visited,
-    count(*) filter (where nth_in_month <= case month ${eachMonth(
-      scope,
-      index => `when ${index} then ${requiredIn(scope, index)}`,
-      ' ',
-    )} end) as attained
-  from (
-    select date, month, ${known(scope, 'visit_class')},
-      row_number() over (partition by m.outlet_id order by month, date) as nth,
-      row_number() over (partition by m.outlet_id, month order by date) as nth_in_month
+export function progressByDay(scope) {
+  const months = monthsOf(scope);
+  const cases = write => join(months.map(write), ' ');
+  return sql`
+    select date, count(*) filter (where nth = 1) as visited,
+      count(*) filter (where nth_in_month <=
+        case month ${cases(({ required }, index) => sql`when ${index}::int then ${required}`)} end) as attained
     from (
-      select *, case ${eachMonth(scope, index => `when ${inMonth(scope, index)} then ${index}`, ' ')} end as month
-      from (${visitsIn(scope)}) v
-    ) m left join (${listOf(scope, false)}) l using (outlet_id)
-  ) visits
-  group by date`;
+      select date, month, ${listingColumn(scope, 'visit_class')},
+        row_number() over (partition by m.outlet_id order by month, date) as nth,
+        row_number() over (partition by m.outlet_id, month order by date) as nth_in_month
+      from (
+        select *, case ${cases(({ hasDate }, index) => sql`when ${hasDate} then ${index}::int`)} end as month
+        from (${visitsIn(scope)}) v
+      ) m left join (${listedDoctors(scope)}) l using (outlet_id)
+    ) visits
+    group by date`;
+}

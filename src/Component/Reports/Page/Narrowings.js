@@ -9,9 +9,9 @@ function nameOf({ param, label, value, name }) {
   return `${label}: ${name ?? (state || (param.endsWith('Id') ? 'chosen one' : value))}`;
 }
 
-// What a drill-down has narrowed the report to, and its ready-made lists.
+// The filters that a drill-down has added, and the shortcuts to ready-made lists.
 export default function Narrowings({
-  report: { narrowings, shortcuts },
+  report: { activeFilters, shortcuts },
   params,
   onChange,
 }) {
@@ -20,16 +20,16 @@ export default function Narrowings({
       ([param, value]) => params[param] !== value,
     ),
   );
-  if (!narrowings.length && !offered.length) return null;
+  if (!activeFilters.length && !offered.length) return null;
   return (
     <Row wrap gap={0}>
-      {narrowings.map(narrowing => (
+      {activeFilters.map(filter => (
         <Chip
-          key={narrowing.param}
+          key={filter.param}
           selected
           icon="close"
-          label={nameOf(narrowing)}
-          onPress={() => onChange({ [narrowing.param]: undefined })}
+          label={nameOf(filter)}
+          onPress={() => onChange({ [filter.param]: undefined })}
         />
       ))}
       {offered.map(shortcut => (
