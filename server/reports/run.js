@@ -64,7 +64,8 @@ export async function runReport(tx, view, page) {
       value,
       label: GROUPINGS[value].label,
     })),
-    activeFilters,
+    // Installed phone apps read the filters under this name.
+    narrowings: activeFilters,
     shortcuts: report.shortcuts ?? [],
     sort: page.sort,
     columns: columns.map(column => describeColumn(column, by)),

@@ -28,7 +28,7 @@ const report = {
   from: '2027-05-01',
   to: directory.today,
   groupings: [{ value: 'product', label: 'Product' }],
-  activeFilters: [],
+  narrowings: [],
   shortcuts: [],
   sort: { key: 'value', descending: true },
   columns: [

@@ -58,10 +58,8 @@ test('charts label packs and namesakes', async () => {
       labels,
     );
   }
-  const { activeFilters } = await report('order-booking', {
-    productId: large.id,
-  });
-  assert.equal(activeFilters[0].name, 'Cardiol 10 (30 tablets)');
+  const { narrowings } = await report('order-booking', { productId: large.id });
+  assert.equal(narrowings[0].name, 'Cardiol 10 (30 tablets)');
 });
 
 test('tables and their files have the area and kind beside an outlet', async () => {
