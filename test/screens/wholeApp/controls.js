@@ -16,6 +16,7 @@ export const findById = id => until(id, () => screen.queryByTestId(id));
 export const see = text =>
   until(text, () => screen.queryAllByText(text).at(-1));
 
+// Unlike a finger, this reaches behind an open sheet. After a sheet's save, first wait for its result.
 export async function press(name, role) {
   fireEvent.press(await find(name, role));
 }

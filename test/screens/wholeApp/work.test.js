@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setConnection } from '../doubles/netInfo';
-import { choose, findById, pickDate, press, see, type } from './controls';
+import { choose, find, findById, pickDate, press, see, type } from './controls';
 import { clientOf, restart, server, signIn, withCompany } from './phone';
 import { settle } from './watch';
 
@@ -106,6 +106,7 @@ test('a tour plan is filled in, submitted and approved', async () => {
   await press('30 April 2027, Field: Riverside');
   await press('Meeting', 'radio');
   await press('Confirm day');
+  await find(/^30 April 2027, Meeting/);
   await press('Submit');
   await see('Submitted');
   await sync();
@@ -120,6 +121,7 @@ test('a tour plan is filled in, submitted and approved', async () => {
 
 test('an expense month is submitted, rejected, mended and approved', async () => {
   async function submit(total) {
+    await see(total);
     await press('Submit month');
     await see(`Submit ${total} for March 2027?`);
     await press('Submit');
