@@ -39,8 +39,11 @@ export const noteDevice = (tx, { userId, deviceId }) =>
   );
 
 // A reactivated rep's device syncs its handed-over work itself, unless an admin has decided on it.
+// What arrived before a restore goes on waiting, since the phone may no longer hold it.
 const supersedeWork = (repId, deviceId) => sql`
-  update unsent_work set superseded = true, state = case state when 'waiting' then 'returned' else state end
+  update unsent_work set superseded = true, state = case
+    when state = 'waiting' and not exists (select from installation where restored_at > received_at)
+    then 'returned' else state end
   where rep_id = ${repId} and device_id = ${deviceId} and not superseded`;
 
 function beginSession(tx, user, deviceId) {

@@ -52,6 +52,12 @@ const STEPS = [
      from was where was.id = restored.id and ${notOlder(sql`access_changed_at`)}
        and (was.active < restored.active or ${rankOf(sql`was.role`)} < ${rankOf(sql`restored.role`)})`,
   ],
+  // They left when they did, and not at the restore.
+  [
+    'users',
+    sql`update users restored set access_changed_at = was.access_changed_at
+     from was where was.id = restored.id and was.access_changed_at is not null and restored.access_changed_at >= app_now()`,
+  ],
   [
     'users',
     sql`update users set manager_id = null where manager_id in (select id from users where role = 'rep')`,

@@ -21,7 +21,8 @@ export const listWork = tx =>
 
 async function findWork(tx, id, { timeZone }) {
   const row = await tx.row(
-    sql`select ${SUMMARY}, device_id, lists, outcome, superseded from unsent_work where id = ${id} for update`,
+    sql`select ${SUMMARY}, device_id, lists, outcome, superseded and state <> 'waiting' as superseded
+      from unsent_work where id = ${id} for update`,
   );
   if (!row) throw notFound('There is no such unsent work');
   const { lists, outcome, ...work } = row;

@@ -366,6 +366,8 @@ test('work that a restore lost is handed over before it is erased, and so is a h
   await workDay(phone, rep);
   await phone.sync();
   await change(rep, { active: false });
+  const leftBy = server.clock.now();
+  server.clock.advance({ minutes: 30 });
   await restoreTo(server, file);
   assert.equal(await payOf(rep), 425);
 
@@ -374,6 +376,7 @@ test('work that a restore lost is handed over before it is erased, and so is a h
     count: 3,
     handedOver: true,
   });
+  assert.ok(Date.parse((await handedOver(rep))[0].leftAt) <= leftBy);
   await decide(rep, 'accepted');
   await reconnect(phone);
   assert.equal(await payOf(rep), 850);

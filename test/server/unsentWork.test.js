@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { addDays, instantAt } from '../../domain/dates/dates.js';
 import { statementId } from '../../domain/records/ids.js';
+import { backupOf, restoreTo } from '../faults/support/backups.js';
 import { clientFor } from '../support/client.js';
 import {
   addRep,
@@ -229,4 +230,21 @@ test('a rep who became an admin does not decide on their own work', async () => 
     (await rep.request('POST', path, { decision: 'accepted' })).status,
     403,
   );
+});
+
+test('work that a restore brings back can be accepted, though the restore made its sender a rep again', async () => {
+  const rep = await addRep(server);
+  const file = await backupOf(server);
+  const date = await server.today();
+  await admin.patch(`/admin/users/${rep.id}`, { role: 'manager' });
+  const claim = { id: randomUUID(), kind: 'other', date, amount: 60 };
+  await send(rep.session.deviceKey, { expenses: [claim] });
+  const all = await admin.get('/admin/unsent-work');
+  const path = `/admin/unsent-work/${all.find(work => work.repId === rep.id).id}`;
+  await decide(path, 'accepted');
+
+  await restoreTo(server, file);
+  assert.deepEqual(await linesOf(rep), []);
+  assert.equal((await decide(path, 'accepted')).status, 200);
+  assert.deepEqual(await linesOf(rep), [[date, 'other', 60]]);
 });
