@@ -25,7 +25,7 @@ export const notMetReasons = outletType => [
 export const lastDetailing = visits =>
   visits.find(call => call.productsDetailed.length || call.samples.length);
 export const lastOrder = visits => visits.find(call => call.orders.length);
-// An objective waits through calls on which nobody was met.
+// The last objective carries over calls on which nobody was met.
 export const openObjective = visits =>
   visits.find(call => call.nextObjective || call.outcome === 'met')
     ?.nextObjective;

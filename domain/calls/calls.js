@@ -22,7 +22,7 @@ export function priceOrders({ orders, time }, productsById) {
   };
 }
 
-// What a call keeps of its outlet and area, whatever becomes of them later.
+// The snapshot of its outlet and area that a call stores.
 export const outletAtCall = (outlet, area) => ({
   outletType: outlet.type,
   outletName: outlet.name,

@@ -29,7 +29,7 @@ export const duplicateQuery = z.object({
   }).shape,
 });
 
-// A change with what follows from it: only doctors have a speciality and a class, and only the retired a reason.
+// Clears the fields that no longer apply: only doctors have a speciality and a class, and only retired outlets a reason.
 export const withConsequences = change => ({
   ...change,
   ...(change.type &&

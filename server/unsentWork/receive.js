@@ -29,7 +29,7 @@ function listsIn(body) {
   return { text: JSON.stringify(lists), count };
 }
 
-// A repeat, as after a lost reply, changes nothing.
+// Idempotent, since the phone retries after a lost reply.
 export async function receive(tx, { id: userId, deviceKey }, body) {
   const { text, count } = listsIn(body);
   tx.send(sql`select lock_sessions(${userId})`);

@@ -15,7 +15,7 @@ export const refresh = (api, refreshToken) =>
 export const logOut = (api, refreshToken) =>
   api.open('post', '/auth/logout', { refreshToken });
 
-export async function fetchStanding(api, deviceKey) {
+export async function fetchSessionStatus(api, deviceKey) {
   const status = await api.open('post', '/auth/standing', { deviceKey });
   if (status.revoked === undefined) throw notOurServer();
   return status;

@@ -3,7 +3,7 @@ import { followDate } from './ClockController.js';
 import { showSignIn } from './Session/leave.js';
 import { openVault } from './Session/vault.js';
 import { enterSession, unreadable } from './SessionController.js';
-import { followStanding } from './StandingController.js';
+import { followSessionStatus } from './SessionStatusController.js';
 import { syncSoon } from './SyncController.js';
 
 const DATE_CHECK_MS = 20_000;
@@ -14,7 +14,7 @@ const catchUp =
   () =>
   (dispatch, getState, { device }) => {
     dispatch(syncSoon(0));
-    if (!device.manualSync) dispatch(followStanding());
+    if (!device.manualSync) dispatch(followSessionStatus());
   };
 
 function watchDevice(dispatch, device) {

@@ -102,7 +102,7 @@ export const closeDay = (date, form) => async (dispatch, getState) => {
       late: isLate(date, day.dcr, today),
     }),
   );
-  // The phone is put away next, and a close that waits until Monday arrives late.
+  // Sync now: the rep is about to put the phone away, and a close that waits until Monday arrives late.
   dispatch(syncSoon(0));
 };
 

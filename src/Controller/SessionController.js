@@ -12,7 +12,7 @@ import {
   checkSessionStatus,
   handleRejectedPassword,
   tidyUp,
-} from './StandingController.js';
+} from './SessionStatusController.js';
 import { openWorkspace } from './Sync/workspace.js';
 import { syncSoon } from './SyncController.js';
 

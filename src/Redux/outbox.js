@@ -1,4 +1,4 @@
-// How unsent work lies over the server's copy of a record.
+// Merges unsent work over the server's copy of a record.
 import pick from 'lodash/pick.js';
 import { RECORDS } from '../../domain/records/index.js';
 

@@ -81,7 +81,7 @@ test('the copy fills empty days from the weekdays, off days and holidays, and ke
   assert.equal(plan().state, 'draft');
 });
 
-test('a rejected plan is mended under its own id, with the comment in view', async () => {
+test('a rejected plan is fixed under its own id, with the comment in view', async () => {
   const { phone, plan } = await repWithPlan('rejected', 'Add the meeting');
   const { id } = plan();
   await phone.dispatch(planDay(MONTH, MEETING));
@@ -147,7 +147,7 @@ test('an edit made offline while the plan was approved yields to the approval, a
   );
 });
 
-test('a plan refused for an area is a draft again, and goes through once mended', async () => {
+test('a plan refused for an area is a draft again, and goes through once fixed', async () => {
   const { phone, plan } = await repWithPlan();
   await phone.dispatch(
     planDay(MONTH, { ...MEETING, routeAreaIds: [randomUUID()] }),

@@ -10,7 +10,7 @@ import {
   changePassword,
   signOut,
 } from '../../src/Controller/SessionController.js';
-import { followStanding } from '../../src/Controller/StandingController.js';
+import { followSessionStatus } from '../../src/Controller/SessionStatusController.js';
 import { NO_RECORDS } from '../../src/Redux/recordsSlice.js';
 import { backupOf, restoreTo } from '../faults/support/backups.js';
 import { addRep, addUser, setUpCompany } from '../support/company.js';
@@ -23,7 +23,7 @@ const { admin } = await setUpCompany(server);
 const NEW_PASSWORD = 'a new password';
 
 const change = (user, fields) => admin.patch(`/admin/users/${user.id}`, fields);
-const reconnect = phone => phone.dispatch(followStanding());
+const reconnect = phone => phone.dispatch(followSessionStatus());
 const sessionOf = phone => {
   const { status, revoked } = phone.state().session;
   return [status, revoked];

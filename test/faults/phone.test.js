@@ -169,7 +169,7 @@ test('nor does one whose deletion found nothing to delete', async () => {
   await server.admin.post('/admin/dcr-unlocks', {
     repId: rep.id,
     date: today,
-    reason: 'To mend it',
+    reason: 'To fix it',
   });
   await deliverDelayed(delayed);
   await phone.sync();

@@ -12,7 +12,7 @@ const statusOf = async (client, path = '/sync/pull') =>
   (await client.request('GET', path)).status;
 const tryPassword = (email, password, deviceId) =>
   guest.request('POST', '/auth/login', { email, password, deviceId });
-const standingOf = async deviceKey =>
+const revokedReasonOf = async deviceKey =>
   (await guest.post('/auth/standing', { deviceKey })).revoked;
 async function guess(times, email, deviceId) {
   for (let tries = 0; tries < times; tries++)
@@ -70,7 +70,7 @@ test('a device’s key tells why its session ended, and opens nothing', async ()
   ]) {
     const rep = await addUser(server);
     const { deviceKey, refreshToken } = rep.session;
-    assert.equal(await standingOf(deviceKey), null);
+    assert.equal(await revokedReasonOf(deviceKey), null);
     assert.equal(
       await statusOf(
         clientFor(server.url, { token: deviceKey, refreshToken: deviceKey }),
@@ -78,10 +78,10 @@ test('a device’s key tells why its session ended, and opens nothing', async ()
       401,
     );
     await end(rep);
-    assert.equal(await standingOf(deviceKey), reason);
-    assert.equal(await standingOf(refreshToken), reason);
+    assert.equal(await revokedReasonOf(deviceKey), reason);
+    assert.equal(await revokedReasonOf(refreshToken), reason);
   }
-  assert.equal(await standingOf('made-up'), null);
+  assert.equal(await revokedReasonOf('made-up'), null);
 });
 
 test('only the right password on a device of their own tells a user that they are deactivated', async () => {
@@ -99,7 +99,7 @@ test('only the right password on a device of their own tells a user that they ar
     });
   const { status, body } = await tryPassword(email, PASSWORD, 'phone');
   assert.deepEqual(
-    [status, body.message, body.token, await standingOf(body.deviceKey)],
+    [status, body.message, body.token, await revokedReasonOf(body.deviceKey)],
     [401, 'Your account has been deactivated', undefined, 'deactivated'],
   );
 });
@@ -131,8 +131,11 @@ test('changing one’s own password ends the other sessions, and signing out end
     password: 'a new password',
   });
   assert.deepEqual([await statusOf(rep), await statusOf(second)], [200, 401]);
-  assert.equal(await standingOf(rep.session.deviceKey), null);
-  assert.equal(await standingOf(third.session.deviceKey), 'passwordChanged');
+  assert.equal(await revokedReasonOf(rep.session.deviceKey), null);
+  assert.equal(
+    await revokedReasonOf(third.session.deviceKey),
+    'passwordChanged',
+  );
 });
 
 test('territories are read afresh on every request', async () => {

@@ -172,7 +172,7 @@ test('a rep’s call needs an open day and an outlet of their own', async () => 
   const open = await server.admin.post('/admin/dcr-unlocks', {
     repId: rep.id,
     date: '2027-03-03',
-    reason: 'To mend it',
+    reason: 'To fix it',
   });
   const columns = Object.keys(
     tables.find(({ name }) => name === 'calls').types,

@@ -157,9 +157,9 @@ export default function useCallForm(params, call) {
   const keepDraft = useRef();
   keepDraft.current = live => {
     setFailure(null);
-    // The form goes on changing its own values in place.
+    // Copied, since the form mutates its values.
     const values = JSON.parse(JSON.stringify(live));
-    // A stray tap that is undone leaves nothing to finish.
+    // A form that is back to its starting values leaves no draft.
     const kept = isEqual(values, fresh)
       ? null
       : { params, outletName: outletOf(values).name, values };
@@ -175,7 +175,7 @@ export default function useCallForm(params, call) {
     [watch],
   );
 
-  // Left over from the call before, it would seem to speak of this one.
+  // The previous call's toast would seem to be about this one.
   useEffect(() => hideToast(SAVED), []);
 
   const startOver = () => {

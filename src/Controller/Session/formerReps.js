@@ -92,16 +92,17 @@ async function withStorage({ device, vault }, rep, work) {
 async function settle(services, rep) {
   const { server, deviceKey, unsent } = rep;
   const api = createClient({ server, device: services.device });
-  const standing =
-    deviceKey && (await AuthAPI.fetchStanding(api, deviceKey).catch(ignore));
+  const sessionStatus =
+    deviceKey &&
+    (await AuthAPI.fetchSessionStatus(api, deviceKey).catch(ignore));
   if (!unsent) {
     await withStorage(services, rep, async workspace => {
-      await keepLostWork(workspace, rep, standing?.restore);
+      await keepLostWork(workspace, rep, sessionStatus?.restore);
       await eraseSynced(workspace, services.device);
     });
   }
 
-  let state = standing?.unsentWork;
+  let state = sessionStatus?.unsentWork;
   // The server wants it again if a restore lost it.
   if (state === 'wanted' || (state && !unsent?.handedOver)) {
     const entries = await withStorage(services, rep, ignore);

@@ -31,7 +31,7 @@ export async function startTeams() {
   await server.admin.post('/admin/dcr-unlocks', {
     repId,
     date: '2027-03-02',
-    reason: 'To mend it',
+    reason: 'To fix it',
   });
 
   const tables = await server.database.maintain(listTables);

@@ -119,7 +119,7 @@ test('a tour plan is filled in, submitted and approved', async () => {
   await see('Approved');
 });
 
-test('an expense month is submitted, rejected, mended and approved', async () => {
+test('an expense month is submitted, rejected, fixed and approved', async () => {
   async function submit(total) {
     await see(total);
     await press('Submit month');

@@ -22,7 +22,7 @@ const LOWERING = {
   confirmLabel: 'Submit',
 };
 
-// What the rep would have mended after a rejection.
+// What the rep would have fixed after a rejection.
 function Corrections({ statement, changes, onChange }) {
   const format = useFormat();
   const { km, withoutClaims } = changes;

@@ -212,7 +212,7 @@ export default function OutletForm({
             control={control}
             name="code"
             label="Code"
-            hint="Tells namesakes apart in uploads."
+            hint="Tells outlets of the same name apart in uploads."
           />
         )}
         <FormField control={control} name="notes" label="Notes" multiline />

@@ -65,7 +65,7 @@ export const checkSessionStatus =
     const api = createClient({ server: last.server, device: services.device });
     const sessionStatus =
       keyOf(last) &&
-      (await AuthAPI.fetchStanding(api, keyOf(last)).catch(ignore));
+      (await AuthAPI.fetchSessionStatus(api, keyOf(last)).catch(ignore));
     if (sessionStatus?.revoked && sessionStatus.revoked !== last.revoked)
       await dispatch(lockOut(last, sessionStatus));
     // They were reactivated, and sign in online as usual.
@@ -78,7 +78,7 @@ export const checkSessionStatus =
   };
 
 // Runs when the app starts, reconnects or comes to the foreground.
-export const followStanding =
+export const followSessionStatus =
   () =>
   (dispatch, getState, { vault }) => {
     const { session, sync } = getState();
