@@ -37,6 +37,10 @@ export const isEmptied = (date, { dcr, callCount, plans, leaves }) =>
   !callCount &&
   !daysWithoutCalls(date, { plans, leaves }).length;
 
+// An emptied day that was then settled, or locked again.
+export const isNotWorked = ({ dcr, calls }) =>
+  Boolean(dcr?.closedAt) && dcr.closedAs === null && !calls.length;
+
 // Why the day cannot be closed, in words; null when it can. A forgotten day with calls always can.
 export function closeLock(date, facts, today) {
   const { dcr, callCount } = facts;

@@ -3,6 +3,7 @@ import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
+import unionBy from 'lodash/unionBy.js';
 import { addDays, daysBetween } from '../../domain/dates/dates.js';
 import { describeDay } from '../../domain/days/dayReport.js';
 import {
@@ -70,7 +71,7 @@ function syncStateOf(day, unsent) {
 }
 
 // `date` → the day as describeDay gives it, with how far it has synced and why it cannot be closed.
-// Its `calls` are those that count; `entered` has them as the rep entered them, refused or not.
+// Its `calls` are those that count; `entered` also has the refused calls and edits.
 export const selectDayOf = createSelector(
   [
     selectDcrsByDate,
@@ -89,7 +90,10 @@ export const selectDayOf = createSelector(
         today,
       );
       const unsent = unsentByDate[date] ?? [];
-      const entered = sortBy(enteredByDate.get(date), 'time');
+      const entered = sortBy(
+        unionBy(enteredByDate.get(date), day.calls, 'id'),
+        'time',
+      );
       const refusals = unsent.filter(
         ({ entity, status }) => entity === 'calls' && status === 'error',
       );

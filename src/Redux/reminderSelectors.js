@@ -10,7 +10,7 @@ import {
   monthEnd,
   monthOf,
 } from '../../domain/dates/dates.js';
-import { latestDecline } from '../../domain/days/days.js';
+import { isNotWorked, latestDecline } from '../../domain/days/days.js';
 import { statementState } from '../../domain/expenses/expenses.js';
 import { planVersions } from '../../domain/plans/planning.js';
 import { overlappingLeave } from '../../domain/plans/plans.js';
@@ -41,7 +41,9 @@ const selectLockedDays = createSelector(
       .filter(
         date => !calls.get(date)?.length && dayOf(date).status === 'missed',
       )
-      .filter(date => waits(date) && !declineOf(date))
+      .filter(
+        date => waits(date) && !declineOf(date) && !isNotWorked(dayOf(date)),
+      )
       .map(date => ({ kind: 'dayMissed', date }));
     return [...declined.slice(-1), ...missed.slice(-1)];
   },

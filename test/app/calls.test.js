@@ -44,10 +44,10 @@ async function newRep() {
   return { rep, phone, save, ...rep.outlets };
 }
 
-// Has the server refuse a call, by auditing a chemist as if it were a doctor.
+// Has the server refuse a call, for showing a file that it does not have.
 async function refusedCall({ phone, save, chemist }, id) {
-  const rcpa = [{ doctorId: chemist.id, ownProductId: cardiol, ownQty: 1 }];
-  const saved = await save(chemist, { id, rcpa });
+  const detailViews = [{ assetId: randomUUID(), seconds: 5 }];
+  const saved = await save(chemist, { id, detailViews });
   await phone.sync();
   assert.equal(phone.find('calls', saved).syncState, 'error');
   return saved;

@@ -79,7 +79,8 @@ async function start(prepare) {
 }
 
 test('an emptied day earns nothing at once, and is settled as not worked', async () => {
-  const { rep, phone, day, statement, call, close, expect } = await start();
+  const { rep, phone, day, statement, call, close, reminders, expect } =
+    await start();
   const id = await call('outDoctor');
   await close();
   await phone.sync();
@@ -101,6 +102,11 @@ test('an emptied day earns nothing at once, and is settled as not worked', async
   await phone.dispatch(settleAsNotWorked(TODAY));
   await expect(read, ['missed', true, 0, [], []]);
   assert.deepEqual((await stored(rep)).pay, {});
+
+  // Home names the latest missed day that the rep has said nothing about.
+  for (const date of [11, 12, 13])
+    await phone.dispatch(requestUnlock(march(date), 'Forgot'));
+  assert.deepEqual(reminders(/dayMissed/), [`dayMissed ${march(9)}`]);
 });
 
 test('taking back a revision takes its meeting’s pay, and submitting it again returns it', async () => {

@@ -6,13 +6,13 @@ import { heldFrom } from '../../../domain/days/days.js';
 import * as DayAPI from '../../API/DayAPI.js';
 import { useToday, useUser } from '../../Hooks/useRecords.js';
 import { useQuery } from '../../Hooks/useServer.js';
-import { selectCountedDayOf } from '../../Redux/reportSelectors.js';
+import { selectDayOf } from '../../Redux/daySelectors.js';
 
 // The rep's days, as useQuery gives them. Only those older than the phone holds need the server.
 export function useDaysBetween(from, to) {
   const today = useToday();
   const user = useUser();
-  const dayOf = useSelector(selectCountedDayOf);
+  const dayOf = useSelector(selectDayOf);
   const lastOlder = addDays(heldFrom(today), -1);
   const reachesBack = from <= lastOlder;
   const older = useQuery(

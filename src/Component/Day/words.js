@@ -1,4 +1,5 @@
 // How the states of a day are named and coloured.
+import { isNotWorked } from '../../../domain/days/days.js';
 import { productLabel } from '../../../domain/values/labels.js';
 import { SYNC_PILLS } from '../../Content/RequestState';
 import { joined } from '../Territory/words.js';
@@ -33,6 +34,15 @@ const WORK_TYPES = {
 };
 
 export const planName = ({ plan }) => WORK_TYPES[plan?.workType] ?? 'No plan';
+
+// What the day was reported as, where neither its plan nor its status says so.
+export function reportedName(day) {
+  if (isNotWorked(day)) return 'Not worked';
+  const { closed, dcr, plan } = day;
+  return closed && dcr.closedAs === 'meeting' && plan?.workType !== 'meeting'
+    ? WORK_TYPES.meeting
+    : null;
+}
 
 export const productsOf = (ids, productsById) =>
   ids.map(id => productLabel(productsById, id)).join(', ');

@@ -3,7 +3,10 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { isDone } from '../../../../domain/calls/worklist.js';
 import ListRow from '../../../Control/List/ListRow';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { selectListedLabels } from '../../../Redux/territorySelectors.js';
+import {
+  selectListedLabels,
+  selectOutletLabels,
+} from '../../../Redux/territorySelectors.js';
 import { selectProgressOf } from '../../../Redux/visitSelectors.js';
 import { joined, kindOf, TYPE_ICONS } from '../../Territory/words';
 
@@ -42,7 +45,9 @@ function WorklistRow({ outlet, call, planned, added, date, onOpen, ...rest }) {
     state => selectProgressOf(state)(outlet, { date }),
     shallowEqual,
   );
-  const title = useSelector(state => selectListedLabels(state).get(outlet.id));
+  // A dense row does not show its area.
+  const selectLabels = rest.dense ? selectOutletLabels : selectListedLabels;
+  const title = useSelector(state => selectLabels(state).get(outlet.id));
   const row = { outlet, call };
   const history = lastVisit
     ? {

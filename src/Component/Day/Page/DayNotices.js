@@ -55,13 +55,17 @@ export function Lock({ day: { date, dcr, lock, status } }) {
   );
 }
 
-export function RefusedCall() {
+export function RefusedCall({ closed }) {
   const navigation = useNavigation();
   return (
     <Notice
       tone="danger"
       title="A call of this day was refused"
-      message="Fix or withdraw it. Until then the day cannot be closed."
+      message={
+        closed
+          ? 'It does not count. Move it, withdraw it or request an unlock.'
+          : 'Fix or withdraw it. Until then the day cannot be closed.'
+      }
       action={{ label: 'Fix it', onPress: () => navigation.navigate('Sync') }}
     />
   );
@@ -130,7 +134,7 @@ export default function DayNotices({ day }) {
           }}
         />
       )}
-      {day.callRefused && <RefusedCall />}
+      {day.callRefused && <RefusedCall closed={day.closed} />}
       {day.emptied && <Emptied day={day} />}
       <Lapsed day={day} />
       {day.lock && day.date <= today && <Lock day={day} />}

@@ -3,7 +3,13 @@ import { Row, Stack } from '../../../Control/Layout/Layout';
 import Pill from '../../../Control/Display/Pill';
 import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { planLine, STATUSES, statusName, SYNC_STATES } from '../words';
+import {
+  planLine,
+  reportedName,
+  STATUSES,
+  statusName,
+  SYNC_STATES,
+} from '../words';
 
 export default function DaySummary({ day, areasById, action, children }) {
   const format = useFormat();
@@ -15,12 +21,14 @@ export default function DaySummary({ day, areasById, action, children }) {
     Samples: format.number(totals.samples),
     Orders: format.money(totals.orderValue),
   };
+  const reported = reportedName(day);
   const pills = [
     status !== 'none' && {
       label: statusName(status),
       tone: STATUSES[status].tone,
     },
     day.dcr?.state === 'unlocked' && status !== 'unlocked' && STATUSES.unlocked,
+    reported && { label: reported },
     SYNC_STATES[syncState],
     totals.notMet > 0 && { label: `${totals.notMet} not met` },
     totals.deviations > 0 && {

@@ -8,6 +8,7 @@ import {
 } from '../../../../domain/dates/dates.js';
 import { daysIn } from '../../../../domain/days/dayReport.js';
 import { callsByOutlet, isDone } from '../../../../domain/calls/worklist.js';
+import { listedLabels } from '../../../../domain/values/labels.js';
 import * as DayAPI from '../../../API/DayAPI.js';
 import Loadable from '../../../Content/Loadable';
 import Card from '../../../Control/Display/Card';
@@ -26,6 +27,7 @@ const NOT_VISITED = { label: 'Not visited' };
 
 function listsOf(day, detail, areasById) {
   const calls = callsByOutlet(day.calls);
+  const labels = listedLabels(detail.plannedOutlets);
   const planned = detail.plannedOutlets
     .map(outlet => ({ outlet, call: calls.get(outlet.id) }))
     .sort((a, b) => isDone(b) - isDone(a));
@@ -52,6 +54,7 @@ function listsOf(day, detail, areasById) {
             <OutletLine
               key={row.outlet.id}
               {...{ row, areasById }}
+              title={labels.get(row.outlet.id)}
               history={NOT_VISITED}
             />
           )}

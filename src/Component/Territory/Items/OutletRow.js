@@ -9,6 +9,7 @@ import { joined, kindOf, TYPE_ICONS, visitsPill } from '../words';
 
 export default function OutletRow({
   outlet,
+  label,
   inArea,
   showTerritory,
   action,
@@ -48,7 +49,7 @@ export default function OutletRow({
     <View testID="outlet-row" style={inArea && styles.inArea}>
       <ListRow
         icon={TYPE_ICONS[outlet.type]}
-        title={outlet.name}
+        title={label}
         detail={joined([
           kindOf(outlet),
           outlet.visitClass && `Class ${outlet.visitClass}`,

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import sum from 'lodash/sum.js';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { listedLabels } from '../../../../domain/values/labels.js';
 import Loadable from '../../../Content/Loadable';
 import Pager from '../../../Content/Pager';
 import Screen from '../../../Content/Screen';
@@ -45,6 +46,7 @@ export default function TerritoryView({
   const today = useToday();
   const { counts, areas = [], reps = [] } = summary.data ?? {};
   const { rows = [], count = 0 } = list.data ?? {};
+  const labels = useMemo(() => listedLabels(rows), [rows]);
   const { tab, filters, showsAreas, territory } = view;
   const isBare = counts && sum(Object.values(counts)) === 0;
   const mixesTerritories = !territory && territories.length > 1;
@@ -136,6 +138,7 @@ export default function TerritoryView({
     return (
       <OutletRow
         outlet={item}
+        label={labels.get(item.id)}
         inArea={showsAreas}
         showTerritory={mixesTerritories}
         action={actionOf?.(item)}
