@@ -216,6 +216,19 @@ test('every view runs for the longest range and with blank filters', async () =>
     }
 });
 
+test('every shortcut lists only the rows with its outcome', async () => {
+  for (const { name, shortcuts = [] } of REPORTS) {
+    let found = 0;
+    for (const { label, params } of shortcuts) {
+      const report = await runAs(admin, name, { ...MARCH, ...params });
+      const [{ param, value }] = report.narrowings;
+      for (const row of report.rows) assert.equal(row[param], value, label);
+      found += report.rows.length;
+    }
+    assert.equal(found > 0, shortcuts.length > 0, name);
+  }
+});
+
 test('a rep or territory outside the team yields nothing', async () => {
   for (const { name, groupings } of REPORTS)
     for (const by of groupings)
