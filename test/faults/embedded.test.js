@@ -170,7 +170,9 @@ test('an older database is backed up before it is migrated, or else left as it i
   assert.equal((await checkBackupFile(file)).schema, 12);
   admin = await server.signIn(ADMIN.email);
   const { backups } = await admin.get('/admin/backups');
-  assert.equal(backups[0].kind, 'beforeUpgrade');
+  // At some hours a nightly backup follows it.
+  const listed = backups.find(({ name }) => name === path.basename(file));
+  assert.equal(listed.kind, 'beforeUpgrade');
   const directory = await admin.get('/directory');
   assert.equal(directory.settings.timeZone, 'Africa/Maputo');
   await server.stop();
