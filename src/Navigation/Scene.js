@@ -4,7 +4,8 @@ import { Provider, useStore } from 'react-redux';
 import Covered from '../Control/Layout/Covered';
 
 // Only the screen on top follows the store's changes, and another catches up as it is uncovered. Otherwise saving
-// a call would also redraw its closing form and Home. The stack's `freezeOnBlur` does nothing in a browser.
+// a call would also redraw its closing form and Home, which from the daily report takes a quarter more processor time.
+// The stack's `freezeOnBlur` does nothing in a browser.
 export default function Scene({ navigation, children }) {
   const store = useStore();
   const covered = !useIsFocused();
