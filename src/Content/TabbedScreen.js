@@ -1,3 +1,4 @@
+import { Box } from '../Control/Layout/bare';
 import TabPages from '../Control/Tabs/TabPages';
 import Tabs from '../Control/Tabs/Tabs';
 import { useWide } from '../Themes/theme';
@@ -8,8 +9,14 @@ export default function TabbedScreen({ tabs, ...screen }) {
   const paged = body => <TabPages {...tabs}>{body}</TabPages>;
   return (
     <Screen
-      top={<Tabs {...tabs} />}
-      around={useWide() ? undefined : paged}
+      top={
+        tabs && (
+          <Box dataSet={{ print: 'hide' }}>
+            <Tabs {...tabs} />
+          </Box>
+        )
+      }
+      around={useWide() || !tabs ? undefined : paged}
       {...screen}
     />
   );

@@ -91,6 +91,23 @@ test('a swipe changes the territory’s tab, unless it scrolls the filters', asy
   await page.close();
 });
 
+test('a swipe changes a report’s grouping', async t => {
+  const page = await open(t, server.admin);
+  const finger = await fingerOn(page);
+  const isOpen = index =>
+    page
+      .getByRole('tab')
+      .nth(index)
+      .and(page.getByRole('tab', { selected: true }))
+      .waitFor();
+  await page.goto('/app/reports/order-booking');
+  await isOpen(0);
+  await finger.swipe({ x: 350, y: 700 }, -300);
+  await isOpen(1);
+  assert.match(page.url(), /by=/);
+  await see(page, 'Nothing for these filters');
+});
+
 test('a call keeps the typed field above the keyboard, and a failed save goes to the fault', async () => {
   const { page, doctor } = await repAtHome(server, browser);
   await worklistRow(page, doctor).click();

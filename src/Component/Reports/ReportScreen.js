@@ -4,12 +4,12 @@ import { fillPeriod, periodFault } from '../../../domain/dates/periods.js';
 import { runReport } from '../../API/ReportAPI.js';
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
+import TabbedScreen from '../../Content/TabbedScreen';
 import Button from '../../Control/Button/Button';
 import Card from '../../Control/Display/Card';
 import Empty from '../../Control/Display/Empty';
-import { Row, Stack } from '../../Control/Layout/Layout';
+import { Row } from '../../Control/Layout/Layout';
 import Notice from '../../Control/Display/Notice';
-import Tabs from '../../Control/Tabs/Tabs';
 import Text from '../../Control/Display/Text';
 import { canPrint } from '../../Core/print';
 import { useDirectory } from '../../Hooks/useDirectory.js';
@@ -142,24 +142,20 @@ export default function ReportScreen({ navigation, route }) {
   }
 
   return (
-    <Screen
+    <TabbedScreen
       title={report?.title ?? 'Report'}
       subtitle={summary}
       onRefresh={result.reload}
-      top={
-        report && (
-          <Stack dataSet={NO_PRINT}>
-            <Tabs
-              label="Group by"
-              value={params.by ?? report.groupings[0].value}
-              options={report.groupings.map(({ value, label }) => ({
-                value,
-                label: wide ? `By ${label.toLowerCase()}` : label,
-              }))}
-              onChange={by => change({ by, ...UNSORTED })}
-            />
-          </Stack>
-        )
+      tabs={
+        report && {
+          label: 'Group by',
+          value: params.by ?? report.groupings[0].value,
+          options: report.groupings.map(({ value, label }) => ({
+            value,
+            label: wide ? `By ${label.toLowerCase()}` : label,
+          })),
+          onChange: by => change({ by, ...UNSORTED }),
+        }
       }
     >
       <Filters {...{ period, params, directory, summary }} onChange={change} />
@@ -209,6 +205,6 @@ export default function ReportScreen({ navigation, route }) {
           )}
         </Loadable>
       )}
-    </Screen>
+    </TabbedScreen>
   );
 }
