@@ -15,12 +15,6 @@ export function sql(strings, ...values) {
   return new Sql(strings, values);
 }
 
-// For the statements that are still written as plain text.
-Sql.prototype.toString = function () {
-  if (this.values.length) throw new TypeError('Interpolate this with sql`…`');
-  return this.text;
-};
-
 export const identifier = name => raw(pg.escapeIdentifier(name));
 
 // A constant written into the text, for the places where nothing can be bound.

@@ -51,7 +51,3 @@ export function describeTable(name, fields, { key = 'id', derived = {} } = {}) {
     },
   };
 }
-
-// A query's rows as one JSON value, so that a single statement can load several lists.
-export const jsonList = query =>
-  `(select coalesce(json_agg(r), '[]') from (${query}) r)`;

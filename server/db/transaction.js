@@ -15,11 +15,6 @@ function camelRows({ fields, rows }) {
   });
 }
 
-let preparedCount = 0;
-
-// A prepared statement. For hot paths whose best query plan does not depend on the values.
-export const prepared = text => ({ name: `s${++preparedCount}`, text });
-
 // Statements are pipelined: those sent without waiting in between share one round trip.
 export class Transaction {
   #client;
@@ -37,21 +32,21 @@ export class Transaction {
     process.nextTick(() => stream.uncork());
   }
 
-  async rows(statement, values = statement.values) {
-    const { name, text = statement } = statement;
+  async rows({ name, text, values }) {
+    if (!text) throw new TypeError('Write the statement as sql`…`');
     this.#gather();
     return camelRows(
       await this.#client.query({ name, text, values, rowMode: 'array' }),
     );
   }
 
-  async row(statement, values) {
-    return (await this.rows(statement, values))[0];
+  async row(statement) {
+    return (await this.rows(statement))[0];
   }
 
   // Sends a statement without waiting for it. If it fails, so does the transaction.
-  send(statement, values) {
-    const result = this.rows(statement, values);
+  send(statement) {
+    const result = this.rows(statement);
     this.#unawaited.push(
       result.then(
         () => null,

@@ -42,10 +42,7 @@ const decide = async (rep, decision) =>
   });
 const payOf = async rep =>
   (
-    await server.sql(
-      'select coalesce(sum(amount), 0) as pay from expenses where rep_id = $1 and not deleted',
-      [rep.id],
-    )
+    await server.sql`select coalesce(sum(amount), 0) as pay from expenses where rep_id = ${rep.id} and not deleted`
   )[0].pay;
 
 function signInOffline(phone, { user }, password) {
@@ -145,7 +142,7 @@ test('a phone hears of it however its session stood', async () => {
     signedOut: [leave, reconnect],
     expired: [
       async (phone, rep) => {
-        await server.sql('delete from tokens where user_id = $1', [rep.id]);
+        await server.sql`delete from tokens where user_id = ${rep.id}`;
         await phone.trySync();
       },
       reconnect,
@@ -345,7 +342,7 @@ test('a stranger’s guesses do not lock the rep’s own phone', async () => {
 
 test('a session that merely expired goes on working offline', async () => {
   const { rep, phone } = await repWithUnsentDay();
-  await server.sql('delete from tokens where user_id = $1', [rep.id]);
+  await server.sql`delete from tokens where user_id = ${rep.id}`;
   await phone.trySync();
   await reconnect(phone);
   assert.ok(phone.state().session.expired);

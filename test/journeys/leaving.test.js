@@ -80,7 +80,7 @@ test('a deactivated rep’s browser erases the territory and hands over, and an 
   await press(office, 'Accept after all');
   await see(office, 'Work of Lata Leaver accepted');
   assert.deepEqual(
-    await server.sql('select amount from expenses where rep_id = $1', [rep.id]),
+    await server.sql`select amount from expenses where rep_id = ${rep.id}`,
     [{ amount: 60 }],
   );
 

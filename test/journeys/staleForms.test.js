@@ -1,7 +1,6 @@
 // A form that was opened before someone else's change leaves that change alone.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { sql } from '../../server/db/sql.js';
 import { press, see, type } from '../support/controls.js';
 import { startWithBrowser } from '../support/journey.js';
 
@@ -168,8 +167,8 @@ test('each admin form sends only what was touched', async t => {
 
 test('a stored currency or e-mail that is not valid blocks no other change, nor a sign-in', async t => {
   const email = 'ravi@b,c';
-  await server.sql(sql`update settings set currency = 'RUP'`);
-  await server.sql(sql`update users set email = ${email} where id = ${rep.id}`);
+  await server.sql`update settings set currency = 'RUP'`;
+  await server.sql`update users set email = ${email} where id = ${rep.id}`;
   const page = await open(t, admin, 1440);
   await page.goto('/app/settings');
   await type(page, 'Company name', 'Aster Remedies');

@@ -18,6 +18,7 @@ import {
 import { firstFields } from '../../domain/records/firstFields.js';
 import { ENTITIES, KINDS, RECORDS } from '../../domain/records/index.js';
 import * as field from '../../domain/values/fields.js';
+import { sql } from '../../server/db/sql.js';
 import { columnsOf } from '../../server/db/tables.js';
 import { keepNewerFields } from '../../server/sync/olderClients.js';
 import { startServer } from '../support/server.js';
@@ -46,9 +47,8 @@ const typeName = type =>
 async function realColumns(entity) {
   const rows = await server.database.asOwner(tx =>
     tx.rows(
-      `select column_name as name, udt_name as type from information_schema.columns
-       where table_schema = 'public' and table_name = $1`,
-      [snakeCase(entity)],
+      sql`select column_name as name, udt_name as type from information_schema.columns
+       where table_schema = 'public' and table_name = ${snakeCase(entity)}`,
     ),
   );
   return Object.fromEntries(

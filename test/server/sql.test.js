@@ -31,6 +31,9 @@ test('an undefined value is refused, and null is bound', async () => {
   assert.deepEqual(await rows(sql`select ${null}::int as n`), [{ n: null }]);
 });
 
+test('a statement that is plain text is refused', () =>
+  assert.rejects(rows('select 1'), /Write the statement as sql/));
+
 test('conditions keep their own precedence, and lists may be empty', async () => {
   const where = async condition =>
     (

@@ -103,11 +103,7 @@ export async function startServer({
     signInAgain: () => Promise.all(clients.map(client => client.signInAgain())),
     // A template tag that reads or writes the tables directly, as the system.
     sql: (strings, ...values) =>
-      database.asSystem(tx =>
-        strings.raw
-          ? tx.rows(sql(strings, ...values))
-          : tx.rows(strings, ...values),
-      ),
+      database.asSystem(tx => tx.rows(sql(strings, ...values))),
     today: async () => (await server.sql`select app_today() as today`)[0].today,
     async stop() {
       app.server.closeAllConnections();
