@@ -112,12 +112,51 @@ begin
   account := act_as(who, at);
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.change_postings(who uuid, since date, change jsonb, at timestamp with time zone)
+ RETURNS void
+ LANGUAGE sql
+AS $function$
+  with cut as (
+    select * from postings where user_id = who and from_date < since and since < to_date
+  ), ended as (
+    update postings p set to_date = since, ended_at = at from cut where p.user_id = who and p.from_date = cut.from_date
+  )
+  insert into postings select who, since, to_date, role, manager_id, active, ended_at from cut;
+
+  update postings p
+  set (role, manager_id, active) = (select role, manager_id, active from jsonb_populate_record(p, change))
+  where user_id = who and from_date >= since;
+
+  with marked as (
+    select *, (role, manager_id, active) is distinct from (lag(role) over w, lag(manager_id) over w, lag(active) over w)
+      as differs
+    from postings where user_id = who window w as (order by from_date)
+  ), runs as (
+    select distinct on (first_date) max(from_date) filter (where differs) over (order by from_date) as first_date,
+      to_date, ended_at
+    from marked order by first_date, to_date desc
+  ), repeats as (
+    delete from postings where user_id = who and from_date not in (select first_date from runs)
+  )
+  update postings p set to_date = runs.to_date, ended_at = runs.ended_at
+  from runs where p.user_id = who and p.from_date = first_date;
+$function$;
+
 CREATE OR REPLACE FUNCTION public.date_access_change()
  RETURNS trigger
  LANGUAGE plpgsql
 AS $function$
 begin
   new.access_changed_at := later_than(old.access_changed_at);
+  return new;
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.date_leaving()
+ RETURNS trigger
+ LANGUAGE plpgsql
+AS $function$
+begin
+  new.left_on := case when not new.active then coalesce(new.left_on, app_today()) end;
   return new;
 end $function$;
 
@@ -140,6 +179,12 @@ begin
   end if;
   return new;
 end $function$;
+
+CREATE OR REPLACE FUNCTION public.effective_on()
+ RETURNS date
+ LANGUAGE sql
+ STABLE
+RETURN (app_setting('app.effective_on'::text))::date;
 
 CREATE OR REPLACE FUNCTION public.iso(at timestamp with time zone)
  RETURNS text
@@ -343,16 +388,74 @@ CREATE OR REPLACE FUNCTION public.record_holdings()
  SET role TO 'crm_system'
 AS $function$
 declare
-  since date := case when exists (select from holdings where rep_id = new.id)
-    then app_today() else '-infinity' end;
+  since date := case when tg_op = 'INSERT' then new.joined_on else coalesce(effective_on(), app_today()) end;
+  until date := coalesce(new.left_on + 1, 'infinity');
+  is_first boolean := effective_on() is null and not exists (select from holdings where rep_id = new.id);
 begin
-  update holdings set to_date = app_today(), ended_at = app_now()
+  if new.joined_on <> old.joined_on then
+    update holdings set from_date = least(new.joined_on, to_date) where rep_id = new.id and from_date = old.joined_on;
+  end if;
+
+  if new.left_on is distinct from old.left_on and not new.active then
+    update holdings set to_date = greatest(from_date, until)
+    where rep_id = new.id and (to_date > until or to_date = old.left_on + 1);
+  end if;
+
+  update holdings
+  set to_date = case when to_date = 'infinity' then greatest(from_date, since) else to_date end, ended_at = app_now()
   where rep_id = new.id and ended_at is null and territory_id <> all (new.territory_ids);
-  insert into holdings (rep_id, territory_id, from_date)
-  select new.id, held, since from unnest(new.territory_ids) held
-  except select rep_id, territory_id, since from holdings where rep_id = new.id and ended_at is null;
+
+  -- A rep who returns after a break begins new holdings. Without a break the old ones go on.
+  if new.active and not old.active then
+    update holdings set ended_at = app_now() where rep_id = new.id and ended_at is null and to_date < since;
+    update holdings set to_date = 'infinity' where rep_id = new.id and ended_at is null;
+  end if;
+
+  insert into holdings (rep_id, territory_id, from_date, to_date)
+  select distinct new.id, held,
+    case when is_first and not exists (select from holdings where territory_id = held) then '-infinity' else since end,
+    greatest(since, until)
+  from unnest(new.territory_ids) held
+  where not exists (select from holdings where rep_id = new.id and territory_id = held and ended_at is null);
+
   if tg_op = 'UPDATE' and not (old.territory_ids @> new.territory_ids and old.territory_ids <@ new.territory_ids) then
     update users set scope_version = scope_version + 1 where id = new.id;
+  end if;
+  return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.record_postings()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SET role TO 'crm_system'
+AS $function$
+declare
+  since date := coalesce(effective_on(), app_today());
+begin
+  if tg_op = 'INSERT' then
+    insert into postings (user_id, role, manager_id) values (new.id, new.role, new.manager_id);
+  else
+    if new.role <> old.role then
+      perform change_postings(new.id, since, jsonb_build_object('role', new.role), app_now());
+    end if;
+    if new.manager_id is distinct from old.manager_id then
+      -- A first manager counts from the beginning, unless a date was given or they were once under the user.
+      perform change_postings(new.id,
+        case when effective_on() is null and under_until(new.manager_id, new.id) is null
+          and not exists (select from postings where user_id = new.id and manager_id is not null)
+          then '-infinity' else since end,
+        jsonb_build_object('manager_id', new.manager_id), app_now());
+    end if;
+  end if;
+
+  if new.left_on is distinct from old.left_on then
+    if old.left_on is not null then
+      -- A return, or a correction of the leaving date.
+      perform change_postings(new.id, case when new.active then since else old.left_on + 1 end, '{"active": true}', app_now());
+    end if;
+    if new.left_on is not null then
+      perform change_postings(new.id, new.left_on + 1, '{"active": false}', app_now());
+    end if;
   end if;
   return null;
 end $function$;
@@ -616,3 +719,17 @@ begin
     'alter table %s add rev int not null default 1, add digests text[] not null default ''{}'', add edit_key text',
     name);
 end $procedure$;
+
+CREATE OR REPLACE FUNCTION public.under_until(who uuid, manager uuid)
+ RETURNS date
+ LANGUAGE sql
+ STABLE
+AS $function$
+  with recursive above as (
+    select manager_id, daterange(from_date, to_date) as days from postings where user_id = who
+    union
+    select p.manager_id, days * daterange(from_date, to_date)
+    from above join postings p on p.user_id = above.manager_id and days && daterange(from_date, to_date)
+  )
+  select max(upper(days)) from above where manager_id = manager
+$function$;

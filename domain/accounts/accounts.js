@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { latinDigits } from '../values/digits.js';
 import * as field from '../values/fields.js';
 
 export const ROLES = ['rep', 'manager', 'admin'];
@@ -26,6 +27,18 @@ export const credentials = z.object({
 
 export const firstAdmin = z.object({ name: field.name(), email, password });
 
+export const employeeCode = field.optional(field.text('Employee code', 40));
+
+export const mobile = field.optional(
+  field
+    .text('Mobile', 30)
+    .overwrite(latinDigits)
+    .regex(
+      /^[(+ ]*(\d[ ().-]*){6,15}$/,
+      'Mobile must be one phone number, such as +91 98765 43210',
+    ),
+);
+
 export const newUser = firstAdmin.extend({
   role: field.oneOf('Role', ROLES),
   managerId: field.optional(field.id('Manager')),
@@ -34,10 +47,17 @@ export const newUser = firstAdmin.extend({
     .nullable()
     .overwrite(ids => ids ?? [])
     .optional(),
+  employeeCode,
+  mobile,
+  joinedOn: field.optional(field.date('Joining date')),
 });
 
 export const userChange = newUser
-  .extend({ active: field.flag('Active') })
+  .extend({
+    active: field.flag('Active'),
+    leftOn: field.optional(field.date('Last working day')),
+    effectiveOn: field.optional(field.date('Date of the change')),
+  })
   .partial();
 
 export const passwordChange = z.object({

@@ -48,6 +48,7 @@ const STEPS = [
   [
     'users',
     sql`update users restored set active = restored.active and was.active,
+       left_on = coalesce(restored.left_on, was.left_on),
        role = case when ${rankOf(sql`was.role`)} < ${rankOf(sql`restored.role`)} then was.role else restored.role end
      from was where was.id = restored.id and ${notOlder(sql`access_changed_at`)}
        and (was.active < restored.active or ${rankOf(sql`was.role`)} < ${rankOf(sql`restored.role`)})`,

@@ -1,6 +1,7 @@
 import { audit } from '../audit.js';
 import { jsonList, sql } from '../db/sql.js';
 import { holidays, products, settings } from '../db/tables.js';
+import { WAS_REP } from '../users/postings.js';
 import { storableZone } from './timeZone.js';
 
 export const readSettings = tx =>
@@ -30,7 +31,8 @@ export const readDirectory = tx =>
   tx.row(sql`select app_today() as today,
     (select to_json(s) from (select ${settings.shown} from settings) s) as settings,
     ${jsonList(sql`select ${holidays.shown} from holidays where not deleted order by date`)} as holidays,
-    ${jsonList(sql`select id, name, email, role, active, manager_id as "managerId", territory_ids as "territoryIds"
+    ${jsonList(sql`select id, name, email, role, active, manager_id as "managerId", territory_ids as "territoryIds",
+        employee_code as "employeeCode", mobile, ${WAS_REP} as "wasRep"
       from users order by name`)} as users,
     ${jsonList(sql`select id, name, headquarters from territories
       where app_setting('app.role') = 'admin' or id = any (my_territories()) order by name`)} as territories,

@@ -2,6 +2,7 @@ import { busy, conflict, invalid, Refusal, tooLarge } from '../errors.js';
 
 const DUPLICATES = {
   users_email_key: 'Another user already has this e-mail',
+  users_employee_code: 'Another user already has this employee code',
   territories_name: 'Another territory already has this name',
   route_areas_name: 'Two areas of a territory cannot share a name',
   products_code: 'Another product already has this code',

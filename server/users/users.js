@@ -4,8 +4,10 @@ import { audit } from '../audit.js';
 import { endSessions, storePassword } from '../auth/passwords.js';
 import { sql } from '../db/sql.js';
 import { conflict, invalid, notFound } from '../errors.js';
+import { checkDates, checkPastManagers, WAS_REP } from './postings.js';
 
-export const USER_FIELDS = sql`id, email, name, role, manager_id, territory_ids, active, joined_on`;
+export const USER_FIELDS = sql`id, email, name, role, manager_id, territory_ids, active, joined_on, left_on,
+  employee_code, mobile`;
 
 export const listUsers = tx =>
   tx.rows(sql`
@@ -13,9 +15,10 @@ export const listUsers = tx =>
     left join (select rep_id, max(last_sync_at) as last_sync_at from devices group by rep_id) d on rep_id = id
     order by name, id`);
 
+// A rep, or someone who has been one.
 export async function requireRep(tx, repId) {
   const rep = await tx.row(
-    sql`select ${USER_FIELDS} from users where id = ${repId} and role = 'rep'`,
+    sql`select ${USER_FIELDS} from users where id = ${repId} and ${WAS_REP}`,
   );
   if (!rep) throw invalid('There is no such rep');
   return rep;
@@ -61,22 +64,41 @@ async function checkLinks(tx, { id, managerId, territoryIds }, before) {
   }
 }
 
-const valuesOf = ({ email, name, role, managerId, territoryIds }) =>
-  sql`${email}, ${name}, ${role}, ${managerId}, ${territoryIds}`;
+const WRITTEN = sql`email, name, role, manager_id, territory_ids, employee_code, mobile, joined_on`;
+const valuesOf = user =>
+  sql`${user.email}, ${user.name}, ${user.role}, ${user.managerId}, ${user.territoryIds},
+    ${user.employeeCode ?? null}, ${user.mobile ?? null}, coalesce(${user.joinedOn ?? null}, app_today())`;
+
+// The triggers that keep postings and holdings read this.
+const dateChanges = date =>
+  sql`select set_config('app.effective_on', ${date ?? ''}, true)`;
 
 export async function createUser(tx, { passwordHash, ...fields }) {
   const given = fittedToRole(fields);
   tx.send(LOCK_USERS);
   await checkLinks(tx, given);
   const user = await tx.row(
-    sql`insert into users (email, name, role, manager_id, territory_ids) values (${valuesOf(given)})
-     returning ${USER_FIELDS}`,
+    sql`insert into users (${WRITTEN}) values (${valuesOf(given)}) returning ${USER_FIELDS}`,
   );
   await tx.asSystem(() => storePassword(tx, user.id, passwordHash));
   audit(tx, 'user.create', user);
   return user;
 }
 
+// A last working day deactivates, and activating clears it.
+function withChange(before, change) {
+  const active = change.active ?? (before.active && !change.leftOn);
+  return fittedToRole({
+    ...before,
+    ...change,
+    active,
+    joinedOn: change.joinedOn ?? before.joinedOn,
+    leftOn: active ? null : (change.leftOn ?? before.leftOn),
+  });
+}
+
+// Access changes at once. In reports a new role, manager or territory, or a return, counts from `effectiveOn`,
+// which is today unless given.
 export async function changeUser(tx, id, { passwordHash, ...change }) {
   tx.send(LOCK_USERS);
   // Before the row's own lock: the same order as a sign-in, to avoid a deadlock.
@@ -85,13 +107,17 @@ export async function changeUser(tx, id, { passwordHash, ...change }) {
     sql`select ${USER_FIELDS} from users where id = ${id}`,
   );
   if (!before) throw notFound('There is no such user');
-  const next = fittedToRole({ ...before, ...change });
+  const next = withChange(before, change);
+  await checkDates(tx, next, before, change);
   await checkLinks(tx, next, before);
 
+  tx.send(dateChanges(change.effectiveOn));
   const user = await tx.row(
-    sql`update users set (email, name, role, manager_id, territory_ids, active) = (${valuesOf(next)}, ${next.active})
+    sql`update users set (${WRITTEN}, active, left_on) = (${valuesOf(next)}, ${next.active}, ${next.leftOn})
      where id = ${id} returning ${USER_FIELDS}`,
   );
+  tx.send(dateChanges(null));
+  if (user.managerId !== before.managerId) await checkPastManagers(tx, id);
   if (
     !(await tx.row(
       sql`select 1 from users where role = 'admin' and active limit 1`,

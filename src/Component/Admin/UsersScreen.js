@@ -17,12 +17,14 @@ import { filterBy } from './filterBy';
 import UserForm from './Page/UserForm';
 import { ROLE_LABELS } from './roles';
 
-const nameOf = ({ name, email }) => (
+const nameOf = ({ name, email, employeeCode }) => (
   <Stack gap={0}>
     <Text bold tone="accent">
       {name}
     </Text>
-    <Text variant="detail">{email}</Text>
+    <Text variant="detail">
+      {[employeeCode, email].filter(Boolean).join(' · ')}
+    </Text>
   </Stack>
 );
 
@@ -82,6 +84,7 @@ export default function UsersScreen() {
             rows={filterBy(describe(list, territories), query, [
               'name',
               'email',
+              'employeeCode',
               'roleName',
               'territoryNames',
             ])}
@@ -90,7 +93,7 @@ export default function UsersScreen() {
               <Empty
                 icon="account-search-outline"
                 title="No user matches"
-                message="Try part of a name, e-mail or territory."
+                message="Try part of a name, e-mail, code or territory."
               />
             }
           />

@@ -1,18 +1,22 @@
+import xor from 'lodash/xor.js';
 import { useWatch } from 'react-hook-form';
 import {
   newUser,
   password,
   ROLES,
+  userChange,
 } from '../../../../domain/accounts/accounts.js';
-import { flag, optional } from '../../../../domain/values/fields.js';
+import { optional } from '../../../../domain/values/fields.js';
 import { saveUser } from '../../../API/AdminAPI.js';
 import FormSheet from '../../../Content/FormSheet';
+import DateField from '../../../Control/Form/DateField';
 import FormField from '../../../Control/Form/FormField';
 import Notice from '../../../Control/Display/Notice';
 import PickerField from '../../../Control/Form/PickerField';
 import Segmented from '../../../Control/Tabs/Segmented';
 import SwitchRow from '../../../Control/Form/SwitchRow';
 import { toast } from '../../../Control/Overlay/toast';
+import { useDirectory } from '../../../Hooks/useDirectory.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useMutation } from '../../../Hooks/useServer.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
@@ -27,26 +31,40 @@ const BLANK = {
   territoryIds: [],
   active: true,
 };
-const existingUser = newUser.extend({
-  password: optional(password),
-  active: flag('Active'),
-});
+const existingUser = userChange.extend({ password: optional(password) });
 
 export default function UserForm({ user, users, territories, onClose }) {
   const save = useMutation(saveUser);
   const format = useFormat();
+  const today = useDirectory().data?.today;
   const form = useSubmit({
     schema: user.id ? existingUser : newUser,
-    defaultValues: { ...BLANK, ...user, managerId: user.managerId ?? '' },
+    defaultValues: {
+      ...BLANK,
+      joinedOn: today,
+      ...user,
+      managerId: user.managerId ?? '',
+      employeeCode: user.employeeCode ?? '',
+      mobile: user.mobile ?? '',
+      leftOn: user.leftOn ?? today,
+      effectiveOn: today,
+    },
     onlyTouched: Boolean(user.id),
-    async onValid(values) {
-      await save(user.id, values);
+    async onValid({ leftOn, ...values }, { getValues }) {
+      await save(user.id, getValues('active') ? values : { ...values, leftOn });
       toast(`${values.name ?? user.name} saved`);
       onClose();
     },
   });
   const { control } = form;
-  const [role, active] = useWatch({ control, name: ['role', 'active'] });
+  const { role, active, managerId, territoryIds } = useWatch({ control });
+  const isMoved =
+    Boolean(user.id) &&
+    active &&
+    (!user.active ||
+      role !== user.role ||
+      managerId !== (user.managerId ?? '') ||
+      xor(territoryIds, user.territoryIds).length > 0);
 
   const managers = users
     .filter(
@@ -127,6 +145,40 @@ export default function UserForm({ user, users, territories, onClose }) {
           }
         />
       )}
+      {isMoved && (
+        <FormField
+          control={control}
+          name="effectiveOn"
+          as={DateField}
+          label="Date of the change"
+          max={today}
+          hint="Reports of earlier days stay as they are"
+        />
+      )}
+      <FormField
+        control={control}
+        name="employeeCode"
+        label="Employee code"
+        autoComplete="off"
+        hint="Optional"
+      />
+      <FormField
+        control={control}
+        name="mobile"
+        label="Mobile"
+        keypad="phone"
+        autoComplete="off"
+        hint="Optional"
+      />
+      <FormField
+        control={control}
+        name="joinedOn"
+        as={DateField}
+        label="Joining date"
+        hint={
+          role === 'rep' ? 'Daily reports are due from this day' : undefined
+        }
+      />
       {user.id ? (
         <FormField
           control={control}
@@ -135,6 +187,15 @@ export default function UserForm({ user, users, territories, onClose }) {
           label="Active"
         />
       ) : null}
+      {!active && (
+        <FormField
+          control={control}
+          name="leftOn"
+          as={DateField}
+          label="Last working day"
+          max={today}
+        />
+      )}
       {user.role === 'rep' && user.active && (!active || role !== 'rep') && (
         <Notice
           tone="info"
