@@ -11,6 +11,10 @@
 // - `neverNull`: its filter takes 'none' as an ordinary value.
 import camelCase from 'lodash/camelCase.js';
 import uniq from 'lodash/uniq.js';
+import {
+  EXCEPTION_KINDS,
+  EXCEPTION_LABELS,
+} from '../../domain/company/exceptions.js';
 import * as field from '../../domain/values/fields.js';
 import { outletLabels, outletsInRows } from '../../domain/values/labels.js';
 import { OUTLET_TYPE_LABELS } from '../../domain/outlets/outlets.js';
@@ -36,9 +40,12 @@ const outletName = nameFrom(
     sql`select name from listings where outlet_id = ${id} order by from_at desc limit 1`,
 );
 
-const TYPE_LABELS = Object.entries(OUTLET_TYPE_LABELS).map(
-  ([type, label]) => sql`when ${type} then ${label}`,
-);
+function labelled(column, labels) {
+  const cases = Object.entries(labels).map(
+    ([value, label]) => sql`when ${value} then ${label}`,
+  );
+  return sql`case ${column} ${join(cases, ' ')} end`;
+}
 
 // A hint from the listing of the outlet that is named in the column `under`.
 const listingHint = (key, label, expression) => (scope, under) => {
@@ -53,7 +60,7 @@ const areaOf = listingHint(
 const kindOf = listingHint(
   'listedAs',
   'Listed as',
-  sql`coalesce(speciality, case type ${join(TYPE_LABELS, ' ')} end)`,
+  sql`coalesce(speciality, ${labelled(sql`type`, OUTLET_TYPE_LABELS)})`,
 );
 const specialityOf = listingHint('speciality', 'Speciality', sql`speciality`);
 
@@ -230,6 +237,16 @@ export const DIMENSIONS = {
       'off',
     ]),
   },
+  kind: {
+    keys: ['kind'],
+    param: 'kind',
+    label: 'Kind',
+    schema: field.oneOf('Kind', EXCEPTION_KINDS),
+    nameOf: (tx, kind) => EXCEPTION_LABELS[kind],
+    columns: () => [
+      text('exception', 'Kind', labelled(sql`g.kind`, EXCEPTION_LABELS)),
+    ],
+  },
   visitStatus: {
     keys: ['visit_status'],
     param: 'standing',
@@ -270,6 +287,8 @@ export const GROUPINGS = {
   class: grouping('Class', 'class'),
   competitor: grouping('Competitor', 'competitor'),
   call: grouping('Call', 'call'),
+  kind: grouping('Kind', 'kind'),
+  exception: grouping('Exception', 'rep', 'day', 'kind'),
   repDay: grouping('Rep and day', 'rep', 'day'),
   repMonth: grouping('Rep and month', 'rep', 'month'),
   repProduct: grouping('Rep and product', 'rep', 'product'),

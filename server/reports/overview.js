@@ -24,7 +24,7 @@ const NAMES_SHOWN = 6;
 const MISSED_DAYS_BACK = 30;
 const SALES_MONTHS = 6;
 
-const reportReader = read => (name, by, filters) =>
+export const reportReader = read => (name, by, filters) =>
   read(async (tx, user) =>
     readFigures(
       tx,

@@ -13,6 +13,9 @@ export const EMPLOYMENT = sql`
     case when active then 'infinity' else coalesce((select max(date) from dcrs where rep_id = u.id), '-infinity') end as left_on
   from users u`;
 
+export const managerOn = (repId, date) => sql`(
+  select manager_id from postings where user_id = ${repId} and from_date <= ${date} and ${date} < to_date)`;
+
 // The ids that the rep and team filters pick, or null when neither is given.
 export async function chosenRepIds(tx, { repId, teamId }) {
   if (!repId && !teamId) return null;
