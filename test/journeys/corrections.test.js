@@ -93,6 +93,8 @@ test('leave counts working days, fills an unplanned month, and is shortened and 
   await desk.getByText(/^Leave · .* · 2 days$/).click();
   await press(desk, 'Shorten or cancel');
   await type(desk, 'Last day of leave', '2027-04-03');
+  // Turning a tablet keeps the form.
+  await desk.setViewportSize({ width: 800, height: 1200 });
   assert.deepEqual(await seriousFaults(desk), []);
   await press(desk, 'Save');
   await see(desk, /^Leave · .* · 1 day$/);

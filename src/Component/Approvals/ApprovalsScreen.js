@@ -108,36 +108,40 @@ export default function ApprovalsScreen({ navigation, route }) {
     query.reload();
   }
 
+  // The sheet is outside the tabs' pages, which start afresh when a tablet is turned.
   return (
-    <TabbedScreen
-      title="Approvals"
-      subtitle={count ? `${count} waiting` : undefined}
-      action={{ icon: 'refresh', label: 'Refresh', onPress: query.reload }}
-      tabs={{
-        label: 'Requests',
-        options: TABS,
-        value: tab,
-        onChange: next => navigation.setParams({ tab: next }),
-      }}
-    >
-      <Loadable {...query}>
-        {items =>
-          tab === 'decided' ? (
-            <Decided items={items} onOpen={setOpen} />
-          ) : items.length ? (
-            <Queue items={items} onOpen={setOpen} />
-          ) : (
-            <Empty
-              icon="check-all"
-              tone="success"
-              title="Nothing awaits your approval"
-              message="Tour plans, leave and expense statements appear here when reps submit them."
-            />
-          )
-        }
-      </Loadable>
+    <>
+      {' '}
+      <TabbedScreen
+        title="Approvals"
+        subtitle={count ? `${count} waiting` : undefined}
+        action={{ icon: 'refresh', label: 'Refresh', onPress: query.reload }}
+        tabs={{
+          label: 'Requests',
+          options: TABS,
+          value: tab,
+          onChange: next => navigation.setParams({ tab: next }),
+        }}
+      >
+        <Loadable {...query}>
+          {items =>
+            tab === 'decided' ? (
+              <Decided items={items} onOpen={setOpen} />
+            ) : items.length ? (
+              <Queue items={items} onOpen={setOpen} />
+            ) : (
+              <Empty
+                icon="check-all"
+                tone="success"
+                title="Nothing awaits your approval"
+                message="Tour plans, leave and expense statements appear here when reps submit them."
+              />
+            )
+          }
+        </Loadable>
+      </TabbedScreen>
       {open ? <RequestSheet item={open} onClose={close} /> : null}
-    </TabbedScreen>
+    </>
   );
 }
 
