@@ -1,16 +1,27 @@
 // What a restore must not undo: ended sessions, replaced passwords, access that was taken away,
-// and work that phones handed over and no longer hold.
-import { identifier, sql } from '../db/sql.js';
+// and what former reps' phones no longer hold: the work that they handed over, and their approvals.
+import { identifier, jsonList, sql } from '../db/sql.js';
 
 // The database being replaced may be of any release, so its rows are read whole, and what it lacks is null.
-const CARRIED = ['users', 'credentials', 'sign_ins', 'unsent_work'];
+const CARRIED = {
+  users: sql`users`,
+  credentials: sql`credentials`,
+  sign_ins: sql`sign_ins`,
+  unsent_work: sql`unsent_work`,
+  lost_approvals: sql`(select * from lost_approvals union all
+    select s.rep_id, s.month, s.decided_at, s.total,
+      ${jsonList(sql`select id, date, kind, amount, note from expenses e
+        where e.rep_id = s.rep_id and e.month = s.month and not deleted`)}::jsonb
+    from statements s join users u on u.id = s.rep_id
+    where s.state = 'approved' and not (u.active and u.role = 'rep'))`,
+};
 
 async function readTable(client, table) {
   await client.query(sql`savepoint carried`);
   try {
     await client.query(sql`set local role crm_system`);
     const { rows } = await client.query(
-      sql`select coalesce(json_agg(t), '[]')::text as json from ${identifier(table)} t`,
+      sql`select coalesce(json_agg(t), '[]')::text as json from ${CARRIED[table]} t`,
     );
     return rows[0].json;
   } catch {
@@ -23,7 +34,8 @@ async function readTable(client, table) {
 // Resolves to each table's rows as JSON. One that is missing or cannot be read has none.
 export async function readCarried(client) {
   const carried = {};
-  for (const table of CARRIED) carried[table] = await readTable(client, table);
+  for (const table of Object.keys(CARRIED))
+    carried[table] = await readTable(client, table);
   return carried;
 }
 
@@ -94,6 +106,17 @@ const STEPS = [
     sql`insert into unsent_work (id, rep_id, device_id, left_at, received_at, lists, record_count)
      select id, rep_id, device_id, left_at, received_at, lists, record_count from was
      where not superseded and state <> 'discarded' and rep_id in (select id from users) on conflict do nothing`,
+  ],
+  [
+    'lost_approvals',
+    sql`insert into lost_approvals select * from was where rep_id in (select id from users)
+       and (rep_id, month) not in (select rep_id, month from statements where state = 'approved')
+     on conflict do nothing`,
+  ],
+  [
+    'lost_approvals',
+    sql`update statements s set before_restore = jsonb_build_object('approvedAt', iso(was.approved_at), 'total', was.total)
+     from was where (was.rep_id, was.month) = (s.rep_id, s.month) and s.state = 'submitted'`,
   ],
 ];
 

@@ -41,9 +41,11 @@ function rowFor(line, month, { stored, statements, dates }) {
   );
 }
 
-// Makes `lines` the month's own, as the system. Other claims in it move on to the next open month.
-// `statements` are the rep's. Resolves to the total, with its DA and travel beside the server's own.
-export async function putLinesBack(tx, { repId, month, lines }, statements) {
+// Resolves to the total, with its DA and travel beside the server's own.
+async function putLinesBack(tx, { repId, month }, lines) {
+  const statements = await tx.rows(
+    sql`select month, state from statements where rep_id = ${repId}`,
+  );
   const ids = lines.map(line => line.id);
   const facts = await tx.row(
     sql`select ${jsonList(sql`select ${expenses.stored} from expenses
@@ -83,6 +85,17 @@ export async function putLinesBack(tx, { repId, month, lines }, statements) {
     serverDayPay: dayPayOf(present),
   };
 }
+
+// Makes `lines` the statement's own. Other claims in its month move on to the next open one.
+// Resolves to the total.
+export const returnLines = (tx, statement, lines) =>
+  tx.asSystem(async () => {
+    const { total, ...pay } = await putLinesBack(tx, statement, lines);
+    tx.send(
+      sql`update statements set total = ${total}, before_restore = before_restore || ${pay} where id = ${statement.id}`,
+    );
+    return total;
+  });
 
 // For the approver: the restore that may have lost this month's approval, whatever its phone said.
 export async function readRestoreOf(tx, { month, state, beforeRestore }, user) {

@@ -7,7 +7,7 @@ import { audit } from '../audit.js';
 import { sql } from '../db/sql.js';
 import { conflict, invalid, notFound } from '../errors.js';
 import { settleFrom } from '../expenses/pay.js';
-import { lastRestore } from '../expenses/returned.js';
+import { lastRestore, returnLines } from '../expenses/returned.js';
 import { readMonth } from '../history/months.js';
 
 // It steps through each person's months, which spares reading the lines of those that were paid.
@@ -74,7 +74,11 @@ async function removeClaims(tx, { repId, month }, ids) {
   return removed;
 }
 
-// No phone is left to say that the month was approved before a restore, so its approver is warned.
+const lostApproval = (tx, { repId, month }) =>
+  tx.row(sql`select iso(approved_at) as approved_at, total, lines
+    from lost_approvals where rep_id = ${repId} and month = ${month}`);
+
+// A restore into an empty database knows of no approval, so the approver is warned.
 async function mayHaveBeenPaid(tx, lines, timeZone) {
   const restore = await lastRestore(tx);
   return (
@@ -87,19 +91,24 @@ export async function submitFinalMonth(
   admin,
   { km, withoutClaims, ...ofMonth },
 ) {
-  const { repId, month, hasUnsentWork } = await takeMonth(tx, ofMonth);
+  const { repId, month, state, hasUnsentWork } = await takeMonth(tx, ofMonth);
   if (hasUnsentWork)
     throw conflict('Accept or discard their unsent work first');
   const removedClaims = await removeClaims(tx, ofMonth, withoutClaims);
   const reportedKm = km === 'suggested' ? await lowerKm(tx, ofMonth) : [];
   const { expenses } = await readLines(tx, ofMonth);
-  const warn = await mayHaveBeenPaid(tx, expenses, admin.timeZone);
+  const lost = await lostApproval(tx, ofMonth);
+  const warn = lost || (await mayHaveBeenPaid(tx, expenses, admin.timeZone));
+  const beforeRestore = warn ? pick(lost, 'approvedAt', 'total') : null;
   const statement = await tx.row(sql`
     insert into statements as s (id, rep_id, month, state, total, before_restore)
-    values (${statementId(repId, month)}, ${repId}, ${month}, 'submitted', ${totalOfLines(expenses)}, ${warn ? {} : null})
+    values (${statementId(repId, month)}, ${repId}, ${month}, 'submitted', ${totalOfLines(expenses)}, ${beforeRestore})
     on conflict (id) do update set state = 'submitted', total = excluded.total, before_restore = excluded.before_restore,
       comment = null, decided_at = null, decided_by = null, rev = s.rev + 1
     returning id, rep_id, month, state, total`);
+  // Once an admin corrects the month, their figures stand.
+  if (lost && state === 'draft' && !removedClaims.length && !reportedKm.length)
+    statement.total = await returnLines(tx, statement, lost.lines);
   audit(tx, 'statement.submitted', {
     ...pick(statement, 'repId', 'month', 'total'),
     ...(removedClaims.length && { removedClaims }),

@@ -95,17 +95,27 @@ test('a rejected month goes again without a claim, and with the suggested kilome
   );
 });
 
-test('when a restore loses the approval, the next approver is warned', async () => {
+test('a paid month that a restore lost returns with its own lines, marked as approved before it', async () => {
   await workDay(server, paid, '2027-03-02', 40);
+  const claim = claimOf('2027-03-02', 200);
+  await paid.pushOk({ expenses: [claim] });
   await change(paid, { active: false });
   const file = await backupOf(server);
-  const submit = async () =>
+  const submit = async body =>
     manager.get(
-      `/approvals/statement/${(await admin.post(pathOf(paid), {})).id}`,
+      `/approvals/statement/${(await admin.post(pathOf(paid), body)).id}`,
     );
-  assert.equal((await submit()).restore, undefined);
+  const first = await submit({ withoutClaims: [claim.id] });
+  assert.deepEqual([first.total, first.restore], [430, undefined]);
   await decideMonth(manager, paid, '2027-03', 'approved');
+
   await restoreTo(server, file);
-  for (const client of [admin, manager]) await client.signInAgain();
-  assert.ok((await submit()).restore);
+  await restoreTo(server, file);
+  await server.signInAgain();
+  const { total, restore, beforeRestore } = await submit({});
+  assert.ok(restore);
+  assert.deepEqual(
+    [total, beforeRestore.total, beforeRestore.approvedAt.slice(0, 10)],
+    [430, 430, '2027-03-03'],
+  );
 });

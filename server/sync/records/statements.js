@@ -3,7 +3,7 @@ import { monthOf } from '../../../domain/dates/dates.js';
 import { statementId } from '../../../domain/records/ids.js';
 import { sql } from '../../db/sql.js';
 import { invalid } from '../../errors.js';
-import { lastRestore, putLinesBack } from '../../expenses/returned.js';
+import { lastRestore, returnLines } from '../../expenses/returned.js';
 import { outdated } from '../batch.js';
 
 // The phone's copy of a statement is trusted only if the last restore could have lost it.
@@ -60,19 +60,7 @@ export default {
       'month',
     )) {
       if (!beforeRestore || !returned.lines) continue;
-      await tx.asSystem(async () => {
-        const all = await tx.rows(
-          sql`select month, state from statements where rep_id = ${user.id}`,
-        );
-        const { total, ...pay } = await putLinesBack(
-          tx,
-          { repId: user.id, month, lines: returned.lines },
-          all,
-        );
-        tx.send(
-          sql`update statements set total = ${total}, before_restore = before_restore || ${pay} where id = ${id}`,
-        );
-      });
+      await returnLines(tx, { id, repId: user.id, month }, returned.lines);
     }
   },
 };
