@@ -56,7 +56,7 @@ export function changeOf(before, given, fresh) {
   const after = Object.assign({}, before ?? fresh, fields);
   if (!before) return { action: 'created', fields, after };
   const action = Object.keys(fields).length ? 'updated' : 'unchanged';
-  return { action, fields, after };
+  return { action, fields, before, after };
 }
 
 export const isWrite = change => change.action !== 'unchanged';

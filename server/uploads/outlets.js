@@ -6,7 +6,10 @@ import {
   OUTLET_TYPE_LABELS,
   OUTLET_TYPES,
 } from '../../domain/outlets/outlets.js';
+import { wordsOf } from '../../domain/values/search.js';
 import { sql } from '../db/sql.js';
+import { routeAreas } from '../db/tables.js';
+import { duplicateCheck, PHONE_DIGITS, phoneKey } from './duplicates.js';
 import { reject } from './faults.js';
 import {
   changeOf,
@@ -15,17 +18,22 @@ import {
   distinct,
   indexBy,
   mayFoldTo,
+  preferring,
   spelling,
 } from './matching.js';
+import { FIRST_NAMES, NAME_PARTS } from './names.js';
 import {
   AREA_NAMES,
   areaFinder,
+  HEADQUARTERS_NAMES,
   loadPlaces,
   TERRITORY_NAMES,
+  territoryIdsNamed,
+  townsAsTerritories,
 } from './places.js';
 import * as cell from './reader/cells.js';
-import { fold, word } from './reader/text.js';
-import { lockUploads } from './writing.js';
+import { word } from './reader/text.js';
+import { lockUploads, saveTo } from './writing.js';
 
 const FIELDS = sql`id uuid, type text, name text, code text, "routeAreaId" uuid, "territoryId" uuid,
   speciality text, "visitClass" text, phone text, notes text, "listedFrom" date`;
@@ -59,15 +67,24 @@ function update(tx, changes) {
 
 async function load(types, tx, rows) {
   const places = await loadPlaces(tx);
-  const named = new Set(distinct(rows, values => values.area).map(fold));
-  const areas = places.areas.filter(area => named.has(fold(area.name)));
-  const areaIds = areas.map(area => area.id);
+  const territoryIds = territoryIdsNamed(places, rows);
+  const moved = await tx.rows(
+    sql`select outlet_id as id, array_agg(l.route_area_id) as area_ids
+      from listings l join outlets o on o.id = l.outlet_id
+      where l.territory_id = any (${territoryIds}) and l.type = any (${types})
+        and l.to_at < 'infinity' and l.route_area_id <> o.route_area_id
+      group by outlet_id`,
+  );
+  const formerAreas = new Map(moved.map(one => [one.id, one.areaIds]));
+  const hasGivenPhone = sql`right(regexp_replace(phone, '[^0-9]', '', 'g'), ${PHONE_DIGITS}) = any (${distinct(rows, phoneKey)})`;
   const hasGivenCode = mayFoldTo(sql`code`, distinct(rows, codeKey));
   const outlets = await tx.rows(
     sql`select id, retired, ${COLUMNS} from outlets
-     where type = any (${types}) and (route_area_id = any (${areaIds}) or ${hasGivenCode})
+     where type = any (${types}) and (territory_id = any (${territoryIds})
+       or id = any (${[...formerAreas.keys()]}) or ${hasGivenCode} or ${hasGivenPhone})
      order by id`,
   );
+  outlets.forEach(one => (one.formerAreaIds = formerAreas.get(one.id)));
   const specialities = await tx.rows(
     sql`select speciality from outlets where speciality is not null and 'doctor' = any (${types})
      group by speciality order by count(*), speciality desc`,
@@ -76,11 +93,21 @@ async function load(types, tx, rows) {
   return { places, outlets, specialities, today };
 }
 
-function planner(types, { places, outlets, specialities, today }, rows) {
-  const findArea = areaFinder(places);
+const placeOf = ({ name, territory }) => ({ area: name, territory });
+
+function planner(
+  types,
+  { places, outlets, specialities, today },
+  rows,
+  { ask },
+) {
+  const { find: findArea, areaOf } = areaFinder(places, ask);
+  const keyOfName = memoize(name => wordsOf(name).join(''));
+  const isSkipped = duplicateCheck({ outlets, rows, keyOfName, areaOf, ask });
   // Short keys, since each is hashed several times for each of 100,000 rows.
   const areaNumbers = new Map(places.areas.map(({ id }, at) => [id, at]));
-  const placeKey = (areaId, name) => `${areaNumbers.get(areaId)} ${fold(name)}`;
+  const placeKey = (areaId, name) =>
+    `${areaNumbers.get(areaId) ?? areaId} ${keyOfName(name)}`;
   const outletsAt = indexBy(outlets, one =>
     placeKey(one.routeAreaId, one.name),
   );
@@ -96,6 +123,7 @@ function planner(types, { places, outlets, specialities, today }, rows) {
   );
   const keyOfSpeciality = memoize(specialityKey);
   const created = [];
+  const newAreas = new Set();
   const changeTo = new Map();
 
   function specialityOf(before, given) {
@@ -121,13 +149,27 @@ function planner(types, { places, outlets, specialities, today }, rows) {
       row,
       code,
       nameKey: key + (type ?? types[0]),
-      namesakes: outletsAt(key).filter(one => !type || one.type === type),
+      namesakes: preferring(
+        outletsAt(key).filter(one => !type || one.type === type),
+        one => !one.retired && spelling(one.name, name) === one.name,
+      ),
     });
+    if (!before && isSkipped(values, area))
+      return {
+        changes: [],
+        skipped: true,
+        show: () => ({ name, ...placeOf(area) }),
+      };
+    if (area.isNew) newAreas.add(area);
     const change = changeOf(
       before,
       {
         type,
-        name: spelling(before?.name, name),
+        // Only a code can rename.
+        name:
+          !before || (code && before.code)
+            ? spelling(before?.name, name)
+            : undefined,
         code: code && spelling(before?.code, code),
         routeAreaId: area.id,
         territoryId: area.territoryId,
@@ -143,17 +185,15 @@ function planner(types, { places, outlets, specialities, today }, rows) {
     else created.push(change);
     return {
       changes: [change],
-      show: () => ({
-        ...change.after,
-        area: area.name,
-        territory: area.territory,
-      }),
+      show: () => ({ ...change.after, ...placeOf(area) }),
+      showBefore: () => placeOf(areaOf(before.routeAreaId)),
     };
   }
 
   return {
     place,
     writes: () => [
+      [saveTo(routeAreas), [...newAreas].map(area => changeOf(null, {}, area))],
       [update, outlets.flatMap(outlet => changeTo.get(outlet) ?? [])],
       [insert, created],
     ],
@@ -177,22 +217,31 @@ export function outletUpload({ label, types, nouns, own }) {
           'name, full name',
           headings('*'),
           'outlet name, outlet, customer name, party name, firm name',
+          ...(types.includes('doctor')
+            ? [`${FIRST_NAMES}, ${headings('* first name')}`]
+            : []),
         ],
         cell: cell.text,
-        help: 'Case and spacing make no difference.',
+        help: 'Titles, case, accents and punctuation make no difference.',
       },
+      ...(types.includes('doctor') && NAME_PARTS),
       area: {
         label: 'Area',
         required: true,
         names: AREA_NAMES,
         cell: cell.text,
-        help: 'A route area that exists.',
+        help: 'A route area. An unknown one can be created in the preview.',
       },
       territory: {
         label: 'Territory',
         names: TERRITORY_NAMES,
         cell: cell.text,
         help: 'Needed where several territories have an area of that name.',
+      },
+      headquarters: {
+        label: 'Headquarters',
+        names: HEADQUARTERS_NAMES,
+        cell: cell.text,
       },
       code: {
         label: 'Code',
@@ -237,8 +286,9 @@ export function outletUpload({ label, types, nouns, own }) {
         help: 'The date from which it counts in coverage. Today if blank.',
       },
     },
+    reinterpret: townsAsTerritories,
     lock: lockUploads(types[0]),
     load: (tx, rows) => load(types, tx, rows),
-    planner: (stored, rows) => planner(types, stored, rows),
+    planner: (...given) => planner(types, ...given),
   };
 }

@@ -1,15 +1,20 @@
 // Territories and areas, as uploads name them.
+import { randomUUID } from 'node:crypto';
 import memoize from 'lodash/memoize.js';
 import { sql } from '../db/sql.js';
 import { routeAreas, territories } from '../db/tables.js';
 import { quoted, reject } from './faults.js';
-import { indexBy, preferring } from './matching.js';
+import { distinct, indexBy, preferring } from './matching.js';
 import { fold } from './reader/text.js';
 
 export const TERRITORY_NAMES = ['territory, territory name'];
+export const HEADQUARTERS_NAMES = [
+  'headquarters, headquarter, hq, hq name, hq town',
+];
 export const AREA_NAMES = [
   'area, area name, route area',
   'beat, beat name, patch, patch name, route, route name, route / patch, patch / route, beat / patch, area / patch, route / beat, beat / route, area / beat',
+  'cluster, cluster name, territory / cluster',
   'town, town name, locality',
 ];
 
@@ -26,29 +31,96 @@ export const loadPlaces = async tx => ({
 export const closest = (records, name) =>
   preferring(records, one => one.name.toLowerCase() === name.toLowerCase())[0];
 
-export function areaFinder(places) {
+// Every territory that the rows may mean.
+export function territoryIdsNamed(places, rows) {
+  const keysOf = valueOf => new Set(distinct(rows, valueOf).map(fold));
+  const named = keysOf(one => one.territory ?? one.headquarters);
+  const areas = keysOf(one => !one.territory && !one.headquarters && one.area);
+  return [
+    ...places.territories
+      .filter(
+        one => named.has(fold(one.name)) || named.has(fold(one.headquarters)),
+      )
+      .map(one => one.id),
+    ...places.areas
+      .filter(one => areas.has(fold(one.name)))
+      .map(one => one.territoryId),
+  ];
+}
+
+// Many offices call a rep's ground the HQ, and each town in it a territory.
+export function townsAsTerritories(found) {
+  const { headquarters, territory, ...rest } = found;
+  return headquarters && territory && !found.area
+    ? { ...rest, territory: headquarters, area: territory }
+    : found;
+}
+
+const CATEGORIES = ['HQ', 'EX', 'OUT'];
+const UNKNOWN_AREAS = {
+  topic: 'areas',
+  title: 'What should become of these unknown areas?',
+  help: 'Create each, or say which area it is. The category decides pay. Afterwards, enter the distances of new EX and OUT areas under Territories.',
+  forAll: true,
+  options: CATEGORIES.map(value => ({ value, label: `Create as ${value}` })),
+};
+
+// `find` gives a row's area. One that the admin has chosen to create has `isNew`.
+export function areaFinder(places, ask) {
   const territoriesNamed = indexBy(places.territories, one => fold(one.name));
+  const basedAt = indexBy(places.territories, one => fold(one.headquarters));
   const names = new Map(places.territories.map(({ id, name }) => [id, name]));
-  const areasNamed = indexBy(
-    places.areas.map(one => ({
-      ...one,
-      territory: names.get(one.territoryId),
-    })),
-    one => fold(one.name),
+  const areas = places.areas.map(one => ({
+    ...one,
+    territory: names.get(one.territoryId),
+  }));
+  const byId = new Map(areas.map(one => [one.id, one]));
+  const areasNamed = indexBy(areas, one => fold(one.name));
+  const areasOf = indexBy(areas, one => one.territoryId);
+  const optionsOf = memoize(id =>
+    areasOf(id).map(one => ({ value: one.id, label: `Same as ${one.name}` })),
+  );
+  const routeOf = memoize(id => ({
+    last: areasOf(id).reduce((last, one) => Math.max(last, one.sequence), 0),
+  }));
+  const create = memoize(
+    (territory, name, category) => ({
+      id: randomUUID(),
+      territoryId: territory.id,
+      territory: territory.name,
+      name,
+      sequence: (routeOf(territory.id).last += 1),
+      category,
+      distanceKm: 0,
+      isNew: true,
+    }),
+    (territory, name) => territory.id + fold(name),
   );
 
-  function find({ area, territory }) {
-    let found = areasNamed(fold(area));
-    if (territory) {
-      const { id } =
-        closest(territoriesNamed(fold(territory)), territory) ??
-        reject(`Unknown territory ${quoted(territory)}`);
-      found = found.filter(one => one.territoryId === id);
-    }
+  function territoriesMeant({ territory, headquarters }) {
+    const name = territory ?? headquarters;
+    if (!name) return places.territories;
+    const named = closest(territoriesNamed(fold(name)), name);
+    if (territory && named) return [named];
+    const found = [...new Set([named, ...basedAt(fold(name))])].filter(Boolean);
+    return found.length ? found : reject(`Unknown territory ${quoted(name)}`);
+  }
+
+  // Gives the stored `area`, or else the one `territory` in which it could be made.
+  function lookUp(values) {
+    const { area } = values;
+    const meant = territoriesMeant(values);
+    const found = areasNamed(fold(area)).filter(
+      one =>
+        meant === places.territories ||
+        meant.some(({ id }) => id === one.territoryId),
+    );
     if (!found.length) {
-      reject(
-        `Unknown area ${quoted(area)}${territory ? ` in ${territory}` : ''}. Add it to its territory first.`,
-      );
+      return meant.length === 1
+        ? { territory: meant[0] }
+        : reject(
+            `Unknown area ${quoted(area)}. Give its territory, and it can be created here.`,
+          );
     }
     if (found.some(one => one.territoryId !== found[0].territoryId)) {
       const some = found.slice(0, 3).map(one => one.territory);
@@ -56,8 +128,24 @@ export function areaFinder(places) {
         `The area ${quoted(area)} is in ${found.length} territories (${some.sort().join(', ')}${found.length > 3 ? ', …' : ''}). Give the territory.`,
       );
     }
-    return closest(found, area);
+    return { area: closest(found, area) };
+  }
+  const lookUpOnce = memoize(
+    lookUp,
+    one => `${one.area}\n${one.territory}\n${one.headquarters}`,
+  );
+
+  function find(values) {
+    const { area, territory } = lookUpOnce(values);
+    if (area) return area;
+    const answer = ask(UNKNOWN_AREAS, {
+      subject: `${values.area}, ${territory.name}`,
+      options: optionsOf(territory.id),
+      message: `Unknown area ${quoted(values.area)} in ${territory.name}. Create it, or say which area it is.`,
+    });
+    return byId.get(answer) ?? create(territory, values.area, answer);
   }
 
-  return memoize(find, ({ area, territory = '' }) => `${area}\n${territory}`);
+  // A retired outlet may be in an area that was removed.
+  return { find, areaOf: id => byId.get(id) ?? { name: '', territory: '' } };
 }

@@ -6,7 +6,7 @@ import { sql } from '../db/sql.js';
 import { quoted, reject } from './faults.js';
 import { codeKey, distinct, indexBy, preferring } from './matching.js';
 import * as cell from './reader/cells.js';
-import { fold } from './reader/text.js';
+import { fold, isBlank } from './reader/text.js';
 
 export const PRODUCT_NAMES = [
   'product name, name of product, name of the product',
@@ -42,15 +42,16 @@ export const productColumns = {
     required: true,
     or: 'productCode',
     names: ['product', ...PRODUCT_NAMES],
-    cell: cell.digits(2 * LIMITS.nameLength + 3),
+    cell: cell.reference,
     help: 'Its name or its code.',
   },
   productCode: {
     label: 'Product code',
     names: [...PRODUCT_CODE_NAMES, 'code'],
-    cell: cell.digits(),
+    cell: cell.reference,
   },
-  packSize: packSizeColumn,
+  packSize: { ...packSizeColumn, cell: cell.reference },
+  description: { label: 'Description', cell: cell.reference },
 };
 
 // `kinds` are the words that offices put before Qty or Value in this upload's headings.
@@ -131,8 +132,25 @@ export function productFinder({ products }) {
     return preferring(possible, hasPack);
   }
 
-  function find({ product, productCode, packSize }) {
-    const ofName = product ? byName(product, packSize) : [];
+  // NA or a dash means nothing, unless a product really has it.
+  const packs = new Set(products.map(one => fold(one.packSize)));
+  const unlessBlank = (text, isStored) =>
+    text && isBlank(text) && !isStored(fold(text)) ? undefined : text;
+
+  function find(values) {
+    const isCode = key => withCode(key).length;
+    const productCode = unlessBlank(values.productCode, isCode);
+    const product = unlessBlank(
+      values.product,
+      key => isCode(key) || named(key).length,
+    );
+    const packSize = unlessBlank(values.packSize, key => packs.has(key));
+    if (!product && !productCode) reject('Product is missing');
+    // An export gives the name beside a code, which may be another product's name.
+    const ofName = preferring(
+      product ? byName(product, packSize) : [],
+      one => one.code && fold(one.name) === fold(values.description ?? ''),
+    );
     const found = productCode ? withCode(fold(productCode)) : ofName;
     const subject = quoted(productCode ?? product);
     if (!found.length)
@@ -152,6 +170,7 @@ export function productFinder({ products }) {
 
   return memoize(
     find,
-    one => `${one.product}\n${one.productCode}\n${one.packSize}`,
+    one =>
+      `${one.product}\n${one.productCode}\n${one.packSize}\n${one.description}`,
   );
 }

@@ -3,6 +3,7 @@ import { LIMITS } from '../../domain/values/limits.js';
 import { sendCsv } from '../csv.js';
 import { invalid, notFound } from '../errors.js';
 import { UPLOADS } from './entities/index.js';
+import { checkMapping, choices } from './choices.js';
 import { commit, preview } from './uploads.js';
 
 const params = z.object({ entity: z.string() });
@@ -26,6 +27,11 @@ function describe(entity) {
         help: column.help,
         required: Boolean(column.required),
       })),
+    // All that a file's column can be taken for.
+    fields: Object.entries(columns).map(([key, column]) => {
+      const { options, clue } = column.cell(column.label);
+      return { key, label: column.label, type: clue ?? 'text', options };
+    }),
   };
 }
 
@@ -37,10 +43,12 @@ const fileRoute = (step, run, summary) => ({
   manual: true,
   bodyLimit: LIMITS.uploadBytes,
   params,
-  handler({ transact, params: { entity }, body = Buffer.alloc(0) }) {
+  query: choices,
+  handler({ transact, params: { entity }, query, body = Buffer.alloc(0) }) {
     if (!Buffer.isBuffer(body))
       throw invalid('Send the file itself as the body, as text/csv');
-    return run(transact, known(entity), body);
+    checkMapping(query.mapping, UPLOADS[known(entity)]);
+    return run(transact, entity, body, query);
   },
 });
 
@@ -65,6 +73,10 @@ export default [
         rows: [],
       }),
   },
-  fileRoute('preview', preview, 'Check a CSV file, changing nothing'),
-  fileRoute('commit', commit, 'Store the valid rows of a CSV file'),
+  fileRoute(
+    'preview',
+    preview,
+    'Check a workbook or CSV file, changing nothing',
+  ),
+  fileRoute('commit', commit, 'Store the valid rows of a workbook or CSV file'),
 ];

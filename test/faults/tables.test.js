@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { dateRange } from '../../domain/dates/dates.js';
 import { identifier, join, sql } from '../../server/db/sql.js';
+import { uploader } from '../support/uploads.js';
 import { startTeams } from './support/teams.js';
 
 const {
@@ -118,6 +119,16 @@ test('no role but the server’s own reads passwords or sessions', async () => {
         [],
       );
   }
+});
+
+test('only admins read the mappings of uploads', async () => {
+  await uploader(server, { mapping: { columns: { Cost: 'price' } } }).commit(
+    'products',
+    'Name,Cost',
+  );
+  const all = sql`select 1 from upload_mappings`;
+  assert.equal((await as(server.admin, all)).length, 1);
+  for (const user of [rep, manager]) assert.deepEqual(await as(user, all), []);
 });
 
 test('they change, delete and add nothing of another team', async () => {

@@ -80,7 +80,10 @@ test('a preview stores nothing, and a commit only the valid rows', async () => {
   ].forEach((cause, at) => assert.match(seen.errors[at].message, cause));
   assert.deepEqual(await outlets('Dr. Valid%'), []);
 
-  assert.deepEqual(await commit('doctors', ...file), seen);
+  assert.deepEqual(
+    { ...(await commit('doctors', ...file)), changes: [] },
+    seen,
+  );
   const stored = await outlets('Dr. Valid%');
   assert.deepEqual(
     stored.map(one => one.speciality),

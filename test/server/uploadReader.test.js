@@ -298,8 +298,8 @@ test('rows whose cells may have shifted or disagree are errors', () => {
     [5, 1200],
   );
   assert.match(
-    read('products', 'name,PTR,MRP\nA,5,7').errors[0].message,
-    /“PTR” and “MRP”/,
+    read('products', 'name,Price,Price\nA,5,7').errors[0].message,
+    /“Price” and “Price \(2\)”/,
   );
   assert.match(
     read('products', 'name,price\nCafÃ©,5').errors[0].message,
@@ -310,10 +310,10 @@ test('rows whose cells may have shifted or disagree are errors', () => {
 test('a file that cannot be understood is refused with the reason', () => {
   const refusals = [
     ['products', '', /is empty/],
-    ['products', 'PK\x03\x04rest', /workbook.*Save As/],
+    ['products', 'name,PTR,MRP\nA,5,7', /could be “PTR” or “MRP”/],
     ['products', '\0\x01\x02\0\0\0\x09', /not a text file/],
     ['products', 'name,pack\nA,B', /no “Price” column/],
-    ['chemists', 'Doctor Name,Area\nA,B', /no “Name” column/],
+    ['chemists', 'Doctor Name,Area\nA,B', /looks like a list of doctors/],
     ['products', 'name,price\n"A,5\nB,6\n', /Row 2 opens a quotation mark/],
     ['targets', 'rep,product,Apr,May\nr,P,1,2', /“Apr” has no clear year/],
     ['targets', 'rep,product,Apr-27,2027-04\nr,P,1,2', /Two columns/],

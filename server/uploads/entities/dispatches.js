@@ -70,7 +70,18 @@ async function load(tx, rows) {
   };
 }
 
-function planner({ stored, ...references }) {
+const REPLACE = {
+  topic: 'replace',
+  title: 'Should these replace a stored dispatch?',
+  help: 'For a second dispatch on the same day, give the row a reference.',
+  forAll: true,
+  options: [
+    { value: 'skip', label: 'Skip the row' },
+    { value: 'replace', label: 'Replace' },
+  ],
+};
+
+function planner({ stored, ...references }, rows, { ask }) {
   const findRep = repFinder(references);
   const findProduct = productFinder(references);
   const storedAt = indexBy(stored, keyOf);
@@ -91,15 +102,18 @@ function planner({ stored, ...references }) {
       { qty, deleted: false },
       found ?? { ...given, id: randomUUID() },
     );
+    const label = productLabel(references.products, product.id);
+    const show = () => ({ ...change.after, rep: rep.email, product: label });
+    if (change.action === 'updated' && !reference) {
+      const answer = ask(REPLACE, {
+        subject: `${rep.email}, ${label}, ${date}`,
+        detail: `${found.qty} stored, ${qty} in the file`,
+        message: `A dispatch of ${found.qty} is already stored for this rep, product and date. Replace it, or give the row a reference.`,
+      });
+      if (answer === 'skip') return { changes: [], skipped: true, show };
+    }
     changes.push(change);
-    return {
-      changes: [change],
-      show: () => ({
-        ...change.after,
-        rep: rep.email,
-        product: productLabel(references.products, product.id),
-      }),
-    };
+    return { changes: [change], show };
   }
 
   return { place, writes: () => [[saveTo(dispatches), changes]] };

@@ -11,6 +11,7 @@ export default outletUpload({
       label: 'Speciality',
       names: ['speciality, specialty, specialisation, specialization, spec'],
       cell: cell.text,
+      telling: true,
       help: 'Takes the spelling in use if only case, accents or punctuation differ.',
     },
     visitClass: {

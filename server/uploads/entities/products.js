@@ -30,6 +30,7 @@ const columns = {
     label: 'Price',
     required: true,
     mayBeBlank: true,
+    pickOne: true,
     names: ['price', 'rate, unit price, price per unit', 'ptr, pts, mrp'],
     cell: cell.decimal(0, LIMITS.amount),
     help: 'Of one unit. A new price applies from now on.',

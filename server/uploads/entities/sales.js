@@ -63,6 +63,8 @@ const columns = {
       'buyer name, to name, sold to',
       'chemist code, retailer code, customer code',
       'chemist, chemist name, pharmacy name, retailer, retailer name, customer, customer name',
+      'party code',
+      'party, party name',
     ],
     cell: cell.digits(),
     help: 'The code or name of the buyer.',

@@ -83,6 +83,10 @@ function planner({ stored, ...references }) {
     all.push(...changes);
     return {
       changes,
+      showBefore: () =>
+        Object.fromEntries(
+          changes.map(({ before, after }) => [after.month, before?.qty]),
+        ),
       show: () => ({
         ...(values.months ?? changes[0].after),
         rep: rep.email,

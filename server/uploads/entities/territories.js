@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { routeAreas, territories } from '../../db/tables.js';
 import { quoted, reject } from '../faults.js';
 import { changeOf, Claims, indexBy, spelling } from '../matching.js';
-import { AREA_NAMES, closest, loadPlaces, TERRITORY_NAMES } from '../places.js';
+import {
+  AREA_NAMES,
+  closest,
+  HEADQUARTERS_NAMES,
+  loadPlaces,
+  TERRITORY_NAMES,
+  townsAsTerritories,
+} from '../places.js';
 import * as cell from '../reader/cells.js';
 import { fold } from '../reader/text.js';
 import { lockTables, saveTo } from '../writing.js';
@@ -17,7 +24,7 @@ const columns = {
   },
   headquarters: {
     label: 'Headquarters',
-    names: ['headquarters, headquarter, hq, hq name, hq town'],
+    names: HEADQUARTERS_NAMES,
     cell: cell.text,
     help: 'The territory’s own name if blank.',
   },
@@ -29,16 +36,17 @@ const columns = {
   },
   sequence: {
     label: 'Sequence',
-    names: [
-      'sequence, seq, seq no, sequence no, order, route order',
-      'sl no, sr no, s no, serial no',
-    ],
+    names: ['sequence, seq, seq no, sequence no, order, route order'],
     cell: cell.whole(0, 1_000_000),
     help: 'The area’s place on the route. A new area goes last if blank.',
   },
   category: {
     label: 'Category',
-    names: ['category, area type, area category, station type', 'type'],
+    names: [
+      'category, area type, area category, station type',
+      'territory type, territory category, town type, route type, beat type, patch type, hq / ex / os, hq / ex / out',
+      'type',
+    ],
     cell: cell.choice([
       ['HQ', 'HQ, Local, Headquarters, Headquarter'],
       ['EX', 'EX, Ex-HQ, Ex-station, Ex-headquarters, Ex-stn'],
@@ -48,13 +56,22 @@ const columns = {
   },
   distanceKm: {
     label: 'Distance (km)',
-    names: ['distance km, distance, distance in km, distance kms, km, kms'],
+    names: [
+      'distance km, distance, distance in km, distance kms, distance from hq, km, kms',
+    ],
     cell: cell.decimal(0, 10_000),
     help: 'One way from the headquarters.',
   },
 };
 
-function planner(stored) {
+const PAY_DEFAULTS = {
+  topic: 'defaults',
+  title: 'Does an unread column decide pay?',
+  help: 'If so, say what it is under Columns. Otherwise accept the default.',
+  options: [{ value: 'accept', label: 'Accept' }],
+};
+
+function planner(stored, rows, { ask, overlooked, keysRead }) {
   const territoriesNamed = indexBy(stored.territories, one => fold(one.name));
   const areasOf = indexBy(stored.areas, area => area.territoryId);
   const areasAt = indexBy(
@@ -109,6 +126,24 @@ function planner(stored) {
     return change;
   }
 
+  const unread = `Not read: ${overlooked.slice(0, 5).map(quoted).join(', ')}`;
+
+  function confirmDefault(key, label) {
+    if (!overlooked.length || keysRead.includes(key)) return;
+    ask(PAY_DEFAULTS, {
+      subject: key,
+      label,
+      detail: unread,
+      message: `No column gives ${columns[key].label}, which decides pay. ${unread}. Say which column it is, or accept the default.`,
+    });
+  }
+
+  function confirmDefaults({ category, distanceKm }) {
+    if (!category) confirmDefault('category', 'Every new area is HQ');
+    else if (category !== 'HQ' && distanceKm === undefined)
+      confirmDefault('distanceKm', 'Every new area is 0 km away');
+  }
+
   function place(values, row) {
     const { headquarters, area } = values;
     const territory = meet(values.territory);
@@ -117,6 +152,8 @@ function planner(stored) {
       reject(`An earlier row gives the headquarters as ${quoted(earlier)}`);
     if (!area && (values.category || values.distanceKm))
       reject('Area is missing, though its category or distance is given');
+    if (area && !areasAt(territory.id + fold(area)).length)
+      confirmDefaults(values);
     claims.take(`${territory.id}:${fold(area ?? '')}`, row);
     met.set(territory.key, territory);
     territory.headquarters ??= headquarters;
@@ -155,6 +192,8 @@ export default {
   label: 'Territories',
   summary: 'A row for each route area. Upload these before any outlet.',
   columns,
+  reinterpret: found =>
+    found.category || found.distanceKm ? townsAsTerritories(found) : found,
   lock: lockTables('territories', 'route_areas'),
   load: loadPlaces,
   planner,

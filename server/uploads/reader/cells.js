@@ -1,6 +1,8 @@
-// The kinds of cell. Each makes, from its column's label, a `read(cell, clues)` for cells that are
-// not blank. `clue` says what such cells tell about the way that the file writes numbers or dates.
+// The kinds of cell. Each makes, from its column's label, a `read(cell, clues, {exact, ask})` for
+// cells that are not blank. `clue` says what such cells tell about the way that the file writes
+// numbers or dates, and `exact` is the number or date that a workbook stores.
 import memoize from 'lodash/memoize.js';
+import round from 'lodash/round.js';
 import * as field from '../../../domain/values/fields.js';
 import { LIMITS } from '../../../domain/values/limits.js';
 import { fromMinor, toMinor } from '../../../domain/values/money.js';
@@ -9,16 +11,12 @@ import { readDate, readMonth } from './dates.js';
 import { readNumber, SCIENTIFIC } from './numbers.js';
 import { tidy, word } from './text.js';
 
-const SHEET_ERROR = /^(#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!)|#{3,})$/;
-
 // A lost character, UTF-8 once opened as Windows-1252, or a control character other than white space.
 const DAMAGED = /\uFFFD|Ã[¡-¿]|â€|à[¤¥]|[^\P{Cc}\s]/u;
 
 function textReader(label, max) {
   const schema = field.text(label, max);
   return cell => {
-    if (SHEET_ERROR.test(cell))
-      reject(`${label} is the spreadsheet error ${quoted(cell)}`);
     if (DAMAGED.test(cell))
       reject(`${label} has a damaged character. Save the file as CSV UTF-8.`);
     return checked(schema, cell) || undefined;
@@ -54,12 +52,19 @@ export const digits =
     };
   };
 
+// The name or code of a stored record. It is looked up as it stands, since a code may be NA or 1E+5.
+export const reference = label => {
+  const read = textReader(label, LIMITS.noteLength);
+  return { verbatim: true, read: cell => read(tidy(cell)) };
+};
+
 export const whole = (min, max) => label => {
   const schema = field.whole(label, min, max);
   return {
     clue: 'whole',
     numeric: true,
-    read: (cell, clues) => checked(schema, readNumber(cell, label, clues)),
+    read: (cell, clues, { exact } = {}) =>
+      checked(schema, exact ?? readNumber(cell, label, clues)),
   };
 };
 
@@ -68,14 +73,18 @@ export const decimal = (min, max) => label => {
   return {
     clue: 'decimal',
     numeric: true,
-    read: (cell, clues) =>
-      fromMinor(toMinor(checked(schema, readNumber(cell, label, clues)))),
+    read(cell, clues, { exact } = {}) {
+      // A formula's result has more decimals than the sheet shows.
+      const number = exact ? round(exact, 2) : readNumber(cell, label, clues);
+      return fromMinor(toMinor(checked(schema, number)));
+    },
   };
 };
 
 export const date = label => ({
   clue: 'date',
-  read: (cell, clues) => readDate(cell, label, clues),
+  read: (cell, clues, { exact } = {}) =>
+    readDate(String(exact ?? cell), label, clues),
 });
 
 export const month = label => ({
@@ -92,10 +101,20 @@ export const choice = choices => label => {
     ),
   );
   const valueOf = memoize(cell => values.get(keyOf(cell)));
-  const usual = choices.map(([, spellings]) => spellings.split(', ')[0]);
+  const options = choices.map(([value, spellings]) => ({
+    value,
+    label: spellings.split(', ')[0],
+  }));
+  const usual = options.map(option => option.label).join(', ');
   return {
-    read: cell =>
-      valueOf(cell) ??
-      reject(`${label} ${quoted(cell)} must be one of ${usual.join(', ')}`),
+    options,
+    read(cell, clues, { ask } = {}) {
+      const known = valueOf(cell);
+      if (known !== undefined) return known;
+      const message = `${label} ${quoted(cell)} must be one of ${usual}`;
+      if (!ask || cell.length > LIMITS.nameLength) reject(message);
+      const answer = ask({ subject: tidy(cell), message });
+      return answer === '' ? undefined : answer;
+    },
   };
 };

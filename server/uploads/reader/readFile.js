@@ -1,29 +1,47 @@
 // The one reader of uploaded files: bytes in, typed rows and row errors out. It needs no database.
-import countBy from 'lodash/countBy.js';
-import maxBy from 'lodash/maxBy.js';
+import mapKeys from 'lodash/mapKeys.js';
 import sumBy from 'lodash/sumBy.js';
-import { invalid, tooLarge } from '../../errors.js';
-import { attempt, quoted, reject } from '../faults.js';
+import { LIMITS } from '../../../domain/values/limits.js';
+import { invalid, Refusal, tooLarge } from '../../errors.js';
+import { attempt, quoted } from '../faults.js';
+import { createQuestions } from '../questions.js';
+import { openCsv } from './csv.js';
 import { ordersShown, readMonth } from './dates.js';
-import { headingOf } from './header.js';
-import { isNumber, marksShown } from './numbers.js';
-import { readSheet } from './sheet.js';
-import { isBlank, unescaped } from './text.js';
+import { checkHeader, findHeader, headingOf } from './header.js';
+import { isNumber } from './numbers.js';
+import { orRefuse, rowReader } from './readRow.js';
+import { describeSource } from './source.js';
+import { fold, isBlank } from './text.js';
 
 const MOST_FIGURES_ACROSS = 500_000;
 const TOTAL = /^(grand |sub[ -]?)?totals? ?:?$/i;
 const GROUP_TOTAL = /^totals? | totals?$/i;
+const SERIAL_NUMBER = /^((sl|sr|s|serial)(no|num|number)?|no)$/;
+const LEAVE_BLANK = { value: '', label: 'Leave blank' };
+
+// Rows are numbered as a spreadsheet shows them.
+function rowsBelow(header) {
+  const rows = [];
+  header.table.eachRow(given => {
+    if (given.row <= header.row || !given.cells.some(Boolean)) return;
+    if (rows.length === LIMITS.uploadRows) {
+      throw tooLarge(
+        `The file has more than ${LIMITS.uploadRows.toLocaleString('en')} rows. Split it into several.`,
+      );
+    }
+    rows.push(given);
+  });
+  return rows;
+}
 
 function monthColumns({ months }, { monthsAcross }) {
   const cells = months.map(heading => heading.month);
   const orders = ordersShown(cells, { asMonths: true });
   const seen = new Set();
   return months.map(heading => {
-    const faults = [];
-    const key = attempt(faults, 0, () =>
+    const key = orRefuse(() =>
       readMonth(heading.month, 'The heading', { orders }),
     );
-    if (!key) throw invalid(faults[0].message);
     if (seen.has(key)) throw invalid(`Two columns are for the month ${key}`);
     seen.add(key);
     const kind = monthsAcross.cell(`Quantity for ${key}`);
@@ -31,33 +49,31 @@ function monthColumns({ months }, { monthsAcross }) {
   });
 }
 
-function columnsOf(header, upload) {
+function columnsOf(header, upload, questions) {
   const named = Object.entries(header.found).map(([key, places]) => {
-    const column = upload.columns[key];
-    return { ...column, key, places, ...column.cell(column.label) };
+    const { label, required } = upload.columns[key];
+    const kind = upload.columns[key].cell(label);
+    const question = kind.options && {
+      topic: key,
+      title: `Which ${label.toLowerCase()} does each of these mean?`,
+      help: `From the column ${quoted(places[0].name)}. Your answers are remembered.`,
+      options: required ? kind.options : [...kind.options, LEAVE_BLANK],
+    };
+    const ask = item => questions.ask(question, item);
+    return { ...upload.columns[key], key, places, ask, ...kind };
   });
   return [...named, ...monthColumns(header, upload)];
 }
 
-// One `12,5` or `25/04/2027` settles how the file's other numbers or dates are meant.
-function cluesOf(rows, columns, { delimiter }) {
-  const clues = { delimiter, marks: new Set(), orders: new Set() };
-  for (const { clue, numeric, places } of columns.filter(one => one.clue)) {
-    const cells = new Set(
-      places.flatMap(({ index }) =>
-        rows.map(row => unescaped(row.cells[index] ?? '')),
-      ),
-    );
-    if (numeric) {
-      const how = { whole: clue === 'whole', delimiter };
-      for (const cell of cells)
-        marksShown(cell, how).forEach(mark => clues.marks.add(mark));
-    } else {
-      const orders = ordersShown(cells, { asMonths: clue === 'month' });
-      orders.forEach(order => clues.orders.add(order));
-    }
+// What unknown values mean, by column: as remembered, unless the admin now says otherwise.
+function meaningsOf({ columns }, { mapping, remembered }) {
+  const meanings = { ...remembered?.answers };
+  for (const [key, given] of Object.entries(mapping?.answers ?? {})) {
+    if (!Object.hasOwn(columns, key)) continue;
+    const folded = mapKeys(given, (_, subject) => fold(subject));
+    meanings[key] = { ...meanings[key], ...folded };
   }
-  return clues;
+  return meanings;
 }
 
 // A total has a label and figures and no more. A product may be called Total, so it must also
@@ -77,56 +93,10 @@ function isTotal(cells, columns, isLast) {
 }
 
 const repeatsHeader = (cells, columns) =>
+  columns.length > 0 &&
   columns.every(
     ({ places: [{ index, text }] }) => headingOf(cells[index] ?? '') === text,
   );
-
-function readCell(cells, { label, places, read }, clues) {
-  let value;
-  for (const { index, text } of places) {
-    const cell = cells[index] ?? '';
-    const next = isBlank(cell) ? value : read(unescaped(cell), clues);
-    if (value !== undefined && next !== value) {
-      reject(
-        `The columns ${quoted(places[0].text)} and ${quoted(text)} both give ${quoted(label)}, and they differ. Remove one.`,
-      );
-    }
-    value = next;
-  }
-  return value;
-}
-
-function rowReader(header, rows, columns, upload) {
-  const clues = cluesOf(rows, columns, header);
-  const width = header.cells.length;
-  const widths = Object.entries(countBy(rows, row => row.cells.length));
-  const usualWidth = Number(maxBy(widths, 1)?.[0]);
-  const required = header.required
-    .map(key => ({ key, ...upload.columns[key] }))
-    .filter(column => !column.mayBeBlank);
-
-  return ({ cells, badQuotes }) => {
-    if (badQuotes) reject('A quotation mark (") is out of place');
-    const spills =
-      cells.length > width &&
-      (cells.length !== usualWidth || cells.slice(width).some(Boolean));
-    if (spills) {
-      reject(
-        `The row has more cells than there are headings. A value that contains ${quoted(header.delimiter)} needs quotation marks around it.`,
-      );
-    }
-    const values = header.months.length ? { months: {} } : {};
-    for (const column of columns) {
-      const value = readCell(cells, column, clues);
-      if (value !== undefined)
-        (column.across ? values.months : values)[column.key] = value;
-    }
-    const lacking = required.find(
-      ({ key, or }) => !(key in values) && !(or in values),
-    );
-    return lacking ? reject(`${lacking.label} is missing`) : values;
-  };
-}
 
 // With months across, a row is many records, so the limit on rows does not bound the work.
 function checkFigures({ months }, rows) {
@@ -140,17 +110,30 @@ function checkFigures({ months }, rows) {
   }
 }
 
-export function readFile(bytes, upload) {
-  const { header, rows } = readSheet(bytes, upload);
-  checkFigures(header, rows);
-  const columns = columnsOf(header, upload);
-  const readRow = rowReader(header, rows, columns, upload);
+function readRows(header, rows, upload, choices) {
+  const { mapping = {} } = choices;
+  const answers = meaningsOf(upload, choices);
+  const questions = createQuestions(answers);
+  const columns = columnsOf(header, upload, questions);
+  const readRow = rowReader({ header, rows, columns, upload, mapping });
   const file = {
     rows: [],
     errors: [],
     passedOver: [],
-    ignored: header.ignored,
+    ignored: header.unread.map(({ text }) => text).filter(Boolean),
+    // Unread columns that hold something, and that the admin has not chosen to leave out.
+    overlooked: header.unread
+      .filter(
+        ({ id, text, index }) =>
+          !Object.hasOwn(header.chosen, id) &&
+          !SERIAL_NUMBER.test(id) &&
+          text !== '#' &&
+          rows.some(({ cells }) => cells[index]),
+      )
+      .map(({ name }) => name),
+    keysRead: Object.keys(header.found),
     months: columns.filter(one => one.across).map(one => one.key),
+    mapping: { headings: header.signature, columns: header.chosen, answers },
   };
   for (const given of rows) {
     const { row, cells } = given;
@@ -165,5 +148,30 @@ export function readFile(bytes, upload) {
       if (values) file.rows.push({ row, values });
     }
   }
-  return file;
+  return { ...file, questions: questions.list() };
+}
+
+// `choices` are the admin's: {sheet, encoding, mapping, remembered}. Once the headings are found,
+// a refusal carries the `source` too, from which the admin can mend it.
+export function readFile(bytes, upload, choices = {}, open = openCsv) {
+  const opened = open(bytes, choices);
+  const header = findHeader(opened.tables, upload, choices);
+  const rows = rowsBelow(header);
+  const source = {
+    ...opened.source,
+    ...describeSource(header, rows, upload, choices),
+  };
+  try {
+    if (source.looksLike && !choices.mapping?.confirmed) {
+      throw invalid(
+        `This looks like a list of ${source.looksLike.label.toLowerCase()}, not of ${upload.label.toLowerCase()}.`,
+      );
+    }
+    checkHeader(header, upload);
+    checkFigures(header, rows);
+    return { ...readRows(header, rows, upload, choices), source };
+  } catch (error) {
+    if (error instanceof Refusal) error.details = { source };
+    throw error;
+  }
 }

@@ -3,6 +3,9 @@ const BLANK = /^([-–—]*|nil|null|n\/?a|n\.a\.)$/i;
 const ESCAPE = /^'(?=[=+\-@\t\r＝＋－＠]|\d+$)/;
 const TEXT_FORMULA = /^="([^"]*)"$/;
 
+// Stands for a workbook's formula that was saved without its result.
+export const NO_RESULT = '#NO RESULT';
+
 export const isBlank = cell => BLANK.test(cell);
 
 export const unescaped = cell =>
