@@ -51,15 +51,32 @@ export function namedPeriods(today, yearStartMonth) {
   };
 }
 
-// Like for like: 1 to 18 March is set against 1 to 18 February.
-export function previousPeriod({ from, to }) {
+export const MONTHS_IN = { month: 1, quarter: 3, year: 12 };
+
+// Several months from the start of a quarter or year are taken for that quarter or year so far.
+function monthsBack({ from, to }, yearStartMonth) {
+  const first = monthOf(from);
+  const { length } = monthRange(first, monthOf(to));
+  if (length === 1 || !yearStartMonth) return length;
+  const intoYear =
+    monthRange(yearStartOf(first, yearStartMonth), first).length - 1;
+  return (
+    [MONTHS_IN.quarter, MONTHS_IN.year].find(
+      span => length <= span && intoYear % span === 0,
+    ) ?? length
+  );
+}
+
+// Like for like: 1 to 18 March is set against 1 to 18 February. 1 to 18 April may be a month, a quarter
+// or a year so far, which `span` tells.
+export function previousPeriod({ from, to }, { span, yearStartMonth } = {}) {
   if (from !== monthStart(monthOf(from))) {
     return {
       from: addDays(from, -daysBetween(from, to) - 1),
       to: addDays(from, -1),
     };
   }
-  const months = monthRange(monthOf(from), monthOf(to)).length;
+  const months = MONTHS_IN[span] ?? monthsBack({ from, to }, yearStartMonth);
   const last = addMonths(monthOf(to), -months);
   const sameDay = last + to.slice(7);
   return {

@@ -133,6 +133,11 @@ export function dayStatus(date, { dcr, callCount, ...calendar }, today) {
     if (dcr?.state === 'closed') return dcr.late ? 'late' : 'closed';
     return dcr?.state ?? 'open';
   }
+  // As text, -infinity sorts before any date and infinity after.
+  const isOffDuty = calendar.offDuty?.some(
+    ({ since, until }) => since <= date && date < until,
+  );
+  if (isOffDuty && dcr?.state !== 'closed') return 'none';
   const rest = restOn(date, calendar);
   if (rest) return rest;
   if (dcr?.state === 'closed') return dcr.closedAs ?? 'closed';

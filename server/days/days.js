@@ -3,6 +3,7 @@ import { jsonList, sql } from '../db/sql.js';
 import * as tables from '../db/tables.js';
 import { notFound } from '../errors.js';
 import { ALLOWANCES } from '../expenses/pay.js';
+import { OFF_DUTY, WAS_REP } from '../users/postings.js';
 
 const inRange = (repId, { from, to }) =>
   sql`rep_id = ${repId} and date between ${from} and ${to}`;
@@ -12,7 +13,7 @@ const rowsOf = (table, where) =>
 // Policies hide a rep whom the user may not see.
 async function readOfRep(tx, repId, columns) {
   const found = await tx.row(
-    sql`select ${columns} from users where id = ${repId} and role = 'rep'`,
+    sql`select ${columns} from users where id = ${repId} and ${WAS_REP}`,
   );
   if (!found) throw notFound('There is no such rep among those you may see');
   return found;
@@ -27,6 +28,7 @@ export const readCalendar = (tx, repId, { from, to }) =>
     ${rowsOf(tables.dcrs, sql`${inRange(repId, { from, to })} order by date`)} as dcrs,
     json_build_object(
       'joinedOn', joined_on,
+      'offDuty', ${jsonList(sql`select since, until from (${OFF_DUTY}) spans where user_id = ${repId}`)},
       'weeklyOff', (select weekly_off from settings),
       'holidays', ${rowsOf(tables.holidays, sql`not deleted and date between ${from} and ${to}`)},
       'leaves', ${rowsOf(

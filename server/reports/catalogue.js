@@ -14,6 +14,14 @@ import specialityCoverage from './definitions/specialityCoverage.js';
 import targetAchievement from './definitions/targetAchievement.js';
 import visitFrequency from './definitions/visitFrequency.js';
 
+// Whatever can be added up by team can be added up at any level.
+const withHierarchy = report => ({
+  ...report,
+  groupings: report.groupings.flatMap(by =>
+    by === 'team' ? [by, 'hierarchy'] : by,
+  ),
+});
+
 export const REPORTS = [
   repScorecard,
   dailyActivity,
@@ -29,7 +37,7 @@ export const REPORTS = [
   sampleDispatch,
   expenses,
   phoneSync,
-];
+].map(withHierarchy);
 
 export function findReport(name) {
   const report = REPORTS.find(other => other.name === name);

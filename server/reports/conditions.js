@@ -4,6 +4,12 @@ import { NONE } from './none.js';
 
 const END_OF_MONTH = sql`((month || '-01')::date + interval '1 month - 1 day')::date`;
 
+// The last month of a rep who left or was promoted stays with the territory that they then held.
+const HELD_UNTIL = sql`case
+  when to_date <> 'infinity' and from_date < to_date and exists (
+    select from postings p where (p.user_id, p.from_date) = (h.rep_id, h.to_date) and not (p.active and p.role = 'rep'))
+  then (date_trunc('month', (to_date - 1)::timestamp) + interval '1 month')::date else to_date end`;
+
 export function conditionsFor({ from, to, months, repIds, territoryId }) {
   const inPeriod = date => sql`${date} between ${from} and ${to}`;
   const ofReps = rep => (repIds ? sql`${rep} = any (${repIds})` : sql`true`);
@@ -22,7 +28,7 @@ export function conditionsFor({ from, to, months, repIds, territoryId }) {
       ofReps(rep),
       territoryId &&
         sql`exists (
-          select from (select rep_id as holder, from_date as since, to_date as until from holdings
+          select from (select rep_id as holder, from_date as since, ${HELD_UNTIL} as until from holdings h
             where ${inTerritory(sql`territory_id`)}) held
           where holder = ${rep} and since <= ${last} and ${first} < until)`,
     );

@@ -22,7 +22,7 @@ import { identifier, join, sql } from '../db/sql.js';
 import { productLabeller } from '../products/products.js';
 import { lastListed } from './facts/listings.js';
 import { NONE } from './none.js';
-import { TEAM_MEMBERS } from './people.js';
+import { hierarchyRows, managersOn } from './teams.js';
 
 const idOrNone = label => field.id(label).or(field.oneOf(label, [NONE]));
 const text = (key, label, expression, more) => ({
@@ -69,6 +69,8 @@ const outletLabeller = key => (tx, rows) => {
   return row => labels.get(row);
 };
 
+// A manager cannot see who a rep's former manager was.
+const TEAM_NAME = sql`coalesce(team.name, case when g.team_id is null then 'No manager' else 'Another team' end)`;
 const REP_JOIN = sql`left join users rep on rep.id = g.rep_id`;
 const DATE = {
   key: 'date',
@@ -91,11 +93,32 @@ export const DIMENSIONS = {
     schema: idOrNone('Team'),
     nameOf: userName,
     picksReps: true,
-    keyJoin: () => sql`left join (${TEAM_MEMBERS}) teams using (rep_id)`,
+    keyJoin: ({ to }) =>
+      sql`left join (${managersOn(to)}) teams using (rep_id)`,
     join: sql`left join users team on team.id = g.team_id`,
+    columns: () => [text('team', 'Team', TEAM_NAME)],
+  },
+  hierarchy: {
+    keys: ['person_id', 'team_id'],
+    keyJoin: scope =>
+      sql`left join (${hierarchyRows(scope)}) hierarchy using (rep_id)`,
+    join: sql`left join users person on person.id = g.person_id`,
     columns: () => [
-      text('team', 'Team', sql`coalesce(team.name, 'No manager')`),
+      text('person', 'Name', sql`coalesce(person.name, 'No manager')`),
+      text(
+        'level',
+        'Level',
+        sql`case when g.team_id is null then 'Rep' else 'Whole team' end`,
+        { under: 'person' },
+      ),
     ],
+  },
+  direct: {
+    param: 'direct',
+    label: 'Level',
+    schema: field.oneOf('Direct', ['true']),
+    nameOf: () => 'Direct reports',
+    picksReps: true,
   },
   territory: {
     keys: ['territory_id'],
@@ -276,6 +299,7 @@ const grouping = (label, ...dimensions) => ({ label, dimensions });
 export const GROUPINGS = {
   rep: grouping('Rep', 'rep'),
   team: grouping('Team', 'team'),
+  hierarchy: grouping('Hierarchy', 'hierarchy'),
   territory: grouping('Territory', 'territory'),
   day: grouping('Day', 'day'),
   month: grouping('Month', 'month'),

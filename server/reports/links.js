@@ -5,12 +5,17 @@ import { monthEnd, monthStart } from '../../domain/dates/dates.js';
 import { DIMENSIONS, GROUPINGS } from './dimensions.js';
 import { NONE } from './none.js';
 
-function filtersFor(row, name, { from, to }) {
+function filtersFor(row, name, { from, to }, report) {
   if (name === 'day') return { from: row.date, to: row.date };
   if (name === 'month') {
     const [first, last] = [monthStart(row.month), monthEnd(row.month)];
     return { from: first > from ? first : from, to: last < to ? last : to };
   }
+  if (name === 'team') return { teamId: row.teamId ?? NONE, direct: 'true' };
+  if (name === 'hierarchy')
+    return row.teamId
+      ? { teamId: row.teamId, name: report.name, by: 'hierarchy' }
+      : { repId: row.personId };
   const { param, keys } = DIMENSIONS[name];
   return { [param]: row[camelCase(keys[0])] ?? NONE };
 }
@@ -33,8 +38,10 @@ export function linker(
   if (names.includes('rep') && names.includes('day'))
     return ({ repId, date }) => ({ screen: 'RepDay', params: { repId, date } });
 
+  // A row of the hierarchy opens the next level or, for a rep, what their own row would.
+  const fixed = names.map(name => (name === 'hierarchy' ? 'rep' : name));
   const isFixed = name =>
-    names.includes(name) || scope.filters[DIMENSIONS[name].param];
+    fixed.includes(name) || scope.filters[DIMENSIONS[name].param];
   const ends = report.endsAt && names.includes(report.endsAt);
   const steps = names.includes('team')
     ? ['rep', ...report.drill]
@@ -45,7 +52,6 @@ export function linker(
   const onward = next
     ? { name: report.name, by: next }
     : report.continuesIn?.(scope);
-  if (!onward) return row => outletLink(row, scope);
 
   const kept = {
     ...pickBy(scope.filters),
@@ -53,12 +59,15 @@ export function linker(
     to: scope.to,
     ...onward,
   };
-  return row => ({
-    screen: 'Report',
-    params: Object.assign(
-      {},
-      kept,
-      ...names.map(name => filtersFor(row, name, scope)),
-    ),
-  });
+  return row =>
+    onward || (names.includes('hierarchy') && row.teamId)
+      ? {
+          screen: 'Report',
+          params: Object.assign(
+            {},
+            kept,
+            ...names.map(name => filtersFor(row, name, scope, report)),
+          ),
+        }
+      : outletLink(row, scope);
 }

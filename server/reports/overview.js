@@ -12,6 +12,7 @@ import {
 } from '../../domain/dates/dates.js';
 import { fromMinor, percent, toMinor } from '../../domain/values/money.js';
 import { previousPeriod } from '../../domain/dates/periods.js';
+import { readSettings } from '../company/company.js';
 import { sql } from '../db/sql.js';
 import { countFinalExpenses } from '../finalExpenses/finalExpenses.js';
 import { findReport } from './catalogue.js';
@@ -24,11 +25,15 @@ const NAMES_SHOWN = 6;
 const MISSED_DAYS_BACK = 30;
 const SALES_MONTHS = 6;
 
-export const reportReader = read => (name, by, filters) =>
+export const reportReader = (read, team) => (name, by, filters) =>
   read(async (tx, user) =>
     readFigures(
       tx,
-      createView(findReport(name), await openScope(tx, user, filters), by),
+      createView(
+        findReport(name),
+        await openScope(tx, user, { ...filters, ...team }),
+        by,
+      ),
     ),
   );
 
@@ -68,8 +73,8 @@ const WAITING = sql`select
   (select count(*) from unlock_requests where state = 'requested') as unlocks,
   (select count(*) from unsent_work where state = 'waiting') as unsent_work`;
 
-export async function readToday(read, { today }) {
-  const report = reportReader(read);
+export async function readToday(read, { today }, team) {
+  const report = reportReader(read, team);
   const yesterday = addDays(today, -1);
   const missedFrom = addDays(today, -MISSED_DAYS_BACK);
   const [days, missed, classA, phones, requests, owed] = await Promise.all([
@@ -158,17 +163,19 @@ function trendOf({ figures, activity }, progress) {
   });
 }
 
-export async function readPeriod(read, period) {
-  const report = reportReader(read);
+export async function readPeriod(read, period, { teamId, span }) {
+  const report = reportReader(read, { teamId });
   const salesFrom = monthStart(addMonths(monthOf(period.to), 1 - SALES_MONTHS));
   const [current, previous, scorecard, salesMonths, { progress, callNorm }] =
     await Promise.all([
       figuresOf(report, period),
-      figuresOf(report, previousPeriod(period)),
+      read(readSettings).then(({ yearStartMonth }) =>
+        figuresOf(report, previousPeriod(period, { span, yearStartMonth })),
+      ),
       report('rep-scorecard', 'rep', period),
       report('target-achievement', 'month', { from: salesFrom, to: period.to }),
       read(async (tx, user) => {
-        const scope = await openScope(tx, user, period);
+        const scope = await openScope(tx, user, { ...period, teamId });
         return {
           callNorm: scope.callNorm,
           progress: await tx.rows(progressByDay(scope)),
@@ -194,6 +201,7 @@ export async function readPeriod(read, period) {
         'attainmentPct',
         'orderValue',
       ),
+      targetValue: salesOf[row.repId]?.targetValue ?? 0,
       achievementPct: achievementOf(salesOf[row.repId]),
     })),
   };

@@ -1,5 +1,6 @@
 import pick from 'lodash/pick.js';
 import * as z from 'zod';
+import { MONTHS_IN } from '../../domain/dates/periods.js';
 import * as field from '../../domain/values/fields.js';
 import { asCsvDownload } from '../csv.js';
 import { findReport, REPORTS } from './catalogue.js';
@@ -88,8 +89,9 @@ export default [
     summary: 'Who has reported today and yesterday, and what needs attention',
     roles,
     manual: true,
-    handler: ({ user, transact }) =>
-      readToday(work => transact(work, READ_ONLY), user),
+    query: filterSchema.pick({ teamId: true }),
+    handler: ({ user, transact, query }) =>
+      readToday(work => transact(work, READ_ONLY), user, query),
   },
   {
     method: 'GET',
@@ -97,11 +99,16 @@ export default [
     summary: 'A period’s main figures, their trends and the previous period’s',
     roles,
     manual: true,
-    query: filterSchema.pick({ from: true, to: true }),
+    query: filterSchema
+      .pick({ from: true, to: true, teamId: true })
+      .extend({
+        span: field.optional(field.oneOf('Span', Object.keys(MONTHS_IN))),
+      }),
     handler: ({ user, transact, query }) =>
       readPeriod(
         work => transact(work, READ_ONLY),
         periodOf(query, user.today),
+        query,
       ),
   },
 ];

@@ -54,6 +54,7 @@ export async function runReport(tx, view, page) {
     name: report.name,
     title: report.title,
     definition: report.definition,
+    note: scope.filters.territoryId ? report.territoryNote : undefined,
     whenEmpty: report.whenEmpty,
     from: scope.from,
     to: scope.to,

@@ -6,7 +6,7 @@ import { sql } from '../db/sql.js';
 import { listNorms } from '../targets/norms.js';
 import { conditionsFor } from './conditions.js';
 import { periodOf, requireKnownIds } from './filters.js';
-import { chosenRepIds } from './people.js';
+import { chosenRepIds } from './teams.js';
 
 // The default page cost is a spinning disk's, at which the planner scans every call to find a month's.
 // Reports look each key up once, so Memoize nodes only cost time.
@@ -23,7 +23,7 @@ export async function openScope(tx, user, filters) {
   tx.send(PLANNER_SETTINGS);
   await requireKnownIds(tx, filters);
   const [repIds, norms] = await Promise.all([
-    chosenRepIds(tx, filters),
+    chosenRepIds(tx, filters, to),
     listNorms(tx),
   ]);
 
@@ -37,6 +37,7 @@ export async function openScope(tx, user, filters) {
     norms,
     callNorm: normsFor(norms, lastMonth).callsPerDay,
     gonePct: timeGone(firstMonth, lastMonth, user.today),
+    userId: user.id,
     isAdmin,
     wholeCompany: isAdmin && !repIds,
     ...conditionsFor({ from, to, months, repIds, territoryId }),

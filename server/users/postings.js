@@ -5,6 +5,12 @@ import { invalid } from '../errors.js';
 // A condition on `users`: is a rep, or has been one.
 export const WAS_REP = sql`exists (select from postings where user_id = users.id and postings.role = 'rep')`;
 
+// The days from `since` up to, not including, `until` on which a user owes no report, being no rep or having left.
+// That takes in the last working day, on which they lose their access.
+export const OFF_DUTY = sql`
+  select user_id, from_date - (not active)::int as since, to_date as until from postings
+  where not (active and role = 'rep')`;
+
 export async function checkDates(tx, next, before, change) {
   const { today } = await tx.row(sql`select app_today() as today`);
   if (change.effectiveOn > today)

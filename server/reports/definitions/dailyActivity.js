@@ -10,6 +10,8 @@ export default {
   definition:
     'Every synced call counts, whether or not its day is closed. A doctor, chemist or stockist who was met counts once per rep and day, and a deviation is a call outside the day’s planned areas.',
   whenEmpty: 'Days appear here once reps have synced their calls.',
+  territoryNote:
+    'Kilometres belong to a rep’s day and have no territory, so they are left out.',
   groupings: ['repDay', 'rep', 'day', 'team', 'month'],
   drill: ['repDay'],
   facts: scope => sql`
@@ -41,7 +43,7 @@ export default {
     count('notMet', 'Not met'),
     count('deviations', 'Deviations'),
     money('orderValue', 'Order value'),
-    count('km', 'Km'),
+    only(scope => !scope.filters.territoryId, count('km', 'Km')),
   ],
   rankedBy: 'doctorCalls',
   headline: ['doctorCalls', 'callAverage', 'orderValue', 'deviations'],

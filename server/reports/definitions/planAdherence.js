@@ -1,4 +1,5 @@
 import { fence, sql } from '../../db/sql.js';
+import { OFF_DUTY } from '../../users/postings.js';
 import { leaveDays } from '../facts/days.js';
 import { count, progress, quietIn } from '../measures.js';
 
@@ -30,6 +31,8 @@ const facts = scope => sql`
     left join (select *, true as on_leave from (${leaveDays(scope)}) l) leaves using (rep_id, date)
   ) days
   where date between ${scope.from} and least(${scope.to}, ${scope.today}::date) and (plan = 'field' or calls > 0)
+    and not exists (select from (${OFF_DUTY}) spans
+      where user_id = rep_id and since <= date and date < until and coalesce(calls, 0) = 0)
     and ${scope.ofHolders(sql`rep_id`, sql`date`)}`;
 
 export default {

@@ -1,8 +1,9 @@
 import { daysBetween } from '../../../domain/dates/dates.js';
 import { empty, fence, sql } from '../../db/sql.js';
+import { OFF_DUTY } from '../../users/postings.js';
 import { leaveDays } from '../facts/days.js';
 import { count, progress, quietIn } from '../measures.js';
-import { EMPLOYMENT, roster } from '../people.js';
+import { roster } from '../people.js';
 
 const GRID_DAYS = 62;
 
@@ -17,18 +18,21 @@ const PLANNED_REST = sql`(
 const dayStatus = scope => sql`case
   when d.call_count > 0 or d.category is not null then
     case when d.state = 'closed' and d.late then 'late' else d.state end
+  when calendar.date <@ r.off_duty and d.state is distinct from 'closed' then 'none'
   when calendar.rest is not null then calendar.rest
   when l.rep_id is not null then 'leave'
   else coalesce(${PLANNED_REST}, case
     when d.state = 'closed' then coalesce(d.closed_as, 'closed')
-    when calendar.date > ${scope.today} or calendar.date not between r.joined_on and r.left_on then 'none'
+    when calendar.date > ${scope.today} or calendar.date < r.joined_on then 'none'
     when calendar.date < ${scope.today}::date - 1 then 'missed'
     else 'open' end)
   end`;
 
 const repsOf = scope => sql`
-  select * from (${EMPLOYMENT}) reps
-  where rep_id in (${roster(scope, scope.ofAnyHolders)} union
+  select id as rep_id, joined_on,
+    (select range_agg(daterange(since, until)) from (${OFF_DUTY}) spans where user_id = u.id) as off_duty
+  from users u
+  where id in (${roster(scope, scope.ofAnyHolders)} union
     select rep_id from dcrs where ${scope.inPeriod(sql`date`)} and ${scope.ofAnyHolders(sql`rep_id`)})`;
 
 const calendarOf = ({ from, to }) => sql`

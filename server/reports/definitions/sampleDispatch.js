@@ -2,11 +2,13 @@ import { sql } from '../../db/sql.js';
 import { LINE_PRODUCT, LINE_QTY, linesOf } from '../facts/lines.js';
 import { count, formula, only } from '../measures.js';
 
-const hasStock = scope => !scope.uses('outlet', 'call');
+const hasStock = scope =>
+  !scope.filters.territoryId && !scope.uses('outlet', 'call');
 const givenIn = (scope, first, last) =>
   linesOf(
     'samples',
-    sql`not c.deleted and c.date between ${first} and ${last} and ${scope.ofHolders(sql`c.rep_id`)}`,
+    sql`not c.deleted and c.date between ${first} and ${last} and ${scope.ofReps(sql`c.rep_id`)}
+      and ${scope.inTerritory(sql`c.territory_id`)}`,
   );
 
 // Whole months come from the monthly tally `samples_given`. Calls are read only for the part months at
@@ -14,7 +16,7 @@ const givenIn = (scope, first, last) =>
 function stockFacts(scope) {
   const firstMonthStart = sql`date_trunc('month', ${scope.from}::date::timestamp)::date`;
   const talliedUntil = sql`date_trunc('month', (${scope.to}::date + 1)::timestamp)::date`;
-  const ofReps = scope.ofHolders(sql`rep_id`);
+  const ofReps = scope.ofReps(sql`rep_id`);
   return sql`
     select rep_id, product_id, case when date < ${scope.from} then qty else 0 end as opening,
       case when date < ${scope.from} then 0 else qty end as dispatched, 0 as given
@@ -39,6 +41,8 @@ export default {
     'Dispatched and given are for the period. The balance is all that was dispatched minus all that was given, from the beginning to the period’s end.',
   whenEmpty:
     'Samples appear here when an admin enters a dispatch or a rep gives some on a call.',
+  territoryNote:
+    'These are the samples given in this territory. Stock belongs to a rep and has no territory, so it is left out.',
   groupings: ['repProduct', 'product', 'rep', 'team', 'outlet', 'call'],
   drill: ['repProduct', 'outlet', 'call'],
   facts: scope =>

@@ -2,17 +2,18 @@
 import { monthEnd, monthStart } from '../../../domain/dates/dates.js';
 import { normsFor } from '../../../domain/outlets/outlets.js';
 import { and, empty, fence, identifier, join, sql } from '../../db/sql.js';
-import { roster } from '../people.js';
+import { listedDoctors, listedDoctorsPerRep } from './doctorLists.js';
 import { lastListed } from './listings.js';
 
 // For each month of the period: the name of its column of visits, the condition that a `date` lies in
-// it, and the visits that a `visit_class` requires in it.
+// it, the condition that a doctor was on the list in it, and the visits that a `visit_class` requires in it.
 const monthsOf = scope =>
   scope.months.map((month, index) => {
     const { classA, classB, classC, unclassed } = normsFor(scope.norms, month);
     return {
       visits: identifier(`visits${index}`),
       hasDate: sql`date between ${monthStart(month)} and ${monthEnd(month)}`,
+      wasListed: sql`due_from <= ${monthEnd(month)} and ${monthStart(month)} <= due_to`,
       required: sql`case visit_class when 'A' then ${classA}::int when 'B' then ${classB}::int
         when 'C' then ${classC}::int else ${unclassed}::int end`,
     };
@@ -36,34 +37,6 @@ function visitsIn(scope) {
   return sql`select distinct date, rep_id, outlet_id from calls where ${MET} and ${inPeriod} and ${chosen}`;
 }
 
-// Reps who had left or not yet joined have no doctor list, unless they made a call.
-const workingReps = scope => sql`
-  ${roster(scope)} union
-  select id from users u where ${scope.ofReps(sql`id`)}
-    and (select true from dcrs where rep_id = u.id and ${scope.inPeriod(sql`date`)} and call_count > 0 limit 1)`;
-
-const holdingsAtEnd = ({ to, ofReps }) => sql`
-  select distinct rep_id, territory_id from holdings
-  where from_date <= ${to} and ${to} < to_date and ${ofReps(sql`rep_id`)}`;
-
-const isListed = ({ from, to, inTerritory }) => sql`
-  l.type = 'doctor' and l.from_date <= ${to} and ${to} < l.to_date
-  and l.listed_from <= ${to} and (l.listed_to is null or l.listed_to >= ${from})
-  and ${inTerritory(sql`l.territory_id`)}`;
-
-function listedDoctors(scope) {
-  const isHeld =
-    !scope.wholeCompany &&
-    sql`l.territory_id = any (array(select territory_id from (${holdingsAtEnd(scope)}) h))`;
-  return sql`select * from listings l where ${and(isListed(scope), isHeld)}`;
-}
-
-function listedDoctorsPerRep(scope) {
-  const held = sql`select * from (${holdingsAtEnd(scope)}) h where rep_id in (${workingReps(scope)})`;
-  const listedThere = sql`select * from listings l where l.territory_id = h.territory_id and ${isListed(scope)}`;
-  return sql`select h.rep_id, l.* from ${fence(held)} h, lateral ${fence(listedThere)} l`;
-}
-
 // A column of the listing `l`, or a look-up for a doctor who was met, `m`, but is on no list in scope.
 function listingColumn(scope, name) {
   const column = identifier(name);
@@ -80,20 +53,25 @@ export function doctorFacts(scope, { perRep }) {
   const total = write => join(months.map(write), ' + ');
   const key = perRep ? sql`outlet_id, rep_id` : sql`outlet_id`;
   const listed = perRep ? listedDoctorsPerRep(scope) : listedDoctors(scope);
+  // Nothing is due in a month in which the doctor was neither listed nor met.
+  const due = ({ wasListed, visits, required }) =>
+    months.length === 1
+      ? required
+      : sql`case when ${visits} > 0 or ${wasListed} then ${required} else 0 end`;
 
   const met = sql`
     select ${key}, ${perMonth(({ hasDate, visits }) => sql`count(*) filter (where ${hasDate})::int as ${visits}`)}
     from (${visitsIn(scope)}) v group by ${key}`;
   const listedOrMet = sql`
-    select ${key}, ${join(LISTING_COLUMNS.map(name => listingColumn(scope, name)))},
+    select ${key}, ${join(LISTING_COLUMNS.map(name => listingColumn(scope, name)))}, due_from, due_to,
       ${perMonth(({ visits }) => sql`coalesce(${visits}, 0) as ${visits}`)}
     from (${listed}) l full join (${met}) m using (${key})`;
   const doctors = sql`
     select ${perRep ? sql`rep_id,` : empty} outlet_id as doctor_id, name as doctor_name, territory_id, visit_class,
       coalesce(speciality, 'Unspecified') as speciality,
       ${total(({ visits }) => visits)} as visits,
-      ${total(({ required }) => required)} as required,
-      ${total(({ visits, required }) => sql`least(${visits}, ${required})`)} as attained
+      ${total(due)} as required,
+      ${total(month => sql`least(${month.visits}, ${due(month)})`)} as attained
     from ${fence(listedOrMet)} joined
     where ${scope.inTerritory(sql`territory_id`)}`;
   return sql`
@@ -129,7 +107,9 @@ export const ON_LISTED_DOCTORS = {
   drill: ['territory', 'doctor'],
   endsAt: 'doctor',
   facts: scope =>
-    doctorFacts(scope, { perRep: scope.uses('rep') || scope.by === 'team' }),
+    doctorFacts(scope, {
+      perRep: scope.uses('rep') || ['team', 'hierarchy'].includes(scope.by),
+    }),
   oneFactPer: () => 'doctor',
   details: { doctor: DOCTOR_DETAILS },
 };

@@ -57,13 +57,22 @@ export function reckon(
           (!territoryIds || territoryIds.includes(doctor.territoryId)) &&
           doctor.listedFrom <= to &&
           !(doctor.listedTo < from && doctor.listedTo);
-        const owed = months.map(month => ({
-          required: requiredVisits(
-            normsFor(facts.visitNorms, month),
-            doctor.visitClass,
-          ),
-          made: count(own, visit => visit.date.startsWith(month)),
-        }));
+        const owed = months
+          .map(month => ({
+            month,
+            required: requiredVisits(
+              normsFor(facts.visitNorms, month),
+              doctor.visitClass,
+            ),
+            made: count(own, visit => visit.date.startsWith(month)),
+          }))
+          .filter(
+            ({ month, made }) =>
+              made ||
+              (onList &&
+                doctor.listedFrom <= `${month}-31` &&
+                (doctor.listedTo ?? to) >= month),
+          );
         return { ...doctor, onList, visits: own.length, owed };
       })
       .filter(doctor => doctor.onList || doctor.visits);
