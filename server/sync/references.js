@@ -23,7 +23,7 @@ export const listingsOf = ids =>
   jsonList(sql`select outlet_id as "outletId", ${epochMs(sql`from_at`)} as "fromAt", ${epochMs(sql`to_at`)} as "toAt",
       type, name, route_area_id as "routeAreaId", territory_id as "territoryId", speciality,
       visit_class as "visitClass", listed_to as "listedTo"
-    from listings where outlet_id = any (${ids}::uuid[]) order by from_at`);
+    from listings where outlet_id = any (${ids}::uuid[]) and ${EVER_HELD} order by from_at`);
 
 const endsAfter = (end, instant) => end === null || end > millis(instant);
 

@@ -20,9 +20,9 @@ import { useWide } from '../../Themes/theme';
 import { joined } from '../Day/words';
 import Stale from './Items/Stale';
 import Definition from './Page/Definition';
+import DrillFilters from './Page/DrillFilters';
 import Filters from './Page/Filters';
 import Headline from './Page/Headline';
-import Narrowings from './Page/Narrowings';
 import ReportCharts from './Page/ReportCharts';
 import ReportTable from './Page/ReportTable';
 import { useExport } from './useExport';
@@ -172,7 +172,7 @@ export default function ReportScreen({ navigation, route }) {
         <Loadable {...result} data={report}>
           {() => (
             <>
-              <Narrowings
+              <DrillFilters
                 report={report}
                 params={params}
                 onChange={next => change({ ...next, ...UNSORTED })}

@@ -10,7 +10,7 @@ function nameOf({ param, label, value, name }) {
 }
 
 // The filters that a drill-down has added, and the shortcuts to ready-made lists.
-export default function Narrowings({
+export default function DrillFilters({
   report: { narrowings: activeFilters, shortcuts },
   params,
   onChange,
