@@ -32,13 +32,16 @@ export const csvStream = (columns, rows) =>
     { objectMode: false },
   );
 
-export const asCsvDownload = (reply, fileName) =>
+export const asDownload = (reply, fileName, type) =>
   reply
-    .type('text/csv; charset=utf-8')
+    .type(type)
     .header(
       'content-disposition',
       `attachment; filename="${fileName.replace(/[^\w.-]+/g, '-')}"`,
     );
+
+export const asCsvDownload = (reply, fileName) =>
+  asDownload(reply, fileName, 'text/csv; charset=utf-8');
 
 // Streams a download; return its result from the handler.
 export function sendCsv(reply, { fileName, columns, rows }) {

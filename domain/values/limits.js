@@ -20,4 +20,7 @@ export const LIMITS = {
   leaveDays: 366,
   assetBytes: 200 * MB,
   reportYears: 3,
+  // A sheet holds 1,048,576.
+  workbookRows: 1_000_000,
+  registerCalls: 500_000,
 };
