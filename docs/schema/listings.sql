@@ -13,10 +13,11 @@ CREATE TABLE listings (
   speciality text,
   visit_class text,
   listed_from date NOT NULL,
-  listed_to date
+  listed_to date,
+  visits_per_month integer
 );
 
-CREATE INDEX listings_of_doctors ON listings USING btree (outlet_id) INCLUDE (from_date, to_date, listed_from, listed_to, territory_id, name, speciality, visit_class) WHERE type = 'doctor'::text;
+CREATE INDEX listings_of_doctors ON listings USING btree (outlet_id) INCLUDE (from_date, to_date, listed_from, listed_to, territory_id, name, speciality, visit_class, visits_per_month) WHERE type = 'doctor'::text;
 CREATE INDEX listings_outlet_id_idx ON listings USING btree (outlet_id);
 CREATE INDEX listings_territory_id_type_idx ON listings USING btree (territory_id, type);
 

@@ -25,20 +25,36 @@ CREATE TABLE outlets (
   digests text[] NOT NULL DEFAULT '{}'::text[],
   search_key text COLLATE "C" NOT NULL DEFAULT ''::text,
   edit_key text,
+  hospital text,
+  address text,
+  qualification text,
+  registration_no text,
+  email text,
+  birthday text,
+  visit_days integer[],
+  visit_hours jsonb,
+  visits_per_month integer,
+  earlier_visits_per_month integer,
+  visits_from date,
+  focus_product_ids uuid[],
+  other_area_ids uuid[],
+  chemist_ids uuid[],
   CONSTRAINT outlets_pkey PRIMARY KEY (id),
   CONSTRAINT outlets_check CHECK (type = 'doctor'::text OR speciality IS NULL AND visit_class IS NULL),
   CONSTRAINT outlets_created_by_fkey FOREIGN KEY (created_by) REFERENCES users(id),
   CONSTRAINT outlets_name_check CHECK (name <> ''::text),
   CONSTRAINT outlets_route_area_id_territory_id_fkey FOREIGN KEY (route_area_id, territory_id) REFERENCES route_areas(id, territory_id),
   CONSTRAINT outlets_type_check CHECK (type = ANY (ARRAY['doctor'::text, 'chemist'::text, 'stockist'::text, 'superStockist'::text])),
-  CONSTRAINT outlets_visit_class_check CHECK (visit_class = ANY (ARRAY['A'::text, 'B'::text, 'C'::text]))
+  CONSTRAINT outlets_visit_class_check CHECK (visit_class = ANY (ARRAY['A'::text, 'B'::text, 'C'::text])),
+  CONSTRAINT outlets_visits_per_month_check CHECK (visits_per_month >= 0 AND visits_per_month <= 31)
 );
 
 CREATE INDEX outlets_route_area_id_idx ON outlets USING btree (route_area_id);
 CREATE INDEX outlets_territory_id_tx_idx ON outlets USING btree (territory_id, tx);
 
-CREATE TRIGGER date_outlet_change BEFORE UPDATE OF visit_class, retired ON outlets FOR EACH ROW EXECUTE FUNCTION date_outlet_change();
-CREATE TRIGGER key_outlet BEFORE INSERT OR UPDATE OF name, speciality, route_area_id, code, phone ON outlets FOR EACH ROW EXECUTE FUNCTION key_outlet();
+CREATE TRIGGER date_outlet_change BEFORE UPDATE OF visit_class, visits_per_month, retired ON outlets FOR EACH ROW EXECUTE FUNCTION date_outlet_change();
+CREATE TRIGGER key_outlet BEFORE INSERT OR UPDATE OF name, speciality, route_area_id, code, phone, type, hospital, address, qualification, registration_no, email ON outlets FOR EACH ROW EXECUTE FUNCTION key_outlet();
+CREATE TRIGGER limit_other_areas BEFORE INSERT OR UPDATE OF route_area_id, other_area_ids ON outlets FOR EACH ROW WHEN (new.other_area_ids IS NOT NULL) EXECUTE FUNCTION limit_other_areas();
 CREATE TRIGGER list_outlets AFTER INSERT ON outlets REFERENCING NEW TABLE AS added FOR EACH STATEMENT EXECUTE FUNCTION list_outlets();
 CREATE TRIGGER relist_outlets AFTER UPDATE ON outlets REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION relist_outlets();
 CREATE TRIGGER stamp BEFORE UPDATE ON outlets FOR EACH ROW EXECUTE FUNCTION stamp();

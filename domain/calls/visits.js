@@ -1,5 +1,5 @@
 import { daysBetween, monthOf, monthStart } from '../dates/dates.js';
-import { countedClass, requiredVisits } from '../outlets/outlets.js';
+import { visitsRequired } from '../outlets/outlets.js';
 
 const DAYS_A_MONTH = 30;
 const NEVER_SEEN_DAYS = 10_000;
@@ -26,7 +26,7 @@ export function visitProgress(
     if (call.date < first) break;
     if (call.repId === repId) metOn.add(call.date);
   }
-  const required = requiredVisits(norms, countedClass(outlet, date));
+  const required = visitsRequired(norms, outlet, date);
   const waited = lastVisit ? daysBetween(lastVisit, date) : NEVER_SEEN_DAYS;
   return {
     required,

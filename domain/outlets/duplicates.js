@@ -1,10 +1,8 @@
 // Which outlets a new or changed one may repeat. Namesakes are real, so this only ever warns.
-import { digitsOf, wordsOf } from '../values/search.js';
+import { nameKey, nationalDigits, wordsOf } from '../values/search.js';
 
 const SHOWN = 5;
 const SHORTEST_PHONE = 7;
-// The digits that remain without a country or trunk prefix.
-const NATIONAL_DIGITS = 10;
 const SHORTEST_MISSPELT = 4;
 
 // One letter added, dropped or changed, or two neighbours swapped.
@@ -45,11 +43,12 @@ function areSimilar(first, second) {
 const numbersOf = phone =>
   (phone ?? '')
     .split(/[,;/]/)
-    .map(number => digitsOf(number).slice(-NATIONAL_DIGITS))
+    .map(nationalDigits)
     .filter(number => number.length >= SHORTEST_PHONE);
 
 // Those of `others` with a similar name in the same area, or with the same phone; `samePhone` says which.
 export function likelyDuplicates(outlet, others) {
+  const key = nameKey(outlet.name);
   const words = wordsOf(outlet.name);
   const numbers = numbersOf(outlet.phone);
   const found = [];
@@ -62,7 +61,7 @@ export function likelyDuplicates(outlet, others) {
       samePhone ||
       (other.routeAreaId === outlet.routeAreaId &&
         other.type === outlet.type &&
-        areSimilar(words, wordsOf(other.name)))
+        (nameKey(other.name) === key || areSimilar(words, wordsOf(other.name))))
     )
       found.push({ ...other, samePhone });
   }

@@ -29,11 +29,18 @@ export const duplicateQuery = z.object({
   }).shape,
 });
 
-// Clears the fields that no longer apply: only doctors have a speciality and a class, and only retired outlets a reason.
+export const NOT_A_DOCTOR = {
+  speciality: null,
+  visitClass: null,
+  qualification: null,
+  otherAreaIds: null,
+  chemistIds: null,
+};
+
+// Clears the fields that no longer apply: a doctor's own, and the reason for retiring.
 export const withConsequences = change => ({
   ...change,
-  ...(change.type &&
-    change.type !== 'doctor' && { speciality: null, visitClass: null }),
+  ...(change.type && change.type !== 'doctor' && NOT_A_DOCTOR),
   ...(change.retired === false && { retiredReason: null }),
 });
 

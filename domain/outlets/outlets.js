@@ -38,16 +38,33 @@ export const countedClass = (outlet, date) =>
     ? outlet.earlierClass
     : outlet.visitClass) ?? null;
 
+// The outlet's own visits a month, dated as its class is. Null where the class decides.
+export const countedVisits = (outlet, date) =>
+  (outlet.visitsFrom && date < outlet.visitsFrom
+    ? outlet.earlierVisitsPerMonth
+    : outlet.visitsPerMonth) ?? null;
+
+export const visitsRequired = (norms, outlet, date) =>
+  outlet.retired
+    ? 0
+    : (countedVisits(outlet, date) ??
+      requiredVisits(norms, countedClass(outlet, date)));
+
 export const isListed = (outlet, from, to) =>
   outlet.listedFrom <= to && !(outlet.listedTo && outlet.listedTo < from);
 
 // The dates that the database will give a rep's change, for the phone to show until it has synced.
 export function datesOfRepChange(outlet, change, today) {
   const month = monthOf(today);
+  const nextMonth = monthStart(addMonths(month, 1));
   return {
     ...('visitClass' in change && {
       earlierClass: countedClass(outlet, today),
-      classFrom: monthStart(addMonths(month, 1)),
+      classFrom: nextMonth,
+    }),
+    ...('visitsPerMonth' in change && {
+      earlierVisitsPerMonth: countedVisits(outlet, today),
+      visitsFrom: nextMonth,
     }),
     ...('retired' in change && {
       listedTo: change.retired ? monthEnd(month) : null,

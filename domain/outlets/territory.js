@@ -12,7 +12,7 @@ import {
 import { percent } from '../values/money.js';
 import { isListed, OUTLET_TYPES } from './outlets.js';
 import { plannedDay } from '../plans/plans.js';
-import { holdsAll, wordsOf } from '../values/search.js';
+import { holdsAll, queryWords } from '../values/search.js';
 
 export const TAB_TYPES = {
   route: OUTLET_TYPES,
@@ -47,7 +47,7 @@ export function filterOutlets(
   { tab, q = '', areaId, visitClass, speciality, status },
 ) {
   const types = TAB_TYPES[tab];
-  const words = wordsOf(q);
+  const words = queryWords(q);
   const retired = status === 'retired';
   const visited = VISIT_FILTERS[status];
   return rows.filter(

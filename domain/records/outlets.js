@@ -1,8 +1,42 @@
+import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
+import * as z from 'zod';
+import { email } from '../accounts/accounts.js';
+import { isDate } from '../dates/dates.js';
 import { OUTLET_TYPES, VISIT_CLASSES } from '../outlets/outlets.js';
 import * as field from '../values/fields.js';
-import { column, describeRecord, STAGES } from './describe.js';
+import { column, describeRecord, idList, STAGES } from './describe.js';
 
 const { optional } = field;
+
+// An empty list is stored as null, as blank text is.
+export const optionalList = list =>
+  optional(list).overwrite(all => (all?.length === 0 ? null : all));
+
+// The year of birth is not kept.
+const birthday = () =>
+  field
+    .text('Birthday')
+    .overwrite(text => (isDate(text) ? text.slice(5) : text))
+    .refine(
+      text => isDate(`2000-${text}`),
+      'Birthday must be a real month and day, as mm-dd',
+    );
+
+const visitDays = () =>
+  field
+    .list('Sitting days', field.whole('Sitting day', 1, 7), 7)
+    .overwrite(days => sortBy(uniq(days)));
+
+function visitHours() {
+  const time = field
+    .text('Hours')
+    .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Hours must be times, as HH:mm');
+  const sitting = z
+    .object({ from: time, to: time })
+    .refine(({ from, to }) => from < to, 'Hours must end after they start');
+  return field.list('Hours', sitting, 3).overwrite(all => sortBy(all, 'from'));
+}
 
 export default describeRecord({
   entity: 'outlets',
@@ -24,6 +58,24 @@ export default describeRecord({
     notes: column('text', optional(field.text('Notes'))),
     retired: column('boolean', field.flag('Retired').optional()),
     retiredReason: column('text', optional(field.text('Reason'))),
+    hospital: column('text', optional(field.name('Hospital'))),
+    address: column('text', optional(field.text('Address', 500))),
+    qualification: column('text', optional(field.name('Qualification'))),
+    registrationNo: column('text', optional(field.name('Registration number'))),
+    email: column('text', optional(email)),
+    birthday: column('text', optional(birthday())),
+    visitDays: column('int[]', optionalList(visitDays())),
+    visitHours: column('jsonb', optionalList(visitHours())),
+    visitsPerMonth: column(
+      'int',
+      optional(field.typedWhole('Visits a month', 0, 31)),
+    ),
+    focusProductIds: column(
+      'uuid[]',
+      optionalList(idList('Focus products', 20)),
+    ),
+    otherAreaIds: column('uuid[]', optionalList(idList('Other areas', 20))),
+    chemistIds: column('uuid[]', optionalList(idList('Usual chemists', 20))),
   }),
   serverColumns: {
     code: 'text',

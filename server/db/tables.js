@@ -11,6 +11,8 @@ const DERIVED = {
     listedTo: 'listed_to',
     earlierClass: 'earlier_class',
     classFrom: 'class_from',
+    earlierVisitsPerMonth: 'earlier_visits_per_month',
+    visitsFrom: 'visits_from',
     status: `'synced'`,
     updatedAt: 'iso(updated_at)',
   },

@@ -1,7 +1,7 @@
 // The territory view for managers and admins. One territory is small enough to go through the
 // phone's own rules; all of them together are searched and paged by the database.
 import { monthOf } from '../../domain/dates/dates.js';
-import { wordsOf } from '../../domain/values/search.js';
+import { queryWords } from '../../domain/values/search.js';
 import {
   countOutlets,
   describeRoute,
@@ -40,7 +40,7 @@ function conditionOf({
     sql`type = any (${TAB_TYPES[tab]})`,
     sql`retired = ${status === 'retired'}`,
     // Words hold no character that `like` treats specially.
-    ...wordsOf(q).map(word => sql`search_key like ${`%${word}%`}`),
+    ...queryWords(q).map(word => sql`search_key like ${`%${word}%`}`),
   );
 }
 

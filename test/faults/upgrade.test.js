@@ -21,8 +21,8 @@ const fixture = name =>
 const BACKUP = fixture('company.backup');
 const STARTED = { now: '2027-03-11T18:00:00+05:30', admin: false };
 const RENAMED = { clean_pull_at: 'caught_up_at' };
-// A migration may stamp a row again.
-const NOT_KEPT = ['updated_at'];
+// A migration may stamp a row again, and work its search key out afresh.
+const NOT_KEPT = ['updated_at', 'search_key'];
 
 async function tablesOf(file) {
   const tables = {};

@@ -29,7 +29,14 @@ after(server.stop);
 // Columns that only triggers and the office's routes write.
 const NOT_PUSHED = {
   all: ['tx', 'updatedAt'],
-  outlets: ['listedTo', 'earlierClass', 'classFrom', 'searchKey'],
+  outlets: [
+    'listedTo',
+    'earlierClass',
+    'classFrom',
+    'earlierVisitsPerMonth',
+    'visitsFrom',
+    'searchKey',
+  ],
   dcrs: ['unlockedAt'],
   calls: ['monthStart'],
   leaves: ['approvedTo'],

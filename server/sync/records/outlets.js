@@ -1,5 +1,6 @@
 import keyBy from 'lodash/keyBy.js';
 import { describeFault } from '../../../domain/values/fields.js';
+import { NOT_A_DOCTOR } from '../../../domain/outlets/outletEdits.js';
 import outletKind from '../../../domain/records/outlets.js';
 import { sql } from '../../db/sql.js';
 import { outlets } from '../../db/tables.js';
@@ -41,9 +42,7 @@ function build(record, before, known) {
     if (known.lost.has(outlet.id) && outlet.territoryId !== before.territoryId)
       throw invalid('The outlet is no longer in your territory');
   }
-  return outlet.type === 'doctor'
-    ? outlet
-    : { ...outlet, speciality: null, visitClass: null };
+  return outlet.type === 'doctor' ? outlet : { ...outlet, ...NOT_A_DOCTOR };
 }
 
 export default {

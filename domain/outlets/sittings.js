@@ -1,0 +1,19 @@
+// When and where an outlet can be met.
+import { isDate, weekdayOf } from '../dates/dates.js';
+
+export const sitsOn = ({ visitDays }, date) =>
+  !visitDays || visitDays.includes(weekdayOf(date));
+
+export const opensAt = ({ visitHours }) => visitHours?.[0].from ?? null;
+
+export const areaIdsOf = ({ routeAreaId, otherAreaIds }) => [
+  routeAreaId,
+  ...(otherAreaIds ?? []),
+];
+
+// 29 February is kept on the 28th in other years.
+export function hasBirthday({ birthday }, date) {
+  if (!birthday) return false;
+  const thisYear = `${date.slice(0, 4)}-${birthday}`;
+  return isDate(thisYear) ? date === thisYear : date.endsWith('-02-28');
+}
