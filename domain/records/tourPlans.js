@@ -7,6 +7,7 @@ import {
   column,
   DECISION,
   describeRecord,
+  idList,
   STAGES,
   submittedAgain,
 } from './describe.js';
@@ -16,6 +17,7 @@ const planDay = () =>
     date: field.date(),
     workType: field.oneOf('Work type', WORK_TYPES),
     routeAreaIds: field.orElse(areaIds(), []),
+    outletIds: idList('Planned calls', 500).nullish(),
   });
 const whenValid = error => ({ error, when: ({ issues }) => !issues.length });
 
