@@ -20,6 +20,23 @@ test('a period is set against its like', () => {
     assert.deepEqual(previousPeriod(period(given)), period(before));
 });
 
+test('a quarter or year so far is set against the same days of the last one', () => {
+  const before = (text, span) =>
+    previousPeriod(period(text), { span, yearStartMonth: 4 });
+  assert.deepEqual(
+    before('2026-04-01 2027-01-06'),
+    period('2025-04-01 2026-01-06'),
+  );
+  assert.deepEqual(
+    before('2027-01-01 2027-02-10'),
+    period('2026-10-01 2026-11-10'),
+  );
+  assert.deepEqual(
+    before('2027-04-01 2027-04-10', 'year'),
+    period('2026-04-01 2026-04-10'),
+  );
+});
+
 test('quarters and years follow the company’s year', () => {
   const named = namedPeriods('2027-03-18', 5);
   assert.deepEqual(named['This quarter'], period('2027-02-01 2027-03-18'));

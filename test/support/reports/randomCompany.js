@@ -7,6 +7,7 @@ import { createRandom } from '../../../server/demo/random.js';
 import { callOn, closeOf, openOf } from '../company.js';
 import { startDemoServer } from '../demo.js';
 import { TIME_ZONE } from '../server.js';
+import { planMoves } from './moves.js';
 
 const SIZE = {
   reps: 4,
@@ -29,14 +30,17 @@ const READ = [
   'expenses',
   'statements',
   'assets',
+  'products',
 ];
 const RIVALS = ['Rivex', 'RIVEX', 'Zorin'];
 
 const read = (server, name) =>
   server.sql`select ${tables[name].shown} from ${tables[name].identifier}`;
-const readMasters = async server => ({
+const readMasters = async (server, ends = {}) => ({
   outlets: await read(server, 'outlets'),
-  users: await server.sql`select * from users where role = 'rep'`,
+  users: (await server.sql`select * from users`)
+    .filter(({ id, role }) => role === 'rep' || ends[id])
+    .map(user => ({ ...user, ...ends[user.id] })),
 });
 
 function randomCall(random, rep, date, { outlets, products, asset }) {
@@ -140,7 +144,7 @@ async function addHeadOfficeFacts(server, random, reps, products) {
   return asset;
 }
 
-export async function startRandomCompany(seed) {
+export async function startRandomCompany(seed, { withMoves } = {}) {
   const random = createRandom(seed);
   const server = await startDemoServer({
     now: '2027-03-20T00:30:00+05:30',
@@ -152,10 +156,15 @@ export async function startRandomCompany(seed) {
   );
   const products = await read(server, 'products');
   const asset = await addHeadOfficeFacts(server, random, reps, products);
+  const managers = await Promise.all(
+    [1, 2].map(n => server.signIn(`manager${n}@example.com`)),
+  );
+  const moves = withMoves ? await planMoves(server, reps, managers) : null;
   const mastersAt = {};
 
   for (const date of dateRange('2027-03-21', '2027-03-31')) {
     server.clock.set(instantAt(date, '20:00', TIME_ZONE));
+    const working = (await moves?.step(date, mastersAt)) ?? reps;
     if (date === '2027-03-23') {
       const shared = [reps[1], reps[0]].flatMap(rep => rep.user.territoryIds);
       await server.admin.patch(`/admin/users/${reps[1].id}`, {
@@ -164,8 +173,8 @@ export async function startRandomCompany(seed) {
     }
     if (date === '2027-03-22' || date === '2027-03-28')
       await changeDoctors(server, random);
-    const { outlets, users } = await readMasters(server);
-    for (const rep of reps.filter(() => random.chance(0.75))) {
+    const { outlets, users } = await readMasters(server, moves?.ends);
+    for (const rep of working.filter(() => random.chance(0.75))) {
       const held = users.find(user => user.id === rep.id).territoryIds;
       const open = outlets.filter(
         outlet => held.includes(outlet.territoryId) && !outlet.retired,
@@ -194,14 +203,12 @@ export async function startRandomCompany(seed) {
       ]),
     ),
   );
-  const managers = await Promise.all(
-    [1, 2].map(n => server.signIn(`manager${n}@example.com`)),
-  );
   return {
     server,
     random,
     reps,
     managers,
+    moves,
     mastersAt,
     facts: { ...facts, today: await server.today() },
   };
