@@ -668,6 +668,15 @@ begin
   end loop;
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.revive_revised_areas()
+ RETURNS trigger
+ LANGUAGE plpgsql
+AS $function$
+begin
+  perform revive_areas(new.route_area_ids);
+  return null;
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.revive_used_areas()
  RETURNS trigger
  LANGUAGE plpgsql

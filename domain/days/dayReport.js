@@ -1,10 +1,11 @@
 // What a day's calls add up to. The phone and the managers' day view both go by these.
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
+import sumBy from 'lodash/sumBy.js';
 import { callLock, dayStatus } from './days.js';
 import { average, sumMoney } from '../values/money.js';
 import { isStockist } from '../outlets/outlets.js';
-import { plannedDay } from '../plans/plans.js';
+import { plannedDay, revisionOn } from '../plans/plans.js';
 
 export const isMet = call => call.outcome === 'met';
 export const callGroup = ({ outletType }) =>
@@ -12,7 +13,8 @@ export const callGroup = ({ outletType }) =>
 export const unitsOf = lines => lines.reduce((sum, line) => sum + line.qty, 0);
 
 // For one rep's calls on any number of days. An outlet that was met counts once a day.
-export function callTotals(calls) {
+// A day that the `calendar` also has as something else is half a field day.
+export function callTotals(calls, calendar = {}) {
   const met = calls.filter(isMet);
   const visitsTo = group =>
     new Set(
@@ -25,7 +27,9 @@ export function callTotals(calls) {
     'chemist',
     'stockist',
   ].map(visitsTo);
-  const fieldDays = new Set(calls.map(call => call.date)).size;
+  const fieldDays = sumBy([...new Set(calls.map(call => call.date))], date =>
+    revisionOn(date, calendar) ? 0.5 : 1,
+  );
   return {
     doctorCalls,
     chemistCalls,
@@ -40,15 +44,21 @@ export function callTotals(calls) {
   };
 }
 
-// `calendar` is {plans, leaves, holidays, weeklyOff, joinedOn}.
+// `calendar` is {plans, leaves, revisions, holidays, weeklyOff, joinedOn}.
 export function describeDay(date, { dcr, calls = [], calendar }, today) {
-  const plan = plannedDay(date, calendar);
+  const planned = plannedDay(date, calendar);
+  const revision = revisionOn(date, calendar);
+  const plan =
+    planned && revision?.half
+      ? { ...planned, halfDay: revision.workType }
+      : planned;
   const planHasAreas = plan?.workType === 'field' && plan.routeAreaIds.length;
   const facts = { ...calendar, dcr, callCount: calls.length };
   return {
     date,
     dcr,
     plan,
+    revision,
     calls: [...calls].sort((a, b) => (a.time < b.time ? -1 : 1)),
     status: dayStatus(date, facts, today),
     lock: callLock(date, dcr, today),
@@ -56,7 +66,7 @@ export function describeDay(date, { dcr, calls = [], calendar }, today) {
     holiday: calendar.holidays.find(holiday => holiday.date === date),
     areaIds: planHasAreas ? plan.routeAreaIds : (dcr?.areaIds ?? []),
     picksAreas: !plan || (plan.workType === 'field' && !planHasAreas),
-    totals: callTotals(calls),
+    totals: callTotals(calls, calendar),
   };
 }
 

@@ -1,17 +1,23 @@
 // When a daily call report (DCR) may be changed or closed, and the one rule for its status and pay.
 // Closing stores what kind of day it was, as `closedAs`. That counts for as long as the day's calls,
-// plan or leave support it. `facts` are {calls, plans, leaves, areasById}.
+// plan or leave support it. `facts` are {calls, plans, leaves, revisions, areasById}.
 import maxBy from 'lodash/maxBy.js';
 import xor from 'lodash/xor.js';
 import { addDays, addMonths, monthOf, monthStart } from '../dates/dates.js';
 import { payBasis } from '../expenses/expenses.js';
-import { daysWithoutCalls, isWork, restOn } from '../plans/plans.js';
+import {
+  daysWithoutCalls,
+  isWork,
+  restOn,
+  revisionOn,
+} from '../plans/plans.js';
 
 export const CHANGED_BY_ADMIN = 'Report was changed by admin';
 
 const LOCKS = {
   future: 'This date has not come yet.',
   closed: 'This day is closed. An admin can unlock it.',
+  approved: 'This day’s change is approved. Your manager can cancel it.',
   expired:
     'Only today and yesterday can be reported. An admin can unlock this day.',
 };
@@ -30,12 +36,21 @@ export function callLock(date, dcr, today) {
     : null;
 }
 
+// Why the day cannot be reported as something else, in words; null when it can.
+// On a closed day, an `earlier` revision can still be corrected or sent again.
+export function revisionLock(date, { dcr, earlier }, today) {
+  if (date > today) return LOCKS.future;
+  if (earlier?.state === 'approved') return LOCKS.approved;
+  const isNew = !earlier || earlier.deleted;
+  return isNew && dcr?.state === 'closed' ? LOCKS.closed : null;
+}
+
 // A day that was closed, unlocked and left with nothing to report. Closing it settles it as not worked.
-export const isEmptied = (date, { dcr, callCount, plans, leaves }) =>
+export const isEmptied = (date, { dcr, callCount, ...calendar }) =>
   dcr?.state === 'unlocked' &&
   Boolean(dcr.closedAt) &&
   !callCount &&
-  !daysWithoutCalls(date, { plans, leaves }).length;
+  !daysWithoutCalls(date, calendar).length;
 
 // An emptied day that was then settled, or locked again.
 export const isNotWorked = ({ dcr, calls }) =>
@@ -49,9 +64,9 @@ export function closeLock(date, facts, today) {
   if (callCount || isEmptied(date, facts)) return null;
   const [day] = daysWithoutCalls(date, facts);
   if (!day) {
-    return 'Add at least one call before closing the day. Only a day planned as leave, holiday or meeting closes without calls.';
+    return 'Add at least one call before closing the day. Only a day that is planned or reported as something other than field work closes without calls.';
   }
-  // A meeting earns an allowance, so a missed one needs an unlock.
+  // Work earns an allowance, so a missed day of it needs an unlock.
   return isWork(day.workType) ? lock : null;
 }
 
@@ -67,27 +82,42 @@ export function latestDecline(requests, dcr) {
 export const isLate = (date, dcr, today) =>
   Boolean(dcr?.late) || (!isWork(dcr?.closedAs) && windowPassed(date, today));
 
+// Field work, with the areas of the day's other half if it has one.
+function fieldWorkOn(date, facts) {
+  const { routeAreaIds } = revisionOn(date, facts) ?? {};
+  return { workType: 'field', ...(routeAreaIds?.length && { routeAreaIds }) };
+}
+
 // What the day could be closed as now, the likeliest first.
 const groundsOf = (date, facts) =>
-  facts.calls.length ? [{ workType: 'field' }] : daysWithoutCalls(date, facts);
+  facts.calls.length
+    ? [fieldWorkOn(date, facts)]
+    : daysWithoutCalls(date, facts);
 
-function closingOn(ground, { calls, areasById }) {
+function closingOn(ground, { calls, areasById }, { startAreaId, nightAreaId }) {
   const closedAs = ground?.workType ?? null;
-  const paidAreaIds = isWork(closedAs) ? (ground.routeAreaIds ?? null) : null;
-  const places = paidAreaIds?.map(id => areasById[id]).filter(Boolean) ?? calls;
+  if (!isWork(closedAs))
+    return { closedAs, paidAreaIds: null, category: null, suggestedKm: 0 };
+  const paidAreaIds = ground.routeAreaIds ?? null;
+  const areas = (paidAreaIds ?? []).map(id => areasById[id]).filter(Boolean);
   return {
     closedAs,
     paidAreaIds,
-    ...(isWork(closedAs)
-      ? payBasis(places)
-      : { category: null, suggestedKm: 0 }),
+    ...payBasis([...calls, ...areas], {
+      start: areasById[startAreaId],
+      end: areasById[nightAreaId],
+    }),
   };
 }
 
 // The fields that closing the day now gives its report. With no `closedAs` it was not worked, and
-// with no `category` it earns nothing. `paidAreaIds` are the planned areas behind a meeting's category.
-export const closingOf = (date, facts) =>
-  closingOn(groundsOf(date, facts)[0], facts);
+// with no `category` it earns nothing. `paidAreaIds` are the areas of its work other than calls.
+// `nights` are its {startAreaId, nightAreaId}.
+export const closingOf = (date, facts, nights = {}) =>
+  closingOn(groundsOf(date, facts)[0], facts, nights);
+
+const isPaidBy = (dcr, ground) =>
+  !xor(dcr.paidAreaIds ?? [], ground.routeAreaIds ?? []).length;
 
 const bearsOut = ({ workType }, closedAs) =>
   isWork(closedAs)
@@ -100,8 +130,13 @@ export function reviewedDay(dcr, facts) {
   // A phone's copy from the first release has no `closedAs`, so it is left as it is until the next pull.
   if (!dcr?.closedAt || dcr.closedAs === undefined) return dcr;
   const closed = dcr.state === 'closed';
-  // The calls of a closed day cannot change.
-  if (closed && dcr.closedAs === 'field') return dcr;
+  // The calls of a closed day cannot change, but the decision on its other half can.
+  if (closed && dcr.closedAs === 'field') {
+    const work = fieldWorkOn(dcr.date, facts);
+    return isPaidBy(dcr, work)
+      ? dcr
+      : { ...dcr, ...closingOn(work, facts, dcr) };
+  }
   const currentFacts = closed ? { ...facts, calls: [] } : facts;
   const ground = groundsOf(dcr.date, currentFacts).find(each =>
     bearsOut(each, dcr.closedAs),
@@ -112,9 +147,14 @@ export function reviewedDay(dcr, facts) {
   // A later change to an area's category must not alter this day's pay.
   const sameAreas =
     dcr.category &&
+    dcr.closedAs !== 'field' &&
     dcr.paidAreaIds &&
-    !xor(dcr.paidAreaIds, ground.routeAreaIds).length;
-  return { ...dcr, state, ...(!sameAreas && closingOn(ground, currentFacts)) };
+    isPaidBy(dcr, ground);
+  return {
+    ...dcr,
+    state,
+    ...(!sameAreas && closingOn(ground, currentFacts, dcr)),
+  };
 }
 
 // The report once its unlock is taken back. An emptied day forgets its close, so that a new call cannot revive it.

@@ -1,15 +1,19 @@
+import round from 'lodash/round.js';
 import { addDays, addMonths, monthOf } from '../dates/dates.js';
 import { sumMoney, travelAmount } from '../values/money.js';
 
 // From the lowest to the highest.
 export const CATEGORIES = ['HQ', 'EX', 'OUT'];
 
-// The category that a day's calls or areas are paid at, and the kilometres to suggest.
-export function payBasis(places) {
+// The category that a day's calls or areas are paid at, and the kilometres to suggest. `start` and `end`
+// are the areas of nights away. Only distances from headquarters are known, so all count as on one road.
+export function payBasis(places, { start, end } = {}) {
   const highest = value => Math.max(0, ...places.map(value));
+  const farthest = highest(place => place.distanceKm);
+  const legTo = area => Math.abs(farthest - (area?.distanceKm ?? 0));
   return {
     category: CATEGORIES[highest(place => CATEGORIES.indexOf(place.category))],
-    suggestedKm: 2 * highest(place => place.distanceKm),
+    suggestedKm: round(legTo(start) + legTo(end), 2),
   };
 }
 

@@ -2,9 +2,13 @@ import { dateRange, datesOfMonth, monthOf, weekdayOf } from '../dates/dates.js';
 
 export const WORK_TYPES = ['field', 'meeting', 'leave', 'holiday'];
 
+// Work other than calls. One day can be reported as any of it, or as leave.
+export const OTHER_WORK = ['meeting', 'training', 'camp', 'transit'];
+export const REVISION_TYPES = [...OTHER_WORK, 'leave'];
+
 // The kinds of day that have areas and earn an allowance.
 export const isWork = workType =>
-  workType === 'field' || workType === 'meeting';
+  workType === 'field' || OTHER_WORK.includes(workType);
 
 const rank = plan => `${plan.decidedAt ?? '0'} ${plan.editedAt} ${plan.id}`;
 const latest = plans =>
@@ -24,6 +28,19 @@ export const leaveOn = (leaves, date, state) =>
       leave.from <= date &&
       date <= leave.to,
   );
+
+// The one-day revision of a date. It counts from when it is made, until it is rejected or withdrawn.
+export const revisionOn = (date, { revisions = [] }) =>
+  revisions.find(
+    each => each.date === date && !each.deleted && each.state !== 'rejected',
+  );
+
+function wholeDayRevised(date, calendar, state) {
+  const revision = revisionOn(date, calendar);
+  if (revision?.state !== state || revision.half) return null;
+  const { workType, routeAreaIds } = revision;
+  return { date, workType, routeAreaIds };
+}
 
 // The last approved version, else the latest one that was not rejected.
 export const planInForce = (plans, month) =>
@@ -46,9 +63,11 @@ export function dayOnLeave(date, calendar) {
   return { date, workType, routeAreaIds: [] };
 }
 
-// {workType, routeAreaIds} for a date, or null with no plan. Approved leave overrides its day.
+// {workType, routeAreaIds} for a date, or null with no plan. Approved leave overrides its day, and
+// so does an approved revision of the whole day.
 export const plannedDay = (date, calendar) =>
   dayOnLeave(date, calendar) ??
+  wholeDayRevised(date, calendar, 'approved') ??
   dayOf(planInForce(calendar.plans, monthOf(date)), date);
 
 // 'holiday', 'off' or 'leave' when the rep is not expected to work on a date, else null.
@@ -58,17 +77,21 @@ export function restOn(date, calendar) {
   return companyRestOn(date, calendar) ?? (isWork(workType) ? null : workType);
 }
 
-// The meetings, leave and holidays that let a day close without calls, the rep's latest request first.
+// The other work, leave and holidays that let a day close without calls, the rep's latest request first.
 // Leave or a revision that still awaits approval is enough. Approved leave rules out the rest.
-export function daysWithoutCalls(date, { plans, leaves }) {
+export function daysWithoutCalls(date, { plans, leaves, revisions }) {
+  const calendar = { plans, leaves, revisions };
   const leave = { date, workType: 'leave', routeAreaIds: [] };
   if (leaveOn(leaves, date, 'approved')) return [leave];
   const awaiting = versionsOf(plans, monthOf(date)).filter(
     plan => plan.state === 'submitted',
   );
-  const planned = plannedDay(date, { plans, leaves });
-  const revised = dayOf(latest(awaiting), date);
+  const planned = plannedDay(date, calendar);
+  const revised =
+    wholeDayRevised(date, calendar, 'approved') ??
+    dayOf(latest(awaiting), date);
   return [
+    wholeDayRevised(date, calendar, 'submitted'),
     leaveOn(leaves, date, 'submitted') && leave,
     revised?.workType !== planned?.workType && revised,
     planned,

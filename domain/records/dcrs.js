@@ -2,13 +2,21 @@
 import pick from 'lodash/pick.js';
 import * as field from '../values/fields.js';
 import { LIMITS } from '../values/limits.js';
-import { areaIds, column, describeRecord, idList, STAGES } from './describe.js';
+import {
+  areaIds,
+  column,
+  describeRecord,
+  idList,
+  orNull,
+  STAGES,
+} from './describe.js';
 
 const isClosed = day => day.state === 'closed';
 
 export const closeFields = () => ({
   km: field.typed(field.decimal('Kilometres', 0, LIMITS.km)),
   remarks: field.optional(field.text('Remarks')),
+  nightAreaId: orNull(field.id('Night away')),
 });
 
 export default describeRecord({
@@ -24,6 +32,7 @@ export default describeRecord({
     state: column('text', field.oneOf('State', ['open', 'closed'])),
     km: column('numeric', closeFields().km.nullish()),
     remarks: column('text', closeFields().remarks),
+    nightAreaId: column('uuid', closeFields().nightAreaId),
     closedAt: column('timestamptz', field.instant('Closing time').nullish()),
     unlockCount: column(
       'int',
@@ -39,6 +48,7 @@ export default describeRecord({
     callCount: 'int',
     late: 'boolean',
     suggestedKm: 'numeric',
+    startAreaId: 'uuid',
     closedAs: 'text',
     paidAreaIds: 'uuid[]',
     category: 'text',

@@ -2,6 +2,7 @@
 import { v5 } from 'uuid';
 
 export const dayId = (repId, date) => v5(date, repId);
+export const revisionId = (repId, date) => v5(`revision:${date}`, repId);
 export const statementId = (repId, month) => v5(`statement:${month}`, repId);
 export const templateId = (repId, weekday) => v5(`template:${weekday}`, repId);
 

@@ -1,6 +1,7 @@
 // Every kind of record that a phone pushes.
 import sortBy from 'lodash/sortBy.js';
 import calls from './calls.js';
+import dayRevisions from './dayRevisions.js';
 import dayTemplates from './dayTemplates.js';
 import dcrs from './dcrs.js';
 import expenses from './expenses.js';
@@ -18,6 +19,7 @@ export const KINDS = sortBy(
     dayTemplates,
     tourPlans,
     leaves,
+    dayRevisions,
     dcrs,
     calls,
     unlockRequests,

@@ -2,8 +2,8 @@ import orderBy from 'lodash/orderBy.js';
 import pick from 'lodash/pick.js';
 import { audit } from '../audit.js';
 import { datesOf, reviewDays } from '../days/review.js';
-import { sql } from '../db/sql.js';
-import { leaves, statements, tourPlans } from '../db/tables.js';
+import { jsonList, sql } from '../db/sql.js';
+import { dayRevisions, leaves, statements, tourPlans } from '../db/tables.js';
 import { conflict, forbidden, invalid, notFound } from '../errors.js';
 import { settleFrom } from '../expenses/pay.js';
 import { readRestoreOf } from '../expenses/returned.js';
@@ -26,6 +26,15 @@ const readWorkedDays = (tx, { repId, from, to }) =>
       where rep_id = ${repId} and date between ${from} and ${to} and call_count > 0`,
   );
 
+const readRevisedDay = (tx, { repId, date, routeAreaIds }) =>
+  tx.row(
+    sql`select ${jsonList(sql`select id, name, category from route_areas where id = any (${routeAreaIds})`)} as areas,
+      (select json_build_object('state', state, 'callCount', call_count, 'km', km, 'category', category)
+        from dcrs where rep_id = ${repId} and date = ${date}) as day,
+      (select coalesce(sum(amount), 0) from expenses
+        where rep_id = ${repId} and date = ${date} and kind <> 'other' and not deleted) as pay`,
+  );
+
 const reviewItsDays = (tx, request) =>
   reviewDays(tx, [request.repId], datesOf(request));
 
@@ -45,10 +54,16 @@ export const KINDS = {
     readFacts: readWorkedDays,
     afterDecision: reviewItsDays,
   },
+  dayRevision: {
+    table: dayRevisions,
+    samePeriod: sql`earlier.date = request.date`,
+    readFacts: readRevisedDay,
+    afterDecision: reviewItsDays,
+  },
   statement: {
     table: statements,
     samePeriod: SAME_MONTH,
-    shownWith: ['expenses', 'days'],
+    shownWith: ['expenses', 'days', 'revisions'],
     readFacts: readRestoreOf,
     afterDecision: settleStatement,
   },
@@ -146,7 +161,15 @@ export async function decide(
   await afterDecision(tx, decided);
   audit(tx, `${kind}.${decision}`, {
     id,
-    ...pick(item, ['repId', 'month', 'from', 'to', 'total']),
+    ...pick(item, [
+      'repId',
+      'month',
+      'date',
+      'workType',
+      'from',
+      'to',
+      'total',
+    ]),
     comment,
   });
   return decided;
@@ -173,4 +196,21 @@ export async function amendLeave(tx, user, { id, to, comment = null }) {
     comment,
   });
   return amended;
+}
+
+// Takes back the approval of a day's revision, which leaves it rejected.
+export async function cancelRevision(tx, user, { id, comment = null }) {
+  const revision = await takeRequest(tx, user, KINDS.dayRevision, id);
+  if (revision.state !== 'approved')
+    throw conflict('Only an approved change can be cancelled');
+  const cancelled = await tx.row(
+    sql`update day_revisions set state = 'rejected', comment = ${comment}, decided_at = app_now(), decided_by = my_id()
+     where id = ${id} returning ${dayRevisions.shown}`,
+  );
+  await reviewItsDays(tx, revision);
+  audit(tx, 'dayRevision.cancelled', {
+    ...pick(revision, ['id', 'repId', 'date', 'workType']),
+    comment,
+  });
+  return cancelled;
 }

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import * as field from '../../domain/values/fields.js';
 import {
   amendLeave,
+  cancelRevision,
   decide,
   KINDS,
   listDecided,
@@ -21,7 +22,7 @@ export default [
     method: 'GET',
     url: '/approvals',
     summary:
-      'The tour plans, leave and expense statements that await a decision, or the last 100 decisions',
+      'The tour plans, day revisions, leave and expense statements that await a decision, or the last 100 decisions',
     roles: APPROVERS,
     query: z.object({
       show: field.oneOf('Show', ['waiting', 'decided']).default('waiting'),
@@ -70,5 +71,15 @@ export default [
     body: COMMENT,
     handler: ({ tx, user, params, body }) =>
       amendLeave(tx, user, { ...params, ...body }),
+  },
+  {
+    method: 'POST',
+    url: '/approvals/dayRevision/:id/cancel',
+    summary: 'Cancel the approved revision of a day',
+    roles: APPROVERS,
+    params: REQUEST.pick({ id: true }),
+    body: COMMENT,
+    handler: ({ tx, user, params, body }) =>
+      cancelRevision(tx, user, { ...params, ...body }),
   },
 ];

@@ -36,6 +36,7 @@ export const readCalendar = (tx, repId, { from, to }) =>
         sql`rep_id = ${repId}
         and not deleted and from_date <= ${to} and to_date >= ${from}`,
       )},
+      'revisions', ${rowsOf(tables.dayRevisions, sql`${inRange(repId, { from, to })} and not deleted`)},
       'plans', ${rowsOf(
         tables.tourPlans,
         sql`rep_id = ${repId} and not deleted

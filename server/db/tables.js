@@ -39,6 +39,7 @@ export const RECORD_TABLES = mapKinds(kind =>
 );
 export const {
   calls,
+  dayRevisions,
   dayTemplates,
   dcrs,
   expenses,

@@ -1,7 +1,13 @@
 // One rep's records of one month, as lists to select side by side.
 import { monthEnd, monthStart } from '../../domain/dates/dates.js';
 import { identifier, join, jsonList, sql } from '../db/sql.js';
-import { expenses, leaves, sales, tourPlans } from '../db/tables.js';
+import {
+  dayRevisions,
+  expenses,
+  leaves,
+  sales,
+  tourPlans,
+} from '../db/tables.js';
 
 const live = repId => sql`rep_id = ${repId} and not deleted`;
 const inMonth = ({ repId, month }) =>
@@ -18,6 +24,11 @@ const LISTS = {
     month,
   }) => sql`select ${leaves.shown} from leaves where ${live(repId)}
     and to_date >= ${monthStart(month)} and from_date <= ${monthEnd(month)}`,
+  revisions: ({
+    repId,
+    month,
+  }) => sql`select ${dayRevisions.shown} from day_revisions
+    where ${live(repId)} and date between ${monthStart(month)} and ${monthEnd(month)} order by date`,
   areas: period => sql`select id, name from route_areas where id in (
     select (jsonb_path_query(days, '$[*].routeAreaIds[*]') #>> '{}')::uuid
     from tour_plans where ${inMonth(period)})`,

@@ -68,6 +68,7 @@ function describeReporting(date, rows) {
 const TO_APPROVE = sql`state = 'submitted' and rep_id <> my_id()`;
 const WAITING = sql`select
   (select count(*) from tour_plans where ${TO_APPROVE} and not deleted)
+    + (select count(*) from day_revisions where ${TO_APPROVE} and not deleted)
     + (select count(*) from leaves where ${TO_APPROVE} and not deleted)
     + (select count(*) from statements where ${TO_APPROVE}) as approvals,
   (select count(*) from unlock_requests where state = 'requested') as unlocks,

@@ -77,6 +77,11 @@ function ownLists({ changed, heldFrom }) {
     targets: own(tables.targets, heldBy.month, LIVE),
     // Deleted entries come too: entering one again continues its revisions.
     sales: own(tables.sales, heldBy.month),
+    dayRevisions: list(tables.dayRevisions, {
+      scope: MINE,
+      held: sql`${heldBy.date} or ${onDays(heldDay)}`,
+      changed: sql`${changed} or (date < ${heldFrom} and ${onDays(changed)})`,
+    }),
     dispatches: own(tables.dispatches, heldBy.date, LIVE),
   };
 }

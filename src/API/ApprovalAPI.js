@@ -17,3 +17,7 @@ export const decide = mutation((api, { kind, id, rev }, decision, comment) =>
 export const amendLeave = mutation((api, id, change, body) =>
   api.post(`/approvals/leave/${id}/${change}`, body),
 );
+
+export const cancelRevision = mutation((api, id, comment) =>
+  api.post(`/approvals/dayRevision/${id}/cancel`, { comment }),
+);

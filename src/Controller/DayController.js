@@ -1,15 +1,18 @@
 import * as z from 'zod';
-import { closingOf, isLate } from '../../domain/days/days.js';
-import { dayId } from '../../domain/records/ids.js';
+import { closingOf, isLate, revisionLock } from '../../domain/days/days.js';
+import { possibleStay, startAreaOf } from '../../domain/days/nights.js';
+import dayRevisions from '../../domain/records/dayRevisions.js';
+import { dayId, revisionId } from '../../domain/records/ids.js';
 import { NOT_YET } from '../../domain/days/dayRanges.js';
 import { closeFields } from '../../domain/records/dcrs.js';
 import unlockRequests from '../../domain/records/unlockRequests.js';
 import { plannedIdsOf } from '../../domain/calls/worklist.js';
-import { selectDayOf } from '../Redux/daySelectors.js';
+import { selectDayOf, selectDcrs } from '../Redux/daySelectors.js';
 import {
   selectById,
   selectCalendar,
   selectRecord,
+  selectToday,
   selectUser,
 } from '../Redux/selectors.js';
 import { selectWorklist } from '../Redux/worklistSelectors.js';
@@ -77,13 +80,26 @@ export const pickAreas = (date, areaIds) => async (dispatch, getState) => {
   await dispatch(saveDay(date, { areaIds, plannedOutletIds }));
 };
 
+const closingFacts = (state, { calls }) => ({
+  ...selectCalendar(state),
+  calls,
+  areasById: selectById('routeAreas')(state),
+});
+
 // What closing the day makes of it, as the server will work it out.
-export const selectClosing = (state, { date, calls }) =>
-  closingOf(date, {
-    ...selectCalendar(state),
-    calls,
-    areasById: selectById('routeAreas')(state),
-  });
+export function selectClosing(state, day, nightAreaId) {
+  const startAreaId = startAreaOf(day.date, selectDcrs(state));
+  return {
+    startAreaId,
+    ...closingOf(day.date, closingFacts(state, day), {
+      startAreaId,
+      nightAreaId,
+    }),
+  };
+}
+
+export const selectPossibleStay = (state, day) =>
+  possibleStay(day.date, selectClosing(state, day), closingFacts(state, day));
 
 export const closeDay = (date, form) => async (dispatch, getState) => {
   const day = dispatch(readDay(date));
@@ -92,7 +108,7 @@ export const closeDay = (date, form) => async (dispatch, getState) => {
   const { now, today } = dispatch(readClock());
   await dispatch(
     saveDay(date, {
-      ...selectClosing(getState(), day),
+      ...selectClosing(getState(), day, entered.nightAreaId),
       state: 'closed',
       ...entered,
       remarks: remarks ?? '',
@@ -105,6 +121,31 @@ export const closeDay = (date, form) => async (dispatch, getState) => {
   // Sync now: the rep is about to put the phone away, and a close that waits until Monday arrives late.
   dispatch(syncSoon(0));
 };
+
+// Reports the day, or half of it, as something other than field work.
+export const reviseDay = (date, form) => async (dispatch, getState) => {
+  const { dcr, calls } = dispatch(readDay(date));
+  const state = getState();
+  const id = revisionId(selectUser(state).id, date);
+  const earlier = selectCalendar(state).revisions.find(each => each.id === id);
+  const lock = revisionLock(date, { dcr, earlier }, selectToday(state));
+  if (lock) throw new Error(lock);
+  const revision = checked(dayRevisions.form, { ...form, date });
+  if (calls.length && !revision.half)
+    throw new Error('This day has calls, so only half of it can be changed.');
+  await dispatch(
+    saveRecord('dayRevisions', {
+      ...revision,
+      id,
+      state: 'submitted',
+      comment: null,
+      deleted: false,
+    }),
+  );
+};
+
+export const withdrawRevision = id =>
+  saveRecord('dayRevisions', { id, deleted: true });
 
 // For a day that was emptied after an unlock.
 export const settleAsNotWorked = date => async dispatch => {

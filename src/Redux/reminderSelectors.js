@@ -111,7 +111,30 @@ const selectLeaveNews = createSelector(
       })),
 );
 
+const selectRejectedDays = createSelector(
+  [selectList('dayRevisions'), selectDayOf, selectToday],
+  (revisions, dayOf, today) =>
+    revisions
+      .filter(
+        ({ date, state, decidedAt }) =>
+          state === 'rejected' &&
+          isNews(decidedAt, today) &&
+          !(dayOf(date).dcr?.closedAt > decidedAt),
+      )
+      .map(({ date, comment }) => ({
+        kind: 'revisionRejected',
+        date,
+        comment,
+      })),
+);
+
 export const selectReminders = createSelector(
-  [selectLeaveNews, selectPlansDue, selectStatementsDue, selectLockedDays],
+  [
+    selectLeaveNews,
+    selectRejectedDays,
+    selectPlansDue,
+    selectStatementsDue,
+    selectLockedDays,
+  ],
   (...lists) => lists.flat(),
 );

@@ -134,13 +134,15 @@ export const selectCalendar = createSelector(
   [
     selectList('tourPlans'),
     selectList('leaves'),
+    selectAccepted('dayRevisions'),
     selectList('holidays'),
     selectSettings,
     selectUser,
   ],
-  (plans, leaves, holidays, { weeklyOff }, user) => ({
+  (plans, leaves, revisions, holidays, { weeklyOff }, user) => ({
     plans,
     leaves: leaves.filter(leave => leave.syncState !== 'error'),
+    revisions,
     holidays,
     weeklyOff,
     joinedOn: user?.joinedOn,

@@ -1,6 +1,6 @@
 import { fence, sql } from '../../db/sql.js';
 import { OFF_DUTY } from '../../users/postings.js';
-import { leaveDays } from '../facts/days.js';
+import { leaveDays, REVISED_PLAN, revisedDays } from '../facts/days.js';
 import { count, progress, quietIn } from '../measures.js';
 
 const plannedDays = scope => sql`
@@ -25,10 +25,11 @@ const facts = scope => sql`
     coalesce(plan = 'field' and calls > deviations, false)::int as kept_days,
     planned_calls, planned_met, calls, deviations
   from (
-    select *, case when on_leave then 'leave' else work_type end as plan
+    select *, case when on_leave then 'leave' else coalesce(${REVISED_PLAN}, work_type) end as plan
     from (${plannedDays(scope)}) plans
     full join ${fence(workedDays(scope))} work using (rep_id, date)
     left join (select *, true as on_leave from (${leaveDays(scope)}) l) leaves using (rep_id, date)
+    left join (${revisedDays(scope)}) revised using (rep_id, date)
   ) days
   where date between ${scope.from} and least(${scope.to}, ${scope.today}::date) and (plan = 'field' or calls > 0)
     and not exists (select from (${OFF_DUTY}) spans

@@ -1,4 +1,5 @@
 import { empty, identifier, sql } from '../../db/sql.js';
+import { FIELD_SHARE, revisedDays } from '../facts/days.js';
 import { doctorFacts } from '../facts/doctors.js';
 import {
   average,
@@ -23,16 +24,23 @@ const VISITS = sql`date, rep_id, outlet_id`;
 const ORDERED = sql`orders <> '[]'`;
 const MET = sql`outcome = 'met'`;
 
+const fieldDays = (scope, days) => sql`
+  full join (
+    select rep_id, sum(${FIELD_SHARE}) as field_days
+    from (${days}) days left join (${revisedDays(scope)}) revised using (rep_id, date) group by rep_id
+  ) field_days using (rep_id)`;
+
 // Without a territory filter, doctor calls come from the doctor facts and field days from `dcrs`, which
 // saves two scans of the calls.
 const doctorWork = scope =>
   scope.filters.territoryId
-    ? sql`${countDistinct(scope, 'field_days', DAYS, sql`true`)}
+    ? sql`${fieldDays(scope, sql`select distinct ${DAYS} from calls c where ${scope.calls}`)}
         ${countDistinct(scope, 'doctor_calls', VISITS, sql`outlet_type = 'doctor' and ${MET}`)}`
-    : sql`full join (
-        select rep_id, count(*) as field_days from dcrs
-        where call_count > 0 and ${scope.inPeriod(sql`date`)} and ${scope.ofReps(sql`rep_id`)} group by rep_id
-      ) field_days using (rep_id)`;
+    : fieldDays(
+        scope,
+        sql`select ${DAYS} from dcrs
+          where call_count > 0 and ${scope.inPeriod(sql`date`)} and ${scope.ofReps(sql`rep_id`)}`,
+      );
 
 const facts = scope => sql`
   select * from (${roster(scope)}) roster

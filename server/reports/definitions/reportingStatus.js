@@ -1,7 +1,7 @@
 import { daysBetween } from '../../../domain/dates/dates.js';
 import { empty, fence, sql } from '../../db/sql.js';
 import { OFF_DUTY } from '../../users/postings.js';
-import { leaveDays } from '../facts/days.js';
+import { leaveDays, REVISED_PLAN, revisedDays } from '../facts/days.js';
 import { count, progress, quietIn } from '../measures.js';
 import { roster } from '../people.js';
 
@@ -20,8 +20,8 @@ const dayStatus = scope => sql`case
     case when d.state = 'closed' and d.late then 'late' else d.state end
   when calendar.date <@ r.off_duty and d.state is distinct from 'closed' then 'none'
   when calendar.rest is not null then calendar.rest
-  when l.rep_id is not null then 'leave'
-  else coalesce(${PLANNED_REST}, case
+  when l.rep_id is not null or ${REVISED_PLAN} = 'leave' then 'leave'
+  else coalesce(case when ${REVISED_PLAN} is null then ${PLANNED_REST} end, case
     when d.state = 'closed' then coalesce(d.closed_as, 'closed')
     when calendar.date > ${scope.today} or calendar.date < r.joined_on then 'none'
     when calendar.date < ${scope.today}::date - 1 then 'missed'
@@ -41,13 +41,15 @@ const calendarOf = ({ from, to }) => sql`
     when date_part('isodow', date)::int = any ((select weekly_off from settings)::int[]) then 'off' end as rest
   from (select ${from}::date + generate_series(0, ${to}::date - ${from}::date) as date) days`;
 
-const repDays = scope => sql`
+export const repDays = scope => sql`
   select r.rep_id, calendar.date, case when held then d.call_count end as calls,
+    case when d.category is not null then d.closed_as end as paid_as, v.revised_as, v.half, v.decision,
     case when held then ${dayStatus(scope)} else 'none' end as status
   from ${fence(repsOf(scope))} r
   cross join ${fence(calendarOf(scope))} calendar
   cross join lateral (select ${scope.ofHolders(sql`r.rep_id`, sql`calendar.date`)} as held) holding
   left join dcrs d on (d.rep_id, d.date) = (r.rep_id, calendar.date) and ${scope.inPeriod(sql`d.date`)}
+  left join (${revisedDays(scope)}) v on (v.rep_id, v.date) = (r.rep_id, calendar.date)
   left join (${leaveDays(scope)}) l on (l.rep_id, l.date) = (r.rep_id, calendar.date)`;
 
 const facts = scope => sql`

@@ -24,3 +24,12 @@ export const leaveDays = scope => sql`
   from leaves
   where state = 'approved' and not deleted and from_date <= ${scope.to} and to_date >= ${scope.from}
     and ${scope.ofReps(sql`rep_id`)}`;
+
+// The period's one-day revisions that count: approved, or yet to be decided.
+export const revisedDays = scope => sql`
+  select rep_id, date, work_type as revised_as, half, state as decision from day_revisions
+  where state <> 'rejected' and not deleted and ${scope.inPeriod(sql`date`)} and ${scope.ofReps(sql`rep_id`)}`;
+
+// Of a day joined to revisedDays: what it counts for if it has calls, and what has replaced its plan.
+export const FIELD_SHARE = sql`case when revised_as is null then 1 else 0.5 end`;
+export const REVISED_PLAN = sql`case when decision = 'approved' and not half then revised_as end`;

@@ -1,8 +1,9 @@
 // Everything that the rules of days and calls look at, loaded in one statement.
 import keyBy from 'lodash/keyBy.js';
 import { monthOf } from '../../../domain/dates/dates.js';
-import { fence, jsonList, prepared, sql } from '../../db/sql.js';
-import { calls, dcrs, expenses } from '../../db/tables.js';
+import { STAY_DAYS } from '../../../domain/days/nights.js';
+import { fence, jsonList, literal, prepared, sql } from '../../db/sql.js';
+import { calls, dayRevisions, dcrs, expenses } from '../../db/tables.js';
 import { ALLOWANCES } from '../../expenses/pay.js';
 import { AREAS, HOLDINGS, listingsOf, outletFinder } from '../references.js';
 import { outletIdsOf, productIdsOf } from './calls.js';
@@ -28,6 +29,10 @@ const LOAD = prepared(
     from tour_plans where rep_id = ${repId} and month = any (${months}::text[]) and not deleted`)} as plans,
   ${jsonList(sql`select from_date as "from", to_date as "to", state from leaves
     where rep_id = ${repId} and not deleted and to_date >= any (${dates})`)} as leaves,
+  ${jsonList(sql`select ${dayRevisions.shown} from day_revisions where ${onDates(repId, dates)}`)} as revisions,
+  ${jsonList(sql`select date, closed_as as "closedAs", category, night_area_id as "nightAreaId" from dcrs
+    where rep_id = ${repId} and date <> all (${dates})
+      and date between (${dates}::date[])[1] - ${literal(STAY_DAYS)}::int and (${dates}::date[])[cardinality(${dates})]`)} as nearby_days,
   ${jsonList(sql`select month, state from statements where rep_id = ${repId}`)} as statements,
   ${jsonList(sql`select ${expenses.stored} from expenses where ${onDates(repId, dates)} and kind <> 'other'`)} as lines,
   ${jsonList(sql`select id, prices from products where id = any (${productIds}::uuid[])`)} as products,

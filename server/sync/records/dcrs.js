@@ -3,6 +3,7 @@ import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
 import memoize from 'lodash/memoize.js';
 import pick from 'lodash/pick.js';
+import sortBy from 'lodash/sortBy.js';
 import { monthOf } from '../../../domain/dates/dates.js';
 import {
   callLock,
@@ -12,6 +13,7 @@ import {
   isLate,
   reviewedDay,
 } from '../../../domain/days/days.js';
+import { startAreaOf, wasIn } from '../../../domain/days/nights.js';
 import callKind from '../../../domain/records/calls.js';
 import dayKind from '../../../domain/records/dcrs.js';
 import { addedFields } from '../../../domain/records/firstFields.js';
@@ -82,6 +84,23 @@ const factsOf = ({ date }, facts) => ({
   calls: facts.callsOn[date] ?? [],
 });
 
+// A night away counts only in an area that the rep was in that day.
+function closingWithNights(day, facts) {
+  const { date, nightAreaId } = day;
+  const { nearbyDays, dates, dayOn } = facts;
+  const own = factsOf(day, facts);
+  const stayed =
+    nightAreaId && wasIn(nightAreaId, closingOf(date, own), own.calls);
+  const nights = {
+    startAreaId: startAreaOf(date, [
+      ...nearbyDays,
+      ...dates.map(each => dayOn(each)),
+    ]),
+    nightAreaId: stayed ? nightAreaId : null,
+  };
+  return { ...nights, ...closingOf(date, own, nights) };
+}
+
 function closeDay({ record, result }, facts) {
   const { batch, dayOn, faultyDays } = facts;
   const day = dayOn(record.date);
@@ -116,7 +135,7 @@ function closeDay({ record, result }, facts) {
   if (lock) throw invalid(lock);
 
   day.late = isLate(day.date, day, batch.user.today);
-  Object.assign(day, closingOf(day.date, factsOf(day, facts)), {
+  Object.assign(day, closingWithNights(day, facts), {
     state: 'closed',
     km: km ?? 0,
     remarks: remarks ?? '',
@@ -141,7 +160,7 @@ export default {
         facts.dcrs.find(day => day.date === date) ?? newDay(user.id, date),
     );
     const touched = new Set();
-    Object.assign(facts, { batch, dayOn, touched });
+    Object.assign(facts, { batch, dates, dayOn, touched });
 
     batch.each(dayEntries, entry => openDay(entry, facts));
 
@@ -174,8 +193,12 @@ export default {
           String(raw?.dcrId).toLowerCase(),
       ),
     );
+    // In date order, since a day starts where the one before it ended.
     batch.each(
-      dayEntries.filter(({ result }) => result.status === 'ok'),
+      sortBy(
+        dayEntries.filter(({ result }) => result.status === 'ok'),
+        'record.date',
+      ),
       entry => closeDay(entry, facts),
     );
     for (const { record, result } of refused(dayEntries)) {

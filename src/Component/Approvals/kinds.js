@@ -1,5 +1,7 @@
+import { revisionName } from '../Day/words';
 import { leaveDates, leaveLength } from '../Leave/describeLeave';
 import { LeaveView, PlanView, StatementView } from './Page/RequestViews';
+import RevisionView from './Page/RevisionView';
 
 const fieldDays = ({ days }) =>
   days.filter(day => day.workType === 'field').length;
@@ -18,6 +20,13 @@ export const KINDS = {
     period: leaveDates,
     size: leaveLength,
     View: LeaveView,
+  },
+  dayRevision: {
+    name: 'Changed day',
+    icon: 'calendar-edit',
+    period: (revision, format) => format.day(revision.date),
+    size: revisionName,
+    View: RevisionView,
   },
   statement: {
     name: 'Expense statement',

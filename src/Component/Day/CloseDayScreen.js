@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
-import { useEffect } from 'react';
+import isNil from 'lodash/isNil.js';
+import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { isDate, monthOf } from '../../../domain/dates/dates.js';
 import { isFrozen } from '../../../domain/expenses/expenses.js';
@@ -7,6 +8,7 @@ import Screen from '../../Content/Screen';
 import Button from '../../Control/Button/Button';
 import Card from '../../Control/Display/Card';
 import FormField from '../../Control/Form/FormField';
+import SwitchRow from '../../Control/Form/SwitchRow';
 import Notice from '../../Control/Display/Notice';
 import { confirm } from '../../Control/Overlay/questions';
 import Text from '../../Control/Display/Text';
@@ -15,6 +17,7 @@ import {
   closeDay,
   closeForm,
   selectClosing,
+  selectPossibleStay,
 } from '../../Controller/DayController.js';
 import { useDay } from '../../Hooks/useDay.js';
 import { useFormat } from '../../Hooks/useFormat.js';
@@ -28,11 +31,18 @@ import { Emptied, RefusedCall } from './Page/DayNotices';
 import DayPay from './Page/DayPay';
 import DaySummary from './Page/DaySummary';
 import { afterFirstSync } from './Page/FirstSync';
+import Revision from './Page/Revision';
 import Unvisited from './Page/Unvisited';
 
 const draftWarning = drafts =>
   drafts.length > 0 &&
   `Not saved, and so not in the report: your draft for ${drafts.map(draft => draft.outletName).join(' and for ')}.`;
+
+function journeyOf(start, night) {
+  if (!start && !night) return 'to the farthest area and back';
+  const [from, to] = [start, night].map(area => area?.name ?? 'headquarters');
+  return from === to ? `starting and ending in ${to}` : `from ${from} to ${to}`;
+}
 
 function CloseDayScreen({ route: { params } }) {
   const dispatch = useDispatch();
@@ -47,15 +57,23 @@ function CloseDayScreen({ route: { params } }) {
   const drafts = useSelector(selectCallDrafts).filter(
     draft => draft.params.date === date,
   );
-  const { category, suggestedKm } = useSelector(
-    state => selectClosing(state, day),
-    isEqual,
-  );
 
   // A day that was closed before starts from what was claimed then.
   const claimed =
     day.refusal?.data.km === undefined ? day.dcr : day.refusal.data;
-  const startKm = String(claimed?.km ?? suggestedKm);
+  const stay = useSelector(state => selectPossibleStay(state, day), isEqual);
+  const [choseStay, setChoseStay] = useState();
+  const wasClaimed = !isNil(claimed?.km);
+  const stayed = wasClaimed ? Boolean(claimed.nightAreaId) : stay?.likely;
+  const staying = choseStay ?? stayed;
+  const night = staying ? stay?.area : undefined;
+  const { category, suggestedKm, startAreaId } = useSelector(
+    state => selectClosing(state, day, night?.id),
+    isEqual,
+  );
+  const startKm = String(
+    wasClaimed && staying === stayed ? claimed.km : suggestedKm,
+  );
   const form = useSubmit({
     schema: closeForm,
     defaultValues: {
@@ -76,7 +94,7 @@ function CloseDayScreen({ route: { params } }) {
         cancelLabel: 'Not yet',
       });
       if (!sure) return;
-      await dispatch(closeDay(date, values));
+      await dispatch(closeDay(date, { ...values, nightAreaId: night?.id }));
       toast('Day closed');
       release();
       goBack();
@@ -119,12 +137,20 @@ function CloseDayScreen({ route: { params } }) {
           <Notice tone="danger" message={day.closeLock ?? form.failure} />
         )
       )}
+      {blocked && <Revision day={day} />}
       <DraftNotices date={date} />
       <DaySummary day={day} areasById={areasById}>
         <Unvisited day={day} />
       </DaySummary>
       {!blocked && (
         <Card>
+          {stay && (
+            <SwitchRow
+              label={`Staying the night in ${stay.area.name}`}
+              value={staying}
+              onChange={setChoseStay}
+            />
+          )}
           <FormField
             control={form.control}
             name="km"
@@ -134,7 +160,7 @@ function CloseDayScreen({ route: { params } }) {
             selectTextOnFocus
             hint={
               category &&
-              `Suggested: ${format.number(suggestedKm)} km, to the farthest area and back`
+              `Suggested: ${format.number(suggestedKm)} km, ${journeyOf(areasById[startAreaId], night)}`
             }
           />
           <DayPay {...{ date, category, km, allowances }} />

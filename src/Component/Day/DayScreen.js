@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { isDate } from '../../../domain/dates/dates.js';
 import { heldFrom } from '../../../domain/days/days.js';
 import Screen from '../../Content/Screen';
@@ -23,12 +23,14 @@ import DayPicker from './Page/DayPicker';
 import DaySummary from './Page/DaySummary';
 import { afterFirstSync } from './Page/FirstSync';
 import RemoteDay from './Page/RemoteDay';
+import Revision from './Page/Revision';
 import Timeline from './Page/Timeline';
 import Worklist from './Page/Worklist';
 import { useNextAction } from './useNextAction';
 
 function DayScreen({ navigation, route }) {
   const dispatch = useDispatch();
+  const store = useStore();
   const today = useToday();
   const user = useUser();
   const dayOf = useSelector(selectDayOf);
@@ -50,6 +52,11 @@ function DayScreen({ navigation, route }) {
       }),
     [navigation, today],
   );
+
+  function offerClose() {
+    if (!selectDayOf(store.getState())(date).closeLock)
+      navigation.navigate('CloseDay', { date });
+  }
 
   async function remove({ id, outletName }) {
     await dispatch(deleteCall(id));
@@ -114,6 +121,7 @@ function DayScreen({ navigation, route }) {
             )
           }
         />
+        <Revision key={date} day={day} onWholeDay={offerClose} />
         <DayNotices day={day} />
         {day.closed && <Closing dcr={day.dcr} allowances={allowances} />}
       </DayLayout>

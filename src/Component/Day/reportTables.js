@@ -7,7 +7,13 @@ import { callTotals, isMet, unitsOf } from '../../../domain/days/dayReport.js';
 import { callLabeller, productLabel } from '../../../domain/values/labels.js';
 import { sumMoney } from '../../../domain/values/money.js';
 import { OUTLET_TYPE_LABELS } from '../../../domain/outlets/outlets.js';
-import { planName, productsOf, STATUSES, statusName } from './words.js';
+import {
+  planName,
+  productsOf,
+  revisionName,
+  STATUSES,
+  statusName,
+} from './words.js';
 
 const text = (key, label, width) => ({ key, label, width });
 const figure = (key, label) => ({ key, label, numeric: true });
@@ -18,12 +24,12 @@ const yesOrBlank = flag => (flag ? 'Yes' : '');
 export function dayTable(days) {
   const rows = days
     .filter(day => day.status !== 'none')
-    .map(({ date, status, totals, closed, dcr, plan, refusals }) => ({
+    .map(({ date, status, totals, closed, dcr, plan, revision, refusals }) => ({
       ...totals,
       id: date,
       date,
       status: statusName(status),
-      planned: planName({ plan }),
+      planned: revision ? revisionName(revision) : planName({ plan }),
       tone: STATUSES[status].tone,
       km: closed ? dcr.km : null,
       remarks: closed ? dcr.remarks : '',
@@ -48,7 +54,10 @@ export function dayTable(days) {
     ],
     rows,
     totals: {
-      ...callTotals(days.flatMap(day => day.calls)),
+      ...callTotals(
+        days.flatMap(day => day.calls),
+        { revisions: days.flatMap(day => day.revision ?? []) },
+      ),
       km: sumMoney(rows.map(row => row.km ?? 0)),
       refused,
     },

@@ -1,5 +1,6 @@
 // How the states of a day are named and coloured.
 import { isNotWorked } from '../../../domain/days/days.js';
+import { OTHER_WORK } from '../../../domain/plans/plans.js';
 import { productLabel } from '../../../domain/values/labels.js';
 import { SYNC_PILLS } from '../../Content/RequestState';
 import { joined } from '../Territory/words.js';
@@ -26,19 +27,30 @@ export const SYNC_STATES = {
   ...SYNC_PILLS,
 };
 
-const WORK_TYPES = {
+export const WORK_TYPES = {
   field: 'Field work',
   meeting: 'Meeting',
+  training: 'Training',
+  camp: 'Camp',
+  transit: 'Transit',
   leave: 'Leave',
   holiday: 'Holiday',
 };
+
+export const revisionName = ({ workType, half }) =>
+  half ? `Half-day ${workType}` : WORK_TYPES[workType];
 
 export const planName = ({ plan }) => WORK_TYPES[plan?.workType] ?? 'No plan';
 
 // What the day was reported as, where neither its plan nor its status says so.
 export function reportedName(day) {
   if (isNotWorked(day)) return 'Not worked';
-  const { closed, dcr, plan } = day;
+  const { closed, dcr, plan, revision, calls, status } = day;
+  if (revision) {
+    const half = revision.half || calls.length > 0;
+    const said = [plan?.workType, status].includes(revision.workType);
+    return half || !said ? revisionName({ ...revision, half }) : null;
+  }
   return closed && dcr.closedAs === 'meeting' && plan?.workType !== 'meeting'
     ? WORK_TYPES.meeting
     : null;
@@ -47,7 +59,7 @@ export function reportedName(day) {
 export const productsOf = (ids, productsById) =>
   ids.map(id => productLabel(productsById, id)).join(', ');
 
-const namesOf = (ids, byId) =>
+export const namesOf = (ids, byId) =>
   ids
     .map(id => byId[id]?.name)
     .filter(Boolean)
@@ -55,6 +67,6 @@ const namesOf = (ids, byId) =>
 
 export function planLine(day, areasById) {
   const { plan, holiday, areaIds } = day;
-  const ids = plan?.workType === 'meeting' ? plan.routeAreaIds : areaIds;
+  const ids = OTHER_WORK.includes(plan?.workType) ? plan.routeAreaIds : areaIds;
   return joined([holiday?.name, planName(day), namesOf(ids, areasById)]);
 }

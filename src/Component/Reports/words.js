@@ -1,13 +1,16 @@
 // How a report's values are named, coloured and written.
+import upperFirst from 'lodash/upperFirst.js';
 import { monthEnd, monthOf, monthStart } from '../../../domain/dates/dates.js';
+import { OTHER_WORK, REVISION_TYPES } from '../../../domain/plans/plans.js';
 import { progressTone } from '../../Themes/theme';
-import { STATUSES, statusName } from '../Day/words';
+import { revisionName, STATUSES, statusName, WORK_TYPES } from '../Day/words';
 import { paceTone } from '../Targets/pace';
 
 export const REPORT_ICONS = {
   'rep-scorecard': 'podium',
   'daily-activity': 'clipboard-text-clock-outline',
   'reporting-status': 'calendar-check-outline',
+  'days-worked': 'calendar-edit',
   'plan-adherence': 'map-marker-path',
   'speciality-coverage': 'stethoscope',
   'visit-frequency': 'repeat-variant',
@@ -32,7 +35,13 @@ export const STATES = {
   short: { label: 'Short of norm', tone: 'warning' },
   complete: { label: 'At norm', tone: 'success' },
   field: { label: 'Field work', tone: 'brand' },
-  meeting: { label: 'Meeting' },
+  ...Object.fromEntries([
+    ...OTHER_WORK.map(kind => [kind, { label: WORK_TYPES[kind] }]),
+    ...REVISION_TYPES.map(workType => [
+      `half${upperFirst(workType)}`,
+      { label: revisionName({ workType, half: true }) },
+    ]),
+  ]),
   noPlan: { label: 'No plan', tone: 'warning' },
   draft: { label: 'Not submitted' },
   submitted: { label: 'Submitted', tone: 'warning' },

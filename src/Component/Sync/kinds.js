@@ -3,6 +3,7 @@
 import { monthOf } from '../../../domain/dates/dates.js';
 import { productLabel } from '../../../domain/values/labels.js';
 import { weekdayName } from '../../Core/format.js';
+import { revisionName } from '../Day/words';
 import { leaveDates } from '../Leave/describeLeave';
 
 export const KINDS = {
@@ -20,6 +21,12 @@ export const KINDS = {
       'Call',
       { outletId: data.outletId, date: data.date, callId: data.id },
     ],
+  }),
+  dayRevisions: (data, format) => ({
+    icon: 'calendar-edit',
+    title: `Day reported as ${revisionName(data).toLowerCase()}`,
+    detail: format.day(data.date),
+    fix: ['Day', { date: data.date }],
   }),
   dcrs: (data, format) => ({
     icon: 'calendar-check-outline',

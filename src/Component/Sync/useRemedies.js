@@ -21,6 +21,7 @@ const IS_SETTLED = {
   statements: () => true,
   unlockRequests: () => true,
   leaves: theirs => theirs.state !== 'submitted',
+  dayRevisions: theirs => theirs.state === 'approved',
   tourPlans: theirs => theirs.state === 'approved',
   expenses: (theirs, statements) => isFrozen(statements, theirs.month),
 };

@@ -68,6 +68,9 @@ const DESCRIBERS = {
       ]),
     ),
   }),
+  dayRevisions: (revision, known) => ({
+    Areas: areaNames(revision.routeAreaIds, known),
+  }),
   dayTemplates: (template, known) => ({
     Areas: areaNames(template.routeAreaIds, known),
   }),

@@ -26,7 +26,13 @@ function factsOf(stored, repId, date) {
         leave.state === state && leave.fromDate <= date && date <= leave.toDate,
     );
   const approved = newest(plans(['approved']), 'decidedAt');
+  const revision = own(stored.dayRevisions).find(
+    each => each.date === date && each.state !== 'rejected',
+  );
+  const wholeDay = revision?.half === false ? revision : undefined;
+  const replaced = wholeDay?.state === 'approved';
   return {
+    revision,
     report: own(stored.dcrs).find(day => day.date === date),
     calls: own(stored.calls).filter(call => call.date === date),
     lines: own(stored.expenses).filter(
@@ -34,27 +40,37 @@ function factsOf(stored, repId, date) {
     ),
     onLeave: hasLeave('approved'),
     asksLeave: hasLeave('submitted'),
-    approved: dayIn(approved),
-    // The plan in force first, then the one that awaits approval.
-    planned: [
-      dayIn(approved ?? newest(plans(['draft', 'submitted']), 'editedAt')),
-      dayIn(newest(plans(['submitted']), 'editedAt')),
-    ].filter(Boolean),
+    approved: replaced ? wholeDay : dayIn(approved),
+    // The day's own revision first, then the plan in force, then the one that awaits approval.
+    planned: replaced
+      ? [wholeDay]
+      : [
+          wholeDay,
+          dayIn(approved ?? newest(plans(['draft', 'submitted']), 'editedAt')),
+          dayIn(newest(plans(['submitted']), 'editedAt')),
+        ].filter(Boolean),
   };
 }
 
 // The categories that the day's close is paid by, none for a day of rest, or null if it no longer counts.
-function placesOf({ report, calls, onLeave, asksLeave, planned }, areas) {
+function placesOf(facts, areas) {
+  const { report, calls, onLeave, asksLeave, planned, revision } = facts;
+  const categoriesOf = day =>
+    (day?.routeAreaIds ?? []).map(
+      id => areas.find(area => area.id === id).category,
+    );
   if (report?.closedAs === 'field')
-    return calls.length ? calls.map(call => call.category) : null;
+    return calls.length
+      ? [...calls.map(call => call.category), ...categoriesOf(revision)]
+      : null;
   if (!report?.closedAs || calls.length) return null;
   if (RESTS.includes(report.closedAs)) {
     const rests = planned.some(day => RESTS.includes(day.workType));
     return onLeave || asksLeave || rests ? [] : null;
   }
-  const meeting = !onLeave && planned.find(day => day.workType === 'meeting');
-  const categoryOf = id => areas.find(area => area.id === id).category;
-  return meeting ? ['HQ', ...meeting.routeAreaIds.map(categoryOf)] : null;
+  const work =
+    !onLeave && planned.find(day => day.workType === report.closedAs);
+  return work ? ['HQ', ...categoriesOf(work)] : null;
 }
 
 function dueFor(report, places, rates) {
@@ -121,6 +137,8 @@ export async function checkDays(world, stored, tally) {
         );
 
       tally(`days ${status}`);
+      if (lines.length && facts.revision)
+        tally(calls.length ? 'half days paid' : 'revised days paid');
       if (lines.length) tally('days paid');
       if (lines.some(line => line.kind === 'adjustment'))
         tally('days adjusted');

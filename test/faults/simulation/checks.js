@@ -22,6 +22,7 @@ export async function readServer({ server, reps, territories }) {
   for (const table of ['calls', 'dcrs', 'expenses', 'statements', 'leaves'])
     stored[table] = await where(table, 'rep_id', repIds);
   stored.tourPlans = await where('tour_plans', 'rep_id', repIds);
+  stored.dayRevisions = await where('day_revisions', 'rep_id', repIds);
   return stored;
 }
 
@@ -87,6 +88,7 @@ export function checkNothingLost(world, stored, tally) {
   const marked = [
     ...stored.calls,
     ...stored.leaves,
+    ...stored.dayRevisions,
     ...stored.tourPlans,
     ...stored.expenses.filter(line => line.kind === 'other'),
     ...stored.dcrs.filter(day => day.closedAt),
@@ -111,6 +113,7 @@ const COMPARED = {
   expenses: ['kind', 'month', 'amount'],
   statements: ['state', 'total'],
   leaves: ['state', 'reason'],
+  dayRevisions: ['state', 'workType', 'half', 'reason'],
   tourPlans: ['rev', 'days'],
 };
 

@@ -114,6 +114,28 @@ export const OFFICE_STEPS = {
     await world.server.admin.post(`/approvals/leave/${leave.id}`, { decision });
     tally(`leave ${decision}`);
   },
+  async decideRevision(world, { rep, pick, decision }, tally) {
+    const revision = choose(
+      await requests(world, rep, 'day_revisions', 'submitted', 'date'),
+      pick,
+    );
+    if (!revision) return;
+    await world.server.admin.post(`/approvals/dayRevision/${revision.id}`, {
+      decision,
+    });
+    tally(`revised days ${decision}`);
+  },
+  async cancelRevision(world, { rep, pick }) {
+    const revision = choose(
+      await requests(world, rep, 'day_revisions', 'approved', 'date'),
+      pick,
+    );
+    if (revision)
+      await world.server.admin.post(
+        `/approvals/dayRevision/${revision.id}/cancel`,
+        {},
+      );
+  },
   async amendLeave(world, { rep, pick }, tally) {
     const leave = choose(
       await requests(world, rep, 'leaves', 'approved', 'from_date'),

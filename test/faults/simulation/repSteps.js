@@ -2,14 +2,18 @@
 // save: {entity, id, ...content}, with a `mark` that tells this version from every other.
 import { randomUUID } from 'node:crypto';
 import { addDays, monthOf } from '../../../domain/dates/dates.js';
-import { dayId, statementId } from '../../../domain/records/ids.js';
-import { emptyDates } from '../../../domain/plans/plans.js';
+import { dayId, revisionId, statementId } from '../../../domain/records/ids.js';
+import { emptyDates, REVISION_TYPES } from '../../../domain/plans/plans.js';
 import {
   deleteCall,
   restoreCall,
   saveCall,
 } from '../../../src/Controller/CallController.js';
-import { closeDay } from '../../../src/Controller/DayController.js';
+import {
+  closeDay,
+  reviseDay,
+  withdrawRevision,
+} from '../../../src/Controller/DayController.js';
 import {
   addOutlet,
   changeOutlet,
@@ -220,6 +224,35 @@ export const REP_STEPS = {
       id && {
         action: withdrawLeave(id),
         version: again(world, 'leaves', id, reason, { deleted: true }),
+      }
+    );
+  },
+  reviseDay(world, phone, { pick, daysAgo, mark }) {
+    const area = choose(listed(phone, 'routeAreas', 'name'), pick + 1);
+    const date = dateOf(phone, daysAgo);
+    return {
+      action: reviseDay(date, {
+        workType: choose(REVISION_TYPES, pick),
+        half: pick > 9 || phone.list('calls').some(each => each.date === date),
+        routeAreaIds: area ? [area.id] : [],
+        reason: mark,
+      }),
+      version: {
+        entity: 'dayRevisions',
+        id: revisionId(phone.rep.id, date),
+        mark,
+      },
+    };
+  },
+  withdrawRevision(world, phone, { pick }) {
+    const waiting = listed(phone, 'dayRevisions', 'date').filter(
+      ({ state }) => state === 'submitted',
+    );
+    const { id, reason } = choose(waiting, pick) ?? {};
+    return (
+      id && {
+        action: withdrawRevision(id),
+        version: again(world, 'dayRevisions', id, reason, { deleted: true }),
       }
     );
   },

@@ -16,6 +16,7 @@ import useLeaveGuard from '../../../Content/useLeaveGuard';
 import AmendLeaveSheet from '../../Leave/Page/AmendLeaveSheet';
 import { KINDS } from '../kinds';
 import DecisionNotices from './DecisionNotices';
+import { CancelRevision } from './RevisionView';
 
 const DISCARDING = {
   title: 'Discard your comment?',
@@ -120,6 +121,10 @@ export default function RequestSheet({ item, onClose }) {
               />
             </Row>
           </Stack>
+        ) : item.kind === 'dayRevision' ? (
+          request?.state === 'approved' && (
+            <CancelRevision request={request} onCancelled={onClose} />
+          )
         ) : (
           item.kind === 'leave' &&
           request?.state === 'approved' && (

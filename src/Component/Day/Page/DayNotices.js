@@ -101,6 +101,11 @@ export function Emptied({ day: { date }, onSettled }) {
 const LAPSED = {
   meeting:
     'It was closed as a meeting that is no longer in your plan, so it earns nothing.',
+  training:
+    'It was closed as training that no longer applies, so it earns nothing.',
+  camp: 'It was closed as a camp that no longer applies, so it earns nothing.',
+  transit:
+    'It was closed as transit that no longer applies, so it earns nothing.',
   leave: 'It was closed as leave that no longer applies.',
   holiday: 'It was closed as a holiday that is no longer in your plan.',
 };

@@ -50,6 +50,12 @@ const KINDS = {
   leaveRejected: leaveWas('rejected'),
   leaveCancelled: leaveWas('cancelled'),
   leaveShortened: leaveWas('shortened'),
+  revisionRejected: when => ({
+    ...REFUSAL,
+    title: `Your change to ${when} was rejected`,
+    label: 'View',
+    screen: 'Day',
+  }),
   dayMissed: when => ({
     tone: 'warning',
     icon: 'lock-outline',

@@ -12,6 +12,7 @@ import { useFormat } from '../../../Hooks/useFormat.js';
 import { useList, useToday } from '../../../Hooks/useRecords.js';
 import {
   selectAccepted,
+  selectCalendar,
   selectErrorCount,
   selectPendingCount,
 } from '../../../Redux/selectors.js';
@@ -52,7 +53,10 @@ const MonthTile = memo(() => {
   const { callsPerDay } = normsFor(useList('visitNorms'), monthOf(today));
   const norm = callsPerDay ? `, norm ${format.number(callsPerDay)}` : '';
   const calls = useSelector(selectAccepted('calls'));
-  const totals = callTotals(calls.filter(call => call.date >= from));
+  const totals = callTotals(
+    calls.filter(call => call.date >= from),
+    useSelector(selectCalendar),
+  );
   return (
     <SummaryCard
       title="This month’s calls"
