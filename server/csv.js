@@ -40,11 +40,8 @@ export const asDownload = (reply, fileName, type) =>
       `attachment; filename="${fileName.replace(/[^\w.-]+/g, '-')}"`,
     );
 
-export const asCsvDownload = (reply, fileName) =>
-  asDownload(reply, fileName, 'text/csv; charset=utf-8');
-
 // Streams a download; return its result from the handler.
 export function sendCsv(reply, { fileName, columns, rows }) {
-  asCsvDownload(reply, fileName);
+  asDownload(reply, fileName, 'text/csv; charset=utf-8');
   return csvStream(columns, rows);
 }

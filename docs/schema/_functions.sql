@@ -241,6 +241,16 @@ begin
     '[^a-z0-9\u00c0-\u1fff\u2070-\U0010ffff]{2,}|[^ a-z0-9\u00c0-\u1fff\u2070-\U0010ffff]', ' ', 'g'));
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.former_outlet_code(outlet uuid)
+ RETURNS text
+ LANGUAGE sql
+ STABLE STRICT
+ SET role TO 'crm_system'
+AS $function$
+  select code from outlets where id = outlet
+    and exists (select from listings where outlet_id = outlet and territory_id = any (my_past_territories()))
+$function$;
+
 CREATE OR REPLACE FUNCTION public.iso(at timestamp with time zone)
  RETURNS text
  LANGUAGE sql

@@ -22,6 +22,9 @@ export function periodFault({ from, to }) {
     : null;
 }
 
+export const isWholeMonths = ({ from, to }) =>
+  from === monthStart(monthOf(from)) && to === monthEnd(monthOf(to));
+
 // This month so far, unless told otherwise.
 export function fillPeriod({ from, to }, today) {
   const end = to ?? (from > today ? from : today);

@@ -1,4 +1,5 @@
 import { notFound } from '../errors.js';
+import callRegister from './definitions/callRegister.js';
 import dailyActivity from './definitions/dailyActivity.js';
 import expenses from './definitions/expenses.js';
 import orderBooking from './definitions/orderBooking.js';
@@ -9,10 +10,12 @@ import productDetailing from './definitions/productDetailing.js';
 import reportingStatus from './definitions/reportingStatus.js';
 import repScorecard from './definitions/repScorecard.js';
 import sampleDispatch from './definitions/sampleDispatch.js';
+import sampleRegister from './definitions/sampleRegister.js';
 import secondarySales from './definitions/secondarySales.js';
 import specialityCoverage from './definitions/specialityCoverage.js';
 import targetAchievement from './definitions/targetAchievement.js';
 import visitFrequency from './definitions/visitFrequency.js';
+import visitRegister from './definitions/visitRegister.js';
 
 // Whatever can be added up by team can be added up at any level.
 const withHierarchy = report => ({
@@ -37,6 +40,9 @@ export const REPORTS = [
   sampleDispatch,
   expenses,
   phoneSync,
+  callRegister,
+  sampleRegister,
+  visitRegister,
 ].map(withHierarchy);
 
 export function findReport(name) {

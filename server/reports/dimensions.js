@@ -4,6 +4,7 @@
 // - `nameColumn`: a fact column with the row's name, which is kept through the grouping.
 // - `columns(scope)`: the columns that name a row. They read `g`, the grouped facts, and its `join`.
 // - `hints(scope)`: further columns that tell namesakes apart.
+// - `codes`: the employee code of the person that a row names, for exports.
 // - `labeller(tx, rows)`: resolves to a function from a row to its label in a chart.
 // - `ordered`: its values keep their own order and are not ranked. With `isTime` charts run along it.
 // - `param`, `label`, `schema`, `nameOf(tx, value)`: its filter, and what a value of it is called.
@@ -40,7 +41,7 @@ const outletName = nameFrom(
     sql`select name from listings where outlet_id = ${id} order by from_at desc limit 1`,
 );
 
-function labelled(column, labels) {
+export function labelled(column, labels) {
   const cases = Object.entries(labels).map(
     ([value, label]) => sql`when ${value} then ${label}`,
   );
@@ -72,6 +73,11 @@ const outletLabeller = key => (tx, rows) => {
 // A manager cannot see who a rep's former manager was.
 const TEAM_NAME = sql`coalesce(team.name, case when g.team_id is null then 'No manager' else 'Another team' end)`;
 const REP_JOIN = sql`left join users rep on rep.id = g.rep_id`;
+const employeeCode = user =>
+  text('employeeCode', 'Employee code', sql`${user}.employee_code`, {
+    quiet: true,
+  });
+const REP_CODE = employeeCode(sql`rep`);
 const DATE = {
   key: 'date',
   label: 'Date',
@@ -85,6 +91,7 @@ export const DIMENSIONS = {
     param: 'repId',
     join: REP_JOIN,
     columns: () => [text('rep', 'Rep', sql`rep.name`)],
+    codes: REP_CODE,
   },
   team: {
     keys: ['team_id'],
@@ -97,12 +104,14 @@ export const DIMENSIONS = {
       sql`left join (${managersOn(to)}) teams using (rep_id)`,
     join: sql`left join users team on team.id = g.team_id`,
     columns: () => [text('team', 'Team', TEAM_NAME)],
+    codes: employeeCode(sql`team`),
   },
   hierarchy: {
     keys: ['person_id', 'team_id'],
     keyJoin: scope =>
       sql`left join (${hierarchyRows(scope)}) hierarchy using (rep_id)`,
     join: sql`left join users person on person.id = g.person_id`,
+    codes: employeeCode(sql`person`),
     columns: () => [
       text('person', 'Name', sql`coalesce(person.name, 'No manager')`),
       text(
@@ -238,12 +247,17 @@ export const DIMENSIONS = {
         'time',
         'Time',
         sql`to_char(g.time at time zone ${scope.timeZone}, 'HH24:MI')`,
-        { under: 'date' },
+        { type: 'time', under: 'date' },
       ),
       text('rep', 'Rep', sql`rep.name`),
     ],
     hints: scope => [areaOf(scope, 'outlet')],
+    codes: REP_CODE,
     labeller: outletLabeller('outlet'),
+  },
+  lineKind: {
+    keys: ['line_kind'],
+    columns: () => [text('lineKind', 'Line', sql`g.line_kind`)],
   },
   status: {
     keys: ['status'],
@@ -311,9 +325,11 @@ export const GROUPINGS = {
   class: grouping('Class', 'class'),
   competitor: grouping('Competitor', 'competitor'),
   call: grouping('Call', 'call'),
+  line: grouping('Line', 'call', 'lineKind', 'product'),
   kind: grouping('Kind', 'kind'),
   exception: grouping('Exception', 'rep', 'day', 'kind'),
   repDay: grouping('Rep and day', 'rep', 'day'),
   repMonth: grouping('Rep and month', 'rep', 'month'),
+  doctorProduct: grouping('Doctor and product', 'doctor', 'product'),
   repProduct: grouping('Rep and product', 'rep', 'product'),
 };

@@ -1,48 +1,51 @@
-// An export is written to a temporary file and downloaded from there, so a slow download holds neither a
-// database connection nor the rows in memory.
-import { randomUUID } from 'node:crypto';
-import fs from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
-import { csvStream } from '../csv.js';
-import { raw, sql } from '../db/sql.js';
+import { sql } from '../db/sql.js';
+import { requireRowsFit } from '../exports/download.js';
+import { spoolRows } from '../exports/spool.js';
+import { GROUPINGS } from './dimensions.js';
+import { nullIfNone } from './none.js';
 import { withGrouped } from './queries/grouped.js';
 import { rowsQuery } from './queries/rows.js';
+import { dateName, describeFilters, noteOf } from './words.js';
 
-const BATCH = 2000;
-// FETCH takes no bound values.
-const FETCH_BATCH = raw(`fetch ${BATCH} from export`);
-
-async function* everyRow(tx, view, sort) {
-  tx.send(sql`set local cursor_tuple_fraction = 1`);
-  await tx.rows(
-    sql`declare export no scroll cursor for ${withGrouped(view, rowsQuery(view, sort))}`,
-  );
-  let rows;
-  do {
-    rows = await tx.rows(FETCH_BATCH);
-    yield* rows;
-  } while (rows.length === BATCH);
+// The lines above a workbook's header.
+async function aboutLines(tx, view) {
+  const { report, scope, by } = view;
+  const { repId, territoryId } = scope.filters;
+  const names = await tx.row(sql`
+    select company_name as company, (select name from users where id = ${repId ?? null}) as rep,
+      (select name from territories where id = ${nullIfNone(territoryId) ?? null}) as territory
+    from settings`);
+  const filters = [
+    { label: 'Rep', value: repId, name: names.rep },
+    { label: 'Territory', value: territoryId, name: names.territory },
+    ...(await describeFilters(tx, view)),
+  ]
+    .filter(({ value }) => value)
+    .map(({ label, value, name }) => `${label}: ${name ?? value}`);
+  const period = report.undated
+    ? `As of ${dateName(scope.today)}`
+    : `${dateName(scope.from)} to ${dateName(scope.to)}`;
+  return [
+    `${report.title} by ${GROUPINGS[by].label.toLowerCase()} · ${names.company}`,
+    [period, ...filters, noteOf(view)].filter(Boolean).join(' · '),
+    report.definition,
+  ];
 }
 
-// Calls `write(tx, view, sort)` in `work`, then resolves to a stream of what it wrote.
-export async function spooled(work) {
-  const name = path.join(os.tmpdir(), `pharma-crm-export-${randomUUID()}`);
-  const file = await fs.open(name, 'wx+', 0o600);
-  try {
-    // An unlinked file is removed when it is closed, even if the process crashes.
-    await fs.unlink(name);
-    await work((tx, view, sort) =>
-      file.writeFile(
-        csvStream(
-          view.columns.filter(({ type }) => type !== 'days'),
-          everyRow(tx, view, sort),
-        ),
-      ),
-    );
-    return file.createReadStream({ start: 0 });
-  } catch (error) {
-    await file.close();
-    throw error;
-  }
+// Every row of a view, as `sendExport` takes it once the transaction has ended.
+export async function readExport(tx, view, { sort, format, reply }) {
+  const { report, scope, columns } = view;
+  const counted = sql`select *, (select count(*) from grouped) as row_count from (${rowsQuery(view, sort)}) sorted`;
+  return {
+    format,
+    name: `${report.name}-${scope.from}-to-${scope.to}`,
+    title: report.title,
+    timeZone: scope.timeZone,
+    about: await aboutLines(tx, view),
+    columns: columns.filter(({ type }) => type !== 'days'),
+    rows: await spoolRows(tx, withGrouped(view, counted), {
+      reply,
+      check: ([row]) => requireRowsFit(format, row?.rowCount ?? 0),
+    }),
+  };
 }

@@ -1,7 +1,7 @@
 // Where a row leads: to the same facts split further, and in the end to a day, an outlet or a call.
 import camelCase from 'lodash/camelCase.js';
 import pickBy from 'lodash/pickBy.js';
-import { monthEnd, monthStart } from '../../domain/dates/dates.js';
+import { monthEnd, monthOf, monthStart } from '../../domain/dates/dates.js';
 import { DIMENSIONS, GROUPINGS } from './dimensions.js';
 import { NONE } from './none.js';
 
@@ -20,11 +20,16 @@ function filtersFor(row, name, { from, to }, report) {
   return { [param]: row[camelCase(keys[0])] ?? NONE };
 }
 
-function outletLink(row, { filters }) {
+// An outlet opens on the report's period, unless that is this month so far, which it shows anyway.
+function outletLink(row, { filters, from, to, today }) {
+  const isCurrent = from === monthStart(monthOf(today)) && to === today;
   const outletId =
     row.outletId ?? row.doctorId ?? row.sellerId ?? filters.sellerId;
   return outletId && outletId !== NONE
-    ? { screen: 'Outlet', params: { outletId } }
+    ? {
+        screen: 'Outlet',
+        params: { outletId, ...(!isCurrent && { from, to }) },
+      }
     : null;
 }
 

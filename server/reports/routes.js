@@ -1,10 +1,11 @@
+import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import * as z from 'zod';
 import { MONTHS_IN } from '../../domain/dates/periods.js';
 import * as field from '../../domain/values/fields.js';
-import { asCsvDownload } from '../csv.js';
+import { sendExport } from '../exports/download.js';
 import { findReport, REPORTS } from './catalogue.js';
-import { spooled } from './export.js';
+import { readExport } from './export.js';
 import { filterSchema, periodOf } from './filters.js';
 import { readPeriod, readToday } from './overview.js';
 import { defaultSort } from './queries/sorting.js';
@@ -22,7 +23,7 @@ const reportQuery = filterSchema.extend({
   descending: field.optional(field.oneOf('Descending', ['true', 'false'])),
   limit: field.typed(field.whole('Limit', 0, MOST_ROWS).default(1000)),
   offset: field.typed(field.whole('Offset', 0, 1e9).default(0)),
-  format: field.oneOf('Format', ['json', 'csv']).default('json'),
+  format: field.oneOf('Format', ['json', 'csv', 'xlsx']).default('json'),
 });
 
 async function answerReport({ params, query, reply, transact }) {
@@ -36,30 +37,22 @@ async function answerReport({ params, query, reply, transact }) {
     format,
     ...filters
   } = query;
-  const withView = work =>
-    transact(async (tx, user) => {
-      const view = createView(
-        report,
-        await openScope(tx, user, filters),
-        by ?? undefined,
-      );
-      const sort = key
-        ? { key, descending: descending === 'true' }
-        : defaultSort(view);
-      return work(tx, view, sort);
-    }, READ_ONLY);
-
-  if (format === 'json')
-    return withView((tx, view, sort) =>
-      runReport(tx, view, { sort, limit, offset }),
+  const asked = report.undated ? omit(filters, 'from', 'to') : filters;
+  const result = await transact(async (tx, user) => {
+    const view = createView(
+      report,
+      await openScope(tx, user, asked),
+      by ?? undefined,
     );
-  return spooled(async write => {
-    const { from, to } = await withView(async (tx, view, sort) => {
-      await write(tx, view, sort);
-      return view.scope;
-    });
-    asCsvDownload(reply, `${report.name}-${from}-to-${to}.csv`);
-  });
+    await report.check?.(tx, view.scope);
+    const sort = key
+      ? { key, descending: descending === 'true' }
+      : defaultSort(view);
+    return format === 'json'
+      ? runReport(tx, view, { sort, limit, offset })
+      : readExport(tx, view, { sort, format, reply });
+  }, READ_ONLY);
+  return format === 'json' ? result : sendExport(reply, result);
 }
 
 export default [
@@ -99,11 +92,9 @@ export default [
     summary: 'A period’s main figures, their trends and the previous period’s',
     roles,
     manual: true,
-    query: filterSchema
-      .pick({ from: true, to: true, teamId: true })
-      .extend({
-        span: field.optional(field.oneOf('Span', Object.keys(MONTHS_IN))),
-      }),
+    query: filterSchema.pick({ from: true, to: true, teamId: true }).extend({
+      span: field.optional(field.oneOf('Span', Object.keys(MONTHS_IN))),
+    }),
     handler: ({ user, transact, query }) =>
       readPeriod(
         work => transact(work, READ_ONLY),

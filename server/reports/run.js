@@ -2,11 +2,11 @@ import omit from 'lodash/omit.js';
 import { jsonList, sql } from '../db/sql.js';
 import { DIMENSIONS, GROUPINGS } from './dimensions.js';
 import { linker } from './links.js';
-import { NONE } from './none.js';
 import { chartOf } from './queries/chart.js';
 import { totalsQuery, withGrouped } from './queries/grouped.js';
 import { pageQuery, rowsQuery } from './queries/rows.js';
 import { defaultSort } from './queries/sorting.js';
+import { describeFilters, noteOf } from './words.js';
 
 const describeColumn = ({ quietIn, ...column }, by) => ({
   ...omit(column, 'expression', 'join', 'sums', 'applies'),
@@ -24,28 +24,30 @@ export function readFigures(tx, view) {
   return tx.row(withGrouped(view, sql`select ${rowsAndTotals(view, rows)}`));
 }
 
-const describeFilters = (tx, view) =>
-  Promise.all(
-    view.activeFilters.map(async ({ param, label, value, nameOf }) => ({
-      param,
-      label,
-      value,
-      name: value === NONE ? undefined : await nameOf?.(tx, value),
-    })),
-  );
+async function describeChart(tx, view, chart, points) {
+  const labelOf = await DIMENSIONS[chart.axis].labeller?.(tx, points);
+  return {
+    ...omit(chart, 'query'),
+    points: withLinks(points, linker(view, [chart.axis])).map(
+      (point, index) => ({
+        ...point,
+        label: labelOf?.(points[index]) ?? point[chart.labelKey],
+      }),
+    ),
+  };
+}
 
 // `page` is {sort, limit, offset}.
 export async function runReport(tx, view, page) {
   const { report, scope, by, columns, ids, hasMeasure } = view;
-  const { query: chartQuery, ...chart } = chartOf(view);
-  const query = sql`select ${rowsAndTotals(view, pageQuery(view, page))}, ${jsonList(chartQuery)} as points`;
+  const chart = report.chart && chartOf(view);
+  const query = sql`select ${rowsAndTotals(view, pageQuery(view, page))}, ${chart ? jsonList(chart.query) : sql`null`} as points`;
   const [result, activeFilters] = await Promise.all([
     tx.row(withGrouped(view, query)),
     describeFilters(tx, view),
   ]);
   const { rows, points } = result;
   const { count, ...totals } = result.totals;
-  const labelOf = await DIMENSIONS[chart.axis].labeller?.(tx, points);
   const keys = [...columns.map(({ key }) => key), ...ids, 'link'];
   const mix = report.mix?.parts.every(({ key }) => hasMeasure(key))
     ? report.mix
@@ -54,7 +56,8 @@ export async function runReport(tx, view, page) {
     name: report.name,
     title: report.title,
     definition: report.definition,
-    note: scope.filters.territoryId ? report.territoryNote : undefined,
+    note: noteOf(view),
+    undated: report.undated,
     whenEmpty: report.whenEmpty,
     from: scope.from,
     to: scope.to,
@@ -76,15 +79,7 @@ export async function runReport(tx, view, page) {
     // Rows picked by their outcome, such as missed days, have nothing to chart.
     ...(!report.outcomeFilters?.some(name => scope.uses(name)) && {
       headline: report.headline.filter(hasMeasure),
-      chart: {
-        ...chart,
-        points: withLinks(points, linker(view, [chart.axis])).map(
-          (point, index) => ({
-            ...point,
-            label: labelOf?.(points[index]) ?? point[chart.labelKey],
-          }),
-        ),
-      },
+      chart: chart && (await describeChart(tx, view, chart, points)),
       mix,
     }),
   };

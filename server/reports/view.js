@@ -2,7 +2,13 @@
 import differenceBy from 'lodash/differenceBy.js';
 import { identifier, sql } from '../db/sql.js';
 import { invalid } from '../errors.js';
-import { columnsOf, GROUPINGS, hintsOf, idColumnsOf } from './dimensions.js';
+import {
+  columnsOf,
+  GROUPINGS,
+  hintsOf,
+  idColumnsOf,
+  partsOf,
+} from './dimensions.js';
 import { activeFiltersOf } from './filters.js';
 
 const REP_ID = { key: 'repId', label: 'Rep id', type: 'id', quiet: true };
@@ -31,13 +37,17 @@ export function createView(report, baseScope, by = report.groupings[0]) {
 
   const applies = column => column.applies?.(scope) ?? true;
   const measures = report.measures.flat().filter(applies);
-  const details = (report.details?.[by] ?? []).filter(applies);
+  const offered = report.details?.[by] ?? [];
+  const details = (Array.isArray(offered) ? offered : offered(scope)).filter(
+    applies,
+  );
   const labels = columnsOf(dimensions, scope);
   const figures = [
     ...differenceBy(hintsOf(dimensions, scope), details, 'key'),
     ...details.map(detailColumn),
     ...measures,
   ];
+  const codes = differenceBy(partsOf(dimensions, 'codes'), figures, 'key');
   const ids = idColumnsOf(dimensions).map(({ key }) => key);
 
   return {
@@ -50,11 +60,12 @@ export function createView(report, baseScope, by = report.groupings[0]) {
     details,
     // The columns that name a row, and all those after them.
     labels,
-    figures,
+    figures: [...figures, ...codes],
     columns: [
       ...labels,
       ...figures,
       ...(ids.includes('repId') ? [REP_ID] : []),
+      ...codes,
     ],
     ids,
     hasMeasure: key => measures.some(measure => measure.key === key),

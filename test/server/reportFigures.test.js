@@ -35,10 +35,17 @@ const ROW_KEYS = [
   'visitClass',
 ];
 const HISTORICAL = REPORTS.filter(({ name }) => name !== 'phone-sync');
-const NOT_SUMS = ['gap', 'sharePct', 'marketPct'];
+const NOT_SUMS = ['gap', 'sharePct', 'marketPct', 'unitPrice'];
 
-const keyOf = row =>
-  ROW_KEYS.filter(key => key in row)
+const REGISTER_KEYS = {
+  'call-register': ['callId'],
+  'sample-register': ['doctorId', 'productId'],
+  'visit-register': ['doctorId'],
+};
+
+const keyIn = name => row =>
+  (REGISTER_KEYS[name] ?? ROW_KEYS)
+    .filter(key => key in row)
     .map(key => String(row[key]))
     .join();
 const summedKeys = ({ columns }) =>
@@ -91,7 +98,9 @@ for (const seed of SEEDS) {
     after(() => company.server.stop());
 
     test('every figure equals a plain computation, for admin, manager and one rep', async () => {
-      const { facts, mastersAt, managers, reps } = company;
+      const { mastersAt, managers, reps, server } = company;
+      const products = await server.sql`select id, prices from products`;
+      const facts = { ...company.facts, products };
       const team = [reps[0].id, reps[1].id];
       const readers = [
         [admin, {}, {}],
@@ -115,7 +124,7 @@ for (const seed of SEEDS) {
               ...filters,
             });
             const keys = Object.keys(Object.values(expected)[0] ?? {});
-            const actual = _.mapValues(_.keyBy(rows, keyOf), row =>
+            const actual = _.mapValues(_.keyBy(rows, keyIn(name)), row =>
               _.pick(row, keys),
             );
             assert.deepEqual(
@@ -141,6 +150,7 @@ for (const seed of SEEDS) {
             ...PERIODS[1],
             ...filters,
             by,
+            limit: 10_000,
           });
           assert.equal(report.rows.length, report.count);
           for (const key of summedKeys(report))

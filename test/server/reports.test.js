@@ -180,6 +180,7 @@ test('a bad filter is refused with its cause', async () => {
     [{ by: 'colour' }, /can be grouped by product, rep/],
     [{ sort: 'colour' }, /no column colour/],
     [{ sort: 'colour', format: 'csv' }, /no column colour/],
+    [{ sort: 'colour', format: 'xlsx' }, /no column colour/],
     [{ visitClass: 'A' }, /cannot be filtered by visitClass/],
     [{ limit: -1 }, /Limit must be between/],
     [{ format: 'pdf' }, /Format must be one of/],

@@ -15,6 +15,7 @@ export default {
   definition:
     'Each line counts in the month whose statement pays it, over every month that the period touches. Approved is what lies on approved statements.',
   whenEmpty: 'Expenses appear here when reps close their days or add claims.',
+  monthly: 'Expenses',
   groupings: ['repMonth', 'rep', 'month', 'team', 'repDay'],
   drill: ['repDay'],
   facts: scope => sql`

@@ -13,6 +13,7 @@ export default {
     'Primary sales go from the company to a stockist, and secondary sales from a stockist to chemists, over every month that the period touches. An upload counts in place of the rep’s own entries for its product and month.',
   whenEmpty:
     'Sales appear here when reps enter a month’s figures or an admin uploads them.',
+  monthly: 'Sales',
   groupings: ['product', 'seller', 'territory', 'month', 'rep', 'team'],
   drill: ['rep', 'seller', 'product'],
   // The stockist buys in a primary sale and sells in a secondary one.

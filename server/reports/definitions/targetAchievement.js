@@ -23,6 +23,7 @@ export default {
   definition:
     'Achievement is the value of all secondary sales ÷ the target value, over every month that the period touches. Sales of a product that has no target count too.',
   whenEmpty: 'No targets were set and no sales were entered for these months.',
+  monthly: 'Targets and sales',
   groupings: ['repProduct', 'rep', 'product', 'team', 'month'],
   drill: ['rep', 'product'],
   // There a territory picks sales and here it picks reps, so the two would not add up.

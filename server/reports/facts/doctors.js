@@ -22,7 +22,7 @@ const monthsOf = scope =>
 const MET = sql`not deleted and outcome = 'met' and outlet_type = 'doctor'`;
 
 // A doctor who changed territory counts in the one they were in at the period's end, with all their visits.
-function visitsIn(scope) {
+export function visitsIn(scope) {
   const { territoryId } = scope.filters;
   const inPeriod = scope.inPeriod(sql`date`);
   // Follows the index calls_on_doctors. `is true` stops the planner from choosing the index on dates.

@@ -30,6 +30,9 @@ export function orderTerms(view, sort) {
   const column = sortColumn(view, sort);
   return [
     sql`${sortValue(column)} ${sort.descending ? sql`desc` : sql`asc`} nulls last`,
+    ...(view.report.thenBy ?? []).map(key =>
+      sortValue(sortColumn(view, { key })),
+    ),
     ...view.labels.filter(label => label !== column).map(sortValue),
     ...view.ids.map(identifier),
   ];

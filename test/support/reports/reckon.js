@@ -1,6 +1,7 @@
 // Each report's default rows, worked out the slow and plain way, with none of the server's SQL.
 // Every function gives {[row key]: figures}.
 import _ from 'lodash';
+import { priceAt } from '../../../domain/calls/calls.js';
 import { dateRange, monthRange } from '../../../domain/dates/dates.js';
 import { dayStatus } from '../../../domain/days/days.js';
 import { average, percent, sumMoney } from '../../../domain/values/money.js';
@@ -306,6 +307,49 @@ export function reckon(
       averagePosition: average(sum(lines, 'place'), count(lines, 'place')),
       seconds: sum(lines, 'seconds'),
     })),
+    'call-register': per(calls, 'id', ([call]) => ({
+      ..._.pick(call, 'repId', 'date', 'deviation', 'jointWithManager'),
+      outlet: call.outletName,
+      outletCode: _.find(outlets, { id: call.outletId }).code,
+      stockist: _.find(outlets, { id: call.stockistId })?.name ?? null,
+      met: Number(call.outcome === 'met'),
+      sampleQty: sum(call.samples, 'qty'),
+      orderQty: sum(call.orders, 'qty'),
+      value: sum(call.orders, 'value'),
+    })),
+    'sample-register': per(
+      linesOf(_.filter(calls, { outletType: 'doctor' }), 'samples'),
+      line => `${line.outletId},${line.productId}`,
+      lines => {
+        const product = _.find(facts.products, { id: lines[0].productId });
+        return {
+          times: lines.length,
+          qty: sum(lines, 'qty'),
+          value: sumMoney(
+            lines.map(({ qty, time }) => qty * priceAt(product, time)),
+          ),
+          lastGiven: _.max(_.map(lines, 'date')),
+        };
+      },
+    ),
+    'visit-register': per(doctors, 'id', ([doctor]) => {
+      const dates = _.map(
+        visitsTo(_.filter(calls, { outletId: doctor.id }), 'doctor'),
+        'date',
+      ).sort();
+      const daysIn = month =>
+        dates
+          .filter(date => date.startsWith(month))
+          .map(date => Number(date.slice(8)))
+          .join(', ') || null;
+      return {
+        visits: doctor.visits,
+        required: sum(doctor.owed, 'required'),
+        ...Object.fromEntries(
+          months.map(month => [`days${month.replace('-', '')}`, daysIn(month)]),
+        ),
+      };
+    }),
     expenses: per(
       monthly(facts.expenses),
       line => `${line.repId},${line.month}`,
