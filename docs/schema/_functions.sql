@@ -353,6 +353,21 @@ CREATE OR REPLACE FUNCTION public.my_id()
  STABLE PARALLEL SAFE
 RETURN (app_setting('app.user_id'::text))::uuid;
 
+CREATE OR REPLACE FUNCTION public.my_merges()
+ RETURNS TABLE(id uuid, survivor json)
+ LANGUAGE plpgsql
+ STABLE
+ SET role TO 'crm_system'
+AS $function$
+begin
+  return query
+  select d.id, (
+    select json_build_object('id', s.id, 'name', s.name, 'speciality', s.speciality,
+      'visitClass', s.visit_class, 'earlierClass', s.earlier_class, 'classFrom', s.class_from)
+    from outlets s where s.id = d.merged_into and was_listed_for(my_id(), s.id))
+  from outlets d where d.merged_into is not null and d.territory_id = any (my_past_territories());
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.my_past_territories()
  RETURNS uuid[]
  LANGUAGE sql
@@ -830,4 +845,14 @@ AS $function$
     from above join postings p on p.user_id = above.manager_id and days && daterange(from_date, to_date)
   )
   select max(upper(days)) from above where manager_id = manager
+$function$;
+
+CREATE OR REPLACE FUNCTION public.was_listed_for(rep uuid, outlet uuid)
+ RETURNS boolean
+ LANGUAGE sql
+ STABLE
+AS $function$
+  select exists (
+    select from listings l join holdings h using (territory_id)
+    where l.outlet_id = outlet and h.rep_id = rep and (h.ended_at is null or l.from_at <= h.ended_at))
 $function$;

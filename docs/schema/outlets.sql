@@ -39,9 +39,14 @@ CREATE TABLE outlets (
   focus_product_ids uuid[],
   other_area_ids uuid[],
   chemist_ids uuid[],
+  merged_into uuid,
+  merged_ids uuid[],
+  distinct_from uuid[],
   CONSTRAINT outlets_pkey PRIMARY KEY (id),
+  CONSTRAINT merged_is_retired CHECK (merged_into IS NULL OR retired),
   CONSTRAINT outlets_check CHECK (type = 'doctor'::text OR speciality IS NULL AND visit_class IS NULL),
   CONSTRAINT outlets_created_by_fkey FOREIGN KEY (created_by) REFERENCES users(id),
+  CONSTRAINT outlets_merged_into_fkey FOREIGN KEY (merged_into) REFERENCES outlets(id),
   CONSTRAINT outlets_name_check CHECK (name <> ''::text),
   CONSTRAINT outlets_route_area_id_territory_id_fkey FOREIGN KEY (route_area_id, territory_id) REFERENCES route_areas(id, territory_id),
   CONSTRAINT outlets_type_check CHECK (type = ANY (ARRAY['doctor'::text, 'chemist'::text, 'stockist'::text, 'superStockist'::text])),
@@ -49,6 +54,7 @@ CREATE TABLE outlets (
   CONSTRAINT outlets_visits_per_month_check CHECK (visits_per_month >= 0 AND visits_per_month <= 31)
 );
 
+CREATE INDEX outlets_merged ON outlets USING btree (territory_id) WHERE merged_into IS NOT NULL;
 CREATE INDEX outlets_route_area_id_idx ON outlets USING btree (route_area_id);
 CREATE INDEX outlets_territory_id_tx_idx ON outlets USING btree (territory_id, tx);
 
