@@ -510,6 +510,31 @@ begin
   return null;
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.record_list_change()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SET role TO 'crm_system'
+AS $function$
+declare
+  today date := app_today();
+  month_start date := date_trunc('month', today::timestamp);
+begin
+  if (new.visit_class, new.visits_per_month) is distinct from (old.visit_class, old.visits_per_month) then
+    delete from list_changes where outlet_id = new.id and kind = 'visits' and date >= month_start;
+    insert into list_changes (rep_id, date, outlet_id, outlet_name, kind, old_class, new_class, old_visits, new_visits)
+    values (my_id(), today, new.id, new.name, 'visits',
+      case when new.class_from > today then new.earlier_class else new.visit_class end, new.visit_class,
+      case when new.visits_from > today then new.earlier_visits_per_month else new.visits_per_month end,
+      new.visits_per_month);
+  end if;
+  if new.retired <> old.retired then
+    delete from list_changes where outlet_id = new.id and kind = 'retirement' and date >= month_start;
+    insert into list_changes (rep_id, date, outlet_id, outlet_name, kind, reason)
+    select my_id(), today, new.id, new.name, 'retirement', new.retired_reason where new.retired;
+  end if;
+  return null;
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.record_postings()
  RETURNS trigger
  LANGUAGE plpgsql

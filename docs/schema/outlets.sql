@@ -62,6 +62,7 @@ CREATE TRIGGER date_outlet_change BEFORE UPDATE OF visit_class, visits_per_month
 CREATE TRIGGER key_outlet BEFORE INSERT OR UPDATE OF name, speciality, route_area_id, code, phone, type, hospital, address, qualification, registration_no, email ON outlets FOR EACH ROW EXECUTE FUNCTION key_outlet();
 CREATE TRIGGER limit_other_areas BEFORE INSERT OR UPDATE OF route_area_id, other_area_ids ON outlets FOR EACH ROW WHEN (new.other_area_ids IS NOT NULL) EXECUTE FUNCTION limit_other_areas();
 CREATE TRIGGER list_outlets AFTER INSERT ON outlets REFERENCING NEW TABLE AS added FOR EACH STATEMENT EXECUTE FUNCTION list_outlets();
+CREATE TRIGGER record_list_change AFTER UPDATE OF visit_class, visits_per_month, retired ON outlets FOR EACH ROW WHEN (app_setting('app.role'::text) = 'rep'::text AND new.listed_from < app_today()) EXECUTE FUNCTION record_list_change();
 CREATE TRIGGER relist_outlets AFTER UPDATE ON outlets REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION relist_outlets();
 CREATE TRIGGER stamp BEFORE UPDATE ON outlets FOR EACH ROW EXECUTE FUNCTION stamp();
 

@@ -9,6 +9,7 @@ CREATE TABLE settings (
   year_start_month integer NOT NULL DEFAULT 4,
   tx xid8 NOT NULL DEFAULT pg_current_xact_id(),
   updated_at timestamp with time zone NOT NULL DEFAULT app_now(),
+  exception_limits jsonb NOT NULL DEFAULT '{}'::jsonb,
   CONSTRAINT settings_pkey PRIMARY KEY (id),
   CONSTRAINT settings_currency_check CHECK (currency ~ '^[A-Z]{3}$'::text),
   CONSTRAINT settings_id_check CHECK (id = 'company'::text),

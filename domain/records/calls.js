@@ -71,6 +71,8 @@ export default describeRecord({
   serverColumns: {
     date: 'date',
     recordedAt: 'timestamptz',
+    // Null until the call is edited, which moves `recordedAt` on.
+    firstRecordedAt: 'timestamptz',
     outletType: 'text',
     outletName: 'text',
     routeAreaId: 'uuid',

@@ -1,5 +1,6 @@
 // The rules of one call. dcrs.js runs them, since calls and their day are judged together.
 import { buildCall } from '../../../domain/calls/buildCall.js';
+import { enteredAt } from '../../../domain/calls/enteredAt.js';
 import { callLock } from '../../../domain/days/days.js';
 import { isStockist } from '../../../domain/outlets/outlets.js';
 import { invalid } from '../../errors.js';
@@ -71,5 +72,6 @@ export function callRow(record, before, facts) {
     if (!isStockist(supplier.type))
       throw invalid(`${supplier.name} is not a stockist`);
   }
+  if (before) call.firstRecordedAt = enteredAt(before);
   return call;
 }

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 import { auditsOf } from '../../../../domain/calls/audit.js';
+import { enteredAt } from '../../../../domain/calls/enteredAt.js';
+import { dateIn } from '../../../../domain/dates/dates.js';
 import { isMet, unitsOf } from '../../../../domain/days/dayReport.js';
 import { OUTLET_TYPE_LABELS } from '../../../../domain/outlets/outlets.js';
 import { SYNC_PILLS } from '../../../Content/RequestState';
@@ -8,15 +10,30 @@ import { Row, Stack } from '../../../Control/Layout/Layout';
 import ListRow from '../../../Control/List/ListRow';
 import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { useSettings } from '../../../Hooks/useRecords.js';
 import { makeStyles } from '../../../Themes/theme';
 import { joined } from '../../Territory/words';
 import { productsOf } from '../words';
+
+function EntryTime({ call }) {
+  const format = useFormat();
+  const instant = enteredAt(call);
+  const date = dateIn(instant, useSettings().timeZone);
+  return (
+    <Text variant="caption" align="center">
+      {'Entered\n'}
+      {date !== call.date && `${format.shortDate(date)}\n`}
+      {format.time(instant)}
+    </Text>
+  );
+}
 
 // `soFar` is the day's totals up to and including this call, or null if it does not count.
 export default function TimelineEntry({
   call,
   title,
   soFar,
+  showsEntry,
   productsById,
   onOpen,
   onEdit,
@@ -49,6 +66,7 @@ export default function TimelineEntry({
         <Text variant="label" bold>
           {format.time(call.time)}
         </Text>
+        {showsEntry && <EntryTime call={call} />}
         <View style={[styles.dot, !met && styles.hollow]} />
         <View style={styles.line} />
       </Stack>

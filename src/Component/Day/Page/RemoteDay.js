@@ -38,6 +38,7 @@ function listsOf(day, detail, areasById) {
       count: day.calls.length,
       content: (
         <Timeline
+          showsEntry
           day={day}
           areasById={areasById}
           productsById={keyBy(detail.products, 'id')}

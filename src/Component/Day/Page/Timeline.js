@@ -5,8 +5,14 @@ import Card from '../../../Control/Display/Card';
 import Empty from '../../../Control/Display/Empty';
 import TimelineEntry from '../Items/TimelineEntry';
 
-// With `onDelete(call)`, the calls can be changed.
-export default function Timeline({ day, productsById, areasById, onDelete }) {
+// With `onDelete(call)`, the calls can be changed. `showsEntry` adds the time at which each was entered.
+export default function Timeline({
+  day,
+  productsById,
+  areasById,
+  showsEntry,
+  onDelete,
+}) {
   const navigation = useNavigation();
   const { date, entered: calls = day.calls } = day;
   if (!calls.length) {
@@ -31,6 +37,7 @@ export default function Timeline({ day, productsById, areasById, onDelete }) {
     <TimelineEntry
       key={call.id}
       call={call}
+      showsEntry={showsEntry}
       title={labelOf(call)}
       soFar={totalsUpTo(call)}
       productsById={productsById}
