@@ -172,6 +172,12 @@ body [role='button']:focus-visible {
     display: none !important;
   }
 
+  [data-print='title']::before {
+    content: attr(data-company);
+    font: 600 13px system-ui, sans-serif;
+    text-align: center;
+  }
+
   [data-print='title'],
   [data-print='title'] * {
     color: #000 !important;

@@ -32,7 +32,8 @@ export const readDirectory = tx =>
     (select to_json(s) from (select ${settings.shown} from settings) s) as settings,
     ${jsonList(sql`select ${holidays.shown} from holidays where not deleted order by date`)} as holidays,
     ${jsonList(sql`select id, name, email, role, active, manager_id as "managerId", territory_ids as "territoryIds",
-        employee_code as "employeeCode", mobile, ${WAS_REP} as "wasRep"
+        employee_code as "employeeCode", mobile, ${WAS_REP} as "wasRep",
+        id in (select manager_id from postings where manager_id is not null) as "wasManager"
       from users order by name`)} as users,
     ${jsonList(sql`select id, name, headquarters from territories
       where app_setting('app.role') = 'admin' or id = any (my_territories()) order by name`)} as territories,

@@ -11,7 +11,9 @@ export const runReport = query((api, name, params) =>
 export const reportCsvUrl = (api, name, params) =>
   api.urlOf(pathOf(name), { ...params, format: 'csv' });
 
-export const readToday = query(api => api.get('/admin/overview/today'));
+export const readToday = query((api, team) =>
+  api.get('/admin/overview/today', team),
+);
 
 export const readPeriod = query((api, period) =>
   api.get('/admin/overview/period', period),

@@ -9,6 +9,7 @@ import { Box } from '../Control/Layout/bare';
 import IconButton from '../Control/Button/IconButton';
 import { Row, Stack } from '../Control/Layout/Layout';
 import Text from '../Control/Display/Text';
+import { useSettings } from '../Hooks/useRecords.js';
 import { makeStyles, useWide } from '../Themes/theme';
 import Shell from './Shell';
 import SyncButton from './SyncButton';
@@ -45,11 +46,12 @@ function Leading({ onBack }) {
 function Header({ title, subtitle, action, onBack }) {
   const { role } = useContext(Shell);
   const { name } = useRoute();
+  const { companyName } = useSettings();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   return (
     <Box
-      dataSet={{ surface: 'brand', print: 'title' }}
+      dataSet={{ surface: 'brand', print: 'title', company: companyName }}
       style={[
         styles.header,
         {

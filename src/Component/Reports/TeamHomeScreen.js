@@ -15,6 +15,8 @@ import { joined } from '../Day/words';
 import { greetingAt } from '../Home/greeting';
 import Dashboard, { PERIODS } from './Home/Dashboard';
 import FirstSteps from './Home/FirstSteps';
+import { teamName, useOwnTeam } from './teams';
+import { LinkedTeam } from './useOpenLink';
 
 export default function TeamHomeScreen({ navigation, route }) {
   const dispatch = useDispatch();
@@ -26,10 +28,18 @@ export default function TeamHomeScreen({ navigation, route }) {
   const directory = useDirectory().data;
 
   const chosen =
-    PERIODS.find(name => name === route.params?.period) ?? PERIODS[0];
-  const now = useQuery(readToday);
+    Object.keys(PERIODS).find(name => name === route.params?.period) ??
+    'This month';
+  const ownTeam = useOwnTeam();
+  const chosenTeam = route.params?.teamId;
+  const teamId = chosenTeam ?? ownTeam;
+  const now = useQuery(readToday, [{ teamId }]);
   const period = useQuery(readPeriod, [
-    namedPeriods(today, yearStartMonth)[chosen],
+    {
+      ...namedPeriods(today, yearStartMonth)[chosen],
+      span: PERIODS[chosen],
+      teamId,
+    },
   ]);
   const reps = now.data?.reps;
 
@@ -43,6 +53,7 @@ export default function TeamHomeScreen({ navigation, route }) {
           name={user.name}
           detail={joined([
             format.longDay(today),
+            teamName(chosenTeam, directory),
             reps && format.count(reps, 'rep'),
           ])}
         />
@@ -50,14 +61,16 @@ export default function TeamHomeScreen({ navigation, route }) {
     >
       {now.error ? (
         <Loadable {...now} />
-      ) : reps === 0 ? (
+      ) : reps === 0 && !chosenTeam ? (
         <FirstSteps role={user.role} directory={directory} />
       ) : (
-        <Dashboard
-          {...{ period, chosen }}
-          now={now.data}
-          onChoose={name => navigation.setParams({ period: name })}
-        />
+        <LinkedTeam value={teamId}>
+          <Dashboard
+            {...{ period, chosen, teamId }}
+            now={now.data}
+            onChange={navigation.setParams}
+          />
+        </LinkedTeam>
       )}
       {!wide && <MenuGrid />}
     </Screen>

@@ -19,7 +19,10 @@ import { useFormat } from '../../Hooks/useFormat.js';
 import { useSettings, useToday, useUser } from '../../Hooks/useRecords.js';
 import { useQuery } from '../../Hooks/useServer.js';
 import useGoBack from '../../Content/useGoBack';
+import TeamField from '../Reports/Page/TeamField';
+import { teamName, useHasTeams, useOwnTeam } from '../Reports/teams';
 import { reportLink, useOpenLink } from '../Reports/useOpenLink';
+import { usePinnedParams } from '../Reports/usePinnedParams';
 import Breakdown, { REPORT } from './Achievement/Breakdown';
 import { GROUPINGS } from './Achievement/columns';
 import Headline from './Achievement/Headline';
@@ -31,10 +34,10 @@ const PERIODS = [
   { value: 'quarter', label: 'Quarter to date' },
   { value: 'year', label: 'Year to date' },
 ];
-const NO_TEAM = 'none';
 // A row opens this screen again, narrowed to it and broken down further.
 const DRILLS = {
-  team: row => ({ teamId: row.teamId ?? NO_TEAM, by: 'rep' }),
+  hierarchy: ({ teamId, personId }) =>
+    teamId ? { teamId } : { repId: personId, by: 'product' },
   rep: row => ({ repId: row.repId, by: 'product' }),
   product: row => ({ productId: row.productId, by: 'rep' }),
   month: row => ({ month: row.month, period: 'month', by: 'rep' }),
@@ -44,8 +47,6 @@ const among = (options, value, otherwise) =>
   options.some(option => option.value === value) ? value : otherwise;
 
 export default function AchievementScreen({ navigation, route }) {
-  const params = route.params ?? {};
-  const { teamId, repId, productId } = params;
   const format = useFormat();
   const today = useToday();
   const isAdmin = useUser().role === 'admin';
@@ -54,7 +55,14 @@ export default function AchievementScreen({ navigation, route }) {
   const goBack = useGoBack();
   const open = useOpenLink();
 
+  const ownTeam = useOwnTeam();
+  const hasTeams = useHasTeams();
   const thisMonth = monthOf(today);
+  const params = usePinnedParams({
+    month: thisMonth,
+    teamId: !route.params?.repId && ownTeam,
+  });
+  const { teamId, repId, productId } = params;
   const month =
     isMonth(params.month) && params.month < thisMonth
       ? params.month
@@ -62,7 +70,11 @@ export default function AchievementScreen({ navigation, route }) {
   const period = among(PERIODS, params.period, 'month');
   const first = periodStart(period, month, yearStartMonth);
   const gone = timeGone(first, month, today);
-  const narrowed = { team: teamId || repId, rep: repId, product: productId };
+  const narrowed = {
+    hierarchy: repId || !hasTeams,
+    rep: repId,
+    product: productId,
+  };
   const groupings = GROUPINGS.filter(({ value }) => !narrowed[value]);
   const by = among(
     groupings,
@@ -91,8 +103,7 @@ export default function AchievementScreen({ navigation, route }) {
     : {};
   const whose =
     userById[repId]?.name ??
-    (userById[teamId] && `${userById[teamId].name}’s team`) ??
-    (teamId === NO_TEAM ? 'No manager' : undefined) ??
+    teamName(teamId, directory.data) ??
     (isAdmin ? 'Company' : 'My team');
   const months =
     first === month
@@ -108,7 +119,7 @@ export default function AchievementScreen({ navigation, route }) {
   return (
     <Screen
       title="Achievement"
-      onBack={teamId || repId || productId ? goBack : undefined}
+      onBack={teamId !== ownTeam || repId || productId ? goBack : undefined}
       action={
         isAdmin
           ? {
@@ -135,6 +146,13 @@ export default function AchievementScreen({ navigation, route }) {
           max={thisMonth}
           onChange={next => navigation.setParams({ month: next })}
         />
+        {hasTeams && !repId && (
+          <TeamField
+            hideLabel
+            value={teamId}
+            onChange={next => navigation.setParams({ teamId: next })}
+          />
+        )}
       </Grid>
       <Loadable {...summary}>
         {({ totals, rows }) => (

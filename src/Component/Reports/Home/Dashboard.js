@@ -4,34 +4,47 @@ import { useWide } from '../../../Themes/theme';
 import Columns from '../Items/Columns';
 import Skeleton from '../Items/Skeleton';
 import Stale from '../Items/Stale';
+import TeamField from '../Page/TeamField';
+import { useHasTeams } from '../teams';
 import Attention from './Attention';
 import Figures, { FiguresSkeleton } from './Figures';
 import Ranking from './Ranking';
 import Reporting from './Reporting';
 import Trends from './Trends';
 
-export const PERIODS = [
-  'This month',
-  'Last month',
-  'This quarter',
-  'This year',
-];
+// Each with the span that it is compared over.
+export const PERIODS = {
+  'This month': 'month',
+  'Last month': 'month',
+  'This quarter': 'quarter',
+  'This year': 'year',
+};
 
 // `now` is today's state, once it has come, and `period` the request for the chosen period's figures.
-export default function Dashboard({ now, period, chosen, onChoose }) {
+export default function Dashboard({ now, period, chosen, teamId, onChange }) {
   const wide = useWide();
   const data = period.data ?? period.previous;
   const stale = Boolean(data && period.loading);
+  const team = useHasTeams() && (
+    <TeamField
+      hideLabel
+      value={teamId}
+      onChange={next => onChange({ teamId: next })}
+    />
+  );
+  const periods = (
+    <ChipGroup
+      scroll
+      hideLabel
+      label="Period"
+      options={Object.keys(PERIODS).map(name => ({ value: name, label: name }))}
+      value={chosen}
+      onChange={name => onChange({ period: name })}
+    />
+  );
   const figures = (
     <>
-      <ChipGroup
-        scroll
-        hideLabel
-        label="Period"
-        options={PERIODS.map(name => ({ value: name, label: name }))}
-        value={chosen}
-        onChange={onChoose}
-      />
+      {wide ? <Columns main={periods} side={team} /> : periods}
       <Stale when={stale}>
         {period.error ? (
           <Loadable {...period} />
@@ -74,6 +87,7 @@ export default function Dashboard({ now, period, chosen, onChoose }) {
     </>
   ) : (
     <>
+      {team}
       {reporting}
       {figures}
       {attention}

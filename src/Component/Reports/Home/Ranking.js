@@ -18,6 +18,7 @@ import { reportLink, useOpenLink } from '../useOpenLink';
 import { goalTone } from '../words';
 
 const [FIRST, LAST] = [5, 3];
+const NONE_ENTERED = { place: '–', text: 'None entered', bar: { percent: 0 } };
 const MEASURES = {
   attainmentPct: { label: 'Attainment', write: 'percent' },
   coveragePct: { label: 'Coverage', write: 'percent' },
@@ -66,6 +67,10 @@ export default function Ranking({ reps, current: { from, to, callNorm } }) {
     [key, 'rep'],
     ['desc', 'asc'],
   );
+  const unsold =
+    key === 'achievementPct'
+      ? reps.filter(rep => rep.targetValue && rep[key] === null)
+      : [];
   const gonePct = timeGone(monthOf(from), monthOf(to), useToday());
   const lastFrom = Math.max(FIRST, ranked.length - LAST);
 
@@ -79,13 +84,16 @@ export default function Ranking({ reps, current: { from, to, callNorm } }) {
     return { percent: percent(value, ranked[0][key]), tone: 'brand' };
   }
 
+  const standingOf = value => ({
+    place: ranked.findIndex(other => other[key] === value) + 1,
+    text: format[write](value),
+    bar: barOf(value),
+  });
   const placeOf = row => (
     <Place
       key={row.repId}
-      place={ranked.findIndex(other => other[key] === row[key]) + 1}
       rep={row.rep}
-      text={format[write](row[key])}
-      bar={barOf(row[key])}
+      {...(row[key] === null ? NONE_ENTERED : standingOf(row[key]))}
       onPress={() => open(reportLink(report, { from, to, repId: row.repId }))}
     />
   );
@@ -127,7 +135,11 @@ export default function Ranking({ reps, current: { from, to, callNorm } }) {
         {ranked.slice(0, FIRST).map(placeOf)}
         {lastFrom > FIRST && <Divider />}
         {ranked.slice(lastFrom).map(placeOf)}
-        {ranked.length === 0 && (
+        {unsold.slice(0, FIRST).map(placeOf)}
+        {unsold.length > FIRST && (
+          <Text tone="muted">{`None entered for ${format.count(unsold.length - FIRST, 'other rep')}`}</Text>
+        )}
+        {ranked.length + unsold.length === 0 && (
           <Text tone="muted">No rep has this figure for the period yet.</Text>
         )}
       </Stack>

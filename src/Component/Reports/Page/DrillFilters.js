@@ -11,10 +11,14 @@ function nameOf({ param, label, value, name }) {
 
 // The filters that a drill-down has added, and the shortcuts to ready-made lists.
 export default function DrillFilters({
-  report: { narrowings: activeFilters, shortcuts },
+  report: { narrowings, shortcuts },
   params,
   onChange,
 }) {
+  // The team has a field of its own.
+  const activeFilters = narrowings.filter(
+    ({ param, value }) => param !== 'teamId' || value === 'none',
+  );
   const offered = shortcuts.filter(shortcut =>
     Object.entries(shortcut.params).some(
       ([param, value]) => params[param] !== value,

@@ -10,8 +10,11 @@ import PickerField from '../../../Control/Form/PickerField';
 import Select from '../../../Control/Form/Select';
 import { useSettings, useToday } from '../../../Hooks/useRecords.js';
 import { useWide } from '../../../Themes/theme';
+import { useHasTeams } from '../teams';
+import TeamField from './TeamField';
 
 const ALL = 'all';
+const NOBODY = { teamId: undefined, direct: undefined, repId: undefined };
 
 function Choice({ label, everything, options, value, onChange }) {
   return (
@@ -51,11 +54,19 @@ function Fields({ period: { from, to }, params, directory, onChange }) {
       onChange={name => name && changePeriod(presets[name])}
     />
   );
-  const reps = (directory?.users ?? []).filter(user => user.role === 'rep');
+  // A rep may have been in another team at the time, so each of the two filters clears the other.
+  const team = useHasTeams() && (
+    <TeamField
+      value={params.teamId}
+      onChange={teamId => onChange({ ...NOBODY, teamId })}
+    />
+  );
+  const reps = (directory?.users ?? []).filter(user => user.wasRep);
   return (
     <>
       {!wide && preset}
-      <Grid columns={wide ? 5 : 2}>
+      {!wide && team}
+      <Grid columns={wide ? undefined : 2} min={150}>
         {wide && preset}
         <DateField
           label="From"
@@ -67,6 +78,7 @@ function Fields({ period: { from, to }, params, directory, onChange }) {
           value={typed.to}
           onChange={date => changePeriod({ ...typed, to: date })}
         />
+        {wide && team}
         <Choice
           label="Rep"
           everything="All reps"
@@ -76,7 +88,7 @@ function Fields({ period: { from, to }, params, directory, onChange }) {
             detail: active ? email : `${email} · Inactive`,
           }))}
           value={params.repId}
-          onChange={repId => onChange({ repId })}
+          onChange={repId => onChange(repId ? { ...NOBODY, repId } : { repId })}
         />
         <Choice
           label="Territory"

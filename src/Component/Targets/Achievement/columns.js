@@ -6,7 +6,7 @@ import Text from '../../../Control/Display/Text';
 import { describePace } from '../pace';
 
 export const GROUPINGS = [
-  { value: 'team', label: 'Teams', heading: 'Team' },
+  { value: 'hierarchy', label: 'Teams', heading: 'Team' },
   { value: 'rep', label: 'Reps', heading: 'Rep' },
   { value: 'product', label: 'Products', heading: 'Product' },
   { value: 'month', label: 'Months', heading: 'Month' },
@@ -24,14 +24,14 @@ export default function achievementColumns(by, format, goneOf, wide) {
     format: (value, row) => format.wholeMoney(isKnown(row) ? value : null),
   });
   const names = {
-    team: row => row.team ?? 'No manager',
+    hierarchy: row => (row.teamId ? `${row.person}’s team` : row.person),
     rep: row => row.rep,
     product: row => [row.product, row.packSize].filter(Boolean).join(', '),
     month: row => format.month(row.month),
   };
   return [
     {
-      key: by,
+      key: by === 'hierarchy' ? 'person' : by,
       label: GROUPINGS.find(({ value }) => value === by).heading,
       width: 180,
       render: names[by],
