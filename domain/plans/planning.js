@@ -1,5 +1,6 @@
 // Filling in a month's tour plan, and asking for leave.
 import sortBy from 'lodash/sortBy.js';
+import union from 'lodash/union.js';
 import xor from 'lodash/xor.js';
 import { weekdayOf } from '../dates/dates.js';
 import {
@@ -39,6 +40,17 @@ export function standardDay(date, { templates, ...calendar }) {
     : null;
 }
 
+// What Plan my month makes of an empty date, given the day as describeDay has it. A day that was worked
+// keeps its areas. A field day may be left with none, for the planner to choose.
+export function likelyDay({ date, areaIds, calls }, week) {
+  const worked = union(
+    areaIds,
+    calls.map(call => call.routeAreaId),
+  ).filter(id => week.areasById[id]);
+  const field = { date, workType: 'field', routeAreaIds: worked };
+  return worked.length ? field : (standardDay(date, week) ?? field);
+}
+
 // The first empty day after `date`, going round to the month's start; undefined when none is left.
 export function nextEmptyDate(plan, date, leaves) {
   const empty = emptyDates(plan, leaves).filter(other => other !== date);
@@ -46,7 +58,9 @@ export function nextEmptyDate(plan, date, leaves) {
 }
 
 export const isSameDay = (a, b) =>
-  a?.workType === b?.workType && !xor(a?.routeAreaIds, b?.routeAreaIds).length;
+  a?.workType === b?.workType &&
+  !xor(a?.routeAreaIds, b?.routeAreaIds).length &&
+  !xor(a?.outletIds, b?.outletIds).length;
 
 // Why this leave clashes with the others, as a message; null if it does not.
 export function leaveClash(leave, leaves, writeDate = String) {

@@ -2,8 +2,14 @@ import sortBy from 'lodash/sortBy.js';
 import unionBy from 'lodash/unionBy.js';
 import xor from 'lodash/xor.js';
 import { templateId } from '../../domain/records/ids.js';
-import { standardDay } from '../../domain/plans/planning.js';
+import { planCalls } from '../../domain/plans/monthPlan.js';
+import { likelyDay, standardDay } from '../../domain/plans/planning.js';
 import { emptyDates, isWork } from '../../domain/plans/plans.js';
+import { selectDayOf } from '../Redux/daySelectors.js';
+import {
+  selectDaysToCome,
+  selectTerritoryIn,
+} from '../Redux/monthPlanSelectors.js';
 import {
   selectPlanVersions,
   selectStandardWeek,
@@ -39,9 +45,14 @@ const putDays = (month, days) =>
     days: sortBy(unionBy(days, plan.days, 'date'), 'date'),
   }));
 
-export const planDay = (month, { date, workType, routeAreaIds }) =>
+export const planDay = (month, { date, workType, routeAreaIds, outletIds }) =>
   putDays(month, [
-    { date, workType, routeAreaIds: isWork(workType) ? routeAreaIds : [] },
+    {
+      date,
+      workType,
+      routeAreaIds: isWork(workType) ? routeAreaIds : [],
+      ...(outletIds && { outletIds: workType === 'field' ? outletIds : [] }),
+    },
   ]);
 
 // Fills the empty days only, and resolves to how many it filled.
@@ -52,6 +63,21 @@ export const copyStandardPlan = month => async (dispatch, getState) => {
     .filter(Boolean);
   if (days.length) await dispatch(putDays(month, days));
   return days.length;
+};
+
+// Fills the empty days, and names the calls of the field days to come. What the rep has planned stays.
+export const planMonth = month => async (dispatch, getState) => {
+  const state = getState();
+  const plan = currentPlan(state, month);
+  const week = selectStandardWeek(state);
+  const filled = emptyDates(plan).map(date =>
+    likelyDay(selectDayOf(state)(date), week),
+  );
+  const named = planCalls(
+    selectDaysToCome(state)([...plan.days, ...filled]),
+    selectTerritoryIn(state, month),
+  );
+  await dispatch(putDays(month, [...named, ...filled]));
 };
 
 // Takes back a submitted plan, or starts the revision of an approved one. Changes that arrived

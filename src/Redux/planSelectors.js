@@ -47,6 +47,7 @@ export const selectStandardWeek = createSelector(
   [selectList('dayTemplates'), selectById('routeAreas'), selectCalendar],
   (templates, areasById, calendar) => ({
     ...calendar,
+    areasById,
     templates: templates.map(template => ({
       ...template,
       routeAreaIds: template.routeAreaIds.filter(id => areasById[id]),

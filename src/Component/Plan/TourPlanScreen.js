@@ -15,14 +15,17 @@ import { confirm } from '../../Control/Overlay/questions';
 import { toast, toastFailure } from '../../Control/Overlay/toast';
 import {
   discardPlan,
+  planMonth,
   reopenPlan,
   submitPlan,
 } from '../../Controller/PlanController.js';
 import { useAction } from '../../Hooks/useAction.js';
 import { useMonth } from '../../Hooks/useMonth.js';
 import { useById, useToday } from '../../Hooks/useRecords.js';
+import { selectCoverage } from '../../Redux/monthPlanSelectors.js';
 import { selectPlanVersions } from '../../Redux/planSelectors.js';
 import { selectCalendar } from '../../Redux/selectors.js';
+import { Coverage, DaysAway } from './Page/Coverage';
 import DaySheet from './Page/DaySheet';
 import PlanCalendar from './Page/PlanCalendar';
 import { PlanChanges, PlanDays } from './Page/PlanDays';
@@ -56,6 +59,8 @@ export default function TourPlanScreen() {
   const { current, approved } = useSelector(state =>
     selectPlanVersions(state, month, older),
   );
+  const coverage = useSelector(state => selectCoverage(state, month));
+  const outletsById = useById('outlets');
   const calendar = useSelector(selectCalendar);
   const areasById = useById('routeAreas');
   const today = useToday();
@@ -80,6 +85,10 @@ export default function TourPlanScreen() {
     scrollRef.current.scrollTo({ y: 0 });
     if (!incomplete && (await run(submitPlan(month))))
       toast('Tour plan submitted');
+  }
+  async function fill() {
+    if (await run(planMonth(month)))
+      toast('Month planned. Check it, then submit.');
   }
   const runIfSure = async (question, thunk) =>
     (await confirm(question)) && run(thunk);
@@ -122,7 +131,16 @@ export default function TourPlanScreen() {
           <Notice
             icon="calendar-plus"
             title="Create this month's tour plan"
-            message="Tap a day to plan it, or copy in your standard plan."
+            message="Plan my month fills in each day’s areas and calls. Or tap a day to plan it yourself."
+          />
+        )}
+        {editable && month >= thisMonth && (
+          <Button
+            variant={incomplete ? 'primary' : 'secondary'}
+            icon="auto-fix"
+            title="Plan my month"
+            disabled={busy}
+            onPress={fill}
           />
         )}
         <PlanNotices
@@ -158,7 +176,13 @@ export default function TourPlanScreen() {
                 />
               )}
             </Stack>
-            {plan.days.length > 0 && <PlanDays {...shown} />}
+            {plan.days.length > 0 && (
+              <Stack>
+                {coverage && <Coverage coverage={coverage} />}
+                <DaysAway {...shown} />
+                <PlanDays {...shown} outletsById={outletsById} />
+              </Stack>
+            )}
           </Grid>
         )}
       </Loadable>

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { isInAreas } from '../../../../domain/plans/callRules.js';
+import { sitsOn } from '../../../../domain/outlets/sittings.js';
 import {
   nextEmptyDate,
   standardDay,
@@ -8,6 +10,7 @@ import { emptyDates, isWork, leaveOn } from '../../../../domain/plans/plans.js';
 import Button from '../../../Control/Button/Button';
 import ChipGroup from '../../../Control/Button/ChipGroup';
 import Notice from '../../../Control/Display/Notice';
+import PickerField from '../../../Control/Form/PickerField';
 import Segmented from '../../../Control/Tabs/Segmented';
 import Sheet from '../../../Control/Overlay/Sheet';
 import { planDay } from '../../../Controller/PlanController.js';
@@ -17,12 +20,14 @@ import {
   selectAreaOptions,
   selectStandardWeek,
 } from '../../../Redux/planSelectors.js';
+import { selectOutletOptions } from '../outletOptions';
 import { WORK_TYPE_OPTIONS } from '../workTypes';
 
 // Plans one day after another: `onDate` hears the next empty one, or undefined to close.
 export default function DaySheet({ plan, date, onDate }) {
   const format = useFormat();
   const areas = useSelector(selectAreaOptions);
+  const outlets = useSelector(selectOutletOptions);
   const week = useSelector(selectStandardWeek);
   const [edit, setEdit] = useState(null);
   const [failure, setFailure] = useState(null);
@@ -34,13 +39,19 @@ export default function DaySheet({ plan, date, onDate }) {
   const routeAreaIds = day.routeAreaIds.filter(id =>
     areas.some(area => area.value === id),
   );
+  const callable = outlets.filter(
+    ({ outlet }) => isInAreas(outlet, routeAreaIds) && sitsOn(outlet, date),
+  );
+  const outletIds = day.outletIds?.filter(id =>
+    callable.some(option => option.value === id),
+  );
   const holiday = week.holidays.find(each => each.date === date);
   const left = emptyDates(plan, week.leaves).length;
   const close = () => onDate(undefined);
 
   async function save() {
     setFailure(null);
-    if (await run(planDay(plan.month, { ...day, routeAreaIds })))
+    if (await run(planDay(plan.month, { ...day, routeAreaIds, outletIds })))
       onDate(nextEmptyDate(plan, date, week.leaves));
   }
 
@@ -81,6 +92,17 @@ export default function DaySheet({ plan, date, onDate }) {
             : 'A call outside the day’s areas counts as a deviation.'
         }
       />
+      {day.workType === 'field' && callable.length > 0 && (
+        <PickerField
+          multiple
+          label="Planned calls"
+          placeholder="Proposed on the day"
+          hint="Places that you leave are filled on the day, up to the norm."
+          options={callable}
+          value={outletIds}
+          onChange={ids => setEdit({ ...day, outletIds: ids })}
+        />
+      )}
     </Sheet>
   );
 }
