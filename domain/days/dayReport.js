@@ -44,14 +44,19 @@ export function callTotals(calls, calendar = {}) {
   };
 }
 
+// The rep goes by a revision before it is decided. `halfDay` is what the day's other half is.
+function planToWorkBy(date, revision, calls, calendar) {
+  if (!revision) return plannedDay(date, calendar);
+  const half = revision.half || calls.length > 0;
+  const revisions = half ? [revision] : [{ ...revision, state: 'approved' }];
+  const plan = plannedDay(date, { ...calendar, revisions });
+  return plan && half ? { ...plan, halfDay: revision.workType } : plan;
+}
+
 // `calendar` is {plans, leaves, revisions, holidays, weeklyOff, joinedOn}.
 export function describeDay(date, { dcr, calls = [], calendar }, today) {
-  const planned = plannedDay(date, calendar);
   const revision = revisionOn(date, calendar);
-  const plan =
-    planned && revision?.half
-      ? { ...planned, halfDay: revision.workType }
-      : planned;
+  const plan = planToWorkBy(date, revision, calls, calendar);
   const planHasAreas = plan?.workType === 'field' && plan.routeAreaIds.length;
   const facts = { ...calendar, dcr, callCount: calls.length };
   return {

@@ -1,6 +1,7 @@
 import { notFound } from '../errors.js';
 import callRegister from './definitions/callRegister.js';
 import dailyActivity from './definitions/dailyActivity.js';
+import daysWorked from './definitions/daysWorked.js';
 import expenses from './definitions/expenses.js';
 import orderBooking from './definitions/orderBooking.js';
 import phoneSync from './definitions/phoneSync.js';
@@ -29,6 +30,7 @@ export const REPORTS = [
   repScorecard,
   dailyActivity,
   reportingStatus,
+  daysWorked,
   planAdherence,
   specialityCoverage,
   visitFrequency,
