@@ -1,10 +1,31 @@
 // Whom a rep should see on a day, and how much of that was done.
+import groupBy from 'lodash/groupBy.js';
+import sortBy from 'lodash/sortBy.js';
+import xor from 'lodash/xor.js';
 import { isMet } from '../days/dayReport.js';
 import { isListed } from '../outlets/outlets.js';
+import { hasBirthday, opensAt } from '../outlets/sittings.js';
+import { doctorPlaces, isInAreas } from '../plans/callRules.js';
+import {
+  byPriority,
+  fieldDaysAfter,
+  proposeCalls,
+  reasonFor,
+} from '../plans/dayProposal.js';
+import { plannedDay } from '../plans/plans.js';
+import { nameKey } from '../values/search.js';
 
-const mostOverdueFirst = (a, b) =>
-  b.atStart.overdue - a.atStart.overdue ||
-  (a.outlet.name < b.outlet.name ? -1 : 1);
+// Those who keep no hours fill the gap between the morning and evening sittings.
+const ANY_TIME = '13:00';
+
+// By sitting hours. A hospital's doctors stay together, where the first of them sits.
+function inVisitOrder(rows) {
+  const opening = row => opensAt(row.outlet) ?? ANY_TIME;
+  const stops = groupBy(sortBy(rows, opening), ({ outlet }) =>
+    outlet.hospital ? `at ${nameKey(outlet.hospital)}` : outlet.id,
+  );
+  return Object.values(stops).flat();
+}
 
 // The call to show for each outlet: the last one that met it, else the last attempt.
 export function callsByOutlet(calls) {
@@ -17,31 +38,59 @@ export function callsByOutlet(calls) {
   return found;
 }
 
-// The outlets of the day's areas that were owed a visit when it began are its planned calls. Once stored
-// on the day they stay as they were; an outlet that turns up later is listed too, but is not planned.
-export function owedOutlets(day, { outlets, repId, progressOf }) {
-  const { date } = day;
-  const areas = new Set(day.areaIds);
+const isInField = plan => !plan || plan.workType === 'field';
+
+// The planned calls stored on a day, if any. Its first call fixes them; until then they lapse if the
+// day is replanned in other areas, or as something other than field work.
+export function storedPlannedIds({ dcr, plan, areaIds, calls }) {
+  if (!dcr?.plannedOutletIds?.length) return undefined;
+  if (calls.length || dcr.closedAt) return dcr.plannedOutletIds;
+  const replanned =
+    !isInField(plan) ||
+    (dcr.areaIds?.length && xor(dcr.areaIds, areaIds).length);
+  return replanned ? undefined : dcr.plannedOutletIds;
+}
+
+export const canChangePlanned = ({ lock, calls, plan }) =>
+  !lock && !calls.length && isInField(plan);
+
+// The day's planned calls in visiting order: the stored `plannedIds`, else the app's proposal. After them
+// come the others in its areas who are owed a visit or have a birthday, and outlets added that day.
+export function owedOutlets(
+  day,
+  { outlets, repId, progressOf, calendar, norms },
+) {
+  const { date, closed } = day;
   const stored = new Set(day.plannedIds);
+  const laterDays = fieldDaysAfter(date, calendar);
   const rows = [];
   for (const outlet of outlets) {
+    const planned = stored.has(outlet.id);
     const added = outlet.createdBy === repId && outlet.listedFrom === date;
     const inAreas =
-      areas.has(outlet.routeAreaId) && isListed(outlet, date, date);
-    if (!stored.has(outlet.id) && (outlet.retired || !(inAreas || added)))
-      continue;
+      isInAreas(outlet, day.areaIds) && isListed(outlet, date, date);
+    if (!planned && (closed || outlet.retired || !(inAreas || added))) continue;
     const atStart = progressOf(outlet, { date, atDayStart: true });
-    const planned =
-      stored.size || day.closed ? stored.has(outlet.id) : atStart.due && !added;
-    if (planned || (!day.closed && (added || atStart.due)))
-      rows.push({
-        outlet,
-        planned,
-        added,
-        atStart,
-      });
+    if (planned || added || atStart.due || hasBirthday(outlet, date)) {
+      const reason = reasonFor(outlet, atStart, { date, laterDays });
+      rows.push({ outlet, planned, added, atStart, reason });
+    }
   }
-  return rows.sort(mostOverdueFirst);
+
+  const ranked = byPriority(rows, date);
+  const plan = plannedDay(date, calendar);
+  if (!stored.size && isInField(plan)) {
+    const named = plan?.outletIds ?? [];
+    const proposed = proposeCalls(
+      ranked.filter(row => !row.added || named.includes(row.outlet.id)),
+      { places: doctorPlaces(norms, day.half), named },
+    );
+    for (const row of proposed) row.planned = true;
+  }
+  return [
+    ...inVisitOrder(ranked.filter(row => row.planned)),
+    ...ranked.filter(row => !row.planned),
+  ];
 }
 
 // The worklist: those rows, each with the call to show for its outlet.

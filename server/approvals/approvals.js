@@ -8,6 +8,7 @@ import { conflict, forbidden, invalid, notFound } from '../errors.js';
 import { settleFrom } from '../expenses/pay.js';
 import { readRestoreOf } from '../expenses/returned.js';
 import { readMonth } from '../history/months.js';
+import { readCoverage } from './coverage.js';
 import { decisionsOn, lastRejection } from './decisions.js';
 
 // A decided statement lets the pay of its days, and of those that it or a later one adjusts, be recalculated.
@@ -46,6 +47,7 @@ export const KINDS = {
     table: tourPlans,
     samePeriod: SAME_MONTH,
     shownWith: ['tourPlans', 'areas', 'leaves'],
+    readFacts: readCoverage,
     afterDecision: reviewItsDays,
   },
   leave: {

@@ -29,7 +29,7 @@ const LISTS = {
     month,
   }) => sql`select ${dayRevisions.shown} from day_revisions
     where ${live(repId)} and date between ${monthStart(month)} and ${monthEnd(month)} order by date`,
-  areas: period => sql`select id, name from route_areas where id in (
+  areas: period => sql`select id, name, category from route_areas where id in (
     select (jsonb_path_query(days, '$[*].routeAreaIds[*]') #>> '{}')::uuid
     from tour_plans where ${inMonth(period)})`,
   // The closed days behind the month's automatic lines.

@@ -1,3 +1,6 @@
+import union from 'lodash/union.js';
+import without from 'lodash/without.js';
+import xor from 'lodash/xor.js';
 import * as z from 'zod';
 import { closingOf, isLate, revisionLock } from '../../domain/days/days.js';
 import { possibleStay, startAreaOf } from '../../domain/days/nights.js';
@@ -6,7 +9,11 @@ import { dayId, revisionId } from '../../domain/records/ids.js';
 import { NOT_YET } from '../../domain/days/dayRanges.js';
 import { closeFields } from '../../domain/records/dcrs.js';
 import unlockRequests from '../../domain/records/unlockRequests.js';
-import { plannedIdsOf } from '../../domain/calls/worklist.js';
+import {
+  canChangePlanned,
+  plannedIdsOf,
+  storedPlannedIds,
+} from '../../domain/calls/worklist.js';
 import { selectDayOf, selectDcrs } from '../Redux/daySelectors.js';
 import {
   selectById,
@@ -52,18 +59,14 @@ const saveDay = (date, change) => (dispatch, getState) =>
   dispatch(saveRecord(...dayChange(getState(), date, change)));
 
 const plannedIdsIn = (state, day) =>
-  day.dcr?.plannedOutletIds?.length
-    ? day.dcr.plannedOutletIds
-    : plannedIdsOf(selectWorklist(state, day));
+  storedPlannedIds(day) ?? plannedIdsOf(selectWorklist(state, day));
 
 // What to save with a new call, so that its day exists and has its planned calls fixed.
 export function changesToBegin(state, date) {
   const day = selectDayOf(state)(date);
   if (day.lock) return [];
-  const plannedOutletIds = day.dcr?.plannedOutletIds?.length
-    ? []
-    : plannedIdsIn(state, day);
-  if (plannedOutletIds.length)
+  const plannedOutletIds = plannedIdsIn(state, day);
+  if (xor(plannedOutletIds, day.dcr?.plannedOutletIds ?? []).length)
     return [dayChange(state, date, { plannedOutletIds })];
   return day.dcr && !reopening(state, date) ? [] : [dayChange(state, date)];
 }
@@ -79,6 +82,21 @@ export const pickAreas = (date, areaIds) => async (dispatch, getState) => {
   });
   await dispatch(saveDay(date, { areaIds, plannedOutletIds }));
 };
+
+// `add` and `drop` are outlet ids, and either may be left out.
+export const changePlannedCalls =
+  (date, { add, drop }) =>
+  async (dispatch, getState) => {
+    const day = dispatch(readDay(date));
+    if (!canChangePlanned(day))
+      throw new Error(
+        day.lock ??
+          'Planned calls can only be changed on a field day, before its first call.',
+      );
+    const kept = without(plannedIdsIn(getState(), day), drop);
+    const plannedOutletIds = add ? union(kept, [add]) : kept;
+    await dispatch(saveDay(date, { areaIds: day.areaIds, plannedOutletIds }));
+  };
 
 const closingFacts = (state, { calls }) => ({
   ...selectCalendar(state),

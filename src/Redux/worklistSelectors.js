@@ -2,8 +2,14 @@ import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual.js';
 import memoize from 'lodash/memoize.js';
 import pickBy from 'lodash/pickBy.js';
-import { owedOutlets, withCalls } from '../../domain/calls/worklist.js';
-import { selectList, selectUser } from './selectors.js';
+import {
+  owedOutlets,
+  storedPlannedIds,
+  withCalls,
+} from '../../domain/calls/worklist.js';
+import { monthOf } from '../../domain/dates/dates.js';
+import { normsFor } from '../../domain/outlets/outlets.js';
+import { selectCalendar, selectList, selectUser } from './selectors.js';
 import { selectProgressOf } from './visitSelectors.js';
 
 const selectUnsentBefore = memoize(date =>
@@ -26,24 +32,38 @@ function progressBefore(state, date) {
 }
 
 const owedOn = weakMapMemoize(
-  (outlets, progressOf, repId, date, closed, areaIds, plannedIds) =>
+  (
+    outlets,
+    progressOf,
+    calendar,
+    norms,
+    repId,
+    date,
+    closed,
+    half,
+    areaIds,
+    plannedIds,
+  ) =>
     owedOutlets(
-      { date, closed, areaIds, plannedIds },
-      { outlets, progressOf, repId },
+      { date, closed, half, areaIds, plannedIds },
+      { outlets, progressOf, calendar, norms, repId },
     ),
 );
 
 export const selectWorklist = createSelector(
   [
-    (state, { date, closed, areaIds, dcr }) =>
+    (state, day) =>
       owedOn(
         selectList('outlets')(state),
-        progressBefore(state, date),
+        progressBefore(state, day.date),
+        selectCalendar(state),
+        normsFor(selectList('visitNorms')(state), monthOf(day.date)),
         selectUser(state)?.id,
-        date,
-        closed,
-        areaIds,
-        dcr?.plannedOutletIds,
+        day.date,
+        day.closed,
+        day.revision?.half,
+        day.areaIds,
+        storedPlannedIds(day),
       ),
     (state, day) => day.calls,
   ],

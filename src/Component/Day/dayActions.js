@@ -7,6 +7,7 @@ const onDemand =
     return dispatch(controller[name](...args));
   };
 
+export const changePlannedCalls = onDemand('changePlannedCalls');
 export const pickAreas = onDemand('pickAreas');
 export const requestUnlock = onDemand('requestUnlock');
 export const settleAsNotWorked = onDemand('settleAsNotWorked');

@@ -11,6 +11,7 @@ import { selectCompanyCalendar } from '../../../Redux/planSelectors.js';
 import StatementLines from '../../Expenses/Page/StatementLines';
 import StatementTotals from '../../Expenses/Page/StatementTotals';
 import { leaveLength } from '../../Leave/describeLeave';
+import { Coverage, DaysAway } from '../../Plan/Page/Coverage';
 import PlanCalendar from '../../Plan/Page/PlanCalendar';
 import { PlanChanges, PlanDays } from '../../Plan/Page/PlanDays';
 import RestoreNotices from './RestoreNotices';
@@ -27,8 +28,10 @@ export function PlanView({ request }) {
       {approved && request.state === 'submitted' ? (
         <PlanChanges {...shown} approved={approved} />
       ) : null}
+      {request.coverage && <Coverage coverage={request.coverage} />}
+      <DaysAway {...shown} />
       <PlanCalendar {...shown} />
-      <PlanDays {...shown} />
+      <PlanDays {...shown} outletsById={keyBy(request.outlets, 'id')} />
     </>
   );
 }

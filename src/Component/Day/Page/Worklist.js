@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition.js';
-import { useCallback } from 'react';
-import { isDone } from '../../../../domain/calls/worklist.js';
+import { useCallback, useState } from 'react';
+import { canChangePlanned, isDone } from '../../../../domain/calls/worklist.js';
+import { hasBirthday } from '../../../../domain/outlets/sittings.js';
+import Section from '../../../Content/Section';
 import Card from '../../../Control/Display/Card';
 import Empty from '../../../Control/Display/Empty';
 import { useById, useList } from '../../../Hooks/useRecords.js';
 import WorklistRow from '../Items/WorklistRow';
+import { usePlannedCalls } from '../usePlannedCalls';
 import { planName } from '../words';
 import AreaPicker from './AreaPicker';
 import Capped from './Capped';
@@ -16,7 +19,9 @@ function rowsOf(worklist) {
   const [called, untried] = partition(worklist, row => row.call);
   called.sort((a, b) => (a.call.time < b.call.time ? 1 : -1));
   // What the rep has just added is what they mean to call on.
-  return { waiting: partition(untried, row => row.added).flat(), called };
+  const [added, listed] = partition(untried, row => row.added);
+  const [planned, others] = partition(listed, row => row.planned);
+  return { waiting: [...added, ...planned], others, called };
 }
 
 function NoOutlets({ date }) {
@@ -69,20 +74,31 @@ export default function Worklist({ day, brief }) {
     },
     [navigation, date, locked],
   );
-  const { waiting, called } = rowsOf(worklist);
+  const { swap, add, sheet } = usePlannedCalls(day);
+  const [unfolded, setUnfolded] = useState(false);
+  const { waiting, others, called } = rowsOf(worklist);
   if (!outlets.length && !lock) return <NoOutlets date={date} />;
 
   const picking = day.picksAreas && !lock;
+  const planning = !brief && canChangePlanned(day);
+  const [birthdays, due] = partition(others, row =>
+    hasBirthday(row.outlet, date),
+  );
+  const folded = waiting.length > 0 && !unfolded;
 
-  const renderRow = ({ outlet, call, planned, added }) => (
+  const renderRow = ({ outlet, call, planned, added, reason }) => (
     <WorklistRow
       key={outlet.id}
-      {...{ outlet, call, planned, added, date, areasById }}
+      {...{ outlet, call, planned, added, reason, date, areasById }}
       dense={brief}
       onOpen={open}
+      onPlan={planning && (planned ? swap : add)}
     />
   );
-  const next = [...waiting.slice(0, HOME_ROWS.waiting), ...called];
+  const next = [
+    ...[...waiting, ...others].slice(0, HOME_ROWS.waiting),
+    ...called,
+  ];
 
   return (
     <>
@@ -99,7 +115,30 @@ export default function Worklist({ day, brief }) {
           <Capped key={date} items={waiting}>
             {renderRow}
           </Capped>
+          {birthdays.map(renderRow)}
+          {due.length > 0 && (
+            <Section
+              title="Also due"
+              detail={due.length}
+              action={
+                waiting.length > 0 && {
+                  label: folded ? 'Show' : 'Hide',
+                  onPress: () => setUnfolded(folded),
+                }
+              }
+            >
+              {!folded && (
+                <Capped key={date} items={due}>
+                  {renderRow}
+                </Capped>
+              )}
+            </Section>
+          )}
+          {called.length > 0 && due.length > 0 && (
+            <Section title="Called on" detail={called.length} />
+          )}
           {called.map(renderRow)}
+          {sheet}
         </>
       )}
     </>
