@@ -21,6 +21,7 @@ const zones = [
   {
     target: ['./src/Control', './src/Themes'],
     from: './domain',
+    except: ['./values/search.js'],
     message: 'Control and Themes know no business rule.',
   },
   { target: './src/Component', from: './src/Navigation' },

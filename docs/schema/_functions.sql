@@ -314,6 +314,18 @@ begin
   return new;
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.limit_other_territories()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SET role TO 'crm_system'
+AS $function$
+begin
+  select array_agg(id order by place) into new.other_territory_ids
+  from unnest(new.other_territory_ids) with ordinality given (id, place) join territories using (id)
+  where id <> new.territory_id and new.type in ('stockist', 'superStockist');
+  return new;
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.list_outlets()
  RETURNS trigger
  LANGUAGE plpgsql
@@ -395,14 +407,12 @@ AS $function$
 begin
   return query
   select o.id, (
-    select coalesce(json_agg(json_build_object('date', m.date, 'byHolder', exists (
-      select from holdings h where h.rep_id = m.rep_id and h.territory_id = o.territory_id and h.ended_at is null
-    )) order by m.date desc), '[]')
+    select coalesce(json_agg(m.date order by m.date desc), '[]')
     from (
-      select c.date, c.rep_id from calls c
+      select c.date from calls c
       where c.outlet_id = o.id and c.time >= since - 1 and c.date >= since and c.outcome = 'met' and not c.deleted
       union all (
-        select c.date, c.rep_id from calls c
+        select c.date from calls c
         where c.outlet_id = o.id and c.time < since + 2 and c.date < since and c.outcome = 'met' and not c.deleted
         order by c.time desc limit 1)
     ) m)
@@ -411,29 +421,44 @@ begin
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.outlet_recalls(ids uuid[], held_from date)
- RETURNS TABLE(id uuid, calls json)
+ RETURNS TABLE(id uuid, calls json, more_visits integer, more_orders integer)
+ LANGUAGE plpgsql
+ STABLE
+ SET role TO 'crm_system'
+AS $function$
+declare
+  me uuid := my_id();
+  this_month date := date_trunc('month', app_today()::timestamp);
+begin
+  return query
+  select o.id, lacking.* from outlets o, lateral (
+    select json_agg((select visit_summary(c) from calls c where c.id = v.id) order by time desc) filter (where needed),
+      count(*) filter (where not needed)::int, count(*) filter (where ordered and not needed)::int
+    from (
+      select c.id, c.rep_id, c.date, c.time, orders <> '[]' as ordered,
+        c.date >= this_month or row_number() over newer <= 3
+          or (outcome = 'met' and count(*) filter (where outcome = 'met') over newer = 1)
+          or (orders <> '[]' and count(*) filter (where orders <> '[]') over newer = 1) as needed
+      from calls c where c.outlet_id = o.id and not c.deleted
+      window newer as (order by c.time desc rows unbounded preceding)
+    ) v
+    where v.rep_id <> me or v.date < held_from
+  ) lacking
+  where o.id = any (ids) and o.territory_id = any (my_territories());
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.outlet_visits(outlet uuid)
+ RETURNS TABLE(visits json)
  LANGUAGE plpgsql
  STABLE
  SET role TO 'crm_system'
 AS $function$
 begin
   return query
-  select o.id, (
-    select json_agg(json_build_object(
-      'id', c.id, 'repId', c.rep_id, 'repName', (select u.name from users u where u.id = c.rep_id),
-      'outletId', c.outlet_id, 'date', c.date, 'time', iso(c.time), 'outcome', c.outcome, 'reason', c.reason,
-      'productsDetailed', c.products_detailed, 'samples', c.samples, 'orders', c.orders,
-      'orderValue', c.order_value, 'stockistId', c.stockist_id, 'notes', c.notes,
-      'nextObjective', c.next_objective) order by c.time desc)
-    from (
-      select *, row_number() over (order by time desc) as place,
-        count(*) filter (where orders <> '[]') over (order by time desc rows unbounded preceding) as orders_so_far
-      from calls c where c.outlet_id = o.id and not c.deleted
-    ) c
-    where (c.place <= 3 or (c.orders <> '[]' and c.orders_so_far = 1))
-      and (c.rep_id <> my_id() or c.date < held_from))
+  select (select coalesce(json_agg(visit_summary(c) order by c.time desc), '[]')
+    from calls c where c.outlet_id = o.id and not c.deleted)
   from outlets o
-  where o.id = any (ids) and (app_setting('app.role') = 'admin' or o.territory_id = any (my_territories()));
+  where o.id = outlet and (app_setting('app.role') = 'admin' or o.territory_id = any (my_territories()));
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.outlets_called_since(seen pg_snapshot, held_from date)
@@ -580,6 +605,18 @@ begin
     new.prices := new.prices || jsonb_build_object('from', iso(app_now()), 'price', new.price);
   end if;
   return new;
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.record_stockist_territories()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SET role TO 'crm_system'
+AS $function$
+begin
+  update stockist_territories set ended_at = app_now() where outlet_id = new.id and ended_at is null;
+  insert into stockist_territories select unnest(new.other_territory_ids), new.id
+  on conflict (territory_id, outlet_id) do update set ended_at = null;
+  return null;
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.record_target_changes()
@@ -776,6 +813,22 @@ CREATE OR REPLACE PROCEDURE public.share_with_all(IN name regclass)
  LANGUAGE sql
 AS $procedure$ call share(name, '(select my_id()) is not null') $procedure$;
 
+CREATE OR REPLACE FUNCTION public.shared_stockists(territory_ids uuid[])
+ RETURNS TABLE(id uuid, territory_id uuid, ended_at timestamp with time zone, type text, name text, code text, phone text, address text, retired boolean, area_name text, territory_name text, tx xid8, updated_at timestamp with time zone)
+ LANGUAGE plpgsql
+ STABLE ROWS 5
+ SET role TO 'crm_system'
+AS $function$
+begin
+  return query
+  select o.id, s.territory_id, s.ended_at, o.type, o.name, o.code, o.phone, o.address, o.retired, a.name, t.name,
+    o.tx, o.updated_at
+  from stockist_territories s join outlets o on o.id = s.outlet_id
+    join route_areas a on a.id = o.route_area_id join territories t on t.id = o.territory_id
+  where s.territory_id = any (territory_ids)
+    and (app_setting('app.role') = 'admin' or s.territory_id = any (my_past_territories()));
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.sort_key(name text)
  RETURNS text
  LANGUAGE sql
@@ -870,6 +923,19 @@ AS $function$
     from above join postings p on p.user_id = above.manager_id and days && daterange(from_date, to_date)
   )
   select max(upper(days)) from above where manager_id = manager
+$function$;
+
+CREATE OR REPLACE FUNCTION public.visit_summary(c calls)
+ RETURNS json
+ LANGUAGE sql
+ STABLE
+AS $function$
+  select json_build_object(
+    'id', c.id, 'repId', c.rep_id, 'repName', (select u.name from users u where u.id = c.rep_id),
+    'outletId', c.outlet_id, 'date', c.date, 'time', iso(c.time), 'outcome', c.outcome, 'reason', c.reason,
+    'productsDetailed', c.products_detailed, 'samples', c.samples, 'orders', c.orders,
+    'orderValue', c.order_value, 'stockistId', c.stockist_id, 'rcpa', c.rcpa, 'notes', c.notes,
+    'nextObjective', c.next_objective)
 $function$;
 
 CREATE OR REPLACE FUNCTION public.was_listed_for(rep uuid, outlet uuid)

@@ -30,8 +30,8 @@ export const openObjective = visits =>
   visits.find(call => call.nextObjective || call.outcome === 'met')
     ?.nextObjective;
 
-// The outlet's usual products first, then new ones. Otherwise `products` keep their order.
-export function rankProducts(products, visits) {
+// The outlet's focus products first, then its usual ones, then new ones. Otherwise `products` keep their order.
+export function rankProducts(products, visits, focusIds) {
   const uses = new Map();
   for (const call of visits.slice(0, VISITS_FOR_HABITS)) {
     const lines = [...call.samples, ...call.orders];
@@ -40,6 +40,9 @@ export function rankProducts(products, visits) {
     for (const id of new Set(ids))
       uses.set(id, (uses.get(id) ?? -uses.size / 1e4) + 1);
   }
+  focusIds?.forEach((id, index) =>
+    uses.set(id, VISITS_FOR_HABITS + focusIds.length - index),
+  );
   const weight = product => uses.get(product.id) ?? (product.isNew ? 0.5 : 0);
   return [...products].sort((a, b) => weight(b) - weight(a));
 }

@@ -5,13 +5,9 @@ const DAYS_A_MONTH = 30;
 const NEVER_SEEN_DAYS = 10_000;
 
 // An outlet's visits in the month of `date`, from its `calls`, newest first. With `atDayStart` the
-// date's own calls are left out. `done` counts the days on which this rep met it; `lastVisit` is anyone's.
+// date's own calls are left out. `done` counts the days on which anyone met it.
 // `overdue` is the days past its usual gap between visits, to sort by.
-export function visitProgress(
-  outlet,
-  calls,
-  { norms, repId, date, atDayStart },
-) {
+export function visitProgress(outlet, calls, { norms, date, atDayStart }) {
   const first = monthStart(monthOf(date));
   const metOn = new Set();
   let lastVisit = null;
@@ -24,7 +20,7 @@ export function visitProgress(
       continue;
     lastVisit ??= call.date;
     if (call.date < first) break;
-    if (call.repId === repId) metOn.add(call.date);
+    metOn.add(call.date);
   }
   const required = visitsRequired(norms, outlet, date);
   const waited = lastVisit ? daysBetween(lastVisit, date) : NEVER_SEEN_DAYS;

@@ -1,13 +1,15 @@
 // What the outlet form and the admin's routes take.
 import * as z from 'zod';
 import * as field from '../values/fields.js';
-import outlets from '../records/outlets.js';
-import { digitsOf, fold } from '../values/search.js';
+import { idList } from '../records/describe.js';
+import outlets, { optionalList } from '../records/outlets.js';
+import { digitsOf, matchKey } from '../values/search.js';
 
 export const OUTLETS_AT_ONCE = 1_000;
 
 export const adminOutlet = outlets.form.extend({
   code: field.optional(field.name('Code')),
+  otherTerritoryIds: optionalList(idList('Other territories', 500)),
 });
 
 export const outletsChange = adminOutlet
@@ -44,7 +46,7 @@ export const withConsequences = change => ({
   ...(change.retired === false && { retiredReason: null }),
 });
 
-export const specialityKey = text => fold(text).replace(/ /g, '');
+export const specialityKey = matchKey;
 
 // A speciality as those in use spell it, so that reports do not split on case, accents or punctuation.
 export const spellingInUse = (speciality, inUse) =>

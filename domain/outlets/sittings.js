@@ -17,3 +17,11 @@ export function hasBirthday({ birthday }, date) {
   const thisYear = `${date.slice(0, 4)}-${birthday}`;
   return isDate(thisYear) ? date === thisYear : date.endsWith('-02-28');
 }
+
+export const DAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
+export const daysText = days =>
+  DAY_NAMES.filter((_, index) => days?.includes(index + 1)).join(', ');
+
+export const hoursText = hours =>
+  (hours ?? []).map(({ from, to }) => `${from}–${to}`).join(', ');

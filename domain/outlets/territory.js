@@ -11,8 +11,9 @@ import {
 } from '../dates/dates.js';
 import { percent } from '../values/money.js';
 import { isListed, OUTLET_TYPES } from './outlets.js';
+import { areaIdsOf } from './sittings.js';
 import { plannedDay } from '../plans/plans.js';
-import { holdsAll, queryWords } from '../values/search.js';
+import { holdsAll, queryWords, sortByName } from '../values/search.js';
 
 export const TAB_TYPES = {
   route: OUTLET_TYPES,
@@ -55,7 +56,7 @@ export function filterOutlets(
       holdsAll(row.searchKey, words) &&
       row.retired === retired &&
       types.indexOf(row.type) >= 0 &&
-      (!areaId || row.routeAreaId === areaId) &&
+      (!areaId || areaIdsOf(row).includes(areaId)) &&
       (!visitClass || (row.visitClass ?? UNSPECIFIED) === visitClass) &&
       (!speciality || (row.speciality ?? UNSPECIFIED) === speciality) &&
       (!visited || visited(row.progress)),
@@ -79,6 +80,18 @@ export const countOutlets = rows =>
     countBy(
       rows.filter(row => !row.retired),
       'type',
+    ),
+  );
+
+// A doctor's usual chemists, or the doctors whose usual chemist this is.
+export const linkedOutlets = (outlet, others) =>
+  sortByName(
+    others.filter(
+      other =>
+        !other.retired &&
+        (other.type === 'chemist'
+          ? outlet.chemistIds?.includes(other.id)
+          : outlet.type === 'chemist' && other.chemistIds?.includes(outlet.id)),
     ),
   );
 

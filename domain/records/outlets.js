@@ -28,14 +28,22 @@ const visitDays = () =>
     .list('Sitting days', field.whole('Sitting day', 1, 7), 7)
     .overwrite(days => sortBy(uniq(days)));
 
+const isTime = text => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+
+// Checked as a whole, so that the form shows a fault beside the field.
 function visitHours() {
-  const time = field
-    .text('Hours')
-    .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Hours must be times, as HH:mm');
-  const sitting = z
-    .object({ from: time, to: time })
-    .refine(({ from, to }) => from < to, 'Hours must end after they start');
-  return field.list('Hours', sitting, 3).overwrite(all => sortBy(all, 'from'));
+  const time = field.text('Hours');
+  return field
+    .list('Hours', z.object({ from: time, to: time }), 3)
+    .refine(
+      all => all.every(({ from, to }) => isTime(from) && isTime(to)),
+      'Hours need a start and an end, such as 10:00 and 13:00',
+    )
+    .refine(
+      all => all.every(({ from, to }) => from < to),
+      'Hours must end after they start',
+    )
+    .overwrite(all => sortBy(all, 'from'));
 }
 
 export default describeRecord({
@@ -80,6 +88,7 @@ export default describeRecord({
   serverColumns: {
     code: 'text',
     territoryId: 'uuid',
+    otherTerritoryIds: 'uuid[]',
     listedFrom: 'date',
     createdBy: 'uuid',
     createdAt: 'timestamptz',

@@ -1,5 +1,6 @@
 // How text is compared in searches, duplicate checks, uploads and sorting.
 // The database has fold() and key_outlet() too, and test/server/folding.test.js holds the two equal.
+import sortBy from 'lodash/sortBy.js';
 import { latinDigits } from './digits.js';
 
 const NOT_ASCII = /[\u0080-\uffff]/;
@@ -50,7 +51,8 @@ const VARIANT = new RegExp(`[${Object.keys(VARIANTS).join('')}]`, 'g');
 // Everything above the Latin punctuation is kept, so that any script can be searched.
 const GAPS = /[^a-z0-9\u00c0-\u1fff\u2070-\uffff]+/g;
 
-const plainLetters = text =>
+// The first half of `fold`, for codes and product names, whose punctuation counts.
+export const plainLetters = text =>
   latinDigits(text.normalize('NFKD').toLowerCase())
     .replace(IGNORED, '')
     .replace(VARIANT, letter => VARIANTS[letter]);
@@ -72,6 +74,10 @@ const MESSRS = /^\s*m\/s\b/i;
 
 // A name as lists are sorted by it.
 export const sortKey = name => fold(name).replace(LEADING_TITLES, '');
+
+// Sorts by name, after any other `keys`.
+export const sortByName = (list, ...keys) =>
+  sortBy(list, [...keys, item => sortKey(item.name)]);
 
 // A space between digits stays, since 2.5 is not 25.
 const closedUp = words => words.replace(/(\d )(?=\d)| /g, '$1');

@@ -7,7 +7,8 @@ import { productIdsOf } from '../sync/records/calls.js';
 const namesOn = call => sql`select
   (select name from users where id = ${call.repId}) as rep_name,
   (select name from route_areas where id = ${call.routeAreaId}) as area_name,
-  (select name from outlets where id = ${call.stockistId}) as stockist_name,
+  coalesce((select name from outlets where id = ${call.stockistId}),
+    (select name from shared_stockists(my_past_territories()) where id = ${call.stockistId} limit 1)) as stockist_name,
   ${jsonList(sql`select id, name, pack_size as "packSize", code from products
     where lower(name) in (select lower(name) from products
       where id = any (${productIdsOf(call)}::uuid[]))`)} as products,

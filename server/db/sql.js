@@ -37,6 +37,9 @@ export const fence = query => sql`(${query} offset 0)`;
 export const jsonList = query =>
   sql`(select coalesce(json_agg(r), '[]') from (${query}) r)`;
 
+// What to order names by: the same on every engine, and as a phone sorts them.
+export const alphabetical = text => sql`sort_key(${text}) collate "C"`;
+
 let preparedCount = 0;
 
 // Turns a function that gives a fragment into a prepared statement, whose text is built once and parsed

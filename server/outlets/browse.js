@@ -17,6 +17,7 @@ import { and, identifier, jsonList, sql } from '../db/sql.js';
 import { leaves, routeAreas, tourPlans } from '../db/tables.js';
 import { invalid } from '../errors.js';
 import { loadRows, loadTerritoryRows } from './rows.js';
+import { sharedStockists } from './sharedStockists.js';
 
 function equals(column, given) {
   if (given === UNSPECIFIED) return sql`${identifier(column)} is null`;
@@ -34,7 +35,9 @@ function conditionOf({
 }) {
   return and(
     equals('territory_id', territoryId),
-    equals('route_area_id', areaId),
+    areaId &&
+      sql`territory_id = (select territory_id from route_areas where id = ${areaId})
+        and (route_area_id = ${areaId} or ${areaId} = any (other_area_ids))`,
     equals('visit_class', visitClass),
     equals('speciality', speciality),
     sql`type = any (${TAB_TYPES[tab]})`,
@@ -119,5 +122,8 @@ export async function describeTerritory(tx, { today }, territoryId) {
     specialities: specialitiesOf(rows),
     areas: describeRoute(areas, rows, { calendars: holders, today }),
     reps: holders.map(holder => holder.name),
+    sharedStockists: areas.length
+      ? await tx.rows(sharedStockists([territoryId]))
+      : [],
   };
 }

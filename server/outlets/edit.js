@@ -29,6 +29,34 @@ async function requireFreeCode(tx, { id, type, code }) {
   if (other) throw conflict(`${other.name} already has the code ${code}`);
 }
 
+// The database would drop an id that does not fit, which suits a phone's late edit but would hide an admin's slip.
+async function requireLinks(tx, given, { territoryId }) {
+  const links = [
+    [
+      given.focusProductIds,
+      sql`products`,
+      'One of the focus products does not exist',
+    ],
+    [
+      given.otherTerritoryIds,
+      sql`territories`,
+      'One of the territories does not exist',
+    ],
+    [
+      given.otherAreaIds,
+      sql`route_areas where territory_id = ${territoryId}`,
+      'A doctor’s other areas must be in their own territory',
+    ],
+  ];
+  for (const [ids, source, message] of links) {
+    if (!ids) continue;
+    const unknown = await tx.row(
+      sql`select unnest(${ids}::uuid[]) except select id from ${source}`,
+    );
+    if (unknown) throw invalid(message);
+  }
+}
+
 export async function changeOutlets(tx, ids, change) {
   if (change.retired && !change.retiredReason)
     throw invalid('Reason is required to retire an outlet');
@@ -45,6 +73,7 @@ export async function changeOutlets(tx, ids, change) {
   if (change.code || change.type) {
     for (const outlet of changed) await requireFreeCode(tx, outlet);
   }
+  await requireLinks(tx, change, changed[0]);
   outlets.save(tx, changed);
   audit(tx, 'outlet.change', { ids, ...change });
   return { changed: changed.length };
@@ -70,6 +99,7 @@ export async function addOutlet(tx, user, { id = randomUUID(), ...given }) {
     digests: [],
   });
   await requireFreeCode(tx, outlet);
+  await requireLinks(tx, given, outlet);
   outlets.save(tx, [outlet]);
   audit(tx, 'outlet.add', { id, ...given });
   return readOutlet(tx, id);

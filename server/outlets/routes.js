@@ -15,7 +15,7 @@ import {
   VISIT_FILTERS,
 } from '../../domain/outlets/territory.js';
 import { describeTerritory, listOutlets, listSpecialities } from './browse.js';
-import { describeOutlet } from './detail.js';
+import { describeOutlet, listVisits } from './detail.js';
 import {
   addOutlet,
   changeOutlet,
@@ -70,6 +70,14 @@ export default [
     roles: OFFICE,
     params: byId,
     handler: ({ tx, user, params }) => describeOutlet(tx, user, params.id),
+  },
+  {
+    method: 'GET',
+    url: '/outlets/:id/visits',
+    summary: 'A summary of every call on an outlet, whoever made it',
+    roles: ['rep', ...OFFICE],
+    params: byId,
+    handler: ({ tx, user, params }) => listVisits(tx, user, params.id),
   },
   {
     method: 'GET',

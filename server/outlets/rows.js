@@ -5,8 +5,6 @@ import { visitProgress } from '../../domain/calls/visits.js';
 import { sql } from '../db/sql.js';
 import { outlets, visitNorms } from '../db/tables.js';
 
-const HOLDER = 'holder';
-
 // The outlets that meet `condition`, in the order of their names.
 export async function loadRows(tx, today, condition) {
   const month = monthOf(today);
@@ -25,18 +23,13 @@ export async function loadRows(tx, today, condition) {
   const meetingsOf = new Map(met.map(row => [row.id, row.meetings]));
   const rules = {
     norms: normsFor(allNorms, month),
-    repId: HOLDER,
     date: today,
   };
   return found.map(row => ({
     ...row,
     progress: visitProgress(
       row,
-      (meetingsOf.get(row.id) ?? []).map(({ date, byHolder }) => ({
-        date,
-        outcome: 'met',
-        repId: byHolder ? HOLDER : null,
-      })),
+      (meetingsOf.get(row.id) ?? []).map(date => ({ date, outcome: 'met' })),
       rules,
     ),
   }));

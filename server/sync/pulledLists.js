@@ -2,6 +2,10 @@
 import { mapKinds } from '../../domain/records/index.js';
 import { and, sql } from '../db/sql.js';
 import * as tables from '../db/tables.js';
+import {
+  changedStockists,
+  sharedStockists,
+} from '../outlets/sharedStockists.js';
 
 const MINE = sql`rep_id = (select my_id())`;
 const MY_TERRITORIES = sql`(select my_territories())::uuid[]`;
@@ -31,6 +35,10 @@ function masterLists({ changed }) {
       sql`territory_id = any ((select my_past_territories())::uuid[]) and not ${IN_MY_TERRITORIES}`,
     ),
     outlets: all(tables.outlets, IN_MY_TERRITORIES),
+    sharedStockists: {
+      full: sharedStockists(MY_TERRITORIES),
+      changes: changedStockists(MY_TERRITORIES, changed),
+    },
     products: all(tables.products),
     assets: live(tables.assets),
   };
@@ -88,10 +96,13 @@ function ownLists({ changed, heldFrom }) {
 
 function recalls({ changed, heldFrom, seen }) {
   const myOutlets = sql`select id from outlets where ${IN_MY_TERRITORIES}`;
+  const none = sql`(calls is null and more_visits = 0)`;
   const of = ids =>
-    sql`select id, calls, calls is null as deleted from outlet_recalls(array(${ids}), ${heldFrom})`;
+    sql`select id, coalesce(calls, '[]') as calls, more_visits as "moreVisits", more_orders as "moreOrders",
+        ${none} as deleted
+      from outlet_recalls(array(${ids}), ${heldFrom})`;
   return {
-    full: sql`${of(myOutlets)} where calls is not null`,
+    full: sql`${of(myOutlets)} where not ${none}`,
     changes: of(
       sql`${myOutlets} and ${changed} union select outlets_called_since(${seen}, ${heldFrom})`,
     ),

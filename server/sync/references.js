@@ -1,5 +1,6 @@
 // The outlets and areas that a record may name: those that were the rep's when it was made.
 import groupBy from 'lodash/groupBy.js';
+import partition from 'lodash/partition.js';
 import { millis } from '../../domain/dates/dates.js';
 import { jsonList, sql } from '../db/sql.js';
 import { invalid } from '../errors.js';
@@ -19,11 +20,15 @@ export const AREAS = jsonList(
     where ${EVER_HELD}`,
 );
 
+// With them come the stockists of other territories, each under the rep's territory that it serves or served.
 export const listingsOf = ids =>
   jsonList(sql`select outlet_id as "outletId", ${epochMs(sql`from_at`)} as "fromAt", ${epochMs(sql`to_at`)} as "toAt",
       type, name, route_area_id as "routeAreaId", territory_id as "territoryId", speciality,
-      visit_class as "visitClass", listed_to as "listedTo"
-    from listings where outlet_id = any (${ids}::uuid[]) and ${EVER_HELD} order by from_at`);
+      visit_class as "visitClass", listed_to as "listedTo", false as shared
+    from listings where outlet_id = any (${ids}::uuid[]) and ${EVER_HELD}
+    union all select id, null, ${epochMs(sql`ended_at`)}, type, name, null, territory_id, null, null, null, true
+    from shared_stockists(my_past_territories())
+    order by "fromAt", "territoryId"`);
 
 const endsAfter = (end, instant) => end === null || end > millis(instant);
 
@@ -36,19 +41,25 @@ export const heldAt = (holdings, territoryId, instant) =>
 
 // Gives `(outletId, {recordedAt, time, date}, label)` → the outlet as it was at `time`.
 // With a `date`, an outlet retired before it is refused.
+// With `orShared`, it may be another territory's stockist that serves the rep's.
 export function outletFinder({ listings, holdings }) {
-  const versionsOf = groupBy(listings, 'outletId');
+  const [sharedStockists, own] = partition(listings, 'shared');
+  const versionsOf = groupBy(own, 'outletId');
   return (
     outletId,
-    { recordedAt, time = recordedAt, date },
+    { recordedAt, time = recordedAt, date, orShared },
     label = 'The outlet',
   ) => {
     const versions = versionsOf[outletId] ?? [];
-    const held = versions.filter(
-      version =>
-        endsAfter(version.toAt, recordedAt) &&
-        heldAt(holdings, version.territoryId, recordedAt),
-    );
+    const wasHeld = version =>
+      endsAfter(version.toAt, recordedAt) &&
+      heldAt(holdings, version.territoryId, recordedAt);
+    const held = versions.filter(wasHeld);
+    const shared =
+      orShared &&
+      !held.length &&
+      sharedStockists.find(one => one.outletId === outletId && wasHeld(one));
+    if (shared) return shared;
     if (!held.length)
       throw invalid(
         `${label} is not in your territory, or has not reached the server`,

@@ -1,14 +1,17 @@
 // What the uploads of doctors, chemists and stockists have in common.
 import { randomUUID } from 'node:crypto';
 import memoize from 'lodash/memoize.js';
+import snakeCase from 'lodash/snakeCase.js';
 import { specialityKey } from '../../domain/outlets/outletEdits.js';
 import {
   OUTLET_TYPE_LABELS,
   OUTLET_TYPES,
 } from '../../domain/outlets/outlets.js';
-import { wordsOf } from '../../domain/values/search.js';
-import { sql } from '../db/sql.js';
-import { routeAreas } from '../db/tables.js';
+import outletKind from '../../domain/records/outlets.js';
+import { nameKey } from '../../domain/values/search.js';
+import { identifier, join, raw, sql } from '../db/sql.js';
+import { columnsOf, routeAreas } from '../db/tables.js';
+import { DETAIL_LABELS } from '../outlets/fileColumns.js';
 import { duplicateCheck, PHONE_DIGITS, phoneKey } from './duplicates.js';
 import { reject } from './faults.js';
 import {
@@ -22,6 +25,7 @@ import {
   spelling,
 } from './matching.js';
 import { FIRST_NAMES, NAME_PARTS } from './names.js';
+import { detailColumns, detailReader, loadLinked } from './outletDetails.js';
 import {
   AREA_NAMES,
   areaFinder,
@@ -35,15 +39,41 @@ import * as cell from './reader/cells.js';
 import { word } from './reader/text.js';
 import { lockUploads, saveTo } from './writing.js';
 
-const FIELDS = sql`id uuid, type text, name text, code text, "routeAreaId" uuid, "territoryId" uuid,
-  speciality text, "visitClass" text, phone text, notes text, "listedFrom" date`;
-const COLUMNS = sql`type, name, code, route_area_id, territory_id, speciality, visit_class, phone, notes, listed_from`;
+const WRITTEN = [
+  'type',
+  'name',
+  'code',
+  'routeAreaId',
+  'territoryId',
+  'speciality',
+  'visitClass',
+  'phone',
+  'notes',
+  'listedFrom',
+  ...Object.keys(DETAIL_LABELS),
+];
+const SQL_TYPES = columnsOf(outletKind);
+const eachField = write =>
+  join(
+    WRITTEN.map(key =>
+      write({
+        field: identifier(key),
+        column: identifier(snakeCase(key)),
+        type: raw(SQL_TYPES[key]),
+      }),
+    ),
+  );
+const FIELDS = eachField(({ field, type }) => sql`${field} ${type}`);
+const COLUMNS = eachField(({ column }) => column);
+const GIVEN_OR_STORED = eachField(
+  ({ field, column }) => sql`coalesce(g.${field}, o.${column})`,
+);
 
 function insert(tx, changes) {
   const outlets = changes.map(change => change.after);
   tx.send(
     sql`insert into outlets (id, ${COLUMNS})
-     select * from json_to_recordset(${JSON.stringify(outlets)}) as given (${FIELDS})`,
+     select * from json_to_recordset(${JSON.stringify(outlets)}) as given (id uuid, ${FIELDS})`,
   );
 }
 
@@ -56,12 +86,8 @@ function update(tx, changes) {
     sql`select count(*) from (select from outlets where id = any (${ids}) order by id for no key update) locked`,
   );
   tx.send(
-    sql`update outlets o set (${COLUMNS}) = (
-       coalesce(g.type, o.type), coalesce(g.name, o.name), coalesce(g.code, o.code),
-       coalesce(g."routeAreaId", o.route_area_id), coalesce(g."territoryId", o.territory_id),
-       coalesce(g.speciality, o.speciality), coalesce(g."visitClass", o.visit_class),
-       coalesce(g.phone, o.phone), coalesce(g.notes, o.notes), coalesce(g."listedFrom", o.listed_from))
-     from json_to_recordset(${JSON.stringify(edits)}) as g (${FIELDS}) where o.id = g.id`,
+    sql`update outlets o set (${COLUMNS}) = (${GIVEN_OR_STORED})
+     from json_to_recordset(${JSON.stringify(edits)}) as g (id uuid, ${FIELDS}) where o.id = g.id`,
   );
 }
 
@@ -90,19 +116,21 @@ async function load(types, tx, rows) {
      group by speciality order by count(*), speciality desc`,
   );
   const { today } = await tx.row(sql`select app_today() as today`);
-  return { places, outlets, specialities, today };
+  const linked = await loadLinked(tx, { types, territoryIds });
+  return { places, outlets, specialities, today, linked };
 }
 
 const placeOf = ({ name, territory }) => ({ area: name, territory });
 
 function planner(
   types,
-  { places, outlets, specialities, today },
+  { places, outlets, specialities, today, linked },
   rows,
   { ask },
 ) {
   const { find: findArea, areaOf } = areaFinder(places, ask);
-  const keyOfName = memoize(name => wordsOf(name).join(''));
+  const details = detailReader({ places, ...linked });
+  const keyOfName = memoize(nameKey);
   const isSkipped = duplicateCheck({ outlets, rows, keyOfName, areaOf, ask });
   // Short keys, since each is hashed several times for each of 100,000 rows.
   const areaNumbers = new Map(places.areas.map(({ id }, at) => [id, at]));
@@ -178,6 +206,7 @@ function planner(
         phone,
         notes,
         listedFrom,
+        ...details.read(values, before, area),
       },
       before ?? { id: randomUUID(), type: types[0], listedFrom: today },
     );
@@ -185,8 +214,15 @@ function planner(
     else created.push(change);
     return {
       changes: [change],
-      show: () => ({ ...change.after, ...placeOf(area) }),
-      showBefore: () => placeOf(areaOf(before.routeAreaId)),
+      show: () => ({
+        ...change.after,
+        ...details.show(change.after),
+        ...placeOf(area),
+      }),
+      showBefore: () => ({
+        ...details.show(before),
+        ...placeOf(areaOf(before.routeAreaId)),
+      }),
     };
   }
 
@@ -285,6 +321,7 @@ export function outletUpload({ label, types, nouns, own }) {
         cell: cell.date,
         help: 'The date from which it counts in coverage. Today if blank.',
       },
+      ...detailColumns(types),
     },
     reinterpret: townsAsTerritories,
     lock: lockUploads(types[0]),

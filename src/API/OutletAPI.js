@@ -7,6 +7,7 @@ export const fetchSummary = query((api, territoryId) =>
 export const fetchOutlet = query((api, id) =>
   api.get(`/outlets/${encodeURIComponent(id)}`),
 );
+export const fetchVisits = query((api, id) => api.get(`/outlets/${id}/visits`));
 
 export const fetchSpecialities = query(api => api.get('/admin/specialities'));
 export const findDuplicates = (api, outlet) =>

@@ -11,6 +11,7 @@ import saleKind from '../../domain/records/sales.js';
 import { saleFault } from '../../domain/sales/saleParties.js';
 import { pricesOfMonth } from '../../domain/sales/sales.js';
 import { selectById, selectSettings, selectUser } from '../Redux/selectors.js';
+import { selectParty } from '../Redux/territorySelectors.js';
 import { readClock } from './ClockController.js';
 import { saveRecords } from './RecordController.js';
 
@@ -41,11 +42,13 @@ export function readSaleLine({ qty = '', value = '', returned }, price) {
 // line removes the entry, and products left out stay as they are. Nothing is saved if one is at fault.
 export const saveSales = (sheet, lines) => async (dispatch, getState) => {
   const state = getState();
-  const [outlets, products, sales] = ['outlets', 'products', 'sales'].map(
-    entity => selectById(entity)(state),
+  const [products, sales] = ['products', 'sales'].map(entity =>
+    selectById(entity)(state),
   );
   const { kind, month, fromOutletId = null, toOutletId = null } = sheet;
-  const [seller, buyer] = [outlets[fromOutletId], outlets[toOutletId]];
+  const [seller, buyer] = [fromOutletId, toOutletId].map(id =>
+    selectParty(state, id),
+  );
   const repId = selectUser(state).id;
   const priceOf = pricesOfMonth(month, selectSettings(state).timeZone);
 

@@ -59,6 +59,7 @@ export function createFormat({ currency, timeZone, today }) {
       `${number(value)} ${value === 1 ? one : many}`,
     date,
     shortDate,
+    birthday: monthAndDay => shortDate(`2000-${monthAndDay}`),
     day,
     longDay,
     weekday,

@@ -1,14 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy.js';
+import unionBy from 'lodash/unionBy.js';
 import { listedLabels, outletLabels } from '../../domain/values/labels.js';
-import { outletKey } from '../../domain/values/search.js';
+import { outletKey, sortByName } from '../../domain/values/search.js';
 import { specialitiesOf } from '../../domain/outlets/territory.js';
-import { selectById, selectList } from './selectors.js';
+import { selectById, selectList, selectRecord } from './selectors.js';
 import { selectProgressOf } from './visitSelectors.js';
 
 export const selectTerritories = createSelector(
   [selectList('territories')],
-  territories => sortBy(territories, 'name'),
+  sortByName,
 );
 
 // In route order, territory by territory.
@@ -44,10 +45,20 @@ const selectPlacedOutlets = createSelector(
   },
 );
 
+// Those whom an order or a sale may name: the rep's outlets, and the stockists that serve them from elsewhere.
+const withShared = (outlets, shared) => unionBy(outlets, shared, 'id');
+export const selectParties = createSelector(
+  [selectList('outlets'), selectList('sharedStockists')],
+  withShared,
+);
+export const selectParty = (state, id) =>
+  selectRecord(state, 'outlets', id) ??
+  selectRecord(state, 'sharedStockists', id);
+
 // A Map from each outlet's id to its label.
 export const selectOutletLabels = createSelector(
-  [selectPlacedOutlets],
-  outletLabels,
+  [selectPlacedOutlets, selectList('sharedStockists')],
+  (outlets, shared) => outletLabels(withShared(outlets, shared)),
 );
 export const selectListedLabels = createSelector(
   [selectList('outlets')],

@@ -9,7 +9,6 @@ import {
   selectGroups,
   selectList,
   selectToday,
-  selectUser,
 } from './selectors.js';
 
 const newestFirst = (a, b) => (a.time < b.time ? 1 : -1);
@@ -29,17 +28,11 @@ export const selectVisitsOf = createSelector(
 
 // `(outlet, options)` → its progress as of today; see visitProgress for the options.
 export const selectProgressOf = createSelector(
-  [
-    selectVisitsOf,
-    selectList('visitNorms'),
-    selectToday,
-    state => selectUser(state)?.id,
-  ],
-  (visitsOf, visitNorms, today, repId) =>
+  [selectVisitsOf, selectList('visitNorms'), selectToday],
+  (visitsOf, visitNorms, today) =>
     (outlet, { date = today, atDayStart } = {}) =>
       visitProgress(outlet, visitsOf(outlet.id), {
         norms: normsFor(visitNorms, monthOf(date)),
-        repId,
         date,
         atDayStart,
       }),

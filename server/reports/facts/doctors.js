@@ -6,7 +6,7 @@ import { listedDoctors, listedDoctorsPerRep } from './doctorLists.js';
 import { lastListed } from './listings.js';
 
 // For each month of the period: the name of its column of visits, the condition that a `date` lies in
-// it, the condition that a doctor was on the list in it, and the visits that a `visit_class` requires in it.
+// it, the condition that a doctor was on the list in it, and the visits that a listing requires in it.
 const monthsOf = scope =>
   scope.months.map((month, index) => {
     const { classA, classB, classC, unclassed } = normsFor(scope.norms, month);
@@ -14,8 +14,8 @@ const monthsOf = scope =>
       visits: identifier(`visits${index}`),
       hasDate: sql`date between ${monthStart(month)} and ${monthEnd(month)}`,
       wasListed: sql`due_from <= ${monthEnd(month)} and ${monthStart(month)} <= due_to`,
-      required: sql`case visit_class when 'A' then ${classA}::int when 'B' then ${classB}::int
-        when 'C' then ${classC}::int else ${unclassed}::int end`,
+      required: sql`coalesce(visits_per_month, case visit_class when 'A' then ${classA}::int when 'B' then ${classB}::int
+        when 'C' then ${classC}::int else ${unclassed}::int end)`,
     };
   });
 
@@ -44,7 +44,13 @@ function listingColumn(scope, name) {
     else ${lastListed(scope, sql`m.outlet_id`, sql`v.${column}`)} end as ${column}`;
 }
 
-const LISTING_COLUMNS = ['name', 'territory_id', 'speciality', 'visit_class'];
+const LISTING_COLUMNS = [
+  'name',
+  'territory_id',
+  'speciality',
+  'visit_class',
+  'visits_per_month',
+];
 
 // A row per doctor, or with `perRep` per rep and doctor, so that a shared doctor is on both lists.
 export function doctorFacts(scope, { perRep }) {
@@ -123,7 +129,7 @@ export function progressByDay(scope) {
       count(*) filter (where nth_in_month <=
         case month ${cases(({ required }, index) => sql`when ${index}::int then ${required}`)} end) as attained
     from (
-      select date, month, ${listingColumn(scope, 'visit_class')},
+      select date, month, ${listingColumn(scope, 'visit_class')}, ${listingColumn(scope, 'visits_per_month')},
         row_number() over (partition by m.outlet_id order by month, date) as nth,
         row_number() over (partition by m.outlet_id, month order by date) as nth_in_month
       from (

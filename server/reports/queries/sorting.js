@@ -22,8 +22,12 @@ export function sortColumn({ report, columns }, { key }) {
   return column;
 }
 
+// Folding is slow, and only text beyond ASCII needs it.
+const folded = text => sql`case when octet_length(${text}) = length(${text})
+  then lower(${text} collate "C") else fold(${text}) end collate "C"`;
+
 export const sortValue = ({ key, type }) =>
-  type === 'text' ? sql`lower(${identifier(key)})` : identifier(key);
+  type === 'text' ? folded(identifier(key)) : identifier(key);
 
 // Labels and ids break ties, so that pages never overlap.
 export function orderTerms(view, sort) {

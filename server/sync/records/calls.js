@@ -66,7 +66,7 @@ export function callRow(record, before, facts) {
   if (call.stockistId && call.stockistId !== before?.stockistId) {
     const supplier = findOutlet(
       call.stockistId,
-      when,
+      { ...when, orShared: true },
       'The supplying stockist',
     );
     if (!isStockist(supplier.type))

@@ -41,7 +41,7 @@ export default {
     const product = products.get(record.productId);
     if (!product) throw invalid('The product does not exist');
 
-    const when = { recordedAt: record.recordedAt };
+    const when = { recordedAt: record.recordedAt, orShared: true };
     const seller =
       record.fromOutletId &&
       findOutlet(record.fromOutletId, when, 'The seller');

@@ -1,3 +1,5 @@
+import { plainLetters } from '../../../domain/values/search.js';
+
 const BLANK = /^([-–—]*|nil|null|n\/?a|n\.a\.)$/i;
 // The apostrophe that keeps a formula or a number as text in a spreadsheet.
 const ESCAPE = /^'(?=[=+\-@\t\r＝＋－＠]|\d+$)/;
@@ -16,8 +18,8 @@ export const unescaped = cell =>
 // Most text is plain ASCII, which can skip the slower steps.
 const PLAIN = /^[ -~]*$/;
 
-const normalized = (text, form) =>
-  text.normalize(form).replace(/[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g, '');
+const normalized = text =>
+  text.normalize().replace(/[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g, '');
 
 export const tidy = text =>
   PLAIN.test(text) && !text.includes('  ')
@@ -25,11 +27,11 @@ export const tidy = text =>
     : normalized(text).replace(/\s+/g, ' ').trim();
 
 const straightened = text =>
-  normalized(text.replace(/[‘’´]/g, "'"), 'NFKC')
+  plainLetters(text.replace(/[‘’´]/g, "'"))
     .replace(/[“”]/g, '"')
     .replace(/[–—]/g, '-');
 
-// Names are the same when they differ only in case, spacing, a closing full stop or the shape of
+// Names are the same when they differ only in spacing, a closing full stop or the shape of their letters,
 // quotes and dashes.
 export const fold = text =>
   (PLAIN.test(text) ? text : straightened(text))

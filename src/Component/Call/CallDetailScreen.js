@@ -14,6 +14,7 @@ import {
   selectCallLock,
   selectIsDeleted,
 } from '../../Redux/callSelectors';
+import { selectParty } from '../../Redux/territorySelectors';
 import { SYNC_STATES } from '../Day/words';
 import MoveCall from './Items/MoveCall';
 import Repricings from './Items/Repricings';
@@ -25,7 +26,7 @@ function HeldCall({ call, navigation, onLeaving }) {
   const goBack = useGoBack();
   const format = useFormat();
   const outlet = useRecord('outlets', call.outletId);
-  const stockist = useRecord('outlets', call.stockistId);
+  const stockist = useSelector(state => selectParty(state, call.stockistId));
   const area = useKnownAreas()[call.routeAreaId ?? outlet?.routeAreaId];
   const products = useById('products');
   const assets = useById('assets');

@@ -26,6 +26,7 @@ import { useServices } from '../../Hooks/useServices';
 import useGoBack from '../../Content/useGoBack';
 import { callDraftKey } from '../../Redux/draftSelectors';
 import { selectDraft, selectRecord } from '../../Redux/selectors';
+import { selectParty } from '../../Redux/territorySelectors';
 import { selectVisitsOf } from '../../Redux/visitSelectors';
 
 const SAVED = 'Call saved';
@@ -63,7 +64,7 @@ function startingValues(state, { outletId, call, id, clock }) {
     };
   }
   const ordered = lastOrder(selectVisitsOf(state)(outletId));
-  const supplier = selectRecord(state, 'outlets', ordered?.stockistId);
+  const supplier = selectParty(state, ordered?.stockistId);
   return {
     ...values,
     id,

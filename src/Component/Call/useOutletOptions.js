@@ -1,25 +1,38 @@
-import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { useById, useList } from '../../Hooks/useRecords';
-import { selectOutletLabels } from '../../Redux/territorySelectors';
+import { sortByName } from '../../../domain/values/search';
+import { useById } from '../../Hooks/useRecords';
+import {
+  selectOutletLabels,
+  selectParties,
+} from '../../Redux/territorySelectors';
+import { joined } from '../Territory/words';
 import { outletDetail } from './words';
 
-// A picker's options: the outlets that `fits`, those of one area first, and then any `kept` from a saved call.
-export default function useOutletOptions(fits, areaId, kept) {
-  const outlets = useList('outlets');
+// A picker's options in a call on the given outlet: those that `fits`, with its doctors and those of its
+// area first, and then any `kept` from a saved call.
+export default function useOutletOptions(fits, { id, routeAreaId }, kept) {
+  const outlets = useSelector(selectParties);
   const areas = useById('routeAreas');
   const labels = useSelector(selectOutletLabels);
   return useMemo(() => {
-    const options = sortBy(
+    const isUsual = outlet => outlet.chemistIds?.includes(id);
+    const options = sortByName(
       outlets.filter(outlet => !outlet.retired && fits(outlet)),
-      outlet => `${Number(outlet.routeAreaId !== areaId)}${outlet.name}`,
+      outlet => !isUsual(outlet),
+      outlet => outlet.routeAreaId !== routeAreaId,
     ).map(outlet => ({
       value: outlet.id,
       label: labels.get(outlet.id),
-      detail: outletDetail(outlet, areas[outlet.routeAreaId]?.name),
+      detail: joined([
+        isUsual(outlet) && 'Prescribes here',
+        outletDetail(
+          outlet,
+          areas[outlet.routeAreaId]?.name ?? outlet.territoryName,
+        ),
+      ]),
     }));
     return kept ? uniqBy([...options, ...kept], 'value') : options;
-  }, [outlets, areas, labels, fits, areaId, kept]);
+  }, [outlets, areas, labels, fits, id, routeAreaId, kept]);
 }

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { isMonth } from '../../../domain/dates/dates.js';
 import { totalOf } from '../../../domain/sales/sales.js';
 import Screen from '../../Content/Screen';
@@ -17,7 +17,8 @@ import { toast } from '../../Control/Overlay/toast';
 import { Submits } from '../../Control/Form/useFault';
 import { saveSales } from '../../Controller/SalesController.js';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useById, useList } from '../../Hooks/useRecords.js';
+import { useById } from '../../Hooks/useRecords.js';
+import { selectParties } from '../../Redux/territorySelectors.js';
 import useGoBack from '../../Content/useGoBack';
 import useLeaveGuard from '../../Content/useLeaveGuard';
 import SaleLine from './Items/SaleLine';
@@ -32,7 +33,7 @@ function SalesEntry({ navigation, route, month }) {
   const dispatch = useDispatch();
   const format = useFormat();
   const goBack = useGoBack();
-  const outlets = useList('outlets');
+  const outlets = useSelector(selectParties);
   const areas = useById('routeAreas');
   const kind = params.kind === 'primary' ? 'primary' : 'secondary';
   const side = kind === 'primary' ? 'toOutletId' : 'fromOutletId';

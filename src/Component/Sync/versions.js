@@ -11,6 +11,7 @@ import { OUTLET_TYPE_LABELS } from '../../../domain/outlets/outlets.js';
 import { duration } from '../Detailing/words';
 import { planName } from '../Day/words';
 import { leaveDates } from '../Leave/describeLeave';
+import { sittingsOf } from '../Territory/words';
 
 const linesOf = (list, describe) => list?.map(describe).join('\n');
 const nameIn = (byId, id) => id && (byId[id]?.name ?? 'No longer listed');
@@ -43,7 +44,7 @@ function describeCall(call, { format, products, outlets }) {
 
 const DESCRIBERS = {
   calls: describeCall,
-  outlets: (outlet, { areas }) => ({
+  outlets: (outlet, { areas, format, outlets, products }) => ({
     Name: outlet.name,
     Type: OUTLET_TYPE_LABELS[outlet.type],
     Area: nameIn(areas, outlet.routeAreaId),
@@ -51,6 +52,13 @@ const DESCRIBERS = {
     'Visit class': outlet.visitClass,
     Phone: outlet.phone,
     Notes: outlet.notes,
+    Birthday: outlet.birthday && format.birthday(outlet.birthday),
+    'When to visit': sittingsOf(outlet),
+    'Focus products': linesOf(outlet.focusProductIds, id =>
+      productLabel(products, id),
+    ),
+    'Also sits in': linesOf(outlet.otherAreaIds, id => nameIn(areas, id)),
+    'Usual chemists': linesOf(outlet.chemistIds, id => nameIn(outlets, id)),
     Retired: outlet.retired ? outlet.retiredReason || 'Yes' : 'No',
   }),
   dcrs: (day, { format }) => ({

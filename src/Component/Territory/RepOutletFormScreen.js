@@ -8,6 +8,7 @@ import {
 import { useList, useRecord } from '../../Hooks/useRecords.js';
 import {
   selectAreas,
+  selectOutletRows,
   selectSpecialities,
 } from '../../Redux/territorySelectors.js';
 import OutletForm from './Page/OutletForm';
@@ -17,6 +18,8 @@ export default function RepOutletFormScreen({ route: { params = {} } }) {
   const dispatch = useDispatch();
   const areas = useSelector(selectAreas);
   const specialities = useSelector(selectSpecialities);
+  const outlets = useSelector(selectOutletRows);
+  const products = useList('products');
   const hasSeveral = useList('territories').length > 1;
   const current = useRecord('outlets', params.outletId);
   // What is typed stays on screen even if a sync takes the outlet away.
@@ -34,9 +37,11 @@ export default function RepOutletFormScreen({ route: { params = {} } }) {
       outlet={outlet}
       areas={areas.map(area => ({
         value: area.id,
+        territoryId: area.territoryId,
         label: hasSeveral ? `${area.name}, ${area.territoryName}` : area.name,
       }))}
       specialities={specialities}
+      choices={{ outlets, products }}
       typeIsFixed={isOnServer && outlet.syncState !== 'error'}
       actions={{
         add: (id, fields) => dispatch(addOutlet(id, fields)),

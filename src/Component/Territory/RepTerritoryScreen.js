@@ -8,7 +8,7 @@ import {
   specialitiesOf,
 } from '../../../domain/outlets/territory.js';
 import IconButton from '../../Control/Button/IconButton';
-import { useToday } from '../../Hooks/useRecords.js';
+import { useList, useToday } from '../../Hooks/useRecords.js';
 import { selectCalendar } from '../../Redux/selectors.js';
 import {
   selectAreas,
@@ -22,6 +22,7 @@ export default function RepTerritoryScreen({ navigation }) {
   const territories = useSelector(selectTerritories);
   const allAreas = useSelector(selectAreas);
   const allRows = useSelector(selectOutletRows);
+  const shared = useList('sharedStockists');
   const calendar = useSelector(selectCalendar);
   const hasSynced = useSelector(state => Boolean(state.sync.cursor));
   const today = useToday();
@@ -38,13 +39,18 @@ export default function RepTerritoryScreen({ navigation }) {
       {
         counts: countOutlets(held),
         specialities: specialitiesOf(held),
+        sharedStockists: shared.filter(
+          ({ id, territoryIds }) =>
+            (!chosenId || territoryIds.includes(chosenId)) &&
+            !held.some(row => row.id === id),
+        ),
         areas: describeRoute(inView(allAreas), held, {
           calendars: [calendar],
           today,
         }),
       },
     ];
-  }, [allRows, allAreas, chosenId, calendar, today]);
+  }, [allRows, allAreas, shared, chosenId, calendar, today]);
   const sorted = useMemo(() => sortOutlets(rows, view.sort), [rows, view.sort]);
   const found = view.query ? filterOutlets(sorted, view.query) : [];
 

@@ -6,6 +6,7 @@ export const areaOptions = (territories, firstId) =>
   ].flatMap(territory =>
     territory.routeAreas.map(area => ({
       value: area.id,
+      territoryId: territory.id,
       label: `${area.name}, ${territory.name}`,
     })),
   );

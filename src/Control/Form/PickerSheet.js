@@ -1,5 +1,5 @@
-import deburr from 'lodash/deburr.js';
 import { useMemo, useState } from 'react';
+import { createSearch } from '../../../domain/values/search.js';
 import { makeStyles, useWide } from '../../Themes/theme';
 import Button from '../Button/Button';
 import Empty from '../Display/Empty';
@@ -11,8 +11,6 @@ import Sheet from '../Overlay/Sheet';
 import Text from '../Display/Text';
 import toggled from './toggled';
 import Touch from '../Button/Touch';
-
-const fold = text => deburr(text).toLowerCase();
 
 function Option({ option, multiple, checked, onPress }) {
   const styles = useStyles();
@@ -38,15 +36,12 @@ function Option({ option, multiple, checked, onPress }) {
 function Choices({ options, value, multiple, onChoose }) {
   const wide = useWide();
   const [query, setQuery] = useState('');
-  const texts = useMemo(
-    () => options.map(option => fold(`${option.label} ${option.detail ?? ''}`)),
+  const find = useMemo(
+    () => createSearch(options, option => [option.label, option.detail]),
     [options],
   );
-  const words = fold(query).split(/\s+/);
   const chosen = multiple ? value : [value];
-  const found = options.filter((_, index) =>
-    words.every(word => texts[index].includes(word)),
-  );
+  const found = find(query);
   return (
     <>
       <Search

@@ -15,7 +15,7 @@ import AuditDoctor from './AuditDoctor';
 import Competitors from './Competitors';
 import Quantity from './Quantity';
 
-export default function Audit({ name, number, areaId, products, onRemove }) {
+export default function Audit({ name, number, chemist, products, onRemove }) {
   const { control } = useFormContext();
   const audit = useWatch({ name });
   const format = useFormat();
@@ -63,7 +63,7 @@ export default function Audit({ name, number, areaId, products, onRemove }) {
           onPress={remove}
         />
       </Row>
-      <AuditDoctor {...{ name, areaId }} savedName={audit.doctorName} />
+      <AuditDoctor {...{ name, chemist }} savedName={audit.doctorName} />
       <Row wrap align="flex-start">
         <FormField
           control={control}

@@ -12,9 +12,9 @@ import useOutletOptions from '../useOutletOptions';
 const isDoctor = outlet => outlet.type === 'doctor';
 
 // The outlet form opens over the call to add a missing doctor, who is selected on return.
-export default function AuditDoctor({ name, areaId, savedName }) {
+export default function AuditDoctor({ name, chemist, savedName }) {
   const { field, fieldState } = useController({ name: `${name}.doctorId` });
-  const options = useOutletOptions(isDoctor, areaId);
+  const options = useOutletOptions(isDoctor, chemist);
   const navigation = useNavigation();
   const store = useStore();
   const styles = useStyles();
@@ -23,7 +23,10 @@ export default function AuditDoctor({ name, areaId, savedName }) {
 
   const addDoctor = () => {
     knownBefore.current = selectById('outlets')(store.getState());
-    navigation.navigate('OutletForm', { type: 'doctor', areaId });
+    navigation.navigate('OutletForm', {
+      type: 'doctor',
+      areaId: chemist.routeAreaId,
+    });
   };
 
   useFocusEffect(

@@ -1,21 +1,47 @@
 import { useFieldArray, useFormContext } from 'react-hook-form';
+import { useStore } from 'react-redux';
+import { linkedOutlets } from '../../../../domain/outlets/territory';
 import Button from '../../../Control/Button/Button';
 import Card from '../../../Control/Display/Card';
+import { selectList } from '../../../Redux/selectors';
 import Audit from '../Items/Audit';
 
 export default function Audits({ outlet, visits, products }) {
   const { getValues } = useFormContext();
   const { fields, append, remove } = useFieldArray({ name: 'audits' });
+  const store = useStore();
 
-  // A doctor is often audited for several products, and a chemist for the doctor of last time.
+  // The chemist's own doctors come first, each with their focus product. Otherwise a doctor is often
+  // audited for several products, and a chemist for the doctor of last time.
+  function suggestion() {
+    const audits = getValues('audits');
+    const earlier = visits.flatMap(visit => visit.rcpa ?? []);
+    const doctor = linkedOutlets(
+      outlet,
+      selectList('outlets')(store.getState()),
+    ).find(({ id }) => !audits.some(audit => audit.doctorId === id));
+    if (!doctor)
+      return audits.length
+        ? { ...audits[audits.length - 1], ownProductId: null }
+        : earlier[0];
+    const ownProductId =
+      doctor.focusProductIds?.find(id =>
+        products.some(one => one.id === id && one.active),
+      ) ?? earlier.find(line => line.doctorId === doctor.id)?.ownProductId;
+    return { doctorId: doctor.id, doctorName: doctor.name, ownProductId };
+  }
+
   const add = () => {
-    const before = getValues('audits')[fields.length - 1];
-    const last = visits.find(visit => visit.rcpa?.length)?.rcpa[0];
+    const {
+      doctorId = null,
+      doctorName,
+      ownProductId = null,
+    } = suggestion() ?? {};
     append(
       {
-        doctorId: (before ?? last)?.doctorId ?? null,
-        doctorName: (before ?? last)?.doctorName,
-        ownProductId: (!before && last?.ownProductId) || null,
+        doctorId,
+        doctorName,
+        ownProductId,
         ownQty: 0,
         competitors: [],
       },
@@ -35,7 +61,7 @@ export default function Audits({ outlet, visits, products }) {
           key={field.id}
           name={`audits.${index}`}
           number={index + 1}
-          areaId={outlet.routeAreaId}
+          chemist={outlet}
           products={products}
           onRemove={() => remove(index)}
         />

@@ -15,7 +15,9 @@ import Samples from './Samples';
 function CallBody({ outlet, date, call, visits, products }) {
   const met = useWatch({ name: 'outcome' }) === 'met';
   const doctor = outlet.type === 'doctor';
-  const detailed = <Products products={products} />;
+  const detailed = (
+    <Products products={products} focusIds={outlet.focusProductIds} />
+  );
   const given = (
     <>
       <Samples products={products} saved={call?.samples} />

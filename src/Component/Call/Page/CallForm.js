@@ -21,8 +21,8 @@ import Recall from './Recall';
 import Refusal from './Refusal';
 import SaveBar from './SaveBar';
 
-// The visits before this call, and the products with the outlet's usual ones first.
-function useHistory(outletId, { date, time }, id) {
+// The visits before this call, and the products with the outlet's own first.
+function useHistory(outletId, { date, time }, id, focusIds) {
   const visits = useSelector(
     state =>
       selectVisitsOf(state)(outletId).filter(
@@ -33,8 +33,8 @@ function useHistory(outletId, { date, time }, id) {
   );
   const catalogue = useSelector(selectProductsByName);
   return useMemo(
-    () => ({ visits, products: rankProducts(catalogue, visits) }),
-    [visits, catalogue],
+    () => ({ visits, products: rankProducts(catalogue, visits, focusIds) }),
+    [visits, catalogue, focusIds],
   );
 }
 
@@ -56,7 +56,12 @@ export default function CallForm({ params, call }) {
   const listed = useRecord('outlets', outletId);
   const outlet = listed ?? unlisted;
   const area = useRecord('routeAreas', outlet.routeAreaId);
-  const history = useHistory(outletId, call ?? params, form.getValues('id'));
+  const history = useHistory(
+    outletId,
+    call ?? params,
+    form.getValues('id'),
+    outlet.focusProductIds,
+  );
 
   const discard = async () =>
     (await discardDraft(dispatch, draftKey, outlet.name)) && startOver();

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { useController } from 'react-hook-form';
+import { useSelector } from 'react-redux';
 import { priceAt } from '../../../../domain/calls/calls';
 import { lineValue } from '../../../../domain/values/money';
 import { isStockist } from '../../../../domain/outlets/outlets';
@@ -8,7 +9,8 @@ import { Row } from '../../../Control/Layout/Layout';
 import PickerField from '../../../Control/Form/PickerField';
 import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat';
-import { useById, useRecord } from '../../../Hooks/useRecords';
+import { useById } from '../../../Hooks/useRecords';
+import { selectParty } from '../../../Redux/territorySelectors';
 import { joined } from '../../Territory/words';
 import ShareOrder from '../Items/ShareOrder';
 import useOutletOptions from '../useOutletOptions';
@@ -19,14 +21,14 @@ const NO_STOCKIST = { value: null, label: 'Not named' };
 
 function Total({ outlet, date, priced }) {
   const { field } = useController({ name: 'stockistId' });
-  const stockist = useRecord('outlets', field.value);
+  const stockist = useSelector(state => selectParty(state, field.value));
   const products = useById('products');
   const format = useFormat();
   const supplies = useCallback(
     other => isStockist(other.type) && other.id !== outlet.id,
     [outlet.id],
   );
-  const stockists = useOutletOptions(supplies, outlet.routeAreaId);
+  const stockists = useOutletOptions(supplies, outlet);
   const order = {
     ...priced,
     date,

@@ -11,16 +11,18 @@ import { joined } from '../../Territory/words';
 
 const CHIPS = 6;
 
-export default function Products({ products }) {
+export default function Products({ products, focusIds }) {
   const { field } = useController({ name: 'productsDetailed' });
   const [browsing, setBrowsing] = useState(false);
   const styles = useStyles();
   const labelOf = useProductLabel();
+  const tagOf = product =>
+    focusIds?.includes(product.id) ? 'Focus' : product.isNew && 'New';
   const optionOf = product => ({
     value: product.id,
     label: labelOf(product.id),
-    tag: product.isNew && 'New',
-    detail: joined([product.packSize, product.isNew && 'New']),
+    tag: tagOf(product),
+    detail: joined([product.packSize, tagOf(product)]),
   });
   const chosen = product => field.value.includes(product.id);
   const offered = products.filter(product => product.active || chosen(product));

@@ -5,7 +5,8 @@ import Notice from '../../../Control/Display/Notice';
 import PickerField from '../../../Control/Form/PickerField';
 import useOutletOptions from '../useOutletOptions';
 
-const anyOutlet = () => true;
+// A stockist of another territory has none of the rep's areas.
+const takesCalls = outlet => Boolean(outlet.routeAreaId);
 
 // The cause may be the outlet itself, so a refused call can be given another.
 export default function Refusal({ call }) {
@@ -13,7 +14,11 @@ export default function Refusal({ call }) {
     () => [{ value: call.outletId, label: call.outletName }],
     [call.outletId, call.outletName],
   );
-  const options = useOutletOptions(anyOutlet, call.routeAreaId, kept);
+  const options = useOutletOptions(
+    takesCalls,
+    { routeAreaId: call.routeAreaId },
+    kept,
+  );
   return (
     <Card>
       <Notice

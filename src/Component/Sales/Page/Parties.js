@@ -1,9 +1,9 @@
-import sortBy from 'lodash/sortBy.js';
 import { useSelector } from 'react-redux';
 import {
   isStockist,
   OUTLET_TYPE_LABELS,
 } from '../../../../domain/outlets/outlets.js';
+import { sortByName } from '../../../../domain/values/search.js';
 import { Row } from '../../../Control/Layout/Layout';
 import PickerField from '../../../Control/Form/PickerField';
 import { selectOutletLabels } from '../../../Redux/territorySelectors.js';
@@ -22,10 +22,13 @@ export default function Parties({
 }) {
   const labels = useSelector(selectOutletLabels);
   const optionsOf = list =>
-    sortBy(list, 'name').map(({ id, type, routeAreaId }) => ({
+    sortByName(list).map(({ id, type, routeAreaId, territoryName }) => ({
       value: id,
       label: labels.get(id),
-      detail: [OUTLET_TYPE_LABELS[type], areas[routeAreaId]?.name]
+      detail: [
+        OUTLET_TYPE_LABELS[type],
+        areas[routeAreaId]?.name ?? territoryName,
+      ]
         .filter(Boolean)
         .join(' · '),
     }));

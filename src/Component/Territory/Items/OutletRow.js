@@ -11,6 +11,7 @@ export default function OutletRow({
   outlet,
   label,
   inArea,
+  isVisiting,
   showTerritory,
   action,
   onPress,
@@ -20,7 +21,7 @@ export default function OutletRow({
   const wide = useWide();
   const { progress } = outlet;
   const place = inArea
-    ? ''
+    ? isVisiting && `Listed in ${outlet.areaName}`
     : joined([outlet.areaName, showTerritory && outlet.territoryName]);
   const statusPill = outlet.retired
     ? { label: 'Retired' }

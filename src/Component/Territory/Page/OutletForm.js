@@ -3,6 +3,7 @@ import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
 import pickBy from 'lodash/pickBy.js';
 import { useEffect, useRef, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
 import {
   adminOutlet,
   spellingInUse,
@@ -27,7 +28,8 @@ import useGoBack from '../../../Content/useGoBack';
 import useLeaveGuard from '../../../Content/useLeaveGuard';
 import { optionsOf } from '../words';
 import DuplicatesSheet from './DuplicatesSheet';
-import SpecialityField from './SpecialityField';
+import MoreFields from './MoreFields';
+import SuggestingField from './SuggestingField';
 
 const TYPES = optionsOf(OUTLET_TYPE_LABELS);
 const CLASSES = VISIT_CLASSES.map(value => ({ value, label: value }));
@@ -48,16 +50,21 @@ function startingValues(outlet, params, areas) {
       ? given.routeAreaId
       : onlyArea,
     code: given.code ?? '',
+    visitsPerMonth: String(given.visitsPerMonth ?? ''),
+    otherTerritoryIds: given.otherTerritoryIds ?? null,
   };
 }
 
 // Adds an outlet, or edits `outlet`. `actions` are {add(id, fields), change(id, fields), findDuplicates(outlet)}.
+// `choices` are the {outlets, products, territories} that it may refer to.
 export default function OutletForm({
   params,
   outlet,
   areas,
   specialities,
+  choices,
   actions,
+  onTerritory,
   asAdmin,
   typeIsFixed,
 }) {
@@ -121,6 +128,16 @@ export default function OutletForm({
   useEffect(() => {
     if (failure) scroller.current?.scrollTo({ y: 0 });
   }, [failure]);
+
+  function chooseArea(areaId) {
+    const territoryOf = given =>
+      areas.find(area => area.value === given)?.territoryId;
+    const others = form.getValues('otherAreaIds');
+    if (others?.some(other => territoryOf(other) !== territoryOf(areaId)))
+      form.setValue('otherAreaIds', null);
+    onTerritory?.(territoryOf(areaId));
+  }
+
   const type = form.watch('type');
   const noun = OUTLET_TYPE_LABELS[type].toLowerCase();
 
@@ -172,6 +189,7 @@ export default function OutletForm({
           label="Area"
           placeholder="Choose an area"
           options={areas}
+          onChange={chooseArea}
           hint={
             areas.length
               ? undefined
@@ -183,7 +201,8 @@ export default function OutletForm({
             <FormField
               control={control}
               name="speciality"
-              as={SpecialityField}
+              as={SuggestingField}
+              label="Speciality"
               inUse={specialities}
             />
             <FormField
@@ -217,6 +236,13 @@ export default function OutletForm({
         )}
         <FormField control={control} name="notes" label="Notes" multiline />
       </Card>
+      <FormProvider {...form}>
+        <MoreFields
+          {...choices}
+          areas={areas}
+          countsLater={outlet && !asAdmin}
+        />
+      </FormProvider>
       {question && (
         <DuplicatesSheet
           found={question.found}

@@ -23,6 +23,7 @@ import { dial } from '../../../Core/dial';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useToday } from '../../../Hooks/useRecords.js';
 import { toastFailure } from '../../../Control/Overlay/toast';
+import { LinkedOutlets, Profile, Visiting } from './OutletDetails';
 import { OrderCard } from './VisitHistory';
 
 // Characters of a name that a small phone's header is sure to show.
@@ -138,14 +139,18 @@ function Details({ outlet, onRetire }) {
   );
 }
 
-function Samples({ visits, products }) {
+function Samples({ visits, products, isPartial }) {
   const format = useFormat();
   const given = samplesGiven(visits);
   if (!given.length) return null;
   return (
     <Card
       title="Samples given"
-      subtitle={`Since ${format.date(visits[visits.length - 1].date)}`}
+      subtitle={
+        isPartial
+          ? 'In the visits on this device'
+          : `Since ${format.date(visits[visits.length - 1].date)}`
+      }
     >
       <Facts
         rows={given.map(({ productId, qty, lastGiven }) => ({
@@ -157,12 +162,22 @@ function Samples({ visits, products }) {
   );
 }
 
-export default function OutletOverview({ outlet, visits, products, onRetire }) {
+export default function OutletOverview({
+  outlet,
+  links,
+  visits,
+  isPartial,
+  products,
+  onRetire,
+}) {
   const order = lastOrder(visits);
   return (
     <Grid min={420}>
       <Stack>
-        <Progress outlet={outlet} objective={openObjective(visits)} />
+        {!outlet.retired && (
+          <Progress outlet={outlet} objective={openObjective(visits)} />
+        )}
+        <Visiting {...{ outlet, links, products }} />
         <Details outlet={outlet} onRetire={onRetire} />
       </Stack>
       <Stack>
@@ -171,7 +186,9 @@ export default function OutletOverview({ outlet, visits, products, onRetire }) {
         ) : (
           <Card title="Last order" subtitle="No order has been booked yet." />
         )}
-        <Samples visits={visits} products={products} />
+        <Samples {...{ visits, products, isPartial }} />
+        <LinkedOutlets outlet={outlet} links={links} />
+        <Profile outlet={outlet} links={links} />
       </Stack>
     </Grid>
   );

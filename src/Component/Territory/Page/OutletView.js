@@ -6,6 +6,8 @@ import {
 } from '../../../../domain/outlets/outletHistory.js';
 import TabbedScreen from '../../../Content/TabbedScreen';
 import Notice from '../../../Control/Display/Notice';
+import Spinner from '../../../Control/Display/Spinner';
+import { useFormat } from '../../../Hooks/useFormat.js';
 import { restore, retire } from '../retire';
 import { joined, kindOf } from '../words';
 import OutletAudit from './OutletAudit';
@@ -13,10 +15,30 @@ import OutletOverview from './OutletOverview';
 import OutletSales from './OutletSales';
 import { OrderHistory, VisitHistory } from './VisitHistory';
 
-// An outlet as every role sees it. Without `onChange` it is read-only.
+function MissingHistory({ count, noun, loading, retry }) {
+  const format = useFormat();
+  const earlier = format.count(count, `earlier ${noun}`);
+  if (loading) return <Spinner small label={`Loading ${earlier}`} />;
+  return (
+    <Notice
+      tone="neutral"
+      icon="cloud-off-outline"
+      message={
+        retry
+          ? `${earlier} could not be loaded.`
+          : `${earlier} will show when you are online.`
+      }
+      action={retry && { label: 'Try again', onPress: retry }}
+    />
+  );
+}
+
+// An outlet as every role sees it. Without `onChange` it is read-only. `missing` is as useWholeHistory gives it.
 export default function OutletView({
   outlet,
+  links,
   visits,
+  missing = { visits: 0, orders: 0 },
   audits,
   areasById,
   sales,
@@ -36,8 +58,8 @@ export default function OutletView({
 
   const tabs = [
     { value: 'overview', label: 'Overview' },
-    { value: 'visits', label: 'Visits', count: visits.length },
-    { value: 'orders', label: 'Orders', count: orders.length },
+    { value: 'visits', label: 'Visits', count: visits.length + missing.visits },
+    { value: 'orders', label: 'Orders', count: orders.length + missing.orders },
     outlet.type === 'doctor'
       ? { value: 'audit', label: 'Audit' }
       : { value: 'sales', label: 'Sales' },
@@ -94,10 +116,18 @@ export default function OutletView({
       )}
       {tab === 'overview' && (
         <OutletOverview
-          {...{ outlet, visits, products }}
+          {...{ outlet, links, visits, products }}
+          isPartial={missing.visits > 0}
           onRetire={
             onChange && !outlet.retired && (() => retire(name, onChange))
           }
+        />
+      )}
+      {missing[tab] > 0 && (
+        <MissingHistory
+          {...missing}
+          count={missing[tab]}
+          noun={tab === 'visits' ? 'visit' : 'order'}
         />
       )}
       {tab === 'visits' && <VisitHistory visits={visits} products={products} />}

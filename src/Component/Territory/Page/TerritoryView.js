@@ -2,6 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import sum from 'lodash/sum.js';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { listedLabels } from '../../../../domain/values/labels.js';
+import {
+  createOutletSearch,
+  sortByName,
+} from '../../../../domain/values/search.js';
 import Loadable from '../../../Content/Loadable';
 import Pager from '../../../Content/Pager';
 import Screen from '../../../Content/Screen';
@@ -17,6 +21,7 @@ import AreaRow from '../Items/AreaRow';
 import OutletRow from '../Items/OutletRow';
 import { joined, TABS } from '../words';
 import NothingFound from './NothingFound';
+import SharedStockists from './SharedStockists';
 import Toolbar from './Toolbar';
 
 // What follows the outlets of the open area: their loading, their absence or their pager.
@@ -27,6 +32,17 @@ const routeItems = (areas, openId, rows) =>
     { id: area.id, kind: 'area', area },
     ...(area.id === openId ? [...rows, AREA_FOOT] : []),
   ]);
+
+// The stockists of other territories that belong under the list. They have no area or visits to filter by.
+function sharedIn({ tab, q, filters }, stockists = []) {
+  if (
+    !['stockists', 'route'].includes(tab) ||
+    Object.values(filters).some(Boolean)
+  )
+    return [];
+  const serving = sortByName(stockists.filter(one => !one.retired));
+  return createOutletSearch(serving, one => one.territoryName)(q ?? '');
+}
 
 // The territory as every role sees it. `summary` and `list` are as useQuery gives them, `view` as useView does.
 export default function TerritoryView({
@@ -140,6 +156,7 @@ export default function TerritoryView({
         outlet={item}
         label={labels.get(item.id)}
         inArea={showsAreas}
+        isVisiting={showsAreas && item.routeAreaId !== filters.areaId}
         showTerritory={mixesTerritories}
         action={actionOf?.(item)}
         onPress={() => navigation.navigate('Outlet', { outletId: item.id })}
@@ -152,6 +169,7 @@ export default function TerritoryView({
     label: TABS[value].label,
     count: counts && format.number(counts[value] ?? areas.length),
   }));
+  const shared = sharedIn(view, summary.data?.sharedStockists);
   const isNarrowed = Boolean(view.q) || Object.values(filters).some(Boolean);
 
   return (
@@ -201,8 +219,13 @@ export default function TerritoryView({
                   </Text>
                 )
               }
-              footer={pager}
-              empty={nothing}
+              footer={
+                <>
+                  {pager}
+                  {shared.length > 0 && <SharedStockists stockists={shared} />}
+                </>
+              }
+              empty={shared.length ? undefined : nothing}
             />
           </Loadable>
         )}

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import sumBy from 'lodash/sumBy.js';
+import { useState } from 'react';
 import { auditsOf } from '../../../../domain/calls/audit.js';
 import { productLabel } from '../../../../domain/values/labels.js';
 import Facts from '../../../Content/Facts';
 import { SYNC_PILLS } from '../../../Content/RequestState';
+import Button from '../../../Control/Button/Button';
 import Card from '../../../Control/Display/Card';
 import Empty from '../../../Control/Display/Empty';
 import Icon from '../../../Control/Display/Icon';
@@ -14,7 +16,22 @@ import { useFormat } from '../../../Hooks/useFormat.js';
 import { useUser } from '../../../Hooks/useRecords.js';
 import { joined } from '../words';
 
-// Of another team's call, a manager sees only the summary kept with the outlet.
+const AT_A_TIME = 30;
+
+// Gives the first of `calls`, and a button for more.
+function useFirstFew(calls) {
+  const [count, setCount] = useState(AT_A_TIME);
+  const more = calls.length > count && (
+    <Button
+      variant="secondary"
+      title="Show earlier ones"
+      onPress={() => setCount(count * 2)}
+    />
+  );
+  return [calls.slice(0, count), more];
+}
+
+// Of another rep's or team's call, there is only the summary kept with the outlet.
 function useOpener() {
   const navigation = useNavigation();
   return call =>
@@ -32,6 +49,7 @@ export function VisitHistory({ visits, products }) {
   const format = useFormat();
   const openerOf = useOpener();
   const bylineOf = useByline();
+  const [shown, more] = useFirstFew(visits);
   if (!visits.length) {
     return (
       <Empty
@@ -41,7 +59,7 @@ export function VisitHistory({ visits, products }) {
       />
     );
   }
-  return visits.map(call => {
+  const rows = shown.map(call => {
     const met = call.outcome === 'met';
     const detailed = call.productsDetailed
       .map(id => productLabel(products, id))
@@ -73,6 +91,12 @@ export function VisitHistory({ visits, products }) {
       </ListRow>
     );
   });
+  return (
+    <>
+      {rows}
+      {more}
+    </>
+  );
 }
 
 export function OrderCard({ title, call, products }) {
@@ -105,6 +129,7 @@ export function OrderCard({ title, call, products }) {
 }
 
 export function OrderHistory({ orders, products }) {
+  const [shown, more] = useFirstFew(orders);
   if (!orders.length) {
     return (
       <Empty
@@ -115,10 +140,13 @@ export function OrderHistory({ orders, products }) {
     );
   }
   return (
-    <Grid min={420}>
-      {orders.map(call => (
-        <OrderCard key={call.id} call={call} products={products} />
-      ))}
-    </Grid>
+    <>
+      <Grid min={420}>
+        {shown.map(call => (
+          <OrderCard key={call.id} call={call} products={products} />
+        ))}
+      </Grid>
+      {more}
+    </>
   );
 }

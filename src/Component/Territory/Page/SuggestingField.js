@@ -5,20 +5,17 @@ import TextField from '../../../Control/Form/TextField';
 
 const SUGGESTIONS = 5;
 
-export default function SpecialityField({ inUse, ...field }) {
+// A text field that offers the spellings `inUse`.
+export default function SuggestingField({ inUse, ...field }) {
   const suggested = inUse.includes(field.value)
     ? []
-    : createSearch(inUse, speciality => [speciality])(field.value);
+    : createSearch(inUse, text => [text])(field.value);
   return (
     <Stack gap={0}>
-      <TextField label="Speciality" autoCapitalize="words" {...field} />
+      <TextField autoCapitalize="words" {...field} />
       <Row wrap gap={0}>
-        {suggested.slice(0, SUGGESTIONS).map(speciality => (
-          <Chip
-            key={speciality}
-            label={speciality}
-            onPress={() => field.onChange(speciality)}
-          />
+        {suggested.slice(0, SUGGESTIONS).map(text => (
+          <Chip key={text} label={text} onPress={() => field.onChange(text)} />
         ))}
       </Row>
     </Stack>

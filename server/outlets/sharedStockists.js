@@ -1,0 +1,15 @@
+// The stockists of other territories that serve the given ones.
+import { sql } from '../db/sql.js';
+
+const SHOWN = sql`id, type, name, code, phone, address, retired,
+  area_name as "areaName", territory_name as "territoryName"`;
+
+export const sharedStockists = territoryIds => sql`
+  select ${SHOWN}, array_agg(territory_id order by territory_id) as "territoryIds"
+  from shared_stockists(${territoryIds}) where ended_at is null group by 1, 2, 3, 4, 5, 6, 7, 8, 9`;
+
+// Those that meet the condition `changed`. Of one that no longer serves them, only the id is given.
+export const changedStockists = (territoryIds, changed) => sql`
+  select *, name is null as deleted
+  from (select distinct id from shared_stockists(${territoryIds}) where ${changed}) changed
+  left join (${sharedStockists(territoryIds)}) serving using (id)`;
