@@ -11,7 +11,7 @@ const NAMING = [
   { key: 'description', label: 'Description' },
 ];
 const NAMES = sql`u.email as rep, coalesce(p.code, p.name) as product, p.pack_size,
-  case when p.code is not null then p.name end as description`;
+  p.name as description`;
 const chosen = ({ repId, productId }) =>
   and(repId && sql`u.id = ${repId}`, productId && sql`p.id = ${productId}`);
 const inPeriod = ({ from, to }) =>

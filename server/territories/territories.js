@@ -33,6 +33,15 @@ export async function listUnusedAreaIds(tx, territoryId) {
   return rows.map(row => row.id);
 }
 
+// Names are checked row by row, so an area first lets go of a name that another is to take.
+function releaseNames(tx, stored, areas) {
+  const takers = keyBy(areas, area => area.name.toLowerCase());
+  const ids = stored
+    .filter(({ id, name }) => (takers[name.toLowerCase()] ?? { id }).id !== id)
+    .map(area => area.id);
+  tx.send(sql`update route_areas set name = id where id = any (${ids})`);
+}
+
 async function removeAreas(tx, territoryId, areas) {
   const ids = areas.map(area => area.id);
   // Waits for a sync that is adding an outlet to one of them.
@@ -75,6 +84,7 @@ export async function saveTerritory(tx, id, given) {
 
   if (removed.length) await removeAreas(tx, territory.id, removed);
   territories.save(tx, [territory]);
+  releaseNames(tx, kept, areas);
   routeAreas.save(
     tx,
     areas.map((area, index) => ({

@@ -1,12 +1,12 @@
 // What is wrong with one row. Not an Error, since a file can have 100,000 and stacks are slow.
 export class RowFault {
-  constructor(message) {
-    this.message = message;
+  constructor(message, details) {
+    Object.assign(this, { message, ...details });
   }
 }
 
-export function reject(message) {
-  throw new RowFault(message);
+export function reject(message, details) {
+  throw new RowFault(message, details);
 }
 
 // The result of `work`, or undefined once its fault is listed in `errors`.
@@ -15,7 +15,7 @@ export function attempt(errors, row, work) {
     return work();
   } catch (fault) {
     if (!(fault instanceof RowFault)) throw fault;
-    errors.push({ row, message: fault.message });
+    errors.push({ row, ...fault });
   }
 }
 

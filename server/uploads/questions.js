@@ -39,7 +39,7 @@ export function createQuestions(answers = {}) {
     }
     const item = items.get(key);
     item.rows += 1;
-    return item.answer ?? reject(message);
+    return item.answer ?? reject(message, { asked: true });
   }
 
   const list = () =>

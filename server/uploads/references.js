@@ -149,7 +149,7 @@ export function productFinder({ products }) {
     // An export gives the name beside a code, which may be another product's name.
     const ofName = preferring(
       product ? byName(product, packSize) : [],
-      one => one.code && fold(one.name) === fold(values.description ?? ''),
+      one => fold(one.name) === fold(values.description ?? ''),
     );
     const found = productCode ? withCode(fold(productCode)) : ofName;
     const subject = quoted(productCode ?? product);

@@ -2,12 +2,21 @@ import { DIRECTORY, mutation, query } from './endpoints.js';
 
 export const listUploads = query(api => api.get('/admin/master'));
 
-// `step` is 'preview' or 'commit'.
-export const sendFile = mutation(
-  (api, entity, step, file, onProgress) =>
-    api.upload(`/admin/master/${entity}/${step}`, file, { onProgress }),
-  [DIRECTORY],
-);
+const send =
+  step =>
+  (api, entity, file, { sheet, encoding, ...mapping }, onProgress) =>
+    api.upload(`/admin/master/${entity}/${step}`, file, {
+      params: {
+        fileName: file.name,
+        sheet,
+        encoding,
+        mapping: JSON.stringify(mapping),
+      },
+      onProgress,
+    });
+
+export const previewFile = send('preview');
+export const commitFile = mutation(send('commit'), [DIRECTORY]);
 
 export const saveTemplate = (api, files, entity) =>
   api.authorized(headers =>

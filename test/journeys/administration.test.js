@@ -94,8 +94,15 @@ test('settings and holidays are checked, and reach the reps', async t => {
 
   await press(page, 'Add holiday');
   await type(page, 'Date', '2027-03-22');
+  await type(page, 'Name', 'Spring day');
+  await page.keyboard.press('Enter');
+  await page.getByRole('button', { name: 'Remove Spring day' }).waitFor();
+  await press(page, 'Add holiday');
+  await type(page, 'Date', '2027-03-22');
   await type(page, 'Name', 'Holi');
   await page.keyboard.press('Enter');
+  await see(page, 'Replace Spring day?');
+  await press(page, 'Replace');
   await press(page, 'Remove Holi');
   await press(page, 'Undo');
   await page.getByRole('button', { name: 'Remove Holi' }).waitFor();

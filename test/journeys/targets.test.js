@@ -80,7 +80,7 @@ test('a pasted year, copied to a team with growth, gives report and dashboard th
   await page.goto('/app/achievement');
   await press(page, 'Upload sales');
   const choosing = page.waitForEvent('filechooser');
-  await press(page, 'Choose CSV file');
+  await press(page, 'Choose file');
   const csv = `kind,month,product,qty,rep\nsecondary,May-27,P1,500,${teammate.user.email}`;
   await (
     await choosing

@@ -3,8 +3,9 @@ import { text } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { launchBrowser, seriousFaults } from '../support/browser.js';
 import { setUpCompany } from '../support/company.js';
-import { pageOf } from '../support/controls.js';
+import { pageOf, press, see, type } from '../support/controls.js';
 import { ADMIN, startServer } from '../support/server.js';
+import { workbookOf } from '../support/workbooks.js';
 
 const NOW = '2027-03-10T12:00:00+05:30';
 const server = await startServer({ now: NOW });
@@ -23,7 +24,7 @@ async function openAsAdmin(path, width) {
 async function choose(page, name, content) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    button(page, /^Choose (CSV|another) file/).click(),
+    button(page, /^Choose (another )?file/).click(),
   ]);
   await chooser.setFiles({
     name,
@@ -46,12 +47,12 @@ test('Acceptance check 10: Master upload errors', async () => {
   assert.match(await text(await download.createReadStream()), /^Name,Area,/);
 
   await choose(page, 'doctors.xlsx', 'PK\x03\x04');
-  await page.getByText('This is a workbook').waitFor();
+  await page.getByText('This workbook cannot be opened').waitFor();
 
   await choose(
     page,
     'lost.csv',
-    `Name,Area\n${'Dr. Lost,Nowhere\n'.repeat(11)}`,
+    `Name,Area,Territory\n${'Dr. Lost,Riverside,Nowhere\n'.repeat(11)}`,
   );
   const [errors] = await Promise.all([
     page.waitForEvent('download'),
@@ -59,7 +60,7 @@ test('Acceptance check 10: Master upload errors', async () => {
   ]);
   assert.match(
     await text(await errors.createReadStream()),
-    /\n12,Unknown area “Nowhere”/,
+    /\n12,Unknown territory “Nowhere”/,
   );
 
   await choose(
@@ -69,7 +70,7 @@ test('Acceptance check 10: Master upload errors', async () => {
   );
   await page.getByText('Name is missing').waitFor();
   await page.getByText('Row 3', { exact: true }).waitFor();
-  await page.getByText('Dr. Third').waitFor();
+  await page.getByRole('cell', { name: 'Dr. Third' }).waitFor();
   assert.deepEqual(await uploaded(), []);
   assert.deepEqual(await seriousFaults(page), []);
 
@@ -79,6 +80,48 @@ test('Acceptance check 10: Master upload errors', async () => {
   await button(page, 'Commit 2 rows').click();
   await page.getByText('2 rows stored, and 1 row left out').waitFor();
   assert.deepEqual(await uploaded(), ['Dr. First', 'Dr. Third']);
+  await page.close();
+});
+
+test('an office’s workbook is put right in the preview', async () => {
+  const page = await openAsAdmin('upload', 1440);
+  const [territory] = await server.admin.get('/admin/territories');
+  const group = name => page.getByRole('radiogroup', { name });
+  await choose(
+    page,
+    'Masters.xlsx',
+    workbookOf({
+      List: [
+        ['Doctor Name', 'Territory', 'Patch', 'Category', 'Ring on'],
+        ['Dr Book One', territory.name, 'Lakeside', 'Super Core', 9800000001],
+        ['Dr Book Two', territory.name, 'Parkside', 'B'],
+      ],
+    }),
+  );
+  await press(page, 'Upload as doctors');
+  await press(group('Super Core'), 'A', 'radio');
+  await press(group('All 2'), 'Create as EX', 'radio');
+  await page.getByLabel('Column Ring on').selectOption('phone');
+  await press(page, 'Add a value for every row');
+  await page
+    .getByRole('dialog')
+    .getByRole('combobox')
+    .selectOption('speciality');
+  await type(page, 'Value', 'ENT');
+  await press(page, 'Use this value');
+  await page.getByRole('cell', { name: 'ENT', exact: true }).first().waitFor();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  assert.deepEqual(await seriousFaults(page), []);
+  await press(page, 'Commit 2 rows');
+  await see(page, '2 rows stored.');
+  assert.deepEqual(
+    await server.sql`select concat_ws(', ', a.name, category, speciality, visit_class, phone) as facts
+      from outlets o join route_areas a on a.id = route_area_id where o.name like 'Dr Book%' order by o.name`,
+    [
+      { facts: 'Lakeside, EX, ENT, A, 9800000001' },
+      { facts: 'Parkside, EX, ENT, B' },
+    ],
+  );
   await page.close();
 });
 

@@ -118,3 +118,22 @@ test('a territory can be removed until it has had a rep or an outlet', async () 
     assert.match(body.message, /has had a rep or an outlet/);
   }
 });
+
+test('two areas can swap names, but not share one', async () => {
+  const { rep, save } = await withSpareArea();
+  const [one, other] = rep.territory.routeAreas;
+  const { routeAreas } = await save({
+    routeAreas: [
+      { ...one, name: other.name },
+      { ...other, name: one.name },
+    ],
+  });
+  assert.deepEqual(
+    routeAreas.slice(0, 2).map(({ id, name }) => [id, name]),
+    [
+      [one.id, other.name],
+      [other.id, one.name],
+    ],
+  );
+  await assert.rejects(save({ routeAreas: [one] }), /409: Two areas/);
+});

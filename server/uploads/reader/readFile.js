@@ -1,12 +1,13 @@
 // The one reader of uploaded files: bytes in, typed rows and row errors out. It needs no database.
 import mapKeys from 'lodash/mapKeys.js';
+import omit from 'lodash/omit.js';
 import sumBy from 'lodash/sumBy.js';
 import { LIMITS } from '../../../domain/values/limits.js';
 import { invalid, Refusal, tooLarge } from '../../errors.js';
 import { attempt, quoted } from '../faults.js';
 import { createQuestions } from '../questions.js';
 import { openCsv } from './csv.js';
-import { ordersShown, readMonth } from './dates.js';
+import { looksLikeMonth, ordersShown, readMonth } from './dates.js';
 import { checkHeader, findHeader, headingOf } from './header.js';
 import { isNumber } from './numbers.js';
 import { orRefuse, rowReader } from './readRow.js';
@@ -110,6 +111,15 @@ function checkFigures({ months }, rows) {
   }
 }
 
+// A month that is left out of one upload is read again in the next.
+const lastingChoices = ({ chosen, headings }) =>
+  omit(
+    chosen,
+    headings
+      .filter(({ id, month }) => chosen[id] === null && looksLikeMonth(month))
+      .map(({ id }) => id),
+  );
+
 function readRows(header, rows, upload, choices) {
   const { mapping = {} } = choices;
   const answers = meaningsOf(upload, choices);
@@ -133,7 +143,11 @@ function readRows(header, rows, upload, choices) {
       .map(({ name }) => name),
     keysRead: Object.keys(header.found),
     months: columns.filter(one => one.across).map(one => one.key),
-    mapping: { headings: header.signature, columns: header.chosen, answers },
+    mapping: {
+      headings: header.signature,
+      columns: lastingChoices(header),
+      answers,
+    },
   };
   for (const given of rows) {
     const { row, cells } = given;

@@ -1,6 +1,7 @@
 // Tells the preview how a file was taken, so that the admin can see it and change it.
 import maxBy from 'lodash/maxBy.js';
 import { UPLOADS } from '../entities/index.js';
+import { looksLikeMonth } from './dates.js';
 import { asHeader } from './header.js';
 
 const SAMPLES = { count: 3, withinRows: 200, length: 40 };
@@ -52,7 +53,8 @@ export function describeSource(header, rows, upload, { remembered }) {
       .map(heading => ({
         name: heading.name,
         key: keyOf(heading),
-        isMonth: months.includes(heading),
+        across: months.includes(heading),
+        isMonth: Boolean(upload.monthsAcross) && looksLikeMonth(heading.month),
         samples: samplesOf(rows, heading.index),
       }))
       .filter(({ samples }, at) => samples.length || header.headings[at].text),

@@ -57,9 +57,9 @@ function readNumber({ v: value, z: format }, calendar) {
 }
 
 function readCell(cell, calendar) {
-  if (cell.t === 'e') return [ERRORS[cell.v] ?? '#VALUE!'];
   if (cell.t === 'z' || cell.v === undefined || Number.isNaN(cell.v))
     return [cell.f ? NO_RESULT : ''];
+  if (cell.t === 'e') return [ERRORS[cell.v] ?? '#VALUE!'];
   return cell.t === 'n' ? readNumber(cell, calendar) : [String(cell.v).trim()];
 }
 

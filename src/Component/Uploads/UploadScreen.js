@@ -6,6 +6,7 @@ import ChipGroup from '../../Control/Button/ChipGroup';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useQuery } from '../../Hooks/useServer.js';
 import ColumnGuide from './Page/ColumnGuide';
+import Decisions from './Page/Decisions';
 import FileStatus from './Page/FileStatus';
 import UploadReport from './Page/UploadReport';
 import { useUpload } from './useUpload.js';
@@ -17,24 +18,30 @@ export default function UploadScreen({ navigation, route }) {
     uploads.data?.find(({ entity }) => entity === route.params?.entity) ??
     uploads.data?.[0];
   const upload = useUpload(kind?.entity);
-  const { file, report, step, committed } = upload;
+  const { file, source, report, step, committed } = upload;
   const toStore = report && !committed ? report.created + report.updated : 0;
+
+  function move(entity) {
+    upload.moveTo(entity);
+    navigation.setParams({ entity });
+  }
 
   const footer = kind && (
     <>
       <Button
         grow
-        variant={toStore ? 'secondary' : 'primary'}
-        icon={toStore ? undefined : 'file-upload-outline'}
-        title={file ? 'Choose another file' : 'Choose CSV file'}
+        variant={source ? 'secondary' : 'primary'}
+        icon={source ? undefined : 'file-upload-outline'}
+        title={file ? 'Choose another file' : 'Choose file'}
         disabled={Boolean(step)}
-        onPress={upload.choose}
+        onPress={upload.pick}
       />
       {toStore > 0 && (
         <Button
           grow
           title={`Commit ${format.count(toStore, 'row')}`}
-          busy={step === 'commit'}
+          busy={Boolean(step)}
+          disabled={Boolean(step)}
           onPress={upload.commit}
         />
       )}
@@ -57,6 +64,14 @@ export default function UploadScreen({ navigation, route }) {
               onChange={entity => navigation.setParams({ entity })}
             />
             <FileStatus {...upload} />
+            {source && step !== 'commit' && (
+              <Decisions
+                key={`${kind.entity} ${file.name}`}
+                kind={kind}
+                upload={upload}
+                onMove={move}
+              />
+            )}
             {report ? (
               <UploadReport
                 key={kind.entity}
@@ -64,7 +79,7 @@ export default function UploadScreen({ navigation, route }) {
                 committed={committed}
               />
             ) : null}
-            <ColumnGuide {...kind} />
+            {!report && <ColumnGuide {...kind} />}
           </>
         )}
       </Loadable>

@@ -17,8 +17,7 @@ import { download } from './download';
 import { filePath, fileUri, removeIfPresent } from './paths';
 
 const PICKER_TYPES = {
-  // Android's file managers also call a CSV file plain text or Excel. A real
-  // workbook is let through so that the server can say how to save it as CSV.
+  // Android's file managers also call a CSV file plain text or Excel.
   csv: [types.csv, types.plainText, types.xls, types.xlsx],
   image: [types.images],
   video: [types.video],

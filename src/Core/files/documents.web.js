@@ -2,7 +2,6 @@ import { CSV_TYPE, forExcel, safeFileName } from './conventions';
 import { download } from './download';
 
 const ACCEPT = {
-  // A workbook is let through so that the server can say how to save it as CSV.
   csv: '.csv,.tsv,.txt,.xls,.xlsx,text/csv',
   image: 'image/*',
   video: 'video/*',

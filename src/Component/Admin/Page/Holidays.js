@@ -9,16 +9,29 @@ import FormField from '../../../Control/Form/FormField';
 import IconButton from '../../../Control/Button/IconButton';
 import ListRow from '../../../Control/List/ListRow';
 import Text from '../../../Control/Display/Text';
+import { confirm } from '../../../Control/Overlay/questions';
 import { toast, toastFailure } from '../../../Control/Overlay/toast';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useMutation } from '../../../Hooks/useServer.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
 
-function HolidayForm({ onSave, onClose }) {
+function HolidayForm({ holidays, onSave, onClose }) {
+  const format = useFormat();
+  function mayTake({ date, name }) {
+    const stored = holidays.find(holiday => holiday.date === date);
+    if (!stored || stored.name === name) return true;
+    return confirm({
+      title: `Replace ${stored.name}?`,
+      message: `${format.date(date)} is already a holiday. It would be called ${name}.`,
+      confirmLabel: 'Replace',
+    });
+  }
   const form = useSubmit({
     schema,
     defaultValues: { date: '', name: '' },
-    onValid: values => onSave(values).then(onClose),
+    async onValid(values) {
+      if (await mayTake(values)) await onSave(values).then(onClose);
+    },
   });
   return (
     <FormSheet form={form} title="Add holiday" onClose={onClose}>
@@ -86,7 +99,13 @@ export default function Holidays({ holidays }) {
           }
         />
       ))}
-      {adding && <HolidayForm onSave={save} onClose={() => setAdding(false)} />}
+      {adding && (
+        <HolidayForm
+          holidays={holidays}
+          onSave={save}
+          onClose={() => setAdding(false)}
+        />
+      )}
     </Card>
   );
 }

@@ -38,8 +38,9 @@ export default function ColumnGuide({ entity, label, summary, columns }) {
         ))}
       </Grid>
       <Text variant="detail">
-        Columns may come in any order, under their usual names. Blank cells
-        erase nothing, and you see a preview before anything is stored.
+        Choose an Excel workbook or a CSV file, as your office keeps it. A
+        preview shows how each column is read before anything is stored, and
+        blank cells erase nothing.
       </Text>
     </Card>
   );

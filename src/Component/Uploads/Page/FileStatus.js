@@ -17,6 +17,12 @@ function outcomeOf({ created, updated, unchanged, errors }, committed, format) {
         : `${rows} stored.`,
     };
   }
+  const waiting = errors.filter(error => error.asked).length;
+  if (waiting)
+    return {
+      tone: 'warning',
+      message: `Nothing is stored yet. Answer below to bring in ${format.count(waiting, created + updated ? 'more row' : 'row')}.`,
+    };
   if (created + updated) {
     return errors.length
       ? {
@@ -33,7 +39,7 @@ function outcomeOf({ created, updated, unchanged, errors }, committed, format) {
     };
   return {
     message: unchanged
-      ? 'Nothing to store: every row is already as the file has it.'
+      ? 'Nothing to store: no row changes anything.'
       : 'The file has no rows below its headings.',
   };
 }
@@ -45,9 +51,12 @@ export default function FileStatus({
   failure,
   report,
   committed,
+  source,
+  canRetry,
+  retry,
 }) {
   const format = useFormat();
-  if (step) {
+  if (WORKING[step]) {
     return (
       <Card title={file.name} subtitle={sent < 1 ? 'Sending' : undefined}>
         {sent < 1 ? (
@@ -59,7 +68,14 @@ export default function FileStatus({
     );
   }
   if (failure)
-    return <Notice tone="danger" title={file?.name} message={failure} />;
+    return (
+      <Notice
+        tone={source && !report ? 'warning' : 'danger'}
+        title={file?.name}
+        message={failure}
+        action={canRetry && { label: 'Try again', onPress: retry }}
+      />
+    );
   return report ? (
     <Notice title={file.name} {...outcomeOf(report, committed, format)} />
   ) : null;

@@ -5,6 +5,8 @@ import { Grid } from '../../../Control/Layout/Layout';
 import Notice from '../../../Control/Display/Notice';
 import Pill from '../../../Control/Display/Pill';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { cellInWords } from '../words.js';
+import Changes from './Changes';
 import RowErrors from './RowErrors';
 
 const ACTIONS = {
@@ -12,6 +14,7 @@ const ACTIONS = {
   updated: { label: 'Changed', tone: 'info' },
   unchanged: { label: 'Unchanged', tone: 'neutral' },
 };
+const SKIPPED = { label: 'Skipped', tone: 'neutral' };
 const NAMED_AT_MOST = 12;
 
 const listOf = items =>
@@ -20,46 +23,35 @@ const listOf = items =>
     ? ` and ${items.length - NAMED_AT_MOST} more`
     : '');
 
-const inWords = value => (value ? 'Yes' : 'No');
-
 function tableColumns({ columns, rows }) {
   const filled = columns.filter(({ key }) =>
     rows.some(row => row[key] !== null && row[key] !== ''),
   );
-  const labelOf = key => columns.find(column => column.key === key).label;
-  const changedIn = {
-    key: 'altered',
-    label: 'Changed in',
-    sortable: false,
-    format: keys => keys.map(labelOf).join(', '),
-  };
   return [
     { key: 'row', label: 'Row', width: 64, format: row => `Row ${row}` },
     {
       key: 'action',
       label: 'Result',
       width: 104,
-      render: row => <Pill {...ACTIONS[row.action]} />,
+      render: row => (
+        <Pill {...(row.skipped ? SKIPPED : ACTIONS[row.action])} />
+      ),
     },
-    ...(rows.some(row => row.altered.length) ? [changedIn] : []),
     ...filled.map(column => ({
       ...column,
       // An e-mail address has no space to break at.
       ...(column.key === 'rep' && { width: 200, long: true }),
-      format: value => (typeof value === 'boolean' ? inWords(value) : value),
+      format: cellInWords,
     })),
   ];
 }
 
 export default function UploadReport({ report, committed }) {
   const format = useFormat();
-  const { errors, rows, ignored, passedOver } = report;
+  const { rows, changes = [], passedOver } = report;
+  // Before the commit, a row that waits for an answer is shown by its question.
+  const errors = report.errors.filter(error => committed || !error.asked);
   const valid = report.created + report.updated + report.unchanged;
-  const unread = [
-    ignored.length > 0 && `Columns not read: ${listOf(ignored)}.`,
-    passedOver.length > 0 &&
-      `Rows skipped as totals or headings: ${listOf(passedOver)}.`,
-  ].filter(Boolean);
 
   return (
     <>
@@ -77,14 +69,17 @@ export default function UploadReport({ report, committed }) {
           tone={errors.length ? 'danger' : undefined}
         />
       </Grid>
-      {unread.length > 0 && (
+      {passedOver.length > 0 && (
         <Notice
           tone="neutral"
           icon="information-outline"
-          message={unread.join(' ')}
+          message={`Rows skipped as totals or headings: ${listOf(passedOver)}.`}
         />
       )}
       {errors.length > 0 && <RowErrors errors={errors} />}
+      {changes.length > 0 && (
+        <Changes changes={changes} columns={report.columns} />
+      )}
       {rows.length > 0 && (
         <Section
           title={committed ? 'Rows as stored' : 'Rows as understood'}

@@ -1,0 +1,23 @@
+import ChipGroup from '../../../Control/Button/ChipGroup';
+import Text from '../../../Control/Display/Text';
+import Select from '../../../Control/Form/Select';
+import { Row, Stack } from '../../../Control/Layout/Layout';
+import { useWide } from '../../../Themes/theme';
+
+const MOST_CHIPS = 4;
+
+// One thing to decide, beside its options.
+export default function Answer({ label, detail, ...field }) {
+  const wide = useWide();
+  const Line = wide ? Row : Stack;
+  const Options = field.options.length > MOST_CHIPS ? Select : ChipGroup;
+  return (
+    <Line gap="xs">
+      <Stack grow={wide} gap={0}>
+        <Text bold>{label}</Text>
+        {detail ? <Text variant="detail">{detail}</Text> : null}
+      </Stack>
+      <Options hideLabel grow={wide} label={label} {...field} />
+    </Line>
+  );
+}

@@ -1,0 +1,4 @@
+export function cellInWords(value) {
+  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  return String(value ?? '');
+}
