@@ -42,7 +42,7 @@ export default {
   section: 'Field work',
   summary: 'Planned days and calls beside what was done',
   definition:
-    'Up to today, a planned field day is kept when it has a call in one of its planned areas. Planned calls are the outlets that were due in those areas when the rep began the day, and a deviation is a call outside them.',
+    'Up to today, a planned field day is kept when it has a call in one of its planned areas. Planned calls are the outlets on the rep’s list at the day’s first call, and a deviation is a call outside the planned areas.',
   whenEmpty: 'Nothing was planned or reported in this period.',
   groupings: ['rep', 'repDay', 'day', 'team'],
   drill: ['repDay'],
