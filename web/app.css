@@ -174,7 +174,9 @@ body [role='button']:focus-visible {
 
   [data-print='title']::before {
     content: attr(data-company);
-    font: 600 13px system-ui, sans-serif;
+    font:
+      600 13px system-ui,
+      sans-serif;
     text-align: center;
   }
 
@@ -252,6 +254,7 @@ body [role='button']:focus-visible {
     overflow-wrap: normal;
   }
 
+  [data-print='together'],
   [role='row'],
   [role='img'] {
     break-inside: avoid;

@@ -2,6 +2,7 @@ import { notFound } from '../errors.js';
 import callRegister from './definitions/callRegister.js';
 import dailyActivity from './definitions/dailyActivity.js';
 import daysWorked from './definitions/daysWorked.js';
+import exceptions from './definitions/exceptions.js';
 import expenses from './definitions/expenses.js';
 import orderBooking from './definitions/orderBooking.js';
 import phoneSync from './definitions/phoneSync.js';
@@ -32,6 +33,7 @@ export const REPORTS = [
   reportingStatus,
   daysWorked,
   planAdherence,
+  exceptions,
   specialityCoverage,
   visitFrequency,
   productDetailing,

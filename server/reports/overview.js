@@ -23,6 +23,7 @@ import { createView } from './view.js';
 
 const NAMES_SHOWN = 6;
 const MISSED_DAYS_BACK = 30;
+const EXCEPTION_DAYS_BACK = 7;
 const SALES_MONTHS = 6;
 
 export const reportReader = (read, team) => (name, by, filters) =>
@@ -78,20 +79,25 @@ export async function readToday(read, { today }, team) {
   const report = reportReader(read, team);
   const yesterday = addDays(today, -1);
   const missedFrom = addDays(today, -MISSED_DAYS_BACK);
-  const [days, missed, classA, phones, requests, owed] = await Promise.all([
-    report('reporting-status', 'repDay', { from: yesterday, to: today }),
-    report('reporting-status', 'day', { from: missedFrom, to: today }),
-    report('visit-frequency', 'class', { visitClass: 'A' }),
-    report('phone-sync', 'team', {}),
-    read(tx => tx.row(WAITING)),
-    read(countFinalExpenses),
-  ]);
+  const exceptionsFrom = addDays(today, -EXCEPTION_DAYS_BACK);
+  const [days, missed, flagged, classA, phones, requests, owed] =
+    await Promise.all([
+      report('reporting-status', 'repDay', { from: yesterday, to: today }),
+      report('reporting-status', 'day', { from: missedFrom, to: today }),
+      report('exceptions', 'kind', { from: exceptionsFrom, to: today }),
+      report('visit-frequency', 'class', { visitClass: 'A' }),
+      report('phone-sync', 'team', {}),
+      read(tx => tx.row(WAITING)),
+      read(countFinalExpenses),
+    ]);
   return {
     reps: phones.totals.reps,
     days: [today, yesterday].map(date => describeReporting(date, days.rows)),
     attention: {
       missedDays: missed.totals.missed,
       missedFrom,
+      exceptions: flagged.totals.exceptions,
+      exceptionsFrom,
       unseenClassA: classA.totals.unseen,
       silentPhones: phones.totals.silent,
       ...requests,

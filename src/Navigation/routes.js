@@ -12,6 +12,7 @@ import leave from '../Component/Leave/routes';
 import plan from '../Component/Plan/routes';
 import reports from '../Component/Reports/routes';
 import repReports from '../Component/RepReports/routes';
+import review from '../Component/Review/routes';
 import sales from '../Component/Sales/routes';
 import sync from '../Component/Sync/routes';
 import targets from '../Component/Targets/routes';
@@ -29,6 +30,7 @@ const ROUTES = [
   territory,
   uploads,
   reports,
+  review,
   targets,
   sales,
   plan,

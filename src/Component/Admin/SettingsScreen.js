@@ -2,6 +2,7 @@ import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
 import { Grid, Stack } from '../../Control/Layout/Layout';
 import { useDirectory } from '../../Hooks/useDirectory.js';
+import ExceptionLimits from '../Exceptions/ExceptionLimits';
 import Backups from './Page/Backups';
 import Holidays from './Page/Holidays';
 import SettingsForm from './Page/SettingsForm';
@@ -16,6 +17,7 @@ export default function SettingsScreen() {
             <SettingsForm settings={settings} />
             <Stack gap="md">
               <Backups />
+              <ExceptionLimits />
               <Holidays holidays={holidays} />
             </Stack>
           </Grid>

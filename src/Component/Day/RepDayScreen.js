@@ -7,6 +7,7 @@ import Notice from '../../Control/Display/Notice';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useToday, useUser } from '../../Hooks/useRecords.js';
+import ExceptionNotices from '../Exceptions/ExceptionNotices';
 import { leaveDates } from '../Leave/describeLeave';
 import AmendLeaveSheet from '../Leave/Page/AmendLeaveSheet';
 import LockAgain from '../Unlocks/Items/LockAgain';
@@ -100,6 +101,7 @@ export default function RepDayScreen({ navigation, route: { params } }) {
       >
         {remote => (
           <>
+            <ExceptionNotices repId={repId} from={remote.day.date} />
             <ApprovedLeave {...remote} />
             <Unlocking repId={repId} {...remote} />
           </>

@@ -13,6 +13,8 @@ export default function Attention({
   finalExpenses,
   missedDays,
   missedFrom,
+  exceptions,
+  exceptionsFrom,
   unseenClassA,
   silentPhones,
 }) {
@@ -62,6 +64,13 @@ export default function Attention({
         status: 'missed',
         from: missedFrom,
       }),
+    },
+    exceptions && {
+      icon: 'eye-outline',
+      tone: 'warning',
+      title: `${count(exceptions, 'thing')} to look at`,
+      detail: `Unusual reporting since ${shortDate(exceptionsFrom)}`,
+      link: reportLink('exceptions', { from: exceptionsFrom }),
     },
     unseenClassA && {
       icon: 'account-star-outline',
