@@ -19,7 +19,7 @@ import {
   readProducts,
   readTotals,
 } from './figures.js';
-import { readSubject } from './subject.js';
+import { isTakenOver, readSubject } from './subject.js';
 
 const MONTHS_BEFORE = 6;
 // The longest lists with which a review still fits on two sheets.
@@ -68,7 +68,10 @@ export async function readReview(read, user, query) {
   if (month > monthOf(user.today)) throw invalid('This month has not begun');
   const period = wholeOf(month);
   if (period.to > user.today) period.to = user.today;
-  const filters = pickBy({ ...period, repId, teamId });
+  const takenOver = await read(tx =>
+    isTakenOver(tx, user, { ...period, teamId }),
+  );
+  const filters = pickBy({ ...period, repId, teamId: !takenOver && teamId });
 
   const run = reportReader(read);
   const reportsOf = chosen => (name, by, more) =>
@@ -100,6 +103,7 @@ export async function readReview(read, user, query) {
     ...period,
     filters,
     subject,
+    takenOver,
     gonePct: scope.gonePct,
     callNorm: scope.callNorm,
     ...totals,

@@ -4,9 +4,11 @@ import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
 import Text from '../../Control/Display/Text';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useSettings, useToday } from '../../Hooks/useRecords.js';
+import { useToday } from '../../Hooks/useRecords.js';
 import { useQuery } from '../../Hooks/useServer.js';
 import Stale from '../Reports/Items/Stale';
+import { useOwnTeam } from '../Reports/teams';
+import { usePinnedParams } from '../Reports/usePinnedParams';
 import { periodName } from '../Reports/words';
 import { describeGone } from '../Targets/pace';
 import { joined } from '../Territory/words';
@@ -31,6 +33,7 @@ function Particulars({ review }) {
         subject.isRep
           ? subject.employeeCode
           : format.count(figures.reps, 'rep'),
+        review.takenOver && figures.reps > 0 && 'They have come to you since',
         subject.territories?.join(', '),
         subject.manager && `Reports to ${subject.manager}`,
         gonePct < 100 &&
@@ -43,10 +46,14 @@ function Particulars({ review }) {
 export default function ReviewScreen({ navigation, route }) {
   const format = useFormat();
   const today = useToday();
-  const { companyName } = useSettings();
-  const { month, repId, teamId } = route.params ?? {};
+  const usualMonth = monthOf(addDays(today, -REVIEW_DAYS));
+  const ownTeam = useOwnTeam();
+  const { month, repId, teamId } = usePinnedParams({
+    month: usualMonth,
+    teamId: !route.params?.repId && ownTeam,
+  });
   const params = {
-    month: isMonth(month) ? month : monthOf(addDays(today, -REVIEW_DAYS)),
+    month: isMonth(month) ? month : usualMonth,
     repId,
     teamId,
   };
@@ -56,14 +63,14 @@ export default function ReviewScreen({ navigation, route }) {
   return (
     <Screen
       title={review ? `Review of ${review.subject.title}` : 'Monthly review'}
-      subtitle={review && joined([periodName(review, format), companyName])}
+      subtitle={review && periodName(review, format)}
       onRefresh={result.reload}
     >
       <Choices
         params={params}
         lastMonth={monthOf(today)}
         printable={Boolean(result.data)}
-        onChange={next => navigation.setParams({ ...params, ...next })}
+        onChange={next => navigation.setParams(next)}
       />
       <Loadable {...result} data={review}>
         {() => (

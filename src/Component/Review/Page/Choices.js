@@ -5,8 +5,8 @@ import PickerField from '../../../Control/Form/PickerField';
 import { Row, Stack } from '../../../Control/Layout/Layout';
 import { canPrint, print } from '../../../Core/print';
 import { useDirectory } from '../../../Hooks/useDirectory.js';
-import { useUser } from '../../../Hooks/useRecords.js';
 import { useWide } from '../../../Themes/theme';
+import { useOwnTeam } from '../../Reports/teams';
 import { joined } from '../../Territory/words';
 
 const valueOf = ({ repId = '', teamId = '' }) =>
@@ -18,12 +18,12 @@ const option = (filters, label, user) => ({
   detail: user && joined([user.email, !user.active && 'Inactive']),
 });
 
-function subjectsFor(me, users) {
+function subjectsFor(ownTeam, users) {
   const managers = users.filter(
-    ({ id, role }) => role === 'manager' && id !== me.id,
+    ({ id, wasManager }) => wasManager && id !== ownTeam,
   );
   return [
-    option({}, me.role === 'admin' ? 'The whole company' : 'My team'),
+    option({ teamId: ownTeam }, ownTeam ? 'My team' : 'The whole company'),
     ...managers.map(user =>
       option({ teamId: user.id }, `${user.name}’s team`, user),
     ),
@@ -36,7 +36,7 @@ function subjectsFor(me, users) {
 // Whose review, and of which month.
 export default function Choices({ params, lastMonth, printable, onChange }) {
   const wide = useWide();
-  const subjects = subjectsFor(useUser(), useDirectory().data?.users ?? []);
+  const subjects = subjectsFor(useOwnTeam(), useDirectory().data?.users ?? []);
   const Frame = wide ? Row : Stack;
   return (
     <Frame gap="sm" dataSet={{ print: 'hide' }}>
