@@ -251,6 +251,12 @@ AS $function$
     and exists (select from listings where outlet_id = outlet and territory_id = any (my_past_territories()))
 $function$;
 
+CREATE OR REPLACE FUNCTION public.has_sample_limits()
+ RETURNS boolean
+ LANGUAGE sql
+ STABLE
+RETURN ((EXISTS (SELECT FROM settings WHERE (settings.sample_limit IS NOT NULL))) OR (EXISTS (SELECT FROM products WHERE (products.sample_limit IS NOT NULL))));
+
 CREATE OR REPLACE FUNCTION public.iso(at timestamp with time zone)
  RETURNS text
  LANGUAGE sql
@@ -776,6 +782,67 @@ begin
     when 'dcrs' then perform revive_areas(new.area_ids);
   end case;
   return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.samples_elsewhere(ids uuid[], held_from date)
+ RETURNS TABLE(id uuid, years jsonb)
+ LANGUAGE plpgsql
+ STABLE
+ SET role TO 'crm_system'
+AS $function$
+declare
+  shift interval := (select make_interval(months => year_start_month - 1) from settings);
+begin
+  if not has_sample_limits() then
+    return;
+  end if;
+  return query
+  select o.id, (
+    select jsonb_object_agg(year, given) from (
+      select year, jsonb_object_agg(product_id, qty) as given from (
+        select to_char(date_trunc('year', c.date - shift) + shift, 'YYYY-MM') as year,
+          line ->> 'productId' as product_id, sum((line -> 'qty')::int) as qty
+        from calls c, jsonb_array_elements(c.samples) line
+        where c.outlet_id = any (o.id || o.merged_ids) and not c.deleted
+          and c.date >= date_trunc('year', held_from - shift) + shift
+          and (c.rep_id <> my_id() or c.date < held_from)
+        group by 1, 2
+      ) products group by year
+    ) years)
+  from outlets o
+  where o.id = any (ids) and o.type = 'doctor' and o.territory_id = any (my_territories());
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.samples_over_limit(ids uuid[], first_date date, last_date date)
+ RETURNS TABLE(call_id uuid, product_id uuid, excess integer, reason text)
+ LANGUAGE plpgsql
+ STABLE
+ SET role TO 'crm_system'
+AS $function$
+declare
+  shift interval := (select make_interval(months => year_start_month - 1) from settings);
+  usual int := (select sample_limit from settings);
+begin
+  return query
+  select given.id, given.product, least(qty, so_far - allowed)::int, over_limit_reason from (
+    select c.id, c.rep_id, c.date, c.over_limit_reason, p.id as product, p.allowed, sum((line -> 'qty')::int) as qty,
+      sum(sum((line -> 'qty')::int)) over (
+        partition by doctor_id, p.id, date_trunc('year', c.date - shift) order by c.time, c.id) as so_far
+    from (
+      select o.id as doctor_id, unnest(o.id || o.merged_ids) as outlet_id from outlets o
+      where o.id in (select coalesce(merged_into, id) from outlets join unnest(ids) id using (id))
+    ) doctors
+    join calls c using (outlet_id)
+    cross join jsonb_array_elements(c.samples) line
+    join (
+      select id, coalesce(sample_limit, case kind when 'product' then usual end) as allowed from products
+    ) p on p.id = (line ->> 'productId')::uuid and p.allowed is not null
+    where not c.deleted and c.samples <> '[]'
+      and c.date between (date_trunc('year', first_date - shift) + shift)::date and last_date
+    group by doctor_id, c.id, p.id, p.allowed
+  ) given
+  where so_far > allowed and date >= first_date
+    and ((select app_setting('app.role')) = 'admin' or rep_id = any ((select my_reps())::uuid[]));
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.seconds_shown(detail_views jsonb)

@@ -37,6 +37,7 @@ CREATE TABLE calls (
   month_start date GENERATED ALWAYS AS (date_trunc('month'::text, date::timestamp without time zone)) STORED,
   edit_key text,
   first_recorded_at timestamp with time zone,
+  over_limit_reason text,
   CONSTRAINT calls_pkey PRIMARY KEY (id),
   CONSTRAINT calls_outcome_check CHECK (outcome = ANY (ARRAY['met'::text, 'notMet'::text]))
 ) WITH (autovacuum_vacuum_insert_scale_factor=0.005);

@@ -10,13 +10,18 @@ CREATE TABLE dispatches (
   deleted boolean NOT NULL DEFAULT false,
   tx xid8 NOT NULL DEFAULT pg_current_xact_id(),
   updated_at timestamp with time zone NOT NULL DEFAULT app_now(),
+  kind text NOT NULL DEFAULT 'dispatch'::text,
+  move_id uuid,
   CONSTRAINT dispatches_pkey PRIMARY KEY (id),
+  CONSTRAINT dispatches_check CHECK ((kind = 'dispatch'::text) = (move_id IS NULL)),
+  CONSTRAINT dispatches_kind_check CHECK (kind = ANY (ARRAY['dispatch'::text, 'return'::text, 'handover'::text])),
   CONSTRAINT dispatches_product_id_fkey FOREIGN KEY (product_id) REFERENCES products(id),
-  CONSTRAINT dispatches_rep_id_date_product_id_reference_key UNIQUE (rep_id, date, product_id, reference),
   CONSTRAINT dispatches_rep_id_fkey FOREIGN KEY (rep_id) REFERENCES users(id)
 );
 
 CREATE INDEX dispatches_date_idx ON dispatches USING btree (date);
+CREATE INDEX dispatches_rep_id_date_idx ON dispatches USING btree (rep_id, date);
+CREATE UNIQUE INDEX dispatches_rep_id_date_product_id_reference_idx ON dispatches USING btree (rep_id, date, product_id, reference) WHERE kind = 'dispatch'::text;
 
 CREATE TRIGGER stamp BEFORE UPDATE ON dispatches FOR EACH ROW EXECUTE FUNCTION stamp();
 

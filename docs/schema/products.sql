@@ -11,9 +11,13 @@ CREATE TABLE products (
   prices jsonb NOT NULL DEFAULT '[]'::jsonb,
   tx xid8 NOT NULL DEFAULT pg_current_xact_id(),
   updated_at timestamp with time zone NOT NULL DEFAULT app_now(),
+  sample_limit integer,
+  kind text NOT NULL DEFAULT 'product'::text,
   CONSTRAINT products_pkey PRIMARY KEY (id),
+  CONSTRAINT products_kind_check CHECK (kind = ANY (ARRAY['product'::text, 'gift'::text, 'literature'::text])),
   CONSTRAINT products_name_check CHECK (name <> ''::text),
-  CONSTRAINT products_price_check CHECK (price >= 0::numeric)
+  CONSTRAINT products_price_check CHECK (price >= 0::numeric),
+  CONSTRAINT products_sample_limit_check CHECK (sample_limit >= 0)
 );
 
 CREATE UNIQUE INDEX products_code ON products USING btree (lower(code));

@@ -1,9 +1,11 @@
 // A call as it is stored, built alike by the phone and the server.
+import differenceBy from 'lodash/differenceBy.js';
 import pickBy from 'lodash/pickBy.js';
 import { isDeviation, plannedDay } from '../plans/plans.js';
 import calls from '../records/calls.js';
 import { withoutEmptyAudits } from './audit.js';
 import { outletAtCall, priceOrders } from './calls.js';
+import { isSold } from './samples.js';
 
 export const blanksIfNotMet = () =>
   pickBy(calls.formValues(), (_, name) => calls.fields[name].onlyIfMet);
@@ -37,6 +39,9 @@ export function buildCall(record, before, facts) {
       : placeOf(record.outletId, facts);
   if (record.rcpa.length && place.outletType !== 'chemist')
     throw refusal('Only a call on a chemist can have an audit');
+  const added = differenceBy(record.orders, before?.orders ?? [], 'productId');
+  if (!added.every(line => isSold(productsById[line.productId])))
+    throw refusal('Gifts and literature cannot be ordered');
 
   // Object.assign is much faster here than spreading into one literal.
   return Object.assign(

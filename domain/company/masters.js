@@ -1,5 +1,6 @@
 // The rules of what admins keep: territories, products, allowances and holidays.
 import * as z from 'zod';
+import { PRODUCT_KINDS } from '../calls/samples.js';
 import { CATEGORIES } from '../expenses/expenses.js';
 import * as field from '../values/fields.js';
 import { LIMITS } from '../values/limits.js';
@@ -20,11 +21,17 @@ export const territory = z.object({
   routeAreas: field.list('Areas', routeArea, 1_000).default([]),
 });
 
+export const sampleLimit = optional(
+  field.typedWhole('Yearly limit', 0, LIMITS.callQty),
+);
+
 export const product = z.object({
   name: field.name(),
   code: optional(field.name('Code')),
   packSize: field.text('Pack size', LIMITS.nameLength).default(''),
   price: typed(field.decimal('Price')),
+  kind: field.oneOf('Kind', Object.keys(PRODUCT_KINDS)).optional(),
+  sampleLimit,
   isNew: field.flag('New').default(false),
   active: field.flag('Active').default(true),
 });

@@ -52,6 +52,11 @@ export default describeRecord({
       { onlyIfMet: true },
     ),
     samples: lines('Samples', ['productId'], productLine()),
+    overLimitReason: column(
+      'text',
+      orNull(field.text('Reason for passing the limit')),
+      { onlyIfMet: true, blank: null },
+    ),
     orders: lines('The order', ['productId'], productLine()),
     rcpa: lines('The audit', ['doctorId', 'ownProductId', 'competitorName'], {
       doctorId: field.id('Doctor'),

@@ -58,6 +58,7 @@ export const settings = describeTable('settings', {
   currency: 'text',
   weeklyOff: 'int[]',
   yearStartMonth: 'int',
+  sampleLimit: 'int',
 });
 
 export const holidays = describeTable(
@@ -122,6 +123,8 @@ export const products = describeTable(
     code: 'text',
     packSize: 'text',
     price: 'numeric',
+    kind: 'text',
+    sampleLimit: 'int',
     isNew: 'boolean',
     active: 'boolean',
   },

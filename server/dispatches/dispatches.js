@@ -19,7 +19,7 @@ export async function listDispatches(tx, { month, repId, limit, offset }) {
     productLabeller(tx),
     tx.row(sql`select count(*), coalesce(sum(qty), 0) as qty ${chosen}`),
     tx.rows(
-      sql`select id, rep_id, product_id, date, reference, qty,
+      sql`select id, rep_id, product_id, date, reference, qty, kind, move_id,
          (select name from users where id = d.rep_id) as rep,
          (select name from products where id = d.product_id) as product
        ${chosen} order by date desc, rep, product, reference, id limit ${limit} offset ${offset}`,
@@ -33,7 +33,7 @@ export async function listDispatches(tx, { month, repId, limit, offset }) {
 
 async function withdraw(tx, id) {
   const removed = await tx.row(
-    sql`update dispatches set deleted = true where id = ${id} and not deleted
+    sql`update dispatches set deleted = true where id = ${id} and kind = 'dispatch' and not deleted
      returning rep_id, product_id, date, reference, qty`,
   );
   if (!removed) throw notFound('There is no such dispatch');
@@ -54,7 +54,7 @@ export async function saveDispatch(tx, id, change) {
 
   const ofDay = await tx.rows(
     sql`select id, reference, deleted from dispatches
-      where (rep_id, date, product_id) = (${repId}, ${date}, ${productId})`,
+      where kind = 'dispatch' and (rep_id, date, product_id) = (${repId}, ${date}, ${productId})`,
   );
   if (
     ofDay.some(one => !one.deleted && fold(one.reference) === fold(reference))

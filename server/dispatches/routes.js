@@ -1,7 +1,8 @@
 import * as z from 'zod';
-import { dispatch } from '../../domain/company/dispatches.js';
+import { dispatch, stockMove } from '../../domain/company/dispatches.js';
 import * as field from '../../domain/values/fields.js';
 import { listDispatches, removeDispatch, saveDispatch } from './dispatches.js';
+import { handOverStock, stockInHand, undoStockMove } from './handOver.js';
 
 const roles = ['admin'];
 const params = z.object({ id: field.id() });
@@ -54,5 +55,30 @@ export default [
     roles,
     params,
     handler: ({ tx, params: { id } }) => removeDispatch(tx, id),
+  },
+  {
+    method: 'GET',
+    url: '/admin/stock',
+    summary: 'The stock that a rep can return or hand over as of a date',
+    roles,
+    query: stockMove.pick({ repId: true, date: true }),
+    handler: ({ tx, query }) => stockInHand(tx, query),
+  },
+  {
+    method: 'POST',
+    url: '/admin/stock-moves',
+    summary:
+      'Hand a rep’s stock to another, or with no toRepId return it; all of it with no lines',
+    roles,
+    body: stockMove,
+    handler: ({ tx, body }) => handOverStock(tx, body),
+  },
+  {
+    method: 'DELETE',
+    url: '/admin/stock-moves/:id',
+    summary: 'Undo a return or a handover',
+    roles,
+    params,
+    handler: ({ tx, params: { id } }) => undoStockMove(tx, id),
   },
 ];

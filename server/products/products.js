@@ -23,7 +23,8 @@ const findProduct = (tx, id) =>
 export async function saveProduct(tx, id, given) {
   const before = id && (await findProduct(tx, id));
   if (id && !before) throw notFound('There is no such product');
-  const product = { ...given, id: id ?? randomUUID() };
+  const { kind = 'product', sampleLimit } = { ...before, ...given };
+  const product = { ...given, kind, sampleLimit, id: id ?? randomUUID() };
   products.save(tx, [product]);
   audit(tx, 'product.save', {
     ...product,

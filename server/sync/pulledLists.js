@@ -109,6 +109,20 @@ function recalls({ changed, heldFrom, seen }) {
   };
 }
 
+function sampleCounts({ changed, heldFrom, seen }) {
+  const myOutlets = sql`select id from outlets where ${IN_MY_TERRITORIES}`;
+  const of = ids =>
+    sql`select id, years, years is null as deleted from samples_elsewhere(array(${ids}), ${heldFrom})`;
+  const limitsChanged = sql`exists (select from settings where ${changed})
+    or exists (select from products where sample_limit is not null and ${changed})`;
+  return {
+    full: sql`${of(myOutlets)} where years is not null`,
+    changes: of(
+      sql`${myOutlets} and (${changed} or ${limitsChanged}) union select outlets_called_since(${seen}, ${heldFrom})`,
+    ),
+  };
+}
+
 function openingBalances({ changed, heldFrom }) {
   const older = sql`${MINE} and date < ${heldFrom}`;
   const balances = sql`
@@ -139,6 +153,7 @@ export function pulledLists({ snapshot, since, firstDate }) {
     ...ownLists(terms),
     ...masterLists(terms),
     recalls: recalls(terms),
+    sampleCounts: sampleCounts(terms),
     openingBalances: openingBalances(terms),
   };
 }

@@ -9,3 +9,15 @@ export const saveDispatch = mutation((api, id, dispatch) =>
 );
 
 export const removeDispatch = mutation((api, id) => api.delete(`${URL}/${id}`));
+
+export const fetchStock = query((api, repId, date) =>
+  api.get('/admin/stock', { repId, date }),
+);
+
+export const moveStock = mutation((api, move) =>
+  api.post('/admin/stock-moves', move),
+);
+
+export const undoStockMove = mutation((api, id) =>
+  api.delete(`/admin/stock-moves/${id}`),
+);

@@ -1,11 +1,13 @@
 // Saving, deleting and restoring a rep's calls. Each rejects with the reason in words, having changed nothing.
+import without from 'lodash/without.js';
 import { blanksIfNotMet, buildCall } from '../../domain/calls/buildCall.js';
 import { clockTime } from '../../domain/calls/callEntry.js';
+import { linesOverLimit, needsReason } from '../../domain/calls/samples.js';
 import { instantAt, millis, timeIn } from '../../domain/dates/dates.js';
 import { dayId } from '../../domain/records/ids.js';
 import calls from '../../domain/records/calls.js';
 import { withUnsent } from '../Redux/outbox.js';
-import { selectCallLock } from '../Redux/callSelectors.js';
+import { selectCallLock, selectSampleUsage } from '../Redux/callSelectors.js';
 import { callDraftKey } from '../Redux/draftSelectors.js';
 import {
   selectById,
@@ -53,8 +55,19 @@ const factsFor = (state, date) => ({
   },
 });
 
+// The reason stays only on a call that is past a yearly limit.
+function overLimitReason(state, call, before) {
+  const over = linesOverLimit(call.samples, selectSampleUsage(state)(call));
+  if (!call.overLimitReason && needsReason(over, before?.samples))
+    throw new Error(
+      `Say why ${call.outletName} gets more samples than the yearly limit.`,
+    );
+  return over.length ? call.overLimitReason : null;
+}
+
 // Takes a whole call with the fields of domain/records/calls.js, except that `time` is 'HH:mm' on `date`.
 // They default to now and today, and `id` to a new one. `options` are those of saveRecords. Resolves to the id.
+// Each doctor in `alsoMet` gets a call of their own, which is the same but for the order.
 export const saveCall =
   (given, options) =>
   async (dispatch, getState, { device }) => {
@@ -74,13 +87,22 @@ export const saveCall =
     });
     // The form suggests a supplier before anything is ordered.
     if (!call.orders.length) call.stockistId = null;
-    const record = {
-      ...buildCall(call, before, factsFor(state, date)),
-      baseRev: given.baseRev,
-    };
+    const alsoMet = !before && call.outcome === 'met' ? given.alsoMet : [];
+    const copies = without(alsoMet, call.outletId).map(outletId => ({
+      ...call,
+      id: device.newId(),
+      outletId,
+      orders: [],
+      stockistId: null,
+    }));
+    const records = [call, ...copies].map(each => {
+      const record = buildCall(each, before, factsFor(state, date));
+      record.overLimitReason = overLimitReason(state, record, before);
+      return ['calls', { ...record, baseRev: given.baseRev }];
+    });
 
     const day = before ? [] : changesToBegin(state, date);
-    await dispatch(saveRecords([...day, ['calls', record]], options));
+    await dispatch(saveRecords([...day, ...records], options));
     return id;
   };
 

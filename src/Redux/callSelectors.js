@@ -3,11 +3,15 @@ import orderBy from 'lodash/orderBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { changeLock } from '../../domain/calls/callEntry.js';
+import { givenInYear, yearlyLimit } from '../../domain/calls/samples.js';
 import { dateIn } from '../../domain/dates/dates.js';
 import { heldFrom } from '../../domain/days/days.js';
+import { historyIds } from '../../domain/outlets/merges.js';
 import { selectDcrsByDate } from './daySelectors.js';
 import { withUnsent } from './outbox.js';
 import {
+  selectAcceptedGroups,
+  selectById,
   selectList,
   selectRecord,
   selectSettings,
@@ -64,6 +68,35 @@ export const selectSampleBalances = createSelector(
       if (from <= date) samples.forEach(line => add(line.productId, -line.qty));
     return balances;
   },
+);
+
+// `{outletId, date, id}` of a call → `productId` → {given, limit}, or null where no limit applies.
+// `given` is what the doctor got that year on every other call, whoever made it.
+export const selectSampleUsage = createSelector(
+  [
+    selectAcceptedGroups('calls', 'outletId'),
+    selectById('sampleCounts'),
+    selectById('outlets'),
+    selectById('products'),
+    selectSettings,
+    selectBalancesFrom,
+  ],
+  (own, counts, outlets, products, settings, from) =>
+    ({ outletId, date, id }) => {
+      if (outlets[outletId]?.type !== 'doctor') return () => null;
+      const calls = historyIds(outlets[outletId])
+        .flatMap(each => own.get(each) ?? [])
+        .filter(call => call.id !== id && call.date >= from);
+      const given = givenInYear(
+        date,
+        { calls, elsewhere: counts[outletId]?.years },
+        settings,
+      );
+      return productId => {
+        const limit = yearlyLimit(products[productId] ?? {}, settings);
+        return limit === null ? null : { given: given[productId] ?? 0, limit };
+      };
+    },
 );
 
 // The competitors that the rep has named, latest first, as {name, ownProductId}.

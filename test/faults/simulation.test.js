@@ -37,6 +37,9 @@ test(`every day’s pay and status follow its corrections in ${runs} stories of 
     'days locked again',
     'days adjusted',
     'plans rejected',
+    'revised days rejected',
+    'revised days paid',
+    'half days paid',
     'leave rejected',
     'leave cancelled',
   ])

@@ -11,6 +11,13 @@ const PRICES = sql`
   from products, jsonb_array_elements(prices) with ordinality history (entry, place)
   window later as (partition by id order by place rows between 1 following and unbounded following)`;
 
+const toDoctors = scope => sql`c.outlet_type = 'doctor' and ${scope.calls}`;
+
+const overLimit = scope => sql`samples_over_limit(
+  array(select distinct outlet_id from calls c
+    where (select has_sample_limits()) and c.samples <> '[]' and ${toDoctors(scope)}),
+  ${scope.from}, ${scope.to})`;
+
 const LAST_GIVEN = detail('lastGiven', 'Last given', sql`max(date)`, {
   type: 'date',
 });
@@ -21,25 +28,34 @@ export default {
   section: 'Registers',
   summary: 'The samples that each doctor was given, and their value',
   definition:
-    'Samples given on calls on doctors, each valued at its product’s price at the time of the call. Those given to chemists and stockists are in Sample dispatch.',
+    'Samples given on calls on doctors, each valued at its product’s price at the time of the call. Units over the limit are those past the yearly limit as it is now set, whoever gave the earlier ones. Those given to chemists and stockists are in Sample dispatch.',
   whenEmpty: 'Samples appear here when a rep gives some to a doctor.',
   groupings: ['doctorProduct', 'doctor', 'product', 'rep', 'team', 'call'],
   drill: ['doctorProduct', 'call'],
   facts: scope => sql`
     select lines.*, outlet_id as doctor_id, outlet_name as doctor_name, product_id,
-      1 as times, ${LINE_QTY} as qty, ${LINE_QTY} * price as value
-    from (${linesOf('samples', sql`c.outlet_type = 'doctor' and ${scope.calls}`)}) lines
-    join (${PRICES}) prices on product_id = ${LINE_PRODUCT} and since <= lines.time and lines.time < until`,
+      1 as times, ${LINE_QTY} as qty, ${LINE_QTY} * price as value, coalesce(excess, 0) as over_limit, reason
+    from (${linesOf('samples', toDoctors(scope))}) lines
+    join (${PRICES}) prices on product_id = ${LINE_PRODUCT} and since <= lines.time and lines.time < until
+    left join ${overLimit(scope)} past using (call_id, product_id)`,
   details: {
     doctorProduct: [DOCTOR_CODE, PRODUCT_CODE, LAST_GIVEN],
     doctor: [DOCTOR_CODE, LAST_GIVEN],
     product: [PRODUCT_CODE],
+    call: [
+      detail(
+        'overLimitReason',
+        'Reason for passing the limit',
+        sql`min(reason)`,
+      ),
+    ],
   },
   measures: [
     count('times', 'Times given'),
     count('qty', 'Units'),
+    { ...count('overLimit', 'Over the limit'), warnsAboveZero: true },
     money('value', 'Value'),
   ],
   rankedBy: 'value',
-  headline: ['value', 'qty', 'times'],
+  headline: ['value', 'qty', 'times', 'overLimit'],
 };

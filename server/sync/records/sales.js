@@ -1,3 +1,4 @@
+import { isSold } from '../../../domain/calls/samples.js';
 import { monthOf } from '../../../domain/dates/dates.js';
 import { saleId } from '../../../domain/records/ids.js';
 import { LIMITS } from '../../../domain/values/limits.js';
@@ -23,7 +24,7 @@ export default {
     ]);
     const facts = await tx.row(
       sql`select ${HOLDINGS} as holdings, ${listingsOf(outletIds)} as listings,
-         ${jsonList(sql`select id, prices from products
+         ${jsonList(sql`select id, kind, prices from products
            where id = any (${records.map(sale => sale.productId)})`)} as products`,
     );
     return {
@@ -40,6 +41,8 @@ export default {
       throw invalid('Sales cannot be entered for a month that has not begun');
     const product = products.get(record.productId);
     if (!product) throw invalid('The product does not exist');
+    if (!before && !isSold(product))
+      throw invalid('Gifts and literature are not sold');
 
     const when = { recordedAt: record.recordedAt, orShared: true };
     const seller =

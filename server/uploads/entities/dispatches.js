@@ -64,7 +64,7 @@ async function load(tx, rows) {
     ...references,
     stored: await tx.rows(
       sql`select ${dispatches.stored} from dispatches
-        where rep_id = any (${repIdsNamed(references, rows)})
+        where kind = 'dispatch' and rep_id = any (${repIdsNamed(references, rows)})
           and date = any (${distinct(rows, values => values.date)})`,
     ),
   };

@@ -51,6 +51,22 @@ const columns = {
     ]),
     help: 'Yes for a launch.',
   },
+  kind: {
+    label: 'Kind',
+    names: ['kind, product kind, item kind'],
+    cell: cell.choice([
+      ['product', 'Product, Medicine, Sample'],
+      ['gift', 'Gift, Brand reminder'],
+      ['literature', 'Literature, Leaflet, LBL'],
+    ]),
+    help: 'Product, Gift or Literature. Only a product can be ordered.',
+  },
+  sampleLimit: {
+    label: 'Yearly limit',
+    names: ['yearly limit, sample limit'],
+    cell: cell.whole(0, LIMITS.callQty),
+    help: 'What one doctor may get in a year, if not the company’s limit.',
+  },
 };
 
 function planner(stored, rows) {
@@ -64,7 +80,7 @@ function planner(stored, rows) {
   const changes = [];
 
   function place(values, row) {
-    const { name, code, packSize, price, isNew } = values;
+    const { name, code, packSize, price, isNew, kind, sampleLimit } = values;
     const pack = fold(packSize ?? '');
     const hasPack = product => fold(product.packSize) === pack;
     const all = named(fold(name));
@@ -85,8 +101,16 @@ function planner(stored, rows) {
         packSize: spelling(before?.packSize, packSize),
         price,
         isNew,
+        kind,
+        sampleLimit,
       },
-      { id: randomUUID(), packSize: '', isNew: false, active: true },
+      {
+        id: randomUUID(),
+        packSize: '',
+        isNew: false,
+        kind: 'product',
+        active: true,
+      },
     );
     changes.push(change);
     return { changes: [change], show: () => change.after };

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { isSold, PRODUCT_KINDS } from '../../../domain/calls/samples.js';
 import { productLabel } from '../../../domain/values/labels.js';
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
@@ -22,10 +23,11 @@ export default function ProductsScreen({ navigation }) {
 
   const renderProduct = product => (
     <ListRow
-      icon="pill"
+      icon={isSold(product) ? 'pill' : 'gift-outline'}
       title={product.name}
       detail={[product.code, product.packSize].filter(Boolean).join(' · ')}
       pills={[
+        !isSold(product) && { label: PRODUCT_KINDS[product.kind] },
         product.isNew && { label: 'New', tone: 'success' },
         !product.active && { label: 'Not on sale' },
       ]}

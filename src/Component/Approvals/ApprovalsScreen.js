@@ -134,7 +134,7 @@ export default function ApprovalsScreen({ navigation, route }) {
                 icon="check-all"
                 tone="success"
                 title="Nothing awaits your approval"
-                message="Tour plans, leave and expense statements appear here when reps submit them."
+                message="Tour plans, changed days, leave and expense statements appear here when reps submit them."
               />
             )
           }

@@ -61,6 +61,7 @@ function startingValues(state, { outletId, call, id, clock }) {
       baseRev: call.rev,
       time: timeIn(call.time, clock.timeZone),
       audits: auditsOf(rcpa),
+      alsoMet: [],
     };
   }
   const ordered = lastOrder(selectVisitsOf(state)(outletId));
@@ -72,6 +73,7 @@ function startingValues(state, { outletId, call, id, clock }) {
     time: timeIn(clock.now, clock.timeZone),
     stockistId: supplier && !supplier.retired ? supplier.id : null,
     audits: [],
+    alsoMet: [],
   };
 }
 

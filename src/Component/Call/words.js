@@ -1,4 +1,5 @@
 // A call's contents as short texts. `products` are by id, and `format` is useFormat's.
+import { auditsOf } from '../../../domain/calls/audit.js';
 import { productLabel } from '../../../domain/values/labels.js';
 import { joined, kindOf } from '../Territory/words';
 
@@ -14,12 +15,18 @@ export function visitSummary(call, products, format) {
   const name = id => productLabel(products, id);
   const listed = lines =>
     lines.map(line => `${name(line.productId)} × ${line.qty}`).join(', ');
+  const audited = ({ doctorName, ownProductId, ownQty, competitors }) =>
+    `Audit${doctorName ? ` of ${doctorName}` : ''}: ` +
+    [{ name: name(ownProductId), qty: ownQty }, ...competitors]
+      .map(brand => `${brand.name} × ${brand.qty}`)
+      .join(', ');
   return (
     [
       call.productsDetailed.map(name).join(', '),
       call.samples.length && `Samples: ${listed(call.samples)}`,
       call.orders.length &&
         `Order ${format.money(call.orderValue)}: ${listed(call.orders)}`,
+      ...auditsOf(call.rcpa).map(audited),
     ]
       .filter(Boolean)
       .join('\n') || 'Met'

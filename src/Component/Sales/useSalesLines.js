@@ -1,6 +1,7 @@
 import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { useMemo } from 'react';
+import { isSold } from '../../../domain/calls/samples.js';
 import { productLabel } from '../../../domain/values/labels.js';
 import { hasTypedValue, pricesOfMonth } from '../../../domain/sales/sales.js';
 import { readSaleLine } from '../../Controller/SalesController.js';
@@ -40,7 +41,7 @@ export default function useSalesLines(
       'productId',
     );
     return sortBy(products, 'name', 'packSize')
-      .filter(product => product.active || own[product.id])
+      .filter(product => (product.active && isSold(product)) || own[product.id])
       .map(product => ({
         product,
         label: productLabel(products, product.id),

@@ -1,17 +1,21 @@
 import { useState } from 'react';
 import { isMonth, monthOf, monthStart } from '../../../domain/dates/dates.js';
-import { listDispatches } from '../../API/DispatchesAPI.js';
+import { listDispatches, undoStockMove } from '../../API/DispatchesAPI.js';
 import DataTable from '../../Content/DataTable';
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
+import Button from '../../Control/Button/Button';
 import Empty from '../../Control/Display/Empty';
 import { Grid, Stack } from '../../Control/Layout/Layout';
 import MonthStepper from '../../Control/Calendar/MonthStepper';
 import PickerField from '../../Control/Form/PickerField';
+import { confirm } from '../../Control/Overlay/questions';
+import { toast, toastFailure } from '../../Control/Overlay/toast';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useQuery } from '../../Hooks/useServer.js';
+import { useMutation, useQuery } from '../../Hooks/useServer.js';
 import DispatchForm, { repOptions } from './Page/DispatchForm';
+import StockMoveForm from './Page/StockMoveForm';
 
 const PAGE_SIZE = 50;
 const ALL_REPS = { value: '', label: 'All reps' };
@@ -22,6 +26,8 @@ function Dispatches({ directory, params, navigation, editing, setEditing }) {
   const month = isMonth(params.month) ? params.month : monthOf(today);
   const { repId } = params;
   const [page, setPage] = useState(0);
+  const [moving, setMoving] = useState(false);
+  const sendUndo = useMutation(undoStockMove);
   const list = useQuery(listDispatches, [
     {
       month,
@@ -38,6 +44,7 @@ function Dispatches({ directory, params, navigation, editing, setEditing }) {
   // Shows what was saved, even if it lies outside the filter.
   const done = saved => {
     setEditing(null);
+    setMoving(false);
     if (
       saved &&
       (monthOf(saved.date) !== month || (repId && saved.repId !== repId))
@@ -45,6 +52,19 @@ function Dispatches({ directory, params, navigation, editing, setEditing }) {
       show({ month: monthOf(saved.date), repId: repId && saved.repId });
     else if (page > 0 && list.data.rows.length === 1) setPage(page - 1);
   };
+
+  async function undo({ moveId, kind, date }) {
+    const sure = await confirm({
+      title: `Undo the ${kind} of ${format.date(date)}?`,
+      message: 'Every product in it goes back to the rep who had it.',
+      confirmLabel: 'Undo',
+      danger: true,
+    });
+    if (!sure) return;
+    await sendUndo(moveId);
+    setPage(0);
+    toast(`The ${kind} was undone`);
+  }
 
   const columns = [
     { key: 'product', label: 'Product' },
@@ -70,6 +90,14 @@ function Dispatches({ directory, params, navigation, editing, setEditing }) {
             onChange={next => show({ month: next })}
           />
         </Stack>
+        <Stack>
+          <Button
+            variant="secondary"
+            icon="swap-horizontal"
+            title="Return or hand over stock"
+            onPress={() => setMoving(true)}
+          />
+        </Stack>
       </Grid>
       <Loadable {...list}>
         {({ rows, count, qty }) => (
@@ -80,7 +108,9 @@ function Dispatches({ directory, params, navigation, editing, setEditing }) {
             keyOf={row => row.id}
             pageSize={PAGE_SIZE}
             onPage={setPage}
-            onRowPress={setEditing}
+            onRowPress={row =>
+              row.moveId ? undo(row).catch(toastFailure) : setEditing(row)
+            }
             empty={
               <Empty
                 icon="truck-delivery-outline"
@@ -96,6 +126,13 @@ function Dispatches({ directory, params, navigation, editing, setEditing }) {
           />
         )}
       </Loadable>
+      {moving && (
+        <StockMoveForm
+          {...{ directory, repId }}
+          onDone={done}
+          onClose={() => setMoving(false)}
+        />
+      )}
       {editing && (
         <DispatchForm
           directory={directory}

@@ -1,22 +1,34 @@
+import {
+  PRODUCT_KINDS,
+  yearlyLimit,
+} from '../../../../domain/calls/samples.js';
 import { product as schema } from '../../../../domain/company/masters.js';
 import { saveProduct } from '../../../API/AdminAPI.js';
 import FormSheet from '../../../Content/FormSheet';
 import FormField from '../../../Control/Form/FormField';
 import SwitchRow from '../../../Control/Form/SwitchRow';
 import { toast } from '../../../Control/Overlay/toast';
+import Segmented from '../../../Control/Tabs/Segmented';
 import { useSettings } from '../../../Hooks/useRecords.js';
 import { useMutation } from '../../../Hooks/useServer.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
 
+const KINDS = Object.entries(PRODUCT_KINDS).map(([value, label]) => ({
+  value,
+  label,
+}));
+
 export default function ProductForm({ product, onClose }) {
   const save = useMutation(saveProduct);
-  const { currency } = useSettings();
+  const settings = useSettings();
   const {
     id,
     name = '',
     code,
     packSize = '',
     price = '',
+    kind = 'product',
+    sampleLimit,
     isNew = false,
     active = true,
   } = product;
@@ -27,6 +39,8 @@ export default function ProductForm({ product, onClose }) {
       code: code ?? '',
       packSize,
       price: String(price),
+      kind,
+      sampleLimit: String(sampleLimit ?? ''),
       isNew,
       active,
     },
@@ -36,11 +50,26 @@ export default function ProductForm({ product, onClose }) {
       onClose();
     },
   });
-  const { control } = form;
+  const { control, watch, getValues, setValue } = form;
+  const sold = watch('kind') === 'product';
+  const usualLimit = yearlyLimit({ kind: watch('kind') }, settings);
 
   return (
     <FormSheet form={form} title={id ? name : 'Add product'} onClose={onClose}>
       <FormField control={control} name="name" label="Name" />
+      <FormField
+        control={control}
+        name="kind"
+        as={Segmented}
+        label="Kind"
+        options={KINDS}
+        hint={
+          !sold && 'It is dispatched and given like a sample, but never ordered'
+        }
+        onChange={next =>
+          next !== 'product' && !getValues('price') && setValue('price', '0')
+        }
+      />
       <FormField
         control={control}
         name="packSize"
@@ -58,9 +87,20 @@ export default function ProductForm({ product, onClose }) {
         name="price"
         label="Price"
         keypad="decimal"
-        suffix={currency}
+        suffix={settings.currency}
         onSubmit={form.submit}
         hint={id && 'A new price applies to calls made from now on'}
+      />
+      <FormField
+        control={control}
+        name="sampleLimit"
+        label="Yearly limit for each doctor"
+        keypad="number"
+        hint={
+          usualLimit === null
+            ? 'Optional. Past it, the rep gives a reason.'
+            : `Leave it empty for the company’s limit of ${usualLimit}`
+        }
       />
       <FormField
         control={control}
@@ -74,7 +114,7 @@ export default function ProductForm({ product, onClose }) {
           control={control}
           name="active"
           as={SwitchRow}
-          label="On sale"
+          label={sold ? 'On sale' : 'In use'}
           hint="When off, new calls no longer offer it"
         />
       ) : null}

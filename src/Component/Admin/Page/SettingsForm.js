@@ -29,6 +29,7 @@ const MONTHS = range(1, 13).map(number => ({
 const toFields = settings => ({
   ...settings,
   yearStartMonth: String(settings.yearStartMonth),
+  sampleLimit: String(settings.sampleLimit ?? ''),
 });
 
 export default function SettingsForm({ settings }) {
@@ -82,6 +83,14 @@ export default function SettingsForm({ settings }) {
           label="Weekly off days"
           options={WEEKDAYS}
           hint="These days never count as missed"
+        />
+        <FormField
+          control={control}
+          name="sampleLimit"
+          label="Yearly sample limit"
+          keypad="number"
+          suffix="packs"
+          hint="Of each product, for each doctor. India’s marketing code allows 12. Leave it empty for no limit."
         />
       </EnterKey>
       {failure ? <Notice tone="danger" message={failure} /> : null}

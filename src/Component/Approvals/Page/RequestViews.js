@@ -15,6 +15,7 @@ import { Coverage, DaysAway } from '../../Plan/Page/Coverage';
 import PlanCalendar from '../../Plan/Page/PlanCalendar';
 import { PlanChanges, PlanDays } from '../../Plan/Page/PlanDays';
 import RestoreNotices from './RestoreNotices';
+import { UndecidedDays } from './RevisionView';
 
 export function PlanView({ request }) {
   const { approved } = planVersions(request.tourPlans, request.month);
@@ -73,6 +74,7 @@ export function StatementView({ request }) {
   return (
     <>
       <RestoreNotices statement={request} />
+      <UndecidedDays revisions={request.revisions} />
       <StatementTotals lines={expenses} />
       {over.length > 0 && (
         <Notice

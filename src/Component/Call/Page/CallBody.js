@@ -1,9 +1,11 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
+import { isSold } from '../../../../domain/calls/samples';
 import { LIMITS } from '../../../../domain/values/limits';
 import Card from '../../../Control/Display/Card';
 import FormField from '../../../Control/Form/FormField';
 import Later from '../../../Control/Layout/Later';
+import AlsoMet from './AlsoMet';
 import Audits from './Audits';
 import Folded from './Folded';
 import Order from './Order';
@@ -12,7 +14,12 @@ import Products from './Products';
 import Samples from './Samples';
 
 // A doctor's call leads with detailing, a trade call with the order. The other part is one tap away.
-function CallBody({ outlet, date, call, visits, products }) {
+function CallBody({ outlet, date, call, visits, products: all }) {
+  // Gifts and literature are offered only among the samples, but a saved line of one stays in view.
+  const products = useMemo(
+    () => all.map(each => (isSold(each) ? each : { ...each, active: false })),
+    [all],
+  );
   const met = useWatch({ name: 'outcome' }) === 'met';
   const doctor = outlet.type === 'doctor';
   const detailed = (
@@ -20,7 +27,7 @@ function CallBody({ outlet, date, call, visits, products }) {
   );
   const given = (
     <>
-      <Samples products={products} saved={call?.samples} />
+      <Samples products={all} date={date} saved={call?.samples} />
       <Presenting products={products} />
     </>
   );
@@ -32,6 +39,7 @@ function CallBody({ outlet, date, call, visits, products }) {
         {met && doctor && (
           <>
             {given}
+            {!call && <AlsoMet {...{ outlet, date }} />}
             <Folded title="Add an order" fields={['orders']}>
               {order}
             </Folded>

@@ -90,6 +90,10 @@ export default function CallReport({ call, products, assets, pill, onOutlet }) {
           quantityRow(name(line.productId), line.qty),
         )}
       />
+      <Words
+        title="Reason for passing the yearly limit"
+        text={call.overLimitReason}
+      />
       {call.orders.length > 0 && (
         <Lines
           title="Order"

@@ -23,6 +23,7 @@ export default function SaveBar({ date, failure, onSave }) {
       'audits',
     ],
   });
+  const alsoMet = useWatch({ name: 'alsoMet' });
   const noted = useWatch({
     name: ['notes', 'nextObjective'],
     compute: texts => texts.some(Boolean),
@@ -60,7 +61,16 @@ export default function SaveBar({ date, failure, onSave }) {
               : (reason ?? 'No reason yet')}
           </Text>
         </Stack>
-        <Button grow icon="check" title="Save call" onPress={onSave} />
+        <Button
+          grow
+          icon="check"
+          title={
+            met && alsoMet.length
+              ? `Save ${alsoMet.length + 1} calls`
+              : 'Save call'
+          }
+          onPress={onSave}
+        />
       </Row>
     </Stack>
   );
