@@ -5,13 +5,17 @@ import { dateRange } from '../../domain/dates/dates.js';
 import { callTotals } from '../../domain/days/dayReport.js';
 import { sumMoney } from '../../domain/values/money.js';
 import { isListed } from '../../domain/outlets/outlets.js';
-import { REPORTS } from '../../server/reports/catalogue.js';
 import { selectSampleBalances } from '../../src/Redux/callSelectors.js';
 import { selectDayOf } from '../../src/Redux/daySelectors.js';
 import { selectStatement } from '../../src/Redux/expenseSelectors.js';
 import { selectAchievement } from '../../src/Redux/salesSelectors.js';
 import { selectProgressOf } from '../../src/Redux/visitSelectors.js';
 import { phoneOf } from '../support/phone.js';
+import {
+  assertReckoned,
+  HISTORICAL,
+  summedKeys,
+} from '../support/reports/compare.js';
 import {
   changeDoctors,
   startRandomCompany,
@@ -26,35 +30,6 @@ const PERIODS = [
   { from: '2027-02-10', to: '2027-03-25' },
   { from: '2027-03-23', to: '2027-03-29' },
 ];
-const ROW_KEYS = [
-  'repId',
-  'date',
-  'month',
-  'productId',
-  'speciality',
-  'visitClass',
-];
-const HISTORICAL = REPORTS.filter(({ name }) => name !== 'phone-sync');
-const NOT_SUMS = ['gap', 'sharePct', 'marketPct', 'unitPrice'];
-
-const REGISTER_KEYS = {
-  'call-register': ['callId'],
-  'sample-register': ['doctorId', 'productId'],
-  'visit-register': ['doctorId'],
-};
-
-const keyIn = name => row =>
-  (REGISTER_KEYS[name] ?? ROW_KEYS)
-    .filter(key => key in row)
-    .map(key => String(row[key]))
-    .join();
-const summedKeys = ({ columns }) =>
-  columns
-    .filter(
-      ({ key, type }) =>
-        ['number', 'money'].includes(type) && !NOT_SUMS.includes(key),
-    )
-    .map(({ key }) => key);
 
 // Follows rows down to a day, an outlet or a call, and gives the screens where it ended.
 async function drill(client, report, random) {
@@ -98,9 +73,7 @@ for (const seed of SEEDS) {
     after(() => company.server.stop());
 
     test('every figure equals a plain computation, for admin, manager and one rep', async () => {
-      const { mastersAt, managers, reps, server } = company;
-      const products = await server.sql`select id, prices from products`;
-      const facts = { ...company.facts, products };
+      const { facts, mastersAt, managers, reps } = company;
       const team = [reps[0].id, reps[1].id];
       const readers = [
         [admin, {}, {}],
@@ -118,20 +91,7 @@ for (const seed of SEEDS) {
             Object.keys(reckoned).sort(),
             _.map(HISTORICAL, 'name').sort(),
           );
-          for (const [name, expected] of Object.entries(reckoned)) {
-            const { rows } = await runAs(client, name, {
-              ...period,
-              ...filters,
-            });
-            const keys = Object.keys(Object.values(expected)[0] ?? {});
-            const actual = _.mapValues(_.keyBy(rows, keyIn(name)), row =>
-              _.pick(row, keys),
-            );
-            assert.deepEqual(
-              { name, period, filters, rows: actual },
-              { name, period, filters, rows: expected },
-            );
-          }
+          await assertReckoned(client, { ...period, ...filters }, reckoned);
         }
       }
     });

@@ -46,37 +46,44 @@ export function reckon(
     holidays: facts.holidays,
     weeklyOff: [7],
     joinedOn: rep.joinedOn,
+    offDuty: rep.owesUntil && [{ since: rep.owesUntil, until: 'infinity' }],
   });
 
-  function doctorsOf(territoryIds, theirCalls) {
+  // A rep's list, or with no rep the company's. A former rep has the outlets of their last day.
+  const listOf = ({ territoryIds, joinedOn, lastDay = to, ...rep } = {}) =>
+    _.filter(rep.outlets ?? outlets, { type: 'doctor' })
+      .filter(({ territoryId }) => territoryIds?.includes(territoryId) ?? true)
+      .map(doctor => ({
+        ...doctor,
+        lastDay,
+        dueFrom: _.max([doctor.listedFrom, joinedOn, from]),
+        dueTo: _.min([doctor.listedTo, lastDay]),
+      }))
+      .filter(({ dueFrom, dueTo }) => dueFrom <= dueTo);
+
+  function doctorsOf(lists, theirCalls) {
     const visits = visitsTo(theirCalls, 'doctor');
-    return outlets
-      .filter(outlet => outlet.type === 'doctor')
-      .map(doctor => {
-        const own = _.filter(visits, { outletId: doctor.id });
-        const onList =
-          (!territoryIds || territoryIds.includes(doctor.territoryId)) &&
-          doctor.listedFrom <= to &&
-          !(doctor.listedTo < from && doctor.listedTo);
-        const owed = months
-          .map(month => ({
-            month,
-            required: requiredVisits(
-              normsFor(facts.visitNorms, month),
-              doctor.visitClass,
-            ),
-            made: count(own, visit => visit.date.startsWith(month)),
-          }))
-          .filter(
-            ({ month, made }) =>
-              made ||
-              (onList &&
-                doctor.listedFrom <= `${month}-31` &&
-                (doctor.listedTo ?? to) >= month),
-          );
-        return { ...doctor, onList, visits: own.length, owed };
-      })
-      .filter(doctor => doctor.onList || doctor.visits);
+    return outlets.flatMap(outlet => {
+      const own = _.filter(visits, { outletId: outlet.id });
+      const entries = _.filter(lists, { id: outlet.id });
+      if (!own.length && !entries.length) return [];
+      const doctor = _.maxBy(entries, 'lastDay') ?? outlet;
+      const isDue = month =>
+        entries.some(
+          ({ dueFrom, dueTo }) => dueFrom <= `${month}-31` && month <= dueTo,
+        );
+      const owed = months
+        .map(month => ({
+          month,
+          required: requiredVisits(
+            normsFor(facts.visitNorms, month),
+            doctor.visitClass,
+          ),
+          made: count(own, visit => visit.date.startsWith(month)),
+        }))
+        .filter(({ month, made }) => made || isDue(month));
+      return { ...doctor, visits: own.length, owed };
+    });
   }
   function coverageOf(doctors) {
     const owed = doctors.flatMap(doctor => doctor.owed);
@@ -95,10 +102,18 @@ export function reckon(
       compliancePct: percent(complete, doctors.length),
     };
   }
-  const doctors = doctorsOf(
-    asked && reps.flatMap(rep => rep.territoryIds),
-    calls,
-  );
+  // A team has each territory as its last holder had it.
+  function teamList() {
+    const entries = reps.flatMap(rep => listOf(rep));
+    const latest = entries.filter(
+      ({ territoryId, lastDay }) =>
+        !entries.some(
+          other => other.territoryId === territoryId && other.lastDay > lastDay,
+        ),
+    );
+    return entries.filter(({ id }) => _.some(latest, { id }));
+  }
+  const doctors = doctorsOf(asked ? teamList() : listOf(), calls);
 
   const audits = _(
     linesOf(
@@ -216,7 +231,7 @@ export function reckon(
         fieldDays,
         doctorCalls,
         callAverage: average(doctorCalls, fieldDays),
-        ...coverageOf(doctorsOf(rep.territoryIds, made)),
+        ...coverageOf(doctorsOf(listOf(rep), made)),
         productivePct: percent(
           visitsTo(withOrders, ...TRADE).length,
           visitsTo(made, ...TRADE).length,
@@ -280,7 +295,9 @@ export function reckon(
     }),
     'plan-adherence': eachRep(rep => {
       const planned = dateRange(from, to).filter(
-        date => plannedDay(date, calendarOf(rep))?.workType === 'field',
+        date =>
+          plannedDay(date, calendarOf(rep))?.workType === 'field' &&
+          (!(date >= rep.owesUntil) || callsOf(rep.id, date).length),
       );
       const due = dated(_.filter(facts.dcrs, { repId: rep.id }))
         .filter(
