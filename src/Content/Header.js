@@ -51,7 +51,11 @@ function Header({ title, subtitle, action, onBack }) {
   const styles = useStyles();
   return (
     <Box
-      dataSet={{ surface: 'brand', print: 'title', company: companyName }}
+      dataSet={{
+        surface: 'brand',
+        print: 'title',
+        company: title === companyName ? '' : companyName,
+      }}
       style={[
         styles.header,
         {

@@ -75,10 +75,12 @@ export function reckon(
       const owed = months
         .map(month => ({
           month,
-          required: requiredVisits(
-            normsFor(facts.visitNorms, month),
-            doctor.visitClass,
-          ),
+          required:
+            doctor.visitsPerMonth ??
+            requiredVisits(
+              normsFor(facts.visitNorms, month),
+              doctor.visitClass,
+            ),
           made: count(own, visit => visit.date.startsWith(month)),
         }))
         .filter(({ month, made }) => made || isDue(month));

@@ -152,7 +152,11 @@ export default function UserForm({ user, users, territories, onClose }) {
           as={DateField}
           label="Date of the change"
           max={today}
-          hint="Reports of earlier days stay as they are"
+          hint={
+            managerId && !user.managerId
+              ? 'Unless you change this, a first manager counts from the beginning'
+              : 'Reports of earlier days stay as they are'
+          }
         />
       )}
       <FormField
