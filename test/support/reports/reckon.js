@@ -7,6 +7,7 @@ import { dayStatus } from '../../../domain/days/days.js';
 import { average, percent, sumMoney } from '../../../domain/values/money.js';
 import { normsFor, requiredVisits } from '../../../domain/outlets/outlets.js';
 import { plannedDay } from '../../../domain/plans/plans.js';
+import { reckonExceptions } from './reckonExceptions.js';
 
 const sum = (list, key) => sumMoney(_.map(list, key));
 const count = (list, test) => _.filter(list, test).length;
@@ -196,6 +197,12 @@ export function reckon(
           km: day.km ?? 0,
         };
       },
+    ),
+    exceptions: _.keyBy(
+      dated(
+        ofReps(reckonExceptions(facts, id => _.find(users, { id }).managerId)),
+      ),
+      ({ repId, date, kind }) => [repId, date, kind],
     ),
     'order-booking': per(linesOf(calls, 'orders'), 'productId', lines => ({
       qty: sum(lines, 'qty'),

@@ -1,6 +1,7 @@
 // What each kind of request looks like to its approver.
 import keyBy from 'lodash/keyBy.js';
 import { useSelector } from 'react-redux';
+import { monthEnd, monthStart } from '../../../../domain/dates/dates.js';
 import { planVersions } from '../../../../domain/plans/planning.js';
 import Facts from '../../../Content/Facts';
 import Card from '../../../Control/Display/Card';
@@ -8,6 +9,7 @@ import Notice from '../../../Control/Display/Notice';
 import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { selectCompanyCalendar } from '../../../Redux/planSelectors.js';
+import ExceptionNotices from '../../Exceptions/ExceptionNotices';
 import StatementLines from '../../Expenses/Page/StatementLines';
 import StatementTotals from '../../Expenses/Page/StatementTotals';
 import { leaveLength } from '../../Leave/describeLeave';
@@ -67,7 +69,7 @@ export function LeaveView({ request }) {
 }
 
 export function StatementView({ request }) {
-  const { expenses, days } = request;
+  const { repId, month, expenses, days } = request;
   const format = useFormat();
   const over = days.filter(day => day.km > day.suggestedKm);
   const extraKm = over.reduce((sum, day) => sum + day.km - day.suggestedKm, 0);
@@ -76,9 +78,14 @@ export function StatementView({ request }) {
       <RestoreNotices statement={request} />
       <UndecidedDays revisions={request.revisions} />
       <StatementTotals lines={expenses} />
+      <ExceptionNotices
+        repId={repId}
+        from={monthStart(month)}
+        to={monthEnd(month)}
+      />
       {over.length > 0 && (
         <Notice
-          tone="warning"
+          tone="neutral"
           message={`${format.number(extraKm)} km more than suggested, on ${format.count(over.length, 'day')}`}
         />
       )}
