@@ -33,7 +33,8 @@ async function* readBack(file, sizes) {
 // `check(rows)` sees each batch first, and may throw to refuse the export.
 export async function spoolRows(tx, query, { reply, check }) {
   const file = await temporaryFile(reply);
-  tx.send(sql`set local cursor_tuple_fraction = 1`);
+  // Plans for nearly every row. Below 1, a row's look-ups are done as it is fetched, not all before the sort.
+  tx.send(sql`set local cursor_tuple_fraction = 0.99`);
   await tx.rows(sql`declare export no scroll cursor for ${query}`);
   const sizes = [];
   let rows;

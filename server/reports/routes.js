@@ -63,7 +63,15 @@ export default [
     roles,
     handler: () =>
       REPORTS.map(report =>
-        pick(report, 'name', 'title', 'section', 'summary', 'groupings'),
+        pick(
+          report,
+          'name',
+          'title',
+          'section',
+          'summary',
+          'groupings',
+          'opensOnMonths',
+        ),
       ),
   },
   {

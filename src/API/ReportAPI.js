@@ -8,8 +8,7 @@ export const runReport = query((api, name, params) =>
   api.get(pathOf(name), params),
 );
 
-export const reportCsvUrl = (api, name, params) =>
-  api.urlOf(pathOf(name), { ...params, format: 'csv' });
+export const reportUrl = (api, name, params) => api.urlOf(pathOf(name), params);
 
 export const readToday = query((api, team) =>
   api.get('/admin/overview/today', team),

@@ -3,6 +3,7 @@ import { useMemo, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Card from '../Control/Display/Card';
 import Empty from '../Control/Display/Empty';
+import Text from '../Control/Display/Text';
 import { showStart } from '../Control/Form/focus';
 import { Stack, useWidth } from '../Control/Layout/Layout';
 import Pager from './Pager';
@@ -63,6 +64,15 @@ export default function DataTable({
     overflowing && width < CARDS_BELOW && !keepGrid ? TableCards : TableGrid;
   return (
     <Stack ref={table} gap="xs" onLayout={onLayout}>
+      {overflowing &&
+        Body === TableGrid &&
+        !keepGrid &&
+        measured > 0 &&
+        rows.length > 0 && (
+          <Text variant="caption" align="right" dataSet={{ print: 'hide' }}>
+            Scroll sideways for more columns
+          </Text>
+        )}
       <Card flush>
         {rows.length === 0 ? (
           empty

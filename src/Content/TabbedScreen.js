@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Box } from '../Control/Layout/bare';
 import TabPages from '../Control/Tabs/TabPages';
 import Tabs from '../Control/Tabs/Tabs';
@@ -6,6 +7,8 @@ import Screen from './Screen';
 
 // A Screen under a strip of `tabs`, which on a phone can also be swiped.
 export default function TabbedScreen({ tabs, ...screen }) {
+  // Decided once: a pager added or removed as a tablet is turned would remount the page.
+  const [swipes] = useState(!useWide());
   const paged = body => <TabPages {...tabs}>{body}</TabPages>;
   return (
     <Screen
@@ -16,7 +19,7 @@ export default function TabbedScreen({ tabs, ...screen }) {
           </Box>
         )
       }
-      around={useWide() || !tabs ? undefined : paged}
+      around={swipes && tabs ? paged : undefined}
       {...screen}
     />
   );

@@ -66,7 +66,13 @@ test('on a phone a report explains itself, and its export asks for every row and
     name: 'order-booking-2027-05-01-to-2027-05-12.csv',
     text: CSV,
   });
+  const excelButton = await button('Export Excel');
+  await act(() => fireEventAsync.press(excelButton));
+  expect(dialogs.saved.name).toBe(
+    'order-booking-2027-05-01-to-2027-05-12.xlsx',
+  );
   expect(asked).toEqual([
     ['/admin/reports/order-booking?by=product&format=csv', 'Bearer token'],
+    ['/admin/reports/order-booking?by=product&format=xlsx', 'Bearer token'],
   ]);
 });

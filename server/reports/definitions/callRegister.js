@@ -27,9 +27,12 @@ const lineFacts = scope => sql`
     select 'Detailed', product_id, 0, 0, null, 0, null from unnest(c.products_detailed) product_id
   ) l where ${scope.calls}`;
 
+// Built once for the query, where a join would be repeated for each call.
+const PRODUCT_NAMES = sql`(
+  select jsonb_object_agg(id, name || coalesce(' (' || nullif(pack_size, '') || ')', '')) from products)`;
 const productNames = ids => sql`(
-  select string_agg(name || coalesce(' (' || nullif(pack_size, '') || ')', ''), ', ' order by place)
-  from unnest(${ids}) with ordinality listed (id, place) join products using (id))`;
+  select string_agg(${PRODUCT_NAMES} ->> listed.id::text, ', ' order by place)
+  from unnest(${ids}) with ordinality listed (id, place))`;
 
 const ofEveryRow = scope => [
   outletCode('outletCode', 'Outlet code', sql`outlet_id`),

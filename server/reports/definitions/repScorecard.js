@@ -66,6 +66,7 @@ export default {
   definition:
     'Call average is doctor calls ÷ field days. Coverage is doctors met ÷ listed, attainment is visits made within the norm ÷ required, and compliance is doctors who got all their visits ÷ listed. Productive calls are chemist and stockist calls with an order.',
   whenEmpty: 'Reps appear here once an admin has created them.',
+  monthly: 'Visits required',
   groupings: ['rep', 'team'],
   drill: ['rep'],
   continuesIn: () => ({ name: 'daily-activity', by: 'repDay' }),

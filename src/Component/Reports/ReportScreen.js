@@ -1,17 +1,14 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { isDate } from '../../../domain/dates/dates.js';
 import { fillPeriod, periodFault } from '../../../domain/dates/periods.js';
 import { runReport } from '../../API/ReportAPI.js';
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
 import TabbedScreen from '../../Content/TabbedScreen';
-import Button from '../../Control/Button/Button';
 import Card from '../../Control/Display/Card';
 import Empty from '../../Control/Display/Empty';
-import { Row } from '../../Control/Layout/Layout';
 import Notice from '../../Control/Display/Notice';
 import Text from '../../Control/Display/Text';
-import { canPrint } from '../../Core/print';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useToday } from '../../Hooks/useRecords.js';
@@ -22,14 +19,10 @@ import Stale from './Items/Stale';
 import Definition from './Page/Definition';
 import DrillFilters from './Page/DrillFilters';
 import Filters from './Page/Filters';
-import Headline from './Page/Headline';
-import ReportCharts from './Page/ReportCharts';
-import ReportTable from './Page/ReportTable';
-import { useExport } from './useExport';
-import { PRINTED_ROWS, usePrint } from './usePrint';
+import Results from './Page/Results';
+import { usePrint } from './usePrint';
 import { periodName, REPORT_ICONS } from './words';
 
-const NO_PRINT = { print: 'hide' };
 const UNSORTED = { sort: undefined, descending: undefined };
 
 function NoRows({ report, today, change }) {
@@ -51,42 +44,14 @@ function NoRows({ report, today, change }) {
   );
 }
 
-function Actions({ report, query, printer }) {
-  const format = useFormat();
-  const wide = useWide();
-  const { exportCsv, exporting } = useExport(report, query);
-  return (
-    <Row dataSet={NO_PRINT}>
-      <Text heading variant="strong" grow>
-        {format.count(report.count, 'row')}
-      </Text>
-      {canPrint && wide && (
-        <Button
-          variant="text"
-          icon="printer-outline"
-          title="Print"
-          busy={printer.busy}
-          onPress={printer.start}
-        />
-      )}
-      <Button
-        variant="secondary"
-        icon="download"
-        title="Export CSV"
-        busy={exporting}
-        onPress={exportCsv}
-      />
-    </Row>
-  );
-}
-
 export default function ReportScreen({ navigation, route }) {
   const { name, page: pageParam, ...params } = route.params;
   const format = useFormat();
   const today = useToday();
   const directory = useDirectory().data;
   const wide = useWide();
-  const pageSize = wide ? 50 : 20;
+  // Kept when a tablet is turned, or the page number would mean other rows.
+  const [pageSize] = useState(wide ? 50 : 20);
 
   const page = Math.max(0, (parseInt(pageParam, 10) || 1) - 1);
   const result = useQuery(runReport, [
@@ -111,7 +76,9 @@ export default function ReportScreen({ navigation, route }) {
   const nameIn = (list, id) =>
     directory?.[list].find(entry => entry.id === id)?.name;
   const summary = joined([
-    !periodFault(period) && periodName(period, format),
+    report?.undated
+      ? 'As of now'
+      : !periodFault(period) && periodName(period, format),
     nameIn('users', params.repId),
     nameIn('territories', params.territoryId),
   ]);
@@ -158,7 +125,11 @@ export default function ReportScreen({ navigation, route }) {
         }
       }
     >
-      <Filters {...{ period, params, directory, summary }} onChange={change} />
+      <Filters
+        {...{ period, params, directory, summary }}
+        undated={report?.undated}
+        onChange={change}
+      />
       {refused ? (
         <Notice
           tone="danger"
@@ -177,6 +148,7 @@ export default function ReportScreen({ navigation, route }) {
                 params={params}
                 onChange={next => change({ ...next, ...UNSORTED })}
               />
+              {report.note ? <Text variant="detail">{report.note}</Text> : null}
               {report.count === 0 ? (
                 <>
                   <NoRows {...{ report, today, change }} />
@@ -184,16 +156,9 @@ export default function ReportScreen({ navigation, route }) {
                 </>
               ) : (
                 <Stale when={result.loading}>
-                  {report.headline && <Headline report={report} />}
-                  <Definition text={report.definition} />
-                  {report.chart && <ReportCharts report={report} />}
-                  <Actions report={report} query={params} printer={printer} />
-                  <ReportTable
-                    {...{ report, page, pageSize }}
-                    {...(printer.printed && {
-                      page: 0,
-                      pageSize: PRINTED_ROWS,
-                    })}
+                  <Results
+                    {...{ report, printer, page, pageSize }}
+                    query={params}
                     onPage={toPage}
                     onSort={({ key, descending }) =>
                       change({ sort: key, descending: String(descending) })

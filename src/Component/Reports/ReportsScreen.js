@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
+import { addMonths, monthOf, monthStart } from '../../../domain/dates/dates.js';
 import { listReports } from '../../API/ReportAPI.js';
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
@@ -8,14 +9,20 @@ import Icon from '../../Control/Display/Icon';
 import IconTile from '../../Control/Display/IconTile';
 import { Grid, Row, Stack } from '../../Control/Layout/Layout';
 import Text from '../../Control/Display/Text';
+import { useToday } from '../../Hooks/useRecords.js';
 import { useQuery } from '../../Hooks/useServer.js';
 import { reportLink, useOpenLink } from './useOpenLink';
 import { REPORT_ICONS } from './words';
 
-function ReportCard({ name, title, summary }) {
+function ReportCard({ name, title, summary, opensOnMonths }) {
   const open = useOpenLink();
+  const today = useToday();
+  const period = opensOnMonths && {
+    from: monthStart(addMonths(monthOf(today), 1 - opensOnMonths)),
+    to: today,
+  };
   return (
-    <Card fill onPress={() => open(reportLink(name))}>
+    <Card fill onPress={() => open(reportLink(name, period))}>
       <Row gap="md">
         <IconTile icon={REPORT_ICONS[name] ?? 'chart-box-outline'} />
         <Stack grow gap={2}>

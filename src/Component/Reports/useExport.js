@@ -1,21 +1,23 @@
 import { useState } from 'react';
-import { reportCsvUrl } from '../../API/ReportAPI.js';
+import { XLSX_TYPE } from '../../../domain/values/mediaTypes.js';
+import { reportUrl } from '../../API/ReportAPI.js';
 import { toast, toastFailure } from '../../Control/Overlay/toast';
 import { useServices } from '../../Hooks/useServices.js';
 
-// Saves every row of the report that is shown, in its order.
+// Saves every row of the report that is shown, in its order, as `query.format`.
 export function useExport(report, query) {
   const { api, device } = useServices();
-  const [exporting, setExporting] = useState(false);
+  const [saving, setSaving] = useState(false);
 
-  async function exportCsv() {
+  async function save() {
     const { name, from, to } = report;
-    setExporting(true);
+    setSaving(true);
     try {
       const saved = await api.authorized(headers =>
         device.files.saveDownload({
-          name: `${name}-${from}-to-${to}.csv`,
-          url: reportCsvUrl(api, name, query),
+          name: `${name}-${from}-to-${to}.${query.format}`,
+          ...(query.format === 'xlsx' && { type: XLSX_TYPE }),
+          url: reportUrl(api, name, query),
           headers,
         }),
       );
@@ -23,9 +25,9 @@ export function useExport(report, query) {
     } catch (error) {
       toastFailure(error);
     } finally {
-      setExporting(false);
+      setSaving(false);
     }
   }
 
-  return { exportCsv, exporting };
+  return { save, saving };
 }

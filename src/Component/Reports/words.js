@@ -22,6 +22,9 @@ export const REPORT_ICONS = {
   'sample-dispatch': 'package-variant-closed',
   expenses: 'wallet-outline',
   'phone-sync': 'cellphone-check',
+  'call-register': 'format-list-bulleted',
+  'sample-register': 'pill',
+  'visit-register': 'calendar-month-outline',
 };
 
 export const STATES = {

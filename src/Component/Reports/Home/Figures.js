@@ -1,4 +1,5 @@
 import { monthEnd, monthOf } from '../../../../domain/dates/dates.js';
+import { isWholeMonths } from '../../../../domain/dates/periods.js';
 import { percent } from '../../../../domain/values/money.js';
 import StatTile from '../../../Content/StatTile';
 import { Grid } from '../../../Control/Layout/Layout';
@@ -10,6 +11,7 @@ import { reportLink, useOpenLink } from '../useOpenLink';
 import { periodName } from '../words';
 
 const TILE_HEIGHT = 176;
+const MONTHLY = '. Visits due, targets and sales are for whole months.';
 const TILES = [
   {
     key: 'callAverage',
@@ -56,12 +58,12 @@ function changeOf(now, before, inPoints) {
   return { delta, deltaText: `${delta > 0 ? '+' : '−'}${Math.abs(delta)} pts` };
 }
 
-// Five across, or on a phone two by two with sales below.
+// As many across as fit, or on a phone two by two with sales below.
 function Frame({ tiles, sales, caption }) {
   const wide = useWide();
   return (
     <>
-      <Grid columns={wide ? 5 : 2}>
+      <Grid min={170} columns={wide ? undefined : 2}>
         {tiles}
         {wide && sales}
       </Grid>
@@ -152,7 +154,7 @@ export default function Figures({ current, previous, days, months }) {
           }
         />
       }
-      caption={`${periodName(current, format)}, against ${periodName(previous, format)}`}
+      caption={`${periodName(current, format)}, against ${periodName(previous, format)}${isWholeMonths(current) ? '' : MONTHLY}`}
     />
   );
 }

@@ -27,7 +27,13 @@ function Choice({ label, everything, options, value, onChange }) {
   );
 }
 
-function Fields({ period: { from, to }, params, directory, onChange }) {
+function Fields({
+  period: { from, to },
+  undated,
+  params,
+  directory,
+  onChange,
+}) {
   const wide = useWide();
   const presets = namedPeriods(useToday(), useSettings().yearStartMonth);
   const [typed, setTyped] = useState({ from, to });
@@ -43,7 +49,7 @@ function Fields({ period: { from, to }, params, directory, onChange }) {
   }
 
   const names = Object.keys(presets);
-  const preset = (
+  const preset = !undated && (
     <Select
       label="Period"
       placeholder="Chosen dates"
@@ -65,20 +71,23 @@ function Fields({ period: { from, to }, params, directory, onChange }) {
   return (
     <>
       {!wide && preset}
-      {!wide && team}
       <Grid columns={wide ? undefined : 2} min={150}>
         {wide && preset}
-        <DateField
-          label="From"
-          value={typed.from}
-          onChange={date => changePeriod({ ...typed, from: date })}
-        />
-        <DateField
-          label="To"
-          value={typed.to}
-          onChange={date => changePeriod({ ...typed, to: date })}
-        />
-        {wide && team}
+        {!undated && (
+          <DateField
+            label="From"
+            value={typed.from}
+            onChange={date => changePeriod({ ...typed, from: date })}
+          />
+        )}
+        {!undated && (
+          <DateField
+            label="To"
+            value={typed.to}
+            onChange={date => changePeriod({ ...typed, to: date })}
+          />
+        )}
+        {team}
         <Choice
           label="Rep"
           everything="All reps"
@@ -109,7 +118,7 @@ function Fields({ period: { from, to }, params, directory, onChange }) {
 // A phone keeps the fields folded, so that the figures come first.
 export default function Filters({ summary, ...fields }) {
   const wide = useWide();
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useState(wide);
   return (
     <Stack dataSet={{ print: 'hide' }}>
       {!wide && (

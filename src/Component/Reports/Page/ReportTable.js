@@ -13,15 +13,7 @@ import { useWide } from '../../../Themes/theme';
 import { joined } from '../../Territory/words';
 import { useOpenLink } from '../useOpenLink';
 import { blankText, cellFormat, goalTone, isFigure, STATES } from '../words';
-
-const WIDTHS = {
-  money: 124,
-  number: 84,
-  average: 84,
-  percent: 104,
-  state: 116,
-  date: 108,
-};
+import { columnWidth } from './columnWidth';
 
 const OUTLET_COLUMNS = ['outlet', 'doctor', 'seller'];
 
@@ -90,11 +82,22 @@ export default function ReportTable({ report, ...paging }) {
         const labels = OUTLET_COLUMNS.includes(column.key)
           ? listedLabels(outletsInRows(rows, column.key))
           : null;
+        const texts = [...rows, totals].flatMap(row =>
+          [
+            write && row[column.key] !== null
+              ? write(row[column.key])
+              : row[column.key],
+            ...below.map(({ key }) => row[key]),
+          ].map(text => String(text ?? '')),
+        );
         return {
           key: column.key,
           label: column.label,
           numeric: isFigure(column),
-          width: index ? WIDTHS[column.type] : undefined,
+          long: column.long,
+          width: index
+            ? columnWidth(column, texts, sort.key === column.key)
+            : undefined,
           format: write,
           render: row =>
             cellOf(column, row, {
