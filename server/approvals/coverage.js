@@ -48,7 +48,6 @@ async function coverageAhead(tx, plan, today) {
   const progressOf = outlet =>
     visitProgress(outlet, visitsTo[outlet.id] ?? [], {
       norms,
-      repId,
       date: from,
     });
   const days = daysToCome(plan.days, { today, begun, leaves });

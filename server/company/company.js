@@ -1,5 +1,5 @@
 import { audit } from '../audit.js';
-import { jsonList, sql } from '../db/sql.js';
+import { alphabetical, jsonList, sql } from '../db/sql.js';
 import { holidays, products, settings } from '../db/tables.js';
 import { WAS_REP } from '../users/postings.js';
 import { storableZone } from './timeZone.js';
@@ -34,7 +34,7 @@ export const readDirectory = tx =>
     ${jsonList(sql`select id, name, email, role, active, manager_id as "managerId", territory_ids as "territoryIds",
         employee_code as "employeeCode", mobile, ${WAS_REP} as "wasRep",
         id in (select manager_id from postings where manager_id is not null) as "wasManager"
-      from users order by name`)} as users,
+      from users order by ${alphabetical(sql`name`)}`)} as users,
     ${jsonList(sql`select id, name, headquarters from territories
-      where app_setting('app.role') = 'admin' or id = any (my_territories()) order by name`)} as territories,
-    ${jsonList(sql`select ${products.shown} from products order by name`)} as products`);
+      where app_setting('app.role') = 'admin' or id = any (my_territories()) order by ${alphabetical(sql`name`)}`)} as territories,
+    ${jsonList(sql`select ${products.shown} from products order by ${alphabetical(sql`name`)}`)} as products`);

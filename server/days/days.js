@@ -1,5 +1,5 @@
 // A rep's days as the phone would hold them, for managers, admins and the rep's own older months.
-import { jsonList, sql } from '../db/sql.js';
+import { alphabetical, jsonList, sql } from '../db/sql.js';
 import * as tables from '../db/tables.js';
 import { notFound } from '../errors.js';
 import { ALLOWANCES } from '../expenses/pay.js';
@@ -60,7 +60,7 @@ export const readDayDetail = (tx, repId, date) =>
     repId,
     sql`${rowsOf(
       tables.outlets,
-      sql`id in (select unnest(planned_outlet_ids) from dcrs where rep_id = ${repId} and date = ${date}) order by name`,
+      sql`id in (select unnest(planned_outlet_ids) from dcrs where rep_id = ${repId} and date = ${date}) order by ${alphabetical(sql`name`)}`,
     )} as planned_outlets,
     ${rowsOf(
       tables.routeAreas,

@@ -2,12 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { productLabel } from '../../domain/values/labels.js';
 import { product as productRules } from '../../domain/company/masters.js';
 import { audit } from '../audit.js';
-import { sql } from '../db/sql.js';
+import { alphabetical, sql } from '../db/sql.js';
 import { products } from '../db/tables.js';
 import { notFound } from '../errors.js';
 
 export const listProducts = tx =>
-  tx.rows(sql`select ${products.shown} from products order by name, pack_size`);
+  tx.rows(
+    sql`select ${products.shown} from products order by ${alphabetical(sql`name`)}, pack_size`,
+  );
 
 // Resolves to `id` → the product's label.
 export async function productLabeller(tx) {

@@ -1,7 +1,7 @@
 // Targets in the two layouts that the upload reads.
 import { monthRange } from '../../domain/dates/dates.js';
 import { TARGETS_AT_ONCE } from '../../domain/targets/targets.js';
-import { and, identifier, sql } from '../db/sql.js';
+import { alphabetical, and, identifier, sql } from '../db/sql.js';
 import { requireWithinLimit } from './targets.js';
 
 const NAMING = [
@@ -18,7 +18,7 @@ const inPeriod = ({ from, to }) =>
   sql`not t.deleted and t.month between ${from} and ${to}`;
 // Names are put in order once, and not again for each of their rows.
 const ranked = table =>
-  sql`(select *, row_number() over (order by name, id) as place from ${identifier(table)})`;
+  sql`(select *, row_number() over (order by ${alphabetical(sql`name`)}, id) as place from ${identifier(table)})`;
 const USERS = sql`${ranked('users')} u`;
 const PRODUCTS = sql`${ranked('products')} p`;
 const ORDER = sql`u.place, p.place`;

@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual.js';
 import pickBy from 'lodash/pickBy.js';
 import { audit } from '../audit.js';
 import { endSessions, storePassword } from '../auth/passwords.js';
-import { sql } from '../db/sql.js';
+import { alphabetical, sql } from '../db/sql.js';
 import { conflict, invalid, notFound } from '../errors.js';
 import { checkDates, checkPastManagers, WAS_REP } from './postings.js';
 
@@ -13,7 +13,7 @@ export const listUsers = tx =>
   tx.rows(sql`
     select ${USER_FIELDS}, last_sync_at from users
     left join (select rep_id, max(last_sync_at) as last_sync_at from devices group by rep_id) d on rep_id = id
-    order by name, id`);
+    order by ${alphabetical(sql`name`)}, id`);
 
 // A rep, or someone who has been one.
 export async function requireRep(tx, repId) {

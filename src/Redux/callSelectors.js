@@ -7,6 +7,7 @@ import { givenInYear, yearlyLimit } from '../../domain/calls/samples.js';
 import { dateIn } from '../../domain/dates/dates.js';
 import { heldFrom } from '../../domain/days/days.js';
 import { historyIds } from '../../domain/outlets/merges.js';
+import { sortByName } from '../../domain/values/search.js';
 import { selectDcrsByDate } from './daySelectors.js';
 import { withUnsent } from './outbox.js';
 import {
@@ -38,7 +39,7 @@ export const selectIsDeleted = ({ records: { rows, outbox } }, id) =>
 
 export const selectProductsByName = createSelector(
   [selectList('products')],
-  products => sortBy(products, product => product.name.toLowerCase()),
+  sortByName,
 );
 
 // The opening balances stand at the start of the months held at the last sync, which may be last month's.

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy.js';
 import unionBy from 'lodash/unionBy.js';
 import { listedLabels, outletLabels } from '../../domain/values/labels.js';
-import { outletKey, sortByName } from '../../domain/values/search.js';
+import { outletKey, sortByName, sortKey } from '../../domain/values/search.js';
 import { specialitiesOf } from '../../domain/outlets/territory.js';
 import { selectById, selectList, selectRecord } from './selectors.js';
 import { selectProgressOf } from './visitSelectors.js';
@@ -21,7 +21,12 @@ export const selectAreas = createSelector(
         ...area,
         territoryName: territories[area.territoryId]?.name,
       })),
-      ['territoryName', 'sequence', 'name'],
+      [
+        area => sortKey(area.territoryName ?? ''),
+        'territoryId',
+        'sequence',
+        'name',
+      ],
     ),
 );
 

@@ -13,7 +13,7 @@ export async function migratedImage() {
     import.meta.resolve('@electric-sql/pglite'),
   );
   fs.readdirSync(folder).forEach(name =>
-    hash.update(fs.readFileSync(new URL(name, folder))),
+    hash.update(name).update(fs.readFileSync(new URL(name, folder))),
   );
   const file = path.join(
     os.tmpdir(),

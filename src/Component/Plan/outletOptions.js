@@ -1,6 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import sortBy from 'lodash/sortBy.js';
-import { fold } from '../../../domain/values/search.js';
+import { sortByName } from '../../../domain/values/search.js';
 import { selectById, selectList } from '../../Redux/selectors.js';
 import { selectListedLabels } from '../../Redux/territorySelectors.js';
 import { joined, kindOf } from '../Territory/words';
@@ -9,7 +8,7 @@ import { joined, kindOf } from '../Territory/words';
 export const selectOutletOptions = createSelector(
   [selectList('outlets'), selectListedLabels, selectById('routeAreas')],
   (outlets, labels, areasById) =>
-    sortBy(outlets, outlet => fold(outlet.name))
+    sortByName(outlets)
       .filter(outlet => !outlet.retired)
       .map(outlet => ({
         outlet,

@@ -1,6 +1,7 @@
 import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { useMemo } from 'react';
+import { sortByName } from '../../../domain/values/search.js';
 import { isSold } from '../../../domain/calls/samples.js';
 import { productLabel } from '../../../domain/values/labels.js';
 import { hasTypedValue, pricesOfMonth } from '../../../domain/sales/sales.js';
@@ -40,7 +41,7 @@ export default function useSalesLines(
       ),
       'productId',
     );
-    return sortBy(products, 'name', 'packSize')
+    return sortByName(sortBy(products, 'packSize'))
       .filter(product => (product.active && isSold(product)) || own[product.id])
       .map(product => ({
         product,

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import sortBy from 'lodash/sortBy.js';
 import { useMemo, useState } from 'react';
-import { createOutletSearch } from '../../../../domain/values/search.js';
+import {
+  createOutletSearch,
+  sortByName,
+} from '../../../../domain/values/search.js';
 import { callsByOutlet } from '../../../../domain/calls/worklist.js';
 import Button from '../../../Control/Button/Button';
 import Empty from '../../../Control/Display/Empty';
@@ -27,7 +29,7 @@ export default function OutletFinder({ day, onClose }) {
     const owed = worklist.filter(row => !row.call).map(row => row.outlet);
     const listed = outlets.filter(outlet => !outlet.retired);
     return createOutletSearch(
-      [...new Set([...owed, ...sortBy(listed, 'name')])],
+      [...new Set([...owed, ...sortByName(listed)])],
       outlet => areasById[outlet.routeAreaId]?.name,
     );
   }, [worklist, outlets, areasById]);
