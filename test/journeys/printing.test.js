@@ -35,7 +35,7 @@ test('each sheet of a printed report has the table’s header', async () => {
       .map(item => item.str)
       .join('')
       .replace(/\s/g, '');
-    assert.match(text, /StateDoctorcallsChemistcalls/);
+    assert.match(text, /StateReportedasDoctorcallsChemistcalls/);
   }
   await page.close();
 });
