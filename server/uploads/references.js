@@ -87,7 +87,7 @@ export const loadReferences = async tx => ({
     sql`select id, email, name, role, active, joined_on, territory_ids from users`,
   ),
   products: await tx.rows(
-    sql`select id, name, code, pack_size, price from products`,
+    sql`select id, name, code, pack_size, price, kind from products`,
   ),
 });
 

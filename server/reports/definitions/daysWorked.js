@@ -34,7 +34,8 @@ export default {
     from (${halves(scope)}) days
     ${scope.by === 'repDay' ? sql`where coalesce(first_half, decision) is not null` : empty}`,
   measures: [
-    ...KINDS.map(kind => count(`${kind}Days`, upperFirst(kind))),
+    count('fieldDays', 'Field days'),
+    ...REVISION_TYPES.map(kind => count(`${kind}Days`, upperFirst(kind))),
     ratio('fieldPct', 'In the field', 'field_days', KINDS.map(columnOf)),
     count('toApprove', 'To approve'),
   ],

@@ -151,9 +151,11 @@ export default function useCallForm(params, call) {
           { dropDraft: draftKey, onStored },
         ),
       );
-    } catch (error) {
+    } catch ({ field, message }) {
       saving.current = false;
-      setFailure(error.message);
+      if (field)
+        await form.handleSubmit(() => form.setError(field, { message }))();
+      else setFailure(message);
     }
   };
 

@@ -1,6 +1,7 @@
 // What the targets screens let an admin choose from, and how they name it.
 import keyBy from 'lodash/keyBy.js';
 import memoize from 'lodash/memoize.js';
+import { isSold } from '../../../domain/calls/samples.js';
 import {
   addMonths,
   monthOf,
@@ -25,6 +26,7 @@ export const choicesOf = memoize(({ users, products, settings, today }) => {
     products.map(product => ({
       ...product,
       name: productLabel(products, product.id),
+      active: product.active && isSold(product),
     })),
     'id',
   );

@@ -43,7 +43,10 @@ function cellOf(column, row, { write, labels, below, leads, gonePct }) {
         tone={goalTone(value, column.paced, gonePct)}
       />
     );
-  if (column.warnsBelowZero && value < 0)
+  if (
+    (column.warnsBelowZero && value < 0) ||
+    (column.warnsAboveZero && value > 0)
+  )
     return (
       <Text bold tone="danger">
         {text}
