@@ -12,6 +12,7 @@ export const REPORT_ICONS = {
   'reporting-status': 'calendar-check-outline',
   'days-worked': 'calendar-edit',
   'plan-adherence': 'map-marker-path',
+  exceptions: 'eye-outline',
   'speciality-coverage': 'stethoscope',
   'visit-frequency': 'repeat-variant',
   'product-detailing': 'presentation-play',
