@@ -1,6 +1,8 @@
 // A call as it is stored, built alike by the phone and the server.
 import differenceBy from 'lodash/differenceBy.js';
+import intersection from 'lodash/intersection.js';
 import pickBy from 'lodash/pickBy.js';
+import { areaIdsOf } from '../outlets/sittings.js';
 import { isDeviation, plannedDay } from '../plans/plans.js';
 import calls from '../records/calls.js';
 import { withoutEmptyAudits } from './audit.js';
@@ -10,10 +12,20 @@ import { isSold } from './samples.js';
 export const blanksIfNotMet = () =>
   pickBy(calls.formValues(), (_, name) => calls.fields[name].onlyIfMet);
 
-function placeOf(outletId, { date, findPlace, calendar }) {
-  const { outlet, area } = findPlace(outletId);
+// A doctor who sits in several areas is met, and paid for, in the one where the rep is working that day.
+function placeOf(outletId, facts) {
+  const { date, findPlace, calendar, areasById, pickedAreaIds } = facts;
+  const { outlet, area: home } = findPlace(outletId);
+  const planned = plannedDay(date, calendar);
+  const working = planned?.routeAreaIds.length
+    ? planned.routeAreaIds
+    : pickedAreaIds;
+  const area =
+    intersection(areaIdsOf(outlet), working)
+      .map(id => areasById[id])
+      .find(each => each?.territoryId === home.territoryId) ?? home;
   const place = outletAtCall(outlet, area);
-  place.deviation = isDeviation(plannedDay(date, calendar), outlet.routeAreaId);
+  place.deviation = isDeviation(planned, area.id);
   return place;
 }
 
@@ -27,7 +39,8 @@ const auditLines = (record, before, { findDoctor }) =>
   });
 
 // `record` is a parsed call, and `before` its stored version if it has one. `facts` are:
-//   date, calendar, productsById
+//   date, calendar, productsById, areasById
+//   pickedAreaIds        the areas that the rep picked for a day with no plan
 //   findPlace(outletId)  the called {outlet, area}; throws if the rep may not call there
 //   findDoctor(id)       a doctor in the audit. A phone may no longer hold them
 //   refusal(message)     the error to throw

@@ -26,7 +26,7 @@ export function priceOrders({ orders, time }, productsById) {
 export const outletAtCall = (outlet, area) => ({
   outletType: outlet.type,
   outletName: outlet.name,
-  routeAreaId: outlet.routeAreaId,
+  routeAreaId: area.id,
   territoryId: outlet.territoryId,
   speciality: outlet.speciality ?? null,
   visitClass: outlet.visitClass ?? null,

@@ -48,7 +48,10 @@ export function likelyDay({ date, areaIds, calls }, week) {
     calls.map(call => call.routeAreaId),
   ).filter(id => week.areasById[id]);
   const field = { date, workType: 'field', routeAreaIds: worked };
-  return worked.length ? field : (standardDay(date, week) ?? field);
+  if (worked.length) return field;
+  // As a field day it would count against the rep in Plan against actual.
+  if (date < week.joinedOn) return { ...field, workType: 'holiday' };
+  return standardDay(date, week) ?? field;
 }
 
 // The first empty day after `date`, going round to the month's start; undefined when none is left.

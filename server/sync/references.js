@@ -24,9 +24,10 @@ export const AREAS = jsonList(
 export const listingsOf = ids =>
   jsonList(sql`select outlet_id as "outletId", ${epochMs(sql`from_at`)} as "fromAt", ${epochMs(sql`to_at`)} as "toAt",
       type, name, route_area_id as "routeAreaId", territory_id as "territoryId", speciality,
-      visit_class as "visitClass", listed_to as "listedTo", false as shared
+      visit_class as "visitClass", listed_to as "listedTo",
+      (select other_area_ids from outlets o where o.id = outlet_id) as "otherAreaIds", false as shared
     from listings where outlet_id = any (${ids}::uuid[]) and ${EVER_HELD}
-    union all select id, null, ${epochMs(sql`ended_at`)}, type, name, null, territory_id, null, null, null, true
+    union all select id, null, ${epochMs(sql`ended_at`)}, type, name, null, territory_id, null, null, null, null, true
     from shared_stockists(my_past_territories())
     order by "fromAt", "territoryId"`);
 

@@ -44,6 +44,9 @@ function instantOf(date, time, before, { now, today, timeZone }) {
 const factsFor = (state, date) => ({
   date,
   calendar: selectCalendar(state),
+  areasById: selectById('routeAreas')(state),
+  pickedAreaIds: selectRecord(state, 'dcrs', dayId(selectUser(state).id, date))
+    ?.areaIds,
   productsById: selectById('products')(state),
   refusal: message => new Error(message),
   findDoctor: id => selectRecord(state, 'outlets', id),

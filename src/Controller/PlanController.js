@@ -65,20 +65,26 @@ export const copyStandardPlan = month => async (dispatch, getState) => {
   return days.length;
 };
 
-// Fills the empty days, and names the calls of the field days to come. What the rep has planned stays.
-export const planMonth = month => async (dispatch, getState) => {
-  const state = getState();
-  const plan = currentPlan(state, month);
-  const week = selectStandardWeek(state);
-  const filled = emptyDates(plan).map(date =>
-    likelyDay(selectDayOf(state)(date), week),
-  );
-  const named = planCalls(
-    selectDaysToCome(state)([...plan.days, ...filled]),
-    selectTerritoryIn(state, month),
-  );
-  await dispatch(putDays(month, [...named, ...filled]));
-};
+// Fills the empty days, and names the calls of the field days to come. What the rep has planned stays,
+// unless `afresh` lets the planner choose those days' areas and calls anew.
+export const planMonth =
+  (month, { afresh } = {}) =>
+  async (dispatch, getState) => {
+    const state = getState();
+    const plan = currentPlan(state, month);
+    const week = selectStandardWeek(state);
+    const filled = emptyDates(plan).map(date =>
+      likelyDay(selectDayOf(state)(date), week),
+    );
+    const days = selectDaysToCome(state)([...plan.days, ...filled]);
+    const named = planCalls(
+      afresh
+        ? days.map(day => ({ ...day, routeAreaIds: [], outletIds: [] }))
+        : days,
+      selectTerritoryIn(state, month),
+    );
+    await dispatch(putDays(month, [...named, ...filled]));
+  };
 
 // Takes back a submitted plan, or starts the revision of an approved one. Changes that arrived
 // too late for the approval become that revision.

@@ -50,6 +50,8 @@ export function callRow(record, before, facts) {
   const call = buildCall(record, before, {
     date,
     calendar: facts,
+    areasById,
+    pickedAreaIds: dayOn(date).areaIds,
     productsById,
     refusal: invalid,
     findDoctor(id) {

@@ -5,7 +5,8 @@ import { changePlannedCalls } from './dayActions';
 import SwapSheet from './Page/SwapSheet';
 
 // `add(outlet)` plans a call on it, and `swap(outlet)` opens the `sheet` that picks another in its place.
-export function usePlannedCalls({ date, worklist }) {
+export function usePlannedCalls(day) {
+  const { date } = day;
   const dispatch = useDispatch();
   const [leaving, setLeaving] = useState(null);
   const change = useCallback(
@@ -29,7 +30,7 @@ export function usePlannedCalls({ date, worklist }) {
     sheet: leaving && (
       <SwapSheet
         title={`Instead of ${leaving.name}`}
-        worklist={worklist}
+        day={day}
         onPick={id =>
           change('Planned call swapped', { add: id, drop: leaving.id })
         }

@@ -54,6 +54,13 @@ const DISCARDING = {
   danger: true,
 };
 
+const REPLANNING = {
+  title: 'Let the app choose the areas?',
+  message:
+    'Every field day to come gets new areas and calls, chosen for coverage. Your standard plan stays as it is.',
+  confirmLabel: 'Replan',
+};
+
 export default function TourPlanScreen() {
   const { month, thisMonth, setMonth, isOlder, older, query } = useMonth();
   const { current, approved } = useSelector(state =>
@@ -73,6 +80,7 @@ export default function TourPlanScreen() {
   const plan = current ?? { month, days: [], state: 'draft' };
   const reopening = REOPENING[plan.state];
   const editable = !isOlder && !reopening;
+  const plannable = editable && month >= thisMonth;
   const isRevision = Boolean(approved) && plan !== approved;
   const { leaves } = older ?? calendar;
   const empty = emptyDates(plan, leaves);
@@ -86,10 +94,12 @@ export default function TourPlanScreen() {
     if (!incomplete && (await run(submitPlan(month))))
       toast('Tour plan submitted');
   }
-  async function fill() {
-    if (await run(planMonth(month)))
+  async function fill(options) {
+    if (await run(planMonth(month, options)))
       toast('Month planned. Check it, then submit.');
   }
+  const replan = async () =>
+    (await confirm(REPLANNING)) && fill({ afresh: true });
   const runIfSure = async (question, thunk) =>
     (await confirm(question)) && run(thunk);
   const reopen = () => runIfSure(reopening, reopenPlan(month));
@@ -134,15 +144,6 @@ export default function TourPlanScreen() {
             message="Plan my month fills in each day’s areas and calls. Or tap a day to plan it yourself."
           />
         )}
-        {editable && month >= thisMonth && (
-          <Button
-            variant={incomplete ? 'primary' : 'secondary'}
-            icon="auto-fix"
-            title="Plan my month"
-            disabled={busy}
-            onPress={fill}
-          />
-        )}
         <PlanNotices
           plan={plan}
           revises={isRevision && approved}
@@ -154,6 +155,15 @@ export default function TourPlanScreen() {
         ) : (
           <Grid min={440}>
             <Stack>
+              {plannable && (
+                <Button
+                  variant={incomplete ? 'primary' : 'secondary'}
+                  icon="auto-fix"
+                  title="Plan my month"
+                  disabled={busy}
+                  onPress={() => fill()}
+                />
+              )}
               <Card
                 title={current && (isRevision ? 'Revision' : 'Month plan')}
                 action={<StatePills request={plan} />}
@@ -178,7 +188,12 @@ export default function TourPlanScreen() {
             </Stack>
             {plan.days.length > 0 && (
               <Stack>
-                {coverage && <Coverage coverage={coverage} />}
+                {coverage && (
+                  <Coverage
+                    coverage={coverage}
+                    onReplan={plannable && replan}
+                  />
+                )}
                 <DaysAway {...shown} />
                 <PlanDays {...shown} outletsById={outletsById} />
               </Stack>

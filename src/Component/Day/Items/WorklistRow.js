@@ -21,6 +21,7 @@ export function OutletLine({
   areasById,
   history,
   note,
+  hideArea,
   pills = [],
   ...rest
 }) {
@@ -31,7 +32,7 @@ export function OutletLine({
     rest.dense && !call && opensAt(outlet),
     kindOf(outlet),
     outlet.visitClass && `Class ${outlet.visitClass}`,
-    !rest.dense && areasById[outlet.routeAreaId]?.name,
+    !hideArea && areasById[outlet.routeAreaId]?.name,
   ]);
   return (
     <ListRow
@@ -70,8 +71,7 @@ function WorklistRow({
     state => selectProgressOf(state)(outlet, { date }),
     shallowEqual,
   );
-  // A dense row does not show its area.
-  const selectLabels = rest.dense ? selectOutletLabels : selectListedLabels;
+  const selectLabels = rest.hideArea ? selectOutletLabels : selectListedLabels;
   const title = useSelector(state => selectLabels(state).get(outlet.id));
   const row = { outlet, call };
   const history = lastVisit
@@ -82,6 +82,7 @@ function WorklistRow({
       }
     : { label: 'Never visited', tone: added ? 'neutral' : 'warning' };
   const detailed = !rest.dense && !call;
+  const birthday = hasBirthday(outlet, date);
   const sitting = joined([sittingHours(outlet), outlet.hospital]);
   return (
     <OutletLine
@@ -102,9 +103,9 @@ function WorklistRow({
       note={detailed && sitting}
       pills={[
         { label: `${done} of ${required} this month` },
-        hasBirthday(outlet, date) && BIRTHDAY,
+        birthday && BIRTHDAY,
         planned === false &&
-          (added || !detailed) && {
+          (added || birthday || !detailed) && {
             label: added ? 'New, not planned' : 'Not planned',
             tone: 'info',
           },

@@ -3,6 +3,7 @@ import partition from 'lodash/partition.js';
 import { useCallback, useState } from 'react';
 import { canChangePlanned, isDone } from '../../../../domain/calls/worklist.js';
 import { hasBirthday } from '../../../../domain/outlets/sittings.js';
+import { isInAreas } from '../../../../domain/plans/callRules.js';
 import Section from '../../../Content/Section';
 import Card from '../../../Control/Display/Card';
 import Empty from '../../../Control/Display/Empty';
@@ -91,6 +92,9 @@ export default function Worklist({ day, brief }) {
       key={outlet.id}
       {...{ outlet, call, planned, added, reason, date, areasById }}
       dense={brief}
+      hideArea={
+        brief || (day.areaIds.length === 1 && isInAreas(outlet, day.areaIds))
+      }
       onOpen={open}
       onPlan={planning && (planned ? swap : add)}
     />

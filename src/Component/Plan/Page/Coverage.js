@@ -44,7 +44,7 @@ function ShortRow({ outlet }) {
 }
 
 // `coverage` is as coverageOf gives it.
-export function Coverage({ coverage }) {
+export function Coverage({ coverage, onReplan }) {
   const format = useFormat();
   const [open, setOpen] = useState(false);
   const { required, reached, made, groups, short } = coverage;
@@ -71,6 +71,13 @@ export function Coverage({ coverage }) {
         />
       ) : (
         <Text tone="success">Nobody would be short of visits.</Text>
+      )}
+      {onReplan && short.length > 0 && (
+        <Button
+          variant="text"
+          title="Let the app choose the areas"
+          onPress={onReplan}
+        />
       )}
       {open && (
         <Capped items={short}>
