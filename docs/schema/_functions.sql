@@ -416,11 +416,13 @@ begin
     select coalesce(json_agg(m.date order by m.date desc), '[]')
     from (
       select c.date from calls c
-      where c.outlet_id = o.id and c.time >= since - 1 and c.date >= since and c.outcome = 'met' and not c.deleted
+      where c.outlet_id = any (o.id || o.merged_ids) and c.time >= since - 1 and c.date >= since and c.outcome = 'met' and not c.deleted
       union all (
-        select c.date from calls c
-        where c.outlet_id = o.id and c.time < since + 2 and c.date < since and c.outcome = 'met' and not c.deleted
-        order by c.time desc limit 1)
+        select last.date from unnest(o.id || o.merged_ids) known (id), lateral (
+          select c.date from calls c
+          where c.outlet_id = known.id and c.time < since + 2 and c.date < since and c.outcome = 'met' and not c.deleted
+          order by c.time desc limit 1) last
+        order by last.date desc limit 1)
     ) m)
   from outlets o
   where o.id = any (ids) and (app_setting('app.role') = 'admin' or o.territory_id = any (my_territories()));
@@ -445,7 +447,7 @@ begin
         c.date >= this_month or row_number() over newer <= 3
           or (outcome = 'met' and count(*) filter (where outcome = 'met') over newer = 1)
           or (orders <> '[]' and count(*) filter (where orders <> '[]') over newer = 1) as needed
-      from calls c where c.outlet_id = o.id and not c.deleted
+      from calls c where c.outlet_id = any (o.id || o.merged_ids) and not c.deleted
       window newer as (order by c.time desc rows unbounded preceding)
     ) v
     where v.rep_id <> me or v.date < held_from
@@ -462,7 +464,7 @@ AS $function$
 begin
   return query
   select (select coalesce(json_agg(visit_summary(c) order by c.time desc), '[]')
-    from calls c where c.outlet_id = o.id and not c.deleted)
+    from calls c where c.outlet_id = any (o.id || o.merged_ids) and not c.deleted)
   from outlets o
   where o.id = outlet and (app_setting('app.role') = 'admin' or o.territory_id = any (my_territories()));
 end $function$;

@@ -23,7 +23,7 @@ function isSlip(a, b) {
 const isInitial = (a, b) => a[0] === b[0] && Math.min(a.length, b.length) === 1;
 
 // Each word of the shorter name matches a different word of the longer, and not all of them are initials.
-function areSimilar(first, second) {
+export function areSimilar(first, second) {
   const [short, long] =
     first.length <= second.length ? [first, second] : [second, first];
   const unused = [...long];
@@ -40,7 +40,7 @@ function areSimilar(first, second) {
   return rest.length < short.length && !without(rest, isInitial).length;
 }
 
-const numbersOf = phone =>
+export const numbersOf = phone =>
   (phone ?? '')
     .split(/[,;/]/)
     .map(nationalDigits)
@@ -53,7 +53,7 @@ export function likelyDuplicates(outlet, others) {
   const numbers = numbersOf(outlet.phone);
   const found = [];
   for (const other of others) {
-    if (other.id === outlet.id) continue;
+    if (other.id === outlet.id || other.mergedInto) continue;
     const samePhone =
       numbers.length > 0 &&
       numbersOf(other.phone).some(number => numbers.includes(number));

@@ -23,9 +23,9 @@ export function samplesGiven(visits) {
 }
 
 // A doctor's share in the audits among `calls`: in all, by product and by chemist. Null with no audit.
-export function auditSummary(doctorId, calls, areasById) {
+export function auditSummary(doctorIds, calls, areasById) {
   const audits = orderBy(
-    countedAudits(calls).filter(audit => audit.doctorId === doctorId),
+    countedAudits(calls).filter(audit => doctorIds.includes(audit.doctorId)),
     'time',
     'desc',
   );
@@ -50,12 +50,14 @@ export function auditSummary(doctorId, calls, areasById) {
 }
 
 // What a trade outlet bought and sold, as a row per month and direction, newest first. `sales` are counted ones.
-export function salesSummary(outletId, sales) {
+export function salesSummary(outletIds, sales) {
   const own = sales
     .filter(
-      sale => sale.fromOutletId === outletId || sale.toOutletId === outletId,
+      sale =>
+        outletIds.includes(sale.fromOutletId) ||
+        outletIds.includes(sale.toOutletId),
     )
-    .map(sale => ({ ...sale, sold: sale.fromOutletId === outletId }));
+    .map(sale => ({ ...sale, sold: outletIds.includes(sale.fromOutletId) }));
   return orderBy(
     Object.values(groupBy(own, sale => `${sale.month} ${sale.sold}`)).map(
       lines => ({

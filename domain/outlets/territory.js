@@ -38,7 +38,20 @@ export const SORTS = {
   name: byName,
   route: byRoute,
   overdue: (a, b) => b.progress.overdue - a.progress.overdue || byRoute(a, b),
+  visits: (a, b) => a.progress.done - b.progress.done || byName(a, b),
+  lastVisit: (a, b) =>
+    (a.progress.lastVisit ?? '').localeCompare(b.progress.lastVisit ?? '') ||
+    byName(a, b),
 };
+// The sorts that the database does, which therefore work across all territories.
+export const COLUMN_SORTS = [
+  'name',
+  'speciality',
+  'visitClass',
+  'area',
+  'territory',
+  'code',
+];
 
 export const sortOutlets = (rows, sort) => [...rows].sort(SORTS[sort]);
 
@@ -55,6 +68,7 @@ export function filterOutlets(
     row =>
       holdsAll(row.searchKey, words) &&
       row.retired === retired &&
+      !row.mergedInto &&
       types.indexOf(row.type) >= 0 &&
       (!areaId || areaIdsOf(row).includes(areaId)) &&
       (!visitClass || (row.visitClass ?? UNSPECIFIED) === visitClass) &&

@@ -13,6 +13,8 @@ const DERIVED = {
     classFrom: 'class_from',
     earlierVisitsPerMonth: 'earlier_visits_per_month',
     visitsFrom: 'visits_from',
+    mergedInto: 'merged_into',
+    mergedIds: 'merged_ids',
     status: `'synced'`,
     updatedAt: 'iso(updated_at)',
   },

@@ -1,8 +1,10 @@
 // The territory view for managers and admins. One territory is small enough to go through the
 // phone's own rules; all of them together are searched and paged by the database.
+import keyBy from 'lodash/keyBy.js';
 import { monthOf } from '../../domain/dates/dates.js';
 import { queryWords } from '../../domain/values/search.js';
 import {
+  COLUMN_SORTS,
   countOutlets,
   describeRoute,
   filterOutlets,
@@ -18,6 +20,7 @@ import { leaves, routeAreas, tourPlans } from '../db/tables.js';
 import { invalid } from '../errors.js';
 import { loadRows, loadTerritoryRows } from './rows.js';
 import { sharedStockists } from './sharedStockists.js';
+import { orderOf } from './sorting.js';
 
 function equals(column, given) {
   if (given === UNSPECIFIED) return sql`${identifier(column)} is null`;
@@ -41,38 +44,57 @@ function conditionOf({
     equals('visit_class', visitClass),
     equals('speciality', speciality),
     sql`type = any (${TAB_TYPES[tab]})`,
-    sql`retired = ${status === 'retired'}`,
+    status === 'retired'
+      ? sql`retired and merged_into is null`
+      : sql`not retired`,
     // Words hold no character that `like` treats specially.
     ...queryWords(q).map(word => sql`search_key like ${`%${word}%`}`),
   );
 }
 
-export async function listOutlets(tx, { today }, query) {
-  const { territoryId, status, sort, limit, offset } = query;
-  const matching = conditionOf(query);
+const needsVisits = ({ status, sort }) =>
+  status in VISIT_FILTERS || !COLUMN_SORTS.includes(sort);
 
-  if (status in VISIT_FILTERS || sort !== 'name') {
-    if (!territoryId)
-      throw invalid(
-        'Choose a territory to filter by visits or to sort by anything but name',
-      );
-    const all = await loadRows(tx, today, matching);
-    const rows = sortOutlets(
-      filterOutlets(all, { tab: query.tab, status }),
-      sort,
-    );
+async function storedIds(tx, query, { limit = null, offset = 0 } = {}) {
+  const rows = await tx.rows(
+    sql`select id from outlets where ${conditionOf(query)} order by ${orderOf(query)} limit ${limit} offset ${offset}`,
+  );
+  return rows.map(row => row.id);
+}
+
+async function loadInOrder(tx, today, ids) {
+  const rows = keyBy(await loadRows(tx, today, sql`id = any (${ids})`), 'id');
+  return ids.flatMap(id => rows[id] ?? []);
+}
+
+async function rowsByVisits(tx, today, query) {
+  const { territoryId, tab, status, sort, order } = query;
+  if (!territoryId)
+    throw invalid('Choose a territory to filter or sort by visits or by route');
+  const all = await loadInOrder(tx, today, await storedIds(tx, query));
+  const rows = filterOutlets(all, { tab, status });
+  if (COLUMN_SORTS.includes(sort)) return rows;
+  const sorted = sortOutlets(rows, sort);
+  return order === 'desc' ? sorted.reverse() : sorted;
+}
+
+export const matchingIds = async (tx, { today }, query) =>
+  needsVisits(query)
+    ? (await rowsByVisits(tx, today, query)).map(row => row.id)
+    : storedIds(tx, query);
+
+export async function listOutlets(tx, { today }, query) {
+  const { limit, offset } = query;
+  if (needsVisits(query)) {
+    const rows = await rowsByVisits(tx, today, query);
     return { count: rows.length, rows: rows.slice(offset, offset + limit) };
   }
 
-  const rows = await loadRows(
-    tx,
-    today,
-    sql`id = any (array(select id from outlets where ${matching}
-       order by search_key, id limit ${limit} offset ${offset}))`,
-  );
+  const ids = await storedIds(tx, query, { limit, offset });
+  const rows = await loadInOrder(tx, today, ids);
   if (offset === 0 && rows.length < limit) return { count: rows.length, rows };
   const { count } = await tx.row(
-    sql`select count(*)::int from outlets where ${matching}`,
+    sql`select count(*)::int from outlets where ${conditionOf(query)}`,
   );
   return { count, rows };
 }

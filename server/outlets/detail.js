@@ -2,6 +2,7 @@ import orderBy from 'lodash/orderBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { monthOf } from '../../domain/dates/dates.js';
 import { heldFrom } from '../../domain/days/days.js';
+import { historyIds } from '../../domain/outlets/merges.js';
 import { linkedOutlets } from '../../domain/outlets/territory.js';
 import { alphabetical, jsonList, sql } from '../db/sql.js';
 import { calls, sales } from '../db/tables.js';
@@ -43,23 +44,24 @@ export async function describeOutlet(tx, user, id) {
   const [outlet] = await loadRows(tx, today, sql`id = ${id}`);
   if (!outlet) throw notFound(NOT_THEIRS);
   const from = heldFrom(today);
+  const ids = historyIds(outlet);
 
   const [visible, summaries, links, audits, sold] = await Promise.all([
     tx.rows(
       sql`select ${calls.shown}, (select name from users u where u.id = rep_id) as rep_name
-       from calls where outlet_id = ${id} and not deleted order by calls.time desc limit ${VISITS_IN_FULL}`,
+       from calls where outlet_id = any (${ids}) and not deleted order by calls.time desc limit ${VISITS_IN_FULL}`,
     ),
     listVisits(tx, user, id),
     linksOf(tx, outlet),
     tx.rows(
       sql`select ${calls.shown}, (select name from route_areas a where a.id = route_area_id) as area_name
        from calls where rep_id = any (array(select rep_id from holdings
-           where territory_id in (select territory_id from listings where outlet_id = ${id})))
-         and date >= ${from} and not deleted and rcpa @> ${JSON.stringify([{ doctorId: id }])}`,
+           where territory_id in (select territory_id from listings where outlet_id = any (${ids}))))
+         and date >= ${from} and not deleted and rcpa @> any (${ids.map(doctorId => JSON.stringify([{ doctorId }]))}::jsonb[])`,
     ),
     tx.rows(
       sql`select ${sales.shown} from counted_sales
-       where (from_outlet_id = ${id} or to_outlet_id = ${id}) and month >= ${monthOf(from)}`,
+       where (from_outlet_id = any (${ids}) or to_outlet_id = any (${ids})) and month >= ${monthOf(from)}`,
     ),
   ]);
   return {

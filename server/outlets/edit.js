@@ -1,12 +1,14 @@
 // An admin's changes. They leave `rev` alone, which counts the edits of phones: a rep's unsent edit
 // of another field then still applies.
 import { randomUUID } from 'node:crypto';
+import zip from 'lodash/zip.js';
 import { likelyDuplicates } from '../../domain/outlets/duplicates.js';
 import { withConsequences } from '../../domain/outlets/outletEdits.js';
 import { audit } from '../audit.js';
 import { sql } from '../db/sql.js';
 import { outlets } from '../db/tables.js';
 import { conflict, invalid, notFound } from '../errors.js';
+import { auditOutlets } from './auditOutlets.js';
 
 const readOutlet = (tx, id) =>
   tx.row(sql`select ${outlets.shown} from outlets where id = ${id}`);
@@ -24,7 +26,8 @@ async function placeIn(tx, routeAreaId) {
 async function requireFreeCode(tx, { id, type, code }) {
   if (!code) return;
   const other = await tx.row(
-    sql`select name from outlets where lower(code) = lower(${code}) and type = ${type} and id <> ${id} limit 1`,
+    sql`select name from outlets where lower(code) = lower(${code}) and type = ${type} and id <> ${id}
+      and merged_into is null limit 1`,
   );
   if (other) throw conflict(`${other.name} already has the code ${code}`);
 }
@@ -66,6 +69,8 @@ export async function changeOutlets(tx, ids, change) {
   );
   if (stored.length < new Set(ids).size)
     throw notFound('There is no such outlet');
+  const merged = stored.find(outlet => outlet.mergedInto);
+  if (merged) throw conflict(`${merged.name} was merged into another outlet`);
 
   const changed = stored.map(outlet =>
     withConsequences({ ...outlet, ...change, ...place }),
@@ -75,7 +80,7 @@ export async function changeOutlets(tx, ids, change) {
   }
   await requireLinks(tx, change, changed[0]);
   outlets.save(tx, changed);
-  audit(tx, 'outlet.change', { ids, ...change });
+  await auditOutlets(tx, 'outlet.change', zip(stored, changed));
   return { changed: changed.length };
 }
 
@@ -112,7 +117,7 @@ export async function findDuplicates(tx, outlet) {
     await tx.rows(
       sql`select o.id, type, o.name, route_area_id, speciality, phone, retired, a.name as area_name
        from outlets o join route_areas a on a.id = route_area_id
-         where o.territory_id = ${territoryId} order by search_key`,
+         where o.territory_id = ${territoryId} and merged_into is null order by search_key`,
     ),
   );
 }

@@ -3,6 +3,8 @@ import { daysText, hoursText } from '../../domain/outlets/sittings.js';
 import { productLabel } from '../../domain/values/labels.js';
 import { identifier, sql } from '../db/sql.js';
 
+export const ID_LABEL = 'CRM id';
+
 export const DETAIL_LABELS = {
   hospital: 'Hospital',
   address: 'Address',

@@ -1,3 +1,4 @@
+import union from 'lodash/union.js';
 import * as z from 'zod';
 import * as field from '../../domain/values/fields.js';
 import { LIMITS } from '../../domain/values/limits.js';
@@ -8,6 +9,7 @@ import {
 } from '../../domain/outlets/outletEdits.js';
 import { VISIT_CLASSES } from '../../domain/outlets/outlets.js';
 import {
+  COLUMN_SORTS,
   PAGE_SIZE,
   SORTS,
   TAB_TYPES,
@@ -22,6 +24,7 @@ import {
   changeOutlets,
   findDuplicates,
 } from './edit.js';
+import { exportOutlets } from './export.js';
 
 const OFFICE = ['manager', 'admin'];
 const byId = z.object({ id: field.id() });
@@ -39,7 +42,11 @@ const listQuery = byTerritory.extend({
   status: field
     .oneOf('Status', [...Object.keys(VISIT_FILTERS), 'retired'])
     .optional(),
-  sort: field.oneOf('Sort', Object.keys(SORTS)).default('name'),
+  sort: field
+    .oneOf('Sort', union(COLUMN_SORTS, Object.keys(SORTS)))
+    .default('name'),
+  order: field.oneOf('Order', ['asc', 'desc']).default('asc'),
+  format: field.oneOf('Format', ['json', 'csv', 'xlsx']).default('json'),
   limit: field.typed(field.whole('Limit', 1, 1_000).default(PAGE_SIZE)),
   offset: field.typed(field.whole('Offset', 0, 10_000_000).default(0)),
 });
@@ -49,10 +56,13 @@ export default [
     method: 'GET',
     url: '/outlets',
     summary:
-      'Search, filter, sort and page the outlets that the caller may see',
+      'Search, filter, sort, page or export the outlets that the caller may see',
     roles: OFFICE,
     query: listQuery,
-    handler: ({ tx, user, query }) => listOutlets(tx, user, query),
+    handler: ({ tx, user, query, reply }) =>
+      query.format === 'json'
+        ? listOutlets(tx, user, query)
+        : exportOutlets(tx, user, query, reply),
   },
   {
     method: 'GET',

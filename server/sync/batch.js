@@ -51,8 +51,8 @@ export class Batch {
   // The months in which a day, a call or an expense was refused; their statements wait.
   faultyMonths = new Set();
 
-  constructor({ tx, user, body, device, checkOwners }) {
-    Object.assign(this, { tx, user, body, device, checkOwners });
+  constructor({ tx, user, body, device, redirect, checkOwners }) {
+    Object.assign(this, { tx, user, body, device, redirect, checkOwners });
   }
 
   dateOf = instant => dateIn(instant, this.user.timeZone);

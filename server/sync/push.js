@@ -6,6 +6,7 @@ import { ENTITIES, KINDS, mapKinds } from '../../domain/records/index.js';
 import { LIMITS } from '../../domain/values/limits.js';
 import { prepared, sql } from '../db/sql.js';
 import { invalid, restored, tooLarge } from '../errors.js';
+import { loadRedirector } from '../merges/redirector.js';
 import { applyKind } from './applyKind.js';
 import { Batch } from './batch.js';
 import { readCursor } from './cursor.js';
@@ -45,8 +46,11 @@ export function checkSize(body, most) {
 export async function applyLists(context) {
   const { tx, user, body } = context;
   tx.send(LOCK());
-  const device = await loadDevice(tx, user);
-  const batch = new Batch({ ...context, device });
+  const [device, redirect] = await Promise.all([
+    loadDevice(tx, user),
+    loadRedirector(tx),
+  ]);
+  const batch = new Batch({ ...context, device, redirect });
   const sent = KINDS.filter(({ entity }) => body[entity]?.length).map(
     kind => kind.partOf ?? kind.entity,
   );

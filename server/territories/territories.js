@@ -4,7 +4,7 @@ import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import unionBy from 'lodash/unionBy.js';
 import { routeArea } from '../../domain/company/masters.js';
-import { audit } from '../audit.js';
+import { audit, differences } from '../audit.js';
 import { and, jsonList, sql } from '../db/sql.js';
 import { routeAreas, territories } from '../db/tables.js';
 import { conflict, invalid, notFound } from '../errors.js';
@@ -57,6 +57,27 @@ async function removeAreas(tx, territoryId, areas) {
   tx.send(sql`update route_areas set deleted = true where id = any (${ids})`);
 }
 
+function changesTo(before, after) {
+  const stored = keyBy(before?.routeAreas, 'id');
+  return [
+    {
+      record: after.name,
+      differences: before
+        ? differences(before, after, ['name', 'headquarters'])
+        : [],
+    },
+    ...after.routeAreas.map(area => ({
+      record: area.name,
+      differences: differences(stored[area.id], area, [
+        'name',
+        'category',
+        'distanceKm',
+        'sequence',
+      ]),
+    })),
+  ].filter(change => change.differences.length);
+}
+
 // Areas are stored in the order given. One that is neither given nor removed stays, after those given.
 export async function saveTerritory(tx, id, given) {
   const [before] = id
@@ -85,18 +106,17 @@ export async function saveTerritory(tx, id, given) {
   if (removed.length) await removeAreas(tx, territory.id, removed);
   territories.save(tx, [territory]);
   releaseNames(tx, kept, areas);
-  routeAreas.save(
-    tx,
-    areas.map((area, index) => ({
-      ...area,
-      id: area.id ?? randomUUID(),
-      territoryId: territory.id,
-      sequence: index + 1,
-    })),
-  );
+  const saved = areas.map((area, index) => ({
+    ...area,
+    id: area.id ?? randomUUID(),
+    territoryId: territory.id,
+    sequence: index + 1,
+  }));
+  routeAreas.save(tx, saved);
   audit(tx, 'territory.save', {
     ...territory,
     ...(removed.length && { removedAreas: removed.map(area => area.name) }),
+    changes: changesTo(id && before, { ...territory, routeAreas: saved }),
   });
   return (await listTerritories(tx, territory.id))[0];
 }

@@ -90,7 +90,7 @@ export class Claims {
 
 // For records that go by an optional code, else by name. `match` takes a row's code, the key of its
 // name and the stored records of that name, and gives the one record that it means, if there is one.
-// `unfitForNew` is the row's fault should there be none.
+// `unfitForNew` is the row's fault should there be none, and `identified` the record whose id the row gives.
 export function codeOrNameMatcher({ stored, rows, what, nameIs }) {
   const withCode = indexBy(stored, codeKey);
   const codesInFile = once(() => new Set(distinct(rows, codeKey)));
@@ -99,12 +99,19 @@ export function codeOrNameMatcher({ stored, rows, what, nameIs }) {
     subject => new Claims(subject),
   );
 
-  return ({ row, code, nameKey, namesakes, unfitForNew }) => {
+  return ({ row, code, nameKey, namesakes, unfitForNew, identified }) => {
     const key = codeKey({ code });
     let found = withCode(key);
     if (key) codes.check(key);
-    else uncodedNames.check(nameKey);
+    else if (!identified) uncodedNames.check(nameKey);
 
+    if (identified) {
+      if (found.length && !found.includes(identified))
+        reject(`${found[0].name} already has this code`);
+      records.take(identified, row);
+      if (key) codes.add(key, row);
+      return identified;
+    }
     if (!found.length) {
       // A record that another row matches by code cannot also be matched by name.
       found = namesakes.filter(record =>

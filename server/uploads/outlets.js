@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import memoize from 'lodash/memoize.js';
 import snakeCase from 'lodash/snakeCase.js';
+import { validate as isUuid } from 'uuid';
 import { specialityKey } from '../../domain/outlets/outletEdits.js';
 import {
   OUTLET_TYPE_LABELS,
@@ -11,7 +12,7 @@ import outletKind from '../../domain/records/outlets.js';
 import { nameKey } from '../../domain/values/search.js';
 import { identifier, join, raw, sql } from '../db/sql.js';
 import { columnsOf, routeAreas } from '../db/tables.js';
-import { DETAIL_LABELS } from '../outlets/fileColumns.js';
+import { DETAIL_LABELS, ID_LABEL } from '../outlets/fileColumns.js';
 import { duplicateCheck, PHONE_DIGITS, phoneKey } from './duplicates.js';
 import { reject } from './faults.js';
 import {
@@ -91,6 +92,9 @@ function update(tx, changes) {
   );
 }
 
+// An id that is not ours, as in another system's file, is passed over.
+const idIn = ({ id }) => isUuid(id) && id.toLowerCase();
+
 async function load(types, tx, rows) {
   const places = await loadPlaces(tx);
   const territoryIds = territoryIdsNamed(places, rows);
@@ -105,9 +109,9 @@ async function load(types, tx, rows) {
   const hasGivenPhone = sql`right(regexp_replace(phone, '[^0-9]', '', 'g'), ${PHONE_DIGITS}) = any (${distinct(rows, phoneKey)})`;
   const hasGivenCode = mayFoldTo(sql`code`, distinct(rows, codeKey));
   const outlets = await tx.rows(
-    sql`select id, retired, ${COLUMNS} from outlets
+    sql`select id, retired, merged_into, ${COLUMNS} from outlets
      where type = any (${types}) and (territory_id = any (${territoryIds})
-       or id = any (${[...formerAreas.keys()]}) or ${hasGivenCode} or ${hasGivenPhone})
+       or id = any (${[...formerAreas.keys(), ...distinct(rows, idIn)]}) or ${hasGivenCode} or ${hasGivenPhone})
      order by id`,
   );
   outlets.forEach(one => (one.formerAreaIds = formerAreas.get(one.id)));
@@ -150,6 +154,7 @@ function planner(
     specialities.map(one => [specialityKey(one.speciality), one.speciality]),
   );
   const keyOfSpeciality = memoize(specialityKey);
+  const byId = new Map(outlets.map(one => [one.id, one]));
   const created = [];
   const newAreas = new Set();
   const changeTo = new Map();
@@ -173,7 +178,9 @@ function planner(
       );
     const area = findArea(values);
     const key = placeKey(area.id, name);
+    const identified = byId.get(idIn(values));
     const before = match({
+      identified,
       row,
       code,
       nameKey: key + (type ?? types[0]),
@@ -182,7 +189,7 @@ function planner(
         one => !one.retired && spelling(one.name, name) === one.name,
       ),
     });
-    if (!before && isSkipped(values, area))
+    if (before ? before.mergedInto : isSkipped(values, area))
       return {
         changes: [],
         skipped: true,
@@ -193,9 +200,9 @@ function planner(
       before,
       {
         type,
-        // Only a code can rename.
+        // Only a code or an id can rename.
         name:
-          !before || (code && before.code)
+          !before || identified || (code && before.code)
             ? spelling(before?.name, name)
             : undefined,
         code: code && spelling(before?.code, code),
@@ -322,6 +329,7 @@ export function outletUpload({ label, types, nouns, own }) {
         help: 'The date from which it counts in coverage. Today if blank.',
       },
       ...detailColumns(types),
+      id: { label: ID_LABEL, names: ['crm id'], cell: cell.reference },
     },
     reinterpret: townsAsTerritories,
     lock: lockUploads(types[0]),

@@ -20,7 +20,7 @@ export async function loadParties(tx, rows) {
   );
   return {
     outlets: await tx.rows(
-      sql`select id, type, name, code, territory_id, retired from outlets
+      sql`select coalesce(merged_into, id) as id, type, name, code, territory_id, retired from outlets
        where ${mayFoldTo(sql`code`, keys)} or ${mayFoldTo(sql`name`, keys)}`,
     ),
     holdings: await tx.rows(

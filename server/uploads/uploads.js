@@ -11,6 +11,7 @@ import { createQuestions } from './questions.js';
 import { readAside } from './reader/readAside.js';
 
 const ROWS_SHOWN = 200;
+const ROWS_LOGGED = 1_000;
 // With the required columns, these say which record a row is.
 const NAMING = ['area', 'packSize', 'from', 'to'];
 const ROWS_PER_TURN = 1_000;
@@ -155,7 +156,7 @@ export async function commit(transact, entity, bytes, choices) {
     // Taken before anything is read, so that a commit sees all that the one before it stored.
     upload.lock(tx);
     const stored = await upload.load(tx, file.rows);
-    const { planner, counts, report } = await plan(
+    const { planner, placed, counts, report } = await plan(
       upload,
       file,
       stored,
@@ -168,12 +169,18 @@ export async function commit(transact, entity, bytes, choices) {
       }
     }
     saveMapping(tx, entity, file.mapping);
+    const updated = placed
+      .filter(({ changes }) => actionOf(changes) === 'updated')
+      .slice(0, ROWS_LOGGED);
     audit(tx, 'upload.commit', {
       entity,
       fileName: choices.fileName,
       sheet: file.source.sheet,
       ...counts,
       errors: report.errors.length,
+      ...(updated.length && {
+        changes: await changesOf(updated, report.columns, upload),
+      }),
     });
     return report;
   });

@@ -1,6 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import uniqBy from 'lodash/uniqBy.js';
 import { monthOf } from '../../domain/dates/dates.js';
+import { historyIds } from '../../domain/outlets/merges.js';
 import { normsFor } from '../../domain/outlets/outlets.js';
 import { visitProgress } from '../../domain/calls/visits.js';
 import {
@@ -16,14 +17,25 @@ const newestFirst = (a, b) => (a.time < b.time ? 1 : -1);
 export const selectCallsByDate = selectGroups('calls', 'date');
 export const selectAcceptedCallsByDate = selectAcceptedGroups('calls', 'date');
 
-const visitsAmong = weakMapMemoize((own = [], recall) =>
-  uniqBy([...own, ...(recall?.calls ?? [])], 'id').sort(newestFirst),
+const visitsAmong = weakMapMemoize((recall, ...own) =>
+  uniqBy(
+    [...own.flatMap(calls => calls ?? []), ...(recall?.calls ?? [])],
+    'id',
+  ).sort(newestFirst),
 );
 
 // `outletId` → its calls, newest first: the rep's own, and the last ones by anyone, which carry `repName`.
 export const selectVisitsOf = createSelector(
-  [selectAcceptedGroups('calls', 'outletId'), selectById('recalls')],
-  (own, recalls) => id => visitsAmong(own.get(id), recalls[id]),
+  [
+    selectAcceptedGroups('calls', 'outletId'),
+    selectById('recalls'),
+    selectById('outlets'),
+  ],
+  (own, recalls, outlets) => id =>
+    visitsAmong(
+      recalls[id],
+      ...historyIds(outlets[id] ?? { id }).map(each => own.get(each)),
+    ),
 );
 
 // `(outlet, options)` → its progress as of today; see visitProgress for the options.

@@ -219,7 +219,7 @@ test('a doctor’s share counts each chemist’s latest audit of the month, and 
     ]),
     call('2027-03-09', 'Hill', [line(10, '', 0)]),
   ];
-  const summary = auditSummary('d', calls);
+  const summary = auditSummary(['d'], calls);
   assert.equal(summary.sharePct, 40);
   assert.deepEqual(
     summary.chemists.map(at => [at.chemistName, at.sharePct]),
@@ -228,7 +228,7 @@ test('a doctor’s share counts each chemist’s latest audit of the month, and 
       ['City', 25],
     ],
   );
-  assert.equal(auditSummary('nobody', calls), null);
+  assert.equal(auditSummary(['nobody'], calls), null);
 });
 
 test('samples and sales add up by product, and by month and direction', () => {
@@ -244,12 +244,15 @@ test('samples and sales add up by product, and by month and direction', () => {
     qty: 1,
     value,
   });
-  const months = salesSummary('s', [
-    sale('2027-02', 'toOutletId', 9),
-    sale('2027-03', 'fromOutletId', 0.1),
-    sale('2027-03', 'fromOutletId', 0.2),
-    sale('2027-03', 'nobody', 50),
-  ]);
+  const months = salesSummary(
+    ['s'],
+    [
+      sale('2027-02', 'toOutletId', 9),
+      sale('2027-03', 'fromOutletId', 0.1),
+      sale('2027-03', 'fromOutletId', 0.2),
+      sale('2027-03', 'nobody', 50),
+    ],
+  );
   assert.deepEqual(
     months.map(({ month, sold, value }) => [month, sold, value]),
     [

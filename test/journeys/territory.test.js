@@ -208,7 +208,7 @@ test('a rep finds, reads, edits, retires and adds outlets with no network', asyn
   await page.close();
 });
 
-test('an admin orders areas, moves several outlets and edits one', async () => {
+test('an admin orders areas, moves several outlets, edits one and merges a duplicate', async () => {
   const { territory, outlets, areas } = await addRep(server, {
     territoryName: 'Westfield',
   });
@@ -235,10 +235,10 @@ test('an admin orders areas, moves several outlets and edits one', async () => {
   await search(page, 'ent');
   await seeExactly(page, '3 doctors found');
   await search(page, 'ent riverside');
-  await lists(page, [outlets.exDoctor.name]);
+  await seeExactly(page, '1 doctor found');
+  await press(page, 'Select all on this page', 'checkbox');
   await press(page, 'Clear search');
   await press(page, `Select ${outlets.doctor.name}`, 'checkbox');
-  await press(page, `Select ${outlets.exDoctor.name}`, 'checkbox');
   await press(page, 'Move to area');
   await press(page, 'Hill Station, Westfield', 'radio');
   await press(page, 'Move');
@@ -256,6 +256,16 @@ test('an admin orders areas, moves several outlets and edits one', async () => {
     rows.map(row => row.code),
     [null, 'W-7', null],
   );
+
+  const twin = outletIn(areas.out, { name: 'Dr B Rao' });
+  await server.admin.post('/admin/outlets', twin);
+  await page.goto(`/app/duplicates?territoryId=${territory.id}`);
+  await press(page, 'Merge Dr B Rao and Dr. Bina Rao');
+  await seeExactly(page, 'Which one stays?');
+  await press(page, 'Merge');
+  await seeExactly(page, 'No likely duplicates');
+  const { outlet } = await server.admin.get(`/outlets/${twin.id}`);
+  assert.equal(outlet.mergedInto, outlets.exDoctor.id);
   await page.close();
 });
 

@@ -217,7 +217,7 @@ test('an admin’s edit changes only the fields given, and leaves rev to the pho
     [null, null, 1],
   );
   const logged =
-    await server.sql`select from audit_log where details -> 'ids' ? ${outlets.doctor.id}`;
+    await server.sql`select from audit_log where details #>> '{changes,0,id}' = ${outlets.doctor.id}`;
   assert.equal(logged.length, 2);
 });
 

@@ -46,7 +46,10 @@ const LOAD = prepared(
 // The ids were checked, so they need none of the escaping that the driver would spend time on.
 const uuidArray = ids => `{${ids}}`;
 
-export async function loadDayFacts({ tx, user }, { dates, callIds, records }) {
+export async function loadDayFacts(
+  { tx, user, redirect },
+  { dates, callIds, records },
+) {
   const distinct = read => {
     const ids = new Set();
     records.forEach(record => read(record).forEach(id => ids.add(id)));
@@ -63,10 +66,16 @@ export async function loadDayFacts({ tx, user }, { dates, callIds, records }) {
       distinct(call => call.detailViews.map(view => view.assetId)),
     ),
   );
+  // A merged duplicate is retired, but a phone that has yet to hear of the merge may still call on it.
+  const listings = facts.listings.map(version =>
+    redirect.isMerged(version.outletId)
+      ? { ...version, listedTo: null }
+      : version,
+  );
   return {
     ...facts,
     productsById: keyBy(facts.products, 'id'),
     areasById: keyBy(facts.areas, 'id'),
-    findOutlet: outletFinder(facts),
+    findOutlet: outletFinder({ ...facts, listings }),
   };
 }

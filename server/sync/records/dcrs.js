@@ -75,7 +75,8 @@ function openDay(entry, { batch, dayOn, touched, areasById }) {
   day.areaIds = record.areaIds?.filter(id => areasById[id]) ?? day.areaIds;
   // The planned calls are what the day is measured against, so its first call fixes them.
   if (!day.callCount || !day.plannedOutletIds.length)
-    day.plannedOutletIds = record.plannedOutletIds ?? day.plannedOutletIds;
+    day.plannedOutletIds =
+      batch.redirect.ids(record.plannedOutletIds) ?? day.plannedOutletIds;
   touched.add(day);
 }
 
@@ -146,7 +147,7 @@ function closeDay({ record, result }, facts) {
 
 export default {
   async apply(batch) {
-    const { tx, user } = batch;
+    const { tx, user, redirect } = batch;
     const dayEntries = batch.read('dcrs', dayKind.schema);
     const callEntries = batch.read('calls', callKind.schema);
     const dates = await datesTouched(batch, dayEntries, callEntries);
@@ -168,7 +169,11 @@ export default {
     const changedCalls = await batch.revise(callEntries, {
       table: calls,
       stored,
-      build: (record, before) => callRow(record, before, facts),
+      build: (record, before) =>
+        redirect.call(
+          callRow(redirect.callEdit(record, before), before, facts),
+          before,
+        ),
       remove: (before, record) =>
         requireUnlocked(before.date, record.recordedAt, facts),
     });

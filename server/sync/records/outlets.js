@@ -1,10 +1,12 @@
 import keyBy from 'lodash/keyBy.js';
+import pick from 'lodash/pick.js';
 import { describeFault } from '../../../domain/values/fields.js';
 import { NOT_A_DOCTOR } from '../../../domain/outlets/outletEdits.js';
 import outletKind from '../../../domain/records/outlets.js';
 import { sql } from '../../db/sql.js';
 import { outlets } from '../../db/tables.js';
 import { invalid } from '../../errors.js';
+import { forwardEdits, RETIREMENT } from '../../merges/forwardEdits.js';
 import { byId, idsOf } from '../batch.js';
 import {
   AREAS,
@@ -28,6 +30,7 @@ function build(record, before, known) {
     createdAt: recordedAt,
     ...before,
     ...record,
+    ...(before?.mergedInto && pick(before, RETIREMENT)),
   };
   const { error } = outletKind.form.safeParse(outlet);
   if (error) throw invalid(describeFault(error));
@@ -86,6 +89,7 @@ export default {
     );
     if (changed.some(isOut))
       await tx.asSystem(() => outlets.save(tx, changed.filter(isOut)));
+    await forwardEdits(tx, changed, byId(rows));
 
     // The phone must neither keep nor be shown an outlet outside its territories.
     for (const { record, result } of entries) {

@@ -38,7 +38,7 @@ export default {
   load,
   remove: requireUnapproved,
 
-  build(record, before, { areaIds, leaves }) {
+  build(record, before, { batch, areaIds, leaves }) {
     requireUnapproved(before);
     if (before && before.month !== record.month)
       throw outdated(before, 'A plan cannot move to another month');
@@ -51,6 +51,7 @@ export default {
     const comment = record.state === 'draft' ? before?.comment : null;
     return {
       ...record,
+      days: batch.redirect.planDays(record.days),
       comment,
       editedAt: record.recordedAt,
     };

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import sumBy from 'lodash/sumBy.js';
 import { productLabel } from '../../../domain/values/labels.js';
 import { LIMITS } from '../../../domain/values/limits.js';
 import { sumMoney } from '../../../domain/values/money.js';
 import { sql } from '../../db/sql.js';
 import { sales } from '../../db/tables.js';
+import { redirector } from '../../merges/redirector.js';
 import { reject } from '../faults.js';
-import { changeOf, distinct } from '../matching.js';
+import { changeOf, distinct, indexBy } from '../matching.js';
 import * as cell from '../reader/cells.js';
 import {
   loadReferences,
@@ -76,19 +78,22 @@ const columns = {
   },
 };
 
-const keyOf = sale =>
+const keyOf = (sale, { idOf }) =>
   [
     sale.repId,
     sale.month,
     sale.kind,
     sale.productId,
-    sale.fromOutletId,
-    sale.toOutletId,
+    idOf(sale.fromOutletId),
+    idOf(sale.toOutletId),
   ].join();
 
 const load = async (tx, rows) => ({
   ...(await loadReferences(tx)),
   ...(await loadParties(tx, rows)),
+  merges: await tx.rows(
+    sql`select id, json_build_object('id', merged_into) as survivor from outlets where merged_into is not null`,
+  ),
   sales: await tx.rows(
     sql`select ${sales.stored} from sales
       where source = 'upload' and not deleted and month = any (${distinct(rows, values => values.month)})`,
@@ -98,7 +103,8 @@ const load = async (tx, rows) => ({
 function planner(stored) {
   const findProduct = productFinder(stored);
   const findParties = partyFinder(stored);
-  const byKey = new Map(stored.sales.map(sale => [keyOf(sale), sale]));
+  const redirect = redirector(stored.merges);
+  const storedUnder = indexBy(stored.sales, sale => keyOf(sale, redirect));
   const nets = new Map();
 
   function place(values) {
@@ -122,7 +128,7 @@ function planner(stored) {
       territoryId,
     };
 
-    const key = keyOf(sale);
+    const key = keyOf(sale, redirect);
     const net = nets.get(key) ?? { qty: 0, value: 0 };
     const sum = { qty: net.qty + qty, value: sumMoney([net.value, value]) };
     if (
@@ -131,11 +137,16 @@ function planner(stored) {
     )
       reject('With the earlier rows for this sale, the total is too large');
     const valued = net.valued || values.value !== undefined;
-    const before = byKey.get(key);
+    // Sales that were stored under two outlets before their merge stay, and the first makes up the total.
+    const [before, ...others] = storedUnder(key);
+    const own = {
+      qty: sum.qty - sumBy(others, 'qty'),
+      value: sumMoney([sum.value, ...others.map(other => -other.value)]),
+    };
     // Sending a file again after a price has changed must not value its sales anew.
     const change = changeOf(
       before,
-      !valued && before?.qty === sum.qty ? {} : sum,
+      !valued && before?.qty === own.qty ? {} : own,
       {
         ...sale,
         id: randomUUID(),

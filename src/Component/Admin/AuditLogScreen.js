@@ -1,4 +1,5 @@
 import keyBy from 'lodash/keyBy.js';
+import omit from 'lodash/omit.js';
 import { fetchAuditLog } from '../../API/AdminAPI.js';
 import DataTable from '../../Content/DataTable';
 import Loadable from '../../Content/Loadable';
@@ -10,6 +11,7 @@ import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useQuery } from '../../Hooks/useServer.js';
 import { detailsOf, titleOf } from './describeChange';
+import ChangedRecords from './Page/ChangedRecords';
 
 export default function AuditLogScreen({ navigation, route }) {
   const page = Number(route.params?.page) || 0;
@@ -22,12 +24,22 @@ export default function AuditLogScreen({ navigation, route }) {
   const format = useFormat();
   const named = keyBy([...users, ...territories, ...products], 'id');
 
-  const renderChange = ({ action, details }) => (
-    <Stack gap={0}>
-      <Text bold>{titleOf(action)}</Text>
-      <Text variant="detail">{detailsOf(details, named, format)}</Text>
-    </Stack>
-  );
+  const renderChange = ({ action, details }) => {
+    const summary = detailsOf(
+      details.changes ? omit(details, 'changes') : details,
+      named,
+      format,
+    );
+    return (
+      <Stack gap={0}>
+        <Text bold>{titleOf(action)}</Text>
+        {summary ? <Text variant="detail">{summary}</Text> : null}
+        {details.changes && (
+          <ChangedRecords changes={details.changes} named={named} />
+        )}
+      </Stack>
+    );
+  };
 
   const columns = [
     { key: 'action', label: 'What', width: 420, render: renderChange },
@@ -45,6 +57,7 @@ export default function AuditLogScreen({ navigation, route }) {
         {({ rows, count, pageSize }) => (
           <DataTable
             label="Audit log"
+            keyOf={row => row.id}
             {...{ columns, rows, count, page, pageSize }}
             onPage={next => navigation.setParams({ page: String(next) })}
             empty={

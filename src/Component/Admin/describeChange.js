@@ -12,6 +12,9 @@ const DONE = {
   save: 'saved',
   change: 'changed',
   remove: 'removed',
+  merge: 'merged',
+  distinguish: 'marked as not duplicates',
+  undo: 'undone',
   commit: 'stored',
   download: 'downloaded',
   restore: 'restored',
@@ -24,6 +27,16 @@ const LABELS = {
   classA: 'class A',
   classB: 'class B',
   classC: 'class C',
+  chemistIds: 'usual chemists',
+  distanceKm: 'distance in km',
+  focusProductIds: 'focus products',
+  otherAreaIds: 'other areas',
+  otherTerritoryIds: 'other territories',
+  routeAreaId: 'area',
+  retiredReason: 'reason',
+  visitClass: 'class',
+  visitDays: 'sitting days',
+  visitHours: 'hours',
   effectiveOn: 'counts from',
   entity: 'file of',
   isNew: 'new',
@@ -49,10 +62,14 @@ const SPELLED = {
       .sort()
       .map(day => weekdayName(day))
       .join(', ') || 'none',
+  visitDays: days => days.map(day => weekdayName(day)).join(', '),
+  visitHours: hours => hours.map(({ from, to }) => `${from}–${to}`).join(', '),
   yearStartMonth: number => monthName(number),
 };
 
 const AMOUNTS = ['total', 'price', 'earlierPrice', 'dailyAmount', 'ratePerKm'];
+
+const labelOf = key => LABELS[key] ?? lowerCase(key.replace(/Ids?$/, ''));
 
 export function titleOf(action) {
   const [subject, verb] = action.split('.');
@@ -80,10 +97,7 @@ export function detailsOf(details, named, format) {
       ([key, item]) => {
         const say = AMOUNTS.includes(key) ? format.money : inWords;
         const words = SPELLED[key]?.(item, format) ?? say(item);
-        return (
-          words &&
-          `${LABELS[key] ?? lowerCase(key.replace(/Ids?$/, ''))}: ${words}`
-        );
+        return words && `${labelOf(key)}: ${words}`;
       },
     );
     return [name ?? inWords(id), inWords(repId), ...facts]
@@ -91,4 +105,14 @@ export function detailsOf(details, named, format) {
       .join(' · ');
   }
   return inWords(details?.rates ?? details);
+}
+
+export function differenceOf({ key, before, after }, named, format) {
+  function say(value) {
+    if (value === null) return 'none';
+    if (AMOUNTS.includes(key)) return format.money(value);
+    const spell = typeof value !== 'string' && SPELLED[key];
+    return spell ? spell(value, format) : detailsOf(value, named, format);
+  }
+  return `${labelOf(key)}: ${say(before)} → ${say(after)}`;
 }

@@ -1,13 +1,16 @@
+import xorBy from 'lodash/xorBy.js';
 import { useEffect, useState } from 'react';
 import { PAGE_SIZE } from '../../../domain/outlets/territory.js';
 import { fetchOutlets, fetchSummary } from '../../API/OutletAPI.js';
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
-import IconButton from '../../Control/Button/IconButton';
-import toggled from '../../Control/Form/toggled';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useUser } from '../../Hooks/useRecords.js';
 import { useQuery } from '../../Hooks/useServer.js';
+import { useWide } from '../../Themes/theme';
+import Tick from './Items/Tick';
+import ExportSheet from './Page/ExportSheet';
+import OutletTable from './Page/OutletTable';
 import SelectionBar from './Page/SelectionBar';
 import TerritoryView from './Page/TerritoryView';
 import useView from './useView';
@@ -40,7 +43,9 @@ function Browser({ navigation, territories }) {
   const query = view.query && { ...view.query, q };
   const key = JSON.stringify(query);
   const [page, setPage] = useStateFor(key, 0);
-  const [selected, setSelected] = useStateFor(key, []);
+  const [selected, setSelected] = useState([]);
+  const [exporting, setExporting] = useState(false);
+  const wide = useWide();
 
   const summary = useQuery(fetchSummary, [view.territory?.id]);
   const list = useQuery(
@@ -57,15 +62,11 @@ function Browser({ navigation, territories }) {
     setPage(0);
   };
 
-  const checkbox = ({ id, name }) => (
-    <IconButton
-      role="checkbox"
-      aria-checked={selected.includes(id)}
-      icon={
-        selected.includes(id) ? 'checkbox-marked' : 'checkbox-blank-outline'
-      }
-      label={`Select ${name}`}
-      onPress={() => setSelected(toggled(selected, id))}
+  const checkbox = outlet => (
+    <Tick
+      label={`Select ${outlet.name}`}
+      checked={selected.some(({ id }) => id === outlet.id)}
+      onPress={() => setSelected(xorBy(selected, [outlet], 'id'))}
     />
   );
 
@@ -79,13 +80,32 @@ function Browser({ navigation, territories }) {
       paging={{ page, pageSize: PAGE_SIZE, onPage: setPage }}
       canAdd={isAdmin}
       actionOf={isAdmin ? checkbox : undefined}
+      action={
+        view.tab === 'route'
+          ? undefined
+          : {
+              icon: 'download-outline',
+              label: 'Export',
+              onPress: () => setExporting(true),
+            }
+      }
+      renderTable={
+        wide
+          ? table => (
+              <OutletTable
+                {...table}
+                {...{ view, selected }}
+                onSelect={isAdmin && setSelected}
+              />
+            )
+          : undefined
+      }
       footer={
         selected.length > 0 && (
           <SelectionBar
-            ids={selected}
+            selected={selected}
             territoryId={view.territory?.id}
-            retired={view.filters.status === 'retired'}
-            pageIds={shown?.rows.map(row => row.id) ?? []}
+            pageRows={shown?.rows ?? []}
             onSelect={setSelected}
             onChanged={changed}
           />
@@ -106,7 +126,15 @@ function Browser({ navigation, territories }) {
               message: 'An admin gives territories to reps.',
             }
       }
-    />
+    >
+      {exporting && (
+        <ExportSheet
+          query={query}
+          count={list.data?.count}
+          onClose={() => setExporting(false)}
+        />
+      )}
+    </TerritoryView>
   );
 }
 

@@ -28,6 +28,22 @@ export default [
   { ...form, roles: ['rep'], load: () => import('./RepOutletFormScreen') },
   { ...form, roles: ['admin'], load: () => import('./AdminOutletFormScreen') },
   {
+    name: 'Duplicates',
+    path: 'duplicates',
+    title: 'Duplicates',
+    roles: ['admin'],
+    load: () => import('./DuplicatesScreen'),
+    menu: { group: 'Masters', icon: 'call-merge', order: 22 },
+  },
+  {
+    name: 'ListChanges',
+    path: 'list-changes',
+    title: 'List changes',
+    roles: OFFICE,
+    load: () => import('./ListChangesScreen'),
+    menu: { group: 'Team', icon: 'playlist-edit', order: 35 },
+  },
+  {
     name: 'Territories',
     path: 'territories',
     title: 'Territories',

@@ -1,6 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { SORTS, VISIT_FILTERS } from '../../../domain/outlets/territory.js';
+import {
+  COLUMN_SORTS,
+  SORTS,
+  VISIT_FILTERS,
+} from '../../../domain/outlets/territory.js';
 import { TABS } from './words';
 
 export const ALL = 'all';
@@ -43,15 +47,27 @@ export default function useView(territories, { allByDefault, pagesAll } = {}) {
           speciality: params.speciality,
         }),
       };
-  const chosenSort = !namesOnly && params.sort in SORTS ? params.sort : 'name';
+  const canSort =
+    (!namesOnly && params.sort in SORTS) ||
+    (pagesAll && COLUMN_SORTS.includes(params.sort));
+  const chosenSort = canSort ? params.sort : 'name';
   const sort = onRoute ? 'route' : chosenSort;
+  const descending = !onRoute && canSort && params.order === 'desc';
 
   return {
     ...{ territory, namesOnly, tabs, tab, showsAreas, filters, sort, q, setQ },
+    descending,
     query:
       showsAreas && !params.open
         ? null
-        : { territoryId: territory?.id, tab, q, sort, ...filters },
+        : {
+            territoryId: territory?.id,
+            tab,
+            q,
+            sort,
+            order: descending ? 'desc' : undefined,
+            ...filters,
+          },
     change: change => navigation.setParams(change),
     chooseTerritory: territoryId =>
       navigation.setParams({ territoryId, areaId: undefined, open: undefined }),

@@ -17,6 +17,13 @@ function Heading({ column, sort, onSort, style }) {
   const active = sort?.key === column.key;
   const sortable = onSort && column.sortable !== false && column.label;
   const Inner = sortable ? Touch : View;
+  if (column.control) {
+    return (
+      <View role="columnheader" aria-label={column.label} style={style}>
+        {column.control}
+      </View>
+    );
+  }
   return (
     <View
       role="columnheader"
@@ -67,20 +74,21 @@ export default function TableGrid({
     return {
       flexBasis: width,
       width,
-      flexGrow: column.numeric ? width / 2 : width,
+      flexGrow: column.control ? 0 : column.numeric ? width / 2 : width,
     };
   });
   const pinned = (index, ground) =>
     overflowing && index === 0 && [sticky.left, ground];
+  const first = columns.findIndex(column => !column.control);
   const cells = (row, total) =>
     columns.map((column, index) => {
-      const opens = onRowPress && !total && index === 0;
+      const opens = onRowPress && !total && index === first;
       const cell = (
         <Cell
           column={column}
           row={row}
           total={total}
-          first={index === 0}
+          first={index === first}
           {...(opens && { tone: 'accent', bold: true })}
         />
       );
@@ -90,7 +98,7 @@ export default function TableGrid({
           role="cell"
           dataSet={column.numeric ? FIGURE : undefined}
           style={[
-            styles.cell,
+            !column.control && styles.cell,
             column.numeric && styles.right,
             sizes[index],
             pinned(index, total ? styles.band : styles.card),

@@ -1,5 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { historyIds } from '../../../../domain/outlets/merges.js';
 import {
   auditSummary,
   salesSummary,
@@ -50,10 +51,13 @@ export default function OutletView({
   const { params } = useRoute();
   const { id, name } = outlet;
   const audit = useMemo(
-    () => auditSummary(id, audits, areasById),
-    [id, audits, areasById],
+    () => auditSummary(historyIds(outlet), audits, areasById),
+    [outlet, audits, areasById],
   );
-  const months = useMemo(() => salesSummary(id, sales), [id, sales]);
+  const months = useMemo(
+    () => salesSummary(historyIds(outlet), sales),
+    [outlet, sales],
+  );
   const orders = visits.filter(call => call.orders.length);
 
   const tabs = [
@@ -74,7 +78,7 @@ export default function OutletView({
       title={name}
       subtitle={joined([kindOf(outlet), outlet.areaName])}
       action={
-        onChange
+        onChange && !outlet.mergedInto
           ? { icon: 'pencil-outline', label: 'Edit', onPress: edit }
           : undefined
       }
@@ -101,7 +105,19 @@ export default function OutletView({
           action={{ label: 'Fix', onPress: edit }}
         />
       )}
-      {outlet.retired && (
+      {outlet.mergedInto && (
+        <Notice
+          tone="info"
+          title={outlet.retiredReason}
+          message="The whole history is there."
+          action={{
+            label: 'Open',
+            onPress: () =>
+              navigation.replace('Outlet', { outletId: outlet.mergedInto }),
+          }}
+        />
+      )}
+      {outlet.retired && !outlet.mergedInto && (
         <Notice
           tone="warning"
           title="Retired"

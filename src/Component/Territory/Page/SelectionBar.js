@@ -1,25 +1,27 @@
-import union from 'lodash/union.js';
+import unionBy from 'lodash/unionBy.js';
 import { useState } from 'react';
 import { updateOutlets } from '../../../API/OutletAPI.js';
 import { fetchTerritories } from '../../../API/TerritoryAPI.js';
 import Button from '../../../Control/Button/Button';
 import IconButton from '../../../Control/Button/IconButton';
 import { Row } from '../../../Control/Layout/Layout';
+import ListRow from '../../../Control/List/ListRow';
+import Sheet from '../../../Control/Overlay/Sheet';
 import PickerSheet from '../../../Control/Form/PickerSheet';
 import { confirm } from '../../../Control/Overlay/questions';
-import Text from '../../../Control/Display/Text';
 import { toastFailure } from '../../../Control/Overlay/toast';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useFetch, useMutation } from '../../../Hooks/useServer.js';
 import { areaOptions } from '../areaOptions';
 import { attempt, restore, retire } from '../retire';
+import { joined } from '../words';
+import MergeSheet from './MergeSheet';
 
 // What an admin can do with the ticked outlets.
 export default function SelectionBar({
-  ids,
-  pageIds,
+  selected,
+  pageRows,
   territoryId,
-  retired,
   onSelect,
   onChanged,
 }) {
@@ -27,6 +29,11 @@ export default function SelectionBar({
   const loadTerritories = useFetch(fetchTerritories);
   const format = useFormat();
   const [areas, setAreas] = useState(null);
+  const [sheet, setSheet] = useState(null);
+  const ids = selected.map(outlet => outlet.id);
+  const retired = selected.every(outlet => outlet.retired);
+  const canMerge =
+    selected.length === 2 && selected[0].type === selected[1].type && !retired;
   const what = format.count(ids.length, 'outlet');
   const apply = change => update(ids, change).then(onChanged);
 
@@ -56,17 +63,25 @@ export default function SelectionBar({
           label="Clear selection"
           onPress={() => onSelect([])}
         />
-        <Text
-          variant="strong"
-          aria-live="polite"
-        >{`${ids.length} selected`}</Text>
+        <Button
+          variant="text"
+          title={`${ids.length} selected`}
+          onPress={() => setSheet('selected')}
+        />
         <Button
           variant="text"
           title="Select page"
-          onPress={() => onSelect(union(ids, pageIds))}
+          onPress={() => onSelect(unionBy(selected, pageRows, 'id'))}
         />
       </Row>
       <Row>
+        {canMerge && (
+          <Button
+            variant="secondary"
+            title="Merge"
+            onPress={() => setSheet('merge')}
+          />
+        )}
         <Button
           variant="secondary"
           title={retired ? 'Restore' : 'Retire'}
@@ -74,6 +89,34 @@ export default function SelectionBar({
         />
         <Button title="Move to area" onPress={chooseArea} />
       </Row>
+      {sheet === 'merge' && (
+        <MergeSheet
+          outlets={selected}
+          onMerged={onChanged}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'selected' && (
+        <Sheet title={`${what} selected`} onClose={() => setSheet(null)}>
+          {selected.map(outlet => (
+            <ListRow
+              plain
+              key={outlet.id}
+              title={outlet.name}
+              detail={joined([outlet.areaName, outlet.territoryName])}
+              trailing={
+                <IconButton
+                  icon="close"
+                  label={`Unselect ${outlet.name}`}
+                  onPress={() =>
+                    onSelect(selected.filter(other => other !== outlet))
+                  }
+                />
+              }
+            />
+          ))}
+        </Sheet>
+      )}
       <PickerSheet
         visible={Boolean(areas)}
         title={`Move ${what} to`}

@@ -45,6 +45,7 @@ function sharedIn({ tab, q, filters }, stockists = []) {
 }
 
 // The territory as every role sees it. `summary` and `list` are as useQuery gives them, `view` as useView does.
+// `renderTable` draws a tab's outlets as a table instead of a list.
 export default function TerritoryView({
   title = 'Territory',
   view,
@@ -54,8 +55,11 @@ export default function TerritoryView({
   paging,
   canAdd,
   actionOf,
+  action,
+  renderTable,
   footer,
   noTerritory,
+  children,
 }) {
   const navigation = useNavigation();
   const format = useFormat();
@@ -126,6 +130,9 @@ export default function TerritoryView({
     />
   );
 
+  const openOutlet = ({ id }) =>
+    navigation.navigate('Outlet', { outletId: id });
+
   function renderItem(item) {
     if (item.kind === 'area') {
       const open = item.id === filters.areaId;
@@ -159,7 +166,7 @@ export default function TerritoryView({
         isVisiting={showsAreas && item.routeAreaId !== filters.areaId}
         showTerritory={mixesTerritories}
         action={actionOf?.(item)}
-        onPress={() => navigation.navigate('Outlet', { outletId: item.id })}
+        onPress={() => openOutlet(item)}
       />
     );
   }
@@ -170,6 +177,17 @@ export default function TerritoryView({
     count: counts && format.number(counts[value] ?? areas.length),
   }));
   const shared = sharedIn(view, summary.data?.sharedStockists);
+  const table =
+    tab !== 'route' &&
+    count > 0 &&
+    renderTable?.({
+      rows,
+      count,
+      labels,
+      paging,
+      actionOf,
+      onOpen: openOutlet,
+    });
   const isNarrowed = Boolean(view.q) || Object.values(filters).some(Boolean);
 
   return (
@@ -183,6 +201,7 @@ export default function TerritoryView({
         value: tab,
         onChange: next => view.change({ tab: next }),
       }}
+      action={action}
       footer={footer}
       floating={
         canAdd &&
@@ -209,7 +228,7 @@ export default function TerritoryView({
           <Loadable {...list}>
             <List
               ref={scroller}
-              data={rows}
+              data={table ? [] : rows}
               renderItem={renderItem}
               header={
                 isNarrowed &&
@@ -221,15 +240,16 @@ export default function TerritoryView({
               }
               footer={
                 <>
-                  {pager}
+                  {table || pager}
                   {shared.length > 0 && <SharedStockists stockists={shared} />}
                 </>
               }
-              empty={shared.length ? undefined : nothing}
+              empty={table || shared.length ? undefined : nothing}
             />
           </Loadable>
         )}
       </Loadable>
+      {children}
     </TabbedScreen>
   );
 }

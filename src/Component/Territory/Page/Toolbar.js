@@ -141,7 +141,9 @@ export default function Toolbar({ view, territories, summary }) {
               grow
               variant="secondary"
               title="Reset"
-              onPress={() => change({ ...NO_FILTERS, sort: undefined })}
+              onPress={() =>
+                change({ ...NO_FILTERS, sort: undefined, order: undefined })
+              }
             />
             <Button grow title="Done" onPress={close} />
           </>
@@ -152,7 +154,7 @@ export default function Toolbar({ view, territories, summary }) {
             label="Sort by"
             options={SORTS}
             value={sort}
-            onChange={next => change({ sort: next })}
+            onChange={next => change({ sort: next, order: undefined })}
           />
         )}
         {choices.map(({ name, label, options }) => (
