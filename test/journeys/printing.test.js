@@ -24,19 +24,45 @@ async function openReport() {
   return page;
 }
 
-test('each sheet of a printed report has the table’s header', async () => {
-  const page = await openReport();
+// The text of each sheet, without spaces.
+async function sheetsOf(page) {
   const data = new Uint8Array(await page.pdf({ format: 'A4' }));
   const pdf = await getDocument({ data }).promise;
-  assert.ok(pdf.numPages > 1);
+  const sheets = [];
   for (let number = 1; number <= pdf.numPages; number++) {
     const { items } = await (await pdf.getPage(number)).getTextContent();
-    const text = items
-      .map(item => item.str)
-      .join('')
-      .replace(/\s/g, '');
-    assert.match(text, /StateReportedasDoctorcallsChemistcalls/);
+    sheets.push(
+      items
+        .map(item => item.str)
+        .join('')
+        .replace(/\s/g, ''),
+    );
   }
+  return sheets;
+}
+
+test('each sheet of a printed report has the table’s header', async () => {
+  const page = await openReport();
+  const sheets = await sheetsOf(page);
+  assert.ok(sheets.length > 1);
+  for (const text of sheets)
+    assert.match(text, /StateReportedasDoctorcallsChemistcalls/);
+  await page.close();
+});
+
+test('a manager’s address and print carry their team, the dates and the company', async () => {
+  const { id, user } = await server.signIn('manager1@example.com');
+  const page = await pageOf(server, browser, user.email, 1440);
+  await page.goto('/app/reports/rep-scorecard?by=hierarchy&to=2027-02-28');
+  await page.getByRole('table').waitFor();
+  const { searchParams } = new URL(page.url());
+  assert.deepEqual(
+    [searchParams.get('teamId'), searchParams.get('from')],
+    [id, '2027-02-01'],
+  );
+  const [sheet] = await sheetsOf(page);
+  for (const words of ['Demo Pharma', 'February 2027', `${user.name}’s team`])
+    assert.ok(sheet.includes(words.replace(/\s/g, '')), words);
   await page.close();
 });
 

@@ -163,6 +163,6 @@ test('the home says that no sales were entered, and ranks nobody at 0%', async (
   await tile.getByText('No sales entered').waitFor();
   assert.doesNotMatch(await tile.innerText(), /0%/);
   await press(page, 'Sales', 'radio');
-  await see(page, 'No rep has this figure for the period yet.');
+  await page.getByRole('button', { name: /Ravi Rep None entered/ }).waitFor();
   await page.close();
 });

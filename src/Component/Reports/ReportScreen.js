@@ -21,6 +21,8 @@ import DrillFilters from './Page/DrillFilters';
 import Filters from './Page/Filters';
 import Results from './Page/Results';
 import { usePrint } from './usePrint';
+import { teamName, useOwnTeam } from './teams';
+import { usePinnedParams } from './usePinnedParams';
 import { periodName, REPORT_ICONS } from './words';
 
 const UNSORTED = { sort: undefined, descending: undefined };
@@ -45,13 +47,26 @@ function NoRows({ report, today, change }) {
 }
 
 export default function ReportScreen({ navigation, route }) {
-  const { name, page: pageParam, ...params } = route.params;
   const format = useFormat();
   const today = useToday();
   const directory = useDirectory().data;
   const wide = useWide();
   // Kept when a tablet is turned, or the page number would mean other rows.
   const [pageSize] = useState(wide ? 50 : 20);
+
+  const period = fillPeriod(
+    {
+      from: isDate(route.params.from) ? route.params.from : null,
+      to: isDate(route.params.to) ? route.params.to : null,
+    },
+    today,
+  );
+  const {
+    name,
+    page: pageParam,
+    ...params
+  } = usePinnedParams(route.params.name === 'phone-sync' ? {} : period);
+  const ownTeam = useOwnTeam();
 
   const page = Math.max(0, (parseInt(pageParam, 10) || 1) - 1);
   const result = useQuery(runReport, [
@@ -66,20 +81,14 @@ export default function ReportScreen({ navigation, route }) {
   const printer = usePrint(name, params);
   const report = printer.printed ?? result.data ?? last;
 
-  const period = fillPeriod(
-    {
-      from: isDate(params.from) ? params.from : null,
-      to: isDate(params.to) ? params.to : null,
-    },
-    today,
-  );
   const nameIn = (list, id) =>
     directory?.[list].find(entry => entry.id === id)?.name;
   const summary = joined([
     report?.undated
       ? 'As of now'
       : !periodFault(period) && periodName(period, format),
-    nameIn('users', params.repId),
+    nameIn('users', params.repId) ??
+      teamName(params.teamId ?? ownTeam, directory),
     nameIn('territories', params.territoryId),
   ]);
   const change = next => navigation.setParams({ page: undefined, ...next });

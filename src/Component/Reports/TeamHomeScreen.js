@@ -32,7 +32,7 @@ export default function TeamHomeScreen({ navigation, route }) {
     'This month';
   const ownTeam = useOwnTeam();
   const chosenTeam = route.params?.teamId;
-  const teamId = chosenTeam ?? ownTeam;
+  const teamId = chosenTeam === ownTeam ? undefined : chosenTeam;
   const now = useQuery(readToday, [{ teamId }]);
   const period = useQuery(readPeriod, [
     {
@@ -53,7 +53,7 @@ export default function TeamHomeScreen({ navigation, route }) {
           name={user.name}
           detail={joined([
             format.longDay(today),
-            teamName(chosenTeam, directory),
+            teamName(teamId, directory),
             reps && format.count(reps, 'rep'),
           ])}
         />
@@ -61,7 +61,7 @@ export default function TeamHomeScreen({ navigation, route }) {
     >
       {now.error ? (
         <Loadable {...now} />
-      ) : reps === 0 && !chosenTeam ? (
+      ) : reps === 0 && !teamId ? (
         <FirstSteps role={user.role} directory={directory} />
       ) : (
         <LinkedTeam value={teamId}>

@@ -9,7 +9,6 @@ export function teamName(teamId, directory) {
   return manager && `${manager.name}’s team`;
 }
 
-// A manager's screens name their team, so that their address shows the same figures to whoever is above them.
 export function useOwnTeam() {
   const { id, role } = useUser();
   return role === 'manager' ? id : undefined;

@@ -2,15 +2,21 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import isEmpty from 'lodash/isEmpty.js';
 import pickBy from 'lodash/pickBy.js';
 import { useEffect } from 'react';
+import { useOwnTeam } from './teams';
 
-// The route's params with `defaults` filled in. Those are written to the address too, so that it shows
-// the same to someone else and on a later day.
+// The route's params with `defaults` filled in. Those and a manager's team are written to the address too,
+// so that it can be shared. Their own team is no filter to a manager, who also reads the past of reps taken over.
 export function usePinnedParams(defaults) {
   const navigation = useNavigation();
   const { params = {} } = useRoute();
-  const missing = pickBy(defaults, (value, key) => value && !params[key]);
+  const ownTeam = useOwnTeam();
+  const missing = pickBy(
+    { ...defaults, teamId: !params.repId && ownTeam },
+    (value, key) => value && !params[key],
+  );
   useEffect(() => {
     if (!isEmpty(missing)) navigation.setParams(missing);
   });
-  return { ...params, ...missing };
+  const { teamId, ...others } = { ...params, ...missing };
+  return teamId === ownTeam && !params.direct ? others : { ...others, teamId };
 }

@@ -46,7 +46,7 @@ const DRILLS = {
 const among = (options, value, otherwise) =>
   options.some(option => option.value === value) ? value : otherwise;
 
-export default function AchievementScreen({ navigation, route }) {
+export default function AchievementScreen({ navigation }) {
   const format = useFormat();
   const today = useToday();
   const isAdmin = useUser().role === 'admin';
@@ -58,10 +58,7 @@ export default function AchievementScreen({ navigation, route }) {
   const ownTeam = useOwnTeam();
   const hasTeams = useHasTeams();
   const thisMonth = monthOf(today);
-  const params = usePinnedParams({
-    month: thisMonth,
-    teamId: !route.params?.repId && ownTeam,
-  });
+  const params = usePinnedParams({ month: thisMonth });
   const { teamId, repId, productId } = params;
   const month =
     isMonth(params.month) && params.month < thisMonth
@@ -103,7 +100,7 @@ export default function AchievementScreen({ navigation, route }) {
     : {};
   const whose =
     userById[repId]?.name ??
-    teamName(teamId, directory.data) ??
+    teamName(teamId ?? ownTeam, directory.data) ??
     (isAdmin ? 'Company' : 'My team');
   const months =
     first === month
@@ -119,7 +116,7 @@ export default function AchievementScreen({ navigation, route }) {
   return (
     <Screen
       title="Achievement"
-      onBack={teamId !== ownTeam || repId || productId ? goBack : undefined}
+      onBack={teamId || repId || productId ? goBack : undefined}
       action={
         isAdmin
           ? {
