@@ -60,7 +60,7 @@ test('a report’s table is in view and whole, and the page outlasts a turned ta
   }
 });
 
-test('the visit register is saved as a workbook', async () => {
+test('the visit register is saved as a workbook, and opens a doctor on its period', async () => {
   await openReport('visit-register');
   assert.deepEqual(await seriousFaults(page), []);
   const [download] = await Promise.all([
@@ -75,4 +75,11 @@ test('the visit register is saved as a workbook', async () => {
     values.slice(5).map(([name]) => name),
     rows.map(row => row.doctor),
   );
+
+  const [{ doctor, visits, required }] = rows;
+  await table.getByRole('button', { name: doctor }).first().click();
+  await see(page, new RegExp(`^${visits} visits?, February 2027`));
+  await see(page, `${visits}/${required}`);
+  await press(page, 'Show all dates');
+  await see(page, /due this month/);
 });

@@ -166,6 +166,7 @@ export default function OutletOverview({
   outlet,
   links,
   visits,
+  summary,
   isPartial,
   products,
   onRetire,
@@ -174,9 +175,10 @@ export default function OutletOverview({
   return (
     <Grid min={420}>
       <Stack>
-        {!outlet.retired && (
-          <Progress outlet={outlet} objective={openObjective(visits)} />
-        )}
+        {summary ??
+          (!outlet.retired && (
+            <Progress outlet={outlet} objective={openObjective(visits)} />
+          ))}
         <Visiting {...{ outlet, links, products }} />
         <Details outlet={outlet} onRetire={onRetire} />
       </Stack>
