@@ -123,7 +123,7 @@ export default function ReportScreen({ navigation, route }) {
       subtitle={summary}
       onRefresh={result.reload}
       tabs={
-        report && {
+        report?.groupings.length > 1 && {
           label: 'Group by',
           value: params.by ?? report.groupings[0].value,
           options: report.groupings.map(({ value, label }) => ({

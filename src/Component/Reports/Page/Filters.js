@@ -71,7 +71,7 @@ function Fields({
   return (
     <>
       {!wide && preset}
-      <Grid columns={wide ? undefined : 2} min={150}>
+      <Grid columns={wide ? undefined : 2} min={145}>
         {wide && preset}
         {!undated && (
           <DateField

@@ -46,6 +46,8 @@ export default function OutletView({
   products,
   onChange,
   onStartCall,
+  notice,
+  summary,
 }) {
   const navigation = useNavigation();
   const { params } = useRoute();
@@ -97,6 +99,7 @@ export default function OutletView({
         }
       }
     >
+      {notice}
       {outlet.syncState === 'error' && (
         <Notice
           tone="danger"
@@ -132,7 +135,7 @@ export default function OutletView({
       )}
       {tab === 'overview' && (
         <OutletOverview
-          {...{ outlet, links, visits, products }}
+          {...{ outlet, links, visits, products, summary }}
           isPartial={missing.visits > 0}
           onRetire={
             onChange && !outlet.retired && (() => retire(name, onChange))
