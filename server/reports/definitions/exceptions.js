@@ -19,7 +19,7 @@ export default {
   section: 'Field work',
   summary: 'Days worth a second look: late write-ups, high km and repeats',
   definition:
-    'These are things to look at, not findings: an evening write-up or a long detour is often honest. They come from what reps entered and when, with no location tracking. Each kind counts once for a rep and day, and an admin sets the limits in Company settings.',
+    'These are things to look at, not findings: an evening write-up or a long detour is often honest. They come from what reps entered and when, with no location tracking. Each kind counts once for a rep and day, and an admin sets the limits in Settings.',
   whenEmpty: 'Nothing stands out in this period.',
   groupings: ['exception', 'rep', 'kind', 'team', 'month'],
   drill: ['exception'],

@@ -101,7 +101,7 @@ export default function RepDayScreen({ navigation, route: { params } }) {
       >
         {remote => (
           <>
-            <ExceptionNotices repId={repId} from={remote.day.date} />
+            <ExceptionNotices repId={repId} dates={[remote.day.date]} />
             <ApprovedLeave {...remote} />
             <Unlocking repId={repId} {...remote} />
           </>

@@ -1,3 +1,5 @@
+import max from 'lodash/max.js';
+import min from 'lodash/min.js';
 import { runReport } from '../../API/ReportAPI.js';
 import Touch from '../../Control/Button/Touch';
 import Icon from '../../Control/Display/Icon';
@@ -21,11 +23,12 @@ const Words = ({ title, detail }) => (
   </Stack>
 );
 
-// A rep's exceptions from `from` to `to`, or nothing. Over several days, each opens its day.
-export default function ExceptionNotices({ repId, from, to = from }) {
+// A rep's exceptions on any of `dates`, or nothing. Over several days, each opens its day.
+export default function ExceptionNotices({ repId, dates }) {
   const format = useFormat();
   const styles = useStyles();
   const open = useOpenLink();
+  const [from, to] = [min(dates), max(dates)];
   const { data, error, reload } = useQuery(runReport, [
     'exceptions',
     { repId, from, to },
@@ -43,16 +46,17 @@ export default function ExceptionNotices({ repId, from, to = from }) {
   }
   if (!data)
     return isOneDay ? null : <Spinner small label="Checking the days" />;
-  if (!data.count) return null;
+  const rows = data.rows.filter(row => dates.includes(row.date));
+  if (!rows.length) return null;
   return (
     <Stack role="status" gap="sm" style={styles.box}>
       <Row>
         <Icon name="eye-outline" tone="warning" size={20} />
         <Text bold tone="warning">
-          {format.count(data.count, 'thing')} to look at
+          {format.count(rows.length, 'thing')} to look at
         </Text>
       </Row>
-      {data.rows.map(({ date, kind, exception, detail, link }) =>
+      {rows.map(({ date, kind, exception, detail, link }) =>
         isOneDay ? (
           <Row key={kind}>
             <Words title={exception} detail={detail} />

@@ -10,6 +10,7 @@ const ROW_KEYS = [
   'productId',
   'speciality',
   'visitClass',
+  'kind',
 ];
 export const HISTORICAL = REPORTS.filter(({ name }) => name !== 'phone-sync');
 const NOT_SUMS = ['gap', 'sharePct', 'marketPct', 'unitPrice'];

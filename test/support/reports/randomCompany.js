@@ -210,6 +210,10 @@ export async function startRandomCompany(seed, { withMoves } = {}) {
     managers,
     moves,
     mastersAt,
-    facts: { ...facts, today: await server.today() },
+    facts: {
+      ...facts,
+      managersAt: moves?.managersAt,
+      today: await server.today(),
+    },
   };
 }

@@ -40,6 +40,11 @@ export function reckon(
   const calls = dated(ofReps(facts.calls));
   const callsOf = (repId, date) =>
     calls.filter(call => call.repId === repId && (!date || call.date === date));
+  // Nobody changed manager before the first day of `managersAt`.
+  const managerOn = (id, date) =>
+    facts.managersAt
+      ? (facts.managersAt[date] ?? _.values(facts.managersAt)[0])[id]
+      : _.find(users, { id }).managerId;
   const dcrOf = (repId, date) => _.find(facts.dcrs, { repId, date });
   const calendarOf = rep => ({
     plans: _.filter(facts.tourPlans, { repId: rep.id }),
@@ -199,9 +204,7 @@ export function reckon(
       },
     ),
     exceptions: _.keyBy(
-      dated(
-        ofReps(reckonExceptions(facts, id => _.find(users, { id }).managerId)),
-      ),
+      dated(ofReps(reckonExceptions(facts, managerOn))),
       ({ repId, date, kind }) => [repId, date, kind],
     ),
     'order-booking': per(linesOf(calls, 'orders'), 'productId', lines => ({

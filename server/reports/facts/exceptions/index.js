@@ -1,7 +1,7 @@
 // A row for each rep, day and kind of exception.
 import { EXCEPTION_KINDS } from '../../../../domain/company/exceptions.js';
 import { fence, join, sql } from '../../../db/sql.js';
-import { isChecked, limitOf } from '../../../exceptions/limits.js';
+import { isChecked, limitOf, withLimits } from '../../../exceptions/limits.js';
 import * as ofCalls from './calls.js';
 import * as ofLists from './lists.js';
 
@@ -21,7 +21,7 @@ const found = (scope, kind) => sql`
 
 export function exceptionFacts(scope) {
   const checks = EXCEPTION_KINDS.map(kind => found(scope, kind));
-  return sql`
+  return withLimits(sql`
     select * from (${join(checks, ' union all ')}) exceptions
-    where ${scope.inPeriod(sql`date`)} and ${scope.ofHolders(sql`rep_id`, sql`date`)}`;
+    where ${scope.inPeriod(sql`date`)} and ${scope.ofHolders(sql`rep_id`, sql`date`)}`);
 }

@@ -1,7 +1,7 @@
 // What each kind of request looks like to its approver.
 import keyBy from 'lodash/keyBy.js';
 import { useSelector } from 'react-redux';
-import { monthEnd, monthStart } from '../../../../domain/dates/dates.js';
+import { datesOfMonth } from '../../../../domain/dates/dates.js';
 import { planVersions } from '../../../../domain/plans/planning.js';
 import Facts from '../../../Content/Facts';
 import Card from '../../../Control/Display/Card';
@@ -80,8 +80,7 @@ export function StatementView({ request }) {
       <StatementTotals lines={expenses} />
       <ExceptionNotices
         repId={repId}
-        from={monthStart(month)}
-        to={monthEnd(month)}
+        dates={[...datesOfMonth(month), ...days.map(day => day.date)]}
       />
       {over.length > 0 && (
         <Notice

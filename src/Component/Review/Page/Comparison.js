@@ -19,7 +19,7 @@ export default function Comparison({ review }) {
     key,
     label,
     numeric: true,
-    width: review.subject.isRep ? 104 : 124,
+    width: 110,
     render: row => format[row.writer](valueOf(row)),
   });
   const columns = [

@@ -3,6 +3,7 @@ import Card from '../../../Control/Display/Card';
 import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useOpenLink } from '../../Reports/useOpenLink';
+import { joined } from '../../Territory/words';
 import { linkFrom, partOf } from '../figures';
 import Part from './Part';
 
@@ -15,7 +16,10 @@ export default function Exceptions({ review }) {
   return (
     <Part
       title={TITLE}
-      note={partOf(exceptions, format)}
+      note={
+        exceptions.count > 0 &&
+        joined(['They often have an honest reason', partOf(exceptions, format)])
+      }
       link={linkFrom(review, 'exceptions')}
     >
       {exceptions.count ? (
