@@ -9,6 +9,8 @@ const NEIGHBOURS = 100;
 const MOST_SHARING = 3;
 
 const differ = (a, b) => a && b && a !== b;
+const detailsDiffer = (a, b) =>
+  differ(a.code, b.code) || differ(a.speciality, b.speciality);
 const phonesDiffer = (a, b) =>
   a.numbers.length > 0 &&
   b.numbers.length > 0 &&
@@ -19,13 +21,13 @@ const REASONS = {
   sameRegistration: { keys: one => [one.registration], most: MOST_SHARING },
   sameName: {
     keys: one => [one.nameKey],
-    match: (a, b) => a.areaId === b.areaId || !phonesDiffer(a, b),
+    match: (a, b) =>
+      a.areaId === b.areaId || !(phonesDiffer(a, b) || detailsDiffer(a, b)),
   },
   samePhone: { keys: one => one.numbers, most: MOST_SHARING },
   similarName: {
     keys: one => [one.areaId],
-    match: (a, b) =>
-      !differ(a.speciality, b.speciality) && areSimilar(a.words, b.words),
+    match: (a, b) => !detailsDiffer(a, b) && areSimilar(a.words, b.words),
   },
 };
 
@@ -37,6 +39,7 @@ const comparable = outlet => ({
   nameKey: nameKey(outlet.name),
   words: wordsOf(outlet.name),
   numbers: [...new Set(numbersOf(outlet.phone))],
+  code: outlet.code,
   speciality: outlet.speciality,
   registration: matchKey(outlet.registrationNo ?? ''),
 });

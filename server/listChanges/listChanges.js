@@ -24,7 +24,7 @@ export const CHANGE_KINDS = Object.keys(UNDOINGS);
 const changesSince = (user, from) => sql`
   select c.*, o.name, o.type, o.speciality, o.route_area_id, o.search_key,
     o.merged_into is null and is_latest and case kind
-      when 'addition' then not o.retired
+      when 'addition' then not o.retired and o.merged_ids is null
       when 'retirement' then o.retired
       else (o.visit_class, o.visits_per_month) is not distinct from (new_class, new_visits)
     end as stands

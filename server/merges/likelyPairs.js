@@ -21,7 +21,7 @@ async function findPairs(tx, territoryId) {
   let pairs = [];
   for (const ids of chunk(territoryIds, TERRITORIES_AT_ONCE)) {
     const outlets = await tx.rows(
-      sql`select id, type, name, route_area_id, territory_id, speciality, phone, registration_no, distinct_from
+      sql`select id, type, name, code, route_area_id, territory_id, speciality, phone, registration_no, distinct_from
        from outlets where territory_id = any (${ids}) and not retired order by search_key, id`,
     );
     const outletsOf = groupBy(outlets, 'territoryId');

@@ -27,21 +27,21 @@ const step = (label, before, after) =>
 const KINDS = {
   addition: {
     tone: 'success',
-    label: () => 'Added',
+    labels: () => ['Added'],
     undoing: 'It will be retired. Calls already made on it are kept.',
   },
   visits: {
     tone: 'info',
-    label: change =>
-      joined([
+    labels: change =>
+      [
         step('Class', change.oldClass, change.newClass),
         step('Visits a month', change.oldVisits, change.newVisits),
-      ]),
+      ].filter(Boolean),
     undoing: 'The earlier class and visits will count from today.',
   },
   retirement: {
     tone: 'warning',
-    label: () => 'Retired',
+    labels: () => ['Retired'],
     undoing: 'It will be back on the list from today.',
   },
 };
@@ -50,7 +50,7 @@ function Change({ change, onOpen }) {
   const format = useFormat();
   const undo = useMutation(undoListChange, { awaitRefetch: true });
   const { name, repName, stands } = change;
-  const { tone, label, undoing } = KINDS[change.kind];
+  const { tone, labels, undoing } = KINDS[change.kind];
 
   async function askToUndo() {
     const agreed = await confirm({
@@ -72,7 +72,10 @@ function Change({ change, onOpen }) {
         change.reason && `“${change.reason}”`,
       ])}
       pills={[
-        { label: label(change), tone: stands ? tone : 'neutral' },
+        ...labels(change).map(label => ({
+          label,
+          tone: stands ? tone : 'neutral',
+        })),
         !stands && { label: 'No longer applies' },
       ]}
       trailing={
@@ -80,7 +83,7 @@ function Change({ change, onOpen }) {
           <Button
             variant="text"
             title="Undo"
-            label={`Undo: ${name}, ${label(change)}`}
+            label={`Undo: ${name}, ${labels(change).join(', ')}`}
             onPress={askToUndo}
           />
         )

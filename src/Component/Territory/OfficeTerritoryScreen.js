@@ -53,9 +53,22 @@ function Browser({ navigation, territories }) {
     [{ ...query, offset: page * PAGE_SIZE }],
     { skip: !query },
   );
-  // The last answer stays while the next keystroke's loads, so that the list does not blink.
+  // The last answer stays while a new search or order loads, so that the list does not blink.
+  const [isResorted, setResorted] = useStateFor(
+    JSON.stringify([view.territory?.id, view.tab, view.filters]),
+    false,
+  );
   const shown =
-    list.data ?? (view.q && !list.error ? list.previous : undefined);
+    list.data ??
+    ((view.q || isResorted) && !list.error ? list.previous : undefined);
+
+  const sortBy = column => {
+    setResorted(true);
+    view.change({
+      sort: column.key,
+      order: column.descending ? 'desc' : undefined,
+    });
+  };
 
   const changed = () => {
     setSelected([]);
@@ -96,6 +109,7 @@ function Browser({ navigation, territories }) {
                 {...table}
                 {...{ view, selected }}
                 onSelect={isAdmin && setSelected}
+                onSort={sortBy}
               />
             )
           : undefined

@@ -17,6 +17,7 @@ export default function OutletTable({
   actionOf,
   selected,
   onSelect,
+  onSort,
   onOpen,
 }) {
   const format = useFormat();
@@ -81,9 +82,7 @@ export default function OutletTable({
       {...{ columns, rows, count, ...paging }}
       keyOf={row => row.id}
       sort={{ key: view.sort, descending: view.descending }}
-      onSort={({ key, descending }) =>
-        view.change({ sort: key, order: descending ? 'desc' : undefined })
-      }
+      onSort={onSort}
       onRowPress={onOpen}
     />
   );

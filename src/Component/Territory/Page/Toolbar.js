@@ -58,7 +58,8 @@ export default function Toolbar({ view, territories, summary }) {
   const { tab, filters, sort, namesOnly, change } = view;
   const choices = summary && tab !== 'route' ? choicesOf(view, summary) : [];
   const chosen = choices.filter(({ name }) => filters[name]);
-  const setCount = chosen.length + (sort === 'name' ? 0 : 1);
+  const setCount =
+    chosen.length + (['route', 'overdue'].includes(sort) ? 1 : 0);
   const close = () => setOpen(false);
 
   // One line of chips: what was chosen in the sheet, to switch off, and then the statuses.
