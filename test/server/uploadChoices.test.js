@@ -62,7 +62,11 @@ test('a default that decides pay is not taken beside an unread column', async ()
 });
 
 test('a file of another kind is refused until the admin insists', async () => {
-  for (const header of ['Name,Area,Speciality', 'Doctor Name,Territory,Area']) {
+  for (const header of [
+    'Name,Area',
+    'Name,Area,Speciality',
+    'Doctor Name,Territory,Area',
+  ]) {
     const { status, body } = await tryCommit('territories', header, 'A,B,C');
     assert.deepEqual([status, body.source.looksLike.entity], [400, 'doctors']);
     const insisting = mapped({
@@ -70,7 +74,7 @@ test('a file of another kind is refused until the admin insists', async () => {
       answers: { defaults: { category: 'accept' } },
     });
     assert.equal(
-      (await insisting.preview('territories', header, 'A,B,C')).created,
+      (await insisting.preview('territories', header, 'A,B')).created,
       1,
     );
   }

@@ -64,6 +64,14 @@ const columns = {
   },
 };
 
+function reinterpret(found) {
+  const { territory, ...rest } = found;
+  // Name beside Area, with nothing else about a route, is how a list of outlets is headed.
+  const isOfRoute = found.headquarters || found.distanceKm || found.sequence;
+  if (territory?.[0].short === 'name' && found.area && !isOfRoute) return rest;
+  return found.category || found.distanceKm ? townsAsTerritories(found) : found;
+}
+
 const PAY_DEFAULTS = {
   topic: 'defaults',
   title: 'Does an unread column decide pay?',
@@ -192,8 +200,7 @@ export default {
   label: 'Territories',
   summary: 'A row for each route area. Upload these before any outlet.',
   columns,
-  reinterpret: found =>
-    found.category || found.distanceKm ? townsAsTerritories(found) : found,
+  reinterpret,
   lock: lockTables('territories', 'route_areas'),
   load: loadPlaces,
   planner,

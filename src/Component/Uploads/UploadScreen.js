@@ -6,6 +6,7 @@ import ChipGroup from '../../Control/Button/ChipGroup';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useQuery } from '../../Hooks/useServer.js';
 import ColumnGuide from './Page/ColumnGuide';
+import Counts from './Page/Counts';
 import Decisions from './Page/Decisions';
 import FileStatus from './Page/FileStatus';
 import UploadReport from './Page/UploadReport';
@@ -19,6 +20,7 @@ export default function UploadScreen({ navigation, route }) {
     uploads.data?.[0];
   const upload = useUpload(kind?.entity);
   const { file, source, report, step, committed } = upload;
+  const isReviewing = source && !committed;
   const toStore = report && !committed ? report.created + report.updated : 0;
 
   function move(entity) {
@@ -30,8 +32,8 @@ export default function UploadScreen({ navigation, route }) {
     <>
       <Button
         grow
-        variant={source ? 'secondary' : 'primary'}
-        icon={source ? undefined : 'file-upload-outline'}
+        variant={isReviewing ? 'secondary' : 'primary'}
+        icon={isReviewing ? undefined : 'file-upload-outline'}
         title={file ? 'Choose another file' : 'Choose file'}
         disabled={Boolean(step)}
         onPress={upload.pick}
@@ -64,6 +66,7 @@ export default function UploadScreen({ navigation, route }) {
               onChange={entity => navigation.setParams({ entity })}
             />
             <FileStatus {...upload} />
+            {report && <Counts report={report} />}
             {source && step !== 'commit' && (
               <Decisions
                 key={`${kind.entity} ${file.name}`}

@@ -86,7 +86,7 @@ export function useUpload(entity) {
       const report = await sendCommit(entity, file, choices, sent =>
         update({ sent }),
       );
-      set({ file, report, committed: true });
+      set({ file, choices, report, source: report.source, committed: true });
     } catch (error) {
       update({ step: undefined, failure: messageOf(error) });
     }

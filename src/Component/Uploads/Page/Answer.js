@@ -7,10 +7,11 @@ import { useWide } from '../../../Themes/theme';
 const MOST_CHIPS = 4;
 
 // One thing to decide, beside its options.
-export default function Answer({ label, detail, ...field }) {
+export default function Answer({ label, detail, asList, ...field }) {
   const wide = useWide();
   const Line = wide ? Row : Stack;
-  const Options = field.options.length > MOST_CHIPS ? Select : ChipGroup;
+  const Options =
+    asList || field.options.length > MOST_CHIPS ? Select : ChipGroup;
   return (
     <Line gap="xs">
       <Stack grow={wide} gap={0}>

@@ -1,5 +1,5 @@
 import Button from '../../../Control/Button/Button';
-import { Row } from '../../../Control/Layout/Layout';
+import { Grid } from '../../../Control/Layout/Layout';
 import Columns from './Columns';
 import FileChoices from './FileChoices';
 import Question from './Question';
@@ -10,10 +10,13 @@ export default function Decisions({ kind, upload, onMove }) {
   const { looksLike } = source;
   const shared = { source, choices, choose };
 
+  // The workbook's next sheet can follow without choosing the file again.
+  if (upload.committed)
+    return source.sheets ? <FileChoices {...shared} /> : null;
   if (looksLike && !choices.confirmed) {
     return (
       <>
-        <Row wrap>
+        <Grid min={240}>
           <Button
             title={`Upload as ${looksLike.label.toLowerCase()}`}
             onPress={() => onMove(looksLike.entity)}
@@ -23,7 +26,7 @@ export default function Decisions({ kind, upload, onMove }) {
             title={`Read as ${kind.label.toLowerCase()} anyway`}
             onPress={() => choose({ confirmed: true })}
           />
-        </Row>
+        </Grid>
         <FileChoices {...shared} />
       </>
     );

@@ -35,12 +35,18 @@ export default function MissingColumn({
 
   return (
     <Card
-      title={`${candidates.length ? 'Which' : 'Where'} is the ${noun}?`}
+      title={
+        candidates.length
+          ? `Which is the ${noun}?`
+          : `No column was found for the ${noun}`
+      }
       action={<Pill tone="warning" label="To answer" />}
     >
+      {candidates.length === 0 && oneValue}
       {offered.length > 0 && (
         <Answer
-          label={`Column with the ${noun}`}
+          label={`${candidates.length ? 'Column' : 'Or the column'} with the ${noun}`}
+          asList={candidates.length === 0}
           options={offered.map(({ name, samples: [sample] }) => ({
             value: name,
             label: sample ? `${name} (${sample})` : name,
@@ -48,7 +54,6 @@ export default function MissingColumn({
           onChange={onColumn}
         />
       )}
-      {candidates.length === 0 && oneValue}
     </Card>
   );
 }

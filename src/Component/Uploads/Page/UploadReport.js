@@ -1,19 +1,12 @@
 import DataTable from '../../../Content/DataTable';
 import Section from '../../../Content/Section';
-import StatTile from '../../../Content/StatTile';
-import { Grid } from '../../../Control/Layout/Layout';
 import Notice from '../../../Control/Display/Notice';
 import Pill from '../../../Control/Display/Pill';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { cellInWords } from '../words.js';
+import { ACTIONS, cellInWords } from '../words.js';
 import Changes from './Changes';
 import RowErrors from './RowErrors';
 
-const ACTIONS = {
-  created: { label: 'New', tone: 'success' },
-  updated: { label: 'Changed', tone: 'info' },
-  unchanged: { label: 'Unchanged', tone: 'neutral' },
-};
 const SKIPPED = { label: 'Skipped', tone: 'neutral' };
 const NAMED_AT_MOST = 12;
 
@@ -55,20 +48,6 @@ export default function UploadReport({ report, committed }) {
 
   return (
     <>
-      <Grid min={150}>
-        {Object.entries(ACTIONS).map(([action, { label }]) => (
-          <StatTile
-            key={action}
-            label={label}
-            value={format.number(report[action])}
-          />
-        ))}
-        <StatTile
-          label="With errors"
-          value={format.number(errors.length)}
-          tone={errors.length ? 'danger' : undefined}
-        />
-      </Grid>
       {passedOver.length > 0 && (
         <Notice
           tone="neutral"
