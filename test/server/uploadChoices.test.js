@@ -71,6 +71,7 @@ test('a file of another kind is refused until the admin insists', async () => {
     assert.deepEqual([status, body.source.looksLike.entity], [400, 'doctors']);
     const insisting = mapped({
       confirmed: true,
+      columns: { Name: 'territory' },
       answers: { defaults: { category: 'accept' } },
     });
     assert.equal(
