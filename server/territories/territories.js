@@ -28,6 +28,7 @@ export async function listUnusedAreaIds(tx, territoryId) {
      except select route_area_id from listings where territory_id = ${territoryId}
      except select unnest(planned_areas(days)) from tour_plans where ${byHolders} and not deleted
      except select unnest(route_area_ids) from day_templates where ${byHolders}
+     except select unnest(route_area_ids) from day_revisions where ${byHolders} and not deleted
      except select unnest(area_ids) from dcrs where ${byHolders}`,
   );
   return rows.map(row => row.id);

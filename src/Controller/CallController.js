@@ -61,10 +61,10 @@ const factsFor = (state, date) => ({
 // The reason stays only on a call that is past a yearly limit.
 function overLimitReason(state, call, before) {
   const over = linesOverLimit(call.samples, selectSampleUsage(state)(call));
-  if (!call.overLimitReason && needsReason(over, before?.samples))
-    throw new Error(
-      `Say why ${call.outletName} gets more samples than the yearly limit.`,
-    );
+  if (!call.overLimitReason && needsReason(over, before?.samples)) {
+    const message = `Say why ${call.outletName} gets more samples than the yearly limit.`;
+    throw Object.assign(new Error(message), { field: 'overLimitReason' });
+  }
   return over.length ? call.overLimitReason : null;
 }
 

@@ -24,25 +24,30 @@ create function samples_elsewhere(ids uuid[], held_from date) returns table (id 
 language plpgsql stable set role = crm_system as $$
 declare
   shift interval := (select make_interval(months => year_start_month - 1) from settings);
+  since date := date_trunc('year', held_from - shift) + shift;
+  me uuid := my_id();
+  doctor_ids uuid[];
 begin
   if not has_sample_limits() then
     return;
   end if;
+  doctor_ids := array(select o.id from outlets o
+    where o.id = any (ids) and o.type = 'doctor' and o.territory_id = any ((select my_territories())::uuid[]));
   return query
-  select o.id, (
-    select jsonb_object_agg(year, given) from (
-      select year, jsonb_object_agg(product_id, qty) as given from (
-        select to_char(date_trunc('year', c.date - shift) + shift, 'YYYY-MM') as year,
-          line ->> 'productId' as product_id, sum((line -> 'qty')::int) as qty
-        from calls c, jsonb_array_elements(c.samples) line
-        where c.outlet_id = any (o.id || o.merged_ids) and not c.deleted
-          and c.date >= date_trunc('year', held_from - shift) + shift
-          and (c.rep_id <> my_id() or c.date < held_from)
-        group by 1, 2
-      ) products group by year
-    ) years)
-  from outlets o
-  where o.id = any (ids) and o.type = 'doctor' and o.territory_id = any (my_territories());
+  with given as (
+    select o.id as doctor_id, to_char(date_trunc('year', c.date - shift) + shift, 'YYYY-MM') as year,
+      line ->> 'productId' as product_id, sum((line -> 'qty')::int) as qty
+    from outlets o, unnest(o.id || o.merged_ids) known_as,
+      -- Fenced, so that the calls are found by their outlet and not by their date.
+      lateral (select date, rep_id, samples from calls where outlet_id = known_as and not deleted offset 0) c,
+      jsonb_array_elements(c.samples) line
+    where o.id = any (doctor_ids) and c.date >= since and (c.rep_id <> me or c.date < held_from)
+    group by 1, 2, 3
+  ), by_year as (
+    select doctor_id, year, jsonb_object_agg(product_id, qty) as products from given group by 1, 2
+  )
+  select doctor_id, jsonb_object_agg(year, products) filter (where year is not null)
+  from unnest(doctor_ids) doctor_id left join by_year using (doctor_id) group by 1;
 end $$;
 
 -- The units by which calls on these doctors passed a yearly limit. Everyone's samples count,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import sumBy from 'lodash/sumBy.js';
+import { isSold } from '../../../domain/calls/samples.js';
 import { productLabel } from '../../../domain/values/labels.js';
 import { LIMITS } from '../../../domain/values/limits.js';
 import { sumMoney } from '../../../domain/values/money.js';
@@ -110,6 +111,8 @@ function planner(stored) {
   function place(values) {
     const { kind, month, qty } = values;
     const product = findProduct(values);
+    if (!isSold(product))
+      reject(`${product.name} is a gift or literature, which is not sold`);
     const { seller, buyer, rep, territoryId } = findParties(values);
     if (qty * values.value < 0)
       reject(
