@@ -3,6 +3,7 @@ import memoize from 'lodash/memoize.js';
 import { LIMITS } from '../../domain/values/limits.js';
 import { lineValue } from '../../domain/values/money.js';
 import { sql } from '../db/sql.js';
+import { WAS_REP } from '../users/postings.js';
 import { quoted, reject } from './faults.js';
 import { codeKey, distinct, indexBy, preferring } from './matching.js';
 import * as cell from './reader/cells.js';
@@ -84,7 +85,7 @@ export function valueAtPrice(qty, { price }) {
 
 export const loadReferences = async tx => ({
   users: await tx.rows(
-    sql`select id, email, name, role, active, joined_on, territory_ids from users`,
+    sql`select id, email, name, role, active, joined_on, territory_ids, ${WAS_REP} as was_rep from users`,
   ),
   products: await tx.rows(
     sql`select id, name, code, pack_size, price, kind from products`,
@@ -98,9 +99,9 @@ export function repIdsNamed({ users }, rows) {
     .map(user => user.id);
 }
 
-export function repFinder({ users }) {
+export function repFinder({ users }, isRep = ({ role }) => role === 'rep') {
   const withEmail = indexBy(users, user => fold(user.email));
-  const reps = users.filter(user => user.role === 'rep');
+  const reps = users.filter(isRep);
   const named = indexBy(reps, user => fold(user.name));
   return memoize(text => {
     const found = (text.includes('@') ? withEmail : named)(fold(text));
@@ -109,9 +110,7 @@ export function repFinder({ users }) {
       reject(
         `${found.length} reps are called ${quoted(text)}. Give the e-mail.`,
       );
-    return found[0].role === 'rep'
-      ? found[0]
-      : reject(`${quoted(text)} is not a rep`);
+    return isRep(found[0]) ? found[0] : reject(`${quoted(text)} is not a rep`);
   });
 }
 

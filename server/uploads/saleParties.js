@@ -1,6 +1,7 @@
 // Who sold, who bought, and which rep is credited with an uploaded sale.
+import max from 'lodash/max.js';
 import memoize from 'lodash/memoize.js';
-import { monthEnd } from '../../domain/dates/dates.js';
+import { addDays, monthEnd, monthOf } from '../../domain/dates/dates.js';
 import { saleFault } from '../../domain/sales/saleParties.js';
 import { sql } from '../db/sql.js';
 import { quoted, reject } from './faults.js';
@@ -34,7 +35,7 @@ export async function loadParties(tx, rows) {
 
 function holderFinder({ users, holdings, company }) {
   const reps = new Map(
-    users.filter(user => user.role === 'rep').map(rep => [rep.id, rep]),
+    users.filter(user => user.wasRep).map(rep => [rep.id, rep]),
   );
   const holdingsOf = indexBy(
     holdings.filter(holding => reps.has(holding.repId)),
@@ -46,13 +47,29 @@ function holderFinder({ users, holdings, company }) {
       .filter(({ fromDate, toDate }) => fromDate <= date && date < toDate)
       .map(holding => reps.get(holding.repId));
 
+  // A vacant territory's sales stay with whoever held it last, if that was in the month or they have left.
+  function lastReps(territoryId, date) {
+    const ended = max(
+      holdingsOf(territoryId)
+        .map(holding => holding.toDate)
+        .filter(toDate => toDate <= date),
+    );
+    if (!ended) return [];
+    const lastDay = addDays(ended, -1);
+    return repsOn(territoryId, lastDay).filter(
+      rep => !rep.active || monthOf(lastDay) === monthOf(date),
+    );
+  }
+
   // The reps of a territory at a month's end, so that an old file credits the same rep after a handover.
   return memoize(
     (territoryId, month) => {
       const [date] = [monthEnd(month), company.today].sort();
-      const then = repsOn(territoryId, date);
-      const held = then.length ? then : repsOn(territoryId, company.today);
-      // A successor's first territories count from the beginning, so who had joined by then decides.
+      const held =
+        [repsOn(territoryId, date), lastReps(territoryId, date)].find(
+          found => found.length,
+        ) ?? repsOn(territoryId, company.today);
+      // A first holding may count from the beginning, so who had joined by then decides.
       const [first] = held.map(rep => rep.joinedOn).sort();
       const joined = held.filter(
         rep => rep.joinedOn <= date || rep.joinedOn === first,
@@ -65,7 +82,7 @@ function holderFinder({ users, holdings, company }) {
 
 // Gives `find(values)`, which gives a row's {seller, buyer, rep, territoryId}.
 export function partyFinder(stored) {
-  const findRep = repFinder(stored);
+  const findRep = repFinder(stored, user => user.wasRep);
   const holdersOf = holderFinder(stored);
   const withCode = indexBy(stored.outlets, codeKey);
   const named = indexBy(stored.outlets, outlet => fold(outlet.name));

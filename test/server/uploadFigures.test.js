@@ -173,6 +173,23 @@ test('an old sales file is harmless after a handover and a new price', async () 
   assert.deepEqual(await storedFor(rep, 'sales', 'qty, value'), [[3, 30]]);
 });
 
+test('a rep who left or was promoted keeps the sales of their last month', async () => {
+  for (const [town, change] of Object.entries({
+    Ajmer: { active: false },
+    Alwar: { role: 'manager' },
+  })) {
+    const rep = await repWithTrade(town);
+    const file = [
+      'kind,month,product,qty,from',
+      `secondary,2027-03,P1,3,S${town}`,
+    ];
+    await commit('sales', ...file);
+    await admin.patch(`/admin/users/${rep.id}`, change);
+    server.clock.advance({ days: 1 });
+    assert.deepEqual(outcome(await commit('sales', ...file)), [0, 0, 1, []]);
+  }
+});
+
 test('dispatches go by rep, product, date and reference', async () => {
   const rep = await addRep(server);
   const row = rest => `${rep.user.email},P1,5-Mar-27,${rest}`;
