@@ -1,7 +1,6 @@
 // What a tour plan that awaits approval would cover, worked out as on the rep's phone.
-import groupBy from 'lodash/groupBy.js';
 import { visitProgress } from '../../domain/calls/visits.js';
-import { addMonths, monthOf, monthStart } from '../../domain/dates/dates.js';
+import { monthOf, monthStart } from '../../domain/dates/dates.js';
 import { normsFor } from '../../domain/outlets/outlets.js';
 import {
   coverageOf,
@@ -11,14 +10,11 @@ import {
 import { sql } from '../db/sql.js';
 import * as tables from '../db/tables.js';
 
-const MONTHS_OF_VISITS = 3;
-
 async function coverageAhead(tx, plan, today) {
   const { repId, month, state } = plan;
   if (state !== 'submitted' || month < monthOf(today)) return null;
 
   const from = plannedFrom(month, today);
-  const since = monthStart(addMonths(monthOf(today), -MONTHS_OF_VISITS));
   const isTheirs = sql`territory_id in (select unnest(territory_ids) from users where id = ${repId})`;
   const [outlets, areas, visitNorms, leaves, begun] = await Promise.all([
     tx.rows(
@@ -35,15 +31,15 @@ async function coverageAhead(tx, plan, today) {
       sql`select id from dcrs where rep_id = ${repId} and date = ${today} and call_count > 0`,
     ),
   ]);
-  // A visit counts whoever made it, and the approver may not be able to read a predecessor's calls.
-  const visits = await tx.asSystem(() =>
-    tx.rows(
-      sql`select outlet_id, rep_id, date, outcome from calls
-        where outlet_id = any (${outlets.map(outlet => outlet.id)}) and date >= ${since}
-          and outcome = 'met' and not deleted order by date desc`,
-    ),
+  const met = await tx.rows(
+    sql`select * from outlet_meetings(${outlets.map(outlet => outlet.id)}, ${monthStart(month)})`,
   );
-  const visitsTo = groupBy(visits, 'outletId');
+  const visitsTo = Object.fromEntries(
+    met.map(({ id, meetings }) => [
+      id,
+      meetings.map(date => ({ date, outcome: 'met' })),
+    ]),
+  );
   const norms = normsFor(visitNorms, month);
   const progressOf = outlet =>
     visitProgress(outlet, visitsTo[outlet.id] ?? [], {
