@@ -6,7 +6,7 @@ export default [
     method: 'GET',
     url: '/admin/exception-limits',
     summary: 'The limits beyond which a day is listed in Exceptions',
-    roles: ['manager', 'admin'],
+    roles: ['admin'],
     handler: ({ tx }) => readLimits(tx),
   },
   {

@@ -19,7 +19,7 @@ import {
   readProducts,
   readTotals,
 } from './figures.js';
-import { isTakenOver, readSubject } from './subject.js';
+import { readSubject } from './subject.js';
 
 const MONTHS_BEFORE = 6;
 // The longest lists with which a review still fits on two sheets.
@@ -35,7 +35,7 @@ const wholeOf = month => ({ from: monthStart(month), to: monthEnd(month) });
 // A rep is set beside their team, and a team beside all that the reader may see. A rep who has since
 // come from a team that the reader may not see is set beside the reader's.
 async function readPeers(reportsOf, user, subject, { teamId, from, to }) {
-  if (!subject.isRep && (!teamId || teamId === user.id)) return null;
+  if (!subject.isRep && !teamId) return null;
   const { figures } = await readTotals(
     reportsOf({ from, to, teamId: subject.managerId }),
   );
@@ -63,15 +63,15 @@ async function readMonthsBefore(reportsOf, month, filters) {
 }
 
 export async function readReview(read, user, query) {
-  const { repId, teamId } = query;
+  const { repId } = query;
+  // As on Home, a manager's own team is their present reps, so a new manager can review the months before.
+  const isOwn = user.role === 'manager' && query.teamId === user.id;
+  const teamId = isOwn ? undefined : query.teamId;
   const month = query.month ?? monthOf(user.today);
   if (month > monthOf(user.today)) throw invalid('This month has not begun');
   const period = wholeOf(month);
   if (period.to > user.today) period.to = user.today;
-  const takenOver = await read(tx =>
-    isTakenOver(tx, user, { ...period, teamId }),
-  );
-  const filters = pickBy({ ...period, repId, teamId: !takenOver && teamId });
+  const filters = pickBy({ ...period, repId, teamId });
 
   const run = reportReader(read);
   const reportsOf = chosen => (name, by, more) =>
@@ -103,7 +103,6 @@ export async function readReview(read, user, query) {
     ...period,
     filters,
     subject,
-    takenOver,
     gonePct: scope.gonePct,
     callNorm: scope.callNorm,
     ...totals,

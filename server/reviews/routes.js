@@ -5,7 +5,7 @@ import { readReview } from './review.js';
 export default [
   {
     method: 'GET',
-    url: '/admin/review',
+    url: '/admin/overview/review',
     summary:
       'The month of a rep, of a team, or of everyone that the caller may see',
     roles: ['manager', 'admin'],

@@ -3,7 +3,6 @@ import { sql } from '../db/sql.js';
 import { invalid, notFound } from '../errors.js';
 import { NONE } from '../reports/none.js';
 import { managerOn } from '../reports/people.js';
-import { chosenRepIds } from '../reports/teams.js';
 import { WAS_REP } from '../users/postings.js';
 
 // Policies leave out a manager or territory that the reader may not see.
@@ -14,13 +13,6 @@ const repIn = (repId, { from, to }) => sql`
       where h.rep_id = rep.id and h.from_date <= ${to} and ${from} < h.to_date order by 1) as territories
   from (select * from users where id = ${repId} and ${WAS_REP}) rep
   left join users manager on manager.id = ${managerOn(sql`rep.id`, to)}`;
-
-// A manager who had no team then has taken their reps over since, and reviews those.
-export async function isTakenOver(tx, user, { teamId, to }) {
-  if (user.role !== 'manager' || teamId !== user.id) return false;
-  const members = await chosenRepIds(tx, { teamId }, to);
-  return members.every(id => id === user.id);
-}
 
 export async function readSubject(tx, user, { repId, teamId, ...period }) {
   if (repId && teamId) throw invalid('Give a rep or a team, not both');

@@ -1,5 +1,5 @@
 import { query } from './endpoints.js';
 
 export const readReview = query((api, params) =>
-  api.get('/admin/review', params),
+  api.get('/admin/overview/review', params),
 );

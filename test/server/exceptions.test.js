@@ -72,7 +72,7 @@ test('nine calls typed in 19 seconds, with 400 km, are flagged until the limits 
   const stranger = await addUser(server, { role: 'manager' });
   assert.deepEqual(await flagsOf(rep, {}, stranger), []);
 
-  const usual = await manager.get(LIMITS);
+  const usual = await admin.get(LIMITS);
   await admin.patch(LIMITS, { batchCalls: 9, excessKm: 361 });
   assert.deepEqual(await flagsOf(rep), [batch]);
   await admin.patch(LIMITS, { off: ['batchEntry'] });

@@ -21,7 +21,7 @@ const team = _.map(
 );
 
 const pathOf = query =>
-  `/admin/review?${new URLSearchParams({ month: '2027-03', ...query })}`;
+  `/admin/overview/review?${new URLSearchParams({ month: '2027-03', ...query })}`;
 const hasFigures = (actual, expected) =>
   assert.deepEqual(_.pick(actual, _.keys(expected)), expected);
 

@@ -33,7 +33,6 @@ function Particulars({ review }) {
         subject.isRep
           ? subject.employeeCode
           : format.count(figures.reps, 'rep'),
-        review.takenOver && figures.reps > 0 && 'They have come to you since',
         subject.territories?.join(', '),
         subject.manager && `Reports to ${subject.manager}`,
         gonePct < 100 &&

@@ -20,6 +20,7 @@ const SIZE = {
 const READ = [
   'calls',
   'dcrs',
+  'dayRevisions',
   'tourPlans',
   'leaves',
   'holidays',

@@ -46,6 +46,14 @@ export function reckon(
       ? (facts.managersAt[date] ?? _.values(facts.managersAt)[0])[id]
       : _.find(users, { id }).managerId;
   const dcrOf = (repId, date) => _.find(facts.dcrs, { repId, date });
+  const revisionOf = (repId, date) =>
+    _.filter(facts.dayRevisions, { repId, date }).find(
+      ({ state }) => state !== 'rejected',
+    );
+  const fieldDaysOf = repId =>
+    _.sumBy(_.uniqBy(callsOf(repId), 'date'), ({ date }) =>
+      revisionOf(repId, date) ? 0.5 : 1,
+    );
   const calendarOf = rep => ({
     plans: _.filter(facts.tourPlans, { repId: rep.id }),
     leaves: _.filter(facts.leaves, { repId: rep.id }),
@@ -236,7 +244,7 @@ export function reckon(
     })),
     'rep-scorecard': eachRep(rep => {
       const made = callsOf(rep.id);
-      const fieldDays = _.uniqBy(made, 'date').length;
+      const fieldDays = fieldDaysOf(rep.id);
       const doctorCalls = visitsTo(made, 'doctor').length;
       const withOrders = made.filter(call => call.orders.length);
       return {
@@ -305,6 +313,13 @@ export function reckon(
         onTimePct: percent(closed, closed + late + missed),
       };
     }),
+    'days-worked': eachRep(rep => ({
+      fieldDays: fieldDaysOf(rep.id),
+      toApprove: count(
+        dateRange(from, to),
+        date => revisionOf(rep.id, date)?.state === 'submitted',
+      ),
+    })),
     'plan-adherence': eachRep(rep => {
       const planned = dateRange(from, to).filter(
         date =>
