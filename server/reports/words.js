@@ -1,20 +1,17 @@
 // What a report says about its period and filters, on screen and at the top of a workbook.
-import { monthStart } from '../../domain/dates/dates.js';
+import { monthOf, monthStart } from '../../domain/dates/dates.js';
 import { isWholeMonths } from '../../domain/dates/periods.js';
 import { NONE } from './none.js';
 
-const formatter = parts => {
-  const { format } = new Intl.DateTimeFormat('en-GB', {
-    ...parts,
-    month: 'short',
-    year: 'numeric',
-    timeZone: 'UTC',
-  });
-  return date => format(new Date(date));
-};
-export const dateName = formatter({ day: 'numeric' });
-const monthAndYear = formatter();
-export const monthName = month => monthAndYear(monthStart(month));
+const MONTH_AND_YEAR = new Intl.DateTimeFormat('en-US', {
+  month: 'short',
+  year: 'numeric',
+  timeZone: 'UTC',
+});
+export const monthName = month =>
+  MONTH_AND_YEAR.format(new Date(monthStart(month)));
+export const dateName = date =>
+  `${Number(date.slice(8))} ${monthName(monthOf(date))}`;
 
 function wholeMonthsNote(figures, { months }) {
   const [first, last] = [months[0], months.at(-1)].map(monthName);

@@ -52,7 +52,7 @@ function Fields({
   const preset = !undated && (
     <Select
       label="Period"
-      placeholder="Chosen dates"
+      placeholder="Custom"
       options={names.map(name => ({ value: name, label: name }))}
       value={names.find(
         name => presets[name].from === from && presets[name].to === to,

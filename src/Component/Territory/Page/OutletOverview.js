@@ -186,7 +186,7 @@ export default function OutletOverview({
         {order ? (
           <OrderCard title="Last order" call={order} products={products} />
         ) : (
-          <Card title="Last order" subtitle="No order has been booked yet." />
+          <Card title="Last order" subtitle="No order was booked." />
         )}
         <Samples {...{ visits, products, isPartial }} />
         <LinkedOutlets outlet={outlet} links={links} />
