@@ -169,6 +169,20 @@ test('an export or a register past its limit is refused with what to do', async 
   assert.match((await ask('json')).body.message, /at most 5 calls/);
 });
 
+test('each register applies a drill-down filter or refuses it in words', async () => {
+  const filters = { productId: cardiol.id, doctorId: doctor.id };
+  for (const { name, groupings } of _.filter(REPORTS, { section: 'Registers' }))
+    for (const by of groupings)
+      for (const [param, id] of Object.entries(filters)) {
+        const { status, body } = await manager.request(
+          'GET',
+          reportPath(name, { ...PERIOD, by, [param]: id }),
+        );
+        if (status === 400) assert.match(body.message, /be filtered by/);
+        else assert.ok(body.count > 0, `${name} by ${by} with ${param}`);
+      }
+});
+
 test('a doctor who has left the team keeps their code in its registers', async () => {
   const other = await addRep(server);
   server.clock.set('2027-04-02T12:00:00+05:30');

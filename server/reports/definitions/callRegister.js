@@ -93,6 +93,10 @@ export default {
   whenEmpty: 'Calls appear here once reps have synced them.',
   groupings: ['call', 'line'],
   async check(tx, scope) {
+    if (byCall(scope) && scope.filters.productId)
+      throw invalid(
+        'The call register can be filtered by productId only by line',
+      );
     const beyond = await tx.row(
       sql`select true as found from calls c where ${scope.calls} limit 1 offset ${LIMITS.registerCalls}`,
     );
