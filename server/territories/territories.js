@@ -5,7 +5,7 @@ import sortBy from 'lodash/sortBy.js';
 import unionBy from 'lodash/unionBy.js';
 import { routeArea } from '../../domain/company/masters.js';
 import { audit, differences } from '../audit.js';
-import { and, jsonList, sql } from '../db/sql.js';
+import { alphabetical, and, jsonList, sql } from '../db/sql.js';
 import { routeAreas, territories } from '../db/tables.js';
 import { conflict, invalid, notFound } from '../errors.js';
 
@@ -17,7 +17,7 @@ export const listTerritories = (tx, id) =>
          as route_areas,
        not exists (select from holdings where territory_id = t.id)
          and not exists (select from listings where territory_id = t.id) as removable
-     from territories t where ${and(id && sql`id = ${id}`)} order by name`,
+     from territories t where ${and(id && sql`id = ${id}`)} order by ${alphabetical(sql`name`)}`,
   );
 
 // The areas that no outlet was ever in, and that no plan or day names.
@@ -26,6 +26,7 @@ export async function listUnusedAreaIds(tx, territoryId) {
   const rows = await tx.rows(
     sql`select id from route_areas where territory_id = ${territoryId} and not deleted
      except select route_area_id from listings where territory_id = ${territoryId}
+     except select unnest(other_area_ids) from outlets where territory_id = ${territoryId}
      except select unnest(planned_areas(days)) from tour_plans where ${byHolders} and not deleted
      except select unnest(route_area_ids) from day_templates where ${byHolders}
      except select unnest(route_area_ids) from day_revisions where ${byHolders} and not deleted

@@ -124,11 +124,13 @@ export const detailColumns = types =>
     types.includes('stockist') ? [] : ['otherTerritoryIds'],
   );
 
-export const loadLinked = async (tx, { types, territoryIds }) => ({
+// A stored doctor's chemist may since have moved to another territory.
+export const loadLinked = async (tx, { types, territoryIds, outlets }) => ({
   products: await loadProducts(tx),
   chemists: await tx.rows(
     sql`select id, name, code, retired, route_area_id, territory_id from outlets
-      where 'doctor' = any (${types}) and type = 'chemist' and territory_id = any (${territoryIds})`,
+      where ('doctor' = any (${types}) and type = 'chemist' and territory_id = any (${territoryIds}))
+        or id = any (${outlets.flatMap(outlet => outlet.chemistIds ?? [])})`,
   ),
 });
 

@@ -120,7 +120,7 @@ async function load(types, tx, rows) {
      group by speciality order by count(*), speciality desc`,
   );
   const { today } = await tx.row(sql`select app_today() as today`);
-  const linked = await loadLinked(tx, { types, territoryIds });
+  const linked = await loadLinked(tx, { types, territoryIds, outlets });
   return { places, outlets, specialities, today, linked };
 }
 

@@ -125,6 +125,19 @@ test('an upload reads every field, and a second one changes only what it gives',
   ]);
 });
 
+test('an export holds every field, and uploads again unchanged', async () => {
+  for (const [tab, { territory }, cell] of [
+    ['doctors', rep, '29 February'],
+    ['doctors', other, 'City Chemist'],
+    ['stockists', rep, other.territory.name],
+  ]) {
+    const file = await admin.get(`/outlets?format=csv&tab=${tab}&territoryId=${territory.id}`);
+    assert.ok(file.includes(cell), file);
+    const { created, updated, errors } = await uploader(server).preview(tab, file);
+    assert.deepEqual([created, updated, errors], [0, 0, []]);
+  }
+});
+
 test('days, hours and birthdays are read as typed, or refused where unclear', () => {
   const clues = { orders: new Set() };
   const check = (kind, cases, show = String) => {

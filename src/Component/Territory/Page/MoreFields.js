@@ -1,5 +1,6 @@
 import uniq from 'lodash/uniq.js';
 import { useWatch } from 'react-hook-form';
+import { isSold } from '../../../../domain/calls/samples.js';
 import { isStockist } from '../../../../domain/outlets/outlets.js';
 import { DAY_NAMES } from '../../../../domain/outlets/sittings.js';
 import {
@@ -107,7 +108,7 @@ function Business({ type, products, neighbours, otherTerritories }) {
     name: ['focusProductIds', 'chemistIds'],
   });
   const offered = products.filter(
-    one => one.active || productIds?.includes(one.id),
+    one => (one.active && isSold(one)) || productIds?.includes(one.id),
   );
   const chemists = neighbours.filter(
     one =>
