@@ -56,6 +56,7 @@ await work(
   [doctor, { at: '15:00' }],
 );
 await work('2027-03-02', [doctor]);
+await manager.signInAgain();
 
 async function workbookOf(name, query) {
   const reply = await fetch(
