@@ -2,6 +2,7 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
 import isEqual from 'lodash/isEqual.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { audit } from '../audit.js';
 import { UPLOADS } from './entities/index.js';
 import { attempt } from './faults.js';
@@ -61,7 +62,9 @@ async function changesOf(placed, columns, upload) {
     return { row: result.row, record, differences };
   }
   const changes = [];
-  for (const some of chunk(placed, ROWS_PER_TURN)) {
+  // Rows that are added up share one change, which is listed once.
+  const distinct = uniqBy(placed, result => result.changes.at(-1));
+  for (const some of chunk(distinct, ROWS_PER_TURN)) {
     await breathe();
     changes.push(...some.flatMap(describe));
   }

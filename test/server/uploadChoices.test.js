@@ -211,6 +211,16 @@ test('an invoice register loads as sales', async () => {
       },
     ],
   );
+  const { changes } = await mapped({ values }).preview(
+    'sales',
+    'Party,Item,Qty,Amount',
+    'Om Agency,Zincol,10,800',
+    'Om Agency,Zincol,6,400',
+  );
+  assert.deepEqual(
+    changes.map(change => change.differences),
+    [[{ key: 'qty', before: 15, after: 16 }]],
+  );
 });
 
 test('another spelling makes no new outlet, and one that has moved is asked about', async () => {
