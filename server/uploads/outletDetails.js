@@ -85,7 +85,7 @@ const COLUMNS = mapValues(
     visitsPerMonth: {
       names: [
         'visits per month, visits a month, visits / month',
-        'visit frequency, frequency, no of visits',
+        'visit frequency, frequency, no of visits, no of visit',
       ],
       cell: cell.whole(0, 31),
       help: 'In place of the norm, from today.',
