@@ -118,9 +118,15 @@ export function reckon(
       compliancePct: percent(complete, doctors.length),
     };
   }
-  // A team has each territory as its last holder had it.
+  // A team has each territory as its last holder had it, and since its first one joined.
   function teamList() {
-    const entries = reps.flatMap(rep => listOf(rep));
+    const heldSince = id =>
+      _.min(_.map(_.filter(reps, { territoryIds: [id] }), 'joinedOn'));
+    const entries = reps.flatMap(rep =>
+      rep.territoryIds.flatMap(id =>
+        listOf({ ...rep, territoryIds: [id], joinedOn: heldSince(id) }),
+      ),
+    );
     const latest = entries.filter(
       ({ territoryId, lastDay }) =>
         !entries.some(
