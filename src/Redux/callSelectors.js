@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import once from 'lodash/once.js';
 import orderBy from 'lodash/orderBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
@@ -88,14 +89,18 @@ export const selectSampleUsage = createSelector(
       const calls = historyIds(outlets[outletId])
         .flatMap(each => own.get(each) ?? [])
         .filter(call => call.id !== id && call.date >= from);
-      const given = givenInYear(
-        date,
-        { calls, elsewhere: counts[outletId]?.years },
-        settings,
+      const given = once(() =>
+        givenInYear(
+          date,
+          { calls, elsewhere: counts[outletId]?.years },
+          settings,
+        ),
       );
       return productId => {
         const limit = yearlyLimit(products[productId] ?? {}, settings);
-        return limit === null ? null : { given: given[productId] ?? 0, limit };
+        return limit === null
+          ? null
+          : { given: given()[productId] ?? 0, limit };
       };
     },
 );
