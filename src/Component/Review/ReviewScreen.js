@@ -7,7 +7,6 @@ import { useFormat } from '../../Hooks/useFormat.js';
 import { useToday } from '../../Hooks/useRecords.js';
 import { useQuery } from '../../Hooks/useServer.js';
 import Stale from '../Reports/Items/Stale';
-import { useOwnTeam } from '../Reports/teams';
 import { usePinnedParams } from '../Reports/usePinnedParams';
 import { periodName } from '../Reports/words';
 import { describeGone } from '../Targets/pace';
@@ -42,15 +41,11 @@ function Particulars({ review }) {
   );
 }
 
-export default function ReviewScreen({ navigation, route }) {
+export default function ReviewScreen({ navigation }) {
   const format = useFormat();
   const today = useToday();
   const usualMonth = monthOf(addDays(today, -REVIEW_DAYS));
-  const ownTeam = useOwnTeam();
-  const { month, repId, teamId } = usePinnedParams({
-    month: usualMonth,
-    teamId: !route.params?.repId && ownTeam,
-  });
+  const { month, repId, teamId } = usePinnedParams({ month: usualMonth });
   const params = {
     month: isMonth(month) ? month : usualMonth,
     repId,
