@@ -326,31 +326,36 @@ export function reckon(
         date => revisionOf(rep.id, date)?.state === 'submitted',
       ),
     })),
-    'plan-adherence': eachRep(rep => {
-      const planned = dateRange(from, to).filter(
-        date =>
-          plannedDay(date, calendarOf(rep))?.workType === 'field' &&
-          (!(date >= rep.owesUntil) || callsOf(rep.id, date).length),
-      );
-      const due = dated(_.filter(facts.dcrs, { repId: rep.id }))
-        .filter(
-          ({ date }) => planned.includes(date) || callsOf(rep.id, date).length,
-        )
-        .flatMap(({ date, plannedOutletIds }) =>
-          plannedOutletIds.map(outletId => ({ date, outletId })),
+    // A rep with nothing planned and no call has no row.
+    'plan-adherence': _.pickBy(
+      eachRep(rep => {
+        const planned = dateRange(from, to).filter(
+          date =>
+            plannedDay(date, calendarOf(rep))?.workType === 'field' &&
+            (!(date >= rep.owesUntil) || callsOf(rep.id, date).length),
         );
-      return {
-        plannedDays: planned.length,
-        keptDays: count(planned, date =>
-          _.some(callsOf(rep.id, date), { deviation: false }),
-        ),
-        plannedCalls: due.length,
-        plannedMet: count(due, call =>
-          _.some(callsOf(rep.id), { ...call, outcome: 'met' }),
-        ),
-        deviations: count(callsOf(rep.id), 'deviation'),
-      };
-    }),
+        const due = dated(_.filter(facts.dcrs, { repId: rep.id }))
+          .filter(
+            ({ date }) =>
+              planned.includes(date) || callsOf(rep.id, date).length,
+          )
+          .flatMap(({ date, plannedOutletIds }) =>
+            plannedOutletIds.map(outletId => ({ date, outletId })),
+          );
+        return {
+          plannedDays: planned.length,
+          keptDays: count(planned, date =>
+            _.some(callsOf(rep.id, date), { deviation: false }),
+          ),
+          plannedCalls: due.length,
+          plannedMet: count(due, call =>
+            _.some(callsOf(rep.id), { ...call, outcome: 'met' }),
+          ),
+          deviations: count(callsOf(rep.id), 'deviation'),
+        };
+      }),
+      ({ plannedDays }, repId) => plannedDays || callsOf(repId).length,
+    ),
     'product-detailing': per(detailing, 'productId', lines => ({
       detailed: count(lines, 'place'),
       first: count(lines, { place: 1 }),
