@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { templateId } from '../../domain/records/ids.js';
 import {
   goOffline,
   goOnline,
@@ -244,4 +245,52 @@ test('a month older than the phone holds comes from the server, and says so when
     page,
     'The server could not be reached. Check your connection.',
   );
+});
+
+test('offline, a rep plans the month in one tap and swaps a call, and the approver sees the coverage', async t => {
+  const rep = await newRep('Mira Menon');
+  const { hq } = rep.areas;
+  const { doctor, exDoctor } = rep.outlets;
+  // Outlets that the rep added today are not proposed.
+  await server.sql`update outlets set created_by = null where created_by = ${rep.id}`;
+  await rep.pushOk({
+    dayTemplates: [1, 2, 3, 4, 5, 6, 7].map(weekday => ({
+      id: templateId(rep.id, weekday),
+      weekday,
+      routeAreaIds: [hq.id],
+    })),
+  });
+  const page = await open(t, rep, 'Tour plan');
+  await goOffline(page);
+  await press(page, 'Plan my month');
+  await press(page, '2 outlets would still be short');
+  await seeExactly(
+    page,
+    'Class B · Riverside · No day to come is in this area',
+  );
+  assert.deepEqual(await seriousFaults(page), []);
+
+  await press(page, 'Back');
+  await press(page, /^See all/);
+  await press(page, `Swap ${doctor.name}`);
+  await press(page, new RegExp(exDoctor.name), 'radio');
+  await button(page, `Swap ${exDoctor.name}`).waitFor();
+  await press(page, 'Show');
+  await press(page, `Plan ${doctor.name}`);
+  await page.getByRole('tab', { name: /^Worklist.*0\/4/ }).waitFor();
+
+  await press(page, 'Back');
+  await press(page, 'Tour plan');
+  await press(page, 'Let the app choose the areas');
+  await press(page, 'Replan');
+  await seeExactly(page, 'Nobody would be short of visits.');
+  await press(page, 'Submit');
+  await seeExactly(page, 'Tour plan submitted');
+  await goOnline(page);
+  await sync(page);
+
+  const desk = await open(t, manager, 'Approvals', 1440);
+  await openRequest(desk, rep, /Tour plan/);
+  await seeExactly(desk, 'This plan reaches 8 of the month’s 8 visits.');
+  await seeExactly(desk, /^1 day: \d+ Apr$/);
 });
