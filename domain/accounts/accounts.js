@@ -40,6 +40,7 @@ export const mobile = field.optional(
 );
 
 export const newUser = firstAdmin.extend({
+  password: password.optional(),
   role: field.oneOf('Role', ROLES),
   managerId: field.optional(field.id('Manager')),
   territoryIds: field

@@ -1,4 +1,4 @@
-// Checks a password, and limits the guesses at it. Each device on which the user has signed in has
+// Checks a password or code, and limits the guesses at it. Each device on which the user has signed in has
 // a count of its own, so that a stranger's guesses cannot lock it out.
 import { sql } from '../db/sql.js';
 import { tooManyAttempts } from '../errors.js';
@@ -23,12 +23,13 @@ async function findAccount(tx, { email, deviceId = null }) {
     ),
     tx.row(
       sql`select ${USER_FIELDS}, password_hash,
+         (select code_hash from one_time_codes c where c.user_id = u.id and expires_at > app_now()) as code_hash,
          exists (select from devices d where d.rep_id = u.id and d.id = ${deviceId})
            or exists (select from sign_ins s where s.user_id = u.id and s.device_id = ${deviceId}) as known
-       from users u join credentials on user_id = id where email = ${email}`,
+       from users u left join credentials on user_id = id where email = ${email}`,
     ),
   ]);
-  const { passwordHash, known, ...user } = account ?? {};
+  const { passwordHash, codeHash, known, ...user } = account ?? {};
   const counter = known ? deviceId : STRANGERS;
   const own = counts.find(count => count.deviceId === counter)?.failures;
   const inAll = counts.reduce((sum, count) => sum + count.failures, 0);
@@ -37,7 +38,9 @@ async function findAccount(tx, { email, deviceId = null }) {
       `Too many failed sign-ins. Try again in ${FAILURE_WINDOW}.`,
     );
   // Only a deactivated user's own devices are told that the account exists.
-  return user.active || known ? { user, passwordHash, counter } : { counter };
+  return user.active || known
+    ? { user, passwordHash, codeHash, counter }
+    : { counter };
 }
 
 function noteFailure(tx, email, counter) {
@@ -53,16 +56,16 @@ function noteFailure(tx, email, counter) {
 
 // Hashing holds no connection. The account is read again afterwards, so neither a burst of
 // guesses nor a password changed meanwhile slips through. Resolves to `work`'s result, or null.
-// The user that `work` gets may be deactivated.
-export async function withPassword(database, attempt, work) {
-  const { email, password } = attempt;
+// The user that `work` gets may be deactivated. `secret` is {key, matches}: which stored hash, and its test.
+export async function withSecret(database, attempt, secret, work) {
+  const { email } = attempt;
   const before = await database.asSystem(tx => findAccount(tx, attempt));
-  const matches = await passwordMatches(before.passwordHash, password);
+  const matches = await secret.matches(before[secret.key]);
   return database.asSystem(async tx => {
     tx.send(lockAccount(email));
     tx.send(sql`select lock_sessions(id) from users where email = ${email}`);
-    const { user, passwordHash, counter } = await findAccount(tx, attempt);
-    if (!matches || passwordHash !== before.passwordHash) {
+    const { user, counter, ...hashes } = await findAccount(tx, attempt);
+    if (!matches || hashes[secret.key] !== before[secret.key]) {
       noteFailure(tx, email, counter);
       return null;
     }
@@ -71,4 +74,9 @@ export async function withPassword(database, attempt, work) {
     );
     return work(tx, user);
   });
+}
+
+export function withPassword(database, attempt, work) {
+  const matches = stored => passwordMatches(stored, attempt.password);
+  return withSecret(database, attempt, { key: 'passwordHash', matches }, work);
 }

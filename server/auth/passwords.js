@@ -21,8 +21,12 @@ export function endSessions(tx, userId, keptSessionId = null) {
   );
 }
 
+export const endCode = (tx, userId) =>
+  tx.send(sql`delete from one_time_codes where user_id = ${userId}`);
+
 export function storePassword(tx, userId, passwordHash, keptSessionId = null) {
   endSessions(tx, userId, keptSessionId);
+  endCode(tx, userId);
   tx.send(
     sql`insert into credentials as c (user_id, password_hash, changed_at) values (${userId}, ${passwordHash}, app_now())
      on conflict (user_id) do update set password_hash = excluded.password_hash, changed_at = later_than(c.changed_at)`,

@@ -4,15 +4,18 @@ import {
   passwordChange,
   ROLES,
 } from '../../domain/accounts/accounts.js';
+import { codeRequest, codeUse } from '../../domain/accounts/codes.js';
 import * as field from '../../domain/values/fields.js';
 import { companySetup } from '../../domain/company/settings.js';
 import { invalid, signInRequired } from '../errors.js';
 import { withPassword } from './attempts.js';
+import { issueCodes, redeemCode } from './codes.js';
 import { hashPassword, storePassword } from './passwords.js';
 import { refresh, signIn, signOut } from './sessions.js';
 import { completeSetup, needsSetup } from './setup.js';
 import { readSessionStatus } from './signIns.js';
 
+const deviceId = field.optional(field.name('Device id'));
 const withRefreshToken = z.object({
   refreshToken: field.name('Refresh token'),
 });
@@ -23,9 +26,7 @@ export default [
     url: '/auth/login',
     summary: 'Sign in',
     roles: 'public',
-    body: credentials.extend({
-      deviceId: field.optional(field.name('Device id')),
-    }),
+    body: credentials.extend({ deviceId }),
     handler: ({ database, body }) => signIn(database, body),
   },
   {
@@ -75,6 +76,25 @@ export default [
         return true;
       });
       if (!changed) throw invalid('The current password is not right');
+    },
+  },
+  {
+    method: 'POST',
+    url: '/one-time-codes',
+    summary: 'Issue one-time codes; a manager only for their reps',
+    roles: ['manager', 'admin'],
+    body: codeRequest,
+    handler: ({ tx, user, body }) => issueCodes(tx, user, body.userIds),
+  },
+  {
+    method: 'POST',
+    url: '/auth/code',
+    summary: 'Choose a password with a one-time code',
+    roles: 'public',
+    body: codeUse.extend({ deviceId }),
+    async handler({ database, body }) {
+      await redeemCode(database, body);
+      return {};
     },
   },
   {

@@ -1,4 +1,4 @@
-// What a restore must not undo: ended sessions, replaced passwords, access that was taken away,
+// What a restore must not undo: ended sessions and codes, replaced passwords, access that was taken away,
 // and what former reps' phones no longer hold: the work that they handed over, and their approvals.
 import { identifier, jsonList, sql } from '../db/sql.js';
 
@@ -123,6 +123,7 @@ const STEPS = [
 // Runs as the system, on the restored and migrated database.
 export async function carryOver(client, carried) {
   await client.query(sql`delete from tokens`);
+  await client.query(sql`delete from one_time_codes`);
   if (!carried) return;
   for (const [table, statement] of STEPS) {
     await client.query(

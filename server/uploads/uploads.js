@@ -167,7 +167,7 @@ export async function commit(transact, entity, bytes, choices) {
     );
     for (const [write, changes] of planner.writes()) {
       for (const some of chunk(changes.filter(isWrite), ROWS_PER_STATEMENT)) {
-        write(tx, some);
+        await write(tx, some);
         await breathe();
       }
     }

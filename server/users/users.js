@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import isEqual from 'lodash/isEqual.js';
 import pickBy from 'lodash/pickBy.js';
 import { audit } from '../audit.js';
-import { endSessions, storePassword } from '../auth/passwords.js';
+import { endCode, endSessions, storePassword } from '../auth/passwords.js';
 import { alphabetical, sql } from '../db/sql.js';
 import { conflict, invalid, notFound } from '../errors.js';
 import { checkDates, checkPastManagers, WAS_REP } from './postings.js';
@@ -9,11 +10,16 @@ import { checkDates, checkPastManagers, WAS_REP } from './postings.js';
 export const USER_FIELDS = sql`id, email, name, role, manager_id, territory_ids, active, joined_on, left_on,
   employee_code, mobile`;
 
+// For admins only: it reads as the system, which alone sees who has a password.
 export const listUsers = tx =>
-  tx.rows(sql`
-    select ${USER_FIELDS}, last_sync_at from users
+  tx.asSystem(() =>
+    tx.rows(sql`
+    select ${USER_FIELDS}, last_sync_at, id in (select user_id from credentials) as has_password,
+      id in (select user_id from one_time_codes where expires_at > app_now()) as has_code
+    from users
     left join (select rep_id, max(last_sync_at) as last_sync_at from devices group by rep_id) d on rep_id = id
-    order by ${alphabetical(sql`name`)}, id`);
+    order by ${alphabetical(sql`name`)}, id`),
+  );
 
 // A rep, or someone who has been one.
 export async function requireRep(tx, repId) {
@@ -25,7 +31,7 @@ export async function requireRep(tx, repId) {
 }
 
 // One change at a time, or two admins could remove each other, or two managers form a loop.
-const LOCK_USERS = sql`select pg_advisory_xact_lock(3, 0)`;
+export const lockUsers = tx => tx.send(sql`select pg_advisory_xact_lock(3, 0)`);
 
 // Only reps hold territories, and an admin reports to nobody: either would show a manager another team.
 const fittedToRole = ({ managerId = null, territoryIds = [], ...user }) => ({
@@ -75,12 +81,14 @@ const dateChanges = date =>
 
 export async function createUser(tx, { passwordHash, ...fields }) {
   const given = fittedToRole(fields);
-  tx.send(LOCK_USERS);
+  lockUsers(tx);
   await checkLinks(tx, given);
   const user = await tx.row(
-    sql`insert into users (${WRITTEN}) values (${valuesOf(given)}) returning ${USER_FIELDS}`,
+    sql`insert into users (id, ${WRITTEN}) values (${given.id ?? randomUUID()}, ${valuesOf(given)})
+      returning ${USER_FIELDS}`,
   );
-  await tx.asSystem(() => storePassword(tx, user.id, passwordHash));
+  if (passwordHash)
+    await tx.asSystem(() => storePassword(tx, user.id, passwordHash));
   audit(tx, 'user.create', user);
   return user;
 }
@@ -97,10 +105,13 @@ function withChange(before, change) {
   });
 }
 
+// Whoever issued a code may have no say over the user after such a change.
+const ENDS_CODE = ['active', 'role', 'managerId', 'email'];
+
 // Access changes at once. In reports a new role, manager or territory, or a return, counts from `effectiveOn`,
 // which is today unless given.
 export async function changeUser(tx, id, { passwordHash, ...change }) {
-  tx.send(LOCK_USERS);
+  lockUsers(tx);
   // Before the row's own lock: the same order as a sign-in, to avoid a deadlock.
   tx.send(sql`select lock_sessions(${id})`);
   const before = await tx.row(
@@ -138,6 +149,7 @@ export async function changeUser(tx, id, { passwordHash, ...change }) {
   await tx.asSystem(() => {
     if (passwordHash) storePassword(tx, id, passwordHash);
     else if (!user.active || user.role !== before.role) endSessions(tx, id);
+    if (ENDS_CODE.some(key => user[key] !== before[key])) endCode(tx, id);
   });
   audit(tx, 'user.change', {
     id,

@@ -46,7 +46,7 @@ test('only sign-in is public, only reps sync, and under /admin managers have onl
     if (roles === 'public')
       assert.match(
         url,
-        /^\/auth\/(login|refresh|logout|standing|unsent-work|setup)$/,
+        /^\/auth\/(login|code|refresh|logout|standing|unsent-work|setup)$/,
       );
     else if (url.startsWith('/sync/')) assert.deepEqual(roles, ['rep']);
     else if (/^\/(approvals|admin\/(reports|overview))/.test(url))

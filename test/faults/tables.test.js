@@ -113,7 +113,13 @@ test('a rep and a manager read nothing of another team, and a rep nothing of a c
 
 test('no role but the server’s own reads passwords or sessions', async () => {
   for (const user of [rep, manager, server.admin]) {
-    for (const name of ['credentials', 'tokens', 'sign_ins', 'installation'])
+    for (const name of [
+      'credentials',
+      'one_time_codes',
+      'tokens',
+      'sign_ins',
+      'installation',
+    ])
       assert.deepEqual(
         await as(user, sql`select 1 from ${identifier(name)}`),
         [],

@@ -222,7 +222,7 @@ test('the same large file, committed twice at once, is stored once', async () =>
 
 test('every template is a file that its upload reads whole', async () => {
   const uploads = await admin.get('/admin/master');
-  assert.equal(uploads.length, 8);
+  assert.equal(uploads.length, 9);
   for (const { entity } of uploads) {
     const report = await preview(
       entity,

@@ -6,6 +6,7 @@ import sales from './sales.js';
 import stockists from './stockists.js';
 import targets from './targets.js';
 import territories from './territories.js';
+import users from './users.js';
 
 export const UPLOADS = {
   territories,
@@ -13,6 +14,7 @@ export const UPLOADS = {
   chemists,
   stockists,
   products,
+  users,
   targets,
   sales,
   dispatches,
