@@ -112,6 +112,14 @@ begin
   account := act_as(who, at);
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.calls_on(ids uuid[])
+ RETURNS SETOF calls
+ LANGUAGE sql
+ STABLE
+AS $function$
+  select c.* from unnest(ids) known_as, lateral (select * from calls where outlet_id = known_as and not deleted offset 0) c
+$function$;
+
 CREATE OR REPLACE FUNCTION public.change_postings(who uuid, since date, change jsonb, at timestamp with time zone)
  RETURNS void
  LANGUAGE sql
@@ -415,8 +423,10 @@ begin
   select o.id, (
     select coalesce(json_agg(m.date order by m.date desc), '[]')
     from (
-      select c.date from calls c
-      where c.outlet_id = any (o.id || o.merged_ids) and c.time >= since - 1 and c.date >= since and c.outcome = 'met' and not c.deleted
+      select recent.date from unnest(o.id || o.merged_ids) known (id), lateral (
+        select c.date, c.outcome from calls c
+        where c.outlet_id = known.id and c.time >= since - 1 and not c.deleted offset 0) recent
+      where recent.date >= since and recent.outcome = 'met'
       union all (
         select last.date from unnest(o.id || o.merged_ids) known (id), lateral (
           select c.date from calls c
@@ -436,6 +446,7 @@ CREATE OR REPLACE FUNCTION public.outlet_recalls(ids uuid[], held_from date)
 AS $function$
 declare
   me uuid := my_id();
+  mine uuid[] := my_territories();
   this_month date := date_trunc('month', app_today()::timestamp);
 begin
   return query
@@ -447,12 +458,12 @@ begin
         c.date >= this_month or row_number() over newer <= 3
           or (outcome = 'met' and count(*) filter (where outcome = 'met') over newer = 1)
           or (orders <> '[]' and count(*) filter (where orders <> '[]') over newer = 1) as needed
-      from calls c where c.outlet_id = any (o.id || o.merged_ids) and not c.deleted
+      from calls_on(o.id || o.merged_ids) c
       window newer as (order by c.time desc rows unbounded preceding)
     ) v
     where v.rep_id <> me or v.date < held_from
   ) lacking
-  where o.id = any (ids) and o.territory_id = any (my_territories());
+  where o.id = any (ids) and o.territory_id = any (mine);
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.outlet_visits(outlet uuid)
@@ -463,8 +474,7 @@ CREATE OR REPLACE FUNCTION public.outlet_visits(outlet uuid)
 AS $function$
 begin
   return query
-  select (select coalesce(json_agg(visit_summary(c) order by c.time desc), '[]')
-    from calls c where c.outlet_id = any (o.id || o.merged_ids) and not c.deleted)
+  select (select coalesce(json_agg(visit_summary(c) order by c.time desc), '[]') from calls_on(o.id || o.merged_ids) c)
   from outlets o
   where o.id = outlet and (app_setting('app.role') = 'admin' or o.territory_id = any (my_territories()));
 end $function$;
