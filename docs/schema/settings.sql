@@ -11,10 +11,12 @@ CREATE TABLE settings (
   updated_at timestamp with time zone NOT NULL DEFAULT app_now(),
   exception_limits jsonb NOT NULL DEFAULT '{}'::jsonb,
   sample_limit integer,
+  target_basis text NOT NULL DEFAULT 'secondary'::text,
   CONSTRAINT settings_pkey PRIMARY KEY (id),
   CONSTRAINT settings_currency_check CHECK (currency ~ '^[A-Z]{3}$'::text),
   CONSTRAINT settings_id_check CHECK (id = 'company'::text),
   CONSTRAINT settings_sample_limit_check CHECK (sample_limit >= 0),
+  CONSTRAINT settings_target_basis_check CHECK (target_basis = ANY (ARRAY['primary'::text, 'secondary'::text])),
   CONSTRAINT settings_weekly_off_check CHECK (weekly_off <@ '{1,2,3,4,5,6,7}'::integer[]),
   CONSTRAINT settings_year_start_month_check CHECK (year_start_month >= 1 AND year_start_month <= 12)
 );

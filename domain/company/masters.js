@@ -28,6 +28,7 @@ export const sampleLimit = optional(
 export const product = z.object({
   name: field.name(),
   code: optional(field.name('Code')),
+  brand: optional(field.name('Brand')),
   packSize: field.text('Pack size', LIMITS.nameLength).default(''),
   price: typed(field.decimal('Price')),
   kind: field.oneOf('Kind', Object.keys(PRODUCT_KINDS)).optional(),

@@ -60,6 +60,7 @@ export const settings = describeTable('settings', {
   currency: 'text',
   weeklyOff: 'int[]',
   yearStartMonth: 'int',
+  targetBasis: 'text',
   sampleLimit: 'int',
 });
 
@@ -123,6 +124,7 @@ export const products = describeTable(
     id: 'uuid',
     name: 'text',
     code: 'text',
+    brand: 'text',
     packSize: 'text',
     price: 'numeric',
     kind: 'text',

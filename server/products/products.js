@@ -25,8 +25,14 @@ const findProduct = (tx, id) =>
 export async function saveProduct(tx, id, given) {
   const before = id && (await findProduct(tx, id));
   if (id && !before) throw notFound('There is no such product');
-  const { kind = 'product', sampleLimit } = { ...before, ...given };
-  const product = { ...given, kind, sampleLimit, id: id ?? randomUUID() };
+  const { kind = 'product', brand, sampleLimit } = { ...before, ...given };
+  const product = {
+    ...given,
+    kind,
+    brand,
+    sampleLimit,
+    id: id ?? randomUUID(),
+  };
   products.save(tx, [product]);
   audit(tx, 'product.save', {
     ...product,

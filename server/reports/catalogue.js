@@ -19,12 +19,14 @@ import targetAchievement from './definitions/targetAchievement.js';
 import visitFrequency from './definitions/visitFrequency.js';
 import visitRegister from './definitions/visitRegister.js';
 
-// Whatever can be added up by team can be added up at any level.
-const withHierarchy = report => ({
+// Whatever can be added up by team can be added up at any level, and by product likewise by brand.
+const SUBTOTALS = {
+  team: ['team', 'hierarchy'],
+  product: ['product', 'brand'],
+};
+const withSubtotals = report => ({
   ...report,
-  groupings: report.groupings.flatMap(by =>
-    by === 'team' ? [by, 'hierarchy'] : by,
-  ),
+  groupings: report.groupings.flatMap(by => SUBTOTALS[by] ?? by),
 });
 
 export const REPORTS = [
@@ -47,7 +49,7 @@ export const REPORTS = [
   callRegister,
   sampleRegister,
   visitRegister,
-].map(withHierarchy);
+].map(withSubtotals);
 
 export function findReport(name) {
   const report = REPORTS.find(other => other.name === name);

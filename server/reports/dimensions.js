@@ -8,6 +8,7 @@
 // - `labeller(tx, rows)`: resolves to a function from a row to its label in a chart.
 // - `ordered`: its values keep their own order and are not ranked. With `isTime` charts run along it.
 // - `param`, `label`, `schema`, `nameOf(tx, value)`: its filter, and what a value of it is called.
+// - `keyOf(value)`: the key that a value of its filter stands for, where the two differ.
 // - `picksReps`: its filter chooses the scope's reps, so every report takes it.
 // - `neverNull`: its filter takes 'none' as an ordinary value.
 import camelCase from 'lodash/camelCase.js';
@@ -166,6 +167,28 @@ export const DIMENSIONS = {
       text('packSize', 'Pack', sql`product.pack_size`, { under: 'product' }),
     ],
   },
+  brand: {
+    keys: ['brand_key'],
+    nameColumn: 'brand_name',
+    param: 'brand',
+    label: 'Brand',
+    schema: field.name('Brand'),
+    keyOf: name => sql`lower(${name})`,
+    nameOf: nameFrom(
+      key =>
+        sql`select min(brand) as name from products where lower(brand) = lower(${key})`,
+    ),
+    keyJoin: () => sql`left join (
+      select id as product_id, nullif(lower(brand), ${NONE}) as brand_key, brand as brand_name from products
+    ) brands using (product_id)`,
+    columns: () => [
+      text(
+        'brand',
+        'Brand',
+        sql`case when g.brand_key is null then 'No brand' else g.brand_name end`,
+      ),
+    ],
+  },
   outlet: {
     keys: ['outlet_id'],
     nameColumn: 'outlet_name',
@@ -318,6 +341,7 @@ export const GROUPINGS = {
   day: grouping('Day', 'day'),
   month: grouping('Month', 'month'),
   product: grouping('Product', 'product'),
+  brand: grouping('Brand', 'brand'),
   outlet: grouping('Outlet', 'outlet'),
   doctor: grouping('Doctor', 'doctor'),
   seller: grouping('Seller', 'seller'),

@@ -5,6 +5,9 @@ import { monthEnd, monthOf, monthStart } from '../../domain/dates/dates.js';
 import { DIMENSIONS, GROUPINGS } from './dimensions.js';
 import { NONE } from './none.js';
 
+// A subtotal opens on what it adds up.
+const MEMBERS = { team: 'rep', brand: 'product' };
+
 function filtersFor(row, name, { from, to }, report) {
   if (name === 'day') return { from: row.date, to: row.date };
   if (name === 'month') {
@@ -48,9 +51,10 @@ export function linker(
   const isFixed = name =>
     fixed.includes(name) || scope.filters[DIMENSIONS[name].param];
   const ends = report.endsAt && names.includes(report.endsAt);
-  const steps = names.includes('team')
-    ? ['rep', ...report.drill]
-    : report.drill;
+  const steps = [
+    ...names.flatMap(name => MEMBERS[name] ?? []),
+    ...report.drill,
+  ];
   const next = ends
     ? null
     : steps.find(step => !GROUPINGS[step].dimensions.every(isFixed));

@@ -28,6 +28,8 @@ export function createView(report, baseScope, by = report.groupings[0]) {
   const { dimensions } = GROUPINGS[by];
   const activeFilters = activeFiltersOf(report, baseScope.filters);
   const used = [...dimensions, ...activeFilters.map(({ name }) => name)];
+  // A brand's figures are those of its products.
+  if (used.includes('brand')) used.push('product');
   const scope = Object.freeze({
     ...baseScope,
     by,

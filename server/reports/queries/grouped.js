@@ -25,10 +25,10 @@ function groupedColumns({ measures }, dimensions, { sum, any } = AGGREGATED) {
   ];
 }
 
-const filterCondition = ({ keys: [key], value, neverNull }) =>
+const filterCondition = ({ keys: [key], value, keyOf, neverNull }) =>
   value === NONE && !neverNull
     ? sql`${identifier(key)} is null`
-    : sql`${identifier(key)} = ${value}`;
+    : sql`${identifier(key)} = ${keyOf?.(value) ?? value}`;
 
 function groupedFacts(view) {
   const { report, scope, by, dimensions, details, activeFilters } = view;
@@ -37,12 +37,10 @@ function groupedFacts(view) {
     ...groupedColumns(view, dimensions, isOnePerRow ? AS_THEY_ARE : AGGREGATED),
     ...details.map(aliased),
   ];
-  const keyJoins = partsOf(dimensions, 'keyJoin').map(keyJoin =>
-    keyJoin(scope),
-  );
-  const conditions = activeFilters
-    .filter(({ picksReps }) => !picksReps)
-    .map(filterCondition);
+  const filters = activeFilters.filter(({ picksReps }) => !picksReps);
+  const used = [...dimensions, ...filters.map(({ name }) => name)];
+  const keyJoins = partsOf(used, 'keyJoin').map(keyJoin => keyJoin(scope));
+  const conditions = filters.map(filterCondition);
   return sql`
     select ${join(columns)}
     from (${report.facts(scope)}) facts ${join(keyJoins, ' ')}

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import omit from 'lodash/omit.js';
 import { LIMITS } from '../../../domain/values/limits.js';
 import { sql } from '../../db/sql.js';
 import { products } from '../../db/tables.js';
@@ -42,6 +43,12 @@ const columns = {
     cell: cell.digits(),
     help: 'Lets a row rename its product.',
   },
+  brand: {
+    label: 'Brand',
+    names: ['brand', 'brand name, brand group, mother brand'],
+    cell: cell.text,
+    help: 'Targets and reports are added up by it.',
+  },
   isNew: {
     label: 'New',
     names: ['is new, new, new product, new launch'],
@@ -68,6 +75,10 @@ const columns = {
     help: 'What one doctor may get in a year, if not the company’s limit.',
   },
 };
+
+// In a file with no other name for its products, Brand is their name.
+const reinterpret = found =>
+  found.name?.includes(found.brand?.[0]) ? omit(found, 'brand') : found;
 
 function planner(stored, rows) {
   const named = indexBy(stored, product => fold(product.name));
@@ -99,6 +110,7 @@ function planner(stored, rows) {
         name: spelling(before?.name, name),
         code: spelling(before?.code, code),
         packSize: spelling(before?.packSize, packSize),
+        brand: spelling(before?.brand, values.brand),
         price,
         isNew,
         kind,
@@ -124,6 +136,7 @@ export default {
   summary:
     'A row with the code of a stored product, or with its name and pack size, updates it.',
   columns,
+  reinterpret,
   lock: lockTables('products'),
   load: tx => tx.rows(sql`select ${products.stored} from products`),
   planner,

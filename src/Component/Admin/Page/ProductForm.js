@@ -25,6 +25,7 @@ export default function ProductForm({ product, onClose }) {
     id,
     name = '',
     code,
+    brand,
     packSize = '',
     price = '',
     kind = 'product',
@@ -37,6 +38,7 @@ export default function ProductForm({ product, onClose }) {
     defaultValues: {
       name,
       code: code ?? '',
+      brand: brand ?? '',
       packSize,
       price: String(price),
       kind,
@@ -75,6 +77,12 @@ export default function ProductForm({ product, onClose }) {
         name="packSize"
         label="Pack size"
         placeholder="10 tablets"
+      />
+      <FormField
+        control={control}
+        name="brand"
+        label="Brand"
+        hint="Optional. Targets and reports are added up by it."
       />
       <FormField
         control={control}
