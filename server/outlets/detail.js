@@ -4,7 +4,7 @@ import { monthOf } from '../../domain/dates/dates.js';
 import { heldFrom } from '../../domain/days/days.js';
 import { historyIds } from '../../domain/outlets/merges.js';
 import { linkedOutlets } from '../../domain/outlets/territory.js';
-import { alphabetical, jsonList, sql } from '../db/sql.js';
+import { alphabetical, and, jsonList, sql } from '../db/sql.js';
 import { calls, sales } from '../db/tables.js';
 import { notFound } from '../errors.js';
 import { loadRows } from './rows.js';
@@ -38,12 +38,13 @@ async function linksOf(tx, outlet) {
   return { ...names, outlets: linkedOutlets(outlet, others) };
 }
 
-// Audits and sales cover the months that a phone holds, so that manager and rep see the same figures.
-export async function describeOutlet(tx, user, id) {
+// Without a period, audits and sales cover the months that a phone holds, so that manager and rep see the same figures.
+export async function describeOutlet(tx, user, id, period) {
   const { today } = user;
   const [outlet] = await loadRows(tx, today, sql`id = ${id}`);
   if (!outlet) throw notFound(NOT_THEIRS);
-  const from = heldFrom(today);
+  const from = period.from ?? heldFrom(today);
+  const { to } = period;
   const ids = historyIds(outlet);
 
   const [visible, summaries, links, audits, sold] = await Promise.all([
@@ -57,11 +58,13 @@ export async function describeOutlet(tx, user, id) {
       sql`select ${calls.shown}, (select name from route_areas a where a.id = route_area_id) as area_name
        from calls where rep_id = any (array(select rep_id from holdings
            where territory_id in (select territory_id from listings where outlet_id = any (${ids}))))
-         and date >= ${from} and not deleted and rcpa @> any (${ids.map(doctorId => JSON.stringify([{ doctorId }]))}::jsonb[])`,
+         and ${and(sql`date >= ${from}`, to && sql`date <= ${to}`)}
+         and not deleted and rcpa @> any (${ids.map(doctorId => JSON.stringify([{ doctorId }]))}::jsonb[])`,
     ),
     tx.rows(
       sql`select ${sales.shown} from counted_sales
-       where (from_outlet_id = any (${ids}) or to_outlet_id = any (${ids})) and month >= ${monthOf(from)}`,
+       where (from_outlet_id = any (${ids}) or to_outlet_id = any (${ids}))
+         and ${and(sql`month >= ${monthOf(from)}`, to && sql`month <= ${monthOf(to)}`)}`,
     ),
   ]);
   return {

@@ -79,7 +79,12 @@ export default [
     summary: 'An outlet with its visits, audits and sales',
     roles: OFFICE,
     params: byId,
-    handler: ({ tx, user, params }) => describeOutlet(tx, user, params.id),
+    query: z.object({
+      from: field.optional(field.date('From')),
+      to: field.optional(field.date('To')),
+    }),
+    handler: ({ tx, user, params, query }) =>
+      describeOutlet(tx, user, params.id, query),
   },
   {
     method: 'GET',

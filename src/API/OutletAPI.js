@@ -4,8 +4,8 @@ export const fetchOutlets = query((api, params) => api.get('/outlets', params));
 export const fetchSummary = query((api, territoryId) =>
   api.get('/outlets/summary', { territoryId }),
 );
-export const fetchOutlet = query((api, id) =>
-  api.get(`/outlets/${encodeURIComponent(id)}`),
+export const fetchOutlet = query((api, id, period) =>
+  api.get(`/outlets/${encodeURIComponent(id)}`, period),
 );
 export const fetchVisits = query((api, id) => api.get(`/outlets/${id}/visits`));
 

@@ -134,6 +134,21 @@ test('an outlet comes with its visits, audits and sales', async () => {
     sales.map(sale => sale.qty),
     [7],
   );
+
+  for (const [period, counts] of [
+    ['from=2027-02-01&to=2027-02-28', [0, 0]],
+    ['from=2027-03-01&to=2027-03-31', [1, 1]],
+    ['from=2027-03-20&to=2027-03-31', [0, 1]],
+  ]) {
+    const within = ({ id }) => manager.get(`/outlets/${id}?${period}`);
+    assert.deepEqual(
+      [
+        (await within(doctor)).audits.length,
+        (await within(stockist)).sales.length,
+      ],
+      counts,
+    );
+  }
 });
 
 test('a manager sees only the team’s outlets and changes none; a rep uses none of these routes', async () => {

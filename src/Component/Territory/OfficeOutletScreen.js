@@ -19,12 +19,13 @@ function withinPeriod({ outlet, visits: all }, period, onClear) {
   );
   return {
     visits,
+    periodName: period.name,
     summary: <PeriodVisits {...{ outlet, visits, period }} />,
     notice: (
       <Notice
         tone="info"
         icon="calendar-range"
-        message={`Visits, orders and samples are for ${period.name}.`}
+        message={`Visits, orders, samples and ${outlet.type === 'doctor' ? 'audits' : 'monthly sales'} are for ${period.name}.`}
         action={{ label: 'Show all dates', onPress: onClear }}
       />
     ),
@@ -37,7 +38,11 @@ export default function OfficeOutletScreen({ navigation, route }) {
   const update = useMutation(updateOutlet, { awaitRefetch: true });
   const isAdmin = useUser().role === 'admin';
   const directory = useDirectory();
-  const detail = useQuery(fetchOutlet, [outletId]);
+  const period = isDate(from) && isDate(to) && { from, to };
+  const detail = useQuery(
+    fetchOutlet,
+    period ? [outletId, period] : [outletId],
+  );
 
   if (!detail.data || !directory.data) {
     return (
@@ -49,11 +54,10 @@ export default function OfficeOutletScreen({ navigation, route }) {
   return (
     <OutletView
       {...detail.data}
-      {...(isDate(from) &&
-        isDate(to) &&
+      {...(period &&
         withinPeriod(
           detail.data,
-          { from, to, name: periodName({ from, to }, format) },
+          { ...period, name: periodName(period, format) },
           () => navigation.setParams({ from: undefined, to: undefined }),
         ))}
       products={keyBy(directory.data.products, 'id')}

@@ -11,14 +11,18 @@ import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { TYPE_ICONS } from '../words';
 
-export default function OutletAudit({ audit, products }) {
+export default function OutletAudit({ audit, products, periodName }) {
   const navigation = useNavigation();
   const format = useFormat();
   if (!audit) {
     return (
       <Empty
         icon="chart-donut"
-        title="No recent audit names this doctor"
+        title={
+          periodName
+            ? 'No audit in this period names this doctor'
+            : 'No recent audit names this doctor'
+        }
         message="Prescription audits are taken during calls on chemists."
       />
     );
@@ -40,7 +44,9 @@ export default function OutletAudit({ audit, products }) {
           <Stack grow gap={2}>
             <Text variant="title">Our share of prescriptions</Text>
             <Text variant="detail">{against(audit)}</Text>
-            <Text variant="detail">This month and the three before it</Text>
+            <Text variant="detail">
+              {periodName ?? 'This month and the three before it'}
+            </Text>
           </Stack>
         </Row>
         <BarChart

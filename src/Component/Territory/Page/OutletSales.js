@@ -6,14 +6,18 @@ import { Grid } from '../../../Control/Layout/Layout';
 import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 
-export default function OutletSales({ months, products }) {
+export default function OutletSales({ months, products, periodName }) {
   const format = useFormat();
   if (!months.length) {
     return (
       <Empty
         icon="chart-bar"
-        title="No recent sales name this outlet"
-        message="Sales that reps enter or an admin uploads show here for four months."
+        title={
+          periodName
+            ? 'No sales in this period name this outlet'
+            : 'No recent sales name this outlet'
+        }
+        message={`Sales that reps enter or an admin uploads show here${periodName ? '' : ' for four months'}.`}
       />
     );
   }

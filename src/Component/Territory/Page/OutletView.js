@@ -48,6 +48,7 @@ export default function OutletView({
   onStartCall,
   notice,
   summary,
+  periodName,
 }) {
   const navigation = useNavigation();
   const { params } = useRoute();
@@ -151,8 +152,8 @@ export default function OutletView({
       )}
       {tab === 'visits' && <VisitHistory visits={visits} products={products} />}
       {tab === 'orders' && <OrderHistory orders={orders} products={products} />}
-      {tab === 'audit' && <OutletAudit audit={audit} products={products} />}
-      {tab === 'sales' && <OutletSales months={months} products={products} />}
+      {tab === 'audit' && <OutletAudit {...{ audit, products, periodName }} />}
+      {tab === 'sales' && <OutletSales {...{ months, products, periodName }} />}
     </TabbedScreen>
   );
 }
