@@ -15,7 +15,7 @@ import { refresh, signIn, signOut } from './sessions.js';
 import { completeSetup, needsSetup } from './setup.js';
 import { readSessionStatus } from './signIns.js';
 
-const deviceId = field.optional(field.name('Device id'));
+const FROM_DEVICE = { deviceId: field.optional(field.name('Device id')) };
 const withRefreshToken = z.object({
   refreshToken: field.name('Refresh token'),
 });
@@ -26,7 +26,7 @@ export default [
     url: '/auth/login',
     summary: 'Sign in',
     roles: 'public',
-    body: credentials.extend({ deviceId }),
+    body: credentials.extend(FROM_DEVICE),
     handler: ({ database, body }) => signIn(database, body),
   },
   {
@@ -91,7 +91,7 @@ export default [
     url: '/auth/code',
     summary: 'Choose a password with a one-time code',
     roles: 'public',
-    body: codeUse.extend({ deviceId }),
+    body: codeUse.extend(FROM_DEVICE),
     async handler({ database, body }) {
       await redeemCode(database, body);
       return {};

@@ -1,9 +1,29 @@
+import { XLSX_TYPE } from '../../domain/values/mediaTypes.js';
 import { DIRECTORY, mutation, query } from './endpoints.js';
 
 export const fetchUsers = query(api => api.get('/admin/users'));
 export const saveUser = mutation(
   (api, id, user) =>
     id ? api.patch(`/admin/users/${id}`, user) : api.post('/admin/users', user),
+  [DIRECTORY],
+);
+export const saveUsersExport = (api, files) =>
+  api.authorized(headers =>
+    files.saveDownload({
+      name: 'users.xlsx',
+      type: XLSX_TYPE,
+      url: api.urlOf('/admin/users/export?format=xlsx'),
+      headers,
+    }),
+  );
+export const issueCodes = mutation((api, userIds) =>
+  api.post('/one-time-codes', { userIds }),
+);
+export const fetchHandover = query((api, id, date) =>
+  api.get(`/admin/users/${id}/handover`, { date }),
+);
+export const saveHandover = mutation(
+  (api, id, handover) => api.post(`/admin/users/${id}/handover`, handover),
   [DIRECTORY],
 );
 export const saveProduct = mutation(

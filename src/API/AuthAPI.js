@@ -34,5 +34,6 @@ export async function handOver(api, deviceKey, lists) {
 export const fetchSetup = api => api.open('get', '/auth/setup');
 export const completeSetup = (api, admin) =>
   api.open('post', '/auth/setup', admin);
+export const redeemCode = (api, use) => api.open('post', '/auth/code', use);
 export const changePassword = (api, passwords) =>
   api.post('/auth/password', passwords);

@@ -210,6 +210,14 @@ export const signIn =
     dispatch(tidyUp());
   };
 
+export const redeemCode =
+  ({ server, ...use }) =>
+  (dispatch, getState, { device, vault }) =>
+    AuthAPI.redeemCode(createClient({ server, device }), {
+      ...use,
+      deviceId: vault.read().deviceId,
+    });
+
 // Unsent work stays in storage, and goes when its user next signs in.
 export const signOut = () => async (dispatch, getState, services) => {
   const { api, vault } = services;

@@ -79,9 +79,9 @@ test('an admin adds a user, sets a rate, and adds and removes a territory, by ke
 
   await enter('link', 'Users');
   await enter('button', 'Add user');
-  await typeInto(field('Name'), 'Kiran Rao', 'Tab');
   // Enter saves, and a field that is still missing takes the focus.
-  await typeInto(field('E-mail'), 'kiran@example.com', 'Enter');
+  await typeInto(field('Name'), 'Kiran Rao', 'Enter');
+  await typeInto(field('E-mail'), 'kiran@example.com', 'Tab');
   await typeInto(field('Password'), 'a long password', 'Tab');
   await enter('button', 'Reports to: No manager');
   await typeInto(named('searchbox', 'Search'), 'manager1', 'Enter');

@@ -1,6 +1,6 @@
 import keyBy from 'lodash/keyBy.js';
 import { useState } from 'react';
-import { fetchUsers } from '../../API/AdminAPI.js';
+import { fetchUsers, issueCodes, saveUsersExport } from '../../API/AdminAPI.js';
 import DataTable from '../../Content/DataTable';
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
@@ -10,10 +10,15 @@ import { Row, Stack } from '../../Control/Layout/Layout';
 import Pill from '../../Control/Display/Pill';
 import Search from '../../Control/Form/Search';
 import Text from '../../Control/Display/Text';
+import { toastFailure } from '../../Control/Overlay/toast';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useQuery } from '../../Hooks/useServer.js';
+import { useMutation, useQuery } from '../../Hooks/useServer.js';
+import { useServices } from '../../Hooks/useServices.js';
+import CodeSheet from '../Codes/CodeSheet';
+import NewUserCodes from '../Codes/NewUserCodes';
 import { filterBy } from './filterBy';
+import HandoverForm from './Page/HandoverForm';
 import UserForm from './Page/UserForm';
 import { ROLE_LABELS } from './roles';
 
@@ -28,12 +33,15 @@ const nameOf = ({ name, email, employeeCode }) => (
   </Stack>
 );
 
-const statusOf = ({ active }) => (
-  <Pill
-    label={active ? 'Active' : 'Deactivated'}
-    tone={active ? 'success' : 'neutral'}
-  />
-);
+const statusOf = ({ active, hasPassword }) =>
+  active && !hasPassword ? (
+    <Pill label="No password" tone="warning" />
+  ) : (
+    <Pill
+      label={active ? 'Active' : 'Deactivated'}
+      tone={active ? 'success' : 'neutral'}
+    />
+  );
 
 function describe(users, territories) {
   const named = keyBy([...users, ...territories], 'id');
@@ -46,12 +54,16 @@ function describe(users, territories) {
   }));
 }
 
-export default function UsersScreen() {
+export default function UsersScreen({ navigation }) {
   const users = useQuery(fetchUsers);
   const directory = useDirectory();
   const format = useFormat();
   const [query, setQuery] = useState('');
   const [editing, setEditing] = useState(null);
+  const [handingOver, setHandingOver] = useState(null);
+  const [issued, setIssued] = useState(null);
+  const issue = useMutation(issueCodes);
+  const { api, device } = useServices();
   const territories = directory.data?.territories ?? [];
 
   const columns = [
@@ -76,6 +88,21 @@ export default function UsersScreen() {
           onPress={() => setEditing({})}
         />
       </Row>
+      <Row wrap>
+        <Button
+          variant="text"
+          icon="file-upload-outline"
+          title="Upload users"
+          onPress={() => navigation.navigate('Upload', { entity: 'users' })}
+        />
+        <Button
+          variant="text"
+          icon="download"
+          title="Export"
+          onPress={() => saveUsersExport(api, device.files).catch(toastFailure)}
+        />
+      </Row>
+      <NewUserCodes />
       <Loadable {...users}>
         {list => (
           <DataTable
@@ -104,9 +131,23 @@ export default function UsersScreen() {
           user={editing}
           users={users.data ?? []}
           territories={territories}
+          onNeedsCode={({ id }) => issue([id]).then(setIssued, toastFailure)}
+          onHandOver={() => {
+            setHandingOver(editing);
+            setEditing(null);
+          }}
           onClose={() => setEditing(null)}
         />
       )}
+      {handingOver && directory.data && (
+        <HandoverForm
+          rep={handingOver}
+          users={users.data ?? []}
+          directory={directory.data}
+          onClose={() => setHandingOver(null)}
+        />
+      )}
+      {issued && <CodeSheet issued={issued} onClose={() => setIssued(null)} />}
     </Screen>
   );
 }

@@ -43,6 +43,7 @@ const LABELS = {
   leftOn: 'last working day',
   qty: 'quantity',
   territoryIds: 'territories',
+  userIds: 'for',
   unclassed: 'no class',
   yearStartMonth: 'year starts in',
 };

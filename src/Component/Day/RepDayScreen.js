@@ -13,6 +13,7 @@ import AmendLeaveSheet from '../Leave/Page/AmendLeaveSheet';
 import LockAgain from '../Unlocks/Items/LockAgain';
 import UnlockSheet from '../Unlocks/Page/UnlockSheet';
 import RemoteDay from './Page/RemoteDay';
+import RepActions from './Page/RepActions';
 
 function Unlocking({ repId, day, detail }) {
   const format = useFormat();
@@ -107,6 +108,7 @@ export default function RepDayScreen({ navigation, route: { params } }) {
           </>
         )}
       </RemoteDay>
+      <RepActions rep={rep} />
     </Screen>
   );
 }

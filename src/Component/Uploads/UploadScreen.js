@@ -5,6 +5,7 @@ import Button from '../../Control/Button/Button';
 import ChipGroup from '../../Control/Button/ChipGroup';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useQuery } from '../../Hooks/useServer.js';
+import NewUserCodes from '../Codes/NewUserCodes';
 import ColumnGuide from './Page/ColumnGuide';
 import Counts from './Page/Counts';
 import Decisions from './Page/Decisions';
@@ -66,6 +67,7 @@ export default function UploadScreen({ navigation, route }) {
               onChange={entity => navigation.setParams({ entity })}
             />
             <FileStatus {...upload} />
+            {kind.entity === 'users' && !isReviewing && <NewUserCodes />}
             {report && <Counts report={report} />}
             {source && step !== 'commit' && (
               <Decisions

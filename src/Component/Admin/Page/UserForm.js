@@ -9,6 +9,8 @@ import {
 import { optional } from '../../../../domain/values/fields.js';
 import { saveUser } from '../../../API/AdminAPI.js';
 import FormSheet from '../../../Content/FormSheet';
+import Button from '../../../Control/Button/Button';
+import { Row } from '../../../Control/Layout/Layout';
 import DateField from '../../../Control/Form/DateField';
 import FormField from '../../../Control/Form/FormField';
 import Notice from '../../../Control/Display/Notice';
@@ -20,7 +22,9 @@ import { useDirectory } from '../../../Hooks/useDirectory.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useMutation } from '../../../Hooks/useServer.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
+import IssueCode from '../../Codes/IssueCode';
 import { ROLE_LABELS } from '../roles';
+import { managerOptions, territoryOptions } from './userOptions';
 
 const ROLE_OPTIONS = ROLES.map(value => ({ value, label: ROLE_LABELS[value] }));
 const BLANK = {
@@ -31,14 +35,25 @@ const BLANK = {
   territoryIds: [],
   active: true,
 };
-const existingUser = userChange.extend({ password: optional(password) });
+const mayBeBlank = {
+  password: optional(password).transform(typed => typed ?? undefined),
+};
+const addedUser = newUser.extend(mayBeBlank);
+const existingUser = userChange.extend(mayBeBlank);
 
-export default function UserForm({ user, users, territories, onClose }) {
+export default function UserForm({
+  user,
+  users,
+  territories,
+  onNeedsCode,
+  onHandOver,
+  onClose,
+}) {
   const save = useMutation(saveUser);
   const format = useFormat();
   const today = useDirectory().data?.today;
   const form = useSubmit({
-    schema: user.id ? existingUser : newUser,
+    schema: user.id ? existingUser : addedUser,
     defaultValues: {
       ...BLANK,
       joinedOn: today,
@@ -51,9 +66,13 @@ export default function UserForm({ user, users, territories, onClose }) {
     },
     onlyTouched: Boolean(user.id),
     async onValid({ leftOn, ...values }, { getValues }) {
-      await save(user.id, getValues('active') ? values : { ...values, leftOn });
+      const saved = await save(
+        user.id,
+        getValues('active') ? values : { ...values, leftOn },
+      );
       toast(`${values.name ?? user.name} saved`);
       onClose();
+      if (!user.id && !values.password) onNeedsCode(saved);
     },
   });
   const { control } = form;
@@ -66,27 +85,27 @@ export default function UserForm({ user, users, territories, onClose }) {
       managerId !== (user.managerId ?? '') ||
       xor(territoryIds, user.territoryIds).length > 0);
 
-  const managers = users
-    .filter(
-      other =>
-        other.role !== 'rep' &&
-        other.id !== user.id &&
-        (other.active || other.id === user.managerId),
-    )
-    .map(({ id, name, email }) => ({ value: id, label: name, detail: email }));
-
-  const holdersOf = territoryId =>
-    users
-      .filter(other => other.active && other.territoryIds.includes(territoryId))
-      .map(other => other.name)
-      .join(', ') || 'Vacant';
-
   return (
     <FormSheet
       form={form}
       title={user.id ? user.name : 'Add user'}
       onClose={onClose}
     >
+      {user.active && (
+        <Row wrap>
+          <IssueCode user={user} disabled={form.dirty} />
+          {user.role === 'rep' && (
+            <Button
+              grow
+              variant="secondary"
+              icon="account-switch-outline"
+              title="Hand over"
+              disabled={form.dirty}
+              onPress={onHandOver}
+            />
+          )}
+        </Row>
+      )}
       <FormField control={control} name="name" label="Name" />
       <FormField
         control={control}
@@ -104,7 +123,7 @@ export default function UserForm({ user, users, territories, onClose }) {
         hint={
           user.id
             ? 'Leave blank to keep it. A new one ends their sessions.'
-            : 'At least 8 characters'
+            : 'Leave blank, and they choose their own with a one-time code'
         }
       />
       <FormField
@@ -120,7 +139,10 @@ export default function UserForm({ user, users, territories, onClose }) {
           name="managerId"
           as={PickerField}
           label="Reports to"
-          options={[{ value: '', label: 'No manager' }, ...managers]}
+          options={[
+            { value: '', label: 'No manager' },
+            ...managerOptions(users, user),
+          ]}
           placeholder="No manager"
           hint="With no manager, an admin approves their requests"
         />
@@ -133,11 +155,7 @@ export default function UserForm({ user, users, territories, onClose }) {
           multiple
           label="Territories"
           placeholder="None"
-          options={territories.map(({ id, name }) => ({
-            value: id,
-            label: name,
-            detail: holdersOf(id),
-          }))}
+          options={territoryOptions(territories, users)}
           hint={
             territories.length
               ? undefined

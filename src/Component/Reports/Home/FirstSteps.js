@@ -29,7 +29,7 @@ const STEPS = [
     screen: 'Upload',
     icon: 'file-upload-outline',
     title: 'Bring in doctors, chemists and stockists',
-    detail: 'From CSV files. Reps can add their own too',
+    detail: 'From Excel or CSV files. Reps can add their own too',
   },
   {
     screen: 'Allowances',
@@ -40,8 +40,8 @@ const STEPS = [
   {
     screen: 'Users',
     icon: 'account-plus-outline',
-    title: 'Bring in your first rep',
-    detail: 'This page then shows how the field is doing',
+    title: 'Bring in your reps and managers',
+    detail: 'From a staff list, or one by one',
   },
 ];
 

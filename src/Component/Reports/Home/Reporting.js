@@ -1,11 +1,17 @@
+import keyBy from 'lodash/keyBy.js';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import Button from '../../../Control/Button/Button';
 import Card from '../../../Control/Display/Card';
 import Donut from '../../../Control/Chart/Donut';
 import Chip from '../../../Control/Button/Chip';
+import IconButton from '../../../Control/Button/IconButton';
 import { Row, Stack } from '../../../Control/Layout/Layout';
 import Segmented from '../../../Control/Tabs/Segmented';
 import Text from '../../../Control/Display/Text';
+import { toastFailure } from '../../../Control/Overlay/toast';
+import { dial } from '../../../Core/dial';
+import { useDirectory } from '../../../Hooks/useDirectory.js';
 import { reportLink, useOpenLink } from '../useOpenLink';
 
 const DAYS = [
@@ -15,6 +21,7 @@ const DAYS = [
 
 export default function Reporting({ days }) {
   const open = useOpenLink();
+  const users = keyBy(useDirectory().data?.users, 'id');
   const [shown, setShown] = useState(0);
   const { date, closed, working, silent, away, silentReps } = days[shown];
   const due = closed + working + silent;
@@ -63,13 +70,24 @@ export default function Reporting({ days }) {
           <Text variant="detail">{`Nothing yet from${others ? ` these and ${others} more` : ''}:`}</Text>
           <Row wrap gap={0}>
             {silentReps.map(({ repId, rep }) => (
-              <Chip
-                key={repId}
-                label={rep}
-                onPress={() =>
-                  open({ screen: 'RepDay', params: { repId, date } })
-                }
-              />
+              <Row key={repId} wrap gap={0} style={styles.rep}>
+                <Chip
+                  label={rep}
+                  onPress={() =>
+                    open({ screen: 'RepDay', params: { repId, date } })
+                  }
+                />
+                {users[repId]?.mobile ? (
+                  <IconButton
+                    icon="phone-outline"
+                    tone="accent"
+                    label={`Ring ${rep}`}
+                    onPress={() =>
+                      dial(users[repId].mobile).catch(toastFailure)
+                    }
+                  />
+                ) : null}
+              </Row>
             ))}
           </Row>
         </Stack>
@@ -77,3 +95,5 @@ export default function Reporting({ days }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ rep: { maxWidth: '100%' } });
