@@ -61,6 +61,13 @@ export const redo = ({ edits, past, future }) =>
       }
     : { edits, past, future };
 
+// Brings back edits that were kept on the device, as a step that can be undone.
+export const restore = ({ edits, past }, kept) => ({
+  edits: new Map([...kept, ...edits]),
+  past: [...past, edits],
+  future: [],
+});
+
 // Drops the edits that `matches`, as a step that can be undone.
 export const discard = ({ edits, past }, matches) => ({
   edits: new Map([...edits].filter(([, edit]) => !matches(edit))),

@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import Avatar from '../Content/Avatar';
 import Shell from '../Content/Shell';
+import { unsavedMessage } from '../Content/unsaved';
 import { takeFocus } from '../Control/Form/focus';
 import Icon from '../Control/Display/Icon';
 import { Row, Stack } from '../Control/Layout/Layout';
@@ -91,6 +92,15 @@ function Menu({ shown, covering }) {
       confirmLabel: 'Sign out',
     };
     if (unsent && !(await confirm(question))) {
+      return;
+    }
+    const unsaved = {
+      title: 'Sign out without saving?',
+      message: unsavedMessage(),
+      confirmLabel: 'Sign out',
+      cancelLabel: 'Keep editing',
+    };
+    if (unsaved.message && !(await confirm(unsaved))) {
       return;
     }
     await dispatch(signOut()).catch(toastFailure);

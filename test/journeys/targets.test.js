@@ -5,10 +5,11 @@ import {
   goOnline,
   launchBrowser,
   seriousFaults,
+  signIn,
 } from '../support/browser.js';
 import { addRep, addUser, setUpCompany } from '../support/company.js';
-import { pageOf, press } from '../support/controls.js';
-import { ADMIN, startServer } from '../support/server.js';
+import { openMenuEntry, pageOf, press } from '../support/controls.js';
+import { ADMIN, PASSWORD, startServer } from '../support/server.js';
 
 let server, browser, company, teammate;
 
@@ -155,7 +156,7 @@ test('the grid works by keyboard, refuses bad cells, undoes, and asks before lea
   await page.close();
 });
 
-test('a block pasted with its names and headings lands by them, and says what it left out', async () => {
+test('a block pasted with its names and headings lands by them, and stays until it is saved or discarded', async () => {
   const page = await open(
     ADMIN.email,
     1440,
@@ -180,6 +181,32 @@ test('a block pasted with its names and headings lands by them, and says what it
       ['1', '2', '3'],
     ],
   );
+
+  await page.setViewportSize({ width: 1024, height: 768 });
+  const name = page
+    .getByRole('button', { name: 'Rep: Ravi Rep' })
+    .getByText('Ravi Rep');
+  assert.ok(await name.evaluate(text => text.scrollWidth <= text.clientWidth));
+
+  page.on('dialog', dialog => dialog.accept());
+  await page.reload();
+  await shows(page, '5 unsaved changes restored');
+  await press(page, 'Sign out');
+  await shows(page, 'Sign out without saving?');
+  await press(page, 'Sign out');
+  await page.getByLabel('Password', { exact: true }).waitFor();
+  await signIn(page, { email: ADMIN.email, password: PASSWORD });
+  await page.goto(`/app/targets?repId=${company.rep.id}&month=2026-04`);
+  await shows(page, '5 unsaved changes');
+  await cell(page, 0, 0).waitFor();
+  assert.deepEqual(await firstThree('Tussin'), ['1', '2', '3']);
+
+  await openMenuEntry(page, 'Activity norms');
+  await page.getByRole('dialog').getByText('Discard', { exact: true }).click();
+  await page.waitForURL('**/norms');
+  await openMenuEntry(page, 'Targets');
+  await cell(page, 0, 0).waitFor();
+  await shows(page, 'No unsaved changes');
   await page.close();
 });
 

@@ -3,9 +3,12 @@ import { createHash } from 'node:crypto';
 import mapKeys from 'lodash/mapKeys.js';
 import maxBy from 'lodash/maxBy.js';
 import memoize from 'lodash/memoize.js';
+import {
+  looksLikeMonth,
+  monthInHeading,
+} from '../../../domain/dates/written.js';
 import { invalid, tooLarge } from '../../errors.js';
 import { quoted } from '../faults.js';
-import { looksLikeMonth } from './dates.js';
 import { tidy, unescaped, word } from './text.js';
 
 export const MOST_COLUMNS = 500;
@@ -14,7 +17,6 @@ const LONGEST_HEADING = 100;
 const REMARK = /[([].*[)\]]/;
 const SCALED =
   /\b(lakhs?|lacs?|crores?|cr|thousands?|000s?|millions?|mn|miles?|paise)\b/i;
-const QUANTITY = /\b(target|qty|quantity|units)\b|[()]/gi;
 
 export const headingOf = cell => tidy(unescaped(cell.trim()));
 
@@ -40,7 +42,7 @@ function headingsOf(cells) {
       id: word(name),
       whole,
       short: word(text.replace(REMARK, '')),
-      month: text.replace(QUANTITY, '').trim(),
+      month: monthInHeading(text),
     };
   });
 }

@@ -2,12 +2,13 @@
 import mapKeys from 'lodash/mapKeys.js';
 import omit from 'lodash/omit.js';
 import sumBy from 'lodash/sumBy.js';
+import { looksLikeMonth, ordersShown } from '../../../domain/dates/written.js';
 import { LIMITS } from '../../../domain/values/limits.js';
 import { invalid, Refusal, tooLarge } from '../../errors.js';
 import { attempt, quoted } from '../faults.js';
 import { createQuestions } from '../questions.js';
 import { openCsv } from './csv.js';
-import { looksLikeMonth, ordersShown, readMonth } from './dates.js';
+import { readMonth } from './dates.js';
 import { checkHeader, findHeader, headingOf } from './header.js';
 import { isNumber } from './numbers.js';
 import { orRefuse, rowReader } from './readRow.js';

@@ -1,9 +1,9 @@
 // From a row's cells to its typed values.
 import countBy from 'lodash/countBy.js';
 import maxBy from 'lodash/maxBy.js';
+import { ordersShown } from '../../../domain/dates/written.js';
 import { invalid } from '../../errors.js';
 import { attempt, quoted, reject } from '../faults.js';
-import { ordersShown } from './dates.js';
 import { marksShown } from './numbers.js';
 import { isBlank, NO_RESULT, unescaped } from './text.js';
 

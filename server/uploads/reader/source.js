@@ -1,7 +1,7 @@
 // Tells the preview how a file was taken, so that the admin can see it and change it.
 import maxBy from 'lodash/maxBy.js';
+import { looksLikeMonth } from '../../../domain/dates/written.js';
 import { UPLOADS } from '../entities/index.js';
-import { looksLikeMonth } from './dates.js';
 import { asHeader } from './header.js';
 
 const SAMPLES = { count: 3, withinRows: 200, length: 40 };

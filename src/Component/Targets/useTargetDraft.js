@@ -5,6 +5,7 @@ import { saveTargets } from '../../API/TargetsAPI.js';
 import { toast } from '../../Control/Overlay/toast';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useMutation } from '../../Hooks/useServer.js';
+import useKeptEdits from './useKeptEdits';
 
 // The unsaved cells and their saving. `clashes` are the cells that someone else changed first.
 export default function useTargetDraft() {
@@ -17,8 +18,15 @@ export default function useTargetDraft() {
   const sending = useRef(false);
   const pending = useMemo(() => drafts.pendingEdits(draft), [draft]);
 
+  const keep = useKeptEdits(kept => {
+    change(drafts.restore, kept);
+    toast(`${format.count(kept.size, 'unsaved change')} restored`);
+  });
+
   function change(step, ...given) {
+    const { edits } = latest.current;
     latest.current = step(latest.current, ...given);
+    keep(edits, latest.current.edits);
     setDraft(latest.current);
   }
 

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy.js';
 import unzip from 'lodash/unzip.js';
 import { useMemo } from 'react';
 import { sumMoney } from '../../../domain/values/money.js';
@@ -51,6 +52,28 @@ function shownCell({ key, entry }, edit, measure, format) {
 
 const total = cells => sumMoney(cells.map(cell => cell.figure ?? 0));
 
+function totalsOf(rows) {
+  const cells = unzip(rows.map(row => row.cells)).map(total);
+  return { cells, total: sumMoney(cells) };
+}
+
+// A brand's products come together where its first one stood, with a subtotal if there are several.
+function byBrand(rows, { productById }) {
+  const brandOf = row => productById[row.key]?.brand;
+  const groups = Object.values(
+    groupBy(rows, row => `:${brandOf(row)?.toLowerCase() ?? row.key}`),
+  );
+  const after = new Map(
+    groups
+      .filter(group => group.length > 1)
+      .map(group => [
+        group.at(-1).key,
+        { label: `${brandOf(group[0])} subtotal`, ...totalsOf(group) },
+      ]),
+  );
+  return { rows: groups.flat(), totals: { ...totalsOf(rows), after } };
+}
+
 // Gives `edits` → the row as shown, and the same object while its own edits stay, so that a
 // keystroke draws one row again rather than all.
 function rowViewer(row, measure, format) {
@@ -85,9 +108,12 @@ export default function useTargetRows({
       .filter(row => `${row.label} ${row.detail}`.toLowerCase().includes(words))
       .map(row => rowViewer(row, measure, format));
   }, [targets, choices, view, search, measure, format]);
-  return useMemo(() => {
-    const rows = viewers.map(show => show(edits));
-    const cells = unzip(rows.map(row => row.cells)).map(total);
-    return { rows, totals: { cells, total: sumMoney(cells) } };
-  }, [viewers, edits]);
+  return useMemo(
+    () =>
+      byBrand(
+        viewers.map(show => show(edits)),
+        choices,
+      ),
+    [viewers, edits, choices],
+  );
 }

@@ -23,13 +23,14 @@ export function EdgeRow({ side, index, head, texts, total, lit }) {
 export const BodyRow = memo(function BodyRow({
   row,
   index,
+  place,
   format,
   lit,
   left,
   right,
 }) {
   return (
-    <div role="row" aria-rowindex={index + 2}>
+    <div role="row" aria-rowindex={place}>
       <div
         role="rowheader"
         className={lit ? 'head lit' : 'head'}

@@ -14,8 +14,9 @@ const cellUnder = ({ target: { dataset } }) =>
 
 // A grid of figures, edited by keyboard and clipboard. Only the rows in view are drawn.
 // `rows` are {key, label, detail, total, cells: [{figure, text, changed, note, error}]}, and `totals`
-// is {cells, total}. `onEnter([{row, col, text}])` returns false if a cell refused its text.
-// `columnNamed(heading)` is the index of the column that a pasted heading means, or -1.
+// is {cells, total, after}, where `after` maps a row's key to the subtotal {label, cells, total} below it.
+// `onEnter([{row, col, text}])` returns false if a cell refused its text.
+// `naming` says what pasted names and headings mean; see pasteByName.js.
 export default function Spreadsheet({
   label,
   corner,
@@ -41,9 +42,12 @@ export default function Spreadsheet({
   const active = rows[at.row].cells[at.col];
   const error = !typing && active.error;
 
-  const { box, widthRules } = layOut({ rows, totals, format }, frame.width);
-  const first = Math.max(0, Math.min(topRow, size.rows - 1) - SPARE_ROWS);
-  const drawn = rows.slice(
+  const { lines, box, widthRules } = layOut(
+    { rows, totals, format },
+    frame.width,
+  );
+  const first = Math.max(0, Math.min(topRow, lines.length - 1) - SPARE_ROWS);
+  const drawn = lines.slice(
     first,
     first + Math.ceil(frame.height / ROW) + 2 * SPARE_ROWS,
   );
@@ -82,7 +86,7 @@ export default function Spreadsheet({
   const here = box(at);
   const onLeft = at.col < size.cols / 2;
   const bubble = {
-    top: here.top + (at.row - topRow > 1 ? -34 : ROW + 2),
+    top: here.top + (here.top / ROW - topRow > 2 ? -34 : ROW + 2),
     left: here.left + (onLeft ? 0 : here.width),
     translate: onLeft ? undefined : '-100%',
   };
@@ -104,7 +108,7 @@ export default function Spreadsheet({
         <div
           role="grid"
           aria-label={label}
-          aria-rowcount={size.rows + 2}
+          aria-rowcount={lines.length + 2}
           aria-multiselectable
           {...{ onMouseDown, onMouseOver }}
           onDoubleClick={event => cellUnder(event) && keys.editInPlace()}
@@ -119,14 +123,23 @@ export default function Spreadsheet({
           />
           <div
             role="rowgroup"
-            style={{ height: size.rows * ROW, paddingTop: first * ROW }}
+            style={{ height: lines.length * ROW, paddingTop: first * ROW }}
           >
-            {drawn.map((row, offset) => {
-              const index = first + offset;
-              return (
+            {drawn.map(({ row, index, subtotal }, offset) => {
+              const place = first + offset + 2;
+              return subtotal ? (
+                <EdgeRow
+                  key={subtotal.label}
+                  side="between"
+                  index={place}
+                  head={subtotal.label}
+                  texts={subtotal.cells.map(format)}
+                  total={format(subtotal.total)}
+                />
+              ) : (
                 <BodyRow
                   key={row.key}
-                  {...{ row, index, format }}
+                  {...{ row, index, place, format }}
                   {...(index >= top && index <= bottom && { left, right })}
                   lit={index === at.row}
                 />
@@ -135,7 +148,7 @@ export default function Spreadsheet({
           </div>
           <EdgeRow
             side="bottom"
-            index={size.rows + 2}
+            index={lines.length + 2}
             head="Total"
             texts={totals.cells.map(format)}
             total={format(totals.total)}

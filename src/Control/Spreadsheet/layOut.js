@@ -17,7 +17,8 @@ function widthFor(total, figures, format) {
 }
 
 // Each column is as wide as its figures need, and they share what room is left.
-// `box(from, to)` is the place of a cell, or of a block between two.
+// `box(from, to)` is the place of a cell, or of a block between two. `lines` are what is drawn from
+// the top down, each {row, index} or {subtotal}.
 export default function layOut({ rows, totals, format }, room) {
   const needed = totals.cells.map((total, col) =>
     widthFor(
@@ -38,12 +39,20 @@ export default function layOut({ rows, totals, format }, room) {
   const widths = needed.map(width =>
     Math.max(...needed) <= even ? even : width + spare,
   );
+  const lines = [];
+  const tops = rows.map((row, index) => {
+    const top = lines.push({ row, index }) * ROW;
+    const subtotal = totals.after.get(row.key);
+    if (subtotal) lines.push({ subtotal });
+    return top;
+  });
   return {
+    lines,
     box: (from, to = from) => ({
-      top: (from.row + 1) * ROW,
+      top: tops[from.row],
       left: HEAD + sum(widths.slice(0, from.col)),
       width: sum(widths.slice(from.col, to.col + 1)),
-      height: (to.row - from.row + 1) * ROW,
+      height: tops[to.row] - tops[from.row] + ROW,
     }),
     widthRules: [
       `.sheet { --total: ${totalWidth}px }`,

@@ -18,6 +18,7 @@ export const sheetStyles = ({ colors, tones, radius }) => `
     border: solid ${colors.border}; border-width: 0 1px 1px 0; }
   .sheet [data-col] { cursor: cell; }
   .sheet .edge { position: sticky; z-index: 3; font-weight: 700; background: ${colors.band}; }
+  .sheet .edge.between { position: static; }
   .sheet .edge.top { top: 0; font-size: 13px; }
   .sheet .edge.bottom { bottom: 0; box-shadow: 0 -1px ${colors.border}; }
   .sheet .edge.bottom > * { border-bottom: 0; }

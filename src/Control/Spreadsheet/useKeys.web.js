@@ -26,11 +26,16 @@ const STEPS = {
   End: [0, FAR],
 };
 
-function describeLeftOut({ outside, leftOut = [] }) {
-  const more = leftOut.length - NAMES_SHOWN;
+function listed(names) {
+  const more = names.length - NAMES_SHOWN;
+  return `${names.slice(0, NAMES_SHOWN).join(', ')}${more > 0 ? ` and ${more} more` : ''}`;
+}
+
+function describeLeftOut({ outside, leftOut = [], repeated = [] }) {
   return [
-    leftOut.length &&
-      `Not in the grid, so left out: ${leftOut.slice(0, NAMES_SHOWN).join(', ')}${more > 0 ? ` and ${more} more` : ''}`,
+    leftOut.length && `Not in the grid, so left out: ${listed(leftOut)}`,
+    repeated.length &&
+      `Left out where given two different figures: ${listed(repeated)}`,
     outside && `${outside} of the pasted cells did not fit in the grid`,
   ]
     .filter(Boolean)
@@ -42,7 +47,7 @@ function describeLeftOut({ outside, leftOut = [] }) {
 export default function useKeys({
   rows,
   size,
-  columnNamed,
+  naming,
   onEnter,
   onTyping,
   commands,
@@ -154,7 +159,7 @@ export default function useKeys({
     if (!text) return;
     const block = blockOf(text);
     const { area, entries, ...rest } =
-      pasteByName(block, at, { rows, size, columnNamed }) ??
+      pasteByName(block, at, { rows, size, ...naming }) ??
       pasted(block, selection, size);
     setTyping(null);
     if (area) select(area);

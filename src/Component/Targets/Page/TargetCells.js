@@ -1,12 +1,12 @@
 import { useCallback } from 'react';
-import { headingMeans } from '../../../../domain/targets/targets.js';
 import Empty from '../../../Control/Display/Empty';
 import List from '../../../Control/List/List';
-import { Row } from '../../../Control/Layout/Layout';
+import { Row, Stack } from '../../../Control/Layout/Layout';
 import Text from '../../../Control/Display/Text';
 import useSpreadsheet from '../../../Control/Spreadsheet/useSpreadsheet';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import TargetRow from '../Items/TargetRow';
+import pasteNaming from '../pasteNaming.js';
 import useTargetRows from '../useTargetRows';
 
 const NO_TARGETS = [];
@@ -57,11 +57,7 @@ export default function TargetCells({
             corner={view.by === 'rep' ? 'Product' : 'Rep'}
             columns={view.months.map(format.shortMonth)}
             {...{ rows, totals, onTyping }}
-            columnNamed={heading =>
-              view.months.findIndex(shownMonth =>
-                headingMeans(heading, shownMonth),
-              )
-            }
+            naming={pasteNaming(shape)}
             format={inCell}
             commands={draft}
             onEnter={entries =>
@@ -103,19 +99,31 @@ export default function TargetCells({
       }
       renderItem={row => {
         const cell = row.cells[column];
+        const subtotal = totals.after.get(row.key);
         return (
-          <TargetRow
-            {...{ row, cell, measure }}
-            name={`${row.label}, ${format.shortMonth(month)}`}
-            yearTotal={figure(row.total)}
-            onChange={text =>
-              draft.enter([{ ...cell.entry, text }], {
-                measure,
-                linked,
-                burst: cell.key + measure,
-              })
-            }
-          />
+          <Stack gap="sm">
+            {' '}
+            <TargetRow
+              {...{ row, cell, measure }}
+              name={`${row.label}, ${format.shortMonth(month)}`}
+              yearTotal={figure(row.total)}
+              onChange={text =>
+                draft.enter([{ ...cell.entry, text }], {
+                  measure,
+                  linked,
+                  burst: cell.key + measure,
+                })
+              }
+            />
+            {subtotal && (
+              <Row justify="space-between" wrap>
+                <Text variant="label">
+                  {subtotal.label}: {figure(subtotal.cells[column])}
+                </Text>
+                <Text variant="label">Year: {figure(subtotal.total)}</Text>
+              </Row>
+            )}
+          </Stack>
         );
       }}
     />

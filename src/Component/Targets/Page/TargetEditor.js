@@ -67,6 +67,7 @@ export default function TargetEditor({ navigation, params, choices }) {
   useLeaveGuard(
     dirty || typing,
     'The targets that you changed have not been saved.',
+    () => draft.discard(() => true),
   );
 
   const close = () => setOpen(null);

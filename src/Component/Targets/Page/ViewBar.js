@@ -51,6 +51,7 @@ function ViewBar({
       label={byRep ? 'Rep' : 'Product'}
       options={byRep ? choices.reps : choices.products}
       value={view.id}
+      style={wide && styles.whose}
       onChange={id => onParams({ [byRep ? 'repId' : 'productId']: id })}
     />
   );
@@ -113,7 +114,7 @@ function ViewBar({
   }
   return (
     <Stack gap="sm">
-      <Row gap="md">
+      <Row gap="md" wrap>
         {by}
         {whose}
         <Select
@@ -148,5 +149,6 @@ export default memo(ViewBar);
 
 const styles = StyleSheet.create({
   search: { flex: 1, minWidth: 150 },
+  whose: { minWidth: 240 },
   year: { width: 128 },
 });
