@@ -1,6 +1,7 @@
 // What products and outlets are called in lists, tables, charts and files: their name, and where
 // another has the same name, what tells them apart.
 import groupBy from 'lodash/groupBy.js';
+import truncate from 'lodash/truncate.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { OUTLET_TYPE_LABELS } from '../outlets/outlets.js';
 
@@ -38,23 +39,40 @@ const kindOf = outlet => outlet.speciality ?? OUTLET_TYPE_LABELS[outlet.type];
 const markOf = ({ id, outletId = id, phone, code }) =>
   [phone || code, `#${String(outletId).slice(-4)}`].filter(Boolean).join(', ');
 
-// `outlets` have an id, a name, and any of areaName, type, speciality, territoryName, phone and code.
-// Where the id is not the outlet's own, that is their `outletId`.
+const brief = text =>
+  text &&
+  truncate(text.replace(/\s+/g, ' '), {
+    length: 36,
+    separator: /,? /,
+    omission: '…',
+  });
+
+// What tells apart namesakes of one area and kind.
+const particularsOf = outlet => [
+  brief(outlet.hospital || outlet.address),
+  brief(outlet.address),
+  markOf(outlet),
+];
+
+// `outlets` have an id, a name, and any of areaName, type, speciality, territoryName, hospital, address,
+// phone and code. Where the id is not the outlet's own, that is their `outletId`.
 export const outletLabels = outlets =>
   labelsOf(outlets, outlet => [
     outlet.areaName,
     kindOf(outlet),
     outlet.territoryName,
-    markOf(outlet),
+    ...particularsOf(outlet),
   ]);
 
 // The same for a list that shows each outlet's area and kind anyway: only those alike in both get more.
 export const listedLabels = outlets =>
   labelsOf(
     outlets,
-    outlet => [markOf(outlet)],
+    particularsOf,
     outlet => `${outlet.routeAreaId ?? outlet.areaName} ${kindOf(outlet)}`,
   );
+
+export const OUTLET_COLUMNS = ['outlet', 'doctor', 'seller'];
 
 // The outlets that a report's rows name in the column `key`, each with its row as its id.
 export const outletsInRows = (rows, key) =>
@@ -64,10 +82,11 @@ export const outletsInRows = (rows, key) =>
     name: row[key] ?? '',
     areaName: row.area,
     speciality: row.listedAs ?? row.speciality,
+    ...row[`${key}Place`],
   }));
 
 // `call` → its outlet's label among those of `calls`, under the name that it had then.
-export function callLabeller(calls, areasById = {}) {
+export function callLabeller(calls, areasById = {}, outletsById = {}) {
   const keyOf = call => `${call.outletId} ${call.outletName}`;
   const labels = outletLabels(
     uniqBy(calls, keyOf).map(call => ({
@@ -77,6 +96,8 @@ export function callLabeller(calls, areasById = {}) {
       areaName: call.areaName ?? areasById[call.routeAreaId]?.name,
       type: call.outletType,
       speciality: call.speciality,
+      hospital: outletsById[call.outletId]?.hospital,
+      address: outletsById[call.outletId]?.address,
     })),
   );
   return call => labels.get(keyOf(call));

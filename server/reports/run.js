@@ -2,6 +2,7 @@ import omit from 'lodash/omit.js';
 import { jsonList, sql } from '../db/sql.js';
 import { DIMENSIONS, GROUPINGS } from './dimensions.js';
 import { linker } from './links.js';
+import { placeNamesakes } from './namesakes.js';
 import { chartOf } from './queries/chart.js';
 import { totalsQuery, withGrouped } from './queries/grouped.js';
 import { pageQuery, rowsQuery } from './queries/rows.js';
@@ -47,6 +48,7 @@ export async function runReport(tx, view, page) {
     describeFilters(tx, view),
   ]);
   const { rows, points } = result;
+  await placeNamesakes(tx, [...rows, ...(points ?? [])]);
   const { count, ...totals } = result.totals;
   const keys = [...columns.map(({ key }) => key), ...ids, 'link'];
   const mix = report.mix?.parts.every(({ key }) => hasMeasure(key))

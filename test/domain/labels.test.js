@@ -68,6 +68,28 @@ test('a list that shows area and kind marks only the namesakes that share both',
   );
 });
 
+test('a hospital or an address tells namesakes apart before a mark does', () => {
+  const outlets = [
+    { hospital: 'City Hospital', address: 'Ward 1' },
+    { hospital: 'Sai Clinic', address: 'Ward 1' },
+    { hospital: 'Sai Clinic', address: 'Ward 2' },
+    { address: '12, Kiln Lane,\nbehind the old bus stand, Riverside' },
+    {},
+    {},
+  ].map((place, id) => ({ id, name: 'Rao', type: 'doctor', ...place }));
+  assert.deepEqual(
+    [...listedLabels(outlets).values()],
+    [
+      'Rao (City Hospital)',
+      'Rao (Sai Clinic, Ward 1)',
+      'Rao (Sai Clinic, Ward 2)',
+      'Rao (12, Kiln Lane, behind the old bus…)',
+      'Rao (#4)',
+      'Rao (#5)',
+    ],
+  );
+});
+
 test('two calls on one outlet are no namesakes, and each keeps the name of its time', () => {
   const call = (outletId, outletName, routeAreaId) => ({
     outletId,

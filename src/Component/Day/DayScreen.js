@@ -34,6 +34,7 @@ function DayScreen({ navigation, route }) {
   const today = useToday();
   const user = useUser();
   const dayOf = useSelector(selectDayOf);
+  const outletsById = useById('outlets');
   const areasById = useKnownAreas();
   const productsById = useById('products');
   const allowances = useList('allowances');
@@ -90,6 +91,7 @@ function DayScreen({ navigation, route }) {
       content: (
         <Timeline
           day={day}
+          outletsById={outletsById}
           productsById={productsById}
           areasById={areasById}
           onDelete={

@@ -39,6 +39,7 @@ function listsOf(day, detail, areasById) {
       content: (
         <Timeline
           showsEntry
+          outletsById={keyBy(detail.plannedOutlets, 'id')}
           day={day}
           areasById={areasById}
           productsById={keyBy(detail.products, 'id')}

@@ -10,6 +10,7 @@ export default function Timeline({
   day,
   productsById,
   areasById,
+  outletsById,
   showsEntry,
   onDelete,
 }) {
@@ -26,7 +27,7 @@ export default function Timeline({
       </Card>
     );
   }
-  const labelOf = callLabeller(calls, areasById);
+  const labelOf = callLabeller(calls, areasById, outletsById);
   function totalsUpTo({ id }) {
     const index = day.calls.findIndex(call => call.id === id);
     return index < 0 ? null : callTotals(day.calls.slice(0, index + 1));

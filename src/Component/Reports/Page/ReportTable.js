@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import {
   listedLabels,
+  OUTLET_COLUMNS,
   outletsInRows,
 } from '../../../../domain/values/labels.js';
 import DataTable from '../../../Content/DataTable';
@@ -14,8 +15,6 @@ import { joined } from '../../Territory/words';
 import { useOpenLink } from '../useOpenLink';
 import { blankText, cellFormat, goalTone, isFigure, STATES } from '../words';
 import { columnWidth } from './columnWidth';
-
-const OUTLET_COLUMNS = ['outlet', 'doctor', 'seller'];
 
 function Progress({ text, ...bar }) {
   const wide = useWide();
