@@ -11,8 +11,11 @@ const { typed, typedWhole } = field;
 
 export const TARGETS_AT_ONCE = LIMITS.uploadRows;
 
-export const cellKey = ({ repId, productId, month }) =>
-  `${repId}:${productId}:${month}`;
+// A cell is a rep's or a territory's.
+export const cellKey = ({ repId, territoryId, productId, month }) =>
+  `${repId ?? territoryId}:${productId}:${month}`;
+export const placeOf = ({ repId, territoryId, productId, month }) =>
+  repId ? { repId, productId, month } : { territoryId, productId, month };
 export const monthsFrom = (first, count) =>
   monthRange(first, addMonths(first, count - 1));
 
@@ -28,19 +31,22 @@ const MEASURES = {
 };
 
 // A null `qty` removes the target. `expected` is what the sender last saw there.
-export const targetChange = z.object({
-  repId: field.id('Rep'),
-  productId: field.id('Product'),
-  month: field.month(),
-  qty: MEASURES.qty.nullable(),
-  value: MEASURES.value.nullish(),
-  expected: z.object(MEASURES).nullish(),
-});
+export const targetChange = z
+  .object({
+    repId: field.id('Rep').nullish(),
+    territoryId: field.id('Territory').nullish(),
+    productId: field.id('Product'),
+    month: field.month(),
+    qty: MEASURES.qty.nullable(),
+    value: MEASURES.value.nullish(),
+    expected: z.object(MEASURES).nullish(),
+  })
+  .refine(({ repId, territoryId }) => !repId !== !territoryId, {
+    error: 'Give either a rep or a territory',
+  });
 
-export const asChange = ({ repId, productId, month, before, after }) => ({
-  repId,
-  productId,
-  month,
+export const asChange = ({ before, after, ...cell }) => ({
+  ...placeOf(cell),
   qty: null,
   ...after,
   expected: before,

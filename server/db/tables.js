@@ -154,16 +154,14 @@ export const targets = describeTable(
   'targets',
   {
     repId: 'uuid',
+    territoryId: 'uuid',
     month: 'text',
     productId: 'uuid',
     qty: 'int',
     value: 'numeric',
     deleted: 'boolean',
   },
-  {
-    key: 'rep_id, month, product_id',
-    derived: { id: `month || ':' || product_id` },
-  },
+  { key: 'rep_id, month, product_id, territory_id' },
 );
 
 export const dispatches = describeTable('dispatches', {

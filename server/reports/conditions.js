@@ -43,6 +43,9 @@ export function conditionsFor({ from, to, months, repIds, territoryId }) {
     // The chosen reps who held the territory: on a date, at the end of the row's `month`, or at any time.
     ofHolders,
     ofMonthHolders: rep => ofHolders(rep, END_OF_MONTH),
+    // Rows of targets or sales that `ofRep` picks, or that a chosen vacant territory has.
+    orVacant: ofRep => sql`(${ofRep} or (rep_id is null
+      and ${ofReps(sql`territory_id`)} and ${inTerritory(sql`territory_id`)}))`,
     ofAnyHolders: rep => heldBetween(rep, from, to),
     // All the filters together, on `calls c`.
     calls: sql`not c.deleted and ${inPeriod(sql`c.date`)}

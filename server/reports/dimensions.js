@@ -5,6 +5,7 @@
 // - `columns(scope)`: the columns that name a row. They read `g`, the grouped facts, and its `join`.
 // - `hints(scope)`: further columns that tell namesakes apart.
 // - `codes`: the employee code of the person that a row names, for exports.
+// - `vacancyIds`: its ids in a report whose rows can be vacant territories.
 // - `labeller(tx, rows)`: resolves to a function from a row to its label in a chart.
 // - `ordered`: its values keep their own order and are not ranked. With `isTime` charts run along it.
 // - `param`, `label`, `schema`, `nameOf(tx, value)`: its filter, and what a value of it is called.
@@ -25,6 +26,7 @@ import { productLabeller } from '../products/products.js';
 import { lastListed } from './facts/listings.js';
 import { NONE } from './none.js';
 import { hierarchyRows, managersOn } from './teams.js';
+import { idsWithVacancy, vacancyName } from './vacancies.js';
 
 const idOrNone = label => field.id(label).or(field.oneOf(label, [NONE]));
 const text = (key, label, expression, more) => ({
@@ -91,7 +93,14 @@ export const DIMENSIONS = {
     keys: ['rep_id'],
     param: 'repId',
     join: REP_JOIN,
-    columns: () => [text('rep', 'Rep', sql`rep.name`)],
+    columns: () => [
+      text(
+        'rep',
+        'Rep',
+        sql`coalesce(rep.name, ${vacancyName(sql`g.rep_id`)})`,
+      ),
+    ],
+    vacancyIds: idsWithVacancy('repId', sql`rep`, sql`g.rep_id`),
     codes: REP_CODE,
   },
   team: {
@@ -113,8 +122,13 @@ export const DIMENSIONS = {
       sql`left join (${hierarchyRows(scope)}) hierarchy using (rep_id)`,
     join: sql`left join users person on person.id = g.person_id`,
     codes: employeeCode(sql`person`),
+    vacancyIds: idsWithVacancy('personId', sql`person`, sql`g.person_id`),
     columns: () => [
-      text('person', 'Name', sql`coalesce(person.name, 'No manager')`),
+      text(
+        'person',
+        'Name',
+        sql`coalesce(person.name, ${vacancyName(sql`g.person_id`)}, 'No manager')`,
+      ),
       text(
         'level',
         'Level',
@@ -122,6 +136,13 @@ export const DIMENSIONS = {
         { under: 'person' },
       ),
     ],
+  },
+  vacancy: {
+    param: 'vacantId',
+    label: 'Territory',
+    schema: field.id('Vacant territory'),
+    nameOf: nameFrom(id => sql`select ${vacancyName(id)} as name`),
+    picksReps: true,
   },
   direct: {
     param: 'direct',

@@ -14,6 +14,8 @@ function filtersFor(row, name, { from, to }, report) {
     const [first, last] = [monthStart(row.month), monthEnd(row.month)];
     return { from: first > from ? first : from, to: last < to ? last : to };
   }
+  if (row.vacantId && ['rep', 'hierarchy'].includes(name))
+    return { vacantId: row.vacantId };
   if (name === 'team') return { teamId: row.teamId ?? NONE, direct: 'true' };
   if (name === 'hierarchy')
     return row.teamId
@@ -49,7 +51,9 @@ export function linker(
   // A row of the hierarchy opens the next level or, for a rep, what their own row would.
   const fixed = names.map(name => (name === 'hierarchy' ? 'rep' : name));
   const isFixed = name =>
-    fixed.includes(name) || scope.filters[DIMENSIONS[name].param];
+    fixed.includes(name) ||
+    (name === 'rep' && scope.filters.vacantId) ||
+    scope.filters[DIMENSIONS[name].param];
   const ends = report.endsAt && names.includes(report.endsAt);
   const steps = [
     ...names.flatMap(name => MEMBERS[name] ?? []),

@@ -2,8 +2,10 @@
 import { empty, sql } from '../db/sql.js';
 import { NONE, nullIfNone } from './none.js';
 
+// A vacant territory stands in its team as a rep would; see vacancies.js.
 export const managersOn = date => sql`
-  select user_id as rep_id, manager_id as team_id from postings where from_date <= ${date} and ${date} < to_date`;
+  select user_id as rep_id, manager_id as team_id from postings where from_date <= ${date} and ${date} < to_date
+  union all select id, team_id from vacancies(${date})`;
 
 // Each person who satisfies `isHead`, and everyone beneath them, as (rep_id, person_id of the head).
 const branches = (date, isHead) => sql`
@@ -22,7 +24,8 @@ const membersOf = ({ teamId, direct }, date) =>
 
 // The ids that the rep and team filters pick, or null when neither is given.
 export async function chosenRepIds(tx, filters, date) {
-  const { repId, teamId } = filters;
+  const { teamId } = filters;
+  const repId = filters.repId ?? filters.vacantId;
   if (!teamId) return repId ? [repId] : null;
   const rows = await tx.rows(
     sql`select rep_id from (${membersOf(filters, date)}) members ${repId ? sql`where rep_id = ${repId}` : empty}`,
@@ -34,7 +37,7 @@ export async function chosenRepIds(tx, filters, date) {
 // A manager starts with their own reports, and with whoever has since come from a team that they cannot see.
 export function hierarchyRows({ to, filters, isAdmin, userId }) {
   if (filters.direct || filters.teamId === NONE)
-    return sql`select id as rep_id, id as person_id, null::uuid as team_id from users`;
+    return sql`select rep_id, rep_id as person_id, null::uuid as team_id from (${managersOn(to)}) lines`;
   const top = filters.teamId ?? (isAdmin ? null : userId);
   const isHead = filters.teamId
     ? sql`team_id = ${top}`

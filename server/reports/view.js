@@ -33,6 +33,7 @@ export function createView(report, baseScope, by = report.groupings[0]) {
   const scope = Object.freeze({
     ...baseScope,
     by,
+    withVacancies: report.withVacancies,
     // Whether the view is grouped or filtered by any of these dimensions.
     uses: (...names) => names.some(name => used.includes(name)),
   });

@@ -51,6 +51,21 @@ function onDays(condition) {
   return sql`date = any (array(select date ${days})) and date >= (select min(date + 0) ${days})`;
 }
 
+// One row for a product and month: the sum of the rep's own target and their territories'.
+function targets(held, changed) {
+  const sums = condition => sql`
+    select month || ':' || product_id as id, rep_id as "repId", month, product_id as "productId",
+      coalesce(sum(qty) filter (where ${LIVE}), 0) as qty, coalesce(sum(value) filter (where ${LIVE}), 0) as value,
+      bool_and(deleted) as deleted
+    from targets where ${and(MINE, condition)} group by rep_id, month, product_id`;
+  return {
+    full: sums(and(held, LIVE)),
+    changes: sums(
+      sql`(month, product_id) in (select month, product_id from targets where ${MINE} and ${changed})`,
+    ),
+  };
+}
+
 function ownLists({ changed, heldFrom }) {
   const own = (table, ...held) =>
     list(table, { scope: MINE, held: and(...held), changed });
@@ -82,7 +97,7 @@ function ownLists({ changed, heldFrom }) {
       sql`${heldBy.date} or state = 'requested'`,
     ),
     statements: own(tables.statements),
-    targets: own(tables.targets, heldBy.month, LIVE),
+    targets: targets(heldBy.month, changed),
     // Deleted entries come too: entering one again continues its revisions.
     sales: own(tables.sales, heldBy.month),
     dayRevisions: list(tables.dayRevisions, {

@@ -19,16 +19,33 @@ const BYTES_A_CHANGE = 300;
 
 const whose = {
   repId: field.optional(field.id('Rep')),
+  territoryId: field.optional(field.id('Territory')),
   productId: field.optional(field.id('Product')),
 };
+const ownerOf = ({ by, territoryId }) =>
+  by ?? (territoryId ? 'territory' : 'rep');
+const filtersOf = ({ repId, territoryId, productId, ...query }) => ({
+  ...query,
+  by: ownerOf({ ...query, territoryId }),
+  repIds: repId && [repId],
+  territoryIds: territoryId && [territoryId],
+  productIds: productId && [productId],
+});
 const period = more =>
   z
     .object({
       from: field.month('From'),
       to: field.month('To'),
+      by: field.optional(field.oneOf('By', ['rep', 'territory'])),
       ...whose,
       ...more,
     })
+    .refine(
+      query => !query[ownerOf(query) === 'rep' ? 'territoryId' : 'repId'],
+      {
+        error: 'Ask by rep or by territory, not both',
+      },
+    )
     .refine(({ from, to }) => from <= to, {
       error: 'From must not be after To',
     })
@@ -42,15 +59,10 @@ export default [
   {
     method: 'GET',
     url: '/admin/targets',
-    summary: 'The targets of some months, of all reps and products or of one',
+    summary: 'The targets of some months, by rep or by territory',
     roles: ['admin'],
     query: period(),
-    handler: ({ tx, query: { repId, productId, ...months } }) =>
-      findTargets(tx, {
-        ...months,
-        repIds: repId && [repId],
-        productIds: productId && [productId],
-      }),
+    handler: ({ tx, query }) => findTargets(tx, filtersOf(query)),
   },
   {
     method: 'PUT',
@@ -97,7 +109,7 @@ export default [
       layout: field.oneOf('Layout', EXPORT_LAYOUTS).default('long'),
     }),
     handler: async ({ transact, query, reply }) =>
-      sendCsv(reply, await transact(tx => exportTargets(tx, query))),
+      sendCsv(reply, await transact(tx => exportTargets(tx, filtersOf(query)))),
   },
   {
     method: 'GET',

@@ -1,22 +1,24 @@
+import compact from 'lodash/compact.js';
 import map from 'lodash/map.js';
+import uniq from 'lodash/uniq.js';
+import { monthRange } from '../../domain/dates/dates.js';
 import { productLabel } from '../../domain/values/labels.js';
 import { lineValue } from '../../domain/values/money.js';
 import {
   cellKey,
   fitsLimits,
   sameAmounts,
-  amountsOf,
+  placeOf,
   TARGETS_AT_ONCE,
 } from '../../domain/targets/targets.js';
 import { audit } from '../audit.js';
-import { and, sql } from '../db/sql.js';
+import { identifier, sql } from '../db/sql.js';
 import { targets } from '../db/tables.js';
 import { conflict, invalid, tooLarge } from '../errors.js';
+import { cellsQuery, loadCells, newTargetFault } from './cells.js';
 
 const CELLS_NAMED = 3;
-const givenCells = cells => sql`
-  unnest(${map(cells, 'repId')}::uuid[], ${map(cells, 'productId')}::uuid[], ${map(cells, 'month')}::text[])
-  given (rep_id, product_id, month)`;
+const distinct = (cells, key) => compact(uniq(map(cells, key)));
 const byCell = rows => new Map(rows.map(row => [cellKey(row), row]));
 
 // One writer of targets at a time, so that what was compared still holds when it is written.
@@ -31,58 +33,81 @@ export function requireWithinLimit(count) {
 }
 
 // Null or absent lists of ids mean all.
-export async function findTargets(tx, { from, to, repIds, productIds }) {
+export async function findTargets(
+  tx,
+  { from, to, by = 'rep', repIds, territoryIds, productIds },
+) {
+  const cells = cellsQuery({
+    by,
+    months: monthRange(from, to),
+    ownerIds: by === 'rep' ? repIds : territoryIds,
+    productIds,
+  });
   const rows = await tx.rows(
-    sql`select rep_id, product_id, month, qty, value from targets
-     where ${and(
-       sql`not deleted and month between ${from} and ${to}`,
-       repIds && sql`rep_id = any (${repIds})`,
-       productIds && sql`product_id = any (${productIds})`,
-     )}
-     limit ${TARGETS_AT_ONCE + 1}`,
+    sql`select owner_id as ${identifier(`${by}_id`)}, product_id, month, qty, value
+     from (${cells}) cells limit ${TARGETS_AT_ONCE + 1}`,
   );
   requireWithinLimit(rows.length);
   return rows;
 }
 
-export const storedTargets = async (tx, cells) =>
-  byCell(
-    await tx.rows(
-      sql`select rep_id, product_id, month, qty, value from ${givenCells(cells)}
-       join targets using (rep_id, product_id, month) where not deleted`,
-    ),
-  );
+const loadGiven = (tx, cells) =>
+  loadCells(tx, {
+    repIds: distinct(cells, 'repId'),
+    territoryIds: distinct(cells, 'territoryId'),
+    productIds: distinct(cells, 'productId'),
+    months: distinct(cells, 'month'),
+  });
 
-// The reps and products by id. Refuses an id that is neither.
-export async function loadNamed(tx, repIds, productIds) {
-  const [reps, products] = (
+// Each cell's amounts, or null, by its key.
+export async function storedTargets(tx, cells) {
+  const stored = await loadGiven(tx, cells);
+  return new Map(cells.map(cell => [cellKey(cell), stored.amountsOf(cell)]));
+}
+
+// The reps and products by id. Refuses an unknown rep, product or territory.
+export async function loadNamed(tx, repIds, productIds, territoryIds = []) {
+  const [reps, territories, products] = (
     await Promise.all([
-      tx.rows(sql`select id, name from users where role = 'rep'`),
+      tx.rows(sql`select id, name, left_on from users where role = 'rep'`),
       tx.rows(
-        sql`select id, name, pack_size, code, price, active from products`,
+        sql`select id, name from territories where id = any (${territoryIds})`,
+      ),
+      tx.rows(
+        sql`select id, name, pack_size, code, price, active, kind from products`,
       ),
     ])
   ).map(rows => new Map(rows.map(row => [row.id, row])));
   const noRep = repIds.find(id => !reps.has(id));
   if (noRep) throw invalid(`No rep has the id ${noRep}`);
+  const noTerritory = territoryIds.find(id => !territories.has(id));
+  if (noTerritory) throw invalid(`No territory has the id ${noTerritory}`);
   const noProduct = productIds.find(id => !products.has(id));
   if (noProduct) throw invalid(`No product has the id ${noProduct}`);
   const catalogue = [...products.values()];
-  const describe = ({ repId, productId, month }) =>
-    `${reps.get(repId).name}, ${productLabel(catalogue, productId)}, ${month}`;
-  return { products, describe };
+  const describe = ({ repId, territoryId, productId, month }) =>
+    `${(reps.get(repId) ?? territories.get(territoryId)).name}, ${productLabel(catalogue, productId)}, ${month}`;
+  return { reps, products, describe };
+}
+
+function lastAuthors(tx, cells, by) {
+  const owner = identifier(`${by}_id`);
+  return tx.rows(
+    sql`select distinct on (${owner}, product_id, month) ${owner}, product_id, month, u.name, iso(at) as at
+     from unnest(${cells.map(cell => cell[`${by}Id`] ?? null)}::uuid[], ${map(cells, 'productId')}::uuid[],
+         ${map(cells, 'month')}::text[]) given (${owner}, product_id, month)
+       join target_changes using (${owner}, product_id, month) join users u on u.id = user_id
+     order by ${owner}, product_id, month, target_changes.at desc`,
+  );
 }
 
 async function refuseClashes(tx, clashes, describe) {
-  const authors = byCell(
-    await tx.rows(
-      sql`select distinct on (rep_id, product_id, month) rep_id, product_id, month, u.name, iso(at) as at
-       from ${givenCells(clashes)} join target_changes using (rep_id, product_id, month) join users u on u.id = user_id
-       order by rep_id, product_id, month, target_changes.at desc`,
-    ),
-  );
-  const cells = clashes.map(({ repId, productId, month, before }) => {
-    const cell = { repId, productId, month };
+  const authors = byCell([
+    ...(await lastAuthors(tx, clashes, 'rep')),
+    ...(await lastAuthors(tx, clashes, 'territory')),
+  ]);
+  const cells = clashes.map(({ before, ...clash }) => {
+    const cell = placeOf(clash);
     const author = authors.get(cellKey(cell));
     return {
       ...cell,
@@ -101,13 +126,14 @@ async function refuseClashes(tx, clashes, describe) {
 
 // Atomic and idempotent: a cell that already has the requested value is not a conflict.
 export async function saveTargets(tx, changes) {
-  const { products, describe } = await loadNamed(
+  const { reps, products, describe } = await loadNamed(
     tx,
-    map(changes, 'repId'),
-    map(changes, 'productId'),
+    distinct(changes, 'repId'),
+    distinct(changes, 'productId'),
+    distinct(changes, 'territoryId'),
   );
   lockTargets(tx);
-  const stored = await storedTargets(tx, changes);
+  const stored = await loadGiven(tx, changes);
 
   const seen = new Set();
   const cells = changes.map(change => {
@@ -127,8 +153,24 @@ export async function saveTargets(tx, changes) {
           };
     if (after && !fitsLimits(after))
       throw invalid(`The value of ${describe(change)} is too large`);
-    return { ...change, before: amountsOf(stored.get(key)), after };
+    const before = stored.amountsOf(change);
+    const fault =
+      after &&
+      !before &&
+      newTargetFault({
+        rep: reps.get(change.repId),
+        product: products.get(productId),
+        month: change.month,
+      });
+    if (fault) throw invalid(fault);
+    return { ...change, before, after };
   });
+  const overlap = cells.find(cell => {
+    const repKey = cell.territoryId && stored.repKeyOf(cell);
+    return seen.has(repKey) && repKey !== cellKey(cell);
+  });
+  if (overlap)
+    throw invalid(`${describe(overlap)} is also given for the territory’s rep`);
 
   const changed = cells.filter(cell => !sameAmounts(cell.before, cell.after));
   const clashes = changed.filter(
@@ -139,13 +181,7 @@ export async function saveTargets(tx, changes) {
 
   targets.save(
     tx,
-    changed.map(({ repId, productId, month, before, after }) => ({
-      repId,
-      productId,
-      month,
-      ...(after ?? before),
-      deleted: !after,
-    })),
+    changed.flatMap(cell => stored.rowsToSave(cell, cell.after)),
   );
   if (changed.length) audit(tx, 'targets.save', { changed: changed.length });
   return { changed: changed.length, unchanged: cells.length - changed.length };

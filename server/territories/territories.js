@@ -160,6 +160,12 @@ export async function removeTerritory(tx, id) {
     throw conflict(
       `${territory.name} cannot be removed, since it has had a rep or an outlet`,
     );
+  if (
+    await tx.row(
+      sql`select 1 from targets where territory_id = ${id} and not deleted limit 1`,
+    )
+  )
+    throw conflict(`${territory.name} has targets. Remove them first.`);
   tx.send(sql`delete from route_areas where territory_id = ${id}`);
   tx.send(sql`delete from territories where id = ${id}`);
   audit(tx, 'territory.remove', { name: territory.name });

@@ -19,6 +19,7 @@ export async function loadParties(tx, rows) {
   const keys = ['from', 'to'].flatMap(side =>
     distinct(rows, values => values[side]).map(fold),
   );
+  const months = distinct(rows, values => values.month);
   return {
     outlets: await tx.rows(
       sql`select coalesce(merged_into, id) as id, type, name, code, territory_id, retired from outlets
@@ -27,13 +28,22 @@ export async function loadParties(tx, rows) {
     holdings: await tx.rows(
       sql`select rep_id, territory_id, from_date, to_date from holdings`,
     ),
+    // Where a rep entered the month's sales before going, an upload must go to them to count in their place.
+    vacancies: await tx.rows(
+      sql`select distinct territory_id, month from targets where rep_id is null and not deleted and month = any (${months})
+        except select territory_id, month from sales where source = 'rep' and not deleted and month = any (${months})`,
+    ),
     company: await tx.row(
       sql`select company_name as name, app_today() as today from settings`,
     ),
   };
 }
 
-function holderFinder({ users, holdings, company }) {
+// Stands for the rep of a vacant territory.
+const NOBODY = { id: null, territoryIds: [] };
+
+function holderFinder({ users, holdings, vacancies, company }) {
+  const vacant = new Set(vacancies.map(one => one.territoryId + one.month));
   const reps = new Map(
     users.filter(user => user.wasRep).map(rep => [rep.id, rep]),
   );
@@ -47,7 +57,7 @@ function holderFinder({ users, holdings, company }) {
       .filter(({ fromDate, toDate }) => fromDate <= date && date < toDate)
       .map(holding => reps.get(holding.repId));
 
-  // A vacant territory's sales stay with whoever held it last, if that was in the month or they have left.
+  // A vacant territory's sales go to whoever held it last, if that was in the month.
   function lastReps(territoryId, date) {
     const ended = max(
       holdingsOf(territoryId)
@@ -56,14 +66,15 @@ function holderFinder({ users, holdings, company }) {
     );
     if (!ended) return [];
     const lastDay = addDays(ended, -1);
-    return repsOn(territoryId, lastDay).filter(
-      rep => !rep.active || monthOf(lastDay) === monthOf(date),
-    );
+    return monthOf(lastDay) === monthOf(date)
+      ? repsOn(territoryId, lastDay)
+      : [NOBODY];
   }
 
   // The reps of a territory at a month's end, so that an old file credits the same rep after a handover.
   return memoize(
     (territoryId, month) => {
+      if (vacant.has(territoryId + month)) return [NOBODY];
       const [date] = [monthEnd(month), company.today].sort();
       const held =
         [repsOn(territoryId, date), lastReps(territoryId, date)].find(
@@ -80,7 +91,7 @@ function holderFinder({ users, holdings, company }) {
   );
 }
 
-// Gives `find(values)`, which gives a row's {seller, buyer, rep, territoryId}.
+// Gives `find(values)`, which gives a row's {seller, buyer, rep, territoryId}. The rep's id is null in a vacancy.
 export function partyFinder(stored) {
   const findRep = repFinder(stored, user => user.wasRep);
   const holdersOf = holderFinder(stored);
@@ -115,11 +126,9 @@ export function partyFinder(stored) {
           `The territory of ${party.name} has ${reps.length} reps. Give the rep.`,
         );
     }
-    return reject(
-      parties.length
-        ? `The territory of ${parties[0].name} has no rep. Give the rep.`
-        : 'Give the rep, the seller or the buyer',
-    );
+    return parties.length
+      ? NOBODY
+      : reject('Give the rep, the seller or the buyer');
   }
 
   return ({ kind, month, from, to, rep: repText }) => {

@@ -47,9 +47,13 @@ function differencesOf({ changes, show, showBefore }, columns) {
 
 // Every row that alters a stored record.
 async function changesOf(placed, columns, upload) {
+  const standIns = Object.values(upload.columns).map(column => column.or);
   const naming = columns.filter(
     ({ key, numeric }) =>
-      !numeric && (upload.columns[key].required || NAMING.includes(key)),
+      !numeric &&
+      (upload.columns[key].required ||
+        NAMING.includes(key) ||
+        standIns.includes(key)),
   );
   function describe(result) {
     const differences = differencesOf(result, columns);

@@ -60,7 +60,11 @@ export const groupedBy = (view, dimension) =>
 
 // Selects the labels, `figures` and ids of `source`, whose rows are grouped by `dimensions`.
 export function selectColumns({ scope, dimensions, figures }, source) {
-  const shown = [...columnsOf(dimensions, scope), ...figures];
+  const shown = [
+    ...columnsOf(dimensions, scope),
+    ...figures,
+    ...(scope.withVacancies ? partsOf(dimensions, 'vacancyIds') : []),
+  ];
   const ids = idColumnsOf(dimensions).filter(
     id => !shown.some(({ key }) => key === id.key),
   );

@@ -16,6 +16,7 @@ import {
   productFinder,
   qtyColumn,
   repColumn,
+  repIdsNamed,
   valueAtPrice,
   valueColumn,
 } from '../references.js';
@@ -101,11 +102,32 @@ const load = async (tx, rows) => ({
   ),
 });
 
-function planner(stored) {
+// Gives `find(sale, namesRep)`, which lists what a row replaces. A file that is sent again after a
+// handover finds its sales where they were first credited, so that they do not count twice.
+function storedFinder(stored, rows, redirect) {
+  const storedUnder = indexBy(stored.sales, sale => keyOf(sale, redirect));
+  const named = new Set(repIdsNamed(stored, rows));
+  const holdingsOf = indexBy(
+    stored.holdings.filter(({ repId }) => !named.has(repId)),
+    holding => holding.territoryId,
+  );
+  const takenBy = new Map();
+  return (sale, namesRep) => {
+    const holders = namesRep ? [] : holdingsOf(sale.territoryId);
+    for (const { repId } of [sale, { repId: null }, ...holders]) {
+      const found = storedUnder(keyOf({ ...sale, repId }, redirect));
+      if (found.length && !takenBy.has(found)) takenBy.set(found, sale.repId);
+      if (takenBy.get(found) === sale.repId) return found;
+    }
+    return [];
+  };
+}
+
+function planner(stored, rows) {
   const findProduct = productFinder(stored);
   const findParties = partyFinder(stored);
   const redirect = redirector(stored.merges);
-  const storedUnder = indexBy(stored.sales, sale => keyOf(sale, redirect));
+  const findStored = storedFinder(stored, rows, redirect);
   const nets = new Map();
 
   function place(values) {
@@ -141,7 +163,7 @@ function planner(stored) {
       reject('With the earlier rows for this sale, the total is too large');
     const valued = net.valued || values.value !== undefined;
     // Sales that were stored under two outlets before their merge stay, and the first makes up the total.
-    const [before, ...others] = storedUnder(key);
+    const [before, ...others] = findStored(sale, Boolean(values.rep));
     const own = {
       qty: sum.qty - sumBy(others, 'qty'),
       value: sumMoney([sum.value, ...others.map(other => -other.value)]),
@@ -149,7 +171,10 @@ function planner(stored) {
     // Sending a file again after a price has changed must not value its sales anew.
     const change = changeOf(
       before,
-      !valued && before?.qty === own.qty ? {} : own,
+      {
+        ...((valued || before?.qty !== own.qty) && own),
+        repId: before?.repId ?? rep.id,
+      },
       {
         ...sale,
         id: randomUUID(),
@@ -171,7 +196,7 @@ function planner(stored) {
         product: productLabel(stored.products, product.id),
         from: seller?.name,
         to: buyer?.name,
-        rep: rep.email,
+        rep: rep.email ?? 'Vacant',
       }),
     };
   }
