@@ -14,6 +14,7 @@ CREATE TABLE users (
   employee_code text,
   mobile text,
   left_on date,
+  hired_on date,
   CONSTRAINT users_pkey PRIMARY KEY (id),
   CONSTRAINT only_reps_hold_territories CHECK (role = 'rep'::text OR territory_ids = '{}'::uuid[]),
   CONSTRAINT users_check CHECK (manager_id <> id),

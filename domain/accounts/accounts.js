@@ -50,6 +50,7 @@ export const newUser = firstAdmin.extend({
     .optional(),
   employeeCode,
   mobile,
+  hiredOn: field.optional(field.date('Joining date')),
   joinedOn: field.optional(field.date('Joining date')),
 });
 

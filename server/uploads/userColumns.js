@@ -101,7 +101,7 @@ export const userColumns = {
     telling: true,
     names: ['joining date, date of joining, doj, join date, joined, hire date'],
     cell: cell.date,
-    help: 'A rep’s daily reports are due from this day. Today if blank.',
+    help: 'Today if blank. A new rep owes no reports for days before the upload.',
   },
   status: {
     label: 'Status',

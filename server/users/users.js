@@ -8,7 +8,7 @@ import { conflict, invalid, notFound } from '../errors.js';
 import { checkDates, checkPastManagers, WAS_REP } from './postings.js';
 
 export const USER_FIELDS = sql`id, email, name, role, manager_id, territory_ids, active, joined_on, left_on,
-  employee_code, mobile`;
+  employee_code, mobile, hired_on`;
 
 // For admins only: it reads as the system, which alone sees who has a password.
 export const listUsers = tx =>
@@ -70,10 +70,11 @@ async function checkLinks(tx, { id, managerId, territoryIds }, before) {
   }
 }
 
-const WRITTEN = sql`email, name, role, manager_id, territory_ids, employee_code, mobile, joined_on`;
+const WRITTEN = sql`email, name, role, manager_id, territory_ids, employee_code, mobile, hired_on, joined_on`;
 const valuesOf = user =>
   sql`${user.email}, ${user.name}, ${user.role}, ${user.managerId}, ${user.territoryIds},
-    ${user.employeeCode ?? null}, ${user.mobile ?? null}, coalesce(${user.joinedOn ?? null}, app_today())`;
+    ${user.employeeCode ?? null}, ${user.mobile ?? null}, ${user.hiredOn ?? null},
+    coalesce(${user.joinedOn ?? null}, app_today())`;
 
 // The triggers that keep postings and holdings read this.
 const dateChanges = date =>

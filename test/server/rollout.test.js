@@ -64,6 +64,13 @@ test('a staff list loads in any order, and its export uploads unchanged', async 
   ])
     assert.ok(lines.includes(line), line);
 
+  const { hiredOn, joinedOn } = await userNamed('Asha Kale');
+  assert.deepEqual(
+    [hiredOn, joinedOn],
+    ['2026-06-15', '2027-03-10'],
+    'No report is due for the days before the upload',
+  );
+
   await change(rep, { employeeCode: '1E+5' });
   await change(await userNamed('Esha Paul'), { active: false });
   for (const format of ['csv', 'xlsx']) {

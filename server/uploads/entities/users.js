@@ -25,6 +25,7 @@ const asRow = (user, byId) => ({
   role: upperFirst(user.role),
   reportsTo: byId(user.managerId)?.email ?? null,
   territories: user.territoryIds.map(id => byId(id).name).join('; ') || null,
+  joinedOn: user.hiredOn ?? user.joinedOn,
   status: user.active ? 'Active' : 'Left',
 });
 
@@ -38,6 +39,12 @@ function checkAccess(before, { role, status, leftOn }) {
     reject('This user is deactivated. Activate them under Users.');
   if (before?.role === 'admin' && role !== 'admin')
     reject('This user is an admin. Change their role under Users.');
+}
+
+// Reports are due from `joinedOn`, so an earlier date is kept apart, or years of days would count as missed.
+function joiningDates(date, dueFrom) {
+  if (!date) return {};
+  return date < dueFrom ? { hiredOn: date } : { hiredOn: null, joinedOn: date };
 }
 
 function userMatcher(users) {
@@ -83,7 +90,7 @@ async function store(tx, changes) {
     await (before ? changeUser(tx, before.id, fields) : createUser(tx, after));
 }
 
-function planner({ users, territories }, rows, { ask }) {
+function planner({ users, territories, today }, rows, { ask }) {
   const match = userMatcher(users);
   const findTerritories = territoryFinder(territories, ask);
 
@@ -106,7 +113,7 @@ function planner({ users, territories }, rows, { ask }) {
       role,
       employeeCode,
       mobile,
-      joinedOn,
+      ...joiningDates(joinedOn, before?.joinedOn ?? today),
       managerId: role === 'admin' ? null : undefined,
       territoryIds:
         role === 'rep'
@@ -161,6 +168,7 @@ async function load(tx, rows) {
       `The file has more than ${MOST_USERS_AT_ONCE.toLocaleString('en')} users. Split it into several, with the managers in the first.`,
     );
   return {
+    ...(await tx.row(sql`select app_today() as today`)),
     users: await tx.rows(sql`select ${USER_FIELDS} from users`),
     territories: await tx.rows(
       sql`select id, name, headquarters from territories`,

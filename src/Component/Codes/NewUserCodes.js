@@ -1,5 +1,4 @@
 import Papa from 'papaparse';
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import {
   CODE_DAYS,

@@ -192,11 +192,19 @@ export default function UserForm({
         autoComplete="off"
         hint="Optional"
       />
+      {user.hiredOn ? (
+        <FormField
+          control={control}
+          name="hiredOn"
+          as={DateField}
+          label="Joining date"
+        />
+      ) : null}
       <FormField
         control={control}
         name="joinedOn"
         as={DateField}
-        label="Joining date"
+        label={user.hiredOn ? 'In reports from' : 'Joining date'}
         hint={
           role === 'rep' ? 'Daily reports are due from this day' : undefined
         }
