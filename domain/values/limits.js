@@ -23,4 +23,7 @@ export const LIMITS = {
   // A sheet holds 1,048,576.
   workbookRows: 1_000_000,
   registerCalls: 500_000,
+  // A list of calls is exported in parts of this size, which keep no order but that of their dates.
+  exportPartRows: 2_000,
+  sortedExportRows: 20_000,
 };

@@ -2,6 +2,7 @@ import { sql } from '../db/sql.js';
 import { requireRowsFit } from '../exports/download.js';
 import { spoolRows } from '../exports/spool.js';
 import { GROUPINGS } from './dimensions.js';
+import { rowsInParts } from './exportParts.js';
 import { nullIfNone } from './none.js';
 import { withGrouped } from './queries/grouped.js';
 import { rowsQuery } from './queries/rows.js';
@@ -32,10 +33,24 @@ async function aboutLines(tx, view) {
   ];
 }
 
-// Every row of a view, as `sendExport` takes it once the transaction has ended.
-export async function readExport(tx, view, { sort, format, reply }) {
-  const { report, scope, columns } = view;
+async function everyRow(tx, view, { sort, format, reply, read }) {
+  const inParts = await rowsInParts(tx, view, { sort, read });
+  if (inParts) {
+    requireRowsFit(format, inParts.count);
+    return inParts.rows;
+  }
   const counted = sql`select *, (select count(*) from grouped) as row_count from (${rowsQuery(view, sort)}) sorted`;
+  return spoolRows(tx, withGrouped(view, counted), {
+    reply,
+    check: ([row]) => requireRowsFit(format, row?.rowCount ?? 0),
+  });
+}
+
+// Every row of a view, as `sendExport` takes it once the transaction has ended.
+// `request` is {sort, format, reply, read}, where `read(work)` opens another transaction.
+export async function readExport(tx, view, request) {
+  const { report, scope, columns } = view;
+  const { format } = request;
   return {
     format,
     name: `${report.name}-${scope.from}-to-${scope.to}`,
@@ -43,9 +58,6 @@ export async function readExport(tx, view, { sort, format, reply }) {
     timeZone: scope.timeZone,
     about: await aboutLines(tx, view),
     columns: columns.filter(({ type }) => type !== 'days'),
-    rows: await spoolRows(tx, withGrouped(view, counted), {
-      reply,
-      check: ([row]) => requireRowsFit(format, row?.rowCount ?? 0),
-    }),
+    rows: await everyRow(tx, view, request),
   };
 }

@@ -38,7 +38,8 @@ async function answerReport({ params, query, reply, transact }) {
     ...filters
   } = query;
   const asked = report.undated ? omit(filters, 'from', 'to') : filters;
-  const result = await transact(async (tx, user) => {
+  const read = work => transact(work, READ_ONLY);
+  const result = await read(async (tx, user) => {
     const view = createView(
       report,
       await openScope(tx, user, asked),
@@ -50,8 +51,8 @@ async function answerReport({ params, query, reply, transact }) {
       : defaultSort(view);
     return format === 'json'
       ? runReport(tx, view, { sort, limit, offset })
-      : readExport(tx, view, { sort, format, reply });
-  }, READ_ONLY);
+      : readExport(tx, view, { sort, format, reply, read });
+  });
   return format === 'json' ? result : sendExport(reply, result);
 }
 

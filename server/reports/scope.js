@@ -1,16 +1,17 @@
 // A scope is what a report's facts are written from: the period, the filters and their SQL conditions.
+import omit from 'lodash/omit.js';
 import { monthOf, monthRange } from '../../domain/dates/dates.js';
 import { normsFor } from '../../domain/outlets/outlets.js';
 import { timeGone } from '../../domain/sales/sales.js';
 import { sql } from '../db/sql.js';
 import { listNorms } from '../targets/norms.js';
+import { repIdsFor } from './chosenReps.js';
 import { conditionsFor } from './conditions.js';
 import { periodOf, requireKnownIds } from './filters.js';
-import { chosenRepIds } from './teams.js';
 
 // The default page cost is a spinning disk's, at which the planner scans every call to find a month's.
 // Reports look each key up once, so Memoize nodes only cost time.
-const PLANNER_SETTINGS = sql`select set_config('random_page_cost', '1.1', true),
+export const PLANNER_SETTINGS = sql`select set_config('random_page_cost', '1.1', true),
   set_config('enable_memoize', 'off', true)`;
 
 export async function openScope(tx, user, filters) {
@@ -22,9 +23,9 @@ export async function openScope(tx, user, filters) {
 
   tx.send(PLANNER_SETTINGS);
   await requireKnownIds(tx, filters);
-  const [repIds, norms] = await Promise.all([
-    chosenRepIds(tx, filters, to),
+  const [norms, repIds] = await Promise.all([
     listNorms(tx),
+    repIdsFor(tx, user, filters, to),
   ]);
 
   return Object.freeze({
@@ -33,7 +34,7 @@ export async function openScope(tx, user, filters) {
     months,
     today: user.today,
     timeZone: user.timeZone,
-    filters,
+    filters: repIds ? filters : omit(filters, 'teamId'),
     norms,
     callNorm: normsFor(norms, lastMonth).callsPerDay,
     gonePct: timeGone(firstMonth, lastMonth, user.today),

@@ -107,6 +107,17 @@ export async function readMembers(report) {
       };
     },
   );
+  // One team alone, such as the sales head's, would only repeat the totals.
+  const teamId = members.length === 1 && members[0].filters.teamId;
+  if (teamId)
+    return readMembers((name, by, more) =>
+      report(name, by, { teamId, ...more }),
+    );
+  // A team's row has the coverage of the review that it opens.
+  for (const member of members.filter(({ filters }) => filters.teamId)) {
+    const { totals } = await report('visit-frequency', 'class', member.filters);
+    Object.assign(member, pick(totals, COVERAGE));
+  }
   return orderBy(
     members,
     [member => member.attainmentPct ?? -1, 'name'],

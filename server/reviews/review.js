@@ -35,7 +35,8 @@ const wholeOf = month => ({ from: monthStart(month), to: monthEnd(month) });
 // A rep is set beside their team, and a team beside all that the reader may see. A rep who has since
 // come from a team that the reader may not see is set beside the reader's.
 async function readPeers(reportsOf, user, subject, { teamId, from, to }) {
-  if (!subject.isRep && !teamId) return null;
+  const isOwnTeam = user.role === 'manager' && teamId === user.id;
+  if (!subject.isRep && (!teamId || isOwnTeam)) return null;
   const { figures } = await readTotals(
     reportsOf({ from, to, teamId: subject.managerId }),
   );
@@ -63,10 +64,7 @@ async function readMonthsBefore(reportsOf, month, filters) {
 }
 
 export async function readReview(read, user, query) {
-  const { repId } = query;
-  // As on Home, a manager's own team is their present reps, so a new manager can review the months before.
-  const isOwn = user.role === 'manager' && query.teamId === user.id;
-  const teamId = isOwn ? undefined : query.teamId;
+  const { repId, teamId } = query;
   const month = query.month ?? monthOf(user.today);
   if (month > monthOf(user.today)) throw invalid('This month has not begun');
   const period = wholeOf(month);

@@ -208,6 +208,77 @@ test('impossible dates, a repeated employee code and a bad mobile are refused', 
   assert.equal(await refusal(manager, { managerId: other.id }), undefined);
 });
 
+test('a successor owes what was left of the month, whichever team the predecessor is in', async () => {
+  const before = await addRep(server, {});
+  const { doctor, exDoctor, outDoctor } = before.outlets;
+  await before.pushOk({
+    dcrs: [closeOf(before, '2027-01-14')],
+    calls: [doctor, outDoctor].map(met =>
+      callOn(before, '2027-01-14', met, { at: '00:00' }),
+    ),
+  });
+  server.clock.set('2027-01-15T20:00:00+05:30');
+  await change(before, { leftOn: '2027-01-14', territoryIds: [] });
+  const successor = await addUser(server, {
+    managerId: manager.id,
+    territoryIds: [before.territory.id],
+  });
+  await work(successor, '2027-01-15', doctor);
+
+  // Of 3, 2 and 1 visits, 2, 2 and 0 were left.
+  const query = { ...JANUARY, repId: successor.id };
+  await manager.signInAgain();
+  for (const client of [admin, manager]) {
+    const { rows } = await runAs(client, 'visit-frequency', {
+      ...query,
+      by: 'doctor',
+    });
+    assert.deepEqual(
+      rows.map(row => _.at(row, 'doctorId', 'visits', 'required')),
+      [
+        [doctor.id, 1, 2],
+        [exDoctor.id, 0, 2],
+      ],
+    );
+    const card = await totals('rep-scorecard', query, client);
+    assert.deepEqual(_.at(card, 'coveragePct', 'attainmentPct'), [50, 25]);
+  }
+  const territory = await totals('visit-frequency', {
+    ...JANUARY,
+    territoryId: before.territory.id,
+  });
+  assert.deepEqual(_.at(territory, 'attained', 'required'), [3, 6]);
+});
+
+test('a manager’s own past months keep their team of the time, through managers who have gone', async () => {
+  const head = await addUser(server, { role: 'manager' });
+  const [gone, next] = [
+    await addUser(server, { role: 'manager', managerId: head.id }),
+    await addUser(server, { role: 'manager', managerId: head.id }),
+  ];
+  const stayer = await addUser(server, {
+    managerId: gone.id,
+    joinedOn: '2026-12-01',
+  });
+  await change(stayer, { managerId: next.id });
+  await change(mover, { managerId: next.id });
+  await change(gone, { managerId: other.id });
+
+  const seen = async (client, query) => {
+    const { rows } = await runAs(client, 'rep-scorecard', {
+      ...DECEMBER,
+      teamId: client.id,
+      ...query,
+    });
+    return _.map(rows, 'repId').sort();
+  };
+  assert.deepEqual(await seen(head), [stayer.id]);
+  assert.deepEqual(await seen(head, { repId: mover.id }), [mover.id]);
+  assert.deepEqual(await seen(head, { teamId: gone.id }), []);
+  // Whoever led no rep at the time gets their present ones.
+  assert.deepEqual(await seen(next), [stayer.id, mover.id].sort());
+});
+
 test('the upgrade dates people from the audit log, or else from their last report', async () => {
   const [first, second, logged, unlogged] = [manager, other, mover, leaver].map(
     ({ id }) => id,

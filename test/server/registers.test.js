@@ -170,6 +170,38 @@ test('an export or a register past its limit is refused with what to do', async 
   assert.match((await ask('json')).body.message, /at most 5 calls/);
 });
 
+test('a long list of calls is exported in parts, with the same rows', async t => {
+  const limits = { ...LIMITS };
+  t.after(() => Object.assign(LIMITS, limits));
+  const transactions = t.mock.method(server.database, 'asUser').mock;
+  const views = [
+    ['call-register', { by: 'call' }],
+    ['call-register', { by: 'line', sort: 'date' }],
+    ['sample-register', { by: 'call' }],
+  ];
+  const read = async ([name, query]) =>
+    (await workbookOf(name, { ...PERIOD, ...query })).values;
+  const whole = await Promise.all(views.map(read));
+  const byValue = ['call-register', { sort: 'value', descending: true }];
+  const sorted = await read(byValue);
+
+  LIMITS.exportPartRows = 1;
+  transactions.resetCalls();
+  assert.deepEqual(await Promise.all(views.map(read)), whole);
+  // One to begin each, and one for each day with a row.
+  assert.equal(transactions.callCount(), 3 + 3 + 2 + 2);
+  assert.deepEqual(await read(byValue), sorted);
+  LIMITS.sortedExportRows = 1;
+  assert.deepEqual(await read(byValue), whole[0]);
+
+  LIMITS.workbookRows = 5;
+  const refused = await manager.request(
+    'GET',
+    reportPath('call-register', { ...PERIOD, by: 'line', format: 'xlsx' }),
+  );
+  assert.match(refused.body.message, /at most 5 rows/);
+});
+
 test('each register applies a drill-down filter or refuses it in words', async () => {
   const filters = { productId: cardiol.id, doctorId: doctor.id };
   for (const { name, groupings } of _.filter(REPORTS, { section: 'Registers' }))
@@ -192,4 +224,28 @@ test('a doctor who has left the team keeps their code in its registers', async (
   });
   const { rows } = await runAs(manager, 'sample-register', PERIOD);
   assert.deepEqual(_.map(rows, 'doctorCode'), ['=D1']);
+});
+
+test('names with accents or apostrophes sort among the others', async () => {
+  const names = [
+    'Dr. Ida',
+    'Dr. Inês',
+    'Dr. Ira',
+    'Dr. Obi',
+    'Dr. O’Hara',
+    "Dr. O'Neil",
+  ];
+  for (const name of names)
+    await admin.post('/admin/outlets', {
+      type: 'doctor',
+      name,
+      speciality: 'Urology',
+      routeAreaId: rep.areas.hq.id,
+    });
+  const { rows } = await runAs(manager, 'visit-frequency', {
+    by: 'doctor',
+    speciality: 'Urology',
+    sort: 'doctor',
+  });
+  assert.deepEqual(_.map(rows, 'doctor'), names);
 });

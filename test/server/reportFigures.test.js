@@ -79,7 +79,7 @@ for (const seed of SEEDS) {
         [admin, {}, {}],
         [managers[0], {}, { visible: team, reps: team }],
         [admin, { teamId: managers[0].id }, { reps: team }],
-        [admin, { repId: reps[1].id }, { reps: [reps[1].id] }],
+        [admin, { repId: reps[1].id }, { reps: [reps[1].id], alone: true }],
       ];
       for (const period of PERIODS) {
         for (const [client, filters, scope] of readers) {

@@ -49,7 +49,11 @@ test('every figure equals a plain computation, for a team at each level and for 
       await assertReckoned(
         admin,
         { ...period, ...filters },
-        reckon(facts, mastersAt[period.to], { ...period, reps: asked }),
+        reckon(facts, mastersAt[period.to], {
+          ...period,
+          reps: asked,
+          alone: 'repId' in filters,
+        }),
       );
   }
 });

@@ -28,7 +28,11 @@ const hasFigures = (actual, expected) =>
 // Nothing on the lists changes until 22 March.
 function reckonFor(repIds, period = MARCH) {
   const lists = period === MARCH ? masters : mastersAt['2027-03-21'];
-  const reports = reckon(facts, lists, { ...period, reps: repIds });
+  const reports = reckon(facts, lists, {
+    ...period,
+    reps: repIds,
+    alone: repIds.length === 1,
+  });
   const sum = (name, key) => sumMoney(_.map(reports[name], key));
   const work = key => sum('rep-scorecard', key);
   const sales = key => sum('target-achievement', key);

@@ -107,6 +107,10 @@ export default {
   },
   facts: scope => (byCall(scope) ? callFacts(scope) : lineFacts(scope)),
   oneFactPer: scope => scope.by,
+  rowsPerCall: scope =>
+    byCall(scope)
+      ? sql`1`
+      : sql`jsonb_array_length(orders) + jsonb_array_length(samples) + cardinality(products_detailed)`,
   details: {
     call: scope => [...ofEveryRow(scope), ...OF_CALL],
     line: scope => [...OF_LINE, ...ofEveryRow(scope)],

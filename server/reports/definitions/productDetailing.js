@@ -4,6 +4,7 @@ import { average, count } from '../measures.js';
 
 const KEYS = sql`call_id, rep_id, date, time, territory_id, outlet_id, outlet_name, speciality`;
 const HAS_VIEWS = sql`jsonb_array_length(c.detail_views) > 0`;
+const HAS_DETAILING = sql`cardinality(products_detailed) > 0 or ${HAS_VIEWS}`;
 
 // When the view does not use products, a call's figures follow from its number of products alone.
 const byCall = scope => sql`
@@ -11,7 +12,7 @@ const byCall = scope => sql`
   from (
     select ${CALL_KEYS}, cardinality(products_detailed) as products,
       case when ${HAS_VIEWS} then seconds_shown(detail_views) else 0 end as seconds
-    from calls c where (cardinality(products_detailed) > 0 or ${HAS_VIEWS}) and ${scope.calls}
+    from calls c where (${HAS_DETAILING}) and ${scope.calls}
   ) calls`;
 
 const byProduct = scope => sql`
@@ -37,6 +38,7 @@ export default {
   drill: ['product', 'rep', 'outlet', 'call'],
   facts: scope => (scope.uses('product') ? byProduct : byCall)(scope),
   oneFactPer: scope => !scope.uses('product') && 'call',
+  rowsPerCall: () => sql`(${HAS_DETAILING})::int`,
   measures: [
     count('detailed', 'Times detailed'),
     count('first', 'Detailed first'),

@@ -1,7 +1,7 @@
 import { sql } from '../../db/sql.js';
 import { detail, DOCTOR_CODE, PRODUCT_CODE } from '../details.js';
 import { LINE_PRODUCT, LINE_QTY, linesOf } from '../facts/lines.js';
-import { count, money } from '../measures.js';
+import { count, money, only } from '../measures.js';
 
 // When each price was in force. As in `priceAt`, the first also covers all earlier time.
 const PRICES = sql`
@@ -38,6 +38,7 @@ export default {
     from (${linesOf('samples', toDoctors(scope))}) lines
     join (${PRICES}) prices on product_id = ${LINE_PRODUCT} and since <= lines.time and lines.time < until
     left join ${overLimit(scope)} past using (call_id, product_id)`,
+  rowsPerCall: () => sql`(outlet_type = 'doctor' and samples <> '[]')::int`,
   details: {
     doctorProduct: [DOCTOR_CODE, PRODUCT_CODE, LAST_GIVEN],
     doctor: [DOCTOR_CODE, LAST_GIVEN],
@@ -51,7 +52,7 @@ export default {
     ],
   },
   measures: [
-    count('times', 'Times given'),
+    only(scope => scope.uses('product'), count('times', 'Times given')),
     count('qty', 'Units'),
     { ...count('overLimit', 'Over the limit'), warnsAboveZero: true },
     money('value', 'Value'),

@@ -7,7 +7,7 @@ export default {
   section: 'Doctors',
   summary: 'Visits against each class’s norm, and the doctors missed',
   definition:
-    'Attainment is visits made ÷ visits required, with no doctor counting for more than their norm in a month. Compliance is doctors who got all their visits ÷ doctors listed. Each month that the period touches counts whole.',
+    'Attainment is visits made ÷ visits required, with no doctor counting for more than their norm in a month. Compliance is doctors who got all their visits ÷ doctors listed. Each month that the period touches counts whole. A rep who takes a territory over owes what was left of that month’s visits.',
   monthly: 'Visits required',
   groupings: ['class', 'territory', 'rep', 'team', 'speciality', 'doctor'],
   ...ON_LISTED_DOCTORS,

@@ -25,6 +25,7 @@ export default {
   monthly: 'Visits required',
   opensOnMonths: 6,
   groupings: ['doctor'],
+  drill: [],
   endsAt: 'doctor',
   facts: scope => sql`
     select * from (${ON_LISTED_DOCTORS.facts(scope)}) doctors left join (

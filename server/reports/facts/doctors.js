@@ -5,13 +5,14 @@ import { and, empty, fence, identifier, join, sql } from '../../db/sql.js';
 import { listedDoctors, listedDoctorsPerRep } from './doctorLists.js';
 import { lastListed } from './listings.js';
 
-// For each month of the period: the name of its column of visits, the condition that a `date` lies in
+// For each month of the period: the names of its columns of visits, the condition that a `date` lies in
 // it, the condition that a doctor was on the list in it, and the visits that a listing requires in it.
 const monthsOf = scope =>
   scope.months.map((month, index) => {
     const { classA, classB, classC, unclassed } = normsFor(scope.norms, month);
     return {
       visits: identifier(`visits${index}`),
+      inherited: identifier(`inherited${index}`),
       hasDate: sql`date between ${monthStart(month)} and ${monthEnd(month)}`,
       wasListed: sql`due_from <= ${monthEnd(month)} and ${monthStart(month)} <= due_to`,
       required: sql`coalesce(visits_per_month, case visit_class when 'A' then ${classA}::int when 'B' then ${classB}::int
@@ -59,33 +60,46 @@ export function doctorFacts(scope, { perRep }) {
   const total = write => join(months.map(write), ' + ');
   const key = perRep ? sql`outlet_id, rep_id` : sql`outlet_id`;
   const listed = perRep ? listedDoctorsPerRep(scope) : listedDoctors(scope);
+  // A rep who takes a territory over owes what was left of that month's visits.
+  const owed = ({ required, inherited }) =>
+    perRep
+      ? sql`greatest(${required} - coalesce(${inherited}, 0), 0)`
+      : required;
   // Nothing is due in a month in which the doctor was neither listed nor met.
-  const due = ({ wasListed, visits, required }) =>
+  const due = month =>
     months.length === 1
-      ? required
-      : sql`case when ${visits} > 0 or ${wasListed} then ${required} else 0 end`;
+      ? owed(month)
+      : sql`case when ${month.visits} > 0 or ${month.wasListed} then ${owed(month)} else 0 end`;
 
-  const met = sql`
-    select ${key}, ${perMonth(({ hasDate, visits }) => sql`count(*) filter (where ${hasDate})::int as ${visits}`)}
-    from (${visitsIn(scope)}) v group by ${key}`;
+  const countedAs = (name, visits) => sql`
+    select ${key}, ${perMonth(month => sql`count(*) filter (where ${month.hasDate})::int as ${month[name]}`)}
+    from ${visits} v group by ${key}`;
+  const met = countedAs('visits', sql`(${visitsIn(scope)})`);
+  const inherited = countedAs(
+    'inherited',
+    sql`inherited_visits(${monthStart(scope.months[0])}, ${scope.to})`,
+  );
   const listedOrMet = sql`
     select ${key}, ${join(LISTING_COLUMNS.map(name => listingColumn(scope, name)))}, due_from, due_to,
       ${perMonth(({ visits }) => sql`coalesce(${visits}, 0) as ${visits}`)}
     from (${listed}) l full join (${met}) m using (${key})`;
   const doctors = sql`
-    select ${perRep ? sql`rep_id,` : empty} outlet_id as doctor_id, name as doctor_name, territory_id, visit_class,
+    select ${perRep ? sql`rep_id, i.rep_id is not null as taken_over,` : empty}
+      outlet_id as doctor_id, name as doctor_name, territory_id, visit_class,
       coalesce(speciality, 'Unspecified') as speciality,
       ${total(({ visits }) => visits)} as visits,
       ${total(due)} as required,
       ${total(month => sql`least(${month.visits}, ${due(month)})`)} as attained
-    from ${fence(listedOrMet)} joined
+    from ${fence(listedOrMet)} joined ${perRep ? sql`left join (${inherited}) i using (${key})` : empty}
     where ${scope.inTerritory(sql`territory_id`)}`;
+  // A doctor who had all their visits before the handover is not one that the successor missed.
+  const isOwed = sql`not taken_over or visits > 0 or required > 0`;
   return sql`
     select *, 1 as listed, (visits > 0)::int as visited, (visits = 0)::int as unseen,
       (visits > 0 and attained < required)::int as short, (attained = required)::int as compliant,
       (visits > 0 and attained = required)::int as complete,
       case when visits = 0 then 'unseen' when attained < required then 'short' else 'complete' end as visit_status
-    from ${fence(doctors)} doctors`;
+    from ${fence(doctors)} doctors where ${and(perRep && isOwed)}`;
 }
 
 const detail = (key, label, expression, more) => ({
@@ -114,7 +128,9 @@ export const ON_LISTED_DOCTORS = {
   endsAt: 'doctor',
   facts: scope =>
     doctorFacts(scope, {
-      perRep: scope.uses('rep') || ['team', 'hierarchy'].includes(scope.by),
+      perRep:
+        Boolean(scope.filters.repId) ||
+        ['rep', 'team', 'hierarchy'].includes(scope.by),
     }),
   oneFactPer: () => 'doctor',
   details: { doctor: DOCTOR_DETAILS },

@@ -22,9 +22,9 @@ export function sortColumn({ report, columns }, { key }) {
   return column;
 }
 
-// Folding is slow, and only text beyond ASCII needs it.
+// Folding is slow, and only text beyond ASCII needs it. It drops the stop of "Dr." and apostrophes, so the rest must too.
 const folded = text => sql`case when octet_length(${text}) = length(${text})
-  then lower(${text} collate "C") else fold(${text}) end collate "C"`;
+  then lower(replace(replace(${text} collate "C", '. ', ' '), '''', '')) else fold(${text}) end collate "C"`;
 
 export const sortValue = ({ key, type }) =>
   type === 'text' ? folded(identifier(key)) : identifier(key);

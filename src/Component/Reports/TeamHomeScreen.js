@@ -1,4 +1,5 @@
 import { useDispatch } from 'react-redux';
+import { isDate } from '../../../domain/dates/dates.js';
 import { namedPeriods } from '../../../domain/dates/periods.js';
 import { readPeriod, readToday } from '../../API/ReportAPI.js';
 import Banner from '../../Content/Banner';
@@ -31,15 +32,13 @@ export default function TeamHomeScreen({ navigation, route }) {
     Object.keys(PERIODS).find(name => name === route.params?.period) ??
     'This month';
   const ownTeam = useOwnTeam();
-  const chosenTeam = route.params?.teamId;
-  const teamId = chosenTeam === ownTeam ? undefined : chosenTeam;
+  const teamId = route.params?.teamId ?? ownTeam;
+  const presets = namedPeriods(today, yearStartMonth);
+  const { from, to } = route.params ?? {};
+  const dates = isDate(from) && isDate(to) ? { from, to } : presets[chosen];
   const now = useQuery(readToday, [{ teamId }]);
   const period = useQuery(readPeriod, [
-    {
-      ...namedPeriods(today, yearStartMonth)[chosen],
-      span: PERIODS[chosen],
-      teamId,
-    },
+    { ...dates, span: PERIODS[chosen], teamId },
   ]);
   const reps = now.data?.reps;
 
@@ -53,7 +52,7 @@ export default function TeamHomeScreen({ navigation, route }) {
           name={user.name}
           detail={joined([
             format.longDay(today),
-            teamName(teamId, directory),
+            teamId !== ownTeam && teamName(teamId, directory),
             reps && format.count(reps, 'rep'),
           ])}
         />
@@ -61,12 +60,12 @@ export default function TeamHomeScreen({ navigation, route }) {
     >
       {now.error ? (
         <Loadable {...now} />
-      ) : reps === 0 && !teamId ? (
+      ) : reps === 0 && teamId === ownTeam ? (
         <FirstSteps role={user.role} directory={directory} />
       ) : (
         <LinkedTeam value={teamId}>
           <Dashboard
-            {...{ period, chosen, teamId }}
+            {...{ period, chosen, dates, presets, teamId }}
             now={now.data}
             onChange={navigation.setParams}
           />

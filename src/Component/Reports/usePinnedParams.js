@@ -6,7 +6,7 @@ import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useOwnTeam } from './teams';
 
 // The route's params with `defaults` filled in. Those and a manager's team are written to the address too,
-// so that it can be shared. Their own team is no filter to a manager, who also reads the past of reps taken over.
+// so that it can be shared.
 export function usePinnedParams(defaults) {
   const navigation = useNavigation();
   const { params = {} } = useRoute();
@@ -15,11 +15,10 @@ export function usePinnedParams(defaults) {
   const isReady = Boolean(useDirectory().data);
   const missing = pickBy(
     { ...defaults, teamId: !params.repId && ownTeam },
-    (value, key) => isReady && value && !params[key],
+    (value, key) => (isReady || key === 'teamId') && value && !params[key],
   );
   useEffect(() => {
     if (!isEmpty(missing)) navigation.setParams(missing);
   });
-  const { teamId, ...others } = { ...params, ...missing };
-  return teamId === ownTeam && !params.direct ? others : { ...others, teamId };
+  return { ...params, ...missing };
 }

@@ -116,7 +116,7 @@ export default function AchievementScreen({ navigation }) {
   return (
     <Screen
       title="Achievement"
-      onBack={teamId || repId || productId ? goBack : undefined}
+      onBack={teamId !== ownTeam || repId || productId ? goBack : undefined}
       action={
         isAdmin
           ? {

@@ -1,15 +1,38 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { makeStyles, useWide } from '../../Themes/theme';
 import { Box } from '../Layout/bare';
 import Text from '../Display/Text';
 import Touch from '../Button/Touch';
 
+// Scrolls a strip that is wider than the screen so that tab `index` of `count` is in view.
+function useTabInView(index, count) {
+  const ref = useRef();
+  const [width, setWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const x =
+    width && count > 1 ? ((contentWidth - width) * index) / (count - 1) : 0;
+  useEffect(() => {
+    ref.current?.scrollTo({ x });
+  }, [x]);
+  return {
+    ref,
+    onLayout: event => setWidth(event.nativeEvent.layout.width),
+    onContentSizeChange: next => setContentWidth(next),
+  };
+}
+
 export default function Tabs({ options, value, onChange, label }) {
   const styles = useStyles();
   const wide = useWide();
+  const inView = useTabInView(
+    options.findIndex(option => option.value === value),
+    options.length,
+  );
   return (
     <Box style={styles.strip}>
       <ScrollView
+        {...inView}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}

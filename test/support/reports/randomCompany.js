@@ -162,6 +162,7 @@ export async function startRandomCompany(seed, { withMoves } = {}) {
   );
   const moves = withMoves ? await planMoves(server, reps, managers) : null;
   const mastersAt = {};
+  const takeovers = [];
 
   for (const date of dateRange('2027-03-21', '2027-03-31')) {
     server.clock.set(instantAt(date, '20:00', TIME_ZONE));
@@ -192,6 +193,13 @@ export async function startRandomCompany(seed, { withMoves } = {}) {
         asset,
       });
     }
+    const yesterday = mastersAt[addDays(date, -1)]?.users ?? users;
+    for (const { id, territoryIds } of users) {
+      const held = yesterday.find(user => user.id === id)?.territoryIds ?? [];
+      for (const territoryId of territoryIds)
+        if (!held.includes(territoryId))
+          takeovers.push({ repId: id, territoryId, date });
+    }
     mastersAt[date] = { outlets, users };
   }
 
@@ -213,6 +221,7 @@ export async function startRandomCompany(seed, { withMoves } = {}) {
     mastersAt,
     facts: {
       ...facts,
+      takeovers,
       managersAt: moves?.managersAt,
       today: await server.today(),
     },

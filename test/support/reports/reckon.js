@@ -25,10 +25,11 @@ const visitsTo = (calls, ...types) =>
 const TRADE = ['chemist', 'stockist', 'superStockist'];
 
 // `visible` are the reps whom the reader may see, and `reps` those asked about. Null is everyone.
+// `alone` says that one rep was asked about, and not a team.
 export function reckon(
   facts,
   { outlets, users },
-  { from, to, visible, reps: asked },
+  { from, to, visible, reps: asked, alone },
 ) {
   const reps = users.filter(user => !asked || asked.includes(user.id));
   const ofReps = list =>
@@ -75,7 +76,19 @@ export function reckon(
       }))
       .filter(({ dueFrom, dueTo }) => dueFrom <= dueTo);
 
-  function doctorsOf(lists, theirCalls) {
+  // Others' visits in a territory, earlier in the month in which the rep took it over.
+  const inheritedBy = ({ id }) =>
+    _.filter(facts.takeovers, { repId: id }).flatMap(({ territoryId, date }) =>
+      visitsTo(_.filter(facts.calls, { territoryId }), 'doctor').filter(
+        visit =>
+          date <= to &&
+          visit.repId !== id &&
+          date.slice(0, 7) < visit.date &&
+          visit.date < date,
+      ),
+    );
+
+  function doctorsOf(lists, theirCalls, inherited = []) {
     const visits = visitsTo(theirCalls, 'doctor');
     return outlets.flatMap(outlet => {
       const own = _.filter(visits, { outletId: outlet.id });
@@ -86,18 +99,24 @@ export function reckon(
         entries.some(
           ({ dueFrom, dueTo }) => dueFrom <= `${month}-31` && month <= dueTo,
         );
+      const earlier = _.filter(inherited, { outletId: outlet.id });
+      const madeIn = (month, list) =>
+        count(list, visit => visit.date.startsWith(month));
       const owed = months
         .map(month => ({
           month,
-          required:
-            doctor.visitsPerMonth ??
-            requiredVisits(
-              normsFor(facts.visitNorms, month),
-              doctor.visitClass,
-            ),
-          made: count(own, visit => visit.date.startsWith(month)),
+          required: Math.max(
+            0,
+            (doctor.visitsPerMonth ??
+              requiredVisits(
+                normsFor(facts.visitNorms, month),
+                doctor.visitClass,
+              )) - madeIn(month, earlier),
+          ),
+          made: madeIn(month, own),
         }))
         .filter(({ month, made }) => made || isDue(month));
+      if (earlier.length && !own.length && !sum(owed, 'required')) return [];
       return { ...doctor, visits: own.length, owed };
     });
   }
@@ -135,7 +154,11 @@ export function reckon(
     );
     return entries.filter(({ id }) => _.some(latest, { id }));
   }
-  const doctors = doctorsOf(asked ? teamList() : listOf(), calls);
+  const doctors = doctorsOf(
+    asked ? teamList() : listOf(),
+    calls,
+    alone ? inheritedBy(reps[0]) : [],
+  );
 
   const audits = _(
     linesOf(
@@ -257,7 +280,7 @@ export function reckon(
         fieldDays,
         doctorCalls,
         callAverage: average(doctorCalls, fieldDays),
-        ...coverageOf(doctorsOf(listOf(rep), made)),
+        ...coverageOf(doctorsOf(listOf(rep), made, inheritedBy(rep))),
         productivePct: percent(
           visitsTo(withOrders, ...TRADE).length,
           visitsTo(made, ...TRADE).length,

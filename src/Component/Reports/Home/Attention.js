@@ -4,6 +4,7 @@ import { Stack } from '../../../Control/Layout/Layout';
 import ListRow from '../../../Control/List/ListRow';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useUser } from '../../../Hooks/useRecords.js';
+import { useOwnTeam } from '../teams';
 import { reportLink, useOpenLink } from '../useOpenLink';
 
 export default function Attention({
@@ -17,10 +18,13 @@ export default function Attention({
   exceptionsFrom,
   unseenClassA,
   silentPhones,
+  teamId,
 }) {
   const { count, shortDate } = useFormat();
   const open = useOpenLink();
   const isAdmin = useUser().role === 'admin';
+  const isNarrowed = teamId !== useOwnTeam();
+  const hasRequests = approvals + unlocks + unsentWork + finalExpenses > 0;
   const items = [
     approvals && {
       icon: 'clipboard-check-outline',
@@ -92,7 +96,15 @@ export default function Attention({
     },
   ].filter(Boolean);
   return (
-    <Card fill title="Needs attention">
+    <Card
+      fill
+      title="Needs attention"
+      subtitle={
+        isNarrowed && hasRequests
+          ? 'Requests are those of all your teams'
+          : undefined
+      }
+    >
       <Stack gap={0} style={styles.flush}>
         {items.map(({ link, ...item }) => (
           <ListRow

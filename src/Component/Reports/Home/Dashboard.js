@@ -1,11 +1,14 @@
+import isEqual from 'lodash/isEqual.js';
 import Loadable from '../../../Content/Loadable';
 import ChipGroup from '../../../Control/Button/ChipGroup';
+import { useFormat } from '../../../Hooks/useFormat.js';
 import { useWide } from '../../../Themes/theme';
 import Columns from '../Items/Columns';
 import Skeleton from '../Items/Skeleton';
 import Stale from '../Items/Stale';
 import TeamField from '../Page/TeamField';
 import { useHasTeams } from '../teams';
+import { periodName } from '../words';
 import Attention from './Attention';
 import Figures, { FiguresSkeleton } from './Figures';
 import Ranking from './Ranking';
@@ -20,8 +23,19 @@ export const PERIODS = {
   'This year': 'year',
 };
 
+const MOVING = { from: undefined, to: undefined };
+
 // `now` is today's state, once it has come, and `period` the request for the chosen period's figures.
-export default function Dashboard({ now, period, chosen, teamId, onChange }) {
+export default function Dashboard({
+  now,
+  period,
+  chosen,
+  dates,
+  presets,
+  teamId,
+  onChange,
+}) {
+  const format = useFormat();
   const wide = useWide();
   const data = period.data ?? period.previous;
   const stale = Boolean(data && period.loading);
@@ -32,14 +46,24 @@ export default function Dashboard({ now, period, chosen, teamId, onChange }) {
       onChange={next => onChange({ teamId: next })}
     />
   );
+  // The address keeps a period's dates, so one opened later may match no name. This month moves with today.
+  const isNamed = isEqual(dates, presets[chosen]);
+  const shown = isNamed ? chosen : periodName(dates, format);
+  const names = [...(isNamed ? [] : [shown]), ...Object.keys(PERIODS)];
+  const choose = name =>
+    PERIODS[name] &&
+    onChange({
+      period: name,
+      ...(name === 'This month' ? MOVING : presets[name]),
+    });
   const periods = (
     <ChipGroup
       scroll
       hideLabel
       label="Period"
-      options={Object.keys(PERIODS).map(name => ({ value: name, label: name }))}
-      value={chosen}
-      onChange={name => onChange({ period: name })}
+      options={names.map(name => ({ value: name, label: name }))}
+      value={shown}
+      onChange={choose}
     />
   );
   const figures = (
@@ -62,7 +86,7 @@ export default function Dashboard({ now, period, chosen, teamId, onChange }) {
     <Skeleton height={338} />
   );
   const attention = now ? (
-    <Attention {...now.attention} />
+    <Attention {...now.attention} teamId={teamId} />
   ) : (
     <Skeleton height={260} />
   );

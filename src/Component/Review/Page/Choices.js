@@ -23,7 +23,7 @@ function subjectsFor(ownTeam, users) {
     ({ id, wasManager }) => wasManager && id !== ownTeam,
   );
   return [
-    option({}, ownTeam ? 'My team' : 'The whole company'),
+    option({ teamId: ownTeam }, ownTeam ? 'My team' : 'The whole company'),
     ...managers.map(user =>
       option({ teamId: user.id }, `${user.name}’s team`, user),
     ),
