@@ -35,10 +35,14 @@ const PERIODS = [
   { value: 'year', label: 'Year to date' },
 ];
 // A row opens this screen again, narrowed to it and broken down further.
+const oneRep = (repId, vacantId) => ({
+  ...(vacantId ? { vacantId } : { repId }),
+  by: 'product',
+});
 const DRILLS = {
-  hierarchy: ({ teamId, personId }) =>
-    teamId ? { teamId } : { repId: personId, by: 'product' },
-  rep: row => ({ repId: row.repId, by: 'product' }),
+  hierarchy: ({ teamId, personId, vacantId }) =>
+    teamId ? { teamId } : oneRep(personId, vacantId),
+  rep: row => oneRep(row.repId, row.vacantId),
   product: row => ({ productId: row.productId, by: 'rep' }),
   month: row => ({ month: row.month, period: 'month', by: 'rep' }),
 };
@@ -59,7 +63,7 @@ export default function AchievementScreen({ navigation }) {
   const hasTeams = useHasTeams();
   const thisMonth = monthOf(today);
   const params = usePinnedParams({ month: thisMonth });
-  const { teamId, repId, productId } = params;
+  const { teamId, repId, vacantId, productId } = params;
   const month =
     isMonth(params.month) && params.month < thisMonth
       ? params.month
@@ -68,8 +72,8 @@ export default function AchievementScreen({ navigation }) {
   const first = periodStart(period, month, yearStartMonth);
   const gone = timeGone(first, month, today);
   const narrowed = {
-    hierarchy: repId || !hasTeams,
-    rep: repId,
+    hierarchy: repId || vacantId || !hasTeams,
+    rep: repId || vacantId,
     product: productId,
   };
   const groupings = GROUPINGS.filter(({ value }) => !narrowed[value]);
@@ -83,6 +87,7 @@ export default function AchievementScreen({ navigation }) {
     to: monthEnd(month),
     teamId,
     repId,
+    vacantId,
     productId,
   };
   // Smallest target first, so that the reps with none are on the first page.
@@ -95,11 +100,14 @@ export default function AchievementScreen({ navigation }) {
     },
   ]);
 
-  const { userById = {}, productById = {} } = directory.data
-    ? choicesOf(directory.data)
-    : {};
+  const {
+    userById = {},
+    territoryById = {},
+    productById = {},
+  } = directory.data ? choicesOf(directory.data) : {};
   const whose =
     userById[repId]?.name ??
+    (vacantId && `${territoryById[vacantId]?.name ?? 'Territory'} (vacant)`) ??
     teamName(teamId ?? ownTeam, directory.data) ??
     (isAdmin ? 'Company' : 'My team');
   const months =
@@ -143,7 +151,7 @@ export default function AchievementScreen({ navigation }) {
           max={thisMonth}
           onChange={next => navigation.setParams({ month: next })}
         />
-        {hasTeams && !repId && (
+        {hasTeams && !narrowed.rep && (
           <TeamField
             hideLabel
             value={teamId}
@@ -156,7 +164,7 @@ export default function AchievementScreen({ navigation }) {
           <>
             <Headline totals={totals} gone={gone} period={scope} />
             <WithoutTarget
-              reps={rows.filter(row => !row.targetValue)}
+              reps={rows.filter(row => row.repId && !row.targetValue)}
               onSet={
                 isAdmin &&
                 (id => navigation.navigate('Targets', { repId: id, month }))

@@ -13,6 +13,15 @@ import { productLabel } from '../../../domain/values/labels.js';
 const YEARS_BACK = 5;
 const YEARS_AHEAD = 3;
 
+// What a grid can be of, or have as its rows, and the list of choices for each.
+export const SUBJECTS = {
+  rep: { label: 'Rep', list: 'reps' },
+  territory: { label: 'Territory', list: 'territories' },
+  product: { label: 'Product', list: 'products' },
+};
+export const rowSubjectOf = ({ by, owner }) =>
+  by === 'product' ? owner : 'product';
+
 export function yearLabel(first) {
   const year = first.slice(0, 4);
   return first.endsWith('-01')
@@ -20,7 +29,8 @@ export function yearLabel(first) {
     : `${year}–${addMonths(first, 11).slice(2, 4)}`;
 }
 
-export const choicesOf = memoize(({ users, products, settings, today }) => {
+export const choicesOf = memoize(directory => {
+  const { users, territories, products, settings, today } = directory;
   const userById = keyBy(users, 'id');
   const productById = keyBy(
     products.map(product => ({
@@ -60,6 +70,12 @@ export const choicesOf = memoize(({ users, products, settings, today }) => {
     }))
     .filter(team => team.repIds.length);
 
+  const holdersOf = id =>
+    activeReps
+      .filter(rep => rep.territoryIds.includes(id))
+      .map(rep => rep.name)
+      .join(', ');
+
   const option = ({ id, name, active }, detail) => ({
     value: id,
     label: name,
@@ -68,6 +84,7 @@ export const choicesOf = memoize(({ users, products, settings, today }) => {
   });
   return {
     userById,
+    territoryById: keyBy(territories, 'id'),
     productById,
     thisMonth,
     yearOf,
@@ -76,6 +93,9 @@ export const choicesOf = memoize(({ users, products, settings, today }) => {
       .filter(month => month === yearOf(month))
       .map(value => ({ value, label: yearLabel(value) })),
     reps: reps.map(rep => option(rep, rep.email)),
+    territories: territories.map(({ id, name }) =>
+      option({ id, name, active: true }, holdersOf(id) || 'Vacant'),
+    ),
     products: products.map(({ id, packSize }) =>
       option(productById[id], packSize),
     ),
@@ -100,17 +120,26 @@ export const describeAmounts = (amounts, format) =>
     ? `${format.number(amounts.qty)} (${format.money(amounts.value)})`
     : 'No target';
 
-export const describeCell = (
-  { repId, productId, month },
-  { userById, productById },
-  format,
-) =>
-  `${userById[repId].name}, ${productById[productId].name}, ${format.shortMonth(month)}`;
+const ownerName = ({ repId, territoryId }, { userById, territoryById }) =>
+  territoryId
+    ? (territoryById[territoryId]?.name ?? 'A removed territory')
+    : userById[repId]?.name;
+
+export const describeCell = (cell, choices, format) =>
+  `${ownerName(cell, choices)}, ${choices.productById[cell.productId].name}, ${format.shortMonth(cell.month)}`;
 
 // The columns that name a target in a table.
-export const cellColumns = ({ userById, productById }, format) =>
+export const cellColumns = (choices, format) =>
   [
-    { key: 'repId', label: 'Rep', format: id => userById[id]?.name },
-    { key: 'productId', label: 'Product', format: id => productById[id]?.name },
+    {
+      key: 'repId',
+      label: 'Rep or territory',
+      render: cell => ownerName(cell, choices),
+    },
+    {
+      key: 'productId',
+      label: 'Product',
+      format: id => choices.productById[id]?.name,
+    },
     { key: 'month', label: 'Month', width: 120, format: format.month },
   ].map(column => ({ ...column, sortable: false }));

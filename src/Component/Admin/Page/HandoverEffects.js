@@ -20,6 +20,18 @@ const Effect = ({ title, text, children }) => (
   </>
 );
 
+function describeTargets(rep, successor, givenUp) {
+  if (!givenUp.length) return 'They stay as they are.';
+  const remaining = successor
+    ? `go to ${successor.name} from the month of taking over`
+    : 'stay with it until a rep takes over';
+  const kept =
+    givenUp.length < rep.territoryIds.length
+      ? 'Earlier months, and targets that were set by rep,'
+      : 'Earlier months';
+  return `The territory’s remaining targets ${remaining}. ${kept} stay with ${rep.name}.`;
+}
+
 // What a handover does with each thing that the rep holds.
 export default function HandoverEffects({
   control,
@@ -80,10 +92,7 @@ export default function HandoverEffects({
           />
         )}
       </Effect>
-      <Effect
-        title="Targets"
-        text="They stay as they are. Change those of later months under Targets."
-      />
+      <Effect title="Targets" text={describeTargets(rep, successor, givenUp)} />
       <Effect
         title="Waiting requests"
         text={

@@ -14,7 +14,12 @@ import { useHasTeams } from '../teams';
 import TeamField from './TeamField';
 
 const ALL = 'all';
-const NOBODY = { teamId: undefined, direct: undefined, repId: undefined };
+const NOBODY = {
+  teamId: undefined,
+  direct: undefined,
+  repId: undefined,
+  vacantId: undefined,
+};
 
 function Choice({ label, everything, options, value, onChange }) {
   return (
