@@ -325,6 +325,22 @@ CREATE OR REPLACE FUNCTION public.later_than(last timestamp with time zone)
  STABLE
 RETURN GREATEST(app_now(), (last + '00:00:00.001'::interval));
 
+CREATE OR REPLACE FUNCTION public.leave_targets(rep uuid, territory uuid, first_month text, last_month text)
+ RETURNS void
+ LANGUAGE sql
+AS $function$
+  with own as (
+    update targets set deleted = true
+    where rep_id = rep and territory_id is null and not deleted and month between first_month and last_month
+    returning month, product_id, qty, value
+  )
+  insert into targets as t (rep_id, territory_id, month, product_id, qty, value)
+  select (select rep_id from month_holder(territory, month)), territory, month, product_id, qty, value from own
+  on conflict (territory_id, month, product_id) where territory_id is not null do update
+  set qty = excluded.qty + case when t.deleted then 0 else t.qty end,
+    value = excluded.value + case when t.deleted then 0 else t.value end, deleted = false
+$function$;
+
 CREATE OR REPLACE PROCEDURE public.let_rep_write(IN name regclass, IN old_row text, IN new_row text)
  LANGUAGE plpgsql
 AS $procedure$
@@ -394,6 +410,18 @@ CREATE OR REPLACE FUNCTION public.lock_sessions(who uuid)
  RETURNS void
  LANGUAGE sql
 AS $function$ select pg_advisory_xact_lock(hashtextextended('sessions ' || who, 0)) $function$;
+
+CREATE OR REPLACE FUNCTION public.month_holder(territory uuid, month text)
+ RETURNS TABLE(rep_id uuid, since date)
+ LANGUAGE sql
+ STABLE
+AS $function$
+  select h.rep_id, h.from_date
+  from holdings h join users u on u.id = h.rep_id,
+    lateral (select ((month || '-01')::date + interval '1 month - 1 day')::date as last_day) ending
+  where h.territory_id = territory and greatest(h.from_date, u.joined_on) <= last_day and last_day < h.to_date
+  order by h.from_date, u.joined_on, u.id limit 1
+$function$;
 
 CREATE OR REPLACE FUNCTION public.my_id()
  RETURNS uuid
@@ -672,13 +700,15 @@ begin
     return null;
   elsif tg_op = 'INSERT' then
     insert into target_changes
-    select moment, who, rep_id, product_id, month, null, null, qty, value from new_rows where not deleted;
+    select moment, who, rep_id, product_id, month, null, null, qty, value, territory_id from new_rows where not deleted;
   else
     -- A full join is never planned as a nested loop, however few rows the first statement had.
     insert into target_changes
-    select moment, who, rep_id, product_id, month, o.qty, o.value, n.qty, n.value
-    from (select * from old_rows where not deleted) o
-    full join (select * from new_rows where not deleted) n using (rep_id, month, product_id)
+    select moment, who, coalesce(n.rep_id, o.rep_id), product_id, month, o.qty, o.value, n.qty, n.value,
+      coalesce(n.territory_id, o.territory_id)
+    from (select *, coalesce(territory_id, rep_id) as owner_id from old_rows where not deleted) o
+    full join (select *, coalesce(territory_id, rep_id) as owner_id from new_rows where not deleted) n
+      using (owner_id, month, product_id)
     where (o.qty, o.value) is distinct from (n.qty, n.value);
   end if;
   return null;
@@ -1017,6 +1047,62 @@ begin
     name);
 end $procedure$;
 
+CREATE OR REPLACE FUNCTION public.transfer_targets()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SET role TO 'crm_system'
+AS $function$
+declare
+  affected uuid[] := array(select territory_id from holdings where rep_id = new.id);
+  vacated holdings;
+  handover record;
+begin
+  -- A rep who leaves, or keeps none of their territories, leaves their later months behind.
+  if (not new.active and new.left_on is distinct from old.left_on)
+    or (old.active and not old.territory_ids && new.territory_ids) then
+    select * into vacated from holdings
+    where rep_id = new.id and isfinite(to_date) and (territory_id = any (old.territory_ids) or to_date = new.left_on + 1)
+    order by to_date desc, from_date, territory_id limit 1;
+    if found then
+      perform leave_targets(new.id, vacated.territory_id, to_char(vacated.to_date - 1 + interval '1 month', 'YYYY-MM'), '9999-12');
+    end if;
+  end if;
+
+  -- The month in which they went follows if a successor takes over within it, whichever is recorded first.
+  for handover in
+    select gone.rep_id, gone.territory_id, to_char(came.from_date, 'YYYY-MM') as month
+    from holdings gone join holdings came on came.territory_id = gone.territory_id and came.rep_id <> gone.rep_id
+      and to_char(came.from_date, 'YYYY-MM') = to_char(gone.to_date, 'YYYY-MM') and came.to_date > gone.to_date
+    where gone.territory_id = any (affected) and (gone.id = vacated.id or (
+      came.rep_id = new.id and came.ended_at is null and came.territory_id <> all (coalesce(old.territory_ids, '{}'))
+      and gone.id = (
+        select id from holdings where rep_id = gone.rep_id and from_date < gone.to_date and gone.to_date <= to_date
+        order by to_date desc, from_date, territory_id limit 1)))
+  loop
+    perform leave_targets(handover.rep_id, handover.territory_id, handover.month, handover.month);
+  end loop;
+
+  -- A phone is never told of a row that is no longer its rep's, so it pulls afresh.
+  with holders as materialized (
+    select territory_id, month, rep_id as was, (select rep_id from month_holder(territory_id, month)) as holder
+    from (select distinct territory_id, month, rep_id from targets where territory_id = any (affected)) months
+  ), moved as (
+    update targets t set rep_id = holder from holders h
+    where (t.territory_id, t.month) = (h.territory_id, h.month) and holder is distinct from was
+  )
+  update users set scope_version = scope_version + 1 where id in (select was from holders where holder is distinct from was);
+
+  -- Sales that were uploaded during a vacancy go with the month's target, unless they would displace the rep's own.
+  update sales s set rep_id = new.id
+  where rep_id is null and not deleted and territory_id = any (new.territory_ids)
+    and new.id = (select rep_id from month_holder(territory_id, month))
+    and not exists (
+      select from sales own
+      where (own.rep_id, own.month, own.kind, own.product_id) = (new.id, s.month, s.kind, s.product_id) and not own.deleted
+        and (own.source = 'rep' or (own.from_outlet_id, own.to_outlet_id) is not distinct from (s.from_outlet_id, s.to_outlet_id)));
+  return null;
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.under_until(who uuid, manager uuid)
  RETURNS date
  LANGUAGE sql
@@ -1030,6 +1116,29 @@ AS $function$
   )
   select max(upper(days)) from above where manager_id = manager
 $function$;
+
+CREATE OR REPLACE FUNCTION public.vacancies(on_date date)
+ RETURNS TABLE(id uuid, name text, team_id uuid)
+ LANGUAGE plpgsql
+ STABLE ROWS 5
+ SET role TO 'crm_system'
+AS $function$
+begin
+  return query
+  with teams as (
+    select t.id, t.name, day, (
+      select p.manager_id from holdings h join postings p on p.user_id = h.rep_id
+        and daterange(p.from_date, p.to_date) @> case when h.ended_at is null then day else least(day, h.to_date - 1) end
+      where h.territory_id = t.id
+      order by h.from_date <= day desc, h.to_date desc, h.from_date, h.rep_id limit 1) as manager_id
+    from territories t, (select on_date union select app_today()) days (day)
+    where t.id in (select territory_id from targets where rep_id is null and not deleted
+      union select territory_id from sales where rep_id is null and not deleted)
+  )
+  select asked.id, asked.name, asked.manager_id from teams asked join teams today on today.id = asked.id
+  where asked.day = on_date and today.day = app_today()
+    and (app_setting('app.role') = 'admin' or (app_setting('app.role') = 'manager' and today.manager_id = any (my_reps())));
+end $function$;
 
 CREATE OR REPLACE FUNCTION public.visit_summary(c calls)
  RETURNS json

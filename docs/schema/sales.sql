@@ -2,7 +2,7 @@
 
 CREATE TABLE sales (
   id uuid NOT NULL DEFAULT gen_random_uuid(),
-  rep_id uuid NOT NULL,
+  rep_id uuid,
   source text NOT NULL,
   kind text NOT NULL,
   month year_month NOT NULL,
@@ -24,6 +24,7 @@ CREATE TABLE sales (
   CONSTRAINT sales_pkey PRIMARY KEY (id),
   CONSTRAINT sales_from_outlet_id_fkey FOREIGN KEY (from_outlet_id) REFERENCES outlets(id),
   CONSTRAINT sales_kind_check CHECK (kind = ANY (ARRAY['primary'::text, 'secondary'::text])),
+  CONSTRAINT sales_owner_check CHECK (rep_id IS NOT NULL OR source = 'upload'::text AND territory_id IS NOT NULL),
   CONSTRAINT sales_product_id_fkey FOREIGN KEY (product_id) REFERENCES products(id),
   CONSTRAINT sales_rep_id_fkey FOREIGN KEY (rep_id) REFERENCES users(id),
   CONSTRAINT sales_source_check CHECK (source = ANY (ARRAY['rep'::text, 'upload'::text])),
@@ -37,6 +38,7 @@ CREATE INDEX sales_month_idx ON sales USING btree (month);
 CREATE INDEX sales_rep_id_tx_idx ON sales USING btree (rep_id, tx);
 CREATE INDEX sales_to_outlet_id_idx ON sales USING btree (to_outlet_id) WHERE to_outlet_id IS NOT NULL;
 CREATE INDEX sales_uploaded ON sales USING btree (rep_id, month, kind, product_id) WHERE source = 'upload'::text AND NOT deleted;
+CREATE INDEX sales_vacant ON sales USING btree (territory_id) WHERE rep_id IS NULL AND NOT deleted;
 
 CREATE TRIGGER stamp BEFORE UPDATE ON sales FOR EACH ROW EXECUTE FUNCTION stamp();
 
@@ -59,3 +61,6 @@ CREATE POLICY rep_edits ON sales FOR UPDATE TO crm_rep
   WITH CHECK (((rep_id = ( SELECT my_id() AS my_id)) AND (source = 'rep'::text)));
 CREATE POLICY system ON sales FOR ALL TO crm_system
   USING ((( SELECT NULLIF((CURRENT_USER = 'crm_system'::name), false) AS "nullif") IS NOT NULL));
+CREATE POLICY vacant ON sales FOR SELECT TO crm_manager
+  USING (((rep_id IS NULL) AND (territory_id = ANY (ARRAY( SELECT vacancies.id
+   FROM vacancies(app_today()) vacancies(id, name, team_id))))));

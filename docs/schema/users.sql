@@ -32,6 +32,7 @@ CREATE TRIGGER date_access_change BEFORE UPDATE OF role, active ON users FOR EAC
 CREATE TRIGGER date_leaving BEFORE INSERT OR UPDATE OF active, left_on ON users FOR EACH ROW EXECUTE FUNCTION date_leaving();
 CREATE TRIGGER record_holdings AFTER INSERT OR UPDATE OF territory_ids, active, joined_on, left_on ON users FOR EACH ROW EXECUTE FUNCTION record_holdings();
 CREATE TRIGGER record_postings AFTER INSERT OR UPDATE OF role, manager_id, active, left_on ON users FOR EACH ROW EXECUTE FUNCTION record_postings();
+CREATE TRIGGER transfer_targets AFTER INSERT OR UPDATE OF territory_ids, active, joined_on, left_on ON users FOR EACH ROW EXECUTE FUNCTION transfer_targets();
 
 GRANT DELETE, INSERT, SELECT, UPDATE ON users TO crm_admin;
 GRANT SELECT ON users TO crm_manager;
