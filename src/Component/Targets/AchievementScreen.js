@@ -124,7 +124,9 @@ export default function AchievementScreen({ navigation }) {
   return (
     <Screen
       title="Achievement"
-      onBack={teamId !== ownTeam || repId || productId ? goBack : undefined}
+      onBack={
+        teamId !== ownTeam || narrowed.rep || productId ? goBack : undefined
+      }
       action={
         isAdmin
           ? {
