@@ -4,7 +4,7 @@ import DataTable from '../../Content/DataTable';
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
 import Empty from '../../Control/Display/Empty';
-import { Row } from '../../Control/Layout/Layout';
+import { Grid } from '../../Control/Layout/Layout';
 import PickerField from '../../Control/Form/PickerField';
 import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
@@ -42,13 +42,14 @@ function columnsOf(choices, format) {
 }
 
 export default function TargetHistoryScreen({ navigation, route }) {
-  const { repId, productId } = route.params ?? {};
+  const { repId, territoryId, productId } = route.params ?? {};
   const format = useFormat();
   const directory = useDirectory();
   const [page, setPage] = useState(0);
   const history = useQuery(fetchHistory, [
     {
       repId,
+      territoryId,
       productId,
       limit: PAGE_SIZE,
       offset: page * PAGE_SIZE,
@@ -73,15 +74,21 @@ export default function TargetHistoryScreen({ navigation, route }) {
       <Loadable {...directory}>
         {data => (
           <>
-            <Row>
+            <Grid min={160}>
               {filter('repId', 'Rep', choicesOf(data).reps, repId)}
+              {filter(
+                'territoryId',
+                'Territory',
+                choicesOf(data).territories,
+                territoryId,
+              )}
               {filter(
                 'productId',
                 'Product',
                 choicesOf(data).products,
                 productId,
               )}
-            </Row>
+            </Grid>
             <Loadable {...history}>
               {({ rows, count }) => (
                 <DataTable

@@ -5,22 +5,23 @@ import { sumMoney } from '../../../domain/values/money.js';
 import { isPending } from '../../../domain/targets/targetDraft.js';
 import { amountsOf, cellKey } from '../../../domain/targets/targets.js';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { describeAmounts } from './choices';
+import { describeAmounts, rowSubjectOf, SUBJECTS } from './choices';
 
 // The rows of a view, as saved. An inactive rep or product shows only while it has a target.
-function savedRows(targets, choices, { by, id, months }) {
+function savedRows(targets, choices, view) {
+  const { by, id, months } = view;
+  const subject = rowSubjectOf(view);
   const stored = new Map(
     targets.map(target => [cellKey(target), amountsOf(target)]),
   );
-  return (by === 'rep' ? choices.products : choices.reps)
+  return choices[SUBJECTS[subject].list]
     .map(({ value, label, detail, active }) => {
-      const [repId, productId] = by === 'rep' ? [id, value] : [value, id];
-      const { price } = choices.productById[productId];
+      const whose = { [`${by}Id`]: id, [`${subject}Id`]: value };
+      const { price } = choices.productById[whose.productId];
       const cells = months.map(month => {
-        const key = cellKey({ repId, productId, month });
+        const key = cellKey({ ...whose, month });
         const entry = {
-          repId,
-          productId,
+          ...whose,
           month,
           price,
           stored: stored.get(key) ?? null,

@@ -13,8 +13,7 @@ const LAYOUTS = [
   { value: 'long', label: 'A row per month' },
 ];
 const HINTS = {
-  across:
-    'Quantities only, with a row for every active rep and product to fill in.',
+  across: 'Quantities only, with blank rows to fill in.',
   long: 'The targets that are set, with quantity and value.',
 };
 const schema = z.object({ layout: z.string(), all: z.boolean() });
@@ -28,6 +27,7 @@ export default function ExportSheet({ view, onClose }) {
     onValid({ layout, all }) {
       const url = exportUrl(api, {
         layout,
+        by: view.owner,
         from: view.months[0],
         to: view.months.at(-1),
         ...(!all && { [`${view.by}Id`]: view.id }),
@@ -48,7 +48,7 @@ export default function ExportSheet({ view, onClose }) {
   return (
     <FormSheet
       form={{ ...form, dirty: false }}
-      title={`Export ${year}`}
+      title={`Export ${year} by ${view.owner}`}
       subtitle="Edit the file in a spreadsheet, then upload it again."
       saveLabel="Download"
       onClose={onClose}

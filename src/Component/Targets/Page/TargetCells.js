@@ -5,6 +5,7 @@ import { Row, Stack } from '../../../Control/Layout/Layout';
 import Text from '../../../Control/Display/Text';
 import useSpreadsheet from '../../../Control/Spreadsheet/useSpreadsheet';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { rowSubjectOf, SUBJECTS } from '../choices';
 import TargetRow from '../Items/TargetRow';
 import pasteNaming from '../pasteNaming.js';
 import useTargetRows from '../useTargetRows';
@@ -54,7 +55,7 @@ export default function TargetCells({
         {shown.length ? (
           <Spreadsheet
             label="Targets"
-            corner={view.by === 'rep' ? 'Product' : 'Rep'}
+            corner={SUBJECTS[rowSubjectOf(view)].label}
             columns={view.months.map(format.shortMonth)}
             {...{ rows, totals, onTyping }}
             naming={pasteNaming(shape)}

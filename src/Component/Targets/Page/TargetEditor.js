@@ -12,7 +12,7 @@ import useLeaveGuard from '../../../Content/useLeaveGuard';
 import { makeStyles } from '../../../Themes/theme';
 import BulkSheet from '../Bulk/BulkSheet';
 import { TOOLS } from '../Bulk/tools';
-import { activeOf } from '../choices';
+import { activeOf, SUBJECTS } from '../choices';
 import useTargetDraft from '../useTargetDraft';
 import ActionsSheet from './ActionsSheet';
 import ClashSheet from './ClashSheet';
@@ -35,25 +35,26 @@ const chosen = (options, id) =>
 export default function TargetEditor({ navigation, params, choices }) {
   const styles = useStyles();
   const wide = Boolean(useSpreadsheet());
-  const by = params.by === 'product' ? 'product' : 'rep';
-  const id =
-    by === 'rep'
-      ? chosen(choices.reps, params.repId)
-      : chosen(choices.products, params.productId);
+  const byTerritory =
+    (params.by === 'product' ? params.owner : params.by) === 'territory';
+  const owner = byTerritory && choices.territories.length ? 'territory' : 'rep';
+  const by = params.by === 'product' ? 'product' : owner;
+  const id = chosen(choices[SUBJECTS[by].list], params[`${by}Id`]);
   const measure = params.measure === 'value' ? 'value' : 'qty';
   const month = choices.months.includes(params.month)
     ? params.month
     : choices.thisMonth;
   const year = choices.yearOf(month);
   const view = useMemo(
-    () => ({ by, id, months: monthsFrom(year, 12) }),
-    [by, id, year],
+    () => ({ by, owner, id, months: monthsFrom(year, 12) }),
+    [by, owner, id, year],
   );
   const whose = useMemo(() => ({ [`${by}Id`]: id }), [by, id]);
 
   const query = useQuery(fetchTargets, [
     {
       ...whose,
+      by: owner,
       from: year,
       to: view.months.at(-1),
     },
@@ -74,7 +75,7 @@ export default function TargetEditor({ navigation, params, choices }) {
 
   const onParams = useCallback(
     next => {
-      if (next.by) setSearch('');
+      if (next.owner) setSearch('');
       navigation.setParams(next);
     },
     [navigation],
@@ -95,6 +96,7 @@ export default function TargetEditor({ navigation, params, choices }) {
 
   const inView = edit =>
     edit[`${by}Id`] === id &&
+    edit[`${owner}Id`] &&
     (wide ? view.months.includes(edit.month) : edit.month === month);
   return (
     <Screen

@@ -8,11 +8,17 @@ import PickerField from '../../../Control/Form/PickerField';
 import Search from '../../../Control/Form/Search';
 import Segmented from '../../../Control/Tabs/Segmented';
 import Select from '../../../Control/Form/Select';
+import { rowSubjectOf, SUBJECTS } from '../choices';
 import { ACTIONS } from './ActionsSheet';
 
 const VIEWS = [
   { value: 'rep', label: 'By rep' },
+  { value: 'territory', label: 'By territory' },
   { value: 'product', label: 'By product' },
+];
+const OWNERS = [
+  { value: 'rep', label: 'Reps' },
+  { value: 'territory', label: 'Territories' },
 ];
 const MEASURES = [
   { value: 'qty', label: 'Quantity' },
@@ -33,26 +39,41 @@ function ViewBar({
   onSearch,
   onAction,
 }) {
-  const byRep = view.by === 'rep';
+  const subject = SUBJECTS[view.by];
+  const hasTerritories = choices.territories.length > 0;
   const by = (
     <Segmented
       hideLabel
       grow={!wide}
       label="View"
-      options={VIEWS}
+      options={VIEWS.filter(
+        ({ value }) => hasTerritories || value !== 'territory',
+      )}
       value={view.by}
-      onChange={next => onParams({ by: next })}
+      onChange={next =>
+        onParams({ by: next, owner: next === 'product' ? view.owner : next })
+      }
+    />
+  );
+  const owners = view.by === 'product' && hasTerritories && (
+    <Segmented
+      hideLabel
+      grow={!wide}
+      label="Rows"
+      options={OWNERS}
+      value={view.owner}
+      onChange={next => onParams({ owner: next })}
     />
   );
   const whose = (
     <PickerField
       hideLabel
       grow
-      label={byRep ? 'Rep' : 'Product'}
-      options={byRep ? choices.reps : choices.products}
+      label={subject.label}
+      options={choices[subject.list]}
       value={view.id}
       style={wide && styles.whose}
-      onChange={id => onParams({ [byRep ? 'repId' : 'productId']: id })}
+      onChange={id => onParams({ [`${view.by}Id`]: id })}
     />
   );
   const measures = (
@@ -75,7 +96,7 @@ function ViewBar({
   );
   const find = (
     <Search
-      label={byRep ? 'Find a product' : 'Find a rep'}
+      label={`Find a ${rowSubjectOf(view)}`}
       value={search}
       onChange={onSearch}
       style={styles.search}
@@ -86,10 +107,7 @@ function ViewBar({
   if (!wide) {
     return (
       <Stack gap="sm">
-        <Row>
-          {by}
-          {measures}
-        </Row>
+        <Row>{by}</Row>
         <Row>
           {whose}
           <Button
@@ -98,6 +116,10 @@ function ViewBar({
             title="Tools"
             onPress={() => onAction('menu')}
           />
+        </Row>
+        <Row>
+          {owners}
+          {measures}
         </Row>
         <MonthStepper
           value={month}
@@ -129,6 +151,7 @@ function ViewBar({
         {link}
       </Row>
       <Row gap="xs" wrap>
+        {owners}
         {find}
         {ACTIONS.map(({ name, label, icon }) => (
           <Button
