@@ -366,18 +366,6 @@ begin
   return new;
 end $function$;
 
-CREATE OR REPLACE FUNCTION public.limit_other_territories()
- RETURNS trigger
- LANGUAGE plpgsql
- SET role TO 'crm_system'
-AS $function$
-begin
-  select array_agg(id order by place) into new.other_territory_ids
-  from unnest(new.other_territory_ids) with ordinality given (id, place) join territories using (id)
-  where id <> new.territory_id and new.type in ('stockist', 'superStockist');
-  return new;
-end $function$;
-
 CREATE OR REPLACE FUNCTION public.list_outlets()
  RETURNS trigger
  LANGUAGE plpgsql
@@ -462,6 +450,63 @@ CREATE OR REPLACE FUNCTION public.my_territories()
  STABLE PARALLEL SAFE
 RETURN (app_setting('app.territory_ids'::text))::uuid[];
 
+CREATE OR REPLACE FUNCTION public.others_held_until(territory uuid)
+ RETURNS date
+ LANGUAGE plpgsql
+ STABLE
+ SET role TO 'crm_system'
+AS $function$
+begin
+  return (select max(least(to_date, app_today() + 1)) from holdings
+    where territory_id = territory and rep_id <> my_id() and territory = any (my_territories()));
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.outlet_figures(outlet uuid, since date, until date)
+ RETURNS TABLE(audits json, sales json)
+ LANGUAGE plpgsql
+ STABLE
+ SET role TO 'crm_system'
+AS $function$
+declare
+  is_admin boolean := app_setting('app.role') = 'admin';
+  territory_ids uuid[] := my_territories();
+  rep_ids uuid[] := my_reps();
+  ids uuid[];
+  is_doctor boolean;
+begin
+  select o.id || o.merged_ids, o.type = 'doctor' into ids, is_doctor from outlets o
+  where o.id = outlet and (is_admin or o.territory_id = any (territory_ids));
+  if ids is null then
+    return;
+  end if;
+  return query select (
+    select coalesce(json_agg(json_build_object(
+      'id', c.id, 'repId', c.rep_id, 'date', c.date, 'time', iso(c.time), 'outletId', c.outlet_id,
+      'outletName', c.outlet_name, 'outletType', c.outlet_type,
+      'areaName', (select a.name from route_areas a where a.id = c.route_area_id), 'rcpa', named.lines,
+      'recalled', not (is_admin or c.rep_id = any (rep_ids))) order by c.time desc), '[]')
+    from (
+      select distinct h.rep_id from holdings h
+      where h.territory_id in (select l.territory_id from listings l where l.outlet_id = any (ids))
+    ) holders,
+      lateral (select * from calls where rep_id = holders.rep_id and date between since and until
+        and rcpa <> '[]' and not deleted offset 0) c,
+      lateral (select jsonb_agg(line) as lines from jsonb_array_elements(c.rcpa) line
+        where (line ->> 'doctorId')::uuid = any (ids)) named
+    where is_doctor and named.lines is not null
+      and (is_admin or c.rep_id = any (rep_ids) or c.territory_id = any (territory_ids))
+  ), (
+    select coalesce(json_agg(json_build_object(
+      'id', s.id, 'repId', s.rep_id, 'kind', s.kind, 'month', s.month, 'productId', s.product_id, 'qty', s.qty, 'value', s.value,
+      'fromOutletId', case when s.from_outlet_id = any (ids) then s.from_outlet_id end,
+      'toOutletId', case when s.to_outlet_id = any (ids) then s.to_outlet_id end) order by s.month desc, s.id), '[]')
+    from counted_sales s
+    where (s.from_outlet_id = any (ids) or s.to_outlet_id = any (ids)) and s.month >= to_char(since, 'YYYY-MM')
+      and to_date(s.month, 'YYYY-MM') <= until
+      and (is_admin or s.rep_id = any (rep_ids) or s.territory_id = any (territory_ids))
+  );
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.outlet_meetings(ids uuid[], since date)
  RETURNS TABLE(id uuid, meetings json)
  LANGUAGE plpgsql
@@ -537,7 +582,7 @@ CREATE OR REPLACE FUNCTION public.outlets_called_since(seen pg_snapshot, held_fr
 AS $function$
 begin
   return query
-  select c.outlet_id
+  select unnest(array_remove(array[c.outlet_id, (select o.merged_into from outlets o where o.id = c.outlet_id)], null))
   from (select distinct rep_id from holdings where territory_id = any (my_territories())) h
   join dcrs d on d.rep_id = h.rep_id and d.tx >= pg_snapshot_xmin(seen) and not pg_visible_in_snapshot(d.tx, seen)
   join calls c on c.rep_id = d.rep_id and c.date = d.date
@@ -673,18 +718,6 @@ begin
     new.prices := new.prices || jsonb_build_object('from', iso(app_now()), 'price', new.price);
   end if;
   return new;
-end $function$;
-
-CREATE OR REPLACE FUNCTION public.record_stockist_territories()
- RETURNS trigger
- LANGUAGE plpgsql
- SET role TO 'crm_system'
-AS $function$
-begin
-  update stockist_territories set ended_at = app_now() where outlet_id = new.id and ended_at is null;
-  insert into stockist_territories select unnest(new.other_territory_ids), new.id
-  on conflict (territory_id, outlet_id) do update set ended_at = null;
-  return null;
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.record_target_changes()
@@ -928,6 +961,18 @@ begin
   return total;
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.served_territories(outlet uuid)
+ RETURNS uuid[]
+ LANGUAGE plpgsql
+ STABLE
+ SET role TO 'crm_system'
+AS $function$
+begin
+  return (select array_agg(territory_id order by territory_id) from stockist_territories
+    where outlet_id = outlet and ended_at is null
+      and (app_setting('app.role') = 'admin' or territory_id = any (my_territories())));
+end $function$;
+
 CREATE OR REPLACE PROCEDURE public.share(IN name regclass, IN visible text)
  LANGUAGE plpgsql
 AS $procedure$
@@ -1116,6 +1161,17 @@ AS $function$
   )
   select max(upper(days)) from above where manager_id = manager
 $function$;
+
+CREATE OR REPLACE FUNCTION public.unshare_stockist()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SET role TO 'crm_system'
+AS $function$
+begin
+  update stockist_territories set ended_at = app_now() where outlet_id = new.id and ended_at is null
+    and (territory_id = new.territory_id or new.type not in ('stockist', 'superStockist'));
+  return null;
+end $function$;
 
 CREATE OR REPLACE FUNCTION public.vacancies(on_date date)
  RETURNS TABLE(id uuid, name text, team_id uuid)

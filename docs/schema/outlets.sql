@@ -42,7 +42,6 @@ CREATE TABLE outlets (
   merged_into uuid,
   merged_ids uuid[],
   distinct_from uuid[],
-  other_territory_ids uuid[],
   CONSTRAINT outlets_pkey PRIMARY KEY (id),
   CONSTRAINT merged_is_retired CHECK (merged_into IS NULL OR retired),
   CONSTRAINT outlets_check CHECK (type = 'doctor'::text OR speciality IS NULL AND visit_class IS NULL),
@@ -62,13 +61,11 @@ CREATE INDEX outlets_territory_id_tx_idx ON outlets USING btree (territory_id, t
 CREATE TRIGGER date_outlet_change BEFORE UPDATE OF visit_class, visits_per_month, retired ON outlets FOR EACH ROW EXECUTE FUNCTION date_outlet_change();
 CREATE TRIGGER key_outlet BEFORE INSERT OR UPDATE OF name, speciality, route_area_id, code, phone, type, hospital, address, qualification, registration_no, email ON outlets FOR EACH ROW EXECUTE FUNCTION key_outlet();
 CREATE TRIGGER limit_other_areas BEFORE INSERT OR UPDATE OF route_area_id, other_area_ids ON outlets FOR EACH ROW WHEN (new.other_area_ids IS NOT NULL) EXECUTE FUNCTION limit_other_areas();
-CREATE TRIGGER limit_other_territories BEFORE INSERT OR UPDATE OF type, territory_id, other_territory_ids ON outlets FOR EACH ROW WHEN (new.other_territory_ids IS NOT NULL) EXECUTE FUNCTION limit_other_territories();
 CREATE TRIGGER list_outlets AFTER INSERT ON outlets REFERENCING NEW TABLE AS added FOR EACH STATEMENT EXECUTE FUNCTION list_outlets();
 CREATE TRIGGER record_list_change AFTER UPDATE OF visit_class, visits_per_month, retired ON outlets FOR EACH ROW WHEN (app_setting('app.role'::text) = 'rep'::text AND new.listed_from < app_today()) EXECUTE FUNCTION record_list_change();
 CREATE TRIGGER relist_outlets AFTER UPDATE ON outlets REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION relist_outlets();
-CREATE TRIGGER reshare_stockist AFTER UPDATE ON outlets FOR EACH ROW WHEN (new.other_territory_ids IS DISTINCT FROM old.other_territory_ids) EXECUTE FUNCTION record_stockist_territories();
-CREATE TRIGGER share_stockist AFTER INSERT ON outlets FOR EACH ROW WHEN (new.other_territory_ids IS NOT NULL) EXECUTE FUNCTION record_stockist_territories();
 CREATE TRIGGER stamp BEFORE UPDATE ON outlets FOR EACH ROW EXECUTE FUNCTION stamp();
+CREATE TRIGGER unshare_stockist AFTER UPDATE ON outlets FOR EACH ROW WHEN (new.type <> old.type OR new.territory_id <> old.territory_id) EXECUTE FUNCTION unshare_stockist();
 
 GRANT INSERT, SELECT, UPDATE ON outlets TO crm_admin;
 GRANT SELECT ON outlets TO crm_manager;

@@ -9,7 +9,9 @@ export const OUTLETS_AT_ONCE = 1_000;
 
 export const adminOutlet = outlets.form.extend({
   code: field.optional(field.name('Code')),
-  otherTerritoryIds: optionalList(idList('Other territories', 500)),
+  otherTerritoryIds: optionalList(
+    idList('Other territories', 500).overwrite(ids => [...ids].sort()),
+  ),
 });
 
 export const outletsChange = adminOutlet

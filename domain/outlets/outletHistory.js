@@ -1,5 +1,6 @@
 // What an outlet's calls and sales add up to.
 import groupBy from 'lodash/groupBy.js';
+import keyBy from 'lodash/keyBy.js';
 import orderBy from 'lodash/orderBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { auditShare, countedAudits } from '../calls/audit.js';
@@ -33,15 +34,19 @@ export function auditSummary(doctorIds, calls, areasById) {
   const counted = new Set(audits.map(audit => audit.callId));
   const taken = calls.filter(call => counted.has(call.id));
   const labelOf = callLabeller(taken, areasById);
-  const chemistAt = new Map(taken.map(call => [call.id, labelOf(call)]));
+  const callsById = keyBy(taken, 'id');
   const by = key =>
-    Object.values(groupBy(audits, key)).map(group => ({
-      id: group[0][key],
-      chemistName: chemistAt.get(group[0].callId),
-      callId: group[0].callId,
-      date: group[0].date,
-      ...auditShare(group),
-    }));
+    Object.values(groupBy(audits, key)).map(group => {
+      const call = callsById[group[0].callId];
+      return {
+        id: group[0][key],
+        chemistName: labelOf(call),
+        // Another team's or rep's call cannot be opened.
+        callId: call.recalled ? undefined : call.id,
+        date: call.date,
+        ...auditShare(group),
+      };
+    });
   return {
     ...auditShare(audits),
     products: by('ownProductId'),

@@ -46,6 +46,20 @@ function visitHours() {
     .overwrite(all => sortBy(all, 'from'));
 }
 
+// A merge that the backup missed is undone with the rest, and must not leave the duplicate retired.
+function resend(row, { restored, differs, repId }) {
+  const isOnlyMerged =
+    (row.mergedInto || row.mergedIds) && row.rev === restored?.rev;
+  const isLost = restored ? differs && !isOnlyMerged : row.createdBy === repId;
+  if (row.deleted || !isLost) return false;
+  const {
+    retired = false,
+    retiredReason = null,
+    mergedInto = null,
+  } = restored ?? {};
+  return row.mergedInto ? { ...row, retired, retiredReason, mergedInto } : row;
+}
+
 export default describeRecord({
   entity: 'outlets',
   stage: STAGES.outlets,
@@ -88,12 +102,10 @@ export default describeRecord({
   serverColumns: {
     code: 'text',
     territoryId: 'uuid',
-    otherTerritoryIds: 'uuid[]',
     listedFrom: 'date',
     createdBy: 'uuid',
     createdAt: 'timestamptz',
   },
 
-  resend: (row, { restored, differs, repId }) =>
-    !row.deleted && (restored ? differs : row.createdBy === repId) && row,
+  resend,
 });

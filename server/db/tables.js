@@ -5,6 +5,8 @@ import snakeCase from 'lodash/snakeCase.js';
 import { mapKinds } from '../../domain/records/index.js';
 import { describeTable } from './table.js';
 
+export const SERVED_TERRITORIES = `case when type in ('stockist', 'superStockist') then served_territories(id) end`;
+
 // Fields of pushed records that are read with an SQL expression and never written by a push.
 const DERIVED = {
   outlets: {
@@ -15,6 +17,7 @@ const DERIVED = {
     visitsFrom: 'visits_from',
     mergedInto: 'merged_into',
     mergedIds: 'merged_ids',
+    otherTerritoryIds: SERVED_TERRITORIES,
     status: `'synced'`,
     updatedAt: 'iso(updated_at)',
   },

@@ -8,6 +8,7 @@ import { sql } from '../db/sql.js';
 import { outlets } from '../db/tables.js';
 import { conflict, invalid, notFound } from '../errors.js';
 import { auditOutlets } from '../outlets/auditOutlets.js';
+import { shareStockists } from '../outlets/sharedStockists.js';
 import { moveRecords } from './moveRecords.js';
 
 // Those that the survivor takes from the duplicate where it has none. A code stays where it is,
@@ -25,21 +26,29 @@ const DETAILS = [
   'birthday',
   'visitDays',
   'visitHours',
-  'focusProductIds',
-  'chemistIds',
 ];
-const MAX_PLACES = 20;
+const MAX_LINKS = 20;
+const allOf = (...lists) => {
+  const ids = union(...lists).slice(0, MAX_LINKS);
+  return ids.length ? ids : null;
+};
 
 function combined(survivor, duplicate) {
   const blanks = DETAILS.filter(name => survivor[name] === null);
   const outlet = { ...survivor, ...pick(duplicate, blanks) };
+  outlet.focusProductIds = allOf(
+    survivor.focusProductIds,
+    duplicate.focusProductIds,
+  );
+  if (duplicate.territoryId === survivor.territoryId)
+    outlet.chemistIds = allOf(survivor.chemistIds, duplicate.chemistIds);
   // The database drops the survivor's own area and territory, and areas of other territories.
   if (outlet.type === 'doctor')
-    outlet.otherAreaIds = union(
+    outlet.otherAreaIds = allOf(
       survivor.otherAreaIds,
       [duplicate.routeAreaId],
       duplicate.otherAreaIds,
-    ).slice(0, MAX_PLACES);
+    );
   outlet.otherTerritoryIds = isStockist(outlet.type)
     ? union(
         survivor.otherTerritoryIds,
@@ -83,6 +92,7 @@ export async function mergeOutlet(tx, { today }, id, into) {
   const ids = historyIds(duplicate);
   const from = monthStart(monthOf(today));
   outlets.save(tx, [kept]);
+  shareStockists(tx, [kept]);
   tx.send(
     sql`update outlets set merged_ids = merged_ids || ${ids}::uuid[] where id = ${into}`,
   );
@@ -96,10 +106,11 @@ export async function mergeOutlet(tx, { today }, id, into) {
     sql`update outlets set listed_to = least(listed_to, ${addDays(from, -1)}::date) where id = ${id}`,
   );
   await tx.asSystem(() => moveRecords(tx, { ids, survivor: kept, from }));
-  await auditOutlets(tx, 'outlet.merge', [[survivor, kept]], {
+  const merged = await read(into);
+  await auditOutlets(tx, 'outlet.merge', [[survivor, merged]], {
     id,
     name: duplicate.name,
     into: kept.name,
   });
-  return read(into);
+  return merged;
 }

@@ -1,11 +1,10 @@
 import orderBy from 'lodash/orderBy.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { monthOf } from '../../domain/dates/dates.js';
 import { heldFrom } from '../../domain/days/days.js';
 import { historyIds } from '../../domain/outlets/merges.js';
 import { linkedOutlets } from '../../domain/outlets/territory.js';
-import { alphabetical, and, jsonList, sql } from '../db/sql.js';
-import { calls, sales } from '../db/tables.js';
+import { alphabetical, jsonList, sql } from '../db/sql.js';
+import { calls } from '../db/tables.js';
 import { notFound } from '../errors.js';
 import { loadRows } from './rows.js';
 
@@ -25,6 +24,15 @@ export async function listVisits(tx, { role }, id) {
   }));
 }
 
+// The outlet's audits and sales, by anyone. Without a period they cover the months that a phone holds.
+export async function listFigures(tx, { today }, id, { from, to } = {}) {
+  const found = await tx.row(
+    sql`select * from outlet_figures(${id}, ${from ?? heldFrom(today)}, ${to ?? 'infinity'})`,
+  );
+  if (!found) throw notFound(NOT_THEIRS);
+  return found;
+}
+
 async function linksOf(tx, outlet) {
   const namesIn = (table, ids) =>
     sql`array(select name from ${table} where id = any (${ids ?? []}) order by ${alphabetical(sql`name`)})`;
@@ -38,40 +46,23 @@ async function linksOf(tx, outlet) {
   return { ...names, outlets: linkedOutlets(outlet, others) };
 }
 
-// Without a period, audits and sales cover the months that a phone holds, so that manager and rep see the same figures.
 export async function describeOutlet(tx, user, id, period) {
-  const { today } = user;
-  const [outlet] = await loadRows(tx, today, sql`id = ${id}`);
+  const [outlet] = await loadRows(tx, user.today, sql`id = ${id}`);
   if (!outlet) throw notFound(NOT_THEIRS);
-  const from = period.from ?? heldFrom(today);
-  const { to } = period;
-  const ids = historyIds(outlet);
 
-  const [visible, summaries, links, audits, sold] = await Promise.all([
+  const [visible, summaries, links, figures] = await Promise.all([
     tx.rows(
       sql`select ${calls.shown}, (select name from users u where u.id = rep_id) as rep_name
-       from calls where outlet_id = any (${ids}) and not deleted order by calls.time desc limit ${VISITS_IN_FULL}`,
+       from calls_on(${historyIds(outlet)}) calls order by calls.time desc limit ${VISITS_IN_FULL}`,
     ),
     listVisits(tx, user, id),
     linksOf(tx, outlet),
-    tx.rows(
-      sql`select ${calls.shown}, (select name from route_areas a where a.id = route_area_id) as area_name
-       from calls where rep_id = any (array(select rep_id from holdings
-           where territory_id in (select territory_id from listings where outlet_id = any (${ids}))))
-         and ${and(sql`date >= ${from}`, to && sql`date <= ${to}`)}
-         and not deleted and rcpa @> any (${ids.map(doctorId => JSON.stringify([{ doctorId }]))}::jsonb[])`,
-    ),
-    tx.rows(
-      sql`select ${sales.shown} from counted_sales
-       where (from_outlet_id = any (${ids}) or to_outlet_id = any (${ids}))
-         and ${and(sql`month >= ${monthOf(from)}`, to && sql`month <= ${monthOf(to)}`)}`,
-    ),
+    listFigures(tx, user, id, period),
   ]);
   return {
     outlet,
     links,
     visits: orderBy(uniqBy([...visible, ...summaries], 'id'), 'time', 'desc'),
-    audits,
-    sales: sold,
+    ...figures,
   };
 }

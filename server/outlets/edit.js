@@ -9,6 +9,7 @@ import { sql } from '../db/sql.js';
 import { outlets } from '../db/tables.js';
 import { conflict, invalid, notFound } from '../errors.js';
 import { auditOutlets } from './auditOutlets.js';
+import { shareStockists } from './sharedStockists.js';
 
 const readOutlet = (tx, id) =>
   tx.row(sql`select ${outlets.shown} from outlets where id = ${id}`);
@@ -80,6 +81,7 @@ export async function changeOutlets(tx, ids, change) {
   }
   await requireLinks(tx, change, changed[0]);
   outlets.save(tx, changed);
+  if (change.otherTerritoryIds !== undefined) shareStockists(tx, changed);
   await auditOutlets(tx, 'outlet.change', zip(stored, changed));
   return { changed: changed.length };
 }
@@ -106,6 +108,7 @@ export async function addOutlet(tx, user, { id = randomUUID(), ...given }) {
   await requireFreeCode(tx, outlet);
   await requireLinks(tx, given, outlet);
   outlets.save(tx, [outlet]);
+  shareStockists(tx, [outlet]);
   audit(tx, 'outlet.add', { id, ...given });
   return readOutlet(tx, id);
 }

@@ -6,7 +6,8 @@ import {
   OUTLET_TYPE_LABELS,
 } from '../../domain/outlets/outlets.js';
 import { TAB_TYPES } from '../../domain/outlets/territory.js';
-import { identifier, join, sql } from '../db/sql.js';
+import { identifier, join, raw, sql } from '../db/sql.js';
+import { SERVED_TERRITORIES } from '../db/tables.js';
 import { requireRowsFit, sendExport } from '../exports/download.js';
 import { spoolRows } from '../exports/spool.js';
 import { matchingIds } from './browse.js';
@@ -27,13 +28,16 @@ const COLUMNS = [
   { key: 'id', label: ID_LABEL },
 ];
 
-const canHave = (type, key) =>
+// A manager sees only some of a stockist's territories, and an upload of those would end the rest.
+const canHave = (type, key, { role }) =>
   key === 'otherTerritoryIds'
-    ? isStockist(type)
+    ? isStockist(type) && role === 'admin'
     : type === 'doctor' || !(key in NOT_A_DOCTOR);
 
-const columnsOf = tab =>
-  COLUMNS.filter(({ key }) => TAB_TYPES[tab].some(type => canHave(type, key)));
+const columnsOf = (tab, user) =>
+  COLUMNS.filter(({ key }) =>
+    TAB_TYPES[tab].some(type => canHave(type, key, user)),
+  );
 
 async function* asCells(rows, detailsOf) {
   for await (const row of rows)
@@ -46,11 +50,12 @@ export async function exportOutlets(tx, user, query, reply) {
   const { format, tab } = query;
   const ids = await matchingIds(tx, user, query);
   requireRowsFit(format, ids.length);
-  const columns = columnsOf(tab);
+  const columns = columnsOf(tab, user);
   const stored = columns
     .filter(({ key }) => key !== 'area' && key !== 'territory')
     .map(({ key }) => sql`o.${identifier(snakeCase(key))}`);
-  const chosen = sql`unnest(${ids}::uuid[]) with ordinality list (id, place) join outlets o using (id)`;
+  const chosen = sql`unnest(${ids}::uuid[]) with ordinality list (id, place)
+    join (select *, ${raw(SERVED_TERRITORIES)} as other_territory_ids from outlets) o using (id)`;
   const detailsOf = await detailCells(
     tx,
     await tx.rows(

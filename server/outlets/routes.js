@@ -17,7 +17,7 @@ import {
   VISIT_FILTERS,
 } from '../../domain/outlets/territory.js';
 import { describeTerritory, listOutlets, listSpecialities } from './browse.js';
-import { describeOutlet, listVisits } from './detail.js';
+import { describeOutlet, listFigures, listVisits } from './detail.js';
 import {
   addOutlet,
   changeOutlet,
@@ -93,6 +93,14 @@ export default [
     roles: ['rep', ...OFFICE],
     params: byId,
     handler: ({ tx, user, params }) => listVisits(tx, user, params.id),
+  },
+  {
+    method: 'GET',
+    url: '/outlets/:id/figures',
+    summary: 'An outlet’s recent audits and sales, whoever entered them',
+    roles: ['rep', ...OFFICE],
+    params: byId,
+    handler: ({ tx, user, params }) => listFigures(tx, user, params.id),
   },
   {
     method: 'GET',

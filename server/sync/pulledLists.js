@@ -11,6 +11,10 @@ const MINE = sql`rep_id = (select my_id())`;
 const MY_TERRITORIES = sql`(select my_territories())::uuid[]`;
 const IN_MY_TERRITORIES = sql`territory_id = any (${MY_TERRITORIES})`;
 const LIVE = sql`not deleted`;
+const OWN_TERRITORIES = {
+  ...tables.territories,
+  shown: sql`${tables.territories.shown}, others_held_until(id) as "othersHeldUntil"`,
+};
 
 // `scope` says whose rows they are, `held` which of them a full pull has, and `changed` which a later pull has.
 function list(table, { scope, held, changed }) {
@@ -27,7 +31,7 @@ function masterLists({ changed }) {
     holidays: live(tables.holidays),
     allowances: live(tables.allowances),
     visitNorms: live(tables.visitNorms),
-    territories: all(tables.territories, sql`id = any (${MY_TERRITORIES})`),
+    territories: all(OWN_TERRITORIES, sql`id = any (${MY_TERRITORIES})`),
     routeAreas: live(tables.routeAreas, IN_MY_TERRITORIES),
     // Calls made before a transfer still name these.
     pastAreas: live(

@@ -1,6 +1,7 @@
 // What the uploads of doctors, chemists and stockists have in common.
 import { randomUUID } from 'node:crypto';
 import memoize from 'lodash/memoize.js';
+import once from 'lodash/once.js';
 import snakeCase from 'lodash/snakeCase.js';
 import { validate as isUuid } from 'uuid';
 import { specialityKey } from '../../domain/outlets/outletEdits.js';
@@ -11,8 +12,9 @@ import {
 import outletKind from '../../domain/records/outlets.js';
 import { nameKey } from '../../domain/values/search.js';
 import { identifier, join, raw, sql } from '../db/sql.js';
-import { columnsOf, routeAreas } from '../db/tables.js';
+import { columnsOf, routeAreas, SERVED_TERRITORIES } from '../db/tables.js';
 import { DETAIL_LABELS, ID_LABEL } from '../outlets/fileColumns.js';
+import { shareStockists } from '../outlets/sharedStockists.js';
 import { duplicateCheck, PHONE_DIGITS, phoneKey } from './duplicates.js';
 import { reject } from './faults.js';
 import {
@@ -51,7 +53,7 @@ const WRITTEN = [
   'phone',
   'notes',
   'listedFrom',
-  ...Object.keys(DETAIL_LABELS),
+  ...Object.keys(DETAIL_LABELS).filter(key => key in outletKind.fields),
 ];
 const SQL_TYPES = columnsOf(outletKind);
 const eachField = write =>
@@ -92,6 +94,12 @@ function update(tx, changes) {
   );
 }
 
+const share = (tx, changes) =>
+  shareStockists(
+    tx,
+    changes.map(change => change.after),
+  );
+
 // An id that is not ours, as in another system's file, is passed over.
 const idIn = ({ id }) => isUuid(id) && id.toLowerCase();
 
@@ -109,7 +117,7 @@ async function load(types, tx, rows) {
   const hasGivenPhone = sql`right(regexp_replace(phone, '[^0-9]', '', 'g'), ${PHONE_DIGITS}) = any (${distinct(rows, phoneKey)})`;
   const hasGivenCode = mayFoldTo(sql`code`, distinct(rows, codeKey));
   const outlets = await tx.rows(
-    sql`select id, retired, merged_into, ${COLUMNS} from outlets
+    sql`select id, retired, merged_into, ${COLUMNS}, ${raw(SERVED_TERRITORIES)} as other_territory_ids from outlets
      where type = any (${types}) and (territory_id = any (${territoryIds})
        or id = any (${[...formerAreas.keys(), ...distinct(rows, idIn)]}) or ${hasGivenCode} or ${hasGivenPhone})
      order by id`,
@@ -124,7 +132,15 @@ async function load(types, tx, rows) {
   return { places, outlets, specialities, today, linked };
 }
 
+const typeOf = ({ type, statedType }) =>
+  type ??
+  (statedType && OUTLET_TYPES.find(one => word(one) === word(statedType)));
 const placeOf = ({ name, territory }) => ({ area: name, territory });
+const skipped = ({ name, area, territory }) => ({
+  changes: [],
+  skipped: true,
+  show: () => ({ name, area, territory }),
+});
 
 function planner(
   types,
@@ -155,6 +171,9 @@ function planner(
   );
   const keyOfSpeciality = memoize(specialityKey);
   const byId = new Map(outlets.map(one => [one.id, one]));
+  const hasOwnRows = once(() =>
+    rows.some(({ values }) => types.includes(typeOf(values))),
+  );
   const created = [];
   const newAreas = new Set();
   const changeTo = new Map();
@@ -169,13 +188,14 @@ function planner(
 
   function place(values, row) {
     const { type, name, code, visitClass, phone, notes, listedFrom } = values;
-    const stated =
-      values.statedType &&
-      OUTLET_TYPES.find(one => word(one) === word(values.statedType));
-    if (stated && !types.includes(stated))
+    const stated = typeOf(values);
+    if (stated && !types.includes(stated)) {
+      // An export of every type goes to each upload, which takes its own rows.
+      if (idIn(values) && hasOwnRows()) return skipped(values);
       reject(
         `This row is a ${OUTLET_TYPE_LABELS[stated].toLowerCase()}, which has its own upload`,
       );
+    }
     const area = findArea(values);
     const key = placeKey(area.id, name);
     const identified = byId.get(idIn(values));
@@ -190,11 +210,7 @@ function planner(
       ),
     });
     if (before ? before.mergedInto : isSkipped(values, area))
-      return {
-        changes: [],
-        skipped: true,
-        show: () => ({ name, ...placeOf(area) }),
-      };
+      return skipped({ name, ...placeOf(area) });
     if (area.isNew) newAreas.add(area);
     const change = changeOf(
       before,
@@ -239,6 +255,12 @@ function planner(
       [saveTo(routeAreas), [...newAreas].map(area => changeOf(null, {}, area))],
       [update, outlets.flatMap(outlet => changeTo.get(outlet) ?? [])],
       [insert, created],
+      [
+        share,
+        [...changeTo.values(), ...created].filter(
+          ({ fields }) => fields.otherTerritoryIds,
+        ),
+      ],
     ],
   };
 }
@@ -331,6 +353,7 @@ export function outletUpload({ label, types, nouns, own }) {
       ...detailColumns(types),
       id: { label: ID_LABEL, names: ['crm id'], cell: cell.reference },
     },
+    isOwnExport: found => found.id && (found.type || found.statedType),
     reinterpret: townsAsTerritories,
     lock: lockUploads(types[0]),
     load: (tx, rows) => load(types, tx, rows),

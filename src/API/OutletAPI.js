@@ -8,6 +8,9 @@ export const fetchOutlet = query((api, id, period) =>
   api.get(`/outlets/${encodeURIComponent(id)}`, period),
 );
 export const fetchVisits = query((api, id) => api.get(`/outlets/${id}/visits`));
+export const fetchFigures = query((api, id) =>
+  api.get(`/outlets/${id}/figures`),
+);
 
 export const fetchSpecialities = query(api => api.get('/admin/specialities'));
 export const findDuplicates = (api, outlet) =>

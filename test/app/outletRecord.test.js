@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { rankProducts } from '../../domain/calls/callEntry.js';
+import {
+  auditSummary,
+  salesSummary,
+} from '../../domain/outlets/outletHistory.js';
 import { changeOutlet } from '../../src/Controller/OutletController.js';
 import { saveSales } from '../../src/Controller/SalesController.js';
 import { selectOutletRows } from '../../src/Redux/territorySelectors.js';
@@ -120,6 +124,17 @@ test('another territory’s stockist can be named in orders and sales while it s
   await phone.sync();
   const [shared] = phone.list('sharedStockists');
   assert.deepEqual([shared.name, shared.notes], ['Hub Agency', undefined]);
+  const atHome = await phoneOf(server, home);
+  await atHome.dispatch(changeOutlet(stockist.id, { phone: '555 0100' }));
+  await atHome.sync();
+  assert.ok(
+    !JSON.stringify(atHome.list('outlets')).includes(served.territory.id),
+  );
+  const { outlet } = await admin.get(`/outlets/${stockist.id}`);
+  assert.deepEqual(
+    [outlet.phone, outlet.otherTerritoryIds],
+    ['555 0100', [served.territory.id]],
+  );
   const booked = await order();
   assert.equal(
     (await manager.get(`/calls/${booked.id}`)).stockistName,
@@ -150,7 +165,65 @@ test('another territory’s stockist can be named in orders and sales while it s
     `/admin/reports/secondary-sales?by=seller&territoryId=${served.territory.id}&from=2027-04-01&to=2027-04-30`,
   );
   assert.deepEqual([rows[0].seller, rows[0].primaryQty], ['Hub Agency', 20]);
+  assert.deepEqual(
+    (await home.get(`/outlets/${stockist.id}/figures`)).sales,
+    [],
+  );
   assert.equal((await order()).status, 'error');
+});
+
+test('a successor and their manager get the audits and sales of the rep before', async () => {
+  goTo('2027-04-06');
+  const before = await addRep(server);
+  const successor = await addRep(server, { managerId: manager.id });
+  const { doctor, exDoctor, chemist, stockist } = before.outlets;
+  const rcpa = [doctor, exDoctor].map(({ id }) => ({
+    doctorId: id,
+    ownProductId: products[0].id,
+    ownQty: 3,
+    competitorName: 'Rival',
+    competitorQty: 9,
+  }));
+  await call(before, chemist, { rcpa });
+  const phone = await phoneOf(server, before);
+  await phone.dispatch(
+    saveSales(
+      {
+        kind: 'secondary',
+        month: '2027-04',
+        fromOutletId: stockist.id,
+        toOutletId: chemist.id,
+      },
+      { [products[0].id]: { qty: '7', value: '700' } },
+    ),
+  );
+  await phone.sync();
+  assert.equal(phone.list('territories')[0].othersHeldUntil, null);
+  assert.equal(
+    (await successor.request('GET', `/outlets/${doctor.id}/figures`)).status,
+    404,
+  );
+
+  goTo('2027-05-03');
+  await admin.patch(`/admin/users/${before.id}`, { territoryIds: [] });
+  await admin.patch(`/admin/users/${successor.id}`, {
+    territoryIds: [before.territory.id],
+  });
+  const { territories } = (await successor.pull()).changes;
+  assert.equal(territories[0].othersHeldUntil, '2027-05-03');
+  for (const read of [
+    ({ id }) => successor.get(`/outlets/${id}/figures`),
+    ({ id }) => manager.get(`/outlets/${id}`),
+  ]) {
+    const { audits } = await read(doctor);
+    const { sharePct, chemists } = auditSummary([doctor.id], audits);
+    assert.deepEqual(
+      [sharePct, chemists[0].callId, audits[0].rcpa.length],
+      [25, undefined, 1],
+    );
+    const [month] = salesSummary([chemist.id], (await read(chemist)).sales);
+    assert.deepEqual([month.sold, month.qty, month.value], [false, 7, 700]);
+  }
 });
 
 test('focus products lead a call, in their order, before the usual ones', () => {

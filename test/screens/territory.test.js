@@ -1,4 +1,3 @@
-import { configureStore } from '@reduxjs/toolkit';
 import {
   fireEventAsync,
   renderAsync,
@@ -51,7 +50,8 @@ const rows = {
 };
 
 test('a rep searches the territory, opens a doctor and dials', async () => {
-  const empty = createStore(device).getState();
+  const store = createStore(device);
+  const empty = store.getState();
   const state = {
     ...empty,
     session: {
@@ -67,7 +67,7 @@ test('a rep searches the territory, opens a doctor and dials', async () => {
   };
   const dialled = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   await renderAsync(
-    <Provider store={configureStore({ reducer: () => state })}>
+    <Provider store={{ ...store, getState: () => state }}>
       <RoleNavigator role="rep" />
     </Provider>,
   );

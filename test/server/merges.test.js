@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import sumBy from 'lodash/sumBy.js';
 import { selectVisitsOf } from '../../src/Redux/visitSelectors.js';
+import { backupOf, restoreTo } from '../faults/support/backups.js';
 import {
   addRep,
   addUser,
@@ -297,4 +298,46 @@ test('a merge that makes no sense is refused, and a merged outlet cannot be chan
     [400, 400, 404, 409, 409, 409, 409],
   );
   assert.equal((await merge(twin, doctor)).id, third.id);
+});
+
+test('restoring a backup from before a merge undoes it, with no conflict on the phone and no work lost', async () => {
+  const date = '2027-06-10';
+  setDate(date);
+  const own = await addRep(server, { managerId: manager.id });
+  const { doctor: kept, chemist: shop } = own.outlets;
+  const early = outletIn(own.areas.ex, { phone: '9800000009' });
+  const late = outletIn(own.areas.hq, { name: 'Dr. Late' });
+  const calls = [
+    callOn(own, date, early),
+    callOn(own, date, shop, { rcpa: [auditOf(early)] }),
+  ];
+  await own.pushOk({
+    outlets: [early],
+    calls,
+    dcrs: [openOf(own, date)],
+    tourPlans: [
+      planFor(own, '2027-07', {
+        '2027-07-01': { outletIds: [early.id, kept.id] },
+      }),
+    ],
+  });
+  const phone = await phoneOf(server, own);
+  const file = await backupOf(server);
+  const lateCall = callOn(own, date, shop, { at: '11:00' });
+  await own.pushOk({ outlets: [late], calls: [lateCall] });
+  for (const duplicate of [early, late]) await merge(duplicate, kept);
+  await phone.sync();
+
+  await restoreTo(server, file);
+  await phone.signIn(own.user.email);
+  await phone.sync();
+  assert.deepEqual(phone.outbox(), []);
+  assert.deepEqual(
+    [early, late].map(
+      ({ id }) => phone.list('outlets').find(one => one.id === id).retired,
+    ),
+    [false, false],
+  );
+  assert.equal((await held('calls', calls[0], own)).outletId, early.id);
+  assert.equal((await held('calls', lateCall, own)).outletId, shop.id);
 });

@@ -163,6 +163,29 @@ test('an export uploads again unchanged, namesakes included, and an edited row c
     }
   }
 
+  const misplaced = await upload.preview(
+    'chemists',
+    await exported(admin, 'tab=doctors&format=csv'),
+  );
+  assert.match(misplaced.errors[0].message, /is a doctor, which has its own/);
+  const mixed = await exported(admin, 'format=xlsx');
+  for (const entity of ['doctors', 'chemists', 'stockists'])
+    assert.deepEqual(outcome(await upload.commit(entity, mixed)), [
+      0,
+      0,
+      15,
+      [],
+    ]);
+  assert.deepEqual(
+    outcome(
+      await upload.commit(
+        'stockists',
+        await exported(manager, 'tab=stockists&format=csv'),
+      ),
+    ),
+    [0, 0, 2, []],
+  );
+
   const file = String(
     await exported(admin, 'tab=doctors&format=csv&q=mg+road'),
   );

@@ -15,6 +15,7 @@ function samplesOf(rows, index) {
 
 // Another upload that reads more of the file, including a telling column that this one leaves.
 function lookalikeOf(header, upload) {
+  if (upload.isOwnExport?.(header.found)) return undefined;
   const unread = new Set(
     header.unread
       .filter(({ id }) => !Object.hasOwn(header.chosen, id))

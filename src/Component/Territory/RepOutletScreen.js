@@ -1,14 +1,11 @@
-import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { linkedOutlets } from '../../../domain/outlets/territory.js';
-import { countedSales } from '../../../domain/sales/sales.js';
 import { changeOutlet } from '../../Controller/OutletController.js';
 import { useById } from '../../Hooks/useRecords.js';
-import { selectAcceptedSales } from '../../Redux/salesSelectors.js';
-import { selectAccepted } from '../../Redux/selectors.js';
 import { selectOutletRows } from '../../Redux/territorySelectors.js';
 import OutletGone from './Page/OutletGone';
-import OutletView from './Page/OutletView';
+import OutletView, { FIGURES } from './Page/OutletView';
+import useWholeFigures from './useWholeFigures';
 import useWholeHistory from './useWholeHistory';
 
 export default function RepOutletScreen({ navigation, route }) {
@@ -17,23 +14,21 @@ export default function RepOutletScreen({ navigation, route }) {
   const outlets = useSelector(selectOutletRows);
   const outlet = outlets.find(row => row.id === outletId);
   const { visits, missing } = useWholeHistory(outletId);
-  const calls = useSelector(selectAccepted('calls'));
+  const figures = useWholeFigures(outlet, route.params.tab in FIGURES);
   const products = useById('products');
   const areasById = useById('routeAreas');
-  const accepted = useSelector(selectAcceptedSales);
-  const sales = useMemo(() => countedSales(accepted), [accepted]);
 
   if (!outlet) return <OutletGone />;
   return (
     <OutletView
-      {...{ outlet, visits, missing, sales, products, areasById }}
+      {...{ outlet, visits, missing, products, areasById }}
       links={{
         areas: (outlet.otherAreaIds ?? []).flatMap(
           id => areasById[id]?.name ?? [],
         ),
         outlets: linkedOutlets(outlet, outlets),
       }}
-      audits={calls}
+      {...figures}
       onChange={change => dispatch(changeOutlet(outletId, change))}
       onStartCall={() => navigation.navigate('Call', { outletId })}
     />

@@ -5,20 +5,21 @@ import { useSelector } from 'react-redux';
 import { heldFrom } from '../../../domain/days/days.js';
 import { fetchVisits } from '../../API/OutletAPI.js';
 import { useRecord, useToday, useUser } from '../../Hooks/useRecords.js';
-import { useQuery } from '../../Hooks/useServer.js';
 import { selectVisitsOf } from '../../Redux/visitSelectors.js';
+import useServerHistory from './useServerHistory';
 
 // An outlet's calls on the phone and, once they have loaded, those that only the server has.
 // Until then `missing` is {visits, orders, loading, retry}.
 export default function useWholeHistory(outletId) {
   const held = useSelector(selectVisitsOf)(outletId);
   const { moreVisits, moreOrders } = useRecord('recalls', outletId) ?? {};
-  const online = useSelector(state => state.sync.online);
   const repId = useUser().id;
   const firstDate = heldFrom(useToday());
-  const { data, loading, reload } = useQuery(fetchVisits, [outletId], {
-    skip: !moreVisits || !online,
-  });
+  const { data, ...request } = useServerHistory(
+    fetchVisits,
+    outletId,
+    moreVisits,
+  );
 
   const visits = useMemo(() => {
     if (!data) return held;
@@ -30,9 +31,8 @@ export default function useWholeHistory(outletId) {
   }, [held, data, repId, firstDate]);
 
   if (data || !moreVisits) return { visits };
-  const retry = online && reload;
   return {
     visits,
-    missing: { visits: moreVisits, orders: moreOrders, loading, retry },
+    missing: { visits: moreVisits, orders: moreOrders, ...request },
   };
 }

@@ -9,6 +9,7 @@ export default function Candidate({ outlet }) {
   const { visitClass, code, registrationNo, progress } = outlet;
   const lines = [
     [kindOf(outlet), visitClass && `Class ${visitClass}`, outlet.hospital],
+    [outlet.address],
     [outlet.areaName, outlet.territoryName],
     [
       outlet.phone,

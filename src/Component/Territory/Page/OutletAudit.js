@@ -71,8 +71,10 @@ export default function OutletAudit({ audit, products, periodName }) {
             detail={against(chemist)}
             pills={[{ label: format.ago(chemist.date), icon: 'history' }]}
             value={format.percent(chemist.sharePct)}
-            onPress={() =>
-              navigation.navigate('CallDetail', { callId: chemist.callId })
+            onPress={
+              chemist.callId &&
+              (() =>
+                navigation.navigate('CallDetail', { callId: chemist.callId }))
             }
           />
         ))}

@@ -16,30 +16,35 @@ import OutletOverview from './OutletOverview';
 import OutletSales from './OutletSales';
 import { OrderHistory, VisitHistory } from './VisitHistory';
 
-function MissingHistory({ count, noun, loading, retry }) {
-  const format = useFormat();
-  const earlier = format.count(count, `earlier ${noun}`);
-  if (loading) return <Spinner small label={`Loading ${earlier}`} />;
+export const FIGURES = {
+  audit: 'Audits by other reps',
+  sales: 'Sales by other reps',
+};
+
+function MissingHistory({ what, loading, retry }) {
+  if (loading) return <Spinner small label={`Loading ${what.toLowerCase()}`} />;
   return (
     <Notice
       tone="neutral"
       icon="cloud-off-outline"
       message={
         retry
-          ? `${earlier} could not be loaded.`
-          : `${earlier} will show when you are online.`
+          ? `${what} could not be loaded.`
+          : `${what} will show when you are online.`
       }
       action={retry && { label: 'Try again', onPress: retry }}
     />
   );
 }
 
-// An outlet as every role sees it. Without `onChange` it is read-only. `missing` is as useWholeHistory gives it.
+// An outlet as every role sees it. Without `onChange` it is read-only.
+// `missing` is as useWholeHistory gives it, and `missingFigures` as useWholeFigures does.
 export default function OutletView({
   outlet,
   links,
   visits,
   missing = { visits: 0, orders: 0 },
+  missingFigures,
   audits,
   areasById,
   sales,
@@ -52,6 +57,7 @@ export default function OutletView({
 }) {
   const navigation = useNavigation();
   const { params } = useRoute();
+  const format = useFormat();
   const { id, name } = outlet;
   const audit = useMemo(
     () => auditSummary(historyIds(outlet), audits, areasById),
@@ -146,14 +152,23 @@ export default function OutletView({
       {missing[tab] > 0 && (
         <MissingHistory
           {...missing}
-          count={missing[tab]}
-          noun={tab === 'visits' ? 'visit' : 'order'}
+          what={format.count(
+            missing[tab],
+            tab === 'visits' ? 'earlier visit' : 'earlier order',
+          )}
         />
+      )}
+      {missingFigures && tab in FIGURES && (
+        <MissingHistory {...missingFigures} what={FIGURES[tab]} />
       )}
       {tab === 'visits' && <VisitHistory visits={visits} products={products} />}
       {tab === 'orders' && <OrderHistory orders={orders} products={products} />}
-      {tab === 'audit' && <OutletAudit {...{ audit, products, periodName }} />}
-      {tab === 'sales' && <OutletSales {...{ months, products, periodName }} />}
+      {tab === 'audit' && (audit || !missingFigures) && (
+        <OutletAudit {...{ audit, products, periodName }} />
+      )}
+      {tab === 'sales' && (months.length > 0 || !missingFigures) && (
+        <OutletSales {...{ months, products, periodName }} />
+      )}
     </TabbedScreen>
   );
 }
