@@ -34,15 +34,14 @@ export async function chosenRepIds(tx, filters, date) {
 }
 
 // The row of the hierarchy that each rep counts in: `person_id`, and as `team_id` too if that person leads a team.
-// A manager starts with their own reports, and with whoever has since come from a team that they cannot see.
-export function hierarchyRows({ to, filters, isAdmin, userId }) {
+// Whoever was under a manager that the reader cannot see has a row of their own.
+export function hierarchyRows({ to, filters, isAdmin, userId, ofReps }) {
   if (filters.direct || filters.teamId === NONE)
     return sql`select rep_id, rep_id as person_id, null::uuid as team_id from (${managersOn(to)}) lines`;
   const top = filters.teamId ?? (isAdmin ? null : userId);
-  const isHead = filters.teamId
-    ? sql`team_id = ${top}`
-    : sql`rep_id is distinct from ${top}
-        and (team_id is null or team_id = ${top} or team_id not in (select rep_id from lines))`;
+  const isHead = sql`team_id = ${top} or (rep_id is distinct from ${top}
+    and (team_id is null or team_id not in (select rep_id from lines))
+    ${filters.teamId ? sql`and ${ofReps(sql`rep_id`)}` : empty})`;
   return sql`
     select *, case when count(*) over (partition by person_id) > 1 then person_id end as team_id
     from (${branches(to, isHead)}) members

@@ -267,10 +267,11 @@ test('a manager’s own past months keep their team of the time, through manager
   const seen = async (client, query) => {
     const { rows } = await runAs(client, 'rep-scorecard', {
       ...DECEMBER,
+      by: 'hierarchy',
       teamId: client.id,
       ...query,
     });
-    return _.map(rows, 'repId').sort();
+    return _.map(rows, 'personId').sort();
   };
   assert.deepEqual(await seen(head), [stayer.id]);
   assert.deepEqual(await seen(head, { repId: mover.id }), [mover.id]);

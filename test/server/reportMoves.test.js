@@ -103,6 +103,10 @@ test('the hierarchy opens level by level, and each row is the sum of the reps be
   );
 });
 
+// A namesake's address comes from today's record, which a manager loses with the outlet.
+const withoutPlaces = row =>
+  _.omitBy(row, (value, key) => key.endsWith('Place'));
+
 test('after any later hire, move, promotion or resignation, every report of a finished month is unchanged', async () => {
   const territoryIds = _.map(await admin.get('/admin/territories'), 'id');
   const leaders = [head, zone, ...managers];
@@ -123,10 +127,10 @@ test('after any later hire, move, promotion or resignation, every report of a fi
   );
   const readAll = () =>
     Promise.all(
-      views.map(async view => ({
-        query: view[2],
-        ..._.pick(await runAs(...view), 'name', 'rows', 'totals'),
-      })),
+      views.map(async view => {
+        const { name, rows, totals } = await runAs(...view);
+        return { query: view[2], name, rows: rows.map(withoutPlaces), totals };
+      }),
     );
 
   const place = () => ({
