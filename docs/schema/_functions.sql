@@ -407,7 +407,7 @@ AS $function$
   select h.rep_id, h.from_date
   from holdings h join users u on u.id = h.rep_id,
     lateral (select ((month || '-01')::date + interval '1 month - 1 day')::date as last_day) ending
-  where h.territory_id = territory and greatest(h.from_date, u.joined_on) <= last_day and last_day < h.to_date
+  where h.territory_id = territory and h.from_date <= last_day and last_day < h.to_date
   order by h.from_date, u.joined_on, u.id limit 1
 $function$;
 
@@ -637,7 +637,10 @@ begin
 
   insert into holdings (rep_id, territory_id, from_date, to_date)
   select distinct new.id, held,
-    case when is_first and not exists (select from holdings where territory_id = held) then '-infinity' else since end,
+    case when is_first and not exists (select from holdings where territory_id = held)
+      and not exists (select from targets where territory_id = held and rep_id is null and not deleted)
+      and not exists (select from sales where territory_id = held and rep_id is null and not deleted)
+      then '-infinity' else since end,
     greatest(since, until)
   from unnest(new.territory_ids) held
   where not exists (select from holdings where rep_id = new.id and territory_id = held and ended_at is null);

@@ -218,3 +218,27 @@ test('targets that were set for a rep stay behind when they move', async () => {
     Dev: [45, 0],
   });
 });
+
+test('a first rep has the earlier months too, unless the territory had targets before them', async () => {
+  const add = name =>
+    admin.post('/admin/territories', { name, routeAreas: [] });
+  const [goa, latur] = [await add('Goa'), await add('Latur')];
+  await addUser(server, { name: 'Esha', territoryIds: [goa.id] });
+  for (const { id } of [goa, latur])
+    await put(
+      ...['2027-02', '2027-03'].map(month => ({
+        territoryId: id,
+        month,
+        qty: 9,
+      })),
+    );
+  await addUser(server, { name: 'Farid', territoryIds: [latur.id] });
+
+  const holders = async month =>
+    (await report(month)).rows
+      .filter(row => row.targetQty === 9)
+      .map(row => row.rep)
+      .sort();
+  assert.deepEqual(await holders('2027-02'), ['Esha', 'Latur (vacant)']);
+  assert.deepEqual(await holders('2027-03'), ['Esha', 'Farid']);
+});
