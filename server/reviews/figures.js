@@ -95,18 +95,20 @@ export const perRep = figures => ({
 
 export async function readMembers(report) {
   const results = await runAll(report, ['exceptions', ...SOURCES], 'hierarchy');
-  const members = sideBySide(results, row => [row.personId, row.teamId]).map(
-    rows => {
-      const [flags, ...sources] = rows;
-      const { person, personId, teamId } = rows.find(Boolean);
-      return {
-        name: teamId && personId ? `${person}’s team` : person,
-        filters: teamId ? { teamId } : { repId: personId },
-        ...combine(sources),
-        exceptions: flags?.exceptions ?? 0,
-      };
-    },
-  );
+  const members = sideBySide(results, row => [
+    row.personId ?? row.vacantId,
+    row.teamId,
+  ]).map(rows => {
+    const [flags, ...sources] = rows;
+    const { person, personId, teamId, vacantId } = rows.find(Boolean);
+    const alone = vacantId ? { vacantId } : { repId: personId };
+    return {
+      name: teamId && personId ? `${person}’s team` : person,
+      filters: teamId ? { teamId } : alone,
+      ...combine(sources),
+      exceptions: flags?.exceptions ?? 0,
+    };
+  });
   // One team alone, such as the sales head's, would only repeat the totals.
   const teamId = members.length === 1 && members[0].filters.teamId;
   if (teamId)

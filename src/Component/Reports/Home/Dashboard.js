@@ -53,6 +53,7 @@ export default function Dashboard({
   const choose = name =>
     PERIODS[name] &&
     onChange({
+      teamId,
       period: name,
       ...(name === 'This month' ? MOVING : presets[name]),
     });

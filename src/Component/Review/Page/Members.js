@@ -1,6 +1,6 @@
 import DataTable from '../../../Content/DataTable';
 import Text from '../../../Control/Display/Text';
-import { useOpenLink } from '../../Reports/useOpenLink';
+import { reportLink, useOpenLink } from '../../Reports/useOpenLink';
 import { FIGURES, linkFrom } from '../figures';
 import Figure from './Figure';
 import Part from './Part';
@@ -16,10 +16,10 @@ const WIDTHS = {
   onTimePct: 92,
 };
 
-// Those who report to the team's manager. Each opens their own review.
+// Those who report to the team's manager. Each opens their own review, and a vacancy its targets.
 export default function Members({ review }) {
   const open = useOpenLink();
-  const { members, month } = review;
+  const { members, month, from, to } = review;
   return (
     <Part
       title="The team"
@@ -51,7 +51,11 @@ export default function Members({ review }) {
           },
         ]}
         onRowPress={({ filters }) =>
-          open({ screen: 'Review', params: { month, ...filters } })
+          open(
+            filters.vacantId
+              ? reportLink('target-achievement', { from, to, ...filters })
+              : { screen: 'Review', params: { month, ...filters } },
+          )
         }
       />
     </Part>
