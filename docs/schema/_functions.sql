@@ -199,6 +199,12 @@ CREATE OR REPLACE FUNCTION public.effective_on()
  STABLE
 RETURN (app_setting('app.effective_on'::text))::date;
 
+CREATE OR REPLACE FUNCTION public.ever_had_sample_limits()
+ RETURNS boolean
+ LANGUAGE sql
+ STABLE
+RETURN (has_sample_limits() OR (EXISTS (SELECT FROM (SELECT settings.past_sample_rules FROM settings UNION ALL SELECT products.past_sample_rules FROM products) past WHERE (past.past_sample_rules @? '$.*."sample_limit"?(@ != null)'::jsonpath))));
+
 CREATE OR REPLACE FUNCTION public.fold(given text)
  RETURNS text
  LANGUAGE plpgsql
@@ -302,6 +308,16 @@ begin
   insert into past_decisions (rep_id, table_name, request)
   values (old.rep_id, tg_table_name, to_jsonb(old) - 'tx' - 'digests');
   return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.keep_sample_rule()
+ RETURNS trigger
+ LANGUAGE plpgsql
+AS $function$
+begin
+  new.past_sample_rules := jsonb_build_object(app_today(),
+    jsonb_build_object('sample_limit', old.sample_limit, tg_argv[0], to_jsonb(old) -> tg_argv[0])) || old.past_sample_rules;
+  return new;
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.key_outlet()
@@ -884,6 +900,15 @@ begin
   return null;
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.sample_rules(owner jsonb)
+ RETURNS TABLE(dates daterange, rule jsonb)
+ LANGUAGE sql
+ STABLE
+AS $function$
+  select daterange(lag(until::date) over (order by until::date), until::date), rule
+  from jsonb_each(owner -> 'past_sample_rules' || jsonb_build_object('infinity', owner)) rules (until, rule)
+$function$;
+
 CREATE OR REPLACE FUNCTION public.samples_elsewhere(ids uuid[], held_from date)
  RETURNS TABLE(id uuid, years jsonb)
  LANGUAGE plpgsql
@@ -924,29 +949,35 @@ CREATE OR REPLACE FUNCTION public.samples_over_limit(ids uuid[], first_date date
  STABLE
  SET role TO 'crm_system'
 AS $function$
-declare
-  shift interval := (select make_interval(months => year_start_month - 1) from settings);
-  usual int := (select sample_limit from settings);
 begin
   return query
-  select given.id, given.product, least(qty, so_far - allowed)::int, over_limit_reason from (
-    select c.id, c.rep_id, c.date, c.over_limit_reason, p.id as product, p.allowed, sum((line -> 'qty')::int) as qty,
-      sum(sum((line -> 'qty')::int)) over (
-        partition by doctor_id, p.id, date_trunc('year', c.date - shift) order by c.time, c.id) as so_far
+  with limits as materialized (
+    select p.id as product, own.dates * company.dates as dates,
+      make_interval(months => (company.rule ->> 'year_start_month')::int - 1) as shift,
+      coalesce(own.rule ->> 'sample_limit',
+        case own.rule ->> 'kind' when 'product' then company.rule ->> 'sample_limit' end)::int as allowed
+    from settings s, sample_rules(to_jsonb(s)) company, products p, sample_rules(to_jsonb(p)) own
+    where own.dates * company.dates && daterange(first_date, last_date, '[]')
+  ), given as (
+    select c.id, c.rep_id, c.date, c.over_limit_reason, product, shift, sum(qty) as qty,
+      sum(sum(qty)) over (
+        partition by doctor_id, product, shift, date_trunc('year', c.date - shift) order by c.time, c.id) as so_far
     from (
       select o.id as doctor_id, unnest(o.id || o.merged_ids) as outlet_id from outlets o
       where o.id in (select coalesce(merged_into, id) from outlets join unnest(ids) id using (id))
     ) doctors
     join calls c using (outlet_id)
-    cross join jsonb_array_elements(c.samples) line
-    join (
-      select id, coalesce(sample_limit, case kind when 'product' then usual end) as allowed from products
-    ) p on p.id = (line ->> 'productId')::uuid and p.allowed is not null
+    cross join lateral (
+      select (line ->> 'productId')::uuid as product, (line -> 'qty')::int as qty from jsonb_array_elements(c.samples) line
+    ) lines
+    cross join (select distinct shift from limits where allowed is not null) years
     where not c.deleted and c.samples <> '[]'
       and c.date between (date_trunc('year', first_date - shift) + shift)::date and last_date
-    group by doctor_id, c.id, p.id, p.allowed
-  ) given
-  where so_far > allowed and date >= first_date
+    group by doctor_id, c.id, product, shift
+  )
+  select given.id, product, least(qty, so_far - allowed)::int, over_limit_reason
+  from given join limits using (product, shift)
+  where dates @> date and so_far > allowed and date >= first_date
     and ((select app_setting('app.role')) = 'admin' or rep_id = any ((select my_reps())::uuid[]));
 end $function$;
 

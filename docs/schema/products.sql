@@ -14,6 +14,7 @@ CREATE TABLE products (
   sample_limit integer,
   kind text NOT NULL DEFAULT 'product'::text,
   brand text,
+  past_sample_rules jsonb NOT NULL DEFAULT '{}'::jsonb,
   CONSTRAINT products_pkey PRIMARY KEY (id),
   CONSTRAINT products_brand_check CHECK (brand <> ''::text),
   CONSTRAINT products_kind_check CHECK (kind = ANY (ARRAY['product'::text, 'gift'::text, 'literature'::text])),
@@ -25,6 +26,7 @@ CREATE TABLE products (
 CREATE UNIQUE INDEX products_code ON products USING btree (lower(code));
 CREATE UNIQUE INDEX products_name ON products USING btree (lower(name), lower(pack_size)) WHERE code IS NULL;
 
+CREATE TRIGGER keep_sample_rule BEFORE UPDATE ON products FOR EACH ROW WHEN (old.sample_limit IS DISTINCT FROM new.sample_limit OR old.kind <> new.kind) EXECUTE FUNCTION keep_sample_rule('kind');
 CREATE TRIGGER record_price BEFORE INSERT OR UPDATE OF price ON products FOR EACH ROW EXECUTE FUNCTION record_price();
 CREATE TRIGGER stamp BEFORE UPDATE ON products FOR EACH ROW EXECUTE FUNCTION stamp();
 

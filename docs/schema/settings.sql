@@ -12,6 +12,7 @@ CREATE TABLE settings (
   exception_limits jsonb NOT NULL DEFAULT '{}'::jsonb,
   sample_limit integer,
   target_basis text NOT NULL DEFAULT 'secondary'::text,
+  past_sample_rules jsonb NOT NULL DEFAULT '{}'::jsonb,
   CONSTRAINT settings_pkey PRIMARY KEY (id),
   CONSTRAINT settings_currency_check CHECK (currency ~ '^[A-Z]{3}$'::text),
   CONSTRAINT settings_id_check CHECK (id = 'company'::text),
@@ -21,6 +22,7 @@ CREATE TABLE settings (
   CONSTRAINT settings_year_start_month_check CHECK (year_start_month >= 1 AND year_start_month <= 12)
 );
 
+CREATE TRIGGER keep_sample_rule BEFORE UPDATE ON settings FOR EACH ROW WHEN (old.sample_limit IS DISTINCT FROM new.sample_limit OR old.year_start_month <> new.year_start_month) EXECUTE FUNCTION keep_sample_rule('year_start_month');
 CREATE TRIGGER stamp BEFORE UPDATE ON settings FOR EACH ROW EXECUTE FUNCTION stamp();
 
 GRANT DELETE, INSERT, SELECT, UPDATE ON settings TO crm_admin;

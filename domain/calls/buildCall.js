@@ -2,9 +2,11 @@
 import differenceBy from 'lodash/differenceBy.js';
 import intersection from 'lodash/intersection.js';
 import pickBy from 'lodash/pickBy.js';
+import truncate from 'lodash/truncate.js';
 import { areaIdsOf } from '../outlets/sittings.js';
 import { isDeviation, plannedDay } from '../plans/plans.js';
 import calls from '../records/calls.js';
+import { LIMITS } from '../values/limits.js';
 import { withoutEmptyAudits } from './audit.js';
 import { outletAtCall, priceOrders } from './calls.js';
 import { isSold } from './samples.js';
@@ -38,6 +40,31 @@ const auditLines = (record, before, { findDoctor }) =>
     return { ...line, doctorName };
   });
 
+// A phone may not know that a product is a gift or literature. Its call stands, and the line moves
+// from the order to the notes, as far as they have room.
+function withoutOrderedGifts(record, before, productsById) {
+  const gifts = differenceBy(
+    record.orders,
+    before?.orders ?? [],
+    'productId',
+  ).filter(line => !isSold(productsById[line.productId]));
+  if (!gifts.length) return record;
+  const orders = record.orders.filter(line => !gifts.includes(line));
+  const asked = gifts.map(
+    ({ productId, qty }) => `${productsById[productId].name} × ${qty}`,
+  );
+  const note = `Left out of the order, as not for sale: ${asked.join(', ')}`;
+  return {
+    ...record,
+    orders,
+    stockistId: orders.length ? record.stockistId : null,
+    notes: truncate([record.notes, note].filter(Boolean).join('\n'), {
+      length: LIMITS.noteLength,
+      omission: '',
+    }),
+  };
+}
+
 // `record` is a parsed call, and `before` its stored version if it has one. `facts` are:
 //   date, calendar, productsById, areasById
 //   pickedAreaIds        the areas that the rep picked for a day with no plan
@@ -52,16 +79,14 @@ export function buildCall(record, before, facts) {
       : placeOf(record.outletId, facts);
   if (record.rcpa.length && place.outletType !== 'chemist')
     throw refusal('Only a call on a chemist can have an audit');
-  const added = differenceBy(record.orders, before?.orders ?? [], 'productId');
-  if (!added.every(line => isSold(productsById[line.productId])))
-    throw refusal('Gifts and literature cannot be ordered');
+  const entered = withoutOrderedGifts(record, before, productsById);
 
   // Object.assign is much faster here than spreading into one literal.
   return Object.assign(
     {},
     place,
-    record,
-    priceOrders(record, productsById),
+    entered,
+    priceOrders(entered, productsById),
     { rcpa: auditLines(record, before, facts), date },
     record.outcome === 'notMet' ? blanksIfNotMet() : null,
   );

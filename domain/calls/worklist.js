@@ -1,11 +1,17 @@
 // Whom a rep should see on a day, and how much of that was done.
 import groupBy from 'lodash/groupBy.js';
+import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import xor from 'lodash/xor.js';
 import { isMet } from '../days/dayReport.js';
 import { isListed } from '../outlets/outlets.js';
 import { hasBirthday, opensAt } from '../outlets/sittings.js';
-import { doctorPlaces, isInAreas } from '../plans/callRules.js';
+import {
+  doctorPlaces,
+  isDoctor,
+  isInAreas,
+  tradePlaces,
+} from '../plans/callRules.js';
 import {
   byPriority,
   fieldDaysAfter,
@@ -83,7 +89,7 @@ export function owedOutlets(
     const named = plan?.outletIds ?? [];
     const proposed = proposeCalls(
       ranked.filter(row => !row.added || named.includes(row.outlet.id)),
-      { places: doctorPlaces(norms, day.half), named },
+      { places: doctorPlaces(norms, day.half), named, half: day.half },
     );
     for (const row of proposed) row.planned = true;
   }
@@ -103,6 +109,26 @@ export function withCalls(rows, calls) {
 
 export const plannedIdsOf = rows =>
   rows.filter(row => row.planned).map(row => row.outlet.id);
+
+// What a worklist keeps of its planned calls when the day becomes a half: those tried, then the most pressing.
+export function halfDayIds(rows, { date, norms }) {
+  const planned = byPriority(
+    rows.filter(row => row.planned),
+    date,
+  );
+  const [doctors, trade] = partition(
+    sortBy(planned, row => !row.call),
+    row => isDoctor(row.outlet),
+  );
+  const first = (some, count) =>
+    some.filter((row, index) => index < count || row.call);
+  const places = doctorPlaces(norms, true);
+  const kept = first(doctors, places);
+  return plannedIdsOf([
+    ...kept,
+    ...first(trade, tradePlaces(places, kept.length)),
+  ]);
+}
 
 export const isDone = ({ call }) => Boolean(call) && isMet(call);
 

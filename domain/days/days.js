@@ -119,10 +119,14 @@ export const closingOf = (date, facts, nights = {}) =>
 const isPaidBy = (dcr, ground) =>
   !xor(dcr.paidAreaIds ?? [], ground.routeAreaIds ?? []).length;
 
+// A close holds for any day of its sort, so a camp can be corrected to a training without an unlock.
+function sortOf(workType) {
+  if (workType === 'field') return 'field';
+  return isWork(workType) ? 'otherWork' : 'rest';
+}
+
 const bearsOut = ({ workType }, closedAs) =>
-  isWork(closedAs)
-    ? workType === closedAs
-    : Boolean(closedAs) && !isWork(workType);
+  Boolean(closedAs) && sortOf(workType) === sortOf(closedAs);
 
 // Re-evaluates a report against the current facts. A close that they no longer support earns nothing and
 // reopens the day. It counts again once they do, as when a rejected revision is submitted again.
@@ -153,7 +157,9 @@ export function reviewedDay(dcr, facts) {
   return {
     ...dcr,
     state,
-    ...(!sameAreas && closingOn(ground, currentFacts, dcr)),
+    ...(sameAreas
+      ? { closedAs: ground.workType }
+      : closingOn(ground, currentFacts, dcr)),
   };
 }
 

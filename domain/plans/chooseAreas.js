@@ -20,7 +20,7 @@ import {
 } from './schedule.js';
 
 const MOST_AREAS = 3;
-const AREAS_TRIED = 3;
+const AREAS_TRIED = 4;
 
 const needsByArea = (needs, areas) =>
   new Map(

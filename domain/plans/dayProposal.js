@@ -78,8 +78,8 @@ export const byPriority = (rows, date) =>
   ]);
 
 // Which of those sorted rows to plan, given the `places` for doctors. Those that the tour plan has
-// `named` all stay, unless they no longer sit that day or have had their visits.
-export function proposeCalls(rows, { places, named }) {
+// `named` all stay, unless they no longer sit that day, have had their visits or overfill a `half` day.
+export function proposeCalls(rows, { places, named, half }) {
   const isNamed = row => named.includes(row.outlet.id);
   const possible = rows.filter(
     row =>
@@ -88,7 +88,7 @@ export function proposeCalls(rows, { places, named }) {
   );
   const ranked = sortBy(possible, row => !isNamed(row));
   const first = (some, count) =>
-    some.filter((row, index) => index < count || isNamed(row));
+    some.filter((row, index) => index < count || (!half && isNamed(row)));
   const doctors = first(
     ranked.filter(row => isDoctor(row.outlet)),
     places,

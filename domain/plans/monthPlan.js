@@ -31,7 +31,8 @@ import {
 export const plannedFrom = (month, today) =>
   today > monthStart(month) ? today : monthStart(month);
 
-// A plan's field days on which calls can still be planned. Today is one until it is `begun`.
+// A plan's field days on which calls can still be planned. Today is one until it is `begun`,
+// with a call or as something else.
 export const daysToCome = (days, { today, begun, leaves }) =>
   sortBy(days, 'date').filter(
     ({ date, workType }) =>
@@ -75,7 +76,7 @@ function schedule(days, territory, flexible = []) {
   const doctorSlots = bookInto(
     days.map(day => slotOf(day, doctorPlaces(norms))),
     doctors,
-    ['widen', 'move', 'widen'],
+    ['widen', 'move', 'move', 'widen'],
   );
   const tradeSlots = bookInto(
     doctorSlots.map(slot => ({

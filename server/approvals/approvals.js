@@ -46,7 +46,7 @@ export const KINDS = {
   tourPlan: {
     table: tourPlans,
     samePeriod: SAME_MONTH,
-    shownWith: ['tourPlans', 'areas', 'leaves'],
+    shownWith: ['tourPlans', 'areas', 'leaves', 'revisions'],
     readFacts: readCoverage,
     afterDecision: reviewItsDays,
   },

@@ -28,7 +28,9 @@ async function coverageAhead(tx, plan, today) {
       sql`select ${tables.leaves.shown} from leaves where rep_id = ${repId} and to_date >= ${from}`,
     ),
     tx.row(
-      sql`select id from dcrs where rep_id = ${repId} and date = ${today} and call_count > 0`,
+      sql`select id from dcrs where rep_id = ${repId} and date = ${today} and call_count > 0
+        union all select id from day_revisions
+        where rep_id = ${repId} and date = ${today} and not half and not deleted and state <> 'rejected'`,
     ),
   ]);
   const met = await tx.rows(
@@ -54,6 +56,9 @@ async function coverageAhead(tx, plan, today) {
 export async function readCoverage(tx, plan, user) {
   const ids = plan.days.flatMap(day => day.outletIds ?? []);
   return {
+    ...(await tx.row(
+      sql`select joined_on from users where id = ${plan.repId}`,
+    )),
     outlets: await tx.rows(
       sql`select id, name from outlets where id = any (${ids})`,
     ),

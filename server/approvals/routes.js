@@ -26,9 +26,13 @@ export default [
     roles: APPROVERS,
     query: z.object({
       show: field.oneOf('Show', ['waiting', 'decided']).default('waiting'),
+      // The first release's app fails on a kind that it does not know.
+      include: field.oneOf('Include', ['dayRevision']).optional(),
     }),
-    handler: ({ tx, query }) =>
-      query.show === 'decided' ? listDecided(tx) : listWaiting(tx),
+    async handler({ tx, query: { show, include } }) {
+      const items = await (show === 'decided' ? listDecided : listWaiting)(tx);
+      return items.filter(({ kind }) => include || kind !== 'dayRevision');
+    },
   },
   {
     method: 'GET',

@@ -14,6 +14,8 @@ const inMonth = ({ repId, month }) =>
   sql`${live(repId)} and month = ${month}::text`;
 const ofMonth = table => period =>
   sql`select ${table.shown} from ${table.identifier} where ${inMonth(period)}`;
+const revisionsIn = ({ repId, month }) =>
+  sql`day_revisions where ${live(repId)} and date between ${monthStart(month)} and ${monthEnd(month)}`;
 
 const LISTS = {
   tourPlans: ofMonth(tourPlans),
@@ -24,14 +26,12 @@ const LISTS = {
     month,
   }) => sql`select ${leaves.shown} from leaves where ${live(repId)}
     and to_date >= ${monthStart(month)} and from_date <= ${monthEnd(month)}`,
-  revisions: ({
-    repId,
-    month,
-  }) => sql`select ${dayRevisions.shown} from day_revisions
-    where ${live(repId)} and date between ${monthStart(month)} and ${monthEnd(month)} order by date`,
+  revisions: period =>
+    sql`select ${dayRevisions.shown} from ${revisionsIn(period)} order by date`,
   areas: period => sql`select id, name, category from route_areas where id in (
     select (jsonb_path_query(days, '$[*].routeAreaIds[*]') #>> '{}')::uuid
-    from tour_plans where ${inMonth(period)})`,
+    from tour_plans where ${inMonth(period)}
+    union select unnest(route_area_ids) from ${revisionsIn(period)})`,
   // The closed days behind the month's automatic lines.
   days: period => sql`select date, km, suggested_km as "suggestedKm" from dcrs
     where rep_id = ${period.repId} and date in (

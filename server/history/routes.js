@@ -13,6 +13,7 @@ export default [
       readMonth(tx, { repId: user.id, ...params }, [
         'tourPlans',
         'leaves',
+        'revisions',
         'expenses',
         'sales',
       ]),

@@ -1,7 +1,7 @@
 import { mutation, query } from './endpoints.js';
 
 export const listRequests = query((api, show) =>
-  api.get('/approvals', { show }),
+  api.get('/approvals', { show, include: 'dayRevision' }),
 );
 
 export const readRequest = query((api, kind, id) =>

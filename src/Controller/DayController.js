@@ -2,8 +2,10 @@ import union from 'lodash/union.js';
 import without from 'lodash/without.js';
 import xor from 'lodash/xor.js';
 import * as z from 'zod';
+import { monthOf } from '../../domain/dates/dates.js';
 import { closingOf, isLate, revisionLock } from '../../domain/days/days.js';
 import { possibleStay, startAreaOf } from '../../domain/days/nights.js';
+import { normsFor } from '../../domain/outlets/outlets.js';
 import dayRevisions from '../../domain/records/dayRevisions.js';
 import { dayId, revisionId } from '../../domain/records/ids.js';
 import { NOT_YET } from '../../domain/days/dayRanges.js';
@@ -11,6 +13,7 @@ import { closeFields } from '../../domain/records/dcrs.js';
 import unlockRequests from '../../domain/records/unlockRequests.js';
 import {
   canChangePlanned,
+  halfDayIds,
   plannedIdsOf,
   storedPlannedIds,
 } from '../../domain/calls/worklist.js';
@@ -18,6 +21,7 @@ import { selectDayOf, selectDcrs } from '../Redux/daySelectors.js';
 import {
   selectById,
   selectCalendar,
+  selectList,
   selectRecord,
   selectToday,
   selectUser,
@@ -25,7 +29,7 @@ import {
 import { selectWorklist } from '../Redux/worklistSelectors.js';
 import { checked } from './checked.js';
 import { followDate, readClock } from './ClockController.js';
-import { saveRecord } from './RecordController.js';
+import { saveRecord, saveRecords } from './RecordController.js';
 import { syncSoon } from './SyncController.js';
 
 export const closeForm = z.object(closeFields());
@@ -140,9 +144,25 @@ export const closeDay = (date, form) => async (dispatch, getState) => {
   dispatch(syncSoon(0));
 };
 
+// Planned calls that are not stored yet follow a half day by themselves.
+function changesToHalve(state, day) {
+  const { date } = day;
+  const stored = storedPlannedIds(day);
+  if (!stored || day.closed) return [];
+  const norms = normsFor(selectList('visitNorms')(state), monthOf(date));
+  const plannedOutletIds = halfDayIds(selectWorklist(state, day), {
+    date,
+    norms,
+  });
+  return plannedOutletIds.length < stored.length
+    ? [dayChange(state, date, { plannedOutletIds })]
+    : [];
+}
+
 // Reports the day, or half of it, as something other than field work.
 export const reviseDay = (date, form) => async (dispatch, getState) => {
-  const { dcr, calls } = dispatch(readDay(date));
+  const day = dispatch(readDay(date));
+  const { dcr, calls } = day;
   const state = getState();
   const id = revisionId(selectUser(state).id, date);
   const earlier = selectCalendar(state).revisions.find(each => each.id === id);
@@ -151,14 +171,12 @@ export const reviseDay = (date, form) => async (dispatch, getState) => {
   const revision = checked(dayRevisions.form, { ...form, date });
   if (calls.length && !revision.half)
     throw new Error('This day has calls, so only half of it can be changed.');
+  const submitted = { id, state: 'submitted', comment: null, deleted: false };
   await dispatch(
-    saveRecord('dayRevisions', {
-      ...revision,
-      id,
-      state: 'submitted',
-      comment: null,
-      deleted: false,
-    }),
+    saveRecords([
+      ['dayRevisions', { ...revision, ...submitted }],
+      ...(revision.half ? changesToHalve(state, day) : []),
+    ]),
   );
 };
 

@@ -33,9 +33,11 @@ export const selectTerritoryIn = createSelector(
 // `days` → those of them on which calls can still be planned.
 export const selectDaysToCome = createSelector(
   [selectDayOf, selectToday, selectCalendar],
-  (dayOf, today, { leaves }) =>
-    days =>
-      daysToCome(days, { today, leaves, begun: dayOf(today).calls.length > 0 }),
+  (dayOf, today, { leaves }) => {
+    const { calls, revision } = dayOf(today);
+    const begun = calls.length > 0 || (revision && !revision.half);
+    return days => daysToCome(days, { today, leaves, begun });
+  },
 );
 
 // `selectCoverage(state, month)` is null for a month that has no plan or is over.

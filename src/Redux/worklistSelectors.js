@@ -61,7 +61,7 @@ export const selectWorklist = createSelector(
         selectUser(state)?.id,
         day.date,
         day.closed,
-        day.revision?.half,
+        Boolean(day.revision),
         day.areaIds,
         storedPlannedIds(day),
       ),

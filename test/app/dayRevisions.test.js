@@ -14,7 +14,9 @@ import { submitStatement } from '../../src/Controller/ExpenseController.js';
 import { selectDayOf } from '../../src/Redux/daySelectors.js';
 import { selectStatement } from '../../src/Redux/expenseSelectors.js';
 import { selectReminders } from '../../src/Redux/reminderSelectors.js';
-import { closeOf } from '../support/company.js';
+import { selectWorklist } from '../../src/Redux/worklistSelectors.js';
+import { backupOf, restoreTo } from '../faults/support/backups.js';
+import { closeOf, openOf, outletIn, planFor } from '../support/company.js';
 import {
   assertRefused,
   doctorCall,
@@ -25,7 +27,7 @@ import {
 import { statementOf } from '../support/pay.js';
 import { phoneOf } from '../support/phone.js';
 
-const { server, manager, newRep, goTo, approve, approvePlan, stored } =
+const { server, admin, manager, newRep, goTo, approve, approvePlan, stored } =
   await startCompany();
 
 async function start() {
@@ -106,7 +108,9 @@ test('a camp closes at once, and its pay follows each decision', async () => {
 
   await manager.post(`${url()}/cancel`, {});
   assert.deepEqual((await stored(rep)).pay, {});
-  const decided = await manager.get('/approvals?show=decided');
+  const decided = await manager.get(
+    '/approvals?show=decided&include=dayRevision',
+  );
   assert.equal(decided.filter(({ kind }) => kind === 'dayRevision').length, 3);
 });
 
@@ -228,4 +232,119 @@ test('the suggested kilometres start where the night was spent, synced or not', 
   });
   const elsewhere = await stored(rep, march(17));
   assert.deepEqual([elsewhere.nightAreaId, elsewhere.suggestedKm], [null, 10]);
+});
+
+test('a camp that is corrected to a training days later keeps its close', async () => {
+  const { rep, phone, day, total, revise, close, decide, report } =
+    await start();
+  await revise('camp', 'ex');
+  await close();
+  await phone.sync();
+  goTo(march(15));
+  await revise('meeting', 'ex');
+  assert.deepEqual(
+    [day().status, day().dcr.closedAs, total()],
+    ['closed', 'meeting', 380],
+  );
+  await decide('rejected');
+  await revise('training');
+  await decide('approved');
+  assert.deepEqual((await stored(rep)).pay, { DA: 200, travel: 60 });
+  const { campDays, trainingDays } = await report('days-worked');
+  assert.deepEqual([day().status, campDays, trainingDays], ['closed', 0, 1]);
+  const forReleasedApp = await manager.get('/approvals?show=decided');
+  assert.ok(forReleasedApp.every(({ kind }) => kind !== 'dayRevision'));
+});
+
+test('a half day has half the planned calls, even after its first call or when the plan names more', async () => {
+  const { rep, phone, day, revise, report } = await start();
+  const outlets = Array.from({ length: 12 }, (_, index) =>
+    outletIn(rep.areas.hq, { name: `Dr. Zed ${index}`, visitClass: 'B' }),
+  );
+  goTo(march(9));
+  await rep.pushOk({ outlets });
+  goTo(TODAY);
+  await phone.sync();
+  const called = outlets[3].id;
+  await phone.dispatch(saveCall({ outletId: called }));
+  await phone.sync();
+  const shorten = { ...openOf(rep, TODAY), plannedOutletIds: [called] };
+  await rep.pushOk({ dcrs: [shorten] });
+  assert.equal((await report('plan-adherence')).plannedCalls, 12);
+
+  await revise('meeting', null, { half: true });
+  await revise('leave', null, { half: true });
+  assert.equal(day().dcr.plannedOutletIds.length, 7);
+  await phone.sync();
+  const { plannedCalls, plannedMet } = await report('plan-adherence');
+  assert.deepEqual([plannedCalls, plannedMet], [7, 1]);
+
+  const date = '2027-04-01';
+  const outletIds = outlets.map(outlet => outlet.id);
+  await rep.pushOk({
+    tourPlans: [planFor(rep, '2027-04', { [date]: { outletIds } })],
+  });
+  goTo(date);
+  await phone.sync();
+  const proposed = () =>
+    phone.select(selectWorklist, day(date)).filter(row => row.planned).length;
+  assert.equal(proposed(), 14);
+  await revise('camp', null, { date, half: true });
+  assert.equal(proposed(), 7);
+});
+
+test('a former rep’s undecided day can still be rejected', async () => {
+  const { rep, phone, url, revise, close } = await start();
+  await revise('camp', 'ex');
+  await close();
+  await phone.sync();
+  goTo(march(12));
+  await admin.patch(`/admin/users/${rep.id}`, { active: false });
+  const waiting = await manager.get('/approvals?include=dayRevision');
+  assert.ok(waiting.some(({ repId }) => repId === rep.id));
+  await manager.post(url(), { decision: 'rejected', comment: 'No camp' });
+  assert.equal((await manager.get(url())).pay, 0);
+});
+
+test('after a restore, changed days return with their pay to be decided again, and a rejected one stays unpaid', async () => {
+  const { rep, phone, url, day, total, call, revise, close, decide } =
+    await start();
+  const [first, second, third] = [TODAY, march(11), march(12)];
+  const file = await backupOf(server);
+  await revise('transit', 'out');
+  await close(first, { nightAreaId: rep.areas.out.id });
+  await decide('approved');
+  goTo(second);
+  await call('doctor');
+  await revise('camp', 'ex', { date: second, half: true });
+  await close(second);
+  goTo(third);
+  await revise('training', null, { date: third });
+  await close(third);
+  await decide('rejected', third);
+  goTo('2027-04-02');
+  await phone.sync();
+  await phone.dispatch(submitStatement('2027-03'));
+  await phone.sync();
+  const figures = () => [
+    total(),
+    day(first).dcr.suggestedKm,
+    day(second).dcr.suggestedKm,
+    day(third).status,
+  ];
+  assert.deepEqual(figures(), [710 + 380, 90, 90, 'missed']);
+
+  await restoreTo(server, file);
+  await phone.signIn(rep.user.email);
+  await phone.sync();
+  assert.deepEqual(phone.outbox(), []);
+  assert.deepEqual(figures(), [710 + 380, 90, 90, 'missed']);
+  assert.equal((await manager.get(url(first))).pay, 710);
+  const request = await manager.get(
+    `/approvals/statement/${statementOf(rep, '2027-03').id}`,
+  );
+  assert.deepEqual(
+    [request.total, request.revisions.map(each => each.state)],
+    [1_090, ['submitted', 'submitted']],
+  );
 });

@@ -7,13 +7,7 @@ import {
   selectSampleUsage,
 } from '../../src/Redux/callSelectors.js';
 import { addUser, callOn } from '../support/company.js';
-import {
-  assertRefused,
-  doctorCall,
-  march,
-  startCompany,
-  TODAY,
-} from '../support/days.js';
+import { doctorCall, march, startCompany, TODAY } from '../support/days.js';
 import { phoneOf } from '../support/phone.js';
 
 const { server, admin, manager, products, newRep, goTo, stored } =
@@ -78,12 +72,27 @@ test('a doctor’s year counts everyone’s samples, and a call past the limit n
   const [own] = await register(manager, 'doctorProduct');
   assert.deepEqual([own.qty, own.overLimit], [11, 2]);
 
-  await admin.patch(`/admin/products/${productId}`, { sampleLimit: 20 });
+  goTo(march(11));
+  for (const [url, change] of [
+    ['/admin/settings', { sampleLimit: 1, yearStartMonth: 3 }],
+    ['/admin/settings', { sampleLimit: null, yearStartMonth: 1 }],
+    [`/admin/products/${productId}`, { sampleLimit: 20 }],
+  ]) {
+    await admin.patch(url, change);
+    assert.equal((await register(admin, 'doctorProduct'))[0].overLimit, 3);
+  }
+  await rep.pushOk({
+    calls: [doctorCall(rep, march(11), { samples: packs(7) })],
+  });
+  const { totals } = await admin.get(
+    `/admin/reports/sample-register?from=${TODAY}&to=${march(11)}`,
+  );
+  assert.equal(totals.overLimit, 3 + 2);
   goTo('2027-12-31');
   await phone.signIn(phone.state().session.user.email);
   await phone.sync();
   assert.deepEqual(usage(phone, doctor, '2027-12-31'), {
-    given: 15,
+    given: 22,
     limit: 20,
   });
   assert.equal(usage(phone, doctor, '2028-01-01').given, 0);
@@ -135,10 +144,22 @@ test('a gift is given but never ordered, and stays a gift when an older client s
   assert.equal((await admin.put(`/admin/products/${id}`, diary)).kind, 'gift');
   const lines = [{ productId: id, qty: 1 }];
   await rep.pushOk({ calls: [doctorCall(rep, TODAY, { samples: lines })] });
-  await assertRefused(
-    rep,
-    { calls: [doctorCall(rep, TODAY, { orders: lines })] },
-    /cannot be ordered/,
+  const call = doctorCall(rep, TODAY, {
+    orders: [...lines, ...packs(2)],
+    notes: 'Keen',
+  });
+  await rep.pushOk({ calls: [call] });
+  await rep.pushOk({ calls: [call] });
+  const { orders, orderValue, notes } = (await stored(rep)).calls.find(
+    each => each.id === call.id,
+  );
+  assert.deepEqual(
+    [orders.map(line => line.productId), orderValue, notes],
+    [
+      [productId],
+      10,
+      'Keen\nLeft out of the order, as not for sale: Diary × 1',
+    ],
   );
   assert.equal(
     usage(await phoneOf(server, rep), rep.outlets.doctor, TODAY, id),

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { goOffline, seriousFaults } from '../support/browser.js';
 import { button } from '../support/calling.js';
-import { callOn } from '../support/company.js';
+import { callOn, planFor } from '../support/company.js';
 import { press, see, type } from '../support/controls.js';
 import { doctorCall, march } from '../support/days.js';
 import {
@@ -11,6 +11,7 @@ import {
   reconnect,
   startWithBrowser,
 } from '../support/journey.js';
+import { statementOf } from '../support/pay.js';
 
 const { server, admin, manager, rep, products, open } = await startWithBrowser(
   '2027-03-08T12:00:00+05:30',
@@ -63,6 +64,20 @@ test('offline, a rep reports a day of transit and meets two doctors together; th
   await see(page, 'Request unlock');
   await see(page, 'Transit awaits approval');
 
+  await page.goto('/app/day');
+  await press(page, 'Report this day as…');
+  await press(page, 'Leave', 'radio');
+  await press(page, 'Submit');
+  await see(page, 'Leave and holidays earn no allowance.');
+  assert.equal(await page.getByLabel('Kilometres travelled').count(), 0);
+  await press(page, 'Close day');
+  await press(page, 'Yes, close it');
+  await see(page, 'Request unlock');
+  await press(page, 'Change');
+  await press(page, 'Withdraw this change');
+  await press(page, 'Withdraw');
+  await see(page, 'Change withdrawn');
+
   await page.goto(`/app/call/${rep.outlets.chemist.id}`);
   await see(page, 'Audit of Dr. Anil Mehta: Cardiol 10 × 7, Rival × 3');
   await page.getByLabel('Cardiol 10 order', { exact: true }).waitFor();
@@ -90,7 +105,17 @@ test('offline, a rep reports a day of transit and meets two doctors together; th
   await pushed;
   assert.equal((await held(rep, 'calls')).length, 4);
 
+  await rep.pushOk({
+    tourPlans: [planFor(rep, '2027-03')],
+    statements: [statementOf(rep, '2027-03')],
+  });
   const desk = await open(t, manager, 1440);
+  await desk.goto('/app/approvals');
+  await button(desk, /Tour plan/).click();
+  await see(desk, 'Transit: Hill Station · awaits approval');
+  await desk.goto('/app/approvals');
+  await button(desk, /Expense statement/).click();
+  await see(desk, '1 day of this month still to decide');
   await desk.goto('/app/approvals');
   await button(desk, /Changed day/).click();
   await see(desk, 'Hill Station (OUT)');

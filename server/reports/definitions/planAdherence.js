@@ -70,7 +70,7 @@ export default {
     count('calls', 'All calls'),
     count('deviations', 'Deviations'),
   ],
-  rankedBy: 'adherencePct',
+  rankedBy: 'plannedMetPct',
   headline: ['adherencePct', 'plannedMetPct', 'plannedDays', 'deviations'],
   chart: () => ({ value: 'plannedMet', goal: 'plannedCalls' }),
 };

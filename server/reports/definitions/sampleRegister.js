@@ -15,7 +15,7 @@ const toDoctors = scope => sql`c.outlet_type = 'doctor' and ${scope.calls}`;
 
 const overLimit = scope => sql`samples_over_limit(
   array(select distinct outlet_id from calls c
-    where (select has_sample_limits()) and c.samples <> '[]' and ${toDoctors(scope)}),
+    where (select ever_had_sample_limits()) and c.samples <> '[]' and ${toDoctors(scope)}),
   ${scope.from}, ${scope.to})`;
 
 const LAST_GIVEN = detail('lastGiven', 'Last given', sql`max(date)`, {
@@ -28,7 +28,7 @@ export default {
   section: 'Registers',
   summary: 'The samples that each doctor was given, and their value',
   definition:
-    'Samples given on calls on doctors, each valued at its product’s price at the time of the call. Units over the limit are those past the yearly limit as it is now set, whoever gave the earlier ones. Those given to chemists and stockists are in Sample dispatch.',
+    'Samples given on calls on doctors, each valued at its product’s price at the time of the call. Units over the limit are those past the yearly limit that held on the day, whoever gave the earlier ones. Those given to chemists and stockists are in Sample dispatch.',
   whenEmpty: 'Samples appear here when a rep gives some to a doctor.',
   groupings: ['doctorProduct', 'doctor', 'product', 'rep', 'team', 'call'],
   drill: ['doctorProduct', 'call'],

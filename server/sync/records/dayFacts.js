@@ -35,7 +35,7 @@ const LOAD = prepared(
       and date between (${dates}::date[])[1] - ${literal(STAY_DAYS)}::int and (${dates}::date[])[cardinality(${dates})]`)} as nearby_days,
   ${jsonList(sql`select month, state from statements where rep_id = ${repId}`)} as statements,
   ${jsonList(sql`select ${expenses.stored} from expenses where ${onDates(repId, dates)} and kind <> 'other'`)} as lines,
-  ${jsonList(sql`select id, kind, prices from products where id = any (${productIds}::uuid[])`)} as products,
+  ${jsonList(sql`select id, name, kind, prices from products where id = any (${productIds}::uuid[])`)} as products,
   ${listingsOf(outletIds)} as listings,
   ${HOLDINGS} as holdings,
   ${AREAS} as areas,

@@ -14,6 +14,7 @@ import {
   reviewedDay,
 } from '../../../domain/days/days.js';
 import { startAreaOf, wasIn } from '../../../domain/days/nights.js';
+import { revisionOn } from '../../../domain/plans/plans.js';
 import callKind from '../../../domain/records/calls.js';
 import dayKind from '../../../domain/records/dcrs.js';
 import { addedFields } from '../../../domain/records/firstFields.js';
@@ -61,7 +62,8 @@ async function datesTouched(batch, dayEntries, callEntries) {
   return [...dates];
 }
 
-function openDay(entry, { batch, dayOn, touched, areasById }) {
+function openDay(entry, facts) {
+  const { batch, dayOn, touched, areasById } = facts;
   const { record } = entry;
   const day = dayOn(record.date);
   if (record.id !== day.id)
@@ -74,9 +76,15 @@ function openDay(entry, { batch, dayOn, touched, areasById }) {
   Object.assign(day, pick(keepNewerFields(dayKind, entry, day), ADDED_FIELDS));
   day.areaIds = record.areaIds?.filter(id => areasById[id]) ?? day.areaIds;
   // The planned calls are what the day is measured against, so its first call fixes them.
-  if (!day.callCount || !day.plannedOutletIds.length)
-    day.plannedOutletIds =
-      batch.redirect.ids(record.plannedOutletIds) ?? day.plannedOutletIds;
+  // After that, only a day that has become a half can lose some.
+  const planned =
+    batch.redirect.ids(record.plannedOutletIds) ?? day.plannedOutletIds;
+  const halved =
+    revisionOn(day.date, facts) &&
+    planned.length > 0 &&
+    planned.every(id => day.plannedOutletIds.includes(id));
+  if (!day.callCount || !day.plannedOutletIds.length || halved)
+    day.plannedOutletIds = planned;
   touched.add(day);
 }
 

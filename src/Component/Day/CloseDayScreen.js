@@ -72,7 +72,7 @@ function CloseDayScreen({ route: { params } }) {
     isEqual,
   );
   const startKm = String(
-    wasClaimed && staying === stayed ? claimed.km : suggestedKm,
+    category && wasClaimed && staying === stayed ? claimed.km : suggestedKm,
   );
   const form = useSubmit({
     schema: closeForm,
@@ -84,7 +84,8 @@ function CloseDayScreen({ route: { params } }) {
       const sure = await confirm({
         title: `Close ${format.day(date)}?`,
         message: [
-          `${format.count(day.calls.length, 'call')} and ${format.number(values.km)} km.`,
+          category &&
+            `${format.count(day.calls.length, 'call')} and ${format.number(values.km)} km.`,
           draftWarning(drafts),
           'After this only an admin can unlock the day.',
         ]
@@ -151,18 +152,17 @@ function CloseDayScreen({ route: { params } }) {
               onChange={setChoseStay}
             />
           )}
-          <FormField
-            control={form.control}
-            name="km"
-            label="Kilometres travelled"
-            keypad="decimal"
-            suffix="km"
-            selectTextOnFocus
-            hint={
-              category &&
-              `Suggested: ${format.number(suggestedKm)} km, ${journeyOf(areasById[startAreaId], night)}`
-            }
-          />
+          {category && (
+            <FormField
+              control={form.control}
+              name="km"
+              label="Kilometres travelled"
+              keypad="decimal"
+              suffix="km"
+              selectTextOnFocus
+              hint={`Suggested: ${format.number(suggestedKm)} km, ${journeyOf(areasById[startAreaId], night)}`}
+            />
+          )}
           <DayPay {...{ date, category, km, allowances }} />
           {category && isFrozen(statements, monthOf(date)) && (
             <Text variant="detail">

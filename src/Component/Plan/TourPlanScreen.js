@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { addMonths } from '../../../domain/dates/dates.js';
-import { emptyDates } from '../../../domain/plans/plans.js';
+import { emptyDates, revisionOn } from '../../../domain/plans/plans.js';
 import Loadable from '../../Content/Loadable';
 import { StatePills } from '../../Content/RequestState';
 import Screen from '../../Content/Screen';
@@ -62,6 +63,7 @@ const REPLANNING = {
 };
 
 export default function TourPlanScreen() {
+  const navigation = useNavigation();
   const { month, thisMonth, setMonth, isOlder, older, query } = useMonth();
   const { current, approved } = useSelector(state =>
     selectPlanVersions(state, month, older),
@@ -82,11 +84,17 @@ export default function TourPlanScreen() {
   const editable = !isOlder && !reopening;
   const plannable = editable && month >= thisMonth;
   const isRevision = Boolean(approved) && plan !== approved;
-  const { leaves } = older ?? calendar;
+  const { leaves, revisions } = older ?? calendar;
   const empty = emptyDates(plan, leaves);
   const incomplete = empty.length > 0;
   const blocked = incomplete && triedMonth === month;
-  const shown = { plan, areasById, leaves };
+  const shown = {
+    plan,
+    areasById,
+    leaves,
+    revisions,
+    joinedOn: calendar.joinedOn,
+  };
 
   async function submit() {
     setTriedMonth(month);
@@ -104,7 +112,9 @@ export default function TourPlanScreen() {
     (await confirm(question)) && run(thunk);
   const reopen = () => runIfSure(reopening, reopenPlan(month));
   async function openDay(picked) {
-    if (editable || (await reopen())) setDate(picked);
+    if (!editable && revisionOn(picked, calendar))
+      navigation.navigate('Day', { date: picked });
+    else if (editable || (await reopen())) setDate(picked);
   }
 
   return (
@@ -169,7 +179,7 @@ export default function TourPlanScreen() {
                 action={<StatePills request={plan} />}
               >
                 <PlanCalendar
-                  {...shown}
+                  shown={shown}
                   today={today}
                   selected={date}
                   flagEmpty={blocked}
@@ -194,8 +204,8 @@ export default function TourPlanScreen() {
                     onReplan={plannable && replan}
                   />
                 )}
-                <DaysAway {...shown} />
-                <PlanDays {...shown} outletsById={outletsById} />
+                <DaysAway shown={shown} />
+                <PlanDays shown={shown} outletsById={outletsById} />
               </Stack>
             )}
           </Grid>

@@ -1,15 +1,20 @@
 import { useSelector } from 'react-redux';
 import { datesOfMonth } from '../../../domain/dates/dates.js';
-import { dayOnLeave } from '../../../domain/plans/plans.js';
+import { dayOnLeave, revisionOn } from '../../../domain/plans/plans.js';
 import { selectCompanyCalendar } from '../../Redux/planSelectors.js';
 
-// A plan's days in order, with approved leave laid over them and marked `onLeave`.
-export function usePlanDays(plan, leaves) {
+// A plan's days in order. Approved leave lies over them, marked `onLeave`, and so does a day's own `revision`.
+export function usePlanDays({ plan, leaves, revisions, joinedOn }) {
   const calendar = { ...useSelector(selectCompanyCalendar), leaves };
   return datesOfMonth(plan.month).flatMap(date => {
     const away = dayOnLeave(date, calendar);
-    return away
-      ? { ...away, onLeave: away.workType === 'leave' }
-      : (plan.days.find(day => day.date === date) ?? []);
+    if (away) return { ...away, onLeave: away.workType === 'leave' };
+    const day = plan.days.find(each => each.date === date);
+    // The days before a rep joined are in a plan only to complete it.
+    if (!day || (date < joinedOn && day.workType === 'holiday')) return [];
+    const revision = revisionOn(date, { revisions });
+    if (!revision || revision.half) return { ...day, revision };
+    const { workType, routeAreaIds } = revision;
+    return { date, workType, routeAreaIds, revision };
   });
 }

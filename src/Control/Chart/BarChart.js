@@ -5,11 +5,13 @@ import { Row, Stack } from '../Layout/Layout';
 import Text from '../Display/Text';
 import Touch from '../Button/Touch';
 
+// With `ownScale`, each bar's target is the full width.
 export default function BarChart({
   data,
   label,
   format = formatFigure,
   max,
+  ownScale,
   onPress,
 }) {
   const { tones } = useTheme();
@@ -20,8 +22,6 @@ export default function BarChart({
       0,
       ...data.flatMap(({ value, target }) => [value ?? 0, target ?? 0]),
     );
-  const share = value =>
-    `${value > 0 ? Math.min(100, (value / longest) * 100) : 0}%`;
   const Item = onPress ? Touch : View;
   return (
     <Stack role="group" aria-label={label} gap={0}>
@@ -32,6 +32,9 @@ export default function BarChart({
             ? progressTone((item.value / item.target) * 100)
             : 'brand');
         const track = item.target ?? max;
+        const full = ownScale ? item.target : longest;
+        const share = value =>
+          `${value > 0 ? Math.min(100, (value / full) * 100) : 0}%`;
         return (
           <Item key={index} onPress={() => onPress(item)} style={styles.item}>
             <Row>

@@ -69,7 +69,8 @@ function placesOf(facts, areas) {
     return onLeave || asksLeave || rests ? [] : null;
   }
   const work =
-    !onLeave && planned.find(day => day.workType === report.closedAs);
+    !onLeave &&
+    planned.find(day => !['field', ...RESTS].includes(day.workType));
   return work ? ['HQ', ...categoriesOf(work)] : null;
 }
 

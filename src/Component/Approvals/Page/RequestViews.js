@@ -25,6 +25,8 @@ export function PlanView({ request }) {
     plan: request,
     areasById: keyBy(request.areas, 'id'),
     leaves: request.leaves,
+    revisions: request.revisions,
+    joinedOn: request.joinedOn,
   };
   return (
     <>
@@ -32,9 +34,9 @@ export function PlanView({ request }) {
         <PlanChanges {...shown} approved={approved} />
       ) : null}
       {request.coverage && <Coverage coverage={request.coverage} />}
-      <DaysAway {...shown} />
-      <PlanCalendar {...shown} />
-      <PlanDays {...shown} outletsById={keyBy(request.outlets, 'id')} />
+      <DaysAway shown={shown} />
+      <PlanCalendar shown={shown} />
+      <PlanDays shown={shown} outletsById={keyBy(request.outlets, 'id')} />
     </>
   );
 }

@@ -45,7 +45,7 @@ export default function RevisionView({ request }) {
       {state === 'submitted' && (
         <Text variant="detail">
           {day?.callCount
-            ? 'If you reject it, this is a whole field day, paid by its calls alone.'
+            ? 'If you reject it, this is a whole field day, at the rates of its calls’ areas. The kilometres stay as claimed.'
             : 'If you reject it, the day goes back to its plan. A field day with no call earns nothing.'}
         </Text>
       )}

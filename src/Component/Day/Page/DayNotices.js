@@ -110,10 +110,14 @@ const LAPSED = {
   holiday: 'It was closed as a holiday that is no longer in your plan.',
 };
 
-function Lapsed({ day: { dcr, calls, status } }) {
+// A rejected change has a notice of its own.
+function Lapsed({ day: { date, dcr, calls, status } }) {
+  const rejected = useList('dayRevisions').some(
+    each => each.date === date && each.state === 'rejected',
+  );
   const owed = !calls.length && (status === 'open' || status === 'missed');
   const message = dcr?.state === 'open' && owed && LAPSED[dcr.closedAs];
-  return message ? (
+  return message && !rejected ? (
     <Notice
       tone="warning"
       title="This day is no longer closed"

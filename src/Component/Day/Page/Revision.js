@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { revisionLock } from '../../../../domain/days/days.js';
-import { leaveOn } from '../../../../domain/plans/plans.js';
+import { isWork, leaveOn } from '../../../../domain/plans/plans.js';
 import Button from '../../../Control/Button/Button';
 import Notice from '../../../Control/Display/Notice';
 import { useKnownAreas, useList, useToday } from '../../../Hooks/useRecords.js';
@@ -36,12 +36,14 @@ export default function Revision({ day, onWholeDay }) {
   const edit = () => setEditing(true);
   const { words, label, ...look } =
     STATES[earlier?.syncState] ?? STATES[earlier?.state] ?? {};
+  const lostPay =
+    earlier?.state === 'rejected' && isWork(dcr?.closedAs) && !dcr.category;
   return (
     <>
       {earlier && (
         <Notice
           {...look}
-          title={`${revisionName(earlier)} ${words}`}
+          title={`${revisionName(earlier)} ${words}${lostPay ? ', so the day earns nothing' : ''}`}
           message={
             earlier.syncMessage ??
             earlier.comment ??

@@ -88,6 +88,13 @@ export default function RevisionSheet({ day, earlier, onWholeDay, onClose }) {
         as={ChipGroup}
         label="Kind of day"
         options={KINDS}
+        hint={
+          day.status === 'missed' &&
+          day.lock &&
+          !day.dcr?.closedAt &&
+          workType !== 'leave' &&
+          'This day was missed. To be paid for it, also request an unlock and close it.'
+        }
       />
       <FormField
         control={control}

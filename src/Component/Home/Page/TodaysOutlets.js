@@ -10,7 +10,7 @@ export default function TodaysOutlets({ day }) {
   const navigation = useNavigation();
   const format = useFormat();
   const openDay = () => navigation.navigate('Day');
-  const seeAll = { label: `See all ${day.worklist.length}`, onPress: openDay };
+  const seeAll = { label: 'See all', onPress: openDay };
   return (
     <Section
       title="Today’s outlets"

@@ -55,6 +55,7 @@ export function Coverage({ coverage, onReplan }) {
       subtitle={`This plan reaches ${format.number(reached)} of the month’s ${format.count(required, 'visit')}${made ? `, with ${format.number(made)} already made` : ''}.`}
     >
       <BarChart
+        ownScale
         label="Visits reached"
         data={groups.map(each => ({
           label: GROUPS[each.group],
@@ -89,11 +90,13 @@ export function Coverage({ coverage, onReplan }) {
 }
 
 // A day is paid by its farthest area, so that is the one it counts under.
-export function DaysAway({ plan, areasById, leaves }) {
+export function DaysAway({ shown }) {
   const format = useFormat();
-  const days = usePlanDays(plan, leaves);
+  const days = usePlanDays(shown);
   const goesTo = (day, category) =>
-    day.routeAreaIds.some(id => areasById[id]?.category === category);
+    [...day.routeAreaIds, ...(day.revision?.routeAreaIds ?? [])].some(
+      id => shown.areasById[id]?.category === category,
+    );
   const row = (label, some) => ({
     label,
     value: some.length

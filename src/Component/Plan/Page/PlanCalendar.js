@@ -1,7 +1,11 @@
 import countBy from 'lodash/countBy.js';
 import keyBy from 'lodash/keyBy.js';
 import { datesOfMonth } from '../../../../domain/dates/dates.js';
-import { emptyDates, isWork } from '../../../../domain/plans/plans.js';
+import {
+  emptyDates,
+  isWork,
+  WORK_TYPES,
+} from '../../../../domain/plans/plans.js';
 import { REQUEST_STATES } from '../../../Content/RequestState';
 import Calendar from '../../../Control/Calendar/Calendar';
 import { Row, Stack } from '../../../Control/Layout/Layout';
@@ -9,7 +13,7 @@ import Text from '../../../Control/Display/Text';
 import { usePlanDays } from '../usePlanDays';
 import {
   areaNamesOf,
-  describeDay,
+  describeShownDay,
   WORK_TYPE_NAMES,
   WORK_TYPE_OPTIONS,
 } from '../workTypes';
@@ -22,7 +26,9 @@ const ON_LEAVE = {
   description: 'approved leave',
 };
 
-function marksOf(day, state, areasById) {
+function marksOf(day, plan, areasById) {
+  const { revision } = day;
+  const { state } = revision ?? plan;
   const [area, ...more] =
     day.workType === 'field' ? areaNamesOf(day, areasById) : [];
   // Red is kept for the empty days that block a submission.
@@ -32,7 +38,12 @@ function marksOf(day, state, areasById) {
     tone: isWork(day.workType) ? tone : 'neutral',
     label,
     subLabel: more.length ? `+${more.length} more` : rest.join(' '),
-    description: describeDay(day, areasById),
+    description: describeShownDay(day, areasById),
+    ...(revision?.half && {
+      label: '½ day',
+      subLabel: WORK_TYPE_NAMES[revision.workType],
+    }),
+    ...(revision && { tone: state === 'approved' ? 'info' : tone }),
   };
 }
 
@@ -48,21 +59,17 @@ function Counter({ label, count, tone }) {
 }
 
 // `flagEmpty` highlights the days without a work type. The rest of the props are the Calendar's.
-export default function PlanCalendar({
-  plan,
-  areasById,
-  leaves,
-  flagEmpty,
-  ...calendar
-}) {
-  const days = usePlanDays(plan, leaves);
+export default function PlanCalendar({ shown, flagEmpty, ...calendar }) {
+  const { plan, areasById, leaves } = shown;
+  const days = usePlanDays(shown);
   const byDate = keyBy(days, 'date');
   const counts = countBy(days, 'workType');
-  const empty = emptyDates(plan, leaves).length;
+  const other = days.filter(day => !WORK_TYPES.includes(day.workType)).length;
+  const empty = emptyDates(plan, leaves);
   const markFor = date => {
     const day = byDate[date];
-    if (!day) return flagEmpty ? FLAGGED : EMPTY;
-    return day.onLeave ? ON_LEAVE : marksOf(day, plan.state, areasById);
+    if (!day) return flagEmpty && empty.includes(date) ? FLAGGED : EMPTY;
+    return day.onLeave ? ON_LEAVE : marksOf(day, plan, areasById);
   };
   return (
     <>
@@ -70,10 +77,11 @@ export default function PlanCalendar({
         {WORK_TYPE_OPTIONS.map(({ value, label }) => (
           <Counter key={value} label={label} count={counts[value] ?? 0} />
         ))}
-        {empty > 0 && (
+        {other > 0 && <Counter label="Other" count={other} />}
+        {empty.length > 0 && (
           <Counter
             label="To plan"
-            count={empty}
+            count={empty.length}
             tone={flagEmpty ? 'danger' : 'accent'}
           />
         )}

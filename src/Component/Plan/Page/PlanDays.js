@@ -9,7 +9,7 @@ import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { joined } from '../../Territory/words';
 import { usePlanDays } from '../usePlanDays';
-import { describeDay } from '../workTypes';
+import { describeDay, describeShownDay } from '../workTypes';
 
 const callCount = ({ outletIds }, format) =>
   outletIds?.length > 0 && format.count(outletIds.length, 'call');
@@ -47,14 +47,14 @@ export function PlanChanges({ plan, approved, areasById }) {
 }
 
 // A day that names its calls unfolds to show them.
-export function PlanDays({ plan, areasById, outletsById, leaves }) {
+export function PlanDays({ shown, outletsById }) {
   const format = useFormat();
-  const days = usePlanDays(plan, leaves);
+  const days = usePlanDays(shown);
   const [open, setOpen] = useState(null);
 
   function rowOf(day) {
     const label = format.day(day.date);
-    const text = day.onLeave ? 'Approved leave' : describeDay(day, areasById);
+    const text = describeShownDay(day, shown.areasById);
     if (!day.outletIds?.length) return { label, value: text };
     const isOpen = open === day.date;
     const nameOf = id => outletsById[id]?.name ?? 'Former outlet';
