@@ -5,7 +5,6 @@ import { latinDigits } from '../values/digits.js';
 import * as field from '../values/fields.js';
 import { LIMITS } from '../values/limits.js';
 import { lineValue, toMinor } from '../values/money.js';
-import { monthNamed } from '../dates/monthNames.js';
 
 const { typed, typedWhole } = field;
 
@@ -51,17 +50,6 @@ export const asChange = ({ before, after, ...cell }) => ({
   ...after,
   expected: before,
 });
-
-// Whether a spreadsheet's heading, such as Apr, Apr-27, April 2027 or 2027-04, means `month`.
-export function headingMeans(heading, month) {
-  const text = heading.trim().toLowerCase();
-  const [, name, year = ''] =
-    text.match(/^([a-z]{3,9})[\s\-'’./]*(\d\d|\d{4})?$/) ?? [];
-  return name
-    ? monthNamed(name) === Number(month.slice(5)) &&
-        month.slice(0, 4).endsWith(year)
-    : text === month;
-}
 
 const BLANK = /^(|-|–|nil)$/i;
 const CURRENCY = /^(rs\.?|inr|[₹$€£¥])\s*|\s*[₹$€£¥]$/gi;
@@ -115,6 +103,14 @@ const shareOut = {
   basis: field.oneOf('Basis', ['even', 'sales']),
 };
 
+// 10 for “+10” or “10 %”.
+const bareGrowth = value =>
+  typeof value === 'string'
+    ? latinDigits(value)
+        .replace(/^\s*\+\s*(?=[\d.])|(?<=\d)\s*%\s*$/g, '')
+        .replace('−', '-')
+    : value;
+
 export const BULK_REQUESTS = {
   // Without `sourceRepId` each rep is copied from their own targets; without products, all are.
   copy: z.object({
@@ -123,7 +119,10 @@ export const BULK_REQUESTS = {
     sourceMonth: field.month('Month to copy'),
     sourceRepId: field.optional(field.id('Rep to copy')),
     productIds: ids('Products', 'Product').default([]),
-    growthPct: typed(field.decimal('Growth', -100, 1_000).default(0)),
+    growthPct: z.preprocess(
+      bareGrowth,
+      typed(field.decimal('Growth', -100, 1_000).default(0)),
+    ),
     keepUnitValues: field.flag('Keep unit values').default(false),
     onlyBlanks: field.flag('Only blank cells').default(false),
   }),

@@ -67,15 +67,19 @@ async function copy(tx, request, { products }) {
   });
 }
 
-// Gives `(repId, month)` → the secondary units sold in that month of the calendar, over the twelve
-// whole months before the target's first, or before this one if that is earlier.
-async function pastSales(tx, { repIds, productId, month }, today) {
+// The sales that targets are measured on, in the twelve whole months before `month`, or before this one if
+// that is earlier.
+export function salesBefore(month, today) {
   const end = [month, monthOf(today)].sort()[0];
+  return sql`(select * from counted_sales
+    where kind = (select target_basis from settings) and month >= ${addMonths(end, -12)} and month < ${end}) past_sales`;
+}
+
+// Gives `(repId, month)` → the units sold in that month of the calendar.
+async function pastSales(tx, { repIds, productId, month }, today) {
   const rows = await tx.rows(
-    sql`select rep_id, right(month, 2) as month, greatest(sum(qty), 0) as qty from counted_sales
-     where kind = 'secondary' and rep_id = any (${repIds}) and product_id = ${productId}
-       and month >= ${addMonths(end, -12)} and month < ${end}
-     group by 1, 2`,
+    sql`select rep_id, right(month, 2) as month, greatest(sum(qty), 0) as qty from ${salesBefore(month, today)}
+     where rep_id = any (${repIds}) and product_id = ${productId} group by 1, 2`,
   );
   const sold = new Map(rows.map(row => [row.repId + row.month, row.qty]));
   return (repId, any) => sold.get(repId + any.slice(5)) ?? 0;
@@ -117,6 +121,18 @@ const TOOLS = {
     ),
 };
 
+// The planned cells, each with the target that it would replace as `before`.
+export async function withStored(tx, planned, { describe }) {
+  const tooBig = planned.find(({ after }) => after && !fitsLimits(after));
+  if (tooBig)
+    throw invalid(`The target of ${describe(tooBig)} would be too large`);
+  const stored = await storedTargets(tx, planned);
+  return planned.map(cell => ({
+    ...cell,
+    before: amountsOf(stored.get(cellKey(cell))),
+  }));
+}
+
 export async function previewTool(tx, tool, given, today) {
   const request = { ...given, repIds: uniq(given.repIds) };
   const named = await loadNamed(
@@ -126,18 +142,11 @@ export async function previewTool(tx, tool, given, today) {
   );
   const planned = await TOOLS[tool](tx, request, { ...named, today });
   requireWithinLimit(planned.length);
-  const tooBig = planned.find(cell => !fitsLimits(cell.after));
-  if (tooBig)
-    throw invalid(`The target of ${named.describe(tooBig)} would be too large`);
-
-  const stored = await storedTargets(tx, planned);
-  const cells = planned.map(cell => {
-    const before = amountsOf(stored.get(cellKey(cell)));
-    return {
+  const cells = await withStored(tx, planned, named);
+  return {
+    cells: cells.map(cell => ({
       ...cell,
-      before,
-      after: (request.onlyBlanks && before) || cell.after,
-    };
-  });
-  return { cells };
+      after: (request.onlyBlanks && cell.before) || cell.after,
+    })),
+  };
 }

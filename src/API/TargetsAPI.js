@@ -11,6 +11,9 @@ export const saveTargets = mutation((api, changes) =>
 );
 export const previewTool = (api, tool, request) =>
   api.post(`/admin/targets/${tool}/preview`, request, BULK);
+export const fetchTopDownBases = query((api, period) =>
+  api.get('/admin/targets/top-down', period),
+);
 export const fetchHistory = query((api, filter) =>
   api.get('/admin/targets/history', filter),
 );

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { monthsFrom } from '../../domain/targets/targets.js';
+import { BULK_REQUESTS, monthsFrom } from '../../domain/targets/targets.js';
 import pasteNaming from '../../src/Component/Targets/pasteNaming.js';
 import pasteByName from '../../src/Control/Spreadsheet/pasteByName.js';
 
@@ -103,4 +103,12 @@ test('both layouts of the export paste, without the lines of other reps', () => 
   ];
   assert.deepEqual(paste(long), ['tablet 2026-08 3', 'no Ravi']);
   assert.deepEqual(paste(long, 'value'), ['tablet 2026-08 15', 'no Ravi']);
+});
+
+test('growth is read with its sign and its percent mark', () => {
+  const read = text => BULK_REQUESTS.copy.shape.growthPct.safeParse(text).data;
+  assert.deepEqual(
+    ['+10', '10%', ' + 7.5 % ', '−5%', '', '+-5', '%', '1%0'].map(read),
+    [10, 10, 7.5, -5, 0, undefined, undefined, undefined],
+  );
 });

@@ -1,8 +1,7 @@
 import once from 'lodash/once.js';
 import { readHeadings } from '../../../domain/targets/pastedHeadings.js';
 import { finderOf } from '../../Control/Spreadsheet/pasteByName.js';
-
-const LISTS = { rep: 'reps', territory: 'territories', product: 'products' };
+import { SUBJECTS } from './choices.js';
 
 // What the names and headings of a pasted block mean in a view. An export holds everyone's targets,
 // so a line that names another rep or product than the view's is not for it.
@@ -12,7 +11,7 @@ export default function pasteNaming({ choices, view, measure }) {
       choices.productById[id] ?? choices.userById[id] ?? {};
     return [label, packSize && label + packSize, code, email, employeeCode];
   }
-  const options = choices[LISTS[view.by]];
+  const options = choices[SUBJECTS[view.by].list];
   const finder = once(() =>
     finderOf(options, ({ value, label }) => namesOf(value, label)),
   );

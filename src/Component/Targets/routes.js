@@ -8,6 +8,13 @@ export default [
     menu: { group: 'Targets', icon: 'bullseye-arrow', order: 10 },
   },
   {
+    name: 'TopDown',
+    path: 'targets/top-down',
+    title: 'Top down',
+    roles: ['admin'],
+    load: () => import('./TopDownScreen'),
+  },
+  {
     name: 'TargetHistory',
     path: 'targets/history',
     title: 'Target history',

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import firstFew from '../Display/firstFew';
 import { toast } from '../Overlay/toast';
 import pasteByName from './pasteByName';
 import {
@@ -14,7 +15,6 @@ import {
 
 const FAR = 1e9;
 const PAGE_ROWS = 10;
-const NAMES_SHOWN = 3;
 const STEPS = {
   ArrowUp: [-1, 0],
   ArrowDown: [1, 0],
@@ -26,16 +26,11 @@ const STEPS = {
   End: [0, FAR],
 };
 
-function listed(names) {
-  const more = names.length - NAMES_SHOWN;
-  return `${names.slice(0, NAMES_SHOWN).join(', ')}${more > 0 ? ` and ${more} more` : ''}`;
-}
-
 function describeLeftOut({ outside, leftOut = [], repeated = [] }) {
   return [
-    leftOut.length && `Not in the grid, so left out: ${listed(leftOut)}`,
+    leftOut.length && `Not in the grid, so left out: ${firstFew(leftOut)}`,
     repeated.length &&
-      `Left out where given two different figures: ${listed(repeated)}`,
+      `Left out where given two different figures: ${firstFew(repeated)}`,
     outside && `${outside} of the pasted cells did not fit in the grid`,
   ]
     .filter(Boolean)

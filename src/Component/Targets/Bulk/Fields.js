@@ -179,7 +179,7 @@ export function ShareFields({ tool, form, choices }) {
         as={Segmented}
         label="Share"
         options={BASES}
-        hint={`Past sales are the product’s secondary units in the last twelve whole months before the period, by ${splits ? 'rep' : 'month'}.`}
+        hint={`Past sales are the product’s units sold in the last twelve whole months before the period, by ${splits ? 'rep' : 'month'}.`}
       />
     </>
   );

@@ -9,7 +9,6 @@ import { useFormat } from '../../../Hooks/useFormat.js';
 import { cellColumns } from '../choices';
 
 const GROUPINGS = [
-  { value: 'repId', label: 'Reps' },
   { value: 'productId', label: 'Products' },
   { value: 'month', label: 'Months' },
   { value: 'cell', label: 'Cells' },
@@ -28,15 +27,21 @@ function figuresOf(cells) {
   };
 }
 
-export default function Preview({ cells, changed, choices, firstGrouping }) {
+export default function Preview({
+  cells,
+  changed,
+  choices,
+  owners,
+  firstGrouping,
+}) {
   const format = useFormat();
   const [grouping, setGrouping] = useState(firstGrouping);
   const replaced = changed.filter(cell => cell.before).length;
   const past = changed.filter(cell => cell.month < choices.thisMonth).length;
   const rows = useMemo(() => {
     const sorted = sortBy(
-      cells,
-      cell => choices.userById[cell.repId]?.name,
+      cells.map(cell => ({ ...cell, ownerId: cell.repId ?? cell.territoryId })),
+      cell => owners.nameOf(cell.ownerId),
       cell => choices.productById[cell.productId]?.name,
       'month',
     );
@@ -46,14 +51,14 @@ export default function Preview({ cells, changed, choices, firstGrouping }) {
         : Object.values(groupBy(sorted, grouping));
     const lines = groups.map(group => ({ ...group[0], ...figuresOf(group) }));
     return grouping === 'month' ? sortBy(lines, 'month') : lines;
-  }, [cells, choices, grouping]);
+  }, [cells, choices, owners, grouping]);
   const totals = useMemo(() => figuresOf(cells), [cells]);
   const figure = (key, label, shown) => ({
     key,
     label,
     numeric: true,
     format: shown,
-    width: 104,
+    width: 120,
   });
 
   return (
@@ -75,7 +80,7 @@ export default function Preview({ cells, changed, choices, firstGrouping }) {
       )}
       <Tabs
         label="Show by"
-        options={GROUPINGS}
+        options={[{ value: 'ownerId', label: owners.many }, ...GROUPINGS]}
         value={grouping}
         onChange={setGrouping}
       />
@@ -85,9 +90,15 @@ export default function Preview({ cells, changed, choices, firstGrouping }) {
         pageSize={12}
         {...{ rows, totals }}
         columns={[
-          ...cellColumns(choices, format).filter(({ key }) =>
-            [key, 'cell'].includes(grouping),
-          ),
+          ...[
+            {
+              key: 'ownerId',
+              label: owners.one,
+              format: owners.nameOf,
+              sortable: false,
+            },
+            ...cellColumns(choices, format).slice(-2),
+          ].filter(({ key }) => [key, 'cell'].includes(grouping)),
           figure('oldQty', 'Qty now', format.number),
           figure('newQty', 'Qty after', format.number),
           figure('oldValue', 'Value now', format.wholeMoney),

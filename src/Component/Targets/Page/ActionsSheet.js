@@ -4,6 +4,12 @@ import Sheet from '../../../Control/Overlay/Sheet';
 
 export const ACTIONS = [
   {
+    name: 'topDown',
+    label: 'Top down',
+    icon: 'sitemap-outline',
+    detail: 'A year’s figure down the hierarchy',
+  },
+  {
     name: 'copy',
     label: 'Copy',
     icon: 'content-copy',

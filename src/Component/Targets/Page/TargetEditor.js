@@ -89,9 +89,11 @@ export default function TargetEditor({ navigation, params, choices }) {
         toast('Save or undo your changes first', { tone: 'warning' });
       else if (name === 'upload')
         navigation.navigate('Upload', { entity: 'targets' });
+      else if (name === 'topDown')
+        navigation.navigate('TopDown', { month: year });
       else setOpen(name);
     },
-    [navigation, whose, dirty],
+    [navigation, whose, dirty, year],
   );
 
   const inView = edit =>
