@@ -275,3 +275,39 @@ test('a rep enters sales offline, sees the ring move, and they reach the server'
   );
   await page.close();
 });
+
+test('a block pasted by territory reaches its holder, and a vacant one has a row of its own', async () => {
+  await company.admin.post('/admin/territories', {
+    name: 'Satara',
+    routeAreas: [],
+  });
+  const page = await open(ADMIN.email, 1440, 'targets?month=2026-04');
+  for (const name of ['By territory', 'By product'])
+    await page.getByRole('radio', { name }).click();
+  await page.getByRole('rowheader', { name: 'Satara' }).waitFor();
+  await cell(page, 0, 0).click();
+  await paste(
+    page,
+    `HQ\tApr-26\tMay-26\n${teammate.territory.name}\t10\t20\nSatara\t30\t40\n`,
+  );
+  await shows(page, '4 unsaved changes');
+  await press(page, 'Save');
+  await shows(page, '4 targets saved');
+
+  await page.getByRole('radio', { name: 'Reps', exact: true }).click();
+  await shows(page, teammate.user.email);
+  assert.deepEqual((await rowOf(page, 'Tara Teammate')).slice(0, 2), [
+    '10',
+    '20',
+  ]);
+
+  await page.goto('/app/achievement?month=2026-04');
+  await page.getByText('Satara (vacant)').click();
+  await shows(page, 'Satara (vacant) · April 2026');
+  await page
+    .getByRole('row')
+    .filter({ hasText: 'Cardiol 10' })
+    .getByText('₹150')
+    .first()
+    .waitFor();
+});
