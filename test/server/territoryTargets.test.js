@@ -144,6 +144,14 @@ test('a vacant territory keeps its target and sales, in its team and the company
   for (const query of [{}, { vacantId: pune }])
     assert.deepEqual(await units('2027-02', query, stranger), {});
 
+  const { members } = await manager.get(
+    `/admin/overview/review?month=2027-02&teamId=${manager.id}`,
+  );
+  assert.deepEqual(
+    members.find(({ name }) => name === 'Pune (vacant)').filters,
+    { vacantId: pune },
+  );
+
   const vacant = (await report('2027-02')).rows.find(row => row.vacantId);
   assert.deepEqual([vacant.repId, vacant.vacantId], [null, pune]);
   const { name, ...query } = vacant.link.params;
