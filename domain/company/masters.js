@@ -25,6 +25,8 @@ export const sampleLimit = optional(
   field.typedWhole('Yearly limit', 0, LIMITS.callQty),
 );
 
+export const targetBasis = field.oneOf('Basis', ['secondary', 'primary']);
+
 export const product = z.object({
   name: field.name(),
   code: optional(field.name('Code')),

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { firstAdmin } from '../accounts/accounts.js';
 import * as field from '../values/fields.js';
 import { zoneNamed } from '../dates/timeZones.js';
-import { sampleLimit } from './masters.js';
+import { sampleLimit, targetBasis } from './masters.js';
 
 const timeZone = field
   .name('Time zone')
@@ -27,6 +27,7 @@ export const companySettings = z.object({
     .refine(isCurrency, 'Currency must be an ISO code, such as INR or USD'),
   weeklyOff: field.list('Weekly off days', field.whole('Weekday', 1, 7), 6),
   yearStartMonth: field.typed(field.whole('First month of the year', 1, 12)),
+  targetBasis,
   sampleLimit,
 });
 

@@ -16,6 +16,13 @@ import {
   toMinor,
 } from '../values/money.js';
 
+// What targets can be measured on.
+export const BASES = { secondary: 'Secondary sales', primary: 'Primary sales' };
+export const BASIS_OPTIONS = Object.entries(BASES).map(([value, label]) => ({
+  value,
+  label,
+}));
+
 const coverKey = ({ repId, kind, productId, month }) =>
   `${repId}:${kind}:${productId}:${month}`;
 
@@ -67,13 +74,13 @@ function progressOf(targets, sales) {
 }
 
 // A rep's month: the whole, and in `products` each product with a target or a sale.
-// All secondary sales count, also those of a product without a target.
-export function achievementOf({ targets, sales, month }) {
+// All sales of the kind `basis` count, also those of a product without a target.
+export function achievementOf({ targets, sales, month, basis = 'secondary' }) {
   const set = targets.filter(
     target => target.month === month && !target.deleted,
   );
   const sold = countedSales(
-    sales.filter(sale => sale.month === month && sale.kind === 'secondary'),
+    sales.filter(sale => sale.month === month && sale.kind === basis),
   );
   const byProduct = new Map();
   [set, sold].forEach((lines, side) => {
@@ -92,15 +99,24 @@ export function achievementOf({ targets, sales, month }) {
   };
 }
 
-// How much of the months `from` to `to` has gone, today included, as a percentage.
-export function timeGone(from, to, today) {
+function daysGone(from, to, today) {
   const first = monthStart(from);
   const days = daysBetween(first, monthEnd(to)) + 1;
   const gone = Math.min(days, Math.max(0, daysBetween(first, today) + 1));
-  return percent(gone, days);
+  return [gone, days];
 }
 
-// Achievement against the time gone: at 100 the target is met exactly on the last day.
+// How much of the months `from` to `to` has gone, today included, as a percentage.
+export const timeGone = (from, to, today) =>
+  percent(...daysGone(from, to, today));
+
+// How much of a month's target is due by today, from 0 to 1.
+export function shareGone(month, today) {
+  const [gone, days] = daysGone(month, month, today);
+  return gone / days;
+}
+
+// Achievement against the share that is due: at 100 the target is met exactly on the last day.
 export const paceOf = (achievementPct, gonePct) =>
   achievementPct === null ? null : percent(achievementPct, gonePct);
 

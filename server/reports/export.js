@@ -57,7 +57,7 @@ export async function readExport(tx, view, request) {
     title: report.title,
     timeZone: scope.timeZone,
     about: await aboutLines(tx, view),
-    columns: columns.filter(({ type }) => type !== 'days'),
+    columns: columns.filter(({ type, hidden }) => type !== 'days' && !hidden),
     rows: await everyRow(tx, view, request),
   };
 }

@@ -1,5 +1,6 @@
 // The filters that a report can be asked for, and their checks.
 import * as z from 'zod';
+import { targetBasis } from '../../domain/company/masters.js';
 import { fillPeriod, periodFault } from '../../domain/dates/periods.js';
 import * as field from '../../domain/values/fields.js';
 import { sql } from '../db/sql.js';
@@ -17,6 +18,7 @@ export const filterSchema = z.object({
   to: field.optional(field.date('To')),
   repId: field.optional(field.id('Rep')),
   territoryId: field.optional(field.id('Territory').or(z.literal(NONE))),
+  basis: field.optional(targetBasis),
   ...Object.fromEntries(
     DIMENSION_FILTERS.map(({ param, schema }) => [
       param,

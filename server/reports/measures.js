@@ -61,4 +61,6 @@ export const only = (applies, ...measures) =>
 
 // In the reply and the export, but left out of the table on screen.
 export const quiet = figure => ({ ...figure, quiet: true });
+// Only in the reply, for screens to work with.
+export const hidden = figure => ({ ...quiet(figure), hidden: true });
 export const quietIn = (by, figure) => ({ ...figure, quietIn: by });

@@ -170,8 +170,8 @@ function trendOf({ figures, activity }, progress) {
   });
 }
 
-export async function readPeriod(read, period, { teamId, span }) {
-  const report = reportReader(read, { teamId });
+export async function readPeriod(read, period, { teamId, span, basis }) {
+  const report = reportReader(read, { teamId, basis });
   const salesFrom = monthStart(addMonths(monthOf(period.to), 1 - SALES_MONTHS));
   const [current, previous, scorecard, salesMonths, { progress, callNorm }] =
     await Promise.all([
@@ -210,6 +210,7 @@ export async function readPeriod(read, period, { teamId, span }) {
       ),
       targetValue: salesOf[row.repId]?.targetValue ?? 0,
       achievementPct: achievementOf(salesOf[row.repId]),
+      duePct: salesOf[row.repId]?.duePct ?? null,
     })),
   };
 }

@@ -7,6 +7,7 @@ import { sendExport } from '../exports/download.js';
 import { findReport, REPORTS } from './catalogue.js';
 import { readExport } from './export.js';
 import { filterSchema, periodOf } from './filters.js';
+import { readOutlook } from './outlook.js';
 import { readPeriod, readToday } from './overview.js';
 import { defaultSort } from './queries/sorting.js';
 import { runReport } from './run.js';
@@ -97,13 +98,27 @@ export default [
   },
   {
     method: 'GET',
+    url: '/admin/overview/outlook',
+    summary: 'What it takes to meet the month’s and the year’s targets',
+    roles,
+    manual: true,
+    query: filterSchema
+      .omit({ from: true, to: true })
+      .extend({ month: field.optional(field.month()) }),
+    handler: ({ user, transact, query }) =>
+      readOutlook(work => transact(work, READ_ONLY), user, query),
+  },
+  {
+    method: 'GET',
     url: '/admin/overview/period',
     summary: 'A period’s main figures, their trends and the previous period’s',
     roles,
     manual: true,
-    query: filterSchema.pick({ from: true, to: true, teamId: true }).extend({
-      span: field.optional(field.oneOf('Span', Object.keys(MONTHS_IN))),
-    }),
+    query: filterSchema
+      .pick({ from: true, to: true, teamId: true, basis: true })
+      .extend({
+        span: field.optional(field.oneOf('Span', Object.keys(MONTHS_IN))),
+      }),
     handler: ({ user, transact, query }) =>
       readPeriod(
         work => transact(work, READ_ONLY),

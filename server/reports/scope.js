@@ -3,6 +3,7 @@ import omit from 'lodash/omit.js';
 import { monthOf, monthRange } from '../../domain/dates/dates.js';
 import { normsFor } from '../../domain/outlets/outlets.js';
 import { timeGone } from '../../domain/sales/sales.js';
+import { readSettings } from '../company/company.js';
 import { sql } from '../db/sql.js';
 import { listNorms } from '../targets/norms.js';
 import { repIdsFor } from './chosenReps.js';
@@ -23,8 +24,9 @@ export async function openScope(tx, user, filters) {
 
   tx.send(PLANNER_SETTINGS);
   await requireKnownIds(tx, filters);
-  const [norms, repIds] = await Promise.all([
+  const [norms, { targetBasis }, repIds] = await Promise.all([
     listNorms(tx),
+    readSettings(tx),
     repIdsFor(tx, user, filters, to),
   ]);
 
@@ -35,6 +37,7 @@ export async function openScope(tx, user, filters) {
     today: user.today,
     timeZone: user.timeZone,
     filters: repIds ? filters : omit(filters, 'teamId'),
+    basis: filters.basis ?? targetBasis,
     norms,
     callNorm: normsFor(norms, lastMonth).callsPerDay,
     gonePct: timeGone(firstMonth, lastMonth, user.today),

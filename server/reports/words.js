@@ -20,6 +20,7 @@ function wholeMonthsNote(figures, { months }) {
 
 export const noteOf = ({ report, scope }) =>
   [
+    report.note?.(scope),
     report.monthly &&
       !isWholeMonths(scope) &&
       wholeMonthsNote(report.monthly, scope),

@@ -158,6 +158,26 @@ function openingBalances({ changed, heldFrom }) {
   };
 }
 
+// The totals of the months before those held, as far back as the year before the oldest held month's.
+function pastMonths({ changed, heldFrom }) {
+  const monthBack = count =>
+    sql`to_char(${heldFrom} - ${count} * interval '1 month', 'YYYY-MM')`;
+  const older = sql`${MINE} and month between ${monthBack(sql`23`)} and ${monthBack(sql`1`)}`;
+  const totals = sql`
+    select id, coalesce(target, 0) as "targetValue", "primary", secondary
+    from (select ${monthBack(sql`back`)} as id from generate_series(1, 23) back) months
+      left join (select month::text as id, sum(value) as target from targets
+        where ${older} and ${LIVE} group by 1) goals using (id)
+      left join (select month::text as id, sum(value) filter (where kind = 'primary') as "primary",
+          sum(value) filter (where kind = 'secondary') as secondary
+        from counted_sales where ${older} group by 1) sold using (id)`;
+  return {
+    full: totals,
+    changes: sql`${totals} where exists (select from targets where ${older} and ${changed})
+      or exists (select from sales where ${older} and ${changed})`,
+  };
+}
+
 // `snapshot` and `since` come from the cursor, and `firstDate` is the first that the phone holds.
 export function pulledLists({ snapshot, since, firstDate }) {
   const seen = sql`${snapshot}::pg_snapshot`;
@@ -174,5 +194,6 @@ export function pulledLists({ snapshot, since, firstDate }) {
     recalls: recalls(terms),
     sampleCounts: sampleCounts(terms),
     openingBalances: openingBalances(terms),
+    pastMonths: pastMonths(terms),
   };
 }

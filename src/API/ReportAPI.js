@@ -4,6 +4,10 @@ const pathOf = name => `/admin/reports/${encodeURIComponent(name)}`;
 
 export const listReports = query(api => api.get('/admin/reports'));
 
+export const readOutlook = query((api, filters) =>
+  api.get('/admin/overview/outlook', filters),
+);
+
 export const runReport = query((api, name, params) =>
   api.get(pathOf(name), params),
 );

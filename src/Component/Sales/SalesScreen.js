@@ -10,7 +10,10 @@ import Notice from '../../Control/Display/Notice';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useMonth } from '../../Hooks/useMonth.js';
 import { useList } from '../../Hooks/useRecords.js';
-import { selectAcceptedSales } from '../../Redux/salesSelectors.js';
+import {
+  selectAcceptedSales,
+  selectBasis,
+} from '../../Redux/salesSelectors.js';
 import Entries from './Page/Entries';
 import { ByMonth, ByProduct } from './Page/SalesTables';
 import useHeldMonth from './useHeldMonth';
@@ -20,8 +23,7 @@ const KINDS = [
   { value: 'primary', label: 'Primary' },
 ];
 const MEANINGS = {
-  secondary:
-    'Enter what each stockist sold to chemists. These count towards your target.',
+  secondary: 'Enter what each stockist sold to chemists.',
   primary: 'Enter what the company sold to each stockist.',
 };
 
@@ -29,7 +31,9 @@ export default function SalesScreen({ navigation, route }) {
   const format = useFormat();
   const { month, setMonth, isOlder, older, query } = useMonth();
   const { min, max } = useHeldMonth();
-  const kind = route.params?.kind === 'primary' ? 'primary' : 'secondary';
+  const basis = useSelector(selectBasis);
+  const kind =
+    KINDS.find(({ value }) => value === route.params?.kind)?.value ?? basis;
   const isShown = sale => sale.month === month && sale.kind === kind;
   const held = useList('sales');
   const heldAccepted = useSelector(selectAcceptedSales);
@@ -82,7 +86,10 @@ export default function SalesScreen({ navigation, route }) {
           <Empty
             icon="cart-outline"
             title={`No ${kind} sales entered for ${format.month(month)}`}
-            message={changeable && MEANINGS[kind]}
+            message={
+              changeable &&
+              `${MEANINGS[kind]}${kind === basis ? ' These count towards your target.' : ''}`
+            }
           />
         )}
       </Loadable>

@@ -1,12 +1,14 @@
+import omit from 'lodash/omit.js';
 import pickBy from 'lodash/pickBy.js';
+import { useSelector } from 'react-redux';
 import {
   isMonth,
   monthEnd,
   monthOf,
   monthStart,
 } from '../../../domain/dates/dates.js';
-import { periodStart, timeGone } from '../../../domain/sales/sales.js';
-import { runReport } from '../../API/ReportAPI.js';
+import { BASIS_OPTIONS, periodStart } from '../../../domain/sales/sales.js';
+import { readOutlook, runReport } from '../../API/ReportAPI.js';
 import Loadable from '../../Content/Loadable';
 import Screen from '../../Content/Screen';
 import Button from '../../Control/Button/Button';
@@ -18,6 +20,7 @@ import { useDirectory } from '../../Hooks/useDirectory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useSettings, useToday, useUser } from '../../Hooks/useRecords.js';
 import { useQuery } from '../../Hooks/useServer.js';
+import { selectBasis } from '../../Redux/salesSelectors.js';
 import useGoBack from '../../Content/useGoBack';
 import TeamField from '../Reports/Page/TeamField';
 import { teamName, useHasTeams, useOwnTeam } from '../Reports/teams';
@@ -28,6 +31,7 @@ import { GROUPINGS } from './Achievement/columns';
 import Headline from './Achievement/Headline';
 import WithoutTarget from './Achievement/WithoutTarget';
 import { choicesOf } from './choices';
+import Outlook from './Page/Outlook';
 
 const PERIODS = [
   { value: 'month', label: 'Month' },
@@ -44,6 +48,7 @@ const DRILLS = {
     teamId ? { teamId } : oneRep(personId, vacantId),
   rep: row => oneRep(row.repId, row.vacantId),
   product: row => ({ productId: row.productId, by: 'rep' }),
+  brand: row => ({ brand: row.brandKey ? row.brand : 'none', by: 'product' }),
   month: row => ({ month: row.month, period: 'month', by: 'rep' }),
 };
 
@@ -63,18 +68,22 @@ export default function AchievementScreen({ navigation }) {
   const hasTeams = useHasTeams();
   const thisMonth = monthOf(today);
   const params = usePinnedParams({ month: thisMonth });
-  const { teamId, repId, vacantId, productId } = params;
+  const { teamId, repId, vacantId, productId, brand } = params;
+  const basis = among(BASIS_OPTIONS, params.basis, useSelector(selectBasis));
   const month =
     isMonth(params.month) && params.month < thisMonth
       ? params.month
       : thisMonth;
   const period = among(PERIODS, params.period, 'month');
   const first = periodStart(period, month, yearStartMonth);
-  const gone = timeGone(first, month, today);
   const narrowed = {
     hierarchy: repId || vacantId || !hasTeams,
     rep: repId || vacantId,
     product: productId,
+    brand:
+      productId ||
+      brand ||
+      !directory.data?.products.some(product => product.brand),
   };
   const groupings = GROUPINGS.filter(({ value }) => !narrowed[value]);
   const by = among(
@@ -89,7 +98,12 @@ export default function AchievementScreen({ navigation }) {
     repId,
     vacantId,
     productId,
+    brand,
+    basis,
   };
+  const outlook = useQuery(readOutlook, [
+    { ...omit(scope, 'from', 'to'), month },
+  ]);
   // Smallest target first, so that the reps with none are on the first page.
   const summary = useQuery(runReport, [
     REPORT,
@@ -125,7 +139,9 @@ export default function AchievementScreen({ navigation }) {
     <Screen
       title="Achievement"
       onBack={
-        teamId !== ownTeam || narrowed.rep || productId ? goBack : undefined
+        teamId !== ownTeam || narrowed.rep || productId || brand
+          ? goBack
+          : undefined
       }
       action={
         isAdmin
@@ -136,7 +152,11 @@ export default function AchievementScreen({ navigation }) {
             }
           : undefined
       }
-      subtitle={[whose, productById[productId]?.name, months]
+      subtitle={[
+        whose,
+        productById[productId]?.name ?? (brand === 'none' ? 'No brand' : brand),
+        months,
+      ]
         .filter(Boolean)
         .join(' · ')}
     >
@@ -153,6 +173,13 @@ export default function AchievementScreen({ navigation }) {
           max={thisMonth}
           onChange={next => navigation.setParams({ month: next })}
         />
+        <Segmented
+          hideLabel
+          label="Measured on"
+          options={BASIS_OPTIONS}
+          value={basis}
+          onChange={next => navigation.setParams({ basis: next })}
+        />
         {hasTeams && !narrowed.rep && (
           <TeamField
             hideLabel
@@ -164,7 +191,7 @@ export default function AchievementScreen({ navigation }) {
       <Loadable {...summary}>
         {({ totals, rows }) => (
           <>
-            <Headline totals={totals} gone={gone} period={scope} />
+            <Headline totals={totals} today={today} period={scope} />
             <WithoutTarget
               reps={rows.filter(row => row.repId && !row.targetValue)}
               onSet={
@@ -177,6 +204,7 @@ export default function AchievementScreen({ navigation }) {
       </Loadable>
       {!summary.error && (
         <>
+          <Loadable {...outlook}>{spans => <Outlook {...spans} />}</Loadable>
           <Tabs
             label="Break down by"
             options={groupings}
@@ -185,7 +213,7 @@ export default function AchievementScreen({ navigation }) {
           />
           <Breakdown
             key={JSON.stringify([scope, by])}
-            {...{ scope, by, gone, today }}
+            {...{ scope, by }}
             onRow={drill}
           />
           <Button

@@ -2,7 +2,7 @@ import max from 'lodash/max.js';
 import sortBy from 'lodash/sortBy.js';
 import { useSelector } from 'react-redux';
 import { monthOf } from '../../../domain/dates/dates.js';
-import { timeGone } from '../../../domain/sales/sales.js';
+import { BASES, timeGone } from '../../../domain/sales/sales.js';
 import Screen from '../../Content/Screen';
 import Section from '../../Content/Section';
 import Empty from '../../Control/Display/Empty';
@@ -10,10 +10,12 @@ import List from '../../Control/List/List';
 import MonthStepper from '../../Control/Calendar/MonthStepper';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useById, useList, useToday } from '../../Hooks/useRecords.js';
-import { selectAchievement } from '../../Redux/salesSelectors.js';
+import { selectOutlook } from '../../Redux/outlookSelectors.js';
+import { selectAchievement, selectBasis } from '../../Redux/salesSelectors.js';
 import useHeldMonth from '../Sales/useHeldMonth';
 import ProductProgress from './Items/ProductProgress';
 import MonthTarget from './Page/MonthTarget';
+import Outlook from './Page/Outlook';
 
 export default function MyTargetsScreen({ navigation, route }) {
   const today = useToday();
@@ -23,6 +25,8 @@ export default function MyTargetsScreen({ navigation, route }) {
   const latest = max(useList('targets').map(target => target.month));
   const { month, ...bounds } = useHeldMonth(route.params?.month, latest);
   const whole = useSelector(state => selectAchievement(state, month));
+  const outlook = useSelector(state => selectOutlook(state, month));
+  const basis = useSelector(selectBasis);
   const gone = timeGone(month, month, today);
   const rows = sortBy(
     whole.products,
@@ -53,7 +57,8 @@ export default function MyTargetsScreen({ navigation, route }) {
               {...bounds}
               onChange={next => navigation.setParams({ month: next })}
             />
-            <MonthTarget title="Secondary sales" month={month} />
+            <MonthTarget title={BASES[basis]} month={month} />
+            <Outlook {...outlook} />
             {rows.length > 0 && (
               <Section
                 title="Products, most to sell first"

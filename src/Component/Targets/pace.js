@@ -33,5 +33,11 @@ export function describePace(achievementPct, gonePct) {
   return { tone, label: onPace ? 'On pace' : UNDER_WAY[tone] };
 }
 
+// Over several months, each one's own target weighs in, so this is no longer a share of the time.
+export const describeDue = (duePct, period) =>
+  monthOf(period.from) === monthOf(period.to)
+    ? describeGone(duePct, period)
+    : `${Math.round(duePct)}% is due by today`;
+
 export const describeGone = (gonePct, { from, to }) =>
   `${Math.round(gonePct)}% of the ${monthOf(from) === monthOf(to) ? 'month' : 'period'} gone`;

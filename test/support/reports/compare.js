@@ -13,7 +13,7 @@ const ROW_KEYS = [
   'kind',
 ];
 export const HISTORICAL = REPORTS.filter(({ name }) => name !== 'phone-sync');
-const NOT_SUMS = ['gap', 'sharePct', 'marketPct', 'unitPrice'];
+const NOT_SUMS = ['gap', 'dueValue', 'sharePct', 'marketPct', 'unitPrice'];
 
 const REGISTER_KEYS = {
   'call-register': ['callId'],

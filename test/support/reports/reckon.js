@@ -2,7 +2,11 @@
 // Every function gives {[row key]: figures}.
 import _ from 'lodash';
 import { priceAt } from '../../../domain/calls/calls.js';
-import { dateRange, monthRange } from '../../../domain/dates/dates.js';
+import {
+  dateRange,
+  datesOfMonth,
+  monthRange,
+} from '../../../domain/dates/dates.js';
 import { dayStatus } from '../../../domain/days/days.js';
 import { average, percent, sumMoney } from '../../../domain/values/money.js';
 import { normsFor, requiredVisits } from '../../../domain/outlets/outlets.js';
@@ -29,7 +33,7 @@ const TRADE = ['chemist', 'stockist', 'superStockist'];
 export function reckon(
   facts,
   { outlets, users },
-  { from, to, visible, reps: asked, alone },
+  { from, to, visible, reps: asked, alone, basis = 'secondary' },
 ) {
   const reps = users.filter(user => !asked || asked.includes(user.id));
   const ofReps = list =>
@@ -189,7 +193,9 @@ export function reckon(
         source: 'upload',
       }),
   );
-  const secondary = _.filter(sales, { kind: 'secondary' });
+  const measured = _.filter(sales, { kind: basis });
+  const dueOf = ({ month, value }) =>
+    value * _.meanBy(datesOfMonth(month), date => Number(date <= facts.today));
   const repProduct = row => `${row.repId},${row.productId}`;
   const eachRep = figures =>
     Object.fromEntries(reps.map(rep => [rep.id, figures(rep)]));
@@ -307,7 +313,7 @@ export function reckon(
       };
     }),
     'target-achievement': per(
-      [...monthly(facts.targets), ...secondary],
+      [...monthly(facts.targets), ...measured],
       repProduct,
       lines => {
         const [sold, set] = _.partition(lines, 'kind');
@@ -317,6 +323,9 @@ export function reckon(
           achievedQty: sum(sold, 'qty'),
           achievedValue: sum(sold, 'value'),
           achievementPct: percent(sum(sold, 'value'), sum(set, 'value')),
+          duePct: sum(set, 'value')
+            ? _.round((100 * _.sumBy(set, dueOf)) / sum(set, 'value'), 1)
+            : null,
         };
       },
     ),

@@ -1,6 +1,7 @@
 import range from 'lodash/range.js';
 import { useEffect } from 'react';
 import { companySettings } from '../../../../domain/company/settings.js';
+import { BASIS_OPTIONS } from '../../../../domain/sales/sales.js';
 import { saveSettings } from '../../../API/AdminAPI.js';
 import TimeZoneField from '../../../Content/TimeZoneField';
 import Button from '../../../Control/Button/Button';
@@ -74,6 +75,14 @@ export default function SettingsForm({ settings }) {
           as={Select}
           label="The year starts in"
           options={MONTHS}
+        />
+        <FormField
+          control={control}
+          name="targetBasis"
+          as={Select}
+          label="Targets are measured on"
+          options={BASIS_OPTIONS}
+          hint="On every screen and for every month, past ones too"
         />
         <FormField
           control={control}

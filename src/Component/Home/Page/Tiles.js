@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { monthOf, monthStart } from '../../../../domain/dates/dates.js';
+import { BASES } from '../../../../domain/sales/sales.js';
 import { callTotals } from '../../../../domain/days/dayReport.js';
 import { percent } from '../../../../domain/values/money.js';
 import { normsFor } from '../../../../domain/outlets/outlets.js';
@@ -17,6 +18,7 @@ import {
   selectPendingCount,
 } from '../../../Redux/selectors.js';
 import { useWide } from '../../../Themes/theme';
+import { selectBasis } from '../../../Redux/salesSelectors.js';
 import useMonthTarget from '../../Targets/useMonthTarget';
 
 function todayNote({ progress: { planned, done }, totals, closed }) {
@@ -81,8 +83,9 @@ const TargetTile = memo(() => {
   const format = useFormat();
   const { targetValue, achievedValue, achievementPct, gone, pace, ...words } =
     useMonthTarget(monthOf(useToday()));
+  const basis = useSelector(selectBasis);
   const card = {
-    title: 'Secondary sales',
+    title: BASES[basis],
     icon: 'bullseye-arrow',
     onPress: () => navigation.navigate('MyTargets'),
   };

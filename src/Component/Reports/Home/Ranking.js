@@ -74,9 +74,10 @@ export default function Ranking({ reps, current: { from, to, callNorm } }) {
   const gonePct = timeGone(monthOf(from), monthOf(to), useToday());
   const lastFrom = Math.max(FIRST, ranked.length - LAST);
 
-  function barOf(value) {
+  function barOf({ [key]: value, duePct }) {
+    const due = key === 'achievementPct' ? duePct : gonePct;
     if (write === 'percent')
-      return { percent: value, tone: goalTone(value, true, gonePct) };
+      return { percent: value, tone: goalTone(value, true, due) };
     if (key === 'callAverage' && callNorm) {
       const ofNorm = percent(value, callNorm);
       return { percent: ofNorm, tone: goalTone(ofNorm) };
@@ -84,16 +85,16 @@ export default function Ranking({ reps, current: { from, to, callNorm } }) {
     return { percent: percent(value, ranked[0][key]), tone: 'brand' };
   }
 
-  const standingOf = value => ({
-    place: ranked.findIndex(other => other[key] === value) + 1,
-    text: format[write](value),
-    bar: barOf(value),
+  const standingOf = row => ({
+    place: ranked.findIndex(other => other[key] === row[key]) + 1,
+    text: format[write](row[key]),
+    bar: barOf(row),
   });
   const placeOf = row => (
     <Place
       key={row.repId}
       rep={row.rep}
-      {...(row[key] === null ? NONE_ENTERED : standingOf(row[key]))}
+      {...(row[key] === null ? NONE_ENTERED : standingOf(row))}
       onPress={() => open(reportLink(report, { from, to, repId: row.repId }))}
     />
   );

@@ -1,7 +1,7 @@
 import StatTile from '../../../Content/StatTile';
 import { Grid } from '../../../Control/Layout/Layout';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { describeGone } from '../../Targets/pace';
+import { describeDue, describeGone } from '../../Targets/pace';
 import { blankText, briefFormat, goalTone } from '../words';
 
 // Such as "255 of 1,444", unless another tile shows it.
@@ -14,8 +14,10 @@ function workingOf({ type, terms }, { headline, totals }, { number }) {
 }
 
 // What the figure is to be judged against.
-function yardstickOf({ key, paced }, { gonePct, callNorm, from, to }) {
+function yardstickOf({ key, paced }, { gonePct, callNorm, from, to, totals }) {
   if (key === 'callAverage') return callNorm > 0 && `The norm is ${callNorm}`;
+  if (paced && 'duePct' in totals)
+    return totals.duePct < 100 && describeDue(totals.duePct, { from, to });
   return paced && gonePct < 100 && describeGone(gonePct, { from, to });
 }
 
@@ -36,7 +38,7 @@ export default function Headline({ report }) {
             detail={workingOf(column, report, format)}
             tone={
               column.progress && !blank
-                ? goalTone(value, column.paced, gonePct)
+                ? goalTone(value, column.paced, totals.duePct ?? gonePct)
                 : undefined
             }
             note={value !== null && !blank && yardstickOf(column, report)}

@@ -63,9 +63,10 @@ function Leaders({ report: { chart, gonePct }, points, columnsByKey, title }) {
   const column = columnsByKey[chart.value];
   function toneOf(point) {
     const value = point[chart.value];
-    if (column.progress) return goalTone(value, column.paced, gonePct);
+    const duePct = point.duePct ?? gonePct;
+    if (column.progress) return goalTone(value, column.paced, duePct);
     return chart.goal
-      ? goalTone(percent(value, point[chart.goal]), chart.paced, gonePct)
+      ? goalTone(percent(value, point[chart.goal]), chart.paced, duePct)
       : chart.tone;
   }
   const bars = points.map(point => ({

@@ -39,7 +39,7 @@ function cellOf(column, row, { write, labels, below, leads, gonePct }) {
         label={column.label}
         percent={value}
         text={text}
-        tone={goalTone(value, column.paced, gonePct)}
+        tone={goalTone(value, column.paced, row.duePct ?? gonePct)}
       />
     );
   if (

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { timeGone } from '../../../../domain/sales/sales.js';
 import { runReport } from '../../../API/ReportAPI.js';
 import DataTable from '../../../Content/DataTable';
 import Loadable from '../../../Content/Loadable';
@@ -12,7 +11,7 @@ import achievementColumns from './columns';
 export const REPORT = 'target-achievement';
 const PAGE_SIZE = 50;
 
-export default function Breakdown({ scope, by, gone, today, onRow }) {
+export default function Breakdown({ scope, by, onRow }) {
   const format = useFormat();
   const wide = useWide();
   const [page, setPage] = useState(0);
@@ -32,14 +31,12 @@ export default function Breakdown({ scope, by, gone, today, onRow }) {
       offset: page * PAGE_SIZE,
     },
   ]);
-  const goneOf = ({ month }) =>
-    by === 'month' && month ? timeGone(month, month, today) : gone;
   return (
     <Loadable {...query} data={query.data ?? query.previous}>
       {({ rows, totals, count }) => (
         <DataTable
           label="Achievement"
-          columns={achievementColumns(by, format, goneOf, wide)}
+          columns={achievementColumns(by, format, wide)}
           {...{ rows, totals, count, page, sort }}
           pageSize={PAGE_SIZE}
           onPage={setPage}

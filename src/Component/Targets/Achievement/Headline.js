@@ -6,9 +6,9 @@ import Ring from '../../../Control/Chart/Ring';
 import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useWide } from '../../../Themes/theme';
-import { describeGone, describePace } from '../pace';
+import { describeDue, describePace } from '../pace';
 
-export default function Headline({ totals, gone, period }) {
+export default function Headline({ totals, today, period }) {
   const format = useFormat();
   const wide = useWide();
   const {
@@ -18,13 +18,14 @@ export default function Headline({ totals, gone, period }) {
     achievedQty,
     achievementPct,
     gap,
+    dueValue,
+    duePct,
     salesEntries,
   } = totals;
   const hasTarget = achievementPct !== null;
   const measured = hasTarget && salesEntries > 0;
-  const pace = describePace(achievementPct, gone);
-  const due = (targetValue * gone) / 100;
-  const paceLabel = achievedValue >= due ? 'Ahead of pace' : 'Behind pace';
+  const pace = describePace(achievementPct, duePct);
+  const paceLabel = achievedValue >= dueValue ? 'Ahead of pace' : 'Behind pace';
   const Frame = wide ? Row : Stack;
 
   return (
@@ -48,9 +49,9 @@ export default function Headline({ totals, gone, period }) {
                     : 'No target set'}
               </Text>
               <Text tone="muted">
-                {gone === 100
+                {period.to < today
                   ? 'The period is over'
-                  : describeGone(gone, period)}
+                  : hasTarget && describeDue(duePct, period)}
               </Text>
               {measured && <Pill {...pace} />}
             </Stack>
@@ -76,9 +77,12 @@ export default function Headline({ totals, gone, period }) {
           <StatTile
             label={measured ? paceLabel : 'Pace'}
             value={format.wholeMoney(
-              measured ? Math.abs(achievedValue - due) : null,
+              measured ? Math.abs(achievedValue - dueValue) : null,
             )}
-            note={measured && `${format.wholeMoney(due)} at an even pace`}
+            note={
+              measured &&
+              `${format.wholeMoney(dueValue)} due ${period.to < today ? 'in all' : 'by today'}`
+            }
           />
         </Grid>
       </Stack>

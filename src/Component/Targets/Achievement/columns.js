@@ -9,13 +9,13 @@ export const GROUPINGS = [
   { value: 'hierarchy', label: 'Teams', heading: 'Team' },
   { value: 'rep', label: 'Reps', heading: 'Rep' },
   { value: 'product', label: 'Products', heading: 'Product' },
+  { value: 'brand', label: 'Brands', heading: 'Brand' },
   { value: 'month', label: 'Months', heading: 'Month' },
 ];
 
-// `goneOf(row)` is the share of the row's time that has gone.
-export default function achievementColumns(by, format, goneOf, wide) {
+export default function achievementColumns(by, format, wide) {
   const isMeasured = row => row.achievementPct !== null && row.salesEntries > 0;
-  const paceFor = row => describePace(row.achievementPct, goneOf(row));
+  const paceFor = row => describePace(row.achievementPct, row.duePct);
   const money = (key, label, isKnown) => ({
     key,
     label,
@@ -27,6 +27,7 @@ export default function achievementColumns(by, format, goneOf, wide) {
     hierarchy: row => (row.teamId ? `${row.person}’s team` : row.person),
     rep: row => row.rep,
     product: row => [row.product, row.packSize].filter(Boolean).join(', '),
+    brand: row => row.brand,
     month: row => format.month(row.month),
   };
   return [
@@ -55,7 +56,7 @@ export default function achievementColumns(by, format, goneOf, wide) {
               label="Achievement"
               percent={row.achievementPct}
               tone={paceFor(row).tone}
-              marker={goneOf(row) < 100 ? goneOf(row) : null}
+              marker={row.duePct < 100 ? row.duePct : null}
             />
           </Stack>
         ) : null,

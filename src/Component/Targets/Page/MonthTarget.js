@@ -6,7 +6,7 @@ import Text from '../../../Control/Display/Text';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import useMonthTarget from '../useMonthTarget';
 
-// A rep's secondary sales against the month's target.
+// A rep's sales against the month's target.
 export default function MonthTarget({ month, title }) {
   const { targetValue, achievedValue, achievementPct, pace, headline, note } =
     useMonthTarget(month);

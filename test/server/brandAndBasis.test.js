@@ -2,19 +2,52 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import _ from 'lodash';
 import { sumMoney } from '../../domain/values/money.js';
-import { HISTORICAL, summedKeys } from '../support/reports/compare.js';
+import {
+  assertReckoned,
+  HISTORICAL,
+  summedKeys,
+} from '../support/reports/compare.js';
 import { startRandomCompany } from '../support/reports/randomCompany.js';
+import { reckon } from '../support/reports/reckon.js';
 import { runAs } from '../support/reports/run.js';
 
 const PERIOD = { from: '2027-02-10', to: '2027-03-31' };
-let server, admin;
+let company, server, admin;
 before(async () => {
-  ({ server } = await startRandomCompany(11));
+  company = await startRandomCompany(11);
+  ({ server } = company);
   ({ admin } = server);
 });
 after(() => server.stop());
 
 const listed = async () => _.sortBy(await admin.get('/admin/products'), 'code');
+
+test('on either basis, achievement and the share due equal a plain computation', async () => {
+  const { facts, mastersAt } = company;
+  const later = ['2027-04', '2027-06'].map(month => ({
+    ..._.pick(facts.targets[0], 'repId', 'productId'),
+    month,
+    qty: 70,
+    value: 7001.5,
+  }));
+  await admin.put('/admin/targets', later);
+  facts.targets = _.unionBy(
+    later,
+    facts.targets,
+    ({ repId, productId, month }) => repId + productId + month,
+  );
+  for (const basis of ['primary', 'secondary']) {
+    const query = { from: PERIOD.from, to: '2027-06-30', basis };
+    const reckoned = reckon(facts, mastersAt[PERIOD.to], query);
+    await assertReckoned(admin, query, _.pick(reckoned, 'target-achievement'));
+    assert.ok(
+      _.some(
+        reckoned['target-achievement'],
+        ({ duePct }) => duePct > 0 && duePct < 100,
+      ),
+    );
+  }
+});
 
 test('every product report adds up by brand, in any case, and opens on its products', async () => {
   const brands = ['Érgo', 'ÉRGO', 'Tensorin', ''];
