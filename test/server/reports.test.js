@@ -177,7 +177,7 @@ test('a bad filter is refused with its cause', async () => {
     [{ repId: 'ravi' }, /Rep is not a valid id/],
     [{ territoryId: randomUUID() }, /no such territory/],
     [{ territoryId: 'north' }, /Territory is not a valid id/],
-    [{ by: 'colour' }, /can be grouped by product, rep/],
+    [{ by: 'colour' }, /can be grouped by product, brand, rep/],
     [{ sort: 'colour' }, /no column colour/],
     [{ sort: 'colour', format: 'csv' }, /no column colour/],
     [{ sort: 'colour', format: 'xlsx' }, /no column colour/],

@@ -66,7 +66,7 @@ export default function Outlook({ month, year }) {
   });
   const cards = [
     cardOf(month, format.month(month.from)),
-    year && cardOf(year, `Year to ${format.shortMonth(year.to)}`),
+    year && cardOf(year, `Year to ${format.month(year.to)}`),
   ].filter(card => card?.lines.length);
   if (!cards.length) return null;
   return (
