@@ -293,6 +293,27 @@ begin
     and ((select app_setting('app.role')) = 'admin' or h.rep_id = any ((select my_reps())::uuid[]));
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.is_replaced(entry sales)
+ RETURNS boolean
+ LANGUAGE sql
+ STABLE
+AS $function$
+  select exists (
+    select from holdings gone join holdings came using (territory_id)
+      join sales u on u.rep_id = case entry.rep_id when gone.rep_id then came.rep_id when came.rep_id then gone.rep_id end
+    where gone.territory_id = entry.territory_id and came.rep_id <> gone.rep_id and came.to_date > gone.to_date
+      and to_char(gone.to_date, 'YYYY-MM') <= entry.month
+      and (entry.rep_id = gone.rep_id or to_char(gone.to_date - 1, 'YYYY-MM') = entry.month)
+      -- A colleague who was there already has sales of their own, so only the very same sale is covered.
+      and (to_char(came.from_date, 'YYYY-MM') = entry.month
+        or (u.from_outlet_id, u.to_outlet_id) is not distinct from (entry.from_outlet_id, entry.to_outlet_id))
+      and u.source = 'upload' and not u.deleted
+      and (u.territory_id, u.month, u.kind, u.product_id) = (entry.territory_id, entry.month, entry.kind, entry.product_id)
+  ) or exists (
+    select from sales u where u.rep_id is null and not u.deleted
+      and (u.territory_id, u.month, u.kind, u.product_id) = (entry.territory_id, entry.month, entry.kind, entry.product_id))
+$function$;
+
 CREATE OR REPLACE FUNCTION public.iso(at timestamp with time zone)
  RETURNS text
  LANGUAGE sql
@@ -414,6 +435,36 @@ CREATE OR REPLACE FUNCTION public.lock_sessions(who uuid)
  RETURNS void
  LANGUAGE sql
 AS $function$ select pg_advisory_xact_lock(hashtextextended('sessions ' || who, 0)) $function$;
+
+CREATE OR REPLACE FUNCTION public.mark_after_holding()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SET role TO 'crm_system'
+AS $function$
+begin
+  perform mark_replaced_sales(new.territory_id, null);
+  return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.mark_after_sales()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SET role TO 'crm_system'
+AS $function$
+begin
+  perform mark_replaced_sales(territory_id, array_agg(distinct month::text)) from new_rows
+  where territory_id in (select territory_id from holdings where isfinite(to_date)) group by territory_id;
+  return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.mark_replaced_sales(territory uuid, months text[])
+ RETURNS void
+ LANGUAGE sql
+AS $function$
+  update sales s set replaced = not replaced
+  where rep_id = any (array(select rep_id from holdings where territory_id = territory)) and territory_id = territory
+    and (months is null or month = any (months)) and source = 'rep' and not deleted and replaced <> is_replaced(s)
+$function$;
 
 CREATE OR REPLACE FUNCTION public.month_holder(territory uuid, month text)
  RETURNS TABLE(rep_id uuid, since date)

@@ -20,9 +20,10 @@ CREATE VIEW counted_sales WITH (security_invoker=true) AS
     rev,
     digests,
     edit_key,
-    value_typed
+    value_typed,
+    replaced
    FROM sales s
-  WHERE NOT deleted AND NOT (EXISTS ( SELECT
+  WHERE NOT deleted AND NOT replaced AND NOT (EXISTS ( SELECT
            FROM sales u
           WHERE s.source = 'rep'::text AND u.source = 'upload'::text AND NOT u.deleted AND u.rep_id = s.rep_id AND u.month::text = s.month::text AND u.kind = s.kind AND u.product_id = s.product_id));
 

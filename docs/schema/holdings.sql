@@ -15,6 +15,8 @@ CREATE TABLE holdings (
 CREATE INDEX holdings_rep_id_idx ON holdings USING btree (rep_id);
 CREATE INDEX holdings_territory_id_idx ON holdings USING btree (territory_id);
 
+CREATE TRIGGER mark_sales AFTER INSERT OR UPDATE OF from_date, to_date ON holdings FOR EACH ROW EXECUTE FUNCTION mark_after_holding();
+
 GRANT DELETE, INSERT, SELECT, UPDATE ON holdings TO crm_admin;
 GRANT SELECT ON holdings TO crm_manager;
 GRANT SELECT ON holdings TO crm_rep;

@@ -21,6 +21,7 @@ CREATE TABLE sales (
   digests text[] NOT NULL DEFAULT '{}'::text[],
   edit_key text,
   value_typed boolean,
+  replaced boolean NOT NULL DEFAULT false,
   CONSTRAINT sales_pkey PRIMARY KEY (id),
   CONSTRAINT sales_from_outlet_id_fkey FOREIGN KEY (from_outlet_id) REFERENCES outlets(id),
   CONSTRAINT sales_kind_check CHECK (kind = ANY (ARRAY['primary'::text, 'secondary'::text])),
@@ -40,6 +41,8 @@ CREATE INDEX sales_to_outlet_id_idx ON sales USING btree (to_outlet_id) WHERE to
 CREATE INDEX sales_uploaded ON sales USING btree (rep_id, month, kind, product_id) WHERE source = 'upload'::text AND NOT deleted;
 CREATE INDEX sales_vacant ON sales USING btree (territory_id) WHERE rep_id IS NULL AND NOT deleted;
 
+CREATE TRIGGER mark_added AFTER INSERT ON sales REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION mark_after_sales();
+CREATE TRIGGER mark_changed AFTER UPDATE ON sales REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION mark_after_sales();
 CREATE TRIGGER stamp BEFORE UPDATE ON sales FOR EACH ROW EXECUTE FUNCTION stamp();
 
 GRANT DELETE, INSERT, SELECT, UPDATE ON sales TO crm_admin;

@@ -27,8 +27,9 @@ const coverKey = ({ repId, kind, productId, month }) =>
   `${repId}:${kind}:${productId}:${month}`;
 
 // Where an upload covers a rep, kind, product and month, it counts in place of the rep's own entries.
+// The server marks as `replaced` those that an upload to the other rep of a handover covers.
 export function countedSales(sales) {
-  const live = sales.filter(sale => !sale.deleted);
+  const live = sales.filter(sale => !sale.deleted && !sale.replaced);
   const covered = new Set(
     live.filter(sale => sale.source === 'upload').map(coverKey),
   );

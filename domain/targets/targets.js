@@ -92,7 +92,10 @@ export const fitsLimits = ({ qty, value }) =>
 
 const ids = (label, one) => field.list(label, field.id(one), 10_000);
 const shared = {
-  repIds: ids('Reps', 'Rep').min(1, 'Choose at least one rep'),
+  repIds: ids('Reps', 'Rep').min(1, 'Choose at least one rep').optional(),
+  territoryIds: ids('Territories', 'Territory')
+    .min(1, 'Choose at least one territory')
+    .optional(),
   month: field.month(),
 };
 const span = z.literal([1, 12], 'The period must be 1 or 12 months');
@@ -111,13 +114,25 @@ const bareGrowth = value =>
         .replace('−', '-')
     : value;
 
+const bulkRequest = fields =>
+  z
+    .object(fields)
+    .refine(
+      ({ repIds, territoryIds, sourceRepId, sourceTerritoryId }) =>
+        repIds
+          ? !territoryIds && !sourceTerritoryId
+          : territoryIds && !sourceRepId,
+      { error: 'Give either reps or territories' },
+    );
+
 export const BULK_REQUESTS = {
-  // Without `sourceRepId` each rep is copied from their own targets; without products, all are.
-  copy: z.object({
+  // Without a source each rep or territory is copied from its own targets; without products, all are.
+  copy: bulkRequest({
     ...shared,
     span,
     sourceMonth: field.month('Month to copy'),
     sourceRepId: field.optional(field.id('Rep to copy')),
+    sourceTerritoryId: field.optional(field.id('Territory to copy')),
     productIds: ids('Products', 'Product').default([]),
     growthPct: z.preprocess(
       bareGrowth,
@@ -126,8 +141,8 @@ export const BULK_REQUESTS = {
     keepUnitValues: field.flag('Keep unit values').default(false),
     onlyBlanks: field.flag('Only blank cells').default(false),
   }),
-  spread: z.object(shareOut),
-  split: z.object({ ...shareOut, span }),
+  spread: bulkRequest(shareOut),
+  split: bulkRequest({ ...shareOut, span }),
 };
 
 const visits = label => typedWhole(label, 0, 31);

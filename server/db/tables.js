@@ -9,6 +9,7 @@ export const SERVED_TERRITORIES = `case when type in ('stockist', 'superStockist
 
 // Fields of pushed records that are read with an SQL expression and never written by a push.
 const DERIVED = {
+  sales: { replaced: 'replaced' },
   outlets: {
     listedTo: 'listed_to',
     earlierClass: 'earlier_class',

@@ -26,7 +26,8 @@ import {
 } from './targets.js';
 
 async function copy(tx, request, { products }) {
-  const { repIds, sourceRepId, sourceMonth, span, productIds } = request;
+  const { by, ownerIds, sourceId, sourceMonth, span, productIds } = request;
+  const ownerKey = `${by}Id`;
   const [sourceMonths, months] = [sourceMonth, request.month].map(first =>
     monthsFrom(first, span),
   );
@@ -34,31 +35,34 @@ async function copy(tx, request, { products }) {
     await findTargets(tx, {
       from: sourceMonth,
       to: sourceMonths.at(-1),
-      repIds: sourceRepId ? [sourceRepId] : repIds,
+      by,
+      [`${by}Ids`]: sourceId ? [sourceId] : ownerIds,
       productIds: productIds.length ? productIds : null,
     })
   ).filter(target => products.get(target.productId).active);
   if (!found.length)
     throw invalid('There are no targets to copy in that period');
-  requireWithinLimit(found.length * (sourceRepId ? repIds.length : 1));
+  requireWithinLimit(found.length * (sourceId ? ownerIds.length : 1));
 
   // Copying one of a team to the rest must not grow the original too.
-  const isOriginal = repId =>
-    repId === sourceRepId && sourceMonth === request.month && repIds.length > 1;
-  const recipients = repIds.filter(repId => !isOriginal(repId));
+  const isOriginal = ownerId =>
+    ownerId === sourceId &&
+    sourceMonth === request.month &&
+    ownerIds.length > 1;
+  const recipients = ownerIds.filter(ownerId => !isOriginal(ownerId));
   const series = groupBy(
     sortBy(found, 'month'),
-    target => target.repId + target.productId,
+    target => target[ownerKey] + target.productId,
   );
   return Object.values(series).flatMap(targets => {
-    const { repId: owner, productId } = targets[0];
+    const { [ownerKey]: owner, productId } = targets[0];
     const grown = growTargets(targets, {
       ...request,
       price: products.get(productId).price,
     });
-    return (sourceRepId ? recipients : [owner]).flatMap(repId =>
+    return (sourceId ? recipients : [owner]).flatMap(ownerId =>
       grown.map((after, index) => ({
-        repId,
+        [ownerKey]: ownerId,
         productId,
         month: months[sourceMonths.indexOf(targets[index].month)],
         after,
@@ -75,25 +79,31 @@ export function salesBefore(month, today) {
     where kind = (select target_basis from settings) and month >= ${addMonths(end, -12)} and month < ${end}) past_sales`;
 }
 
-// Gives `(repId, month)` → the units sold in that month of the calendar.
-async function pastSales(tx, { repIds, productId, month }, today) {
+// A sale that was uploaded with only a rep counts for the territory that they have held longest.
+export const territoryOfSale = sale => sql`coalesce(${sale}.territory_id, (
+  select h.territory_id from holdings h where h.rep_id = ${sale}.rep_id and (${sale}.month || '-01')::date < h.to_date
+  order by h.from_date, h.territory_id limit 1))`;
+
+// Gives `(ownerId, month)` → the units sold in that month of the calendar.
+async function pastSales(tx, { by, ownerIds, productId, month }, today) {
+  const owner = by === 'rep' ? sql`rep_id` : territoryOfSale(sql`past_sales`);
   const rows = await tx.rows(
-    sql`select rep_id, right(month, 2) as month, greatest(sum(qty), 0) as qty from ${salesBefore(month, today)}
-     where rep_id = any (${repIds}) and product_id = ${productId} group by 1, 2`,
+    sql`select ${owner} as owner_id, right(month, 2) as month, greatest(sum(qty), 0) as qty from ${salesBefore(month, today)}
+     where ${owner} = any (${ownerIds}) and product_id = ${productId} group by 1, 2`,
   );
-  const sold = new Map(rows.map(row => [row.repId + row.month, row.qty]));
-  return (repId, any) => sold.get(repId + any.slice(5)) ?? 0;
+  const sold = new Map(rows.map(row => [row.ownerId + row.month, row.qty]));
+  return (ownerId, any) => sold.get(ownerId + any.slice(5)) ?? 0;
 }
 
 // `share(weights)` turns each rep's twelve monthly weights into each rep's quantities.
 async function shareOut(tx, request, { products, today }, share) {
-  const { repIds, productId, basis } = request;
+  const { by, ownerIds, productId, basis } = request;
   const { price, name } = products.get(productId);
   const months = monthsFrom(request.month, 12);
   const weightOf =
     basis === 'sales' ? await pastSales(tx, request, today) : () => 1;
-  const weights = repIds.map(repId =>
-    months.map(month => weightOf(repId, month)),
+  const weights = ownerIds.map(ownerId =>
+    months.map(month => weightOf(ownerId, month)),
   );
   if (!weights.flat().some(Boolean))
     throw invalid(
@@ -101,7 +111,7 @@ async function shareOut(tx, request, { products, today }, share) {
     );
   return share(weights).flatMap((quantities, place) =>
     quantities.map((qty, index) => ({
-      repId: repIds[place],
+      [`${by}Id`]: ownerIds[place],
       productId,
       month: months[index],
       after: { qty, value: lineValue(qty, price) },
@@ -134,11 +144,16 @@ export async function withStored(tx, planned, { describe }) {
 }
 
 export async function previewTool(tx, tool, given, today) {
-  const request = { ...given, repIds: uniq(given.repIds) };
+  const by = given.repIds ? 'rep' : 'territory';
+  const ownerIds = uniq(given.repIds ?? given.territoryIds);
+  const sourceId = given.sourceRepId ?? given.sourceTerritoryId;
+  const request = { ...given, by, ownerIds, sourceId };
+  const ids = [...ownerIds, sourceId].filter(Boolean);
   const named = await loadNamed(
     tx,
-    [...request.repIds, request.sourceRepId].filter(Boolean),
+    by === 'rep' ? ids : [],
     request.productIds ?? [request.productId],
+    by === 'rep' ? [] : ids,
   );
   const planned = await TOOLS[tool](tx, request, { ...named, today });
   requireWithinLimit(planned.length);

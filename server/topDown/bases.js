@@ -5,7 +5,7 @@ import sumBy from 'lodash/sumBy.js';
 import { normsFor, requiredVisits } from '../../domain/outlets/outlets.js';
 import { alphabetical, sql } from '../db/sql.js';
 import { listNorms } from '../targets/norms.js';
-import { salesBefore } from '../targets/preview.js';
+import { salesBefore, territoryOfSale } from '../targets/preview.js';
 
 // A vacant territory is in the team that its last rep was in.
 const readTerritories = (tx, month) =>
@@ -35,9 +35,7 @@ const readSales = (tx, sales, repIds) =>
       select rep_id, territory_id, product_id, case when territory_id is null then month::text end as month, sum(value) as value
       from ${sales} group by 1, 2, 3, 4
     )
-    select case when rep_id = any (${repIds}) then rep_id else coalesce(territory_id, (
-        select h.territory_id from holdings h where h.rep_id = sold.rep_id and (month || '-01')::date < h.to_date
-        order by h.from_date, h.territory_id limit 1)) end as owner_id,
+    select case when rep_id = any (${repIds}) then rep_id else ${territoryOfSale(sql`sold`)} end as owner_id,
       product_id, greatest(round(sum(value)), 0) as value
     from sold group by 1, 2`);
 

@@ -123,6 +123,17 @@ function storedFinder(stored, rows, redirect) {
   };
 }
 
+// A month that was partly uploaded before a handover goes to the successor, with its target, once its figure
+// changes. The first row is marked deleted, which is how the earlier rep's phone learns of it.
+function withNewRep(net) {
+  const { action, before, after, repId } = net;
+  if (action !== 'updated' || after.repId === repId) return [net];
+  return [
+    { ...net, after: { ...before, deleted: true } },
+    { ...net, after: { ...after, id: randomUUID(), repId } },
+  ];
+}
+
 function planner(stored, rows) {
   const findProduct = productFinder(stored);
   const findParties = partyFinder(stored);
@@ -185,7 +196,7 @@ function planner(stored, rows) {
       },
     );
     // The rows of one sale share this object, so each counts as what their net does.
-    nets.set(key, Object.assign(net, sum, change, { valued }));
+    nets.set(key, Object.assign(net, sum, change, { valued, repId: rep.id }));
     return {
       changes: [net],
       show: () => ({
@@ -201,7 +212,10 @@ function planner(stored, rows) {
     };
   }
 
-  return { place, writes: () => [[saveTo(sales), [...nets.values()]]] };
+  return {
+    place,
+    writes: () => [[saveTo(sales), [...nets.values()].flatMap(withNewRep)]],
+  };
 }
 
 export default {

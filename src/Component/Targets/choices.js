@@ -66,9 +66,9 @@ export const choicesOf = memoize(directory => {
     .map(manager => ({
       value: manager.id,
       label: `${manager.name}’s team`,
-      repIds: activeReps.filter(rep => leads(manager, rep)).map(rep => rep.id),
+      ids: activeReps.filter(rep => leads(manager, rep)).map(rep => rep.id),
     }))
-    .filter(team => team.repIds.length);
+    .filter(team => team.ids.length);
 
   const holdersOf = id =>
     activeReps
@@ -103,7 +103,7 @@ export const choicesOf = memoize(directory => {
       {
         value: 'all',
         label: 'All reps',
-        repIds: activeReps.map(rep => rep.id),
+        ids: activeReps.map(rep => rep.id),
       },
       ...teams,
     ],

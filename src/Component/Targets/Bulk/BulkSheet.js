@@ -4,6 +4,7 @@ import { previewTool } from '../../../API/TargetsAPI.js';
 import FormSheet from '../../../Content/FormSheet';
 import { useServices } from '../../../Hooks/useServices.js';
 import { useSubmit } from '../../../Hooks/useSubmit.js';
+import { OWNERS } from './owners';
 import PreviewSheet from './PreviewSheet';
 import { TOOLS } from './tools';
 
@@ -19,9 +20,10 @@ export default function BulkSheet({
   const { api } = useServices();
   const [preview, setPreview] = useState(null);
   const { title, subtitle, Fields, defaults } = TOOLS[tool];
+  const owner = OWNERS[view.by === 'product' ? view.owner : view.by];
   const form = useSubmit({
     schema: BULK_REQUESTS[tool],
-    defaultValues: defaults({ view, hasTargets }),
+    defaultValues: defaults({ view, hasTargets, owner }),
     async onValid(request) {
       setPreview(await previewTool(api, tool, request));
     },
@@ -30,7 +32,7 @@ export default function BulkSheet({
   if (!preview) {
     return (
       <FormSheet {...{ form, title, subtitle, onClose }} saveLabel="Preview">
-        <Fields {...{ tool, form, choices }} />
+        <Fields {...{ tool, form, choices, owner }} />
       </FormSheet>
     );
   }
@@ -40,9 +42,8 @@ export default function BulkSheet({
       {...{ title, choices }}
       cells={preview.cells}
       owners={{
-        one: 'Rep',
-        many: 'Reps',
-        nameOf: id => choices.userById[id]?.name,
+        ...owner,
+        nameOf: id => (choices.userById[id] ?? choices.territoryById[id])?.name,
       }}
       firstGrouping={tool === 'spread' ? 'month' : 'ownerId'}
       onBack={() => setPreview(null)}

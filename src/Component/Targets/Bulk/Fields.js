@@ -1,4 +1,3 @@
-import xor from 'lodash/xor.js';
 import { useWatch } from 'react-hook-form';
 import FormField from '../../../Control/Form/FormField';
 import { Row } from '../../../Control/Layout/Layout';
@@ -17,34 +16,6 @@ const BASES = [
   { value: 'even', label: 'Evenly' },
   { value: 'sales', label: 'By past sales' },
 ];
-
-// A team is a quick way to tick its reps, any of whom can then be left out.
-function RepsField({ choices, label, value, onChange, error }) {
-  const team = choices.teams.findLast(
-    ({ repIds }) => !xor(repIds, value).length,
-  );
-  return (
-    <Row align="flex-start">
-      <PickerField
-        grow
-        label="Team"
-        placeholder="Optional"
-        options={choices.teams}
-        value={team?.value}
-        onChange={id =>
-          onChange(choices.teams.find(option => option.value === id).repIds)
-        }
-      />
-      <PickerField
-        grow
-        multiple
-        label={value.length > 1 ? `${label} (${value.length})` : label}
-        options={activeOf(choices.reps)}
-        {...{ value, onChange, error }}
-      />
-    </Row>
-  );
-}
 
 function PeriodField({ control, choices, name, prefix }) {
   const format = useFormat();
@@ -79,7 +50,8 @@ function SpanField({ form, choices, periods }) {
   );
 }
 
-export function CopyFields({ form, choices }) {
+export function CopyFields({ form, choices, owner }) {
+  const one = owner.one.toLowerCase();
   const { control } = form;
   return (
     <>
@@ -96,10 +68,13 @@ export function CopyFields({ form, choices }) {
         <FormField
           grow
           control={control}
-          name="sourceRepId"
+          name={owner.source}
           as={PickerField}
-          label="From rep"
-          options={[{ value: '', label: 'Each rep’s own' }, ...choices.reps]}
+          label={`From ${one}`}
+          options={[
+            { value: '', label: `Each ${one}’s own` },
+            ...choices[owner.list],
+          ]}
         />
         <FormField
           grow
@@ -114,9 +89,9 @@ export function CopyFields({ form, choices }) {
       </Row>
       <FormField
         {...{ control, choices }}
-        name="repIds"
-        as={RepsField}
-        label="To reps"
+        name={owner.ids}
+        as={owner.Field}
+        label={`To ${owner.many.toLowerCase()}`}
       />
       <FormField
         control={control}
@@ -144,16 +119,17 @@ export function CopyFields({ form, choices }) {
   );
 }
 
-export function ShareFields({ tool, form, choices }) {
+export function ShareFields({ tool, form, choices, owner }) {
   const { control } = form;
+  const one = owner.one.toLowerCase();
   const splits = tool === 'split';
   return (
     <>
       <FormField
         {...{ control, choices }}
-        name="repIds"
-        as={RepsField}
-        label="Reps"
+        name={owner.ids}
+        as={owner.Field}
+        label={owner.many}
       />
       <FormField
         control={control}
@@ -170,7 +146,7 @@ export function ShareFields({ tool, form, choices }) {
           control={control}
           name="qty"
           keypad="number"
-          label={splits ? 'Team’s quantity' : 'Quantity per rep'}
+          label={splits ? 'Team’s quantity' : `Quantity per ${one}`}
         />
       </Row>
       <FormField
@@ -179,7 +155,7 @@ export function ShareFields({ tool, form, choices }) {
         as={Segmented}
         label="Share"
         options={BASES}
-        hint={`Past sales are the product’s units sold in the last twelve whole months before the period, by ${splits ? 'rep' : 'month'}.`}
+        hint={`Past sales are the product’s units sold in the last twelve whole months before the period, by ${splits ? one : 'month'}.`}
       />
     </>
   );

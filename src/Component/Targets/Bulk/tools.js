@@ -8,23 +8,23 @@ const shareOut = ({ view }) => ({
   qty: '',
   basis: 'even',
 });
-const repInView = ({ view }) => (view.by === 'rep' ? [view.id] : []);
+const ownerInView = ({ view }) => (view.by === 'product' ? [] : [view.id]);
 
 // Each tool opens on what the grid shows.
 export const TOOLS = {
   copy: {
     title: 'Copy targets',
-    subtitle: 'From another month, year or rep, with growth',
+    subtitle: 'From another month, year, rep or territory, with growth',
     Fields: CopyFields,
-    defaults({ view, hasTargets }) {
+    defaults({ view, hasTargets, owner }) {
       const [month] = view.months;
-      const fromRep = view.by === 'rep' && hasTargets;
+      const fromOne = view.by !== 'product' && hasTargets;
       return {
         span: 12,
         month,
-        sourceMonth: fromRep ? month : addMonths(month, -12),
-        sourceRepId: fromRep ? view.id : '',
-        repIds: fromRep ? [] : repInView({ view }),
+        sourceMonth: fromOne ? month : addMonths(month, -12),
+        [owner.source]: fromOne ? view.id : '',
+        [owner.ids]: fromOne ? [] : ownerInView({ view }),
         productIds: view.by === 'product' ? [view.id] : [],
         growthPct: '',
         keepUnitValues: false,
@@ -34,14 +34,17 @@ export const TOOLS = {
   },
   spread: {
     title: 'Spread a yearly figure',
-    subtitle: 'Over twelve months, for each rep chosen',
+    subtitle: 'Over twelve months, for each one chosen',
     Fields: ShareFields,
-    defaults: context => ({ ...shareOut(context), repIds: repInView(context) }),
+    defaults: context => ({
+      ...shareOut(context),
+      [context.owner.ids]: ownerInView(context),
+    }),
   },
   split: {
     title: 'Split a team’s figure',
-    subtitle: 'Among its reps, evenly or by past sales',
+    subtitle: 'Evenly or by past sales',
     Fields: ShareFields,
-    defaults: context => ({ ...shareOut(context), repIds: [] }),
+    defaults: context => ({ ...shareOut(context), [context.owner.ids]: [] }),
   },
 };
