@@ -2,6 +2,7 @@
 export const watchUpdate = () => () => {};
 
 export const hasUpdate = () => false;
+export const isUpdating = () => false;
 
 export const applyUpdate = async () => {};
 

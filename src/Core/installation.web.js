@@ -5,6 +5,7 @@ const CHECK_EVERY_MS = 60 * 60_000;
 const listeners = new Set();
 let registration;
 let outdated = false;
+let updating = false;
 
 export function watchUpdate(listener) {
   listeners.add(listener);
@@ -12,6 +13,9 @@ export function watchUpdate(listener) {
 }
 
 export const hasUpdate = () => outdated;
+
+// The new version takes over only once the old one has no request to answer.
+export const isUpdating = () => updating;
 
 function noticeUpdate() {
   // The first install also passes through the waiting state, and is not an update.
@@ -53,6 +57,7 @@ export async function applyUpdate(finishWrites) {
   if (!mayUnload()) {
     throw new Error('Save or discard your changes first, then update.');
   }
+  updating = true;
   // Nothing waits if another tab has updated already.
   if (registration.waiting) await takeOver(registration.waiting);
   await finishWrites();

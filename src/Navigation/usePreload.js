@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { isUpdating } from '../Core/installation';
 import { loadScreen } from './LazyScreen';
 import { routesOf } from './routes';
 
@@ -17,6 +18,7 @@ export default function usePreload(role) {
     const waiting = routesOf(role);
     let timer;
     const next = async () => {
+      if (isUpdating()) return;
       await preload(waiting.splice(0, 1));
       if (waiting.length > 0) {
         timer = setTimeout(next, PAUSE_MS);

@@ -13,12 +13,17 @@ async function fingerOn(page) {
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setTouchEmulationEnabled', { enabled: true });
   // The times are given, so that a slow machine does not slow the finger.
-  const touch = (type, touchPoints, ms) =>
-    devTools.send('Input.dispatchTouchEvent', {
+  // They are set on the page, whose test clock ignores an event's own time.
+  async function touch(type, touchPoints, ms) {
+    await page.evaluate(at => {
+      Object.defineProperty(Event.prototype, 'timeStamp', { get: () => at });
+    }, ms);
+    await devTools.send('Input.dispatchTouchEvent', {
       type,
       touchPoints,
       timestamp: ms / 1000,
     });
+  }
   return {
     async tap(point, at) {
       await touch('touchStart', [point], at);
