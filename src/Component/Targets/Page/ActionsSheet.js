@@ -13,7 +13,7 @@ export const ACTIONS = [
     name: 'copy',
     label: 'Copy',
     icon: 'content-copy',
-    detail: 'From another month, year or rep, with growth',
+    detail: 'From another month, year, rep or territory, with growth',
   },
   {
     name: 'spread',
