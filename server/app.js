@@ -24,6 +24,8 @@ export async function buildApp(database, { accessLog } = {}) {
     // Without timeouts, an idle or very slow connection would never free its share of the body budget.
     connectionTimeout: 10 * MINUTE_MS,
     requestTimeout: 30 * MINUTE_MS,
+    // An upload's answers travel in its address, and a few hundred pass Node's 16 kB.
+    http: { maxHeaderSize: 128 * 1024 },
     frameworkErrors: replyToFailure,
     clientErrorHandler: replyToUnreadable,
   });

@@ -22,5 +22,5 @@ export const handover = z
 // A waiting request for days that the rep will not work here. Any other may decide pay.
 export const isLaterRequest = (request, { reason, date }, today) =>
   request.kind === 'tourPlan'
-    ? request.month > monthOf(today)
+    ? request.month > monthOf(reason === 'leaves' ? date : today)
     : request.kind === 'leave' && reason === 'leaves' && request.from > date;

@@ -5,6 +5,7 @@ import { CODE_DAYS, plainCode } from '../../domain/accounts/codes.js';
 import { audit } from '../audit.js';
 import { alphabetical, sql } from '../db/sql.js';
 import { notFound, wrongCredentials } from '../errors.js';
+import { repsUnder } from '../users/postings.js';
 import { lockUsers } from '../users/users.js';
 import { withSecret } from './attempts.js';
 import { hashPassword, storePassword } from './passwords.js';
@@ -16,12 +17,6 @@ const newGroup = () =>
   times(4, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
 const newCode = () => times(4, newGroup).join('-');
 const hashCode = (email, code) => hashToken(`${email} ${plainCode(code)}`);
-
-const repsUnder = managerId => sql`u.role = 'rep' and u.id in (
-  with recursive team as (
-    select id from users where manager_id = ${managerId}
-    union select below.id from users below join team on below.manager_id = team.id
-  ) select id from team)`;
 
 // Each code replaces the user's last. Their password holds until the code is used.
 export async function issueCodes(tx, issuer, userIds) {

@@ -5,6 +5,7 @@ import { sql } from '../db/sql.js';
 import { routeAreas, territories } from '../db/tables.js';
 import { quoted, reject } from './faults.js';
 import { distinct, indexBy, preferring } from './matching.js';
+import * as cell from './reader/cells.js';
 import { fold } from './reader/text.js';
 
 export const TERRITORY_NAMES = ['territory, territory name'];
@@ -60,9 +61,19 @@ const CATEGORIES = ['HQ', 'EX', 'OUT'];
 const UNKNOWN_AREAS = {
   topic: 'areas',
   title: 'What should become of these unknown areas?',
-  help: 'Create each, or say which area it is. The category decides pay. Afterwards, enter the distances of new EX and OUT areas under Territories.',
+  help: 'Create each, or say which area it is. The category decides pay.',
   forAll: true,
   options: CATEGORIES.map(value => ({ value, label: `Create as ${value}` })),
+};
+
+export const distanceCell = cell.decimal(0, 10_000);
+const DISTANCES = {
+  topic: 'distances',
+  title: 'How far is each new area?',
+  help: 'One way from the headquarters. It decides travel pay. For many areas, upload them under Territories first.',
+  options: [],
+  unit: 'km',
+  read: text => distanceCell('Distance').read(text, { marks: new Set() }),
 };
 
 // `find` gives a row's area. One that the admin has chosen to create has `isNew`.
@@ -84,14 +95,14 @@ export function areaFinder(places, ask) {
     last: areasOf(id).reduce((last, one) => Math.max(last, one.sequence), 0),
   }));
   const create = memoize(
-    (territory, name, category) => ({
+    (territory, name, category, distanceKm) => ({
       id: randomUUID(),
       territoryId: territory.id,
       territory: territory.name,
       name,
       sequence: (routeOf(territory.id).last += 1),
       category,
-      distanceKm: 0,
+      distanceKm,
       isNew: true,
     }),
     (territory, name) => territory.id + fold(name),
@@ -138,12 +149,21 @@ export function areaFinder(places, ask) {
   function find(values) {
     const { area, territory } = lookUpOnce(values);
     if (area) return area;
+    const subject = `${values.area}, ${territory.name}`;
     const answer = ask(UNKNOWN_AREAS, {
-      subject: `${values.area}, ${territory.name}`,
+      subject,
       options: optionsOf(territory.id),
       message: `Unknown area ${quoted(values.area)} in ${territory.name}. Create it, or say which area it is.`,
     });
-    return byId.get(answer) ?? create(territory, values.area, answer);
+    if (byId.has(answer)) return byId.get(answer);
+    const distanceKm =
+      answer === 'HQ'
+        ? 0
+        : ask(DISTANCES, {
+            subject,
+            message: `Give the distance of the new area ${quoted(values.area)} in ${territory.name}. It decides travel pay.`,
+          });
+    return create(territory, values.area, answer, distanceKm);
   }
 
   // A retired outlet may be in an area that was removed.

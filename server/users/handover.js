@@ -17,6 +17,17 @@ async function requireActiveRep(tx, id) {
   return rep;
 }
 
+// Such days would be paid, though they fall outside the rep's time in the reports.
+async function requireNoCallsAfter(tx, rep, date) {
+  const { last } = await tx.row(
+    sql`select max(date) as last from calls where rep_id = ${rep.id} and date > ${date} and not deleted`,
+  );
+  if (last)
+    throw invalid(
+      `${rep.name} reported calls on ${last}, so their last working day cannot be earlier`,
+    );
+}
+
 const requestsOf = async (tx, repId) =>
   (await listWaiting(tx)).filter(request => request.repId === repId);
 
@@ -69,6 +80,7 @@ export async function handOver(tx, admin, repId, given) {
     throw invalid(`${rep.name} gives up no territory in this move`);
   if (date < rep.joinedOn)
     throw invalid(`The date cannot be before ${rep.name} joined`);
+  if (!moves) await requireNoCallsAfter(tx, rep, date);
 
   await changeUser(tx, repId, changeOfRep(given));
   if (successor && territoryIds.length) {

@@ -5,6 +5,13 @@ import { invalid } from '../errors.js';
 // A condition on `users`: is a rep, or has been one.
 export const WAS_REP = sql`exists (select from postings where user_id = users.id and postings.role = 'rep')`;
 
+// A condition on `users u`: is a rep beneath this manager today.
+export const repsUnder = managerId => sql`u.role = 'rep' and u.id in (
+  with recursive team as (
+    select id from users where manager_id = ${managerId}
+    union select below.id from users below join team on below.manager_id = team.id
+  ) select id from team)`;
+
 // The days from `since` up to, not including, `until` on which a user owes no report, being no rep or having left.
 // That takes in the last working day, on which they lose their access.
 export const OFF_DUTY = sql`

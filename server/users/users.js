@@ -5,7 +5,12 @@ import { audit } from '../audit.js';
 import { endCode, endSessions, storePassword } from '../auth/passwords.js';
 import { alphabetical, sql } from '../db/sql.js';
 import { conflict, invalid, notFound } from '../errors.js';
-import { checkDates, checkPastManagers, WAS_REP } from './postings.js';
+import {
+  checkDates,
+  checkPastManagers,
+  repsUnder,
+  WAS_REP,
+} from './postings.js';
 
 export const USER_FIELDS = sql`id, email, name, role, manager_id, territory_ids, active, joined_on, left_on,
   employee_code, mobile, hired_on`;
@@ -109,6 +114,12 @@ function withChange(before, change) {
 // Whoever issued a code may have no say over the user after such a change.
 const ENDS_CODE = ['active', 'role', 'managerId', 'email'];
 
+// A manager issues or hands out their reps' codes, and must not take one with them.
+const endTeamCodes = (tx, managerId) =>
+  tx.send(
+    sql`delete from one_time_codes using users u where u.id = user_id and ${repsUnder(managerId)}`,
+  );
+
 // Access changes at once. In reports a new role, manager or territory, or a return, counts from `effectiveOn`,
 // which is today unless given.
 export async function changeUser(tx, id, { passwordHash, ...change }) {
@@ -151,6 +162,8 @@ export async function changeUser(tx, id, { passwordHash, ...change }) {
     if (passwordHash) storePassword(tx, id, passwordHash);
     else if (!user.active || user.role !== before.role) endSessions(tx, id);
     if (ENDS_CODE.some(key => user[key] !== before[key])) endCode(tx, id);
+    if (before.role !== 'rep' && before.active && !user.active)
+      endTeamCodes(tx, id);
   });
   audit(tx, 'user.change', {
     id,

@@ -101,6 +101,8 @@ test('an office’s workbook is put right in the preview', async () => {
   await press(page, 'Upload as doctors');
   await press(group('Super Core'), 'A', 'radio');
   await press(group('All 2'), 'Create as EX', 'radio');
+  await type(page, `Lakeside, ${territory.name}, in km`, '35');
+  await type(page, `Parkside, ${territory.name}, in km`, '42.5');
   await page.getByLabel('Column Ring on').selectOption('phone');
   await press(page, 'Add a value for every row');
   await page
@@ -115,11 +117,11 @@ test('an office’s workbook is put right in the preview', async () => {
   await press(page, 'Commit 2 rows');
   await see(page, '2 rows stored.');
   assert.deepEqual(
-    await server.sql`select concat_ws(', ', a.name, category, speciality, visit_class, phone) as facts
+    await server.sql`select concat_ws(', ', a.name, category, distance_km::float, speciality, visit_class, phone) as facts
       from outlets o join route_areas a on a.id = route_area_id where o.name like 'Dr Book%' order by o.name`,
     [
-      { facts: 'Lakeside, EX, ENT, A, 9800000001' },
-      { facts: 'Parkside, EX, ENT, B' },
+      { facts: 'Lakeside, EX, 35, ENT, A, 9800000001' },
+      { facts: 'Parkside, EX, 42.5, ENT, B' },
     ],
   );
   await page.close();

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { backupOf, restoreTo } from '../faults/support/backups.js';
 import { addRep, addUser, planFor, setUpCompany } from '../support/company.js';
+import { workDay } from '../support/pay.js';
 import { ADMIN, PASSWORD, startServer } from '../support/server.js';
 import { outcome, uploader } from '../support/uploads.js';
 
@@ -148,6 +149,7 @@ test('a handover moves everything, or nothing', async () => {
       },
     ],
   });
+  await workDay(server, leaver, '2027-03-05', 40);
   const path = `/admin/users/${leaver.id}/handover`;
   const given = {
     reason: 'leaves',
@@ -158,6 +160,7 @@ test('a handover moves everything, or nothing', async () => {
   };
   for (const [wrong, status] of [
     [{ date: '2027-03-11' }, 400],
+    [{ date: '2027-03-04' }, 400],
     [{ successorId: leaver.id }, 400],
     [{ successorId: null }, 400],
     [{ successorId: manager.id }, 400],
@@ -197,6 +200,43 @@ test('a handover moves everything, or nothing', async () => {
       { repId: successor.id, since: '2027-03-06', until: '2027-03-09' },
     ],
   );
+});
+
+test('a leaver of last month loses this month’s plan, and no staff list gives their territory back', async () => {
+  const joinedOn = '2027-01-01';
+  const leaver = await addRep(server, { name: 'Left Early', joinedOn });
+  const successor = await addUser(server, { joinedOn });
+  await leaver.pushOk({ tourPlans: [planFor(leaver, '2027-03')] });
+  const { rejected } = await admin.post(`/admin/users/${leaver.id}/handover`, {
+    reason: 'leaves',
+    date: '2027-02-28',
+    successorId: successor.id,
+    stockTo: 'office',
+    rejectLater: true,
+  });
+  assert.equal(rejected, 1);
+  const report = await upload.commit(
+    'users',
+    'Name,Email,Role,Territory',
+    `Left Early,${leaver.user.email},Rep,${leaver.territory.name}`,
+  );
+  assert.deepEqual(outcome(report), [0, 0, 1, []]);
+});
+
+test('a joining date still to come can be brought forward', async () => {
+  for (const [date, stored] of [
+    ['2027-04-01', [null, '2027-04-01']],
+    ['2027-03-15', [null, '2027-03-15']],
+    ['2027-03-08', ['2027-03-08', '2027-03-10']],
+  ]) {
+    await upload.commit(
+      'users',
+      'Name,Email,Role,DOJ',
+      `Soon,soon@example.com,Rep,${date}`,
+    );
+    const { hiredOn, joinedOn } = await userNamed('Soon');
+    assert.deepEqual([hiredOn, joinedOn], stored);
+  }
 });
 
 const CHOSEN = 'my own password';
@@ -255,6 +295,17 @@ test('a manager issues codes only for their own reps', async () => {
   assert.equal(await redeem(issued), 200);
   assert.equal(await signIn(issued, PASSWORD), 401);
   assert.equal((await rep.request('GET', '/sync/pull')).status, 401);
+});
+
+test('a manager who leaves can use no code of their reps', async () => {
+  const leaving = await addUser(server, { role: 'manager' });
+  const own = await codeFor(
+    await addUser(server, { managerId: leaving.id }),
+    leaving,
+  );
+  const other = await codeFor(await addUser(server));
+  await change(leaving, { active: false });
+  assert.deepEqual([await redeem(own), await redeem(other)], [401, 200]);
 });
 
 test('guesses at a code count as failed sign-ins', async () => {

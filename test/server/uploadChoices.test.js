@@ -61,6 +61,35 @@ test('a default that decides pay is not taken beside an unread column', async ()
   assert.deepEqual(await routeOf('Gaya'), ['1 Bodh EX 15']);
 });
 
+test('what was said of one file does not decide pay in the next', async () => {
+  const header = 'Territory,Area,,Note';
+  await mapped({ columns: { 'Column C': 'distanceKm', Note: null } }).commit(
+    'territories',
+    header,
+    'Puri,Beach,4,busy',
+  );
+  const next = [header, 'Puri,Konark,752,EX'];
+  assert.deepEqual(asked(await preview('territories', ...next)), [
+    ['defaults', 'category', 1, null],
+  ]);
+  await answering({ defaults: { category: 'accept' } }).commit(
+    'territories',
+    ...next,
+  );
+  assert.deepEqual(await routeOf('Puri'), ['1 Beach HQ 4', '2 Konark HQ 0']);
+});
+
+test('every listed question can be answered by itself', async () => {
+  const names = Array.from({ length: 200 }, (_, at) => `गांधी नगर ${at}`);
+  const areas = Object.fromEntries(names.map(name => [`${name}, Kota`, 'HQ']));
+  const report = await answering({ areas }).preview(
+    'chemists',
+    'Name,Territory,Area',
+    ...names.map((name, at) => `Chemist ${at},Kota,${name}`),
+  );
+  assert.deepEqual(outcome(report), [200, 0, 0, []]);
+});
+
 test('a file of another kind is refused until the admin insists', async () => {
   for (const header of [
     'Name,Area',
@@ -174,10 +203,15 @@ test('unknown areas are created, or taken for stored ones', async () => {
   const bundi = seen.questions[0].items[1].options.find(
     ({ label }) => label === 'Same as Bundi',
   );
-  const answered = mapped({
-    values,
-    answers: { areas: { '*': 'EX', 'Bundee, Kota': bundi.value } },
-  });
+  const areas = { '*': 'EX', 'Bundee, Kota': bundi.value };
+  const withDistance = km =>
+    mapped({ values, answers: { areas, distances: { 'Baran, Kota': km } } });
+  for (const km of ['', 'far', '-5']) {
+    const report = await withDistance(km).preview('stockists', ...file);
+    assert.deepEqual(outcome(report), [1, 0, 0, [2, 3]]);
+    assert.equal(Boolean(report.questions[1].items[0].error), Boolean(km));
+  }
+  const answered = withDistance('72,5');
   assert.deepEqual(
     (await answered.commit('stockists', ...file)).rows.map(one => one.area),
     ['Baran', 'Baran', 'Bundi'],
@@ -188,7 +222,7 @@ test('unknown areas are created, or taken for stored ones', async () => {
     3,
     [],
   ]);
-  assert.deepEqual((await routeOf('Kota')).slice(2), ['3 Baran EX 0']);
+  assert.deepEqual((await routeOf('Kota')).slice(2), ['3 Baran EX 72.5']);
 });
 
 test('an invoice register loads as sales', async () => {

@@ -5,6 +5,7 @@ import { changeOf, Claims, indexBy, spelling } from '../matching.js';
 import {
   AREA_NAMES,
   closest,
+  distanceCell,
   HEADQUARTERS_NAMES,
   loadPlaces,
   TERRITORY_NAMES,
@@ -59,7 +60,7 @@ const columns = {
     names: [
       'distance km, distance, distance in km, distance kms, distance from hq, km, kms',
     ],
-    cell: cell.decimal(0, 10_000),
+    cell: distanceCell,
     help: 'One way from the headquarters.',
   },
 };

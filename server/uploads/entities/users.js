@@ -42,9 +42,12 @@ function checkAccess(before, { role, status, leftOn }) {
 }
 
 // Reports are due from `joinedOn`, so an earlier date is kept apart, or years of days would count as missed.
-function joiningDates(date, dueFrom) {
-  if (!date) return {};
-  return date < dueFrom ? { hiredOn: date } : { hiredOn: null, joinedOn: date };
+function joiningDates(date, before, today) {
+  if (!date || date === before?.hiredOn) return {};
+  const dueFrom = before?.joinedOn < today ? before.joinedOn : today;
+  return date < dueFrom
+    ? { hiredOn: date, joinedOn: dueFrom }
+    : { hiredOn: null, joinedOn: date };
 }
 
 function userMatcher(users) {
@@ -94,6 +97,14 @@ function planner({ users, territories, today }, rows, { ask }) {
   const match = userMatcher(users);
   const findTerritories = territoryFinder(territories, ask);
 
+  // Undefined keeps those held. A staff list may still show a leaver in what they handed over.
+  function territoryIdsOf(values, before) {
+    if (values.role !== 'rep')
+      return before?.territoryIds.length ? [] : undefined;
+    if (before?.active === false) return undefined;
+    return findTerritories(values, before?.territoryIds);
+  }
+
   function draftOf(values, row) {
     const { name, email, role, mobile, joinedOn } = values;
     const { before, employeeCode } = match(values, row);
@@ -106,19 +117,15 @@ function planner({ users, territories, today }, rows, { ask }) {
       reject(
         'This user left before that joining date. Activate them under Users.',
       );
-    const ofOthers = before?.territoryIds.length ? [] : undefined;
     const given = {
       name: spelling(before?.name, name),
       email,
       role,
       employeeCode,
       mobile,
-      ...joiningDates(joinedOn, before?.joinedOn ?? today),
+      ...joiningDates(joinedOn, before, today),
       managerId: role === 'admin' ? null : undefined,
-      territoryIds:
-        role === 'rep'
-          ? findTerritories(values, before?.territoryIds)
-          : ofOthers,
+      territoryIds: territoryIdsOf(values, before),
     };
     const fresh = {
       id: randomUUID(),

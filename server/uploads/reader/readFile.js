@@ -13,7 +13,7 @@ import { checkHeader, findHeader, headingOf } from './header.js';
 import { isNumber } from './numbers.js';
 import { orRefuse, rowReader } from './readRow.js';
 import { describeSource } from './source.js';
-import { fold, isBlank } from './text.js';
+import { fold, isBlank, word } from './text.js';
 
 const MOST_FIGURES_ACROSS = 500_000;
 const TOTAL = /^(grand |sub[ -]?)?totals? ?:?$/i;
@@ -112,12 +112,16 @@ function checkFigures({ months }, rows) {
   }
 }
 
-// A month that is left out of one upload is read again in the next.
+// A month that is left out of one upload is read again in the next, and a column with no heading
+// may hold something else there.
 const lastingChoices = ({ chosen, headings }) =>
   omit(
     chosen,
     headings
-      .filter(({ id, month }) => chosen[id] === null && looksLikeMonth(month))
+      .filter(
+        ({ id, whole, month }) =>
+          !whole || (chosen[id] === null && looksLikeMonth(month)),
+      )
       .map(({ id }) => id),
   );
 
@@ -127,16 +131,17 @@ function readRows(header, rows, upload, choices) {
   const questions = createQuestions(answers);
   const columns = columnsOf(header, upload, questions);
   const readRow = rowReader({ header, rows, columns, upload, mapping });
+  const chosenNow = Object.keys(mapping.columns ?? {}).map(word);
   const file = {
     rows: [],
     errors: [],
     passedOver: [],
     ignored: header.unread.map(({ text }) => text).filter(Boolean),
-    // Unread columns that hold something, and that the admin has not chosen to leave out.
+    // Unread columns that hold something, and that the admin has not chosen to leave out of this file.
     overlooked: header.unread
       .filter(
         ({ id, text, index }) =>
-          !Object.hasOwn(header.chosen, id) &&
+          !chosenNow.includes(id) &&
           !SERIAL_NUMBER.test(id) &&
           text !== '#' &&
           rows.some(({ cells }) => cells[index]),

@@ -106,7 +106,7 @@ export default function HandoverEffects({
             control={control}
             name="rejectLater"
             as={SwitchRow}
-            label="Reject those for later days"
+            label="Reject requests for later days"
             hint={listed(later)}
           />
         )}

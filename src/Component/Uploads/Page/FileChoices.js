@@ -30,7 +30,13 @@ export default function FileChoices({ source, choices, choose }) {
         options={sheets.map(name => ({ value: name, label: name }))}
         value={choices.sheet ?? source.sheet}
         onChange={sheet =>
-          choose({ sheet, columns: {}, values: {}, confirmed: undefined })
+          choose({
+            sheet,
+            columns: {},
+            values: {},
+            answers: {},
+            confirmed: undefined,
+          })
         }
       />
     </Card>

@@ -48,6 +48,8 @@ export default function Question({ question, choices, choose }) {
             label={item.label ?? item.subject}
             detail={item.detail ?? format.count(item.rows, 'row')}
             options={[...options, ...(item.options ?? [])]}
+            unit={question.unit}
+            error={item.error}
             value={given[item.subject] ?? given[EVERY_SUBJECT] ?? item.answer}
             onChange={value => answer({ ...given, [item.subject]: value })}
           />
