@@ -72,7 +72,7 @@ export function CopyFields({ form, choices, owner }) {
           as={PickerField}
           label={`From ${one}`}
           options={[
-            { value: '', label: `Each ${one}’s own` },
+            { value: '', label: 'Each one’s own' },
             ...choices[owner.list],
           ]}
         />

@@ -25,7 +25,7 @@ export const ACTIONS = [
     name: 'split',
     label: 'Split',
     icon: 'call-split',
-    detail: 'A team’s figure among its reps',
+    detail: 'A team’s figure among its reps or territories',
   },
   {
     name: 'upload',
