@@ -148,7 +148,8 @@ test('the OpenAPI description has the routes with their bodies', async () => {
   const { paths } = await server.guest.get('/openapi.json');
   const { schema } =
     paths['/admin/users'].post.requestBody.content['application/json'];
-  assert.deepEqual(schema.required, ['name', 'email', 'password', 'role']);
+  assert.deepEqual(schema.required, ['name', 'email', 'role']);
+  assert.ok(schema.properties.password);
   assert.ok(
     paths['/sync/push'].post.requestBody.content['application/json'].schema
       .properties.calls,

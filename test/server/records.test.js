@@ -43,6 +43,7 @@ const NOT_PUSHED = {
   dcrs: ['unlockedAt'],
   calls: ['monthStart'],
   leaves: ['approvedTo'],
+  sales: ['replaced'],
   unlockRequests: ['requestedAt', 'decidedAt', 'decidedBy'],
 };
 const NOT_STORED = { statements: ['returned'] };

@@ -126,7 +126,9 @@ test('every view’s workbook has its rows, figures and employee codes', async (
       const report = await runAs(manager, name, query);
       const { values } = await workbookOf(name, query);
       const [, , [definition], , header, ...rows] = values;
-      const columns = _.reject(report.columns, { type: 'days' });
+      const columns = report.columns.filter(
+        ({ type, hidden }) => type !== 'days' && !hidden,
+      );
       assert.equal(definition, report.definition);
       assert.deepEqual(header, _.map(columns, 'label'));
       columns.forEach(({ key, type }, index) => {

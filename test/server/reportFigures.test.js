@@ -229,8 +229,15 @@ for (const seed of SEEDS) {
         _.mapValues(_.keyBy(stock.rows, 'productId'), 'balance'),
       );
 
+      // In the current month a phone counts anyone's visits, as the company's report does.
+      const { clock } = company.server;
+      const now = new Date(clock.now()).toISOString();
+      clock.set(`${MARCH.to}T23:00:00+05:30`);
+      const inMarch = await phoneOf(company.server, rep);
+      clock.set(now);
       const reported = _.keyBy(
-        (await run('visit-frequency', { by: 'doctor' })).rows,
+        (await runAs(admin, 'visit-frequency', { ...MARCH, by: 'doctor' }))
+          .rows,
         'doctorId',
       );
       const doctors = phone
@@ -241,14 +248,14 @@ for (const seed of SEEDS) {
         );
       assert.ok(doctors.length > 10);
       for (const doctor of doctors) {
-        const { done, required } = phone.select(selectProgressOf)(doctor, {
+        const { done, required } = inMarch.select(selectProgressOf)(doctor, {
           date: MARCH.to,
         });
-        same(
-          { visits: done, required },
-          reported[doctor.id],
-          'visits',
-          'required',
+        const row = reported[doctor.id];
+        // A retired doctor owes no more, but stays in that month's report.
+        assert.deepEqual(
+          [done, required],
+          [row.visits, doctor.retired ? 0 : row.required],
         );
       }
     });
