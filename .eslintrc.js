@@ -60,6 +60,12 @@ const hitSlop = {
   message: 'Browsers ignore hitSlop. Make the target itself larger.',
 };
 
+const straySpace = {
+  selector:
+    ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > JSXExpressionContainer > Literal[value=" "]',
+  message: 'On a phone, text outside <Text> is an error.',
+};
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -110,6 +116,7 @@ module.exports = {
           iteratorHelper,
           colourLiteral,
           hitSlop,
+          straySpace,
         ],
       },
     },

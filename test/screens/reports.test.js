@@ -15,7 +15,12 @@ jest.mock('../../src/Component/Home/routes', () => [
       const { default: Report } =
         await import('../../src/Component/Reports/ReportScreen');
       const params = { name: 'order-booking', by: 'product', page: '2' };
-      return { default: props => <Report {...props} route={{ params }} /> };
+      const { useEffect } = await import('react');
+      function Opened({ navigation, route }) {
+        useEffect(() => navigation.setParams(params), [navigation]);
+        return route.params && <Report {...{ navigation, route }} />;
+      }
+      return { default: Opened };
     },
   },
 ]);
@@ -72,7 +77,13 @@ test('on a phone a report explains itself, and its export asks for every row and
     'order-booking-2027-05-01-to-2027-05-12.xlsx',
   );
   expect(asked).toEqual([
-    ['/admin/reports/order-booking?by=product&format=csv', 'Bearer token'],
-    ['/admin/reports/order-booking?by=product&format=xlsx', 'Bearer token'],
+    [
+      '/admin/reports/order-booking?by=product&from=2027-05-01&to=2027-05-12&format=csv',
+      'Bearer token',
+    ],
+    [
+      '/admin/reports/order-booking?by=product&from=2027-05-01&to=2027-05-12&format=xlsx',
+      'Bearer token',
+    ],
   ]);
 });

@@ -111,7 +111,6 @@ export default function ApprovalsScreen({ navigation, route }) {
   // The sheet is outside the tabs' pages, which start afresh when a tablet is turned.
   return (
     <>
-      {' '}
       <TabbedScreen
         title="Approvals"
         subtitle={count ? `${count} waiting` : undefined}

@@ -103,7 +103,6 @@ export default function TargetCells({
         const subtotal = totals.after.get(row.key);
         return (
           <Stack gap="sm">
-            {' '}
             <TargetRow
               {...{ row, cell, measure }}
               name={`${row.label}, ${format.shortMonth(month)}`}
