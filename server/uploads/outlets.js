@@ -2,135 +2,36 @@
 import { randomUUID } from 'node:crypto';
 import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
-import snakeCase from 'lodash/snakeCase.js';
-import { validate as isUuid } from 'uuid';
 import { specialityKey } from '../../domain/outlets/outletEdits.js';
 import {
   OUTLET_TYPE_LABELS,
   OUTLET_TYPES,
 } from '../../domain/outlets/outlets.js';
-import outletKind from '../../domain/records/outlets.js';
 import { nameKey } from '../../domain/values/search.js';
-import { identifier, join, raw, sql } from '../db/sql.js';
-import { columnsOf, routeAreas, SERVED_TERRITORIES } from '../db/tables.js';
-import { DETAIL_LABELS, ID_LABEL } from '../outlets/fileColumns.js';
-import { shareStockists } from '../outlets/sharedStockists.js';
-import { duplicateCheck, PHONE_DIGITS, phoneKey } from './duplicates.js';
+import { routeAreas } from '../db/tables.js';
+import { ID_LABEL } from '../outlets/fileColumns.js';
+import { duplicateCheck } from './duplicates.js';
 import { reject } from './faults.js';
 import {
   changeOf,
-  codeKey,
   codeOrNameMatcher,
-  distinct,
   indexBy,
-  mayFoldTo,
   preferring,
   spelling,
 } from './matching.js';
 import { FIRST_NAMES, NAME_PARTS } from './names.js';
-import { detailColumns, detailReader, loadLinked } from './outletDetails.js';
+import { detailColumns, detailReader } from './outletDetails.js';
+import { idIn, insert, load, share, update } from './outletQueries.js';
 import {
   AREA_NAMES,
   areaFinder,
   HEADQUARTERS_NAMES,
-  loadPlaces,
   TERRITORY_NAMES,
-  territoryIdsNamed,
   townsAsTerritories,
 } from './places.js';
 import * as cell from './reader/cells.js';
 import { word } from './reader/text.js';
 import { lockUploads, saveTo } from './writing.js';
-
-const WRITTEN = [
-  'type',
-  'name',
-  'code',
-  'routeAreaId',
-  'territoryId',
-  'speciality',
-  'visitClass',
-  'phone',
-  'notes',
-  'listedFrom',
-  ...Object.keys(DETAIL_LABELS).filter(key => key in outletKind.fields),
-];
-const SQL_TYPES = columnsOf(outletKind);
-const eachField = write =>
-  join(
-    WRITTEN.map(key =>
-      write({
-        field: identifier(key),
-        column: identifier(snakeCase(key)),
-        type: raw(SQL_TYPES[key]),
-      }),
-    ),
-  );
-const FIELDS = eachField(({ field, type }) => sql`${field} ${type}`);
-const COLUMNS = eachField(({ column }) => column);
-const GIVEN_OR_STORED = eachField(
-  ({ field, column }) => sql`coalesce(g.${field}, o.${column})`,
-);
-
-function insert(tx, changes) {
-  const outlets = changes.map(change => change.after);
-  tx.send(
-    sql`insert into outlets (id, ${COLUMNS})
-     select * from json_to_recordset(${JSON.stringify(outlets)}) as given (id uuid, ${FIELDS})`,
-  );
-}
-
-// Only the changed fields are sent, so that what a rep edits meanwhile is not undone. Rows are
-// locked in the order of their ids, as a sync locks them.
-function update(tx, changes) {
-  const ids = changes.map(change => change.after.id);
-  const edits = changes.map(({ fields }, at) => ({ ...fields, id: ids[at] }));
-  tx.send(
-    sql`select count(*) from (select from outlets where id = any (${ids}) order by id for no key update) locked`,
-  );
-  tx.send(
-    sql`update outlets o set (${COLUMNS}) = (${GIVEN_OR_STORED})
-     from json_to_recordset(${JSON.stringify(edits)}) as g (id uuid, ${FIELDS}) where o.id = g.id`,
-  );
-}
-
-const share = (tx, changes) =>
-  shareStockists(
-    tx,
-    changes.map(change => change.after),
-  );
-
-// An id that is not ours, as in another system's file, is passed over.
-const idIn = ({ id }) => isUuid(id) && id.toLowerCase();
-
-async function load(types, tx, rows) {
-  const places = await loadPlaces(tx);
-  const territoryIds = territoryIdsNamed(places, rows);
-  const moved = await tx.rows(
-    sql`select outlet_id as id, array_agg(l.route_area_id) as area_ids
-      from listings l join outlets o on o.id = l.outlet_id
-      where l.territory_id = any (${territoryIds}) and l.type = any (${types})
-        and l.to_at < 'infinity' and l.route_area_id <> o.route_area_id
-      group by outlet_id`,
-  );
-  const formerAreas = new Map(moved.map(one => [one.id, one.areaIds]));
-  const hasGivenPhone = sql`right(regexp_replace(phone, '[^0-9]', '', 'g'), ${PHONE_DIGITS}) = any (${distinct(rows, phoneKey)})`;
-  const hasGivenCode = mayFoldTo(sql`code`, distinct(rows, codeKey));
-  const outlets = await tx.rows(
-    sql`select id, retired, merged_into, ${COLUMNS}, ${raw(SERVED_TERRITORIES)} as other_territory_ids from outlets
-     where type = any (${types}) and (territory_id = any (${territoryIds})
-       or id = any (${[...formerAreas.keys(), ...distinct(rows, idIn)]}) or ${hasGivenCode} or ${hasGivenPhone})
-     order by id`,
-  );
-  outlets.forEach(one => (one.formerAreaIds = formerAreas.get(one.id)));
-  const specialities = await tx.rows(
-    sql`select speciality from outlets where speciality is not null and 'doctor' = any (${types})
-     group by speciality order by count(*), speciality desc`,
-  );
-  const { today } = await tx.row(sql`select app_today() as today`);
-  const linked = await loadLinked(tx, { types, territoryIds, outlets });
-  return { places, outlets, specialities, today, linked };
-}
 
 const typeOf = ({ type, statedType }) =>
   type ??
