@@ -131,9 +131,14 @@ test('an export holds every field, and uploads again unchanged', async () => {
     ['doctors', other, 'City Chemist'],
     ['stockists', rep, other.territory.name],
   ]) {
-    const file = await admin.get(`/outlets?format=csv&tab=${tab}&territoryId=${territory.id}`);
+    const file = await admin.get(
+      `/outlets?format=csv&tab=${tab}&territoryId=${territory.id}`,
+    );
     assert.ok(file.includes(cell), file);
-    const { created, updated, errors } = await uploader(server).preview(tab, file);
+    const { created, updated, errors } = await uploader(server).preview(
+      tab,
+      file,
+    );
     assert.deepEqual([created, updated, errors], [0, 0, []]);
   }
 });
