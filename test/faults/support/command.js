@@ -8,6 +8,7 @@ import { fileURLToPath } from 'node:url';
 import { clientFor } from '../../support/client.js';
 import { ADMIN, PASSWORD, TIME_ZONE } from '../../support/server.js';
 
+const WASM_FLAGS = process.execArgv.filter(flag => flag.startsWith('--wasm'));
 const CLI = fileURLToPath(new URL('../../../server/cli.js', import.meta.url));
 // These processes end before V8's optimising compilers, nearly half of a start's work, pay off.
 const SHORT_LIVED = ['--liftoff-only', '--wasm-lazy-validation', '--no-opt'];
@@ -34,10 +35,14 @@ export function scratchFolder() {
 
 // Only `settings` reach the command, so it never finds a real company's database.
 export function launch(args, settings, flags = SHORT_LIVED) {
-  const child = spawn(process.execPath, [...flags, CLI, ...args], {
-    cwd: scratchFolder(),
-    env: { PORT: '0', TIME_ZONE, ...settings },
-  });
+  const child = spawn(
+    process.execPath,
+    [...WASM_FLAGS, ...flags, CLI, ...args],
+    {
+      cwd: scratchFolder(),
+      env: { PORT: '0', TIME_ZONE, ...settings },
+    },
+  );
   cleanUps.push(() => child.kill('SIGKILL'));
   const run = { child, output: '', ended: once(child, 'close') };
   for (const stream of [child.stdout, child.stderr])
