@@ -54,10 +54,12 @@ window.probe = {
     const [element] = all(selector);
     if (!element || element.matches(':disabled, [aria-disabled=true]'))
       return null;
-    element.scrollIntoView({ block: 'center', behavior: 'instant' });
     const { left, top, width, height } = element.getBoundingClientRect();
     const [x, y] = [left + width / 2, top + height / 2].map(Math.round);
-    return element.contains(document.elementFromPoint(x, y)) ? { x, y } : null;
+    if (element.contains(document.elementFromPoint(x, y))) return { x, y };
+    // Only when out of reach, since centring it again can keep it moving.
+    element.scrollIntoView({ block: 'center', behavior: 'instant' });
+    return null;
   },
 
   // Leaves a text field ready for the keyboard.
